@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { cleanText, countOf, textLength } from './text';
+
+/** NUL and unpaired surrogates: no database stores them faithfully. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
+
+export const idSchema = z.uuid('That id is not valid.').toLowerCase();
+
+export const daySchema = z.iso
+  .date('Use a real date, written as YYYY-MM-DD.')
+  .refine((day) => day >= '1970' && day < '3000', 'That date is out of range.');
+
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Use an ISO 8601 time, such as 2027-01-06T07:00:00Z.',
+});
+
+export const toInstant = (ms: number): string => new Date(ms).toISOString();
+
+/** Writing by a person: cleaned, counted by `textLength`, and refused with a sentence that names `label`. */
+export function textSchema(label: string, max: number, min = 1): z.ZodString {
+  return z
+    .string(`${label} must be text.`)
+    .overwrite(cleanText)
+    .superRefine((text, context) => {
+      const length = textLength(text);
+      if (!isStorable(text)) context.addIssue(`${label} has a character that cannot be stored.`);
+      else if (length > max)
+        context.addIssue(`${label} is ${countOf(length - max, 'character')} too long (${max} at most).`);
+      else if (length < min)
+        context.addIssue(min === 1 ? `${label} cannot be empty.` : `${label} needs at least ${min} characters.`);
+    });
+}
+
+export const cursorSchema = z.string().regex(/^[\w.:~-]{1,200}$/, 'That cursor is not valid.');
+
+export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageSchema<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** The one shape of every refusal. The message is fit to show. */
+export const refusalSchema = z.object({ code: z.string(), message: z.string() });
+export type Refusal = z.infer<typeof refusalSchema>;
+
+/** What every section of a pull carries beside its data. */
+export const pullPositionSchema = z.object({ cursor: z.string(), more: z.boolean() });
