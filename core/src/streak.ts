@@ -1,0 +1,69 @@
+import { addDays, daysBetween, type Day } from './days';
+import type { Streak } from './reading';
+
+export const MILESTONES: readonly number[] = [3, 7, 14, 30, 50, 100, 365];
+
+/** Consecutive days read, both ends included. A list of runs is oldest first, and no two of them touch. */
+export interface Run {
+  first: Day;
+  last: Day;
+}
+
+const lengthOf = (run: Run): number => daysBetween(run.first, run.last) + 1;
+
+/** The runs once `days` are read too. Neither the order of the days nor a repeat makes a difference. */
+export function withDays(runs: readonly Run[], days: readonly Day[]): Run[] {
+  const pieces = [...runs, ...days.map((day) => ({ first: day, last: day }))];
+  pieces.sort((a, b) => (a.first < b.first ? -1 : 1));
+  const joined: Run[] = [];
+  for (const piece of pieces) {
+    const open = joined.at(-1);
+    if (!open || daysBetween(open.last, piece.first) > 1) joined.push({ ...piece });
+    else if (piece.last > open.last) open.last = piece.last;
+  }
+  return joined;
+}
+
+/** A run stays alive until a whole day has passed unread. After travel westward, its last day can be after `today`. */
+export function streakOf(runs: readonly Run[], today: Day): Streak {
+  const latest = runs.at(-1);
+  return {
+    current: latest && daysBetween(latest.last, today) <= 1 ? lengthOf(latest) : 0,
+    best: Math.max(0, ...runs.map(lengthOf)),
+    lastReadDate: latest?.last ?? null,
+  };
+}
+
+export function nextMilestone(length: number): number | undefined {
+  return MILESTONES.find((milestone) => milestone > length);
+}
+
+export interface Reached {
+  milestone: number;
+  date: Day;
+}
+
+const reachedBy = (run: Run, milestone: number): Reached => ({ milestone, date: addDays(run.first, milestone - 1) });
+
+/** Each milestone that he has ever reached, with the day when he first did. */
+export function milestonesEarned(runs: readonly Run[]): Reached[] {
+  return MILESTONES.flatMap((milestone) => {
+    const run = runs.find((candidate) => lengthOf(candidate) >= milestone);
+    return run ? [reachedBy(run, milestone)] : [];
+  });
+}
+
+/** The highest milestone that a run of `after` has reached and that no part of that run had reached `before`. */
+export function milestoneGained(before: readonly Run[], after: readonly Run[]): Reached | undefined {
+  let highest: Reached | undefined;
+  let next = 0;
+  for (const run of after) {
+    let longestPart = 0;
+    for (let part = before[next]; part && part.last <= run.last; part = before[++next]) {
+      longestPart = Math.max(longestPart, lengthOf(part));
+    }
+    const milestone = MILESTONES.filter((mark) => mark > longestPart && mark <= lengthOf(run)).at(-1);
+    if (milestone && milestone >= (highest?.milestone ?? 0)) highest = reachedBy(run, milestone);
+  }
+  return highest;
+}
