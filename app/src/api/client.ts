@@ -1,0 +1,70 @@
+import { create, isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { serverAddress } from '../platform/address';
+import { appVersion } from '../platform/device';
+import { createSignal } from '../utils/signal';
+import { ApiError, toApiError } from './errors';
+
+const TIMEOUT_MS = 15_000;
+
+interface Credentials {
+  token: string | null;
+  /** Aborted when the token changes, so no answer to one account is ever handed to another. */
+  requests: AbortController;
+}
+
+let credentials: Credentials = { token: null, requests: new AbortController() };
+const sentAt = new WeakMap<InternalAxiosRequestConfig, number>();
+
+/** The server no longer accepts the token. */
+export const tokenRejected = createSignal();
+/** A request ended, with whether the server answered it. */
+export const requestEnded = createSignal<[answered: boolean]>();
+/** The server's clock showed `serverTime` between two readings of the device's. */
+export const serverTimeSeen = createSignal<[serverTime: number, sentAt: number, receivedAt: number]>();
+
+export function setToken(token: string | null): void {
+  credentials.requests.abort();
+  credentials = { token, requests: new AbortController() };
+}
+
+export const apiUrl = (path: string): string => serverAddress() + path;
+
+export const authHeaders = (): Record<string, string> =>
+  credentials.token ? { Authorization: `Bearer ${credentials.token}` } : {};
+
+export const http = create({ timeout: TIMEOUT_MS });
+
+http.interceptors.request.use(
+  (request) => {
+    request.baseURL = serverAddress();
+    request.headers.set({ ...authHeaders(), 'x-app-version': appVersion() }, false);
+    request.signal = credentials.requests.signal;
+    sentAt.set(request, Date.now());
+    return request;
+  },
+  null,
+  // The token is the one in force at the call, not a tick later.
+  { synchronous: true },
+);
+
+function acceptAnswer(response: AxiosResponse): AxiosResponse {
+  const { headers, config } = response;
+  // A captive portal answers 200 to anything. Taking that for an acknowledgement would drop a waiting write.
+  if (!headers['x-server-time']) throw toApiError(undefined);
+  const cacheable = /max-age=[1-9]/.test(String(headers['cache-control']));
+  const began = sentAt.get(config);
+  if (began && !cacheable) serverTimeSeen.emit(Number(headers['x-server-time']), began, Date.now());
+  requestEnded.emit(true);
+  return response;
+}
+
+function explainFailure(failure: unknown): never {
+  const request = isAxiosError(failure) ? failure.config : undefined;
+  if (request?.signal?.aborted) throw new ApiError('signed_out', 'You were signed out. Sign in and try again.');
+  const error = toApiError(failure);
+  requestEnded.emit(error.status !== undefined);
+  if (error.status === 401 && request?.headers.Authorization === `Bearer ${credentials.token}`) tokenRejected.emit();
+  throw error;
+}
+
+http.interceptors.response.use(acceptAnswer, explainFailure);

@@ -1,0 +1,125 @@
+import type { User } from '@mens-social/core/accounts';
+import { create } from 'zustand';
+import { setToken, tokenRejected } from '../api/client';
+import { ApiError } from '../api/errors';
+import { syncApi } from '../api/sync';
+import { readSecret, writeSecret } from '../platform/secrets';
+import { deviceDisk } from './disk';
+import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from './session';
+import { startSync, stopSync } from './sync';
+
+interface AccountState {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** Kept after sign-out, for screens that are still fading away. `status` says whether anyone is signed in. */
+  user: User | null;
+  /** Why the app cannot open, while `status` stays 'loading'. */
+  problem: string | null;
+}
+
+export const useAccount = create<AccountState>(() => ({ status: 'loading', user: null, problem: null }));
+
+/** The signed-in man, for screens that show only to him. */
+export function useMe(): User {
+  const user = useAccount((account) => account.user);
+  if (!user) throw new Error('Nobody is signed in.');
+  return user;
+}
+
+let token: string | null = null;
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Accounts open and close strictly one after another. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const done = lastChange.then(change);
+  lastChange = Promise.allSettled([done]);
+  return done;
+}
+
+async function open(newToken: string, user: User): Promise<void> {
+  await openSession(user.id);
+  token = newToken;
+  setToken(token);
+  useAccount.setState({ status: 'signedIn', user });
+  startSync(token);
+}
+
+/** Stops all work for the open account and leaves its data on disk. */
+export async function closeAccount(status: 'signedOut' | 'loading'): Promise<void> {
+  token = null;
+  stopSync();
+  setToken(null);
+  useAccount.setState({ status });
+  await closeSession();
+}
+
+async function forgetSignIn(): Promise<void> {
+  await deviceDisk.removeMany(['user']);
+  await writeSecret('token', null);
+}
+
+/** Ends on the server a session that was signed out of here. With no network, a later launch does. */
+async function revokeEndedToken(): Promise<void> {
+  const ended = await readSecret('ended-token');
+  if (!ended) return;
+  try {
+    await syncApi.endSession(ended);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.status !== 401) return;
+  }
+  await writeSecret('ended-token', null);
+}
+
+export function resumeAccount(): Promise<void> {
+  return inTurn(async () => {
+    const [storedToken, user] = await Promise.all([readSecret('token'), deviceDisk.get<User>('user')]);
+    if (storedToken && user) await open(storedToken, user);
+    else {
+      // The iOS keychain outlives a reinstall, which leaves a token with no user beside it.
+      await forgetSignIn();
+      useAccount.setState({ status: 'signedOut' });
+    }
+    void revokeEndedToken();
+  });
+}
+
+export function enterAccount(signedIn: { token: string; user: User }): Promise<void> {
+  return inTurn(async () => {
+    if (token) await closeAccount('signedOut');
+    await dropOtherAccountsCaches(signedIn.user.id);
+    await writeSecret('token', signedIn.token);
+    await deviceDisk.setMany([['user', signedIn.user]]);
+    await open(signedIn.token, signedIn.user);
+    void revokeEndedToken();
+  });
+}
+
+/** Ends the session and wipes the account from this phone, unsent work included. */
+export function signOut(): Promise<void> {
+  const { user } = useAccount.getState();
+  return inTurn(async () => {
+    const ended = token;
+    await closeAccount('signedOut');
+    await forgetSignIn();
+    if (user) await wipeAccount(user.id);
+    if (ended) await writeSecret('ended-token', ended);
+    void revokeEndedToken();
+  });
+}
+
+export async function setUser(user: User): Promise<void> {
+  const account = useAccount.getState();
+  if (!token || account.user?.id !== user.id || JSON.stringify(account.user) === JSON.stringify(user)) return;
+  useAccount.setState({ user });
+  // The server has it, so a full disk loses nothing.
+  await Promise.allSettled([deviceDisk.setMany([['user', user]])]);
+}
+
+// His unsent work stays on disk, and is sent when he signs in again.
+tokenRejected.on(() => {
+  const rejected = token;
+  void inTurn(async () => {
+    if (token !== rejected) return;
+    await closeAccount('signedOut');
+    await forgetSignIn();
+  });
+});
