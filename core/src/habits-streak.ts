@@ -9,7 +9,7 @@ export interface HabitStreak {
 }
 
 const changeOn = <Value>(changes: Change<Value>[], day: Day): Change<Value> | undefined =>
-  changes.findLast((change) => change.from <= day);
+  changes[changes.filter((change) => change.from <= day).length - 1];
 
 const isArchivedOn = (habit: HabitHistory, day: Day): boolean => changeOn(habit.archived, day)?.value ?? false;
 
