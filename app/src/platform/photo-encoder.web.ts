@@ -1,0 +1,16 @@
+import { fitWithin, JPEG_QUALITY, type LocalPhoto } from './photo';
+
+/** The manipulator's browser version resamples pixel by pixel in JavaScript; a canvas does it without freezing the page. */
+export async function encodePhoto(uri: string, longestSide: number): Promise<LocalPhoto> {
+  const image = new Image();
+  image.src = uri;
+  await image.decode();
+  const size = fitWithin({ width: image.naturalWidth, height: image.naturalHeight }, longestSide);
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser gave no canvas to draw on.');
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, size.width, size.height);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return { uri: URL.createObjectURL(jpeg), ...size };
+}
