@@ -85,7 +85,11 @@ export async function loadNotebook(): Promise<void> {
     const [cursor] = await Promise.all([loading.cursor(), loading.load()]);
     if (loading !== openShelf()) throw new ExplainedError('You were signed out.');
     overlayWaiting();
-    useNotebook.setState((state) => ({ status: 'ready', entries, everPulled: state.everPulled || cursor !== undefined }));
+    useNotebook.setState((state) => ({
+      status: 'ready',
+      entries,
+      everPulled: state.everPulled || cursor !== undefined,
+    }));
   } catch (error) {
     if (loading === shelf) useNotebook.setState({ status: 'failed' });
     throw error;
