@@ -34,6 +34,10 @@ export function streakOf(runs: readonly Run[], today: Day): Streak {
   };
 }
 
+export function daysRead(runs: readonly Run[]): number {
+  return runs.reduce((total, run) => total + lengthOf(run), 0);
+}
+
 export function nextMilestone(length: number): number | undefined {
   return MILESTONES.find((milestone) => milestone > length);
 }

@@ -1,0 +1,12 @@
+import type { Day } from '@mens-social/core/days';
+import type { Chapter, DailyVerse, ReadOutcome, VerseRead } from '@mens-social/core/reading';
+import { http } from './client';
+
+export const versesApi = {
+  sendReads: async (reads: VerseRead[]): Promise<ReadOutcome> =>
+    (await http.post<ReadOutcome>('/verse/reads', { reads })).data,
+  shownOn: async (date: Day, reference?: string): Promise<DailyVerse> =>
+    (await http.get<DailyVerse>(`/verse/days/${date}`, { params: { reference } })).data,
+  chapter: async (reference: string): Promise<Chapter> =>
+    (await http.get<Chapter>('/verse/chapter', { params: { reference } })).data,
+};
