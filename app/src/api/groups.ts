@@ -1,0 +1,80 @@
+import type {
+  Group,
+  GroupEdit,
+  GroupHabit,
+  GroupHabitEdit,
+  GroupHabitInput,
+  GroupInput,
+  JoinResult,
+  Member,
+  MemberEdit,
+  Suggestion,
+  SuggestionAnswer,
+} from '@mens-social/core/groups';
+import type { Ranking } from '@mens-social/core/ranking';
+import type { Page } from '@mens-social/core/wire';
+import { http } from './client';
+
+export async function fetchGroups(): Promise<Group[]> {
+  return (await http.get<Page<Group>>('/groups')).data.items;
+}
+
+export async function fetchGroup(groupId: string): Promise<Group> {
+  return (await http.get<Group>(`/groups/${groupId}`)).data;
+}
+
+export async function postGroup(input: GroupInput): Promise<Group> {
+  return (await http.post<Group>('/groups', input)).data;
+}
+
+export async function patchGroup(groupId: string, edit: GroupEdit): Promise<Group> {
+  return (await http.patch<Group>(`/groups/${groupId}`, edit)).data;
+}
+
+export async function deleteGroup(groupId: string): Promise<void> {
+  await http.delete(`/groups/${groupId}`);
+}
+
+export async function postNewCode(groupId: string): Promise<Group> {
+  return (await http.post<Group>(`/groups/${groupId}/code`)).data;
+}
+
+export async function postJoin(code: string): Promise<JoinResult> {
+  return (await http.post<JoinResult>('/groups/join', { code })).data;
+}
+
+export async function fetchRanking(groupId: string): Promise<Ranking> {
+  return (await http.get<Ranking>(`/groups/${groupId}/ranking`)).data;
+}
+
+export async function postGroupHabit(groupId: string, input: GroupHabitInput): Promise<GroupHabit> {
+  return (await http.post<GroupHabit>(`/groups/${groupId}/habits`, input)).data;
+}
+
+export async function patchGroupHabit(groupId: string, habitId: string, edit: GroupHabitEdit): Promise<GroupHabit> {
+  return (await http.patch<GroupHabit>(`/groups/${groupId}/habits/${habitId}`, edit)).data;
+}
+
+export async function fetchMembers(groupId: string): Promise<Member[]> {
+  return (await http.get<Page<Member>>(`/groups/${groupId}/members`)).data.items;
+}
+
+export async function patchMember(groupId: string, userId: string, edit: MemberEdit): Promise<Member> {
+  return (await http.patch<Member>(`/groups/${groupId}/members/${userId}`, edit)).data;
+}
+
+export async function deleteMember(groupId: string, userId: string): Promise<void> {
+  await http.delete(`/groups/${groupId}/members/${userId}`);
+}
+
+export async function fetchSuggestions(groupId: string): Promise<Suggestion[]> {
+  return (await http.get<Page<Suggestion>>(`/groups/${groupId}/suggestions`)).data.items;
+}
+
+export async function postSuggestion(groupId: string, input: GroupHabitInput): Promise<Suggestion> {
+  return (await http.post<Suggestion>(`/groups/${groupId}/suggestions`, input)).data;
+}
+
+export async function patchSuggestion(groupId: string, id: string, answer: SuggestionAnswer): Promise<Suggestion> {
+  return (await http.patch<Suggestion>(`/groups/${groupId}/suggestions/${id}`, answer)).data;
+}
