@@ -1,0 +1,3 @@
+import { buildServer, buildWeb } from './builds';
+
+await Promise.all([buildServer(), buildWeb()]);

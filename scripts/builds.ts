@@ -1,0 +1,95 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { EXPO_ENV, root, run } from './commands';
+
+export function filesUnder(path: string): string[] {
+  if (!existsSync(path)) return [];
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
+}
+
+/** Runs `make` unless `output` was already made from these very inputs. */
+async function whenStale(output: string, inputs: string[], make: () => Promise<void>): Promise<void> {
+  const hash = createHash('sha256');
+  for (const file of [...inputs, 'core/src', 'package-lock.json', 'scripts/builds.ts'].flatMap((input) =>
+    filesUnder(join(root, input)),
+  )) {
+    hash.update(relative(root, file)).update(readFileSync(file));
+  }
+  const digest = hash.digest('hex');
+  const stamp = join(root, '.cache', `${output}.stamp`);
+  if (existsSync(join(root, 'dist', output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  for (const folder of ['.cache', 'dist']) mkdirSync(join(root, folder), { recursive: true });
+  rmSync(stamp, { force: true });
+  await make();
+  writeFileSync(stamp, digest);
+}
+
+/** The `mens-social` command: our code in one file, with its dependencies left to npm. */
+export function buildServer(): Promise<void> {
+  return whenStale('cli.js', ['server/src', 'server/content', 'package.json'], async () => {
+    const { build } = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as { dependencies: object };
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['server/src/cli/main.ts'],
+      outfile: 'dist/cli.js',
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: Object.keys(dependencies),
+    });
+  });
+}
+
+/** Exports the app for one platform and returns the folder that holds it. */
+export async function exportApp(platform: 'web' | 'ios' | 'android'): Promise<string> {
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+  await run(`expo export --platform ${platform} --output-dir dist/${platform} ${bytecode}`, {
+    cwd: join(root, 'app'),
+    env: EXPO_ENV,
+    quiet: true,
+  });
+  return join(root, 'app/dist', platform);
+}
+
+async function precompress(file: string): Promise<void> {
+  const content = readFileSync(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const [brotli, gzipped] = await Promise.all([
+    promisify(brotliCompress)(content, { params }),
+    promisify(gzip)(content),
+  ]);
+  writeFileSync(`${file}.br`, brotli);
+  writeFileSync(`${file}.gz`, gzipped);
+}
+
+export function buildWeb(): Promise<void> {
+  const inputs = ['src', 'assets', 'public', 'index.ts', 'App.tsx', 'app.json', 'babel.config.js', 'metro.config.js'];
+  return whenStale(
+    'web',
+    inputs.map((input) => `app/${input}`),
+    async () => {
+      console.error('Building the browser app.');
+      const exported = await exportApp('web');
+      await Promise.all(
+        filesUnder(exported)
+          .filter((file) => /\.(js|css|ttf)$/.test(file))
+          .map(precompress),
+      );
+      rmSync(join(root, 'dist/web'), { recursive: true, force: true });
+      renameSync(exported, join(root, 'dist/web'));
+    },
+  );
+}
+
+/** Hands this process over to the built command, so signals and the exit code are the command's own. */
+export async function becomeCommand(...args: string[]): Promise<void> {
+  process.argv.splice(2, 0, ...args);
+  await import(new URL('../dist/cli.js', import.meta.url).href);
+}

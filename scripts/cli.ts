@@ -1,0 +1,4 @@
+import { becomeCommand, buildServer } from './builds';
+
+await buildServer();
+await becomeCommand();
