@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { serverAddress } from '../platform/address';
-import { appVersion } from '../platform/device';
+import { appVersion, deviceNow } from '../platform/device';
 import { createSignal } from '../utils/signal';
 import { ApiError, toApiError } from './errors';
 
@@ -39,7 +39,7 @@ http.interceptors.request.use(
     request.baseURL = serverAddress();
     request.headers.set({ ...authHeaders(), 'x-app-version': appVersion() }, false);
     request.signal = credentials.requests.signal;
-    sentAt.set(request, Date.now());
+    sentAt.set(request, deviceNow());
     return request;
   },
   null,
@@ -53,7 +53,7 @@ function acceptAnswer(response: AxiosResponse): AxiosResponse {
   if (!headers['x-server-time']) throw toApiError(undefined);
   const cacheable = /max-age=[1-9]/.test(String(headers['cache-control']));
   const began = sentAt.get(config);
-  if (began && !cacheable) serverTimeSeen.emit(Number(headers['x-server-time']), began, Date.now());
+  if (began && !cacheable) serverTimeSeen.emit(Number(headers['x-server-time']), began, deviceNow());
   requestEnded.emit(true);
   return response;
 }

@@ -3,6 +3,9 @@ import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
+/** The device's own clock, which may be wrong. */
+export const deviceNow = (): number => Date.now();
+
 /** The IANA name of the zone that the device's clock is in. */
 export const deviceTimezone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 

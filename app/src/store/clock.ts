@@ -1,7 +1,7 @@
 import { addDays, localDay, localMoment, MINUTE_MS, type Day } from '@mens-social/core/days';
 import { create } from 'zustand';
 import { serverTimeSeen } from '../api/client';
-import { onForeground } from '../platform/device';
+import { deviceNow, onForeground } from '../platform/device';
 import { deviceDisk } from './disk';
 
 /** A correction smaller than this is not worth a write to storage. */
@@ -13,7 +13,7 @@ let savedOffset = 0;
 let lastEdit = 0;
 
 /** The present by the server's clock, as well as this phone knows it. */
-export const correctedNow = (): number => Date.now() + offset;
+export const correctedNow = (): number => deviceNow() + offset;
 
 /** The time of an edit made now. It is later than this phone's last, and than `after`, the version being edited. */
 export function editTime(after = 0): number {
@@ -33,7 +33,7 @@ function correctClock(serverTime: number, sentAt: number, receivedAt: number): v
 }
 
 /** The day on the device's calendar at this instant. */
-export const today = (): Day => localDay(Date.now());
+export const today = (): Day => localDay(deviceNow());
 
 const useCalendar = create(() => ({ today: today() }));
 
@@ -49,7 +49,7 @@ function watchCalendar(): void {
   const day = today();
   if (day !== useCalendar.getState().today) useCalendar.setState({ today: day });
   clearTimeout(nextLook);
-  nextLook = setTimeout(watchCalendar, Math.min(localMoment(addDays(day, 1)).getTime() - Date.now(), MINUTE_MS));
+  nextLook = setTimeout(watchCalendar, Math.min(localMoment(addDays(day, 1)).getTime() - deviceNow(), MINUTE_MS));
 }
 
 export async function startClock(): Promise<void> {
