@@ -1,0 +1,127 @@
+import type {
+  Group,
+  GroupEdit,
+  GroupHabit,
+  GroupHabitEdit,
+  GroupHabitInput,
+  GroupInput,
+  JoinResult,
+  Member,
+  MemberEdit,
+  Suggestion,
+  SuggestionAnswer,
+} from '@mens-social/core/groups';
+import { ApiError } from '../api/errors';
+import * as api from '../api/groups';
+import { newId } from '../platform/ids';
+import { forgetGroup, groupKeys, refreshGroup, storeGroup, updateGroup } from './groups';
+import { queryClient } from './query-client';
+
+/** Waits for a change, and refetches whatever its outcome: a refusal often means that the screen was out of date. */
+async function change<Answer>(
+  groupId: string,
+  request: Promise<Answer>,
+  show: (answer: Answer) => void,
+): Promise<void> {
+  try {
+    show(await request);
+  } finally {
+    void refreshGroup(groupId);
+  }
+}
+
+/** A removal that finds nothing to remove has what it wanted, as when its first answer was lost. */
+async function removal(request: Promise<void>): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.status !== 404) throw error;
+  }
+}
+
+const withItem = <Item extends { id: string }>(items: Item[], item: Item): Item[] =>
+  items.some(({ id }) => id === item.id) ? items.map((old) => (old.id === item.id ? item : old)) : [...items, item];
+
+const contentOf = (group: GroupInput | Group): string =>
+  JSON.stringify([
+    [group.name, group.description ?? '', group.startDate, group.endDate ?? null, group.policy],
+    group.habits.map(({ name, points }) => [name, points]),
+  ]);
+
+/** One form's creation. However often it is submitted, it leaves one group, as he last described it. */
+export function groupCreation(): (input: GroupInput) => Promise<Group> {
+  let id = newId();
+  let attempted = false;
+  return async (input) => {
+    const isRetry = attempted;
+    attempted = true;
+    let group = await api.postGroup({ ...input, id });
+    if (isRetry && contentOf(group) !== contentOf(input)) {
+      // An attempt whose answer was lost did arrive, and he has changed the form since.
+      const outdated = id;
+      await removal(api.deleteGroup(outdated));
+      id = newId();
+      group = await api.postGroup({ ...input, id });
+    }
+    storeGroup(group);
+    void queryClient.invalidateQueries({ queryKey: groupKeys.list });
+    return group;
+  };
+}
+
+export async function joinByCode(code: string): Promise<JoinResult> {
+  const joined = await api.postJoin(code);
+  await refreshGroup(joined.groupId);
+  return joined;
+}
+
+/** Also withdraws a request to join. */
+export async function leaveGroup(groupId: string, userId: string): Promise<void> {
+  await removal(api.deleteMember(groupId, userId));
+  forgetGroup(groupId);
+}
+
+export async function deleteGroup(groupId: string): Promise<void> {
+  await removal(api.deleteGroup(groupId));
+  forgetGroup(groupId);
+}
+
+export const editGroup = (groupId: string, edit: GroupEdit): Promise<void> =>
+  change(groupId, api.patchGroup(groupId, edit), storeGroup);
+
+export const renewCode = (groupId: string): Promise<void> => change(groupId, api.postNewCode(groupId), storeGroup);
+
+const showHabit = (habit: GroupHabit): void =>
+  updateGroup(habit.groupId, (group) => ({ ...group, habits: withItem(group.habits, habit) }));
+
+export const addGroupHabit = (groupId: string, input: GroupHabitInput): Promise<void> =>
+  change(groupId, api.postGroupHabit(groupId, input), showHabit);
+
+export const editGroupHabit = ({ groupId, id }: GroupHabit, edit: GroupHabitEdit): Promise<void> =>
+  change(groupId, api.patchGroupHabit(groupId, id, edit), showHabit);
+
+function showMembers(groupId: string, update: (members: Member[]) => Member[]): void {
+  queryClient.setQueryData<Member[]>(groupKeys.members(groupId), (members) => members && update(members));
+}
+
+export const editMember = (groupId: string, userId: string, edit: MemberEdit): Promise<void> =>
+  change(groupId, api.patchMember(groupId, userId, edit), (edited) =>
+    showMembers(groupId, (members) => members.map((member) => (member.userId === userId ? edited : member))),
+  );
+
+/** Also rejects a request to join. */
+export const removeMember = (groupId: string, userId: string): Promise<void> =>
+  change(groupId, removal(api.deleteMember(groupId, userId)), () =>
+    showMembers(groupId, (members) => members.filter((member) => member.userId !== userId)),
+  );
+
+function showSuggestion(suggestion: Suggestion): void {
+  const key = groupKeys.suggestions(suggestion.groupId);
+  queryClient.setQueryData<Suggestion[]>(key, (suggestions) => suggestions && withItem(suggestions, suggestion));
+}
+
+export const suggestHabit = (groupId: string, input: GroupHabitInput): Promise<void> =>
+  change(groupId, api.postSuggestion(groupId, input), showSuggestion);
+
+export const answerSuggestion = ({ groupId, id }: Suggestion, answer: SuggestionAnswer): Promise<void> =>
+  change(groupId, api.patchSuggestion(groupId, id, answer), showSuggestion);
