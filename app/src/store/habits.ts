@@ -1,0 +1,109 @@
+import type { Day } from '@mens-social/core/days';
+import {
+  TICKS_PER_WRITE,
+  TOO_MANY_HABITS,
+  WRITES_PER_BATCH,
+  type EditHabit,
+  type HabitForm,
+  type HabitRecord,
+  type HabitsPull,
+  type HabitWrite,
+} from '@mens-social/core/habits';
+import { applyHabitWrite, habitState, mergeHabitWrites, writeOfEdit } from '@mens-social/core/habits-merge';
+import { LIMITS } from '@mens-social/core/limits';
+import { toInstant } from '@mens-social/core/wire';
+import { ExplainedError } from '../api/errors';
+import { habitsApi } from '../api/habits';
+import { newId } from '../platform/ids';
+import { editTime, today } from './clock';
+import { confirmHabits, useConfirmedHabits } from './habits-confirmed';
+import { defineWrites } from './outbox';
+import { definePull } from './sync';
+
+const cursor = (): string | undefined => useConfirmedHabits.getState().cursor ?? undefined;
+
+/** A long backlog of ticks goes as several writes. The first carries everything else. */
+function split({ ticks = [], ...rest }: HabitWrite): HabitWrite[] {
+  return Array.from({ length: Math.max(1, Math.ceil(ticks.length / TICKS_PER_WRITE)) }, (_, part) => ({
+    ...(part === 0 ? rest : { id: rest.id }),
+    ticks: ticks.slice(part * TICKS_PER_WRITE, (part + 1) * TICKS_PER_WRITE),
+  }));
+}
+
+/** Each answer holds what changed since the cursor, these writes included, so it is stored just as a pull is. */
+async function send(writes: HabitWrite[]): Promise<Map<string, string>> {
+  const unsent = writes.flatMap(split);
+  const refusals = new Map<string, string>();
+  for (let more = true; more || unsent.length > 0; ) {
+    const answer = await habitsApi.sendBatch({ writes: unsent.splice(0, WRITES_PER_BATCH), cursor: cursor() });
+    for (const { id, message } of answer.refused) if (!refusals.has(id)) refusals.set(id, message);
+    await confirmHabits(answer.changes);
+    more = answer.changes.more;
+  }
+  return refusals;
+}
+
+/** A habit's edits and ticks wait as one write, so a tick can never overtake the habit's creation. */
+export const habitWrites = defineWrites<HabitWrite>({
+  kind: 'habit',
+  record: (write) => write.id,
+  merge: mergeHabitWrites,
+  batchSize: WRITES_PER_BATCH,
+  send,
+});
+
+definePull<HabitsPull>('habits', { cursor, apply: confirmHabits });
+
+/** The habit that he sees: the confirmed one with its waiting write laid over it. */
+export function shownRecord(record: HabitRecord | undefined, write: HabitWrite | undefined): HabitRecord | undefined {
+  if (!write) return record;
+  return write.deletedAt ? undefined : applyHabitWrite(record, write);
+}
+
+export function shownDoneDays(doneDays: ReadonlySet<Day> | undefined, write: HabitWrite | undefined): Set<Day> {
+  const shown = new Set(doneDays);
+  for (const { date, done } of write?.ticks ?? []) {
+    if (done) shown.add(date);
+    else shown.delete(date);
+  }
+  return shown;
+}
+
+/** Every habit that he sees, oldest first. */
+export function shownRecords(
+  records = useConfirmedHabits.getState().records,
+  waiting = habitWrites.waiting(),
+): HabitRecord[] {
+  return [...new Set([...records.keys(), ...waiting.keys()])]
+    .flatMap((id) => shownRecord(records.get(id), waiting.get(id)?.payload) ?? [])
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.id.localeCompare(b.id));
+}
+
+/** The time of a write to this habit: now, and after the version that he is looking at. */
+function writeTime(id: string): string {
+  const record = shownRecord(useConfirmedHabits.getState().records.get(id), habitWrites.waiting().get(id)?.payload);
+  if (!record) throw new ExplainedError('This habit was deleted on another device.');
+  return toInstant(editTime(Date.parse(habitState(record).updatedAt)));
+}
+
+export async function addHabit(form: HabitForm): Promise<string> {
+  if (shownRecords().length >= LIMITS.habitsPerUser) throw new ExplainedError(TOO_MANY_HABITS);
+  const id = newId();
+  const createdAt = toInstant(editTime());
+  await habitWrites.add({ ...writeOfEdit(id, form, createdAt, today()), createdAt });
+  return id;
+}
+
+/** Give only the fields that he changed: the others may have newer values on another device. */
+export async function editHabit(id: string, edit: EditHabit): Promise<void> {
+  await habitWrites.add(writeOfEdit(id, edit, writeTime(id), today()));
+}
+
+export async function deleteHabit(id: string): Promise<void> {
+  await habitWrites.add({ id, deletedAt: writeTime(id) });
+}
+
+export async function tickHabit(id: string, date: Day, done: boolean): Promise<void> {
+  if (date > today()) throw new ExplainedError('That day has not come yet.');
+  await habitWrites.add({ id, ticks: [{ date, done, at: writeTime(id) }] });
+}
