@@ -1,5 +1,5 @@
 import type { DailyVerse } from '@mens-social/core/reading';
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { checkDraft, COLUMNS, type Column, type Draft } from './draft';
 import { orderShownBy, type DateOrder } from './written-date';
@@ -31,7 +31,6 @@ export interface Sheet {
   problems: string[];
 }
 
-const LENIENT: Options = { relax_column_count: true, ltrim: true };
 const nameOf = (cell: string): string => cell.replaceAll('"', '').trim().toLowerCase();
 
 function findHeader(lines: string[]): Header | string {
@@ -56,9 +55,9 @@ function rowsBelow(header: Header, lines: string[]): Row[] | string {
   let line = header.line + 1;
   try {
     parse(lines.slice(header.line).join('\n'), {
-      ...LENIENT,
       delimiter: header.delimiter,
-      relax_quotes: true,
+      relax_column_count: true,
+      trim: true,
       on_record: (cells, read) => {
         if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
         line = header.line + read.lines + 1;
@@ -66,8 +65,9 @@ function rowsBelow(header: Header, lines: string[]): Row[] | string {
       },
     });
   } catch (error) {
-    if (error instanceof CsvError) return `Line ${line}: A quotation mark opens a cell and does not close it.`;
-    throw error;
+    if (!(error instanceof CsvError)) throw error;
+    // Reading on past a stray mark could swallow whole rows into one cell.
+    return `Line ${line}: A quotation mark is out of place. Put the whole cell in quotes, and double those inside it.`;
   }
   return rows.filter(({ cells }) => header.names.some((name, index) => name !== nameOf(cells[index] ?? '')));
 }

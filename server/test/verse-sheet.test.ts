@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readSheet, writeSheet } from '../src/verses/sheet';
+import { readDate } from '../src/verses/written-date';
+
+const clean = 'date,reference,reflection\n2027-03-04,Psalm 23:1,"Rest, then work."\n2027-03-25,John 11:35,He wept.\n';
+const datesOf = (csv, order?) => readSheet(csv, order).verses.map(({ date }) => date);
+const sheetWithDates = (...dates) => `date,reference,reflection\n${dates.map((d) => `${d},John 11:35,Go.`).join('\n')}`;
+
+test.each([
+  ['Windows line ends', clean.replaceAll('\n', '\r\n')],
+  [
+    'semicolons',
+    'sep=;\ndate;reference;reflection\n04.03.2027;ps 23:1;Rest, then work.\n25.03.2027;Jn 11:35;He wept.\n',
+  ],
+  [
+    'tabs, with the columns moved and one added',
+    'Reflection\tAuthor\tDATE\tReference\nRest, then work.\tJo\t4 Mar 2027\tPsalm 23:1\nHe wept.\t\tMarch 25, 2027\tJohn 11:35',
+  ],
+  ['a title and blank rows', `March "verses",,\n\n${clean.replace('\n', '\n,,\n\n')},,\n`],
+  ['spaces around cells', clean.replace('date,reference,', ' Date , Reference , ').replace(',"', ', "')],
+])('a sheet with %s reads as the clean one', (_, csv) => {
+  expect(readSheet(clean).verses).toHaveLength(2);
+  expect(readSheet(csv)).toEqual(readSheet(clean));
+});
+
+test.each([
+  '2027/1/6',
+  '20270106',
+  '06-Jan-27',
+  '6th of January 2027',
+  'Wed, Jan. 6, 2027',
+  '2027-01-06 00:00:00',
+  '2027-01-06T00:00:00.000Z',
+])('%s is the 6th of January', (written) => {
+  expect(readDate(written)).toBe('2027-01-06');
+});
+
+test('03/04/2027 is ambiguous until the file or an option settles it', () => {
+  expect(readSheet(sheetWithDates('03/04/2027')).problems).toEqual([
+    expect.stringMatching(/^Line 2: .*ambiguous.*2027-04-03 or 2027-03-04.*--date-order/),
+  ]);
+  expect(datesOf(sheetWithDates('03/04/2027'), 'mdy')).toEqual(['2027-03-04']);
+  expect(datesOf(sheetWithDates('03/04/2027', '13/04/2027'))).toEqual(['2027-04-03', '2027-04-13']);
+  expect(datesOf(sheetWithDates('03/04/2027', '04/13/2027'))).toEqual(['2027-03-04', '2027-04-13']);
+  expect(readSheet(sheetWithDates('03/04/2027', '13/04/2027', '04/14/2027')).problems).toHaveLength(1);
+  expect(readSheet(sheetWithDates('04/13/2027'), 'dmy').problems).toEqual([expect.stringContaining('order dmy')]);
+});
+
+test('every bad row is named by its line and its cause', () => {
+  const { problems } = readSheet(
+    [
+      'Verses for March',
+      'date,reference,reflection,text,translation',
+      '2027-03-01,John 11:35,"Two\r\nlines."',
+      '2027-02-30,John 3:16-99,Fine.',
+      '',
+      '2027-03-01,John 3:16,Again.',
+      '2027-03-02,John 3:16,',
+      '2027-03-03,John 3:16,Fine.,For God so loved',
+      '2027-03-04,John 3:16,Fine.,,KJV',
+      '2027-03-05,John 3:16,One,two,three,four',
+    ].join('\r\n'),
+  );
+  expect(problems).toEqual(
+    [
+      /^Line 5: "2027-02-30" is not a real date/,
+      /^Line 5: John 3 ends at verse 36/,
+      /^Line 7: 2027-03-01 is already on line 3/,
+      /^Line 8: The reflection cannot be empty/,
+      /^Line 9: The text needs the name of its translation/,
+      /^Line 10: Only the WEB can be looked up/,
+      /^Line 11: The row has more cells than the header/,
+    ].map((pattern) => expect.stringMatching(pattern)),
+  );
+});
+
+test.each([
+  ['', 'No header row'],
+  ['date,verse,reflection\n', 'Line 1: The header has no column named reference'],
+  ['date,reference,reflection,Date\n', 'two columns named date'],
+  [`${clean}2027-04-01,John 3:16,"Open\n2027-04-02,John 3:17,Next.\n`, 'Line 4: A quotation mark'],
+  [`${clean}2027-04-01,John 3:16,"Open\n2027-04-02,John 3:17,"Next, please."\n`, 'Line 4: A quotation mark'],
+])('a broken file is refused with its cause (%#)', (csv, cause) => {
+  expect(readSheet(csv).problems).toEqual([expect.stringContaining(cause)]);
+});
+
+test('what is exported reads back unchanged, and no cell begins a formula', () => {
+  const writing = fc
+    .string({ unit: fc.constantFrom(...'=+-@\'",;\t\n aé'), minLength: 1 })
+    .map((text) => text.trim())
+    .filter(Boolean);
+  fc.assert(
+    fc.property(writing, writing, writing, (reflection, text, translation) => {
+      const verses = [{ date: '2027-03-04', reference: 'John 3:16a', reflection, text, translation }];
+      expect(readSheet(writeSheet(verses).slice(1))).toEqual({ verses, problems: [] });
+    }),
+    { seed: 3, numRuns: 200 },
+  );
+  const formulas = { date: '2027-03-04', reference: 'John 3:16', reflection: '=1+1', text: '@A1', translation: '-2' };
+  expect(writeSheet([formulas])).toContain(`2027-03-04,John 3:16,'=1+1,'@A1,'-2`);
+});
