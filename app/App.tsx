@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { Standstill } from './src/components/States';
+import { Navigation } from './src/navigation/Navigation';
+import { useAccount } from './src/store/account';
+import { queryClient } from './src/store/query-client';
+import { startApp } from './src/store/start';
+import { colors, sizes } from './src/theme';
+import { fontFiles } from './src/theme/font-files';
+import { PageStyle } from './src/theme/PageStyle';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const accountKnown = useAccount((account) => account.status !== 'loading');
+  const problem = useAccount((account) => account.problem);
+  const ready = (accountKnown || Boolean(problem)) && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void startApp();
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <PageStyle />
+      <StatusBar style="light" />
+      <View style={styles.column}>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary>
+              {ready &&
+                (accountKnown ? <Navigation /> : <Standstill title="One moment" message={problem ?? undefined} />)}
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
+  },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space, type ColorName } from '../theme';
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  icon?: Icon;
+  /** Without it the chip is a small tag that cannot be pressed. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  selected?: boolean;
+  role?: 'button' | 'checkbox' | 'radio';
+  tone?: 'gold';
+  'aria-label'?: string;
+}
+
+/** A browser wants a toggle button "pressed"; phones know only "selected". */
+const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+export function Chip({ label, icon: Glyph, selected, role = 'button', tone, ...rest }: Props): ReactElement {
+  const ink: ColorName = selected ? 'onGold' : (tone ?? 'secondary');
+  const content = (
+    <>
+      {Glyph && <Glyph size={14} color={colors[ink]} />}
+      <Text variant={rest.onPress || tone ? 'smallStrong' : 'caption'} color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </>
+  );
+  if (!rest.onPress) return <View style={[styles.pill, styles.tag, tone && styles.gold]}>{content}</View>;
+
+  const state = { [role === 'button' ? BUTTON_STATE : 'aria-checked']: selected };
+  return (
+    <Touchable role={role} pressScale={0.94} {...state} {...rest} style={styles.target}>
+      <View style={[styles.pill, styles.choice, selected && styles.selected]}>{content}</View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.md + space.xs,
+    borderWidth: 1,
+  },
+  tag: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderColor: colors.hairline,
+    backgroundColor: colors.violetTint,
+  },
+  gold: { paddingVertical: space.xs, borderColor: colors.goldEdgeStrong, backgroundColor: colors.dock },
+  choice: { minHeight: 36, paddingHorizontal: 14, borderColor: colors.goldEdgeStrong, backgroundColor: colors.card },
+  selected: { borderColor: colors.gold, backgroundColor: colors.gold },
+  label: { flexShrink: 1 },
+});

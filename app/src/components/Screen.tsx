@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { sizes, space } from '../theme';
+
+interface Props {
+  header?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** Off when the content is a list that scrolls itself; pad that list with `useContentPadding`. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** The gutter, and enough room at the foot for the last row to clear the tab bar and a floating button. */
+export function useContentPadding({ floating = false } = {}): { paddingHorizontal: number; paddingBottom: number } {
+  const paddingBottom = useBottomClearance() + space.lg + (floating ? sizes.control + space.sm : 0);
+  return { paddingHorizontal: space.gutter, paddingBottom };
+}
+
+export function Screen({ header, footer, floating, scroll = true, scrollRef, children }: Props): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const padding = useContentPadding({ floating: Boolean(floating) });
+  // An iOS scroll view makes room for the keyboard itself, and brings the caret into view. Everything else is padded,
+  // Android included: an edge-to-edge window is not resized.
+  const scrollAvoids = Platform.OS === 'ios' && scroll && !footer;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!scrollAvoids}
+      // The keyboard covers the home bar, so the footer's room for that bar is given back.
+      keyboardVerticalOffset={footer ? -clearance : 0}
+      style={[styles.fill, { paddingTop: top }]}
+    >
+      {header && <View style={styles.header}>{header}</View>}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          automaticallyAdjustKeyboardInsets={scrollAvoids}
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          contentContainerStyle={[styles.content, padding, !header && styles.headless, !!footer && styles.footed]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && <View style={[styles.footer, { paddingBottom: clearance + space.md }]}>{footer}</View>}
+      {floating}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.sm },
+  headless: { paddingTop: space.md },
+  footed: { paddingBottom: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
+});

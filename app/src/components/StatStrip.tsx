@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../theme';
+import { Card } from './Card';
+import { Text } from './Text';
+
+export function StatStrip({ stats }: { stats: { label: string; value: string | number }[] }): ReactElement {
+  return (
+    <Card style={styles.strip}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.stat, index > 0 && styles.divided]}
+        >
+          <Text variant="figure" color={index === 0 ? 'gold' : 'text'} align="center">
+            {value}
+          </Text>
+          <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', paddingHorizontal: 0 },
+  stat: { flex: 1, paddingHorizontal: space.xs },
+  divided: { borderLeftWidth: 1, borderColor: colors.hairline },
+});

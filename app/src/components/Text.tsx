@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { colors, typography, type ColorName, type TextVariant } from '../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+const GOLDEN: TextVariant[] = ['overline', 'flourish'];
+
+/** Type that is already large grows less with the system's text size, so that a word still fits a line. */
+const GROWTH: Partial<Record<TextVariant, number>> = { hero: 1.2, display: 1.3, figure: 1.4, title: 1.5 };
+
+export function Text({ variant = 'body', color, align, style, ...rest }: Props): ReactElement {
+  const ink = colors[color ?? (GOLDEN.includes(variant) ? 'gold' : 'text')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={GROWTH[variant]}
+      {...rest}
+      style={[typography[variant], { color: ink, textAlign: align }, style]}
+    />
+  );
+}

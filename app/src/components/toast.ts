@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+interface ToastOptions {
+  tone?: 'success' | 'error' | 'info';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ shown?: ToastOptions & { message: string } }>(() => ({}));
+
+/** Says something in passing, in place of whatever was being said. */
+export function toast(message: string, options: ToastOptions = {}): void {
+  useToast.setState({ shown: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToast.setState({ shown: undefined });
+}

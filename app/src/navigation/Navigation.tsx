@@ -1,0 +1,62 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Backdrop } from '../components/backdrop/Backdrop';
+import { dialog, useQuestions } from '../components/dialog';
+import { DialogHost } from '../components/DialogHost';
+import { hideToast } from '../components/toast';
+import { ToastHost } from '../components/ToastHost';
+import { useAccount } from '../store/account';
+import { colors } from '../theme';
+import { navigationRef, runWaitingMoves } from './ref';
+import { RootStack } from './RootStack';
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.gold, text: colors.text, background: 'transparent' },
+};
+
+/** Every other screen dims the backdrop. */
+const UNDER_OPEN_SKY: (string | undefined)[] = ['Welcome', 'Today'];
+
+/** Screens are not mirrored into the browser's address, whose paths belong to the API. */
+export function Navigation(): ReactElement {
+  const [dimmed, setDimmed] = useState(false);
+  const asking = useQuestions((open) => open.length > 0);
+
+  // Nothing that was said to one account stays on screen for the next.
+  useEffect(
+    () =>
+      useAccount.subscribe((account, before) => {
+        if (before.status !== 'signedIn' || account.status === 'signedIn') return;
+        dialog.dismissAll();
+        hideToast();
+      }),
+    [],
+  );
+
+  const followRoute = (): void => {
+    setDimmed(!UNDER_OPEN_SKY.includes(navigationRef.getCurrentRoute()?.name));
+    runWaitingMoves();
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={followRoute}
+      onStateChange={followRoute}
+    >
+      <Backdrop dimmed={dimmed} />
+      <View role="main" aria-hidden={asking && Platform.OS === 'android'} collapsable={false} style={{ flex: 1 }}>
+        <BottomSheetModalProvider>
+          <RootStack />
+        </BottomSheetModalProvider>
+      </View>
+      <DialogHost />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

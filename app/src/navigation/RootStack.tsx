@@ -1,0 +1,66 @@
+import { createStackNavigator, type StackCardStyleInterpolator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { Animated, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { authScreens } from '../screens/auth/routes';
+import { feedScreens } from '../screens/feed/routes';
+import { groupsScreens } from '../screens/groups/routes';
+import { useGroupLinks } from '../screens/groups/useGroupLinks';
+import { habitsScreens } from '../screens/habits/routes';
+import { notebookScreens } from '../screens/notebook/routes';
+import { profileScreens } from '../screens/profile/routes';
+import { todayScreens } from '../screens/today/routes';
+import { useAccount } from '../store/account';
+import { Tabs } from './Tabs';
+import type { RootRoutes } from './types';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+const memberScreens = {
+  Tabs,
+  ...todayScreens,
+  ...notebookScreens,
+  ...habitsScreens,
+  ...groupsScreens,
+  ...feedScreens,
+  ...profileScreens,
+};
+
+/** Screens are transparent, so the one beneath must fade away as the new one slides in. */
+const slideOver: StackCardStyleInterpolator = ({ current, next, layouts: { screen } }) => {
+  const position = next ? Animated.add(current.progress, next.progress) : current.progress;
+  return {
+    cardStyle: {
+      opacity: position.interpolate({ inputRange: [0, 0.6, 1, 1.6, 2], outputRange: [0, 1, 1, 0, 0] }),
+      transform: [
+        {
+          translateX: position.interpolate({
+            inputRange: [0, 1, 2],
+            outputRange: [screen.width, 0, -screen.width / 3],
+          }),
+        },
+      ],
+    },
+  };
+};
+
+export function RootStack(): ReactElement {
+  const signedIn = useAccount((account) => account.status === 'signedIn');
+  const still = useReducedMotion() || Platform.OS === 'web';
+  useGroupLinks();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        headerMode: 'float',
+        cardOverlayEnabled: false,
+        ...(still ? { animation: 'none' } : { animation: 'slide_from_right', cardStyleInterpolator: slideOver }),
+      }}
+    >
+      {Object.entries(signedIn ? memberScreens : authScreens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name as keyof RootRoutes} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SlidingMarker } from '../components/SlidingMarker';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useTabBarLift } from '../hooks/useBottomClearance';
+import { colors, fonts, radius, sizes, space } from '../theme';
+
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  return (
+    <View style={[styles.bar, { bottom: useTabBarLift() }]}>
+      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+      <View style={styles.glass}>
+        <View role="tablist" style={styles.tabs}>
+          <SlidingMarker index={state.index} count={state.routes.length} style={styles.capsule} />
+          {state.routes.map(({ key, name }, index) => {
+            const focused = index === state.index;
+            const ink = focused ? 'gold' : 'secondary';
+            const open = (): void => {
+              const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              if (!focused && !event.defaultPrevented) navigation.navigate(name);
+            };
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={focused}
+                pressScale={0.92}
+                onPress={open}
+                style={styles.tab}
+              >
+                {descriptors[key]?.options.tabBarIcon?.({ focused, color: colors[ink], size: sizes.icon })}
+                <Text
+                  color={ink}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.label}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: sizes.tabBarInset,
+    right: sizes.tabBarInset,
+    height: sizes.tabBar,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+  glass: {
+    flex: 1,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.goldEdge,
+    borderTopColor: colors.edge,
+    backgroundColor: colors.dock,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  capsule: { borderWidth: 1, borderColor: colors.goldEdgeStrong, backgroundColor: colors.goldTint },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
+  label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+});

@@ -1,0 +1,4 @@
+/** Only the browser has a page to style. */
+export function PageStyle(): null {
+  return null;
+}
