@@ -34,7 +34,7 @@ function split({ ticks = [], ...rest }: HabitWrite): HabitWrite[] {
 async function send(writes: HabitWrite[]): Promise<Map<string, string>> {
   const unsent = writes.flatMap(split);
   const refusals = new Map<string, string>();
-  for (let more = true; more || unsent.length > 0; ) {
+  for (let more = true; more || unsent.length > 0;) {
     const answer = await habitsApi.sendBatch({ writes: unsent.splice(0, WRITES_PER_BATCH), cursor: cursor() });
     for (const { id, message } of answer.refused) if (!refusals.has(id)) refusals.set(id, message);
     await confirmHabits(answer.changes);
@@ -94,9 +94,16 @@ export async function addHabit(form: HabitForm): Promise<string> {
   return id;
 }
 
-/** Give only the fields that he changed: the others may have newer values on another device. */
 export async function editHabit(id: string, edit: EditHabit): Promise<void> {
   await habitWrites.add(writeOfEdit(id, edit, writeTime(id), today()));
+}
+
+/** Saves only what he changed in the form: the rest may have newer values from another device. */
+export function reviseHabit(id: string, before: HabitForm, after: HabitForm): Promise<void> {
+  return editHabit(id, {
+    name: after.name === before.name ? undefined : after.name,
+    weekdays: after.weekdays.join() === before.weekdays.join() ? undefined : after.weekdays,
+  });
 }
 
 export async function deleteHabit(id: string): Promise<void> {

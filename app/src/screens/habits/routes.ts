@@ -1,10 +1,12 @@
 import type { Screens } from '../../navigation/types';
+import { HabitDetailScreen } from './HabitDetailScreen';
+import { HabitFormScreen } from './HabitFormScreen';
 
 export type HabitsRoutes = {
   HabitDetail: { habitId: string };
   HabitForm: { habitId?: string } | undefined;
 };
 
-export const habitsScreens: Screens<HabitsRoutes> = {};
+export const habitsScreens: Screens<HabitsRoutes> = { HabitDetail: HabitDetailScreen, HabitForm: HabitFormScreen };
 
-export { Screen as HabitsTab } from '../../components/Screen';
+export { HabitsScreen as HabitsTab } from './HabitsScreen';

@@ -1,0 +1,107 @@
+import { isDueOn } from '@mens-social/core/habits-streak';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { MonthCalendar } from '../../components/MonthCalendar';
+import { Row, RowGroup } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { StatStrip } from '../../components/StatStrip';
+import { Text } from '../../components/Text';
+import { useHabit } from '../../hooks/useHabits';
+import type { ScreenProps } from '../../navigation/types';
+import { useToday } from '../../store/clock';
+import { habitWrites } from '../../store/habits';
+import { space } from '../../theme';
+import { askToDelete, setArchived, toggleDay } from './habit-actions';
+import { describeWeekdays } from './weekdays';
+
+export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetail'>): ReactNode {
+  const { habitId } = route.params;
+  const today = useToday();
+  const habit = useHabit(habitId);
+
+  if (!habit) {
+    return (
+      <Screen header={<BackHeader title="Habit" />}>
+        <EmptyState
+          icon={CalendarX}
+          title="This habit is gone"
+          action={{ label: 'Back to habits', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const { archived, streak, doneDays } = habit;
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={habit.name}
+          subtitle={archived ? 'Archived' : describeWeekdays(habit.weekdays)}
+          action={
+            <IconButton
+              icon={Pencil}
+              label="Edit habit"
+              onPress={() => navigation.navigate('HabitForm', { habitId })}
+            />
+          }
+        />
+      }
+    >
+      {habit.refusal && (
+        <Card style={styles.refusal}>
+          <FormError message={`Not saved. ${habit.refusal}`} />
+          <Button label="Try again" variant="outlined" compact onPress={() => habitWrites.retry(habitId)} />
+          <Button label="Discard the change" variant="text" compact onPress={() => void habitWrites.discard(habitId)} />
+        </Card>
+      )}
+      <StatStrip
+        stats={[
+          { label: 'Current streak', value: streak.current },
+          { label: 'Best streak', value: streak.best },
+          { label: 'Days done', value: doneDays.size },
+        ]}
+      />
+      <MonthCalendar
+        today={today}
+        isFilled={(day) => doneDays.has(day)}
+        isDimmed={(day) => !isDueOn(habit.record, day)}
+        onPressDay={archived ? undefined : (day) => void toggleDay(habit, day)}
+      />
+      <Text variant="small" color="secondary" align="center">
+        {archived
+          ? 'The streak is frozen until you restore this habit.'
+          : 'Tap a day to mark it. Only due days add to the streak.'}
+      </Text>
+      <RowGroup>
+        <Row
+          label={archived ? 'Restore habit' : 'Archive habit'}
+          detail={archived ? undefined : 'Keeps the calendar and freezes the streak'}
+          icon={archived ? ArchiveRestore : Archive}
+          onPress={() => void setArchived(habit, !archived)}
+        />
+        <Row
+          label="Delete habit"
+          icon={Trash}
+          danger
+          onPress={() => void askToDelete(habit).then((gone) => gone && navigation.goBack())}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  refusal: { gap: space.sm },
+});

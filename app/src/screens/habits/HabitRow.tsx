@@ -1,0 +1,58 @@
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { CheckMark } from '../../components/CheckRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useHabit } from '../../hooks/useHabits';
+import { useToday } from '../../store/clock';
+import { sizes, space } from '../../theme';
+import { toggleDay } from './habit-actions';
+import { describeWeekdays } from './weekdays';
+
+type Props = { habitId: string };
+
+export function HabitRow({ habitId }: Props): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const habit = useHabit(habitId);
+  if (!habit) return null;
+  const { name, streak, archived } = habit;
+  const done = habit.doneDays.has(today);
+  return (
+    <Card style={styles.card}>
+      {!archived && (
+        <Touchable
+          role="checkbox"
+          aria-label={`${name}, done today`}
+          aria-checked={done}
+          onPress={() => void toggleDay(habit, today)}
+          style={styles.check}
+        >
+          <CheckMark checked={done} />
+        </Touchable>
+      )}
+      <Touchable
+        onPress={() => navigation.navigate('HabitDetail', { habitId })}
+        style={[styles.summary, archived && styles.alone]}
+      >
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="smallStrong" color={streak.current > 0 && !archived ? 'gold' : 'secondary'}>
+          Streak {countOf(streak.current, 'day')} · Best {streak.best}
+        </Text>
+        <Text variant="caption" color={habit.refusal ? 'error' : 'muted'}>
+          {habit.refusal ? 'A change was not saved. Tap to see why.' : describeWeekdays(habit.weekdays)}
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, gap: 0 },
+  check: { width: sizes.control + space.sm, alignItems: 'center', justifyContent: 'center' },
+  summary: { flex: 1, paddingVertical: space.md, paddingRight: space.md },
+  alone: { paddingLeft: space.gutter },
+});
