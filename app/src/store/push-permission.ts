@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+import { push } from '../platform/push';
+import type { PushPermission } from '../platform/push-channel';
+import { createAccountStore } from './persisted';
+
+/** Undefined until it has first been read from the system. */
+export const usePushPermission = create<{ permission?: PushPermission }>(() => ({}));
+
+/** What he did with the offer of reminders that follows his first read. */
+export const useInvitation = createAccountStore<{ answer: 'asked' | 'declined' | null }>('push-invitation', {
+  answer: null,
+});
+
+/** He can change it in the system's settings at any time, so it is read afresh. */
+export async function checkPermission(): Promise<PushPermission> {
+  const reported = await push.permission();
+  // After a first refusal Android reports just what it did before it had asked.
+  const refusedOnce = reported === 'undecided' && push.needsPermission && useInvitation.getState().answer === 'asked';
+  const permission = refusedOnce ? 'denied' : reported;
+  if (permission !== usePushPermission.getState().permission) usePushPermission.setState({ permission });
+  return permission;
+}
+
+export async function askPermission(): Promise<void> {
+  await push.registerToken();
+  await Promise.allSettled([useInvitation.save({ answer: 'asked' })]);
+  await checkPermission();
+}
+
+export async function declineInvitation(): Promise<void> {
+  await Promise.allSettled([useInvitation.save({ answer: 'declined' })]);
+}
+
+export const canNotify = (permission: PushPermission): boolean => permission === 'granted' || !push.needsPermission;
