@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { notificationSchema } from './notifications';
+import { instantSchema, isStorable, pullPositionSchema, textSchema } from './wire';
+
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 15;
+
+export const displayNameSchema = textSchema('Display name', LIMITS.displayName);
+
+const NOT_AN_EMAIL = 'Enter your email address, such as name@example.com.';
+
+export const emailSchema = z
+  .string(NOT_AN_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.email, { error: 'That email address is too long.', abort: true })
+  .regex(z.regexes.html5Email, { error: NOT_AN_EMAIL, abort: true })
+  .regex(/@.+\./, NOT_AN_EMAIL);
+
+/** A password that he already has. Passwords are never trimmed. */
+export const passwordSchema = z
+  .string('Enter your password.')
+  .min(1, { error: 'Enter your password.', abort: true })
+  .refine((text) => [...text].length <= LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters.`)
+  .refine(isStorable, 'The password has a character that cannot be stored.');
+
+export const newPasswordSchema = passwordSchema.refine(
+  (text) => [...text].length >= LIMITS.passwordMin,
+  `The password needs at least ${LIMITS.passwordMin} characters.`,
+);
+
+export const UNKNOWN_TIMEZONE = 'Use a timezone name such as Europe/London.';
+
+/** Only the shape: the server, which has the list of zones, checks that it exists. */
+export const timezoneSchema = z.string(UNKNOWN_TIMEZONE).regex(/^[\w+:/-]{1,64}$/, UNKNOWN_TIMEZONE);
+
+const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
+
+export const resetCodeSchema = z
+  .string(NOT_A_CODE)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), NOT_A_CODE);
+
+export const userSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  email: z.string(),
+  photoKey: z.string().nullable(),
+  /** Relative to the server, and needs the bearer token. */
+  photoUrl: z.string().nullable(),
+  timezone: z.string(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+/** The answer of `POST /auth/signup`, `/auth/login` and `/auth/reset`. */
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const signUpSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+  timezone: timezoneSchema.optional(),
+});
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const forgotSchema = z.object({ email: emailSchema });
+
+/** The same for every address. `sendsMail` is false on a server with no mail service, and `message` then says whom to ask. */
+export const forgotAnswerSchema = z.object({ message: z.string(), sendsMail: z.boolean() });
+export type ForgotAnswer = z.infer<typeof forgotAnswerSchema>;
+
+export const resetSchema = z.object({ email: emailSchema, code: resetCodeSchema, password: newPasswordSchema });
+export type Reset = z.infer<typeof resetSchema>;
+
+/** `PATCH /me` */
+export const profileEditSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  timezone: timezoneSchema.optional(),
+  photoKey: z
+    .string()
+    .regex(/^[\w.-]{1,100}$/, 'That photo key is not valid.')
+    .nullish(),
+});
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
+
+/** `PUT /me/email` */
+export const emailChangeSchema = z.object({ email: emailSchema, password: passwordSchema });
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+/** `PUT /me/password` */
+export const passwordChangeSchema = z.object({ currentPassword: passwordSchema, password: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+/** `DELETE /me` */
+export const accountDeletionSchema = z.object({ password: passwordSchema, eraseComments: z.boolean().optional() });
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
+
+export const userSettingsSchema = z.object({
+  verseReminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time written as HH:mm, such as 07:00.'),
+  verseReminderOn: z.boolean(),
+  nudgesOn: z.boolean(),
+  groupReminderOn: z.boolean(),
+  milestoneOn: z.boolean(),
+  /** Sharpens, comments, join requests and approvals. */
+  socialOn: z.boolean(),
+});
+export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export const DEFAULT_USER_SETTINGS: UserSettings = {
+  verseReminderTime: '07:00',
+  verseReminderOn: true,
+  nudgesOn: true,
+  groupReminderOn: true,
+  milestoneOn: true,
+  socialOn: true,
+};
+
+/** `PATCH /me/settings`. Each field keeps its own edit time, and its latest edit wins. */
+export const settingsEditSchema = userSettingsSchema.partial().extend({ updatedAt: instantSchema.optional() });
+export type SettingsEdit = z.infer<typeof settingsEditSchema>;
+
+/** Small enough to come whole in every pull. `notifications` is the waiting inbox, oldest first. */
+export const accountPullSchema = pullPositionSchema.extend({
+  user: userSchema,
+  settings: userSettingsSchema,
+  notifications: z.array(notificationSchema),
+});
+export type AccountPull = z.infer<typeof accountPullSchema>;

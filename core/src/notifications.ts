@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idSchema } from './wire';
+
+export const INBOX_PAGE = 50;
+
+export const notificationKindSchema = z.enum(['sharpen', 'comment', 'join_request', 'join_approved', 'milestone']);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+/** A server event that waits in a man's inbox. The ids say which screen a tap opens. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  kind: notificationKindSchema,
+  title: z.string(),
+  body: z.string(),
+  groupId: z.string().nullable(),
+  checkInId: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type InboxItem = z.infer<typeof notificationSchema>;
+
+/** `POST /notifications/ack` takes items out of the inbox, and answers with those that were still there. */
+export const acknowledgementSchema = z.object({
+  ids: z.array(idSchema).max(INBOX_PAGE, `Acknowledge at most ${INBOX_PAGE} notifications at a time.`),
+});
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

@@ -1,0 +1,16 @@
+import type { AccountPull } from '@mens-social/core/accounts';
+import type { Context } from '../context';
+import { listInbox } from '../notifications/inbox';
+import type { SignedInUser } from './sessions';
+import { loadUserSettings } from './user-settings';
+import { loadUser, presentUser } from './users';
+
+/** Always the whole section, so its cursor never moves. */
+export async function pullAccount(ctx: Context, { id }: SignedInUser): Promise<AccountPull> {
+  const [user, settings, inbox] = await Promise.all([
+    loadUser(ctx.db, id),
+    loadUserSettings(ctx.db, id),
+    listInbox(ctx, id),
+  ]);
+  return { user: presentUser(user), settings, notifications: inbox.items.reverse(), cursor: '0', more: false };
+}

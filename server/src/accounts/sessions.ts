@@ -1,0 +1,100 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
+import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import type { Trx } from '../db/database';
+import { signedOut } from '../errors';
+import { sessionRoom } from '../realtime/realtime';
+
+export const IDLE_LIMIT_MS = 90 * DAY_MS;
+const LAST_SEEN_STEP_MS = HOUR_MS;
+const HASHES_PER_QUERY = 1000;
+
+export interface SignedInUser {
+  id: string;
+  displayName: string;
+  timezone: string;
+  photoKey: string | null;
+  createdAt: number;
+  /** Names the session that made this request. */
+  tokenHash: string;
+}
+
+const hashToken = (token: string): string => hash('sha256', token, 'base64url');
+
+const findSession = compileOnce((db, values: { tokenHash: string; idleSince: number }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt'])
+    .where('tokenHash', '=', values.tokenHash)
+    .where('lastSeenAt', '>', values.idleSince)
+    .where('suspendedAt', 'is', null),
+);
+
+export async function authenticate(ctx: Context, token: string): Promise<SignedInUser> {
+  const now = ctx.now();
+  const tokenHash = hashToken(token);
+  const [user] = await findSession(ctx.db, { tokenHash, idleSince: now - IDLE_LIMIT_MS });
+  if (!user) throw signedOut();
+  // In the background, so that a read neither waits for the disk nor fails when it is full.
+  if (now - user.lastSeenAt > LAST_SEEN_STEP_MS)
+    ctx.jobs.inBackground('last seen', () =>
+      ctx.write((trx) =>
+        trx.updateTable('sessions').set({ lastSeenAt: now }).where('tokenHash', '=', tokenHash).execute(),
+      ),
+    );
+  return user;
+}
+
+/** Those of `tokenHashes` that `authenticate` would still accept. */
+export async function liveTokenHashes(ctx: Context, tokenHashes: string[]): Promise<Set<string>> {
+  const live = new Set<string>();
+  for (let start = 0; start < tokenHashes.length; start += HASHES_PER_QUERY) {
+    const sessions = await ctx.db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select('tokenHash')
+      .where('tokenHash', 'in', tokenHashes.slice(start, start + HASHES_PER_QUERY))
+      .where('lastSeenAt', '>', ctx.now() - IDLE_LIMIT_MS)
+      .where('suspendedAt', 'is', null)
+      .execute();
+    for (const { tokenHash } of sessions) live.add(tokenHash);
+  }
+  return live;
+}
+
+/** Returns the token, of which only the hash is kept. */
+export async function startSession(ctx: Context, trx: Trx, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const now = ctx.now();
+  await trx
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, createdAt: now, lastSeenAt: now })
+    .execute();
+  return token;
+}
+
+/** Ends his sessions and their sockets: all, `only` one, or all `except` one, named by its token's hash. */
+export async function endSessions(
+  ctx: Context,
+  trx: Trx,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  let sessions = trx.deleteFrom('sessions').where('userId', '=', userId);
+  if (only) sessions = sessions.where('tokenHash', '=', only);
+  if (except) sessions = sessions.where('tokenHash', '!=', except);
+  for (const { tokenHash } of await sessions.returning('tokenHash').execute())
+    trx.afterCommit(() => ctx.realtime.disconnect(sessionRoom(tokenHash)));
+}
+
+/** A suspended man is signed out everywhere and cannot sign in. His data stays. */
+export async function setSuspended(ctx: Context, trx: Trx, userId: string, suspended: boolean): Promise<void> {
+  await trx
+    .updateTable('users')
+    .set({ suspendedAt: suspended ? ctx.now() : null })
+    .where('id', '=', userId)
+    .execute();
+  if (suspended) await endSessions(ctx, trx, userId);
+}

@@ -1,0 +1,29 @@
+import type { UserSettings } from '@mens-social/core/accounts';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    displayName: string;
+    timezone: string;
+    photoKey: string | null;
+    revision: Generated<number>;
+    suspendedAt: number | null;
+    createdAt: number;
+  };
+  sessions: { tokenHash: string; userId: string; createdAt: number; lastSeenAt: number };
+  /** Where he has signed in from. Strangers' guesses elsewhere do not keep him out there. */
+  knownNetworks: { userId: string; networkHash: string; lastSeenAt: number };
+  /** The code is made when its mail is sent, and `mailDueAt` is set until then. */
+  passwordResets: {
+    userId: string;
+    codeHash: string | null;
+    triesLeft: number;
+    expiresAt: number;
+    mailDueAt: number | null;
+  };
+  /** One row for each setting that he has changed. */
+  userSettings: { userId: string; name: keyof UserSettings; json: string; editedAt: number };
+}

@@ -1,0 +1,37 @@
+import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts';
+import type { User } from '@mens-social/core/accounts';
+import { toInstant } from '@mens-social/core/wire';
+import type { Selectable } from 'kysely';
+import { compileOnce } from '../db/compile-once';
+import type { Db } from '../db/database';
+import { invalid, RefusalError, signedOut } from '../errors';
+import { isKnownZone } from '../zones';
+import type { AccountTables } from './tables';
+
+export type UserRow = Selectable<AccountTables['users']>;
+
+/** As he sees himself. Other members are never sent this, for it has his email. */
+export function presentUser({ id, displayName, email, photoKey, timezone, createdAt }: UserRow): User {
+  const photoUrl = photoKey && `/media/${photoKey}`;
+  return { id, displayName, email, photoKey, photoUrl, timezone, createdAt: toInstant(createdAt) };
+}
+
+const userById = compileOnce((db, { id }: { id: string }) => db.selectFrom('users').selectAll().where('id', '=', id));
+
+export async function loadUser(db: Db, id: string): Promise<UserRow> {
+  const [user] = await userById(db, { id });
+  if (!user) throw signedOut();
+  return user;
+}
+
+export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function checkTimezone(timezone: string | undefined): void {
+  if (timezone !== undefined && !isKnownZone(timezone)) throw invalid(UNKNOWN_TIMEZONE);
+}
+
+export function emailTaken(): RefusalError {
+  return new RefusalError(409, 'email_taken', 'That email already has an account.');
+}

@@ -1,0 +1,1 @@
+export type CheckInTables = Record<never, never>;

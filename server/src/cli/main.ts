@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { OperatorError, RefusalError } from '../errors';
+import { printable } from './output';
+import { addReportCommands } from './reports';
+import { addServeCommand } from './serve';
+import { addVerseCommands } from './verses';
+
+const program = new Command('mens-social')
+  .description("The server of Christian Men's Social, and the editor's commands.")
+  .version(version)
+  .showHelpAfterError('Add --help to see how it is used.');
+
+for (const addCommands of [addServeCommand, addVerseCommands, addReportCommands]) addCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof RefusalError)) throw error;
+  console.error(error.message.split('\n').map(printable).join('\n'));
+  process.exitCode = 1;
+}

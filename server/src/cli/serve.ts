@@ -1,0 +1,70 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Command } from 'commander';
+import { errorCode, OperatorError } from '../errors';
+import type { App } from '../http/app-type';
+import type { ServerOptions } from '../server';
+import { readSettings } from '../settings';
+import type { Settings } from '../settings';
+
+/** How long requests in flight get to finish at a shutdown. */
+const DRAIN_MS = 10_000;
+
+function explainListenError(error: unknown, { host, port }: Settings): unknown {
+  const code = errorCode(error);
+  if (code === 'EADDRINUSE') return new OperatorError(`Port ${port} is already in use. Set PORT to another number.`);
+  if (code === 'EACCES') return new OperatorError(`This user may not open port ${port}. Set PORT to 1024 or above.`);
+  if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN'].includes(code))
+    return new OperatorError(`HOST ${host} is not an address of this machine.`);
+  return error;
+}
+
+function closeOnSignal(app: App): void {
+  let closing = false;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => {
+      // A launcher passes on the Ctrl-C that the terminal has already sent.
+      if (closing) return;
+      closing = true;
+      setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+      void app.close().then(() => process.exit());
+    });
+}
+
+/** Serves until a signal ends it, and returns the address to open. */
+export async function listen(options: ServerOptions): Promise<string> {
+  const { buildServer } = await import('../server');
+  const { host, port, publicUrl } = options.settings;
+  const { app } = await buildServer({ webRoot: fileURLToPath(new URL('web', import.meta.url)), ...options });
+  try {
+    // Fastify's own announcement would repeat ours as a log entry.
+    const { level } = app.log;
+    await app.ready();
+    app.log.level = 'silent';
+    await app.listen({ host, port });
+    app.log.level = level;
+  } catch (error) {
+    await app.close();
+    throw explainListenError(error, options.settings);
+  }
+  closeOnSignal(app);
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  const local = `http://${name}:${(app.server.address() as AddressInfo).port}`;
+  return publicUrl ? `${local} (public address ${publicUrl})` : local;
+}
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('run the server: the API, realtime events and the browser build, on one port')
+    .action(async () => {
+      const settings = readSettings(process.env);
+      console.log(`Christian Men's Social is running at ${await listen({ settings })}`);
+      console.log(settings.databaseUrl ? 'Data is kept in PostgreSQL.' : `Data is kept in ${settings.dataDir}`);
+      if (!settings.smtpUrl)
+        console.log(
+          `SMTP_URL is not set, so password-reset emails are saved in ${join(settings.dataDir, 'mail')} for you to pass on.`,
+        );
+    });
+}

@@ -1,0 +1,53 @@
+import type { Database, Db, Trx } from './db/database';
+import { Jobs } from './jobs';
+import type { Log } from './log';
+import { Realtime } from './realtime/realtime';
+import type { Settings } from './settings';
+
+/** What every service works with. */
+export interface Context {
+  /** For reading. Inside `write`, read through its `trx` instead. */
+  db: Db;
+  /**
+   * The only way to change data: atomic, and on disk when it resolves. Other writes wait for `work`, so it awaits
+   * nothing but `trx` and starts no other write. It may run twice, so its side effects go in `trx.afterCommit`.
+   */
+  write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  now(): number;
+  settings: Settings;
+  log: Log;
+  database: Database;
+  realtime: Realtime;
+  jobs: Jobs;
+}
+
+export function createContext(parts: Pick<Context, 'database' | 'settings' | 'log' | 'now'>): Context {
+  const { database, log, now } = parts;
+  const realtime = new Realtime();
+
+  async function write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    const effects: (() => unknown)[] = [];
+    const hinted = new Set<string>();
+    const result = await database.transact((db) => {
+      effects.length = 0;
+      hinted.clear();
+      return work(
+        Object.assign(db, {
+          afterCommit: (effect: () => unknown) => void effects.push(effect),
+          hintSync: (userId: string) => void hinted.add(userId),
+        }),
+      );
+    });
+    for (const userId of hinted) realtime.emitToUser(userId, 'sync');
+    for (const effect of effects) {
+      try {
+        await effect();
+      } catch (err) {
+        log.error({ err }, 'A step after a commit failed');
+      }
+    }
+    return result;
+  }
+
+  return { ...parts, db: database.reader, write, realtime, jobs: new Jobs({ write, now, log }) };
+}

@@ -1,0 +1,26 @@
+import type { Kysely } from 'kysely';
+import type { Pool } from 'pg';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** The handle inside `ctx.write`. It is a `Db` too, so a query can take either. */
+export type Trx = Db & {
+  /** Runs once the write is durable, and never if it is undone. The write waits for it, and only logs its failure. */
+  afterCommit(effect: () => unknown): void;
+  /** Tells that man's open phones to pull, after the commit. */
+  hintSync(userId: string): void;
+};
+
+/** What differs between SQLite and PostgreSQL. */
+export interface Database {
+  /** Sees committed data only. */
+  reader: Db;
+  /** Runs `work` atomically, and resolves when it is on disk. `work` may be run again after a deadlock. */
+  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Overwrites what the files still hold of deleted rows, where the database allows it. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+  /** PostgreSQL only. */
+  pool?: Pool;
+}

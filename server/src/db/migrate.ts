@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Kysely } from 'kysely';
+import { OperatorError } from '../errors';
+import type { Database } from './database';
+import { up as accounts } from './migrations/001-accounts';
+import { up as verses } from './migrations/002-verses';
+import { up as notes } from './migrations/003-notes';
+import { up as habits } from './migrations/004-habits';
+import { up as media } from './migrations/005-media';
+import { up as groups } from './migrations/006-groups';
+import { up as checkIns } from './migrations/007-checkins';
+import { up as moderation } from './migrations/008-moderation';
+
+/** Append only: a migration's number is its place here, and released databases have recorded it. */
+const MIGRATIONS = [accounts, verses, notes, habits, media, groups, checkIns, moderation];
+
+/** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
+export async function migrate(database: Database): Promise<void> {
+  await database.transact(async (db) => {
+    if (database.pool) await sql`select pg_advisory_xact_lock(hashtext('mens-social migrations'))`.execute(db);
+    await db.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('number', 'integer', (column) => column.primaryKey())
+      .execute();
+
+    const applied = (await db.selectFrom('migrations').select('number').execute()).length;
+    if (applied > MIGRATIONS.length)
+      throw new OperatorError('This database was written by a newer release. Upgrade the server to open it.');
+
+    for (const [index, up] of MIGRATIONS.entries()) {
+      if (index < applied) continue;
+      await up(db as unknown as Kysely<unknown>);
+      await db
+        .insertInto('migrations')
+        .values({ number: index + 1 })
+        .execute();
+    }
+  });
+}

@@ -1,0 +1,81 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Db } from './database';
+import { GroupCommit } from './group-commit';
+
+export const IN_MEMORY = ':memory:';
+
+function connect(file: string): Sqlite.Database {
+  const connection = new Sqlite(file, { timeout: 10_000 });
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+    'temp_store = MEMORY',
+    'mmap_size = 1073741824',
+  ])
+    connection.pragma(pragma);
+  return connection;
+}
+
+/** Kysely's own SQLite driver prepares every statement anew and queues every query behind a lock. */
+function queryBuilder(connection: Sqlite.Database, beforeQuery?: () => void): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
+  const unsupported = (): never => {
+    throw new Error('Transactions go through ctx.write, and results are not streamed.');
+  };
+  const session: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      beforeQuery?.();
+      const statement = statements.memo(sql);
+      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+    streamQuery: unsupported,
+  };
+  const nothing = async (): Promise<void> => {};
+  const driver: Driver = {
+    init: nothing,
+    acquireConnection: async () => session,
+    releaseConnection: nothing,
+    beginTransaction: unsupported,
+    commitTransaction: unsupported,
+    rollbackTransaction: unsupported,
+    destroy: nothing,
+  };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+/** Reads have a connection of their own, so they never see a write that may yet be undone. */
+export function openSqlite(file: string): Database {
+  const writing = connect(file);
+  // No second connection can reach a memory database. A batch that awaits only queries lets no read in between.
+  const reading = file === IN_MEMORY ? writing : connect(file);
+  if (reading !== writing) reading.pragma('query_only = ON');
+
+  const commits = new GroupCommit(writing);
+  const writer = queryBuilder(writing, () => {
+    if (!writing.inTransaction) throw new Error('The transaction has ended.');
+  });
+
+  return {
+    reader: queryBuilder(reading),
+    transact: (work) => commits.run(() => work(writer)),
+    scrub: () => commits.betweenBatches(() => writing.pragma('wal_checkpoint(TRUNCATE)')),
+    close: () =>
+      commits.betweenBatches(() => {
+        reading.close();
+        writing.close();
+      }),
+  };
+}

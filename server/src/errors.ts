@@ -1,0 +1,32 @@
+/** A request that the server declines. The message is shown to the member as it stands. */
+export class RefusalError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** For what is missing and for what he may not see, which must look the same: `notFound('That note')`. */
+export function notFound(what: string): RefusalError {
+  return new RefusalError(404, 'not_found', `${what} was not found.`);
+}
+
+export function invalid(message: string): RefusalError {
+  return new RefusalError(400, 'invalid', message);
+}
+
+/** The only 401: the app answers it by returning to Welcome. */
+export function signedOut(): RefusalError {
+  return new RefusalError(401, 'unauthorized', 'Please sign in again.');
+}
+
+/** A mistake in a setting or command, which the command line prints as its message alone. */
+export class OperatorError extends Error {}
+
+/** The `code` that Node and the database drivers put on their errors. */
+export function errorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}

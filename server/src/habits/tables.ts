@@ -1,0 +1,1 @@
+export type HabitTables = Record<never, never>;

@@ -1,0 +1,33 @@
+import { authenticate } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { App } from './app-type';
+
+/** Every other route needs a token. */
+const PUBLIC_ROUTES = new Set([
+  '/auth/signup',
+  '/auth/login',
+  '/auth/forgot',
+  '/auth/reset',
+  '/health',
+  '/openapi.json',
+  '/privacy',
+  // The browser build.
+  '/',
+  '/*',
+  '/join/:code',
+]);
+
+export const isPublic = (route: string): boolean => PUBLIC_ROUTES.has(route);
+
+/** Runs before a body is read, so a stranger cannot make the server take one in. */
+export function guardRoutes(app: App, ctx: Context): void {
+  app.decorateRequest('user');
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('x-server-time', ctx.now());
+    reply.header('x-content-type-options', 'nosniff');
+    const route = request.routeOptions.url;
+    if (route === undefined || isPublic(route)) return;
+    reply.header('cache-control', 'no-store');
+    request.user = await authenticate(ctx, /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+  });
+}

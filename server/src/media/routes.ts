@@ -1,0 +1,6 @@
+import type { Context } from '../context';
+import type { App } from '../http/app-type';
+
+export function mediaRoutes(app: App, ctx: Context): void {
+  void [app, ctx];
+}

@@ -1,0 +1,106 @@
+import compress from '@fastify/compress';
+import { HOUR_MS } from '@mens-social/core/days';
+import Fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { authRoutes } from './accounts/auth-routes';
+import { checkInRoutes } from './checkins/routes';
+import { createContext } from './context';
+import type { Context } from './context';
+import { openDatabase } from './db/open';
+import { notFound } from './errors';
+import { groupRoutes } from './groups/routes';
+import { habitRoutes } from './habits/routes';
+import type { App } from './http/app-type';
+import { guardRoutes } from './http/guard';
+import { describeApi } from './http/openapi';
+import { pageRoutes } from './http/pages';
+import { sendRefusal } from './http/refusals';
+import { applySchemas } from './http/schemas';
+import { logOptions } from './log';
+import type { LogSink } from './log';
+import { mediaRoutes } from './media/routes';
+import { moderationRoutes } from './moderation/routes';
+import { noteRoutes } from './notes/routes';
+import { notificationRoutes } from './notifications/routes';
+import { attachRealtime } from './realtime/attach';
+import type { Settings } from './settings';
+import { syncRoutes } from './sync/routes';
+import { sweepThrottles } from './throttle';
+import { verseRoutes } from './verses/routes';
+
+export interface ServerOptions {
+  settings: Settings;
+  now?: () => number;
+  /** The folder of the browser build. */
+  webRoot?: string;
+  /** Standard output unless given. */
+  logSink?: LogSink;
+  checkResponses?: boolean;
+}
+
+export interface BuiltServer {
+  app: App;
+  ctx: Context;
+}
+
+function healthRoutes(app: App, ctx: Context): void {
+  const response = { 200: z.object({ ok: z.boolean() }) };
+  app.get('/health', { schema: { summary: 'Answers while the database does', response } }, async () => {
+    await ctx.db.selectFrom('migrations').select('number').limit(1).execute();
+    return { ok: true };
+  });
+}
+
+/** Each adds its routes, socket listeners and jobs. */
+const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
+  healthRoutes,
+  authRoutes,
+  notificationRoutes,
+  verseRoutes,
+  noteRoutes,
+  habitRoutes,
+  mediaRoutes,
+  groupRoutes,
+  checkInRoutes,
+  moderationRoutes,
+  syncRoutes,
+];
+
+/** Opens and migrates the database and assembles the server. `app.listen` starts it, and `app.close` ends all of it. */
+export async function buildServer(options: ServerOptions): Promise<BuiltServer> {
+  const { settings, now = Date.now } = options;
+  const app = Fastify({
+    logger: logOptions(settings.logLevel, options.logSink),
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: 120_000,
+    return503OnClosing: false,
+    frameworkErrors: sendRefusal,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  const database = await openDatabase(settings, app.log);
+  const ctx = createContext({ database, settings, now, log: app.log });
+  app.addHook('onListen', async () => ctx.jobs.start());
+  app.addHook('onClose', async () => {
+    await ctx.jobs.stop();
+    await database.close();
+  });
+  ctx.jobs.every('throttles', HOUR_MS, () => sweepThrottles(ctx));
+
+  applySchemas(app, options.checkResponses ?? false);
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler((request, reply) => sendRefusal(notFound('That address'), request, reply));
+  guardRoutes(app, ctx);
+  attachRealtime(app, ctx);
+  await describeApi(app);
+
+  await app.register(async (api) => {
+    // A page of a feed is quicker to send than to compress. A first sync or an export is not.
+    await api.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
+    for (const addFeature of FEATURES) await api.register(async (scope: App) => addFeature(scope, ctx));
+  });
+  await app.register((scope: App) => pageRoutes(scope, ctx, options.webRoot));
+  return { app, ctx };
+}

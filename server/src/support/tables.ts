@@ -1,0 +1,5 @@
+import type { Ticket } from '@mens-social/core/support';
+
+export interface SupportTables {
+  tickets: Omit<Ticket, 'createdAt'> & { createdAt: number };
+}

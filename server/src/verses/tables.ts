@@ -1,0 +1,1 @@
+export type VerseTables = Record<never, never>;
