@@ -32,7 +32,6 @@ export function Button({
   const ink = INK[variant];
   return (
     <Touchable
-      aria-label={label}
       aria-busy={busy}
       {...rest}
       onPress={busy ? undefined : onPress}

@@ -1,5 +1,5 @@
 import { textLength } from '@mens-social/core/text';
-import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, typography } from '../theme';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
@@ -15,6 +15,8 @@ export interface FieldProps extends Omit<TextInputProps, 'maxLength'> {
   trailing?: ReactNode;
   /** A bottom sheet needs its own input to follow the keyboard. */
   input?: ComponentType<TextInputProps>;
+  /** The field that the keyboard's return key moves on to. */
+  next?: RefObject<TextInput | null>;
   ref?: Ref<TextInput>;
 }
 
@@ -25,6 +27,7 @@ export function Field({
   limit,
   trailing,
   input: Input = TextInput,
+  next,
   placeholder,
   onFocus,
   onBlur,
@@ -52,6 +55,8 @@ export function Field({
         selectionColor={colors.gold}
         placeholder={focused ? placeholder : undefined}
         placeholderTextColor={colors.muted}
+        {...(next && { enterKeyHint: 'next', blurOnSubmit: false })}
+        onSubmitEditing={() => next?.current?.focus()}
         {...rest}
         onFocus={(event) => {
           setFocused(true);

@@ -26,6 +26,12 @@ const memberScreens = {
   ...profileScreens,
 };
 
+/** A screen about another check-in or group is another screen, so a notification never re-points a half-filled one. */
+function subjectOf({ params }: { params?: object }): string | undefined {
+  const { checkInId, groupId }: { checkInId?: string; groupId?: string } = params ?? {};
+  return checkInId ?? groupId;
+}
+
 /** Screens are transparent, so the one beneath must fade away as the new one slides in. */
 const slideOver: StackCardStyleInterpolator = ({ current, next, layouts: { screen } }) => {
   const position = next ? Animated.add(current.progress, next.progress) : current.progress;
@@ -59,7 +65,12 @@ export function RootStack(): ReactElement {
       }}
     >
       {Object.entries(signedIn ? memberScreens : authScreens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name as keyof RootRoutes} component={component as ComponentType} />
+        <Stack.Screen
+          key={name}
+          name={name as keyof RootRoutes}
+          component={component as ComponentType}
+          getId={subjectOf}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -1,0 +1,30 @@
+import type {
+  AccountDeletion,
+  EmailChange,
+  ForgotAnswer,
+  PasswordChange,
+  ProfileEdit,
+  Reset,
+  Session,
+  SignIn,
+  SignUp,
+  User,
+} from '@mens-social/core/accounts';
+import { MINUTE_MS } from '@mens-social/core/days';
+import { http } from './client';
+
+/** Years of notes and check-ins take longer to gather or erase than any other call. */
+const WHOLE_ACCOUNT = { timeout: 2 * MINUTE_MS };
+
+export const accountsApi = {
+  signUp: async (body: SignUp): Promise<Session> => (await http.post<Session>('/auth/signup', body)).data,
+  signIn: async (body: SignIn): Promise<Session> => (await http.post<Session>('/auth/login', body)).data,
+  forgot: async (email: string): Promise<ForgotAnswer> =>
+    (await http.post<ForgotAnswer>('/auth/forgot', { email })).data,
+  reset: async (body: Reset): Promise<Session> => (await http.post<Session>('/auth/reset', body)).data,
+  editProfile: async (body: ProfileEdit): Promise<User> => (await http.patch<User>('/me', body)).data,
+  changeEmail: async (body: EmailChange): Promise<User> => (await http.put<User>('/me/email', body)).data,
+  changePassword: (body: PasswordChange): Promise<unknown> => http.put('/me/password', body),
+  exportData: async (): Promise<unknown> => (await http.get<unknown>('/me/export', WHOLE_ACCOUNT)).data,
+  erase: (data: AccountDeletion): Promise<unknown> => http.delete('/me', { ...WHOLE_ACCOUNT, data }),
+};

@@ -1,0 +1,38 @@
+import { forgotSchema } from '@mens-social/core/accounts';
+import type { ReactElement } from 'react';
+import { accountsApi } from '../../api/accounts';
+import { EmailField } from '../../components/AccountFields';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>): ReactElement {
+  const form = useForm({
+    schema: forgotSchema,
+    initial: { email: route.params.email },
+    submit: async ({ email }) => {
+      const { message } = await accountsApi.forgot(email);
+      navigation.navigate('ResetPassword', { email, notice: message });
+    },
+  });
+
+  return (
+    <Screen header={<BackHeader title="Forgot password" />}>
+      <Text color="secondary">
+        It happens. Enter the email of your account, and ask for a code to set a new password.
+      </Text>
+      <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
+      <FormError message={form.error} />
+      <Button label="Send code" busy={form.busy} onPress={form.submit} />
+      <Button
+        variant="text"
+        label="I already have a code"
+        onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { signInSchema, signUpSchema, type SignIn, type SignUp } from '@mens-social/core/accounts';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { EmailField, NameField, PasswordField } from '../../components/AccountFields';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormError } from '../../components/FormError';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/types';
+import { openPrivacyAndTerms } from '../../platform/privacy-page';
+import { useInviteCode } from '../../store/invite';
+import { signIn, signUp } from '../../store/sign-in';
+import { space } from '../../theme';
+import { Masthead } from './Masthead';
+
+const MODES = [
+  { value: 'in', label: 'Sign in' },
+  { value: 'up', label: 'Sign up' },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const [mode, setMode] = useState<'in' | 'up'>('in');
+  const joining = mode === 'up';
+  const invited = useInviteCode() !== null;
+  const email = useRef<TextInput>(null);
+  const password = useRef<TextInput>(null);
+
+  // One form serves both modes, so that switching keeps what was typed.
+  const form = useForm<SignUp, SignUp | SignIn>({
+    schema: joining ? signUpSchema : signInSchema,
+    initial: { displayName: '', email: '', password: '' },
+    submit: (details) => ('displayName' in details ? signUp(details) : signIn(details)),
+    fieldOfCode: { email_taken: 'email' },
+  });
+
+  const switchMode = (next: typeof mode): void => {
+    setMode(next);
+    form.reset(form.values);
+  };
+
+  return (
+    <Screen>
+      <Masthead />
+      <Card style={styles.card}>
+        <Segmented role="tab" label="Account" options={MODES} value={mode} onChange={switchMode} />
+        {invited && (
+          <Text variant="small" color="secondary" align="center">
+            You are invited to a group. Sign in or sign up, and the invitation opens next.
+          </Text>
+        )}
+        {joining && <NameField {...form.field('displayName')} next={email} />}
+        <EmailField ref={email} {...form.field('email')} next={password} />
+        <PasswordField
+          ref={password}
+          fresh={joining}
+          {...form.field('password')}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        {!joining && (
+          <Button
+            variant="text"
+            label="Forgot password"
+            style={styles.forgot}
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+          />
+        )}
+        <FormError message={form.error} />
+        <Button label={joining ? 'Create account' : 'Sign in'} busy={form.busy} onPress={form.submit} />
+      </Card>
+      {joining && (
+        <Text variant="small" color="secondary" align="center" style={styles.consent}>
+          By creating an account you agree to our
+        </Text>
+      )}
+      <Button variant="text" role="link" label="Privacy and Terms" style={styles.terms} onPress={openPrivacyAndTerms} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.gutter },
+  forgot: { alignSelf: 'flex-end', marginVertical: -space.sm, marginRight: -space.sm },
+  consent: { marginBottom: -space.lg },
+  terms: { alignSelf: 'center' },
+});
