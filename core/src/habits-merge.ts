@@ -65,3 +65,8 @@ export function habitState({ name, weekdays, archived }: HabitRecord): HabitStat
     updatedAt: [...weekdays, ...archived].reduce((latest, { at }) => (at > latest ? at : latest), name.at),
   };
 }
+
+/** The order in which habits are listed: oldest first. */
+export function byAge(a: HabitRecord, b: HabitRecord): number {
+  return Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.id.localeCompare(b.id);
+}

@@ -1,4 +1,4 @@
-import type { Settings } from './accounts';
+import type { UserSettings } from './accounts';
 import { isWithinChallenge, type Challenge } from './challenge';
 import { addDays, localDay, localMoment, type Day } from './days';
 
@@ -26,7 +26,7 @@ export interface ReminderGroup extends Challenge {
 }
 
 export interface ReminderFacts {
-  settings: Pick<Settings, 'verseReminderTime' | 'verseReminderOn' | 'nudgesOn' | 'groupReminderOn'>;
+  settings: Pick<UserSettings, 'verseReminderTime' | 'verseReminderOn' | 'nudgesOn' | 'groupReminderOn'>;
   hasRead(day: Day): boolean;
   groups: ReminderGroup[];
 }

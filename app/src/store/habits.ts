@@ -9,7 +9,7 @@ import {
   type HabitsPull,
   type HabitWrite,
 } from '@mens-social/core/habits';
-import { applyHabitWrite, habitState, mergeHabitWrites, writeOfEdit } from '@mens-social/core/habits-merge';
+import { applyHabitWrite, byAge, habitState, mergeHabitWrites, writeOfEdit } from '@mens-social/core/habits-merge';
 import { LIMITS } from '@mens-social/core/limits';
 import { toInstant } from '@mens-social/core/wire';
 import { ExplainedError } from '../api/errors';
@@ -76,7 +76,7 @@ export function shownRecords(
 ): HabitRecord[] {
   return [...new Set([...records.keys(), ...waiting.keys()])]
     .flatMap((id) => shownRecord(records.get(id), waiting.get(id)?.payload) ?? [])
-    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.id.localeCompare(b.id));
+    .sort(byAge);
 }
 
 /** The time of a write to this habit: now, and after the version that he is looking at. */

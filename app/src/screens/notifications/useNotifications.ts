@@ -1,1 +1,28 @@
-export function useNotifications(): void {}
+import { useEffect } from 'react';
+import { navigationRef, whenSignedIn } from '../../navigation/ref';
+import { push } from '../../platform/push';
+import type { Notice } from '../../platform/push-channel';
+import { watchNotifications } from '../../store/notifications';
+
+/** A thread or group that has gone since says so on its own screen. */
+function openScreenOf({ kind, groupId, checkInId }: Notice): void {
+  const tab = (screen: 'Today' | 'Groups'): void => navigationRef.navigate('Tabs', { screen }, { pop: true });
+  switch (kind) {
+    case 'sharpen':
+    case 'comment':
+      return checkInId ? navigationRef.navigate('Thread', { checkInId }) : tab('Groups');
+    case 'join_request':
+      return groupId ? navigationRef.navigate('GroupSettings', { groupId }) : tab('Groups');
+    case 'join_approved':
+    case 'check_in':
+      return groupId ? navigationRef.navigate('GroupFeed', { groupId }) : tab('Groups');
+    default:
+      return tab('Today');
+  }
+}
+
+/** While he is signed in: keeps his reminders current, and opens the screen of a notification that he taps. */
+export function useNotifications(): void {
+  useEffect(watchNotifications, []);
+  useEffect(() => push.onOpen((notice) => whenSignedIn(() => openScreenOf(notice))), []);
+}

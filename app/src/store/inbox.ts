@@ -1,0 +1,26 @@
+import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
+import { push } from '../platform/push';
+import { createAccountStore } from './persisted';
+import { useSettings } from './settings';
+
+const REMEMBERED = 4 * INBOX_PAGE;
+
+/** An item stays in the inbox until its acknowledgement gets through, so the phone remembers what it has shown. */
+const useReplayed = createAccountStore<{ ids: string[] }>('replayed-events', { ids: [] });
+
+/** The server applies his toggles too, but may not yet know of one that he has just switched off. */
+function isWanted({ kind }: InboxItem): boolean {
+  const { milestoneOn, socialOn } = useSettings.getState();
+  return kind === 'milestone' ? milestoneOn : socialOn;
+}
+
+/** Shows each server event once as a local notification, if he allows it. */
+export async function replayEvents(items: InboxItem[], allowed: boolean): Promise<void> {
+  for (const item of items) {
+    const { kind, id, title, body, groupId, checkInId } = item;
+    const { ids } = useReplayed.getState();
+    if (ids.includes(id)) continue;
+    if (allowed && isWanted(item)) await push.schedule(kind, null, { id, title, body, groupId, checkInId });
+    await Promise.allSettled([useReplayed.save({ ids: [...ids, id].slice(-REMEMBERED) })]);
+  }
+}

@@ -1,0 +1,104 @@
+import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
+import { notificationsApi } from '../api/notifications';
+import { allowBackgroundWork, defineBackgroundWork } from '../platform/background';
+import { onForeground } from '../platform/device';
+import { push } from '../platform/push';
+import { createQueue } from '../utils/queue';
+import { useAccount } from './account';
+import { eventsPulled } from './account-pull';
+import { checkInWrites } from './checkins';
+import { onNewDay } from './clock';
+import { groupsQuery } from './groups';
+import { replayEvents } from './inbox';
+import { canNotify, checkPermission, usePushPermission } from './push-permission';
+import { queryClient } from './query-client';
+import { onReadsChange } from './reading';
+import { reconcileReminders } from './reminders';
+import { withinSession } from './session';
+import { useSettings } from './settings';
+import { startApp } from './start';
+import { syncNow } from './sync';
+
+// All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.
+const inTurn = createQueue();
+const isSignedIn = (): boolean => useAccount.getState().status === 'signedIn';
+
+/** Never rejects: whatever fails is done again at the next change, pull or return to the app. */
+async function whileSignedIn(job: () => Promise<void>): Promise<void> {
+  await Promise.allSettled([withinSession(inTurn(async () => (isSignedIn() ? job() : undefined)))]);
+}
+
+/** The one fetch of his groups in this launch. Only the 19:00 reminder needs it, and no screen waits for it. */
+let groupsFetch: Promise<void> | undefined;
+let nextRefresh: Promise<void> | undefined;
+
+async function refresh(): Promise<void> {
+  const allowed = canNotify(await checkPermission());
+  if (!isSignedIn()) return;
+  if (allowed && useSettings.getState().groupReminderOn) groupsFetch ??= queryClient.prefetchQuery(groupsQuery);
+  await reconcileReminders(allowed);
+}
+
+/** Any number of calls share the one refresh that has yet to begin. */
+function refreshReminders(): Promise<void> {
+  return (nextRefresh ??= inTurn(async () => (nextRefresh = undefined)).then(() => whileSignedIn(refresh)));
+}
+
+let acknowledging: Promise<unknown> = Promise.resolve();
+
+function acknowledge(items: InboxItem[]): void {
+  const sent = notificationsApi.acknowledge(items.map(({ id }) => id));
+  acknowledging = Promise.allSettled([sent.then(() => (items.length === INBOX_PAGE ? syncNow() : undefined))]);
+}
+
+eventsPulled.on((items) => {
+  void whileSignedIn(async () => {
+    const permission = await checkPermission();
+    // Until he has been asked, events wait on the server.
+    if (permission === 'undecided' && !canNotify(permission)) return;
+    await replayEvents(items, canNotify(permission));
+    acknowledge(items);
+    if (items.some(({ kind }) => kind === 'join_approved'))
+      void queryClient.prefetchQuery({ ...groupsQuery, staleTime: 0 });
+  });
+});
+
+useAccount.subscribe(({ status }, before) => {
+  if (status === before.status || status === 'loading') return;
+  groupsFetch = undefined;
+  const signedIn = status === 'signedIn';
+  void inTurn(() => Promise.allSettled([allowBackgroundWork(signedIn), signedIn || push.clear()]));
+});
+
+defineBackgroundWork(async () => {
+  await startApp();
+  if (!isSignedIn()) return;
+  await syncNow();
+  groupsFetch = undefined;
+  await refreshReminders();
+  await Promise.all([groupsFetch, acknowledging]);
+  await refreshReminders();
+});
+
+/** Keeps the reminders in step with what he does, until the returned function is called. */
+export function watchNotifications(): () => void {
+  const stops = [
+    onForeground(refreshReminders),
+    onNewDay(refreshReminders),
+    onReadsChange(refreshReminders),
+    push.onReceive(refreshReminders),
+    useSettings.subscribe(refreshReminders),
+    checkInWrites.subscribe(refreshReminders),
+    // The pull reports a new timezone, and the user comes back with it.
+    useAccount.subscribe(refreshReminders),
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.queryKey[0] === groupsQuery.queryKey[0]) void refreshReminders();
+    }),
+    usePushPermission.subscribe(({ permission }, before) => {
+      void refreshReminders();
+      if (permission === 'granted' && before.permission) void syncNow();
+    }),
+  ];
+  void refreshReminders();
+  return () => stops.forEach((stop) => stop());
+}

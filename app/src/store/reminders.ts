@@ -1,0 +1,74 @@
+import { addDays, localDay, type Day } from '@mens-social/core/days';
+import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders';
+import { deviceNow } from '../platform/device';
+import { push } from '../platform/push';
+import type { Notice } from '../platform/push-channel';
+import { checkInWrites } from './checkins';
+import { groupsQuery } from './groups';
+import { createAccountStore } from './persisted';
+import { queryClient } from './query-client';
+import { isDayRead } from './reading';
+import { useSettings } from './settings';
+
+interface ReminderLog {
+  /** When each pending reminder is due, by id. The system does not say what went off while the app was closed. */
+  scheduled: Record<string, number>;
+  fired: string[];
+  /** His groups as last seen, since the query cache may drop them. */
+  groups: ReminderGroup[];
+}
+
+const useLog = createAccountStore<ReminderLog>('reminder-log', { scheduled: {}, fired: [], groups: [] });
+
+function knownGroups(): ReminderGroup[] {
+  const listed = queryClient.getQueryData(groupsQuery.queryKey)?.filter(({ state }) => state === 'active');
+  if (!listed) return useLog.getState().groups;
+  return listed.map(({ id, name, startDate, endDate, lastCheckInDate }) => ({
+    ...{ id, name, startDate, endDate },
+    checkedInOn: lastCheckInDate ? [lastCheckInDate] : [],
+  }));
+}
+
+function withQueuedCheckIns(group: ReminderGroup): ReminderGroup {
+  const queued = [...checkInWrites.waiting().values()].filter(
+    ({ payload, state }) => payload.groupId === group.id && state !== 'refused',
+  );
+  return { ...group, checkedInOn: [...group.checkedInOn, ...queued.map(({ payload }) => payload.date)] };
+}
+
+/** A day either side of today is remembered, because travel can bring a date round again. */
+function firedAround(today: Day, now: number): string[] {
+  const { scheduled, fired } = useLog.getState();
+  const days = [addDays(today, -1), today, addDays(today, 1)];
+  const due = Object.entries(scheduled).flatMap(([id, at]) => (at <= now ? [id] : []));
+  return [...new Set([...fired, ...due])].filter((id) => days.some((day) => id.endsWith(day)));
+}
+
+const isSame = (a: Notice, b: Notice): boolean =>
+  a.id === b.id && a.at === b.at && a.title === b.title && a.body === b.body && a.groupId === b.groupId;
+
+/** Makes the system's pending notifications match the plan, touching only those that differ. */
+export async function reconcileReminders(allowed: boolean): Promise<void> {
+  const pending = await push.pending();
+  const now = deviceNow();
+  const today = localDay(now);
+  const groups = knownGroups();
+  const facts: ReminderFacts = {
+    settings: useSettings.getState(),
+    hasRead: isDayRead,
+    groups: groups.map(withQueuedCheckIns),
+  };
+  const fired = firedAround(today, now);
+  const plan = allowed ? planReminders(facts, now, fired) : [];
+  // Android may hold an alarm well past its time. One that is still called for is left to arrive.
+  const late = allowed ? remindersOn(facts, today).filter(({ id }) => fired.includes(id)) : [];
+  const wanted = new Set([...plan, ...late].map(({ id }) => id));
+
+  await Promise.all(pending.filter(({ id }) => !wanted.has(id)).map(({ id }) => push.cancel(id)));
+  const changed = plan.filter((reminder) => !pending.some((notice) => isSame(notice, reminder)));
+  // iOS refuses a time that slipped into the past meanwhile, which must not cost the others theirs.
+  await Promise.allSettled(changed.map(({ kind, at, ...message }) => push.schedule(kind, new Date(at), message)));
+
+  const log: ReminderLog = { scheduled: Object.fromEntries(plan.map(({ id, at }) => [id, at])), fired, groups };
+  if (JSON.stringify(log) !== JSON.stringify(useLog.getState())) await useLog.save(log);
+}
