@@ -1,6 +1,16 @@
+import { habitState } from '@mens-social/core/habits-merge';
 import type { PersonalData } from '../accounts/personal-data';
+import { loadHabits } from './queries';
 
+/** Habits and their logs cascade from the user's row, so there is nothing more to erase. */
 export const habitData: PersonalData = {
-  collect: async () => ({}),
-  erase: async () => {},
+  collect: async (ctx, userId) => ({
+    habits: (await loadHabits(ctx.db, userId)).map(({ record, doneDays }) => ({
+      id: record.id,
+      createdAt: record.createdAt,
+      ...habitState(record),
+      history: { weekdays: record.weekdays, archived: record.archived },
+      doneDays,
+    })),
+  }),
 };

@@ -1,6 +1,82 @@
+import {
+  createHabitSchema,
+  editHabitSchema,
+  habitBatchAnswerSchema,
+  habitBatchSchema,
+  habitLogSchema,
+  habitSchema,
+  putHabitLogSchema,
+} from '@mens-social/core/habits';
+import { daySchema, idSchema, pageSchema } from '@mens-social/core/wire';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { applyBatch, createHabit, deleteHabit, editHabit, listHabits, putLog } from './service';
+
+/** Room for a full batch of ticks. */
+const BATCH_BYTES = 512 * 1024;
+
+const params = z.object({ id: idSchema });
 
 export function habitRoutes(app: App, ctx: Context): void {
-  void [app, ctx];
+  app.get(
+    '/habits',
+    {
+      schema: {
+        summary: 'His personal habits, archived ones too, in one page',
+        response: { 200: pageSchema(habitSchema) },
+      },
+    },
+    async ({ user }) => ({ items: await listHabits(ctx, user), nextCursor: null }),
+  );
+
+  app.post(
+    '/habits',
+    { schema: { summary: 'Add a personal habit', body: createHabitSchema, response: { 201: habitSchema } } },
+    async ({ user, body }, reply) => reply.code(201).send(await createHabit(ctx, user, body)),
+  );
+
+  app.patch(
+    '/habits/:id',
+    {
+      schema: {
+        summary: 'Rename, archive or restore a habit, or change its weekdays from that day on',
+        params,
+        body: editHabitSchema,
+        response: { 200: habitSchema },
+      },
+    },
+    ({ user, params: { id }, body }) => editHabit(ctx, user, id, body),
+  );
+
+  app.delete('/habits/:id', { schema: { summary: 'Erase a habit and its logs', params } }, async (request, reply) => {
+    await deleteHabit(ctx, request.user, request.params.id);
+    return reply.code(204).send();
+  });
+
+  app.put(
+    '/habits/:id/logs/:date',
+    {
+      schema: {
+        summary: 'Mark a day done or not done; the latest edit wins',
+        params: params.extend({ date: daySchema }),
+        body: putHabitLogSchema,
+        response: { 200: habitLogSchema },
+      },
+    },
+    (request) => putLog(ctx, request.user, request.params, request.body),
+  );
+
+  app.post(
+    '/habits/batch',
+    {
+      bodyLimit: BATCH_BYTES,
+      schema: {
+        summary: 'Apply a phone’s waiting writes; answers with those refused, and with all changes since the cursor',
+        body: habitBatchSchema,
+        response: { 200: habitBatchAnswerSchema },
+      },
+    },
+    ({ user, body }) => applyBatch(ctx, user, body),
+  );
 }
