@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { referenceSchema } from './reading';
 import { daySchema, idSchema, instantSchema, pullPositionSchema, refusalSchema, textSchema } from './wire';
 
 /** The most notes that one batch write carries. */
@@ -7,19 +8,17 @@ export const NOTE_BATCH_SIZE = 100;
 
 export const NOTEBOOK_FULL = 'Your notebook is full at 20,000 entries. Delete one to make room.';
 
-const REFERENCE_LENGTH = 80;
-
 const noteTextSchema = textSchema('Your entry', LIMITS.noteText);
-const referenceSchema = textSchema('The verse reference', REFERENCE_LENGTH);
-
-/** A tag that must be given, as when renaming one. */
-export const tagNameSchema = textSchema('The tag', LIMITS.tag);
+const tagNameSchema = textSchema('The tag', LIMITS.tag);
 
 /** An optional tag as typed: a blank one means none. */
 const typedTagSchema = textSchema('The tag', LIMITS.tag, 0).transform((tag) => tag || null);
 
 /** What the editor checks before it saves. */
 export const noteFormSchema = z.object({ text: noteTextSchema, tag: typedTagSchema });
+
+/** Renaming a tag across the notebook. */
+export const tagFormSchema = z.object({ tag: tagNameSchema });
 
 /** The day whose verse a note is about, and the reference that its author was shown. */
 const verseLinkSchema = z.object({ date: daySchema, reference: referenceSchema.nullable() });

@@ -1,4 +1,6 @@
 import type { Day } from '@mens-social/core/days';
+import { newId } from '../platform/ids';
+import { currentNote } from './notebook';
 import type { Writing } from './notebook-edits';
 import { createAccountStore } from './persisted';
 
@@ -24,6 +26,21 @@ export const useNoteDrafts = createAccountStore<{ drafts: Record<string, Draft> 
 export const draftKey = ({ noteId, verseDate }: EditorTarget): string => noteId ?? verseDate ?? 'new';
 
 export const draftFor = (target: EditorTarget): Draft | undefined => useNoteDrafts.getState().drafts[draftKey(target)];
+
+/** Where an editor starts: its draft, else the entry, else a blank page. Undefined if the entry is gone. */
+export function beginDraft(target: EditorTarget): Draft | undefined {
+  const kept = draftFor(target);
+  if (kept) return kept;
+  const { noteId, verseDate, verseReference = null } = target;
+  if (!noteId) {
+    const verse = verseDate ? { date: verseDate, reference: verseReference } : null;
+    return { target, id: newId(), writing: { text: '', tag: '', verse } };
+  }
+  const note = currentNote(noteId);
+  if (!note?.text.value) return undefined;
+  const opened = { text: note.text.value, tag: note.tag.value ?? '', verse: note.verse.value };
+  return { target, id: noteId, writing: opened, opened };
+}
 
 /** Whether closing the editor would leave anything of his behind. */
 export function holdsChanges({ writing, opened }: Draft): boolean {

@@ -50,6 +50,7 @@ export async function saveNote(id: string, writing: Writing, opened?: Writing): 
   if ((tag ?? '') !== base?.tag) edit.tag = tag && usualSpelling(tag);
   if (!base || writing.verse?.date !== base.verse?.date) edit.verse = writing.verse;
   if (Object.keys(edit).length > 0) await noteWrites.add(edited(note ?? blankNote(id, editTime()), edit));
+  else noteWrites.retry(id);
 }
 
 export const deleteNote = (id: string): Promise<void> => editNotes(() => [id], { text: null });

@@ -1,11 +1,19 @@
-import type { Day } from '@mens-social/core/days';
 import type { Screens } from '../../navigation/types';
+import type { EditorTarget } from '../../store/note-drafts';
+import { NoteEditorScreen } from './NoteEditorScreen';
+import { TagEditorScreen } from './TagEditorScreen';
+import { TagsScreen } from './TagsScreen';
 
 export type NotebookRoutes = {
-  NoteEditor: { noteId?: string; verseDate?: Day; verseReference?: string } | undefined;
+  NoteEditor: EditorTarget | undefined;
   Tags: undefined;
+  TagEditor: { tagKey: string; name: string };
 };
 
-export const notebookScreens: Screens<NotebookRoutes> = {};
+export const notebookScreens: Screens<NotebookRoutes> = {
+  NoteEditor: NoteEditorScreen,
+  Tags: TagsScreen,
+  TagEditor: TagEditorScreen,
+};
 
-export { Screen as NotebookTab } from '../../components/Screen';
+export { NotebookScreen as NotebookTab } from './NotebookScreen';

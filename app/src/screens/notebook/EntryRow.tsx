@@ -1,0 +1,36 @@
+import type { Entry } from '@mens-social/core/notes-entries';
+import { useNavigation } from '@react-navigation/native';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SwipeRow } from '../../components/SwipeRow';
+import { space } from '../../theme';
+import { confirmDelete, togglePin } from './actions';
+import { NoteCard } from './NoteCard';
+
+interface Props {
+  entry: Entry;
+  words: readonly string[];
+}
+
+export const EntryRow = memo(function EntryRow({ entry, words }: Props) {
+  const navigation = useNavigation();
+  const actions = [
+    { label: entry.pinned ? 'Unpin' : 'Pin', icon: entry.pinned ? PinOff : Pin, onPress: () => void togglePin(entry) },
+    { label: 'Delete', icon: Trash, danger: true, onPress: () => void confirmDelete(entry.id) },
+  ];
+  const edit = (): void => navigation.navigate('NoteEditor', { noteId: entry.id });
+  return (
+    <View style={styles.row}>
+      <SwipeRow id={entry.id} actions={actions}>
+        {(accessibility) => <NoteCard entry={entry} words={words} onPress={edit} {...accessibility} />}
+      </SwipeRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.sm + space.xs },
+});

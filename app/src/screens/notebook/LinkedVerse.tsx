@@ -1,0 +1,58 @@
+import type { VerseLink } from '@mens-social/core/notes';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useVerseOn } from '../../hooks/useReading';
+import { colors, space } from '../../theme';
+import { fullDate } from './wording';
+
+interface Props {
+  link: VerseLink;
+  onRemove: () => void;
+}
+
+export function LinkedVerse({ link, onRemove }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { verse, error } = useVerseOn(link.date, link.reference ?? undefined);
+  return (
+    <Card feature style={styles.card}>
+      <View style={styles.top}>
+        <Text variant="smallStrong" color="gold" style={styles.reference}>
+          {link.reference ?? verse?.reference ?? fullDate(link.date)}
+        </Text>
+        <IconButton
+          icon={BookOpen}
+          label="Open the verse and reflection"
+          onPress={() => navigation.navigate('ReadingDay', { date: link.date })}
+        />
+        <IconButton icon={X} label="Remove the verse" onPress={onRemove} />
+      </View>
+      <View style={styles.quote}>
+        {verse ? (
+          <Text variant="flourish" color="text">
+            {verse.text}
+          </Text>
+        ) : error ? (
+          <Text variant="small" color="secondary">
+            This verse is not on this phone yet. It stays linked.
+          </Text>
+        ) : (
+          <Skeleton height={48} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingTop: space.xs, paddingBottom: space.gutter, paddingLeft: space.gutter, gap: 0 },
+  top: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  reference: { flex: 1 },
+  quote: { borderLeftWidth: 2, borderLeftColor: colors.gold, paddingLeft: space.md, paddingRight: space.gutter },
+});

@@ -1,0 +1,125 @@
+import { LIMITS } from '@mens-social/core/limits';
+import type { VerseLink } from '@mens-social/core/notes';
+import { countTags } from '@mens-social/core/notes-entries';
+import Check from 'lucide-react-native/icons/check';
+import Link from 'lucide-react-native/icons/link';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { dialog } from '../../components/dialog';
+import { Field } from '../../components/Field';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useNotes } from '../../hooks/useNotes';
+import { useToday } from '../../store/clock';
+import type { Draft } from '../../store/note-drafts';
+import { noteWrites } from '../../store/notebook';
+import { isDayRead, plannedVerse } from '../../store/reading';
+import { space } from '../../theme';
+import { confirmDelete, shareEntry, togglePin } from './actions';
+import { LinkedVerse } from './LinkedVerse';
+import { TagSuggestions } from './TagSuggestions';
+import { useNoteEditor } from './useNoteEditor';
+import { fullDate } from './wording';
+
+const DRAFT_AT_RISK = 'This phone’s storage is full, so your draft cannot be kept. Free some space.';
+
+/** A day's verse can be linked once he has served it. */
+function servedVerse(date: string): VerseLink | null {
+  const reference = isDayRead(date) && plannedVerse(date)?.reference;
+  return reference ? { date, reference } : null;
+}
+
+export function NoteForm({ start }: { start: Draft }): ReactElement {
+  const { entries } = useNotes();
+  const today = useToday();
+  const { form, verse, setVerse, changed, draftAtRisk, finish } = useNoteEditor(start);
+  const entry = useMemo(() => (start.opened ? entries.find(({ id }) => id === start.id) : undefined), [entries, start]);
+  const tags = useMemo(() => countTags(entries), [entries]);
+  const refusal = noteWrites.useWaiting().get(start.id)?.refusal;
+  const linkable = start.writing.verse ?? start.opened?.verse ?? servedVerse(entry?.day ?? today);
+
+  async function discard(): Promise<void> {
+    const title = start.opened ? 'Discard your changes?' : 'Discard this draft?';
+    if (await dialog.confirm({ title, action: 'Discard', cancel: 'Keep writing', danger: true })) await finish();
+  }
+
+  async function remove(): Promise<void> {
+    if (await confirmDelete(start.id)) await finish();
+  }
+
+  const tools = entry && (
+    <View style={styles.tools}>
+      <IconButton
+        icon={entry.pinned ? PinOff : Pin}
+        label={entry.pinned ? 'Unpin' : 'Pin'}
+        color={entry.pinned ? 'gold' : undefined}
+        onPress={() => void togglePin(entry)}
+      />
+      <IconButton icon={Share} label="Share" onPress={() => void shareEntry({ text: form.values.text, verse })} />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={start.opened ? 'Entry' : 'New entry'}
+          subtitle={fullDate(entry?.day ?? today)}
+          action={tools}
+        />
+      }
+      footer={
+        <>
+          <FormError message={form.error ?? (draftAtRisk && changed ? DRAFT_AT_RISK : undefined)} />
+          <Button variant="primary" label="Save" icon={Check} busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <FormError message={refusal && `Only on this phone. ${refusal} Save to try again.`} />
+      {verse && <LinkedVerse link={verse} onRemove={() => setVerse(null)} />}
+      <Field
+        label="What did God tell you?"
+        multiline
+        autoFocus
+        limit={LIMITS.noteText}
+        style={styles.page}
+        {...form.field('text')}
+      />
+      <Field label="Tag (optional)" autoCapitalize="none" returnKeyType="done" {...form.field('tag')} />
+      <TagSuggestions tags={tags} typed={form.values.tag} onPick={(tag) => form.set('tag', tag)} />
+      <View style={styles.extras}>
+        {!verse && linkable && (
+          <Button
+            variant="text"
+            compact
+            icon={Link}
+            label={`Link ${linkable.reference ?? 'the verse'}`}
+            onPress={() => setVerse(linkable)}
+          />
+        )}
+        {changed && (
+          <Button
+            variant="text"
+            compact
+            label={start.opened ? 'Discard changes' : 'Discard draft'}
+            onPress={() => void discard()}
+          />
+        )}
+        {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => void remove()} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { minHeight: 100 },
+  tools: { flexDirection: 'row' },
+  extras: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,109 @@
+import { type NotebookRow, underMonths } from '@mens-social/core/notes-search';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FloatingButton } from '../../components/FloatingButton';
+import { Screen, useContentPadding } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { EmptyState } from '../../components/States';
+import { useNotes } from '../../hooks/useNotes';
+import { useToday } from '../../store/clock';
+import type { NotebookState } from '../../store/notebook';
+import { useConnection } from '../../store/sync';
+import { space } from '../../theme';
+import { EntryRow } from './EntryRow';
+import { NotebookTop } from './NotebookTop';
+import { NotebookUnread } from './NotebookUnread';
+import { type NotebookFilter, useNotebookFilter } from './useNotebookFilter';
+import { monthHeading } from './wording';
+
+const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : row.id);
+const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
+/** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
+const NO_ANCHOR = { disabled: true };
+
+export function NotebookScreen(): ReactElement {
+  const navigation = useNavigation();
+  const notebook = useNotes();
+  const today = useToday();
+  const filter = useNotebookFilter(notebook.entries);
+  const { matches, words } = filter;
+  const rows = useMemo(() => underMonths(matches), [matches]);
+  const list = useRef<FlashListRef<NotebookRow>>(null);
+  useScrollToTop(list);
+
+  const renderRow = useCallback(
+    ({ item }: { item: NotebookRow }) =>
+      typeof item === 'string' ? (
+        <View style={styles.month}>
+          <SectionHeading title={monthHeading(item, today)} />
+        </View>
+      ) : (
+        <EntryRow entry={item} words={words} />
+      ),
+    [today, words],
+  );
+
+  function write(): void {
+    navigation.navigate('NoteEditor');
+    // The new entry will be in view when he comes back.
+    filter.clear();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <Screen scroll={false} floating={<FloatingButton label="Write" icon={Plus} onPress={write} />}>
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={rowKey}
+        getItemType={rowType}
+        ListHeaderComponent={<NotebookTop entries={notebook.entries} filter={filter} />}
+        ListEmptyComponent={
+          <View style={styles.month}>
+            <NoRows notebook={notebook} filter={filter} />
+          </View>
+        }
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentPadding({ floating: true })}
+      />
+    </Screen>
+  );
+}
+
+function NoRows({ notebook, filter }: { notebook: NotebookState; filter: NotebookFilter }): ReactElement {
+  const online = useConnection((connection) => connection.online);
+  const { status, entries, everPulled } = notebook;
+  if (status !== 'ready' || (entries.length === 0 && !everPulled && online)) return <NotebookUnread status={status} />;
+  if (entries.length > 0)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No entries match"
+        message="Try fewer words, or look through the whole notebook."
+        action={{ label: 'Show all entries', onPress: filter.clear }}
+      />
+    );
+  return (
+    <EmptyState
+      icon={everPulled ? NotebookPen : CloudOff}
+      title="Write what God told you today"
+      message={
+        everPulled
+          ? 'One or two sentences are enough. Nobody else can read them.'
+          : 'You can write now. Any earlier entries will appear once you are online.'
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: space.md, paddingBottom: space.sm + space.xs },
+});

@@ -1,0 +1,41 @@
+import { type Entry, onThisDay } from '@mens-social/core/notes-entries';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useToday } from '../../store/clock';
+import { space } from '../../theme';
+
+export function OnThisDayCard({ entries }: { entries: readonly Entry[] }): ReactElement | null {
+  const navigation = useNavigation();
+  const today = useToday();
+  const memory = useMemo(() => onThisDay(entries, today), [entries, today]);
+  if (!memory) return null;
+  const { entry, age } = memory;
+  return (
+    <Card feature onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })} style={styles.card}>
+      <View style={styles.top}>
+        <Text variant="overline" color="gold">
+          On this day
+        </Text>
+        <Text variant="caption" color="secondary">
+          {age}
+        </Text>
+      </View>
+      <Text variant="flourish" color="text" numberOfLines={4}>
+        {entry.text}
+      </Text>
+      {entry.verse?.reference ? (
+        <Text variant="smallStrong" color="gold">
+          {entry.verse.reference}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.gutter },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,88 @@
+import { LIMITS } from '@mens-social/core/limits';
+import { tagFormSchema } from '@mens-social/core/notes';
+import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useMemo } from 'react';
+import { Button } from '../../components/Button';
+import { dialog } from '../../components/dialog';
+import { Field } from '../../components/Field';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useNotes } from '../../hooks/useNotes';
+import type { ScreenProps } from '../../navigation/types';
+import { changeTag } from '../../store/notebook-edits';
+import { attempt } from './actions';
+import { TagSuggestions } from './TagSuggestions';
+import { entryCount } from './wording';
+
+export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>): ReactElement {
+  const { tagKey, name } = route.params;
+  const { entries } = useNotes();
+  const tags = useMemo(() => countTags(entries), [entries]);
+  const others = tags.filter((tag) => tag.key !== tagKey);
+  const tagged = entryCount(tags.find((tag) => tag.key === tagKey)?.count ?? 0);
+  const sameAs = (typed: string): string | undefined => others.find((tag) => tag.key === tagKeyOf(typed))?.name;
+
+  const form = useForm({
+    schema: tagFormSchema,
+    initial: { tag: name },
+    submit: async ({ tag }) => {
+      const into = sameAs(tag);
+      const message = `${tagged} will move to “${into}”. The two cannot be told apart afterwards.`;
+      if (into && !(await dialog.confirm({ title: `Merge “${name}”?`, message, action: 'Merge' }))) return;
+      await changeTag(tagKey, tag);
+      leave(into ? 'Tags merged' : 'Tag renamed');
+    },
+  });
+  const release = useDiscardGuard(form.dirty);
+
+  function leave(news: string): void {
+    toast(news);
+    release();
+    navigation.goBack();
+  }
+
+  async function remove(): Promise<void> {
+    const message = `The tag comes off ${tagged}. What you wrote stays.`;
+    const sure = await dialog.confirm({ title: `Remove “${name}”?`, message, action: 'Remove', danger: true });
+    if (sure && (await attempt(() => changeTag(tagKey, null)))) leave('Tag removed');
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title={name} subtitle={tagged} />}
+      footer={
+        <>
+          <FormError message={form.error} />
+          <Button
+            variant="primary"
+            label={sameAs(form.values.tag) ? 'Merge tags' : 'Rename'}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Field
+        label="Tag name"
+        autoCapitalize="none"
+        returnKeyType="done"
+        limit={LIMITS.tag}
+        onSubmitEditing={form.submit}
+        {...form.field('tag')}
+      />
+      {others.length > 0 && (
+        <Text variant="small" color="secondary">
+          To merge it into another tag, pick that one or type its name.
+        </Text>
+      )}
+      <TagSuggestions tags={others} typed={form.values.tag} unfiltered onPick={(tag) => form.set('tag', tag || name)} />
+      <Button variant="danger" icon={Trash} label="Remove tag" onPress={() => void remove()} />
+    </Screen>
+  );
+}
