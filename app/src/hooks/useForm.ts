@@ -3,13 +3,14 @@ import type { z } from 'zod';
 import { ApiError, describeError } from '../api/errors';
 import { haptics } from '../platform/haptics';
 
-interface Options<Values, Parsed> {
+export interface FormOptions<Values, Parsed> {
   /** The same core schema that the server applies. */
   schema: z.ZodType<Parsed>;
   initial: Values;
   submit: (parsed: Parsed) => Promise<unknown> | void;
   /** Refusal codes that belong beside a field rather than under the form. */
   fieldOfCode?: Record<string, NoInfer<keyof Values & string>>;
+  clearOnSuccess?: boolean;
 }
 
 type TextNames<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] & string;
@@ -37,7 +38,7 @@ function errorsOf(issues: z.core.$ZodIssue[] = []): Errors {
 }
 
 /** A form that keeps its input whatever goes wrong. Errors show from the first submit, and then follow the typing. */
-export function useForm<Values extends object, Parsed>(options: Options<Values, Parsed>): Form<Values> {
+export function useForm<Values extends object, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
   const [pristine, setPristine] = useState(options.initial);
   const [values, setValues] = useState(options.initial);
   const [attempted, setAttempted] = useState(false);
@@ -53,6 +54,13 @@ export function useForm<Values extends object, Parsed>(options: Options<Values, 
     setRefusal({});
   };
 
+  const reset = (next = options.initial): void => {
+    setPristine(next);
+    setValues(next);
+    setAttempted(false);
+    setRefusal({});
+  };
+
   const submit = async (): Promise<void> => {
     if (sending.current) return;
     setAttempted(true);
@@ -64,6 +72,7 @@ export function useForm<Values extends object, Parsed>(options: Options<Values, 
     setBusy(true);
     try {
       await options.submit(parsed.data);
+      if (options.clearOnSuccess) reset();
       haptics.success();
     } catch (error) {
       const field = error instanceof ApiError ? options.fieldOfCode?.[error.code] : undefined;
@@ -88,11 +97,6 @@ export function useForm<Values extends object, Parsed>(options: Options<Values, 
       onChangeText: (text) => set(name, text as Values[typeof name]),
     }),
     submit,
-    reset: (next = options.initial) => {
-      setPristine(next);
-      setValues(next);
-      setAttempted(false);
-      setRefusal({});
-    },
+    reset,
   };
 }

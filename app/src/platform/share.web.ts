@@ -17,3 +17,6 @@ export async function shareFile({ name, mimeType, text }: SharedFile): Promise<v
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href));
 }
+
+/** A download leaves nothing behind in the app. */
+export const forgetSharedFiles = (): Promise<void> => Promise.resolve();

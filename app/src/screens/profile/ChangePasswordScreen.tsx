@@ -1,0 +1,38 @@
+import { passwordChangeSchema } from '@mens-social/core/accounts';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { accountsApi } from '../../api/accounts';
+import { PasswordField } from '../../components/AccountFields';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAccountChange } from './useAccountChange';
+
+export function ChangePasswordScreen(): ReactElement {
+  const password = useRef<TextInput>(null);
+  const form = useAccountChange('Password changed', {
+    schema: passwordChangeSchema,
+    initial: { currentPassword: '', password: '' },
+    submit: accountsApi.changePassword,
+    fieldOfCode: { wrong_password: 'currentPassword' },
+  });
+
+  return (
+    <Screen header={<BackHeader title="Change password" />}>
+      <Text color="secondary">You stay signed in here. Every other device is signed out.</Text>
+      <PasswordField label="Current password" {...form.field('currentPassword')} next={password} />
+      <PasswordField
+        ref={password}
+        fresh
+        label="New password"
+        {...form.field('password')}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      <FormError message={form.error} />
+      <Button label="Save" busy={form.busy} onPress={form.submit} />
+    </Screen>
+  );
+}

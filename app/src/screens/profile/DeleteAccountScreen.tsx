@@ -1,0 +1,43 @@
+import { accountDeletionSchema } from '@mens-social/core/accounts';
+import type { ReactElement } from 'react';
+import { PasswordField } from '../../components/AccountFields';
+import { Button } from '../../components/Button';
+import { CheckRow } from '../../components/CheckRow';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useForm } from '../../hooks/useForm';
+import { deleteAccount } from '../../store/profile';
+
+export function DeleteAccountScreen(): ReactElement {
+  const form = useForm({
+    schema: accountDeletionSchema,
+    initial: { password: '', eraseComments: false },
+    submit: async (deletion) => {
+      await deleteAccount(deletion);
+      toast('Your account is deleted.');
+    },
+    fieldOfCode: { wrong_password: 'password' },
+  });
+
+  return (
+    <Screen header={<BackHeader title="Delete account" />}>
+      <Text>
+        This erases your streak, notebook, habits, check-ins, photos and support messages. It cannot be undone.
+      </Text>
+      <Text color="secondary">
+        Your groups pass to another member. Your comments stay, shown as “Deleted user”, unless you erase them too.
+      </Text>
+      <CheckRow
+        label="Erase my comments too"
+        checked={form.values.eraseComments}
+        onChange={(checked) => form.set('eraseComments', checked)}
+      />
+      <PasswordField {...form.field('password')} />
+      <FormError message={form.error} />
+      <Button variant="danger" label="Delete my account" busy={form.busy} onPress={form.submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { UserSettings } from '@mens-social/core/accounts';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/errors';
+import { TimeField } from '../../components/PickerField';
+import { Row, RowGroup, SwitchRow } from '../../components/Rows';
+import { toast } from '../../components/toast';
+import { useNotificationPermission, type NotificationPermissionControls } from '../../hooks/useNotificationPermission';
+import { changeSettings, useSettings } from '../../store/settings';
+import { space } from '../../theme';
+
+const TOGGLES = [
+  { name: 'verseReminderOn', label: 'Verse reminder', detail: 'Once a day, at your time' },
+  { name: 'nudgesOn', label: 'Nudges', detail: 'At noon and 21:00, if still unread' },
+  { name: 'groupReminderOn', label: 'Check-in reminder', detail: 'At 19:00, if a group is waiting' },
+  { name: 'milestoneOn', label: 'Milestones', detail: 'When your streak reaches one' },
+  { name: 'socialOn', label: 'Group activity', detail: 'Sharpens, comments and requests' },
+] as const;
+
+function change(patch: Partial<UserSettings>): void {
+  changeSettings(patch).catch((error: unknown) => toast(describeError(error), { tone: 'error' }));
+}
+
+function remedy({ permission, ask, openSettings }: NotificationPermissionControls): {
+  detail: string;
+  onPress?: () => void;
+} {
+  if (permission === 'undecided') return { detail: 'Tap to allow them', onPress: ask };
+  if (openSettings) return { detail: 'Open system settings', onPress: openSettings };
+  return { detail: 'Allow them in your browser’s settings for this site' };
+}
+
+export function NotificationSettings(): ReactElement {
+  const settings = useSettings();
+  const controls = useNotificationPermission();
+  const off = controls.permission === 'denied' || controls.permission === 'undecided';
+
+  return (
+    <RowGroup title="Notifications">
+      {off && <Row icon={BellOff} label="Notifications are off" {...remedy(controls)} />}
+      <View style={styles.time}>
+        <TimeField
+          label="Verse reminder time"
+          value={settings.verseReminderTime}
+          onChange={(verseReminderTime) => change({ verseReminderTime })}
+        />
+      </View>
+      {TOGGLES.map(({ name, ...wording }) => (
+        <SwitchRow key={name} {...wording} value={settings[name]} onChange={(on) => change({ [name]: on })} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ time: { paddingVertical: space.sm + space.xs } });

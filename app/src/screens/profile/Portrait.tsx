@@ -1,0 +1,79 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ExplainedError } from '../../api/errors';
+import { Avatar } from '../../components/Avatar';
+import { dialog } from '../../components/dialog';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTask } from '../../hooks/useTask';
+import { pickPhoto, UNREADABLE_PHOTO } from '../../platform/photo-picker';
+import { useMe } from '../../store/account';
+import { editProfile, setProfilePhoto } from '../../store/profile';
+import { colors, radius, space } from '../../theme';
+
+/** In pixels: sharp at the largest size that an avatar is drawn. */
+const PHOTO_SIDE = 512;
+
+const PHOTO_CHOICES = [
+  { value: 'pick', label: 'Choose a new photo', icon: ImageIcon },
+  { value: 'remove', label: 'Remove photo', icon: Trash, danger: true },
+] as const;
+
+async function changePhoto(hasPhoto: boolean): Promise<void> {
+  const choice = hasPhoto ? await dialog.choose({ title: 'Your photo', options: PHOTO_CHOICES }) : 'pick';
+  if (choice === 'remove') return editProfile({ photoKey: null });
+  if (choice !== 'pick') return;
+
+  const photo = await pickPhoto(PHOTO_SIDE).catch(() => Promise.reject(new ExplainedError(UNREADABLE_PHOTO)));
+  if (photo === 'denied') throw new ExplainedError('Allow photos for this app in your phone’s settings to add one.');
+  if (photo !== 'cancelled') await setProfilePhoto(photo.uri);
+}
+
+export function Portrait(): ReactElement {
+  const { displayName, email, photoKey } = useMe();
+  const { busy, start } = useTask(() => changePhoto(photoKey !== null));
+
+  return (
+    <View style={styles.portrait}>
+      <Touchable
+        aria-label={photoKey ? 'Change photo' : 'Add photo'}
+        aria-busy={busy}
+        onPress={start}
+        style={styles.photo}
+      >
+        <Avatar name={displayName} photoKey={photoKey} size={104} ring />
+        <View aria-hidden style={styles.badge}>
+          {busy ? <ActivityIndicator color={colors.onGold} /> : <Camera size={16} color={colors.onGold} />}
+        </View>
+      </Touchable>
+      <Text variant="figure" role="heading" align="center" style={styles.line}>
+        {displayName}
+      </Text>
+      <Text variant="small" color="secondary" align="center" style={styles.line}>
+        {email}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.sm },
+  photo: { marginBottom: 12, borderRadius: radius.pill },
+  line: { alignSelf: 'stretch' },
+  badge: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.ground,
+    backgroundColor: colors.gold,
+  },
+});

@@ -1,0 +1,28 @@
+import { countOf } from '@mens-social/core/text';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { dialog } from '../../components/dialog';
+import { Row } from '../../components/Rows';
+import { useTask } from '../../hooks/useTask';
+import { signOut } from '../../store/account';
+import { unsentWork } from '../../store/profile';
+
+function askToSignOut(): Promise<boolean> {
+  const { changes, drafts } = unsentWork();
+  const atRisk = [changes && countOf(changes, 'unsent change'), drafts && countOf(drafts, 'draft')].filter(Boolean);
+  if (atRisk.length === 0) {
+    return dialog.confirm({ title: 'Sign out?', message: 'Everything is saved to your account.', action: 'Sign out' });
+  }
+  return dialog.confirm({
+    title: 'Sign out and lose unsent work?',
+    message: `This phone holds ${atRisk.join(' and ')}. Signing out erases whatever has not reached your account.`,
+    action: 'Sign out anyway',
+    cancel: 'Stay signed in',
+    danger: true,
+  });
+}
+
+export function SignOutRow(): ReactElement {
+  const { start } = useTask(async () => (await askToSignOut()) && signOut());
+  return <Row icon={LogOut} label="Sign out" trailing={false} onPress={start} />;
+}

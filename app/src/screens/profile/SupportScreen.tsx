@@ -1,0 +1,76 @@
+import { LIMITS } from '@mens-social/core/limits';
+import { newTicketSchema, type TicketType } from '@mens-social/core/support';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { FormError } from '../../components/FormError';
+import { BackHeader } from '../../components/Header';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useSendTicket, useTickets } from '../../hooks/useTickets';
+import { TICKET_TYPES, TicketCard } from './TicketCard';
+
+export function SupportScreen(): ReactElement {
+  const tickets = useTickets();
+  const send = useSendTicket();
+  const form = useForm({
+    schema: newTicketSchema,
+    initial: { type: 'problem' as TicketType, text: '' },
+    submit: async (message) => {
+      await send(message);
+      toast('Sent. Thank you.');
+    },
+    clearOnSuccess: true,
+  });
+  useDiscardGuard(form.values.text.trim() !== '');
+
+  return (
+    <Screen header={<BackHeader title="Support" />}>
+      <OfflineBanner />
+      <Segmented
+        label="Type"
+        options={TICKET_TYPES}
+        value={form.values.type}
+        onChange={(type) => form.set('type', type)}
+      />
+      <Field
+        label="Message"
+        hint={form.values.type === 'problem' ? 'What happened, and what did you expect?' : 'What would make it better?'}
+        multiline
+        editable={!form.busy}
+        limit={LIMITS.ticketMax}
+        {...form.field('text')}
+      />
+      <FormError message={form.error} />
+      <Button label="Send" busy={form.busy} onPress={form.submit} />
+
+      <SectionHeading title="Your messages" />
+      <QueryView
+        query={tickets}
+        isEmpty={(list) => list.length === 0}
+        empty={
+          <Text variant="small" color="secondary">
+            What you send is listed here, with our answer.
+          </Text>
+        }
+      >
+        {(list) => list.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />)}
+      </QueryView>
+      {tickets.hasNextPage && (
+        <Button
+          variant="text"
+          label="Show older"
+          busy={tickets.isFetchingNextPage}
+          onPress={() => void tickets.fetchNextPage()}
+        />
+      )}
+    </Screen>
+  );
+}

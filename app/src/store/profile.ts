@@ -1,0 +1,37 @@
+import type { AccountDeletion, EmailChange, ProfileEdit } from '@mens-social/core/accounts';
+import { accountsApi } from '../api/accounts';
+import { uploadPhoto } from '../api/media';
+import { setUser, signOut } from './account';
+import { useFeedDrafts } from './checkin-drafts';
+import { useNoteDrafts } from './note-drafts';
+import { unsentCount } from './outbox';
+import { queryClient } from './query-client';
+
+export async function editProfile(edit: ProfileEdit): Promise<void> {
+  await setUser(await accountsApi.editProfile(edit));
+  // Feeds and rankings show his name and photo too.
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.immutable });
+}
+
+export async function setProfilePhoto(uri: string): Promise<void> {
+  await editProfile({ photoKey: await uploadPhoto(uri) });
+}
+
+export async function changeEmail(change: EmailChange): Promise<void> {
+  await setUser(await accountsApi.changeEmail(change));
+}
+
+export async function deleteAccount(deletion: AccountDeletion): Promise<void> {
+  await accountsApi.erase(deletion);
+  await signOut();
+}
+
+/** What exists only on this phone, and would be lost by signing out. */
+export function unsentWork(): { changes: number; drafts: number } {
+  const { byGroup, byCheckIn } = useFeedDrafts.getState();
+  const drafts =
+    Object.keys(useNoteDrafts.getState().drafts).length +
+    Object.values(byGroup).filter((draft) => draft?.note || draft?.photo).length +
+    Object.values(byCheckIn).filter((draft) => draft?.text).length;
+  return { changes: unsentCount(), drafts };
+}
