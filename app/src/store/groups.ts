@@ -53,10 +53,20 @@ export function updateGroup(groupId: string, change: (group: Group) => Group): v
   if (group) storeGroup(change(group));
 }
 
-export function forgetGroup(groupId: string): void {
+function dropGroup(groupId: string): void {
   groupLost.emit(groupId);
   changeList((groups) => groups.filter(({ id }) => id !== groupId));
   queryClient.removeQueries({ queryKey: groupKeys.all(groupId) });
+}
+
+export function forgetGroup(groupId: string): void {
+  dropGroup(groupId);
+  // A list that was already on its way would bring the row back.
+  void queryClient.invalidateQueries({ queryKey: groupKeys.list });
+}
+
+export function refreshStaleGroups(): void {
+  void queryClient.refetchQueries({ queryKey: groupKeys.list, stale: true }, { cancelRefetch: false });
 }
 
 /** Refetches the list, and the group's details, ranking, members and suggestions where a screen shows them. */
@@ -72,7 +82,7 @@ export const groupsQuery = queryOptions({
     const known = listedGroups();
     const groups = await fetchGroups();
     if (signal.aborted) return groups;
-    known.filter(({ id }) => !groups.some((group) => group.id === id)).forEach(({ id }) => forgetGroup(id));
+    known.filter(({ id }) => !groups.some((group) => group.id === id)).forEach(({ id }) => dropGroup(id));
     for (const group of groups) {
       const key = groupKeys.detail(group.id);
       if (group.state === 'active' && queryClient.getQueryData(key)) queryClient.setQueryData(key, group);

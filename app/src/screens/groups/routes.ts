@@ -1,14 +1,42 @@
+import type { ReportTarget } from '@mens-social/core/moderation';
 import type { Screens } from '../../navigation/types';
+import { BlockedScreen } from './BlockedScreen';
+import { CreateGroupScreen } from './CreateGroupScreen';
+import { GroupDetailsScreen } from './GroupDetailsScreen';
+import { GroupInfoScreen } from './GroupInfoScreen';
+import { GroupSettingsScreen } from './GroupSettingsScreen';
+import { GroupHabitScreen, SuggestHabitScreen } from './HabitForms';
+import { HandOverScreen } from './HandOverScreen';
+import { JoinGroupScreen } from './JoinGroupScreen';
+import { RankingScreen } from './RankingScreen';
+import { ReportScreen } from './ReportScreen';
 
 export type GroupsRoutes = {
   CreateGroup: undefined;
   JoinGroup: { code?: string } | undefined;
   GroupInfo: { groupId: string };
   GroupSettings: { groupId: string };
+  GroupDetails: { groupId: string };
+  GroupHabit: { groupId: string; habitId?: string };
+  SuggestHabit: { groupId: string };
+  HandOver: { groupId: string };
   Ranking: { groupId: string };
+  Report: { type: ReportTarget; id: string; authorName: string };
   Blocked: undefined;
 };
 
-export const groupsScreens: Screens<GroupsRoutes> = {};
+export const groupsScreens: Screens<GroupsRoutes> = {
+  CreateGroup: CreateGroupScreen,
+  JoinGroup: JoinGroupScreen,
+  GroupInfo: GroupInfoScreen,
+  GroupSettings: GroupSettingsScreen,
+  GroupDetails: GroupDetailsScreen,
+  GroupHabit: GroupHabitScreen,
+  SuggestHabit: SuggestHabitScreen,
+  HandOver: HandOverScreen,
+  Ranking: RankingScreen,
+  Report: ReportScreen,
+  Blocked: BlockedScreen,
+};
 
-export { Screen as GroupsTab } from '../../components/Screen';
+export { GroupsScreen as GroupsTab } from './GroupsScreen';

@@ -1,0 +1,58 @@
+import type { Person } from '@mens-social/core/checkins';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { BackHeader } from '../../components/Header';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Row, RowGroup } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { useBlocked } from '../../hooks/useBlocked';
+import { useAttempt } from './attempt';
+import { unblock } from './safety-actions';
+
+export function BlockedScreen(): ReactElement {
+  const empty = (
+    <EmptyState
+      icon={Ban}
+      title="Nobody is blocked"
+      message="To block a man, open the menu on his check-in or comment, or tap him in a group’s members."
+    />
+  );
+  return (
+    <Screen header={<BackHeader title="Blocked" />}>
+      <OfflineBanner />
+      <QueryView query={useBlocked()} isEmpty={(people) => people.length === 0} empty={empty}>
+        {(people) => (
+          <RowGroup>
+            {people.map((person) => (
+              <BlockedRow key={person.id} person={person} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function BlockedRow({ person }: { person: Person }): ReactElement {
+  const [sending, send] = useAttempt<true>();
+  const { displayName, photoKey } = person;
+  return (
+    <Row
+      label={displayName}
+      leading={<Avatar name={displayName} photoKey={photoKey} />}
+      trailing={
+        <Button
+          variant="text"
+          label="Unblock"
+          aria-label={`Unblock ${displayName}`}
+          busy={sending}
+          onPress={() => send(true, () => unblock(person))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/types';
+import { today } from '../../store/clock';
+import { groupCreation } from '../../store/group-actions';
+import { DetailFields } from './DetailFields';
+import { BLANK_HABIT, groupFormSchema, type GroupValues } from './form-values';
+import { FormScreen } from './FormScreen';
+import { HabitRows } from './HabitRows';
+import { PolicyChoice } from './PolicyChoice';
+
+const blankGroup = (): GroupValues => ({
+  name: '',
+  description: '',
+  startDate: today(),
+  endDate: null,
+  policy: 'open',
+  habits: [BLANK_HABIT],
+});
+
+export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): ReactElement {
+  const [create] = useState(groupCreation);
+  const form = useForm({
+    schema: groupFormSchema,
+    initial: blankGroup(),
+    async submit(input) {
+      const group = await create(input);
+      release();
+      if (navigation.isFocused()) navigation.replace('GroupFeed', { groupId: group.id });
+    },
+  });
+  const release = useDiscardGuard(form.dirty);
+  // The form is taller than a phone, so the field at fault may be out of view.
+  const notice = Object.keys(form.errors).length > 0 ? 'Correct the marked fields above.' : undefined;
+
+  return (
+    <FormScreen title="New group" action="Create group" form={form} notice={notice}>
+      <DetailFields form={form} />
+      <SectionHeading title="Habits" />
+      <HabitRows form={form} />
+      <SectionHeading title="Who can join" />
+      <PolicyChoice value={form.values.policy} onChange={(policy) => form.set('policy', policy)} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Person } from '@mens-social/core/checkins';
+import type { Group } from '@mens-social/core/groups';
+import { countOf } from '@mens-social/core/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { QueryView } from '../../components/QueryView';
+import { Row, RowGroup } from '../../components/Rows';
+import { useGroupMembers, useSuggestions } from '../../hooks/useGroups';
+import { answerSuggestion, editMember, removeMember } from '../../store/group-actions';
+import { space } from '../../theme';
+import { useAttempt } from './attempt';
+
+interface Answer {
+  label: string;
+  give: () => Promise<void>;
+  done: string;
+}
+
+interface Props {
+  subject: string;
+  detail: string;
+  person: Omit<Person, 'id'>;
+  yes: Answer;
+  no: Answer;
+}
+
+function Decision({ subject, detail, person, yes, no }: Props): ReactElement {
+  const [sending, send] = useAttempt<string>();
+  const buttonFor = ({ label, give, done }: Answer, variant: 'outlined' | 'text'): ReactElement => (
+    <Button
+      compact
+      variant={variant}
+      label={label}
+      aria-label={`${label} ${subject}`}
+      busy={sending === label}
+      style={styles.answer}
+      onPress={() => send(label, give, done)}
+    />
+  );
+  return (
+    <>
+      <Row label={subject} detail={detail} leading={<Avatar name={person.displayName} photoKey={person.photoKey} />} />
+      <View style={styles.answers}>
+        {buttonFor(no, 'text')}
+        {buttonFor(yes, 'outlined')}
+      </View>
+    </>
+  );
+}
+
+export function JoinRequests({ group }: { group: Group }): ReactElement | null {
+  const requests = useGroupMembers(group.id).data?.filter(({ state }) => state === 'pending') ?? [];
+  if (requests.length === 0) return null;
+  return (
+    <RowGroup title="Pending requests">
+      {requests.map(({ userId, ...person }) => (
+        <Decision
+          key={userId}
+          subject={person.displayName}
+          detail="Asks to join"
+          person={person}
+          yes={{
+            label: 'Approve',
+            give: () => editMember(group.id, userId, { state: 'active' }),
+            done: `${person.displayName} is in`,
+          }}
+          no={{ label: 'Reject', give: () => removeMember(group.id, userId), done: 'Request rejected' }}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function SuggestedHabits({ group }: { group: Group }): ReactElement | null {
+  const query = useSuggestions(group.id);
+  if (group.suggestionCount === 0 && !query.data) return null;
+  return (
+    <QueryView query={query} isEmpty={(suggestions) => !suggestions.some(({ state }) => state === 'open')}>
+      {(suggestions) => (
+        <RowGroup title="Suggested habits">
+          {suggestions
+            .filter(({ state }) => state === 'open')
+            .map((suggestion) => (
+              <Decision
+                key={suggestion.id}
+                subject={suggestion.name}
+                detail={`${countOf(suggestion.points, 'point')} · ${suggestion.author.displayName}`}
+                person={suggestion.author}
+                yes={{
+                  label: 'Accept',
+                  give: () => answerSuggestion(suggestion, { state: 'accepted' }),
+                  done: 'Habit added',
+                }}
+                no={{
+                  label: 'Decline',
+                  give: () => answerSuggestion(suggestion, { state: 'declined' }),
+                  done: 'Suggestion declined',
+                }}
+              />
+            ))}
+        </RowGroup>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: 12 },
+  answer: { flexGrow: 1 },
+});

@@ -1,0 +1,119 @@
+import { challengePhase } from '@mens-social/core/challenge';
+import type { Day } from '@mens-social/core/days';
+import type { Group } from '@mens-social/core/groups';
+import { hasCheckedIn } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash-2';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import type { Icon } from '../../components/icon';
+import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
+import { Text } from '../../components/Text';
+import { useMe } from '../../store/account';
+import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
+import { useToday } from '../../store/clock';
+import { colors, space, type ColorName } from '../../theme';
+import { askToDelete, askToLeave } from './exits';
+import { openMenu } from './menu';
+import { awaitedOf, ordinal, outcomeOf, progressOf } from './wording';
+
+interface Status {
+  icon: Icon;
+  color: ColorName;
+  text: string;
+}
+
+function useStatus(group: Group, today: Day, myId: string): Status {
+  const waiting = checkInWrites.useWaiting();
+  const phase = challengePhase(group, today);
+  if ([...waiting.values()].some(({ payload, state }) => payload.groupId === group.id && state === 'refused'))
+    return { icon: CircleAlert, color: 'error', text: 'A check-in was not sent' };
+  if (phase === 'finished') return { icon: Trophy, color: 'gold', text: outcomeOf(group, myId) };
+  if (phase === 'upcoming') return { icon: CalendarClock, color: 'secondary', text: 'Not started yet' };
+  if (hasCheckedIn(group, today)) return { icon: CircleCheck, color: 'success', text: 'Checked in today' };
+  if (hasQueuedCheckIn(waiting, group.id, today))
+    return { icon: CloudUpload, color: 'success', text: 'Checked in, waiting to send' };
+  return { icon: CircleDashed, color: 'gold', text: 'No check-in yet today' };
+}
+
+export function StatusLine({ icon: Glyph, color, text }: Status): ReactElement {
+  return (
+    <View style={styles.status}>
+      <View style={styles.glyph}>
+        <Glyph size={15} color={colors[color]} />
+      </View>
+      <Text variant="small" color={color} style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function GroupRow({ group }: { group: Group }): ReactElement {
+  const navigation = useNavigation();
+  const myId = useMe().id;
+  const today = useToday();
+  const status = useStatus(group, today, myId);
+  const phase = challengePhase(group, today);
+  const awaited = phase === 'finished' ? '' : awaitedOf(group);
+
+  const actions: SwipeAction[] = [{ label: 'Leave', icon: LogOut, onPress: () => void askToLeave(group, myId) }];
+  if (group.creatorId === myId)
+    actions.push({ label: 'Delete', icon: Trash, danger: true, onPress: () => void askToDelete(group) });
+  const offerActions = (): void =>
+    void openMenu(
+      group.name,
+      actions.map(({ onPress, ...action }) => ({ ...action, value: onPress })),
+    );
+
+  return (
+    <SwipeRow id={group.id} actions={actions}>
+      {(alternative) => (
+        <Card
+          {...alternative}
+          style={styles.card}
+          onPress={() => navigation.navigate('GroupFeed', { groupId: group.id })}
+          onLongPress={offerActions}
+        >
+          <Avatar name={group.name} size={44} />
+          <View style={styles.words}>
+            <View style={styles.top}>
+              <Text variant="bodyStrong" numberOfLines={2} style={styles.words}>
+                {group.name}
+              </Text>
+              {group.rank !== null && phase !== 'upcoming' && (
+                <Text variant="heading" color="gold">
+                  {ordinal(group.rank)}
+                </Text>
+              )}
+            </View>
+            <Text variant="small" color="muted">
+              {progressOf(group, today)} · {countOf(group.memberCount, 'member')}
+            </Text>
+            <StatusLine {...status} />
+            {awaited ? <StatusLine icon={UserPlus} color="text" text={`${awaited} to answer`} /> : null}
+          </View>
+        </Card>
+      )}
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1 },
+  top: { flexDirection: 'row', gap: space.sm },
+  status: { flexDirection: 'row', gap: 6, paddingTop: space.xs },
+  glyph: { marginTop: 3 },
+});

@@ -1,0 +1,101 @@
+import { groupStatus } from '@mens-social/core/challenge';
+import type { Day } from '@mens-social/core/days';
+import type { Group } from '@mens-social/core/groups';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FloatingButton } from '../../components/FloatingButton';
+import { TabHeader } from '../../components/Header';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen, useContentPadding } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { EmptyState } from '../../components/States';
+import { useGroups } from '../../hooks/useGroups';
+import { useToday } from '../../store/clock';
+import { refreshStaleGroups } from '../../store/groups';
+import { colors, space } from '../../theme';
+import { GroupRow } from './GroupRow';
+import { openMenu } from './menu';
+import { PendingRow } from './PendingRow';
+
+/** A section's title, or a group. */
+type Line = string | Group;
+
+function inSections(groups: Group[], today: Day): Line[] {
+  const isFinished = (group: Group): boolean => groupStatus(group, today) === 'finished';
+  const section = (title: string, rows: Group[]): Line[] => (rows.length > 0 ? [title, ...rows] : []);
+  const active = groups.filter((group) => !isFinished(group));
+  return [...section('Active', active), ...section('Finished challenges', groups.filter(isFinished))];
+}
+
+function renderLine({ item }: { item: Line }): ReactElement {
+  return (
+    <View style={styles.line}>
+      {typeof item === 'string' ? (
+        <SectionHeading title={item} />
+      ) : item.state === 'pending' ? (
+        <PendingRow group={item} />
+      ) : (
+        <GroupRow group={item} />
+      )}
+    </View>
+  );
+}
+
+export function GroupsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const groups = useGroups();
+  const lines = inSections(groups.data ?? [], useToday());
+  const [pulled, setPulled] = useState(false);
+  useFocusEffect(refreshStaleGroups);
+
+  const refresh = (): void => {
+    setPulled(true);
+    void groups.refetch().then(() => setPulled(false));
+  };
+  const offerWaysIn = (): void =>
+    void openMenu('Add a group', [
+      { label: 'Create', icon: Plus, value: () => navigation.navigate('CreateGroup') },
+      { label: 'Join by code', icon: KeyRound, value: () => navigation.navigate('JoinGroup') },
+    ]);
+
+  return (
+    <Screen
+      scroll={false}
+      header={<TabHeader overline="Iron sharpens iron" title="Groups" />}
+      floating={<FloatingButton label="Add" aria-label="Add a group" onPress={offerWaysIn} />}
+    >
+      <OfflineBanner style={styles.banner} />
+      <FlashList
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+        getItemType={(line) => (typeof line === 'string' ? 'title' : line.state)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useContentPadding({ floating: true })}
+        refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.gold} />}
+        ListEmptyComponent={
+          <QueryView query={groups}>
+            {() => (
+              <EmptyState
+                icon={Users}
+                title="No groups yet"
+                message="Tap Add to start a challenge with your brothers, or to enter a friend’s invite code."
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.gutter, marginBottom: space.sm },
+  line: { paddingBottom: 12 },
+});

@@ -1,0 +1,63 @@
+import type { Group } from '@mens-social/core/groups';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { shareText } from '../../platform/share';
+import { fonts, space } from '../../theme';
+import { attempt } from './attempt';
+import { invitationTo } from './wording';
+
+async function shareInvitation(group: Group): Promise<void> {
+  if ((await shareText(invitationTo(group))) === 'copied') toast('Invitation copied');
+}
+
+export function InviteCard({ group, children }: { group: Group; children?: ReactNode }): ReactElement | null {
+  const code = group.inviteCode;
+  if (!code) return null;
+  return (
+    <Card feature style={styles.card}>
+      <Text variant="overline" role="heading" aria-level={2} align="center">
+        Invite your brothers
+      </Text>
+      <Text testID="invite-code" selectable color="gold" align="center" maxFontSizeMultiplier={1} style={styles.code}>
+        {code}
+      </Text>
+      <Text variant="small" color="secondary" align="center">
+        {group.policy === 'open' ? 'Anyone with this code can join.' : 'An admin approves each man who uses this code.'}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          compact
+          variant="outlined"
+          label="Copy"
+          icon={Copy}
+          style={styles.button}
+          onPress={() => void attempt(setStringAsync(code), 'Code copied')}
+        />
+        <Button
+          compact
+          variant="outlined"
+          label="Share"
+          icon={Share}
+          style={styles.button}
+          onPress={() => void attempt(shareInvitation(group))}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.md, paddingTop: space.gutter },
+  // Six of the widest letter still fit a 320 px phone.
+  code: { fontFamily: fonts.bold, fontSize: 33, lineHeight: 46, letterSpacing: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,41 @@
+import type { Group, Member } from '@mens-social/core/groups';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { QueryView } from '../../components/QueryView';
+import { Row, RowGroup } from '../../components/Rows';
+import { useGroupMembers } from '../../hooks/useGroups';
+import { useMe } from '../../store/account';
+import { colors, sizes } from '../../theme';
+import { memberActions } from './member-actions';
+import { openMenu } from './menu';
+
+export function MemberList({ group, finished }: { group: Group; finished: boolean }): ReactElement {
+  const myId = useMe().id;
+
+  const rowOf = (member: Member): ReactElement => {
+    const { userId, displayName, photoKey, role, blocked } = member;
+    const isMe = userId === myId;
+    const office = userId === group.creatorId ? 'Creator' : role === 'admin' && 'Admin';
+    return (
+      <Row
+        key={userId}
+        label={displayName}
+        detail={[isMe && 'You', office, blocked && 'Blocked'].filter(Boolean).join(' · ')}
+        leading={<Avatar name={displayName} photoKey={photoKey} />}
+        trailing={!isMe && <Ellipsis size={sizes.iconSmall} color={colors.muted} />}
+        onPress={isMe ? undefined : () => void openMenu(displayName, memberActions(group, member, myId, finished))}
+      />
+    );
+  };
+
+  return (
+    <QueryView query={useGroupMembers(group.id)}>
+      {(members) => (
+        <RowGroup title={`Members · ${group.memberCount}`}>
+          {members.filter(({ state }) => state === 'active').map(rowOf)}
+        </RowGroup>
+      )}
+    </QueryView>
+  );
+}

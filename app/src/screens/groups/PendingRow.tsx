@@ -1,0 +1,40 @@
+import type { Group } from '@mens-social/core/groups';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useMe } from '../../store/account';
+import { leaveGroup } from '../../store/group-actions';
+import { space } from '../../theme';
+import { useAttempt } from './attempt';
+import { StatusLine } from './GroupRow';
+
+/** A group that he has asked to join. */
+export function PendingRow({ group }: { group: Group }): ReactElement {
+  const myId = useMe().id;
+  const [cancelling, send] = useAttempt<string>();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {group.name}
+        </Text>
+        <StatusLine icon={Hourglass} color="secondary" text="Waiting for approval" />
+      </View>
+      <Button
+        variant="text"
+        label="Cancel"
+        aria-label={`Cancel your request to ${group.name}`}
+        busy={cancelling === group.id}
+        onPress={() => send(group.id, () => leaveGroup(group.id, myId), 'Request cancelled')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderStyle: 'dashed' },
+  words: { flex: 1 },
+});

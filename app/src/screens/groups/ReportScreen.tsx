@@ -1,0 +1,36 @@
+import { REPORT_REASON_LENGTH, reportInputSchema } from '@mens-social/core/moderation';
+import type { ReactElement } from 'react';
+import { postReport } from '../../api/moderation';
+import { Field } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/types';
+import { FormScreen } from './FormScreen';
+import { TARGET_NAMES } from './safety-actions';
+
+export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
+  const { type, id, authorName } = route.params;
+  const form = useForm({
+    schema: reportInputSchema,
+    initial: { targetType: type, targetId: id, reason: '' },
+    async submit(report) {
+      await postReport(report);
+      toast('Report sent. Thank you.');
+      release();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const release = useDiscardGuard(form.dirty);
+  const subject = type === 'member' ? authorName : `this ${TARGET_NAMES[type]} by ${authorName}`;
+
+  return (
+    <FormScreen title={`Report ${TARGET_NAMES[type]}`} action="Send report" form={form}>
+      <Text color="secondary">
+        Your report on {subject} goes to the team that runs the app. He is not told who sent it.
+      </Text>
+      <Field label="What is wrong? (optional)" multiline limit={REPORT_REASON_LENGTH} {...form.field('reason')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { canAppointAdmins, canRemoveMember, type Group, type Member } from '@mens-social/core/groups';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { dialog } from '../../components/dialog';
+import { editMember, removeMember } from '../../store/group-actions';
+import { attempt } from './attempt';
+import type { MenuAction } from './menu';
+import { safetyActions } from './safety-actions';
+
+async function askToRemove(group: Group, { userId, displayName }: Member): Promise<void> {
+  const agreed = await dialog.confirm({
+    title: `Remove ${displayName}?`,
+    message: 'He drops off the ranking and needs an admin’s approval to return. What he posted stays.',
+    action: 'Remove',
+    danger: true,
+  });
+  if (agreed) await attempt(removeMember(group.id, userId), `${displayName} was removed`);
+}
+
+async function askToPromote(group: Group, { userId, displayName }: Member): Promise<void> {
+  const agreed = await dialog.confirm({
+    title: `Make ${displayName} an admin?`,
+    message: 'He will be able to change the group’s settings, remove members and delete the group.',
+    action: 'Make admin',
+  });
+  if (agreed) await attempt(editMember(group.id, userId, { role: 'admin' }), `${displayName} is now an admin`);
+}
+
+function roleChange(group: Group, member: Member): MenuAction {
+  if (member.role === 'member')
+    return { label: 'Make admin', icon: ShieldCheck, value: () => askToPromote(group, member) };
+  const done = `${member.displayName} is no longer an admin`;
+  return {
+    label: 'Take away admin',
+    icon: ShieldOff,
+    value: () => attempt(editMember(group.id, member.userId, { role: 'member' }), done),
+  };
+}
+
+/** What he may do about another member. A finished group keeps its members, but its last admin can still hand over. */
+export function memberActions(group: Group, member: Member, myId: string, finished: boolean): MenuAction[] {
+  const { userId, displayName, blocked } = member;
+  const actions: MenuAction[] = [];
+  if (canAppointAdmins(group, myId)) actions.push(roleChange(group, member));
+  if (!finished && canRemoveMember(group, myId, member)) {
+    actions.push({
+      label: 'Remove from group',
+      icon: UserMinus,
+      danger: true,
+      value: () => askToRemove(group, member),
+    });
+  }
+  return [...actions, ...safetyActions({ type: 'member', id: userId }, { id: userId, displayName, blocked })];
+}
