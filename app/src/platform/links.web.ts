@@ -4,5 +4,5 @@ export function onLink(listener: (url: string) => void): void {
 
 /** Until this is called the link stays in the address bar, so that it survives a reload during sign-up. */
 export function dismissLink(): void {
-  window.history.replaceState(window.history.state, '', window.location.pathname);
+  window.history.replaceState(window.history.state, '', '/');
 }

@@ -10,6 +10,7 @@ import { joinByCode } from '../../store/group-actions';
 import { fonts } from '../../theme';
 import { codeInLink } from '../../utils/invite-code';
 import { FormScreen } from './FormScreen';
+import { OpenInApp } from './OpenInApp';
 
 export function JoinGroupScreen(props: ScreenProps<'JoinGroup'>): ReactElement {
   return <JoinForm key={props.route.params?.code} {...props} />;
@@ -50,6 +51,7 @@ function JoinForm({ route, navigation }: ScreenProps<'JoinGroup'>): ReactElement
         onSubmitEditing={() => void form.submit()}
         style={styles.code}
       />
+      <OpenInApp code={linked} />
     </FormScreen>
   );
 }
