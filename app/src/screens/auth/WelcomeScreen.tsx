@@ -14,6 +14,7 @@ import { openPrivacyAndTerms } from '../../platform/privacy-page';
 import { useInviteCode } from '../../store/invite';
 import { signIn, signUp } from '../../store/sign-in';
 import { space } from '../../theme';
+import { OpenInApp } from '../groups/OpenInApp';
 import { Masthead } from './Masthead';
 
 const MODES = [
@@ -24,7 +25,7 @@ const MODES = [
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const [mode, setMode] = useState<'in' | 'up'>('in');
   const joining = mode === 'up';
-  const invited = useInviteCode() !== null;
+  const inviteCode = useInviteCode();
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
 
@@ -46,11 +47,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       <Masthead />
       <Card style={styles.card}>
         <Segmented role="tab" label="Account" options={MODES} value={mode} onChange={switchMode} />
-        {invited && (
+        {inviteCode !== null && (
           <Text variant="small" color="secondary" align="center">
             You are invited to a group. Sign in or sign up, and the invitation opens next.
           </Text>
         )}
+        <OpenInApp code={inviteCode} />
         {joining && <NameField {...form.field('displayName')} next={email} />}
         <EmailField ref={email} {...form.field('email')} next={password} />
         <PasswordField
