@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { photoKeySchema } from './media';
 import { notificationSchema } from './notifications';
 import { instantSchema, isStorable, pullPositionSchema, textSchema } from './wire';
 
@@ -82,10 +83,7 @@ export type Reset = z.infer<typeof resetSchema>;
 export const profileEditSchema = z.object({
   displayName: displayNameSchema.optional(),
   timezone: timezoneSchema.optional(),
-  photoKey: z
-    .string()
-    .regex(/^[\w.-]{1,100}$/, 'That photo key is not valid.')
-    .nullish(),
+  photoKey: photoKeySchema.nullish(),
 });
 export type ProfileEdit = z.infer<typeof profileEditSchema>;
 

@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
+import { accountRoutes } from './accounts/routes';
 import { checkInRoutes } from './checkins/routes';
 import { createContext } from './context';
 import type { Context } from './context';
@@ -25,6 +26,7 @@ import { noteRoutes } from './notes/routes';
 import { notificationRoutes } from './notifications/routes';
 import { attachRealtime } from './realtime/attach';
 import type { Settings } from './settings';
+import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
 import { sweepThrottles } from './throttle';
 import { verseRoutes } from './verses/routes';
@@ -56,7 +58,9 @@ function healthRoutes(app: App, ctx: Context): void {
 const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
+  accountRoutes,
   notificationRoutes,
+  supportRoutes,
   verseRoutes,
   noteRoutes,
   habitRoutes,
@@ -88,6 +92,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     await database.close();
   });
   ctx.jobs.every('throttles', HOUR_MS, () => sweepThrottles(ctx));
+  ctx.jobs.every('scrub', HOUR_MS, () => database.scrub());
 
   applySchemas(app, options.checkResponses ?? false);
   app.setErrorHandler(sendRefusal);

@@ -25,6 +25,8 @@ export interface Settings {
   photoDir: string;
   s3?: S3Settings;
   logLevel: string;
+  /** Keeps the database in memory and accepts any password. No variable sets it: only the `stand-in` command does. */
+  standIn?: true;
 }
 
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>

@@ -6,7 +6,7 @@ import type { Trx } from '../db/database';
 import { signedOut } from '../errors';
 import { sessionRoom } from '../realtime/realtime';
 
-export const IDLE_LIMIT_MS = 90 * DAY_MS;
+const IDLE_LIMIT_MS = 90 * DAY_MS;
 const LAST_SEEN_STEP_MS = HOUR_MS;
 const HASHES_PER_QUERY = 1000;
 
@@ -26,22 +26,22 @@ const findSession = compileOnce((db, values: { tokenHash: string; idleSince: num
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt'])
+    .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt', 'appVersion'])
     .where('tokenHash', '=', values.tokenHash)
     .where('lastSeenAt', '>', values.idleSince)
     .where('suspendedAt', 'is', null),
 );
 
-export async function authenticate(ctx: Context, token: string): Promise<SignedInUser> {
+export async function authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser> {
   const now = ctx.now();
   const tokenHash = hashToken(token);
   const [user] = await findSession(ctx.db, { tokenHash, idleSince: now - IDLE_LIMIT_MS });
   if (!user) throw signedOut();
   // In the background, so that a read neither waits for the disk nor fails when it is full.
-  if (now - user.lastSeenAt > LAST_SEEN_STEP_MS)
+  if (now - user.lastSeenAt > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
     ctx.jobs.inBackground('last seen', () =>
       ctx.write((trx) =>
-        trx.updateTable('sessions').set({ lastSeenAt: now }).where('tokenHash', '=', tokenHash).execute(),
+        trx.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash).execute(),
       ),
     );
   return user;
@@ -97,4 +97,12 @@ export async function setSuspended(ctx: Context, trx: Trx, userId: string, suspe
     .where('id', '=', userId)
     .execute();
   if (suspended) await endSessions(ctx, trx, userId);
+}
+
+export async function sweepSessions(ctx: Context): Promise<void> {
+  const idleSince = ctx.now() - IDLE_LIMIT_MS;
+  await ctx.write(async (trx) => {
+    await trx.deleteFrom('sessions').where('lastSeenAt', '<=', idleSince).execute();
+    await trx.deleteFrom('knownNetworks').where('lastSeenAt', '<=', idleSince).execute();
+  });
 }

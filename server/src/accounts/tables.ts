@@ -13,12 +13,13 @@ export interface AccountTables {
     suspendedAt: number | null;
     createdAt: number;
   };
-  sessions: { tokenHash: string; userId: string; createdAt: number; lastSeenAt: number };
+  sessions: { tokenHash: string; userId: string; appVersion: string | null; createdAt: number; lastSeenAt: number };
   /** Where he has signed in from. Strangers' guesses elsewhere do not keep him out there. */
   knownNetworks: { userId: string; networkHash: string; lastSeenAt: number };
   /** The code is made when its mail is sent, and `mailDueAt` is set until then. */
   passwordResets: {
     userId: string;
+    requestedAt: number;
     codeHash: string | null;
     triesLeft: number;
     expiresAt: number;

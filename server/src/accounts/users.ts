@@ -1,5 +1,6 @@
 import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts';
 import type { User } from '@mens-social/core/accounts';
+import { photoPath } from '@mens-social/core/media';
 import { toInstant } from '@mens-social/core/wire';
 import type { Selectable } from 'kysely';
 import { compileOnce } from '../db/compile-once';
@@ -12,7 +13,7 @@ export type UserRow = Selectable<AccountTables['users']>;
 
 /** As he sees himself. Other members are never sent this, for it has his email. */
 export function presentUser({ id, displayName, email, photoKey, timezone, createdAt }: UserRow): User {
-  const photoUrl = photoKey && `/media/${photoKey}`;
+  const photoUrl = photoKey && photoPath(photoKey);
   return { id, displayName, email, photoKey, photoUrl, timezone, createdAt: toInstant(createdAt) };
 }
 

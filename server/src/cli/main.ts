@@ -5,6 +5,8 @@ import { OperatorError, RefusalError } from '../errors';
 import { printable } from './output';
 import { addReportCommands } from './reports';
 import { addServeCommand } from './serve';
+import { addStandInCommand } from './stand-in';
+import { addTicketCommands } from './tickets';
 import { addVerseCommands } from './verses';
 
 const program = new Command('mens-social')
@@ -12,7 +14,8 @@ const program = new Command('mens-social')
   .version(version)
   .showHelpAfterError('Add --help to see how it is used.');
 
-for (const addCommands of [addServeCommand, addVerseCommands, addReportCommands]) addCommands(program);
+for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands])
+  addCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { errorCode, OperatorError } from '../errors';
 import type { App } from '../http/app-type';
+import { mailFolder } from '../mail';
 import type { ServerOptions } from '../server';
 import { readSettings } from '../settings';
 import type { Settings } from '../settings';
@@ -64,7 +64,7 @@ export function addServeCommand(program: Command): void {
       console.log(settings.databaseUrl ? 'Data is kept in PostgreSQL.' : `Data is kept in ${settings.dataDir}`);
       if (!settings.smtpUrl)
         console.log(
-          `SMTP_URL is not set, so password-reset emails are saved in ${join(settings.dataDir, 'mail')} for you to pass on.`,
+          `SMTP_URL is not set, so password-reset emails are saved in ${mailFolder(settings)} for you to pass on.`,
         );
     });
 }

@@ -11,12 +11,12 @@ import { IN_MEMORY, openSqlite } from './sqlite';
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'social.db');
 
 /** Opens the database that the settings name, and brings it up to date. */
-export async function openDatabase(settings: Settings, log: Log, inMemory = false): Promise<Database> {
+export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
   const { dataDir, databaseUrl } = settings;
   let database: Database | undefined;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    if (inMemory) database = openSqlite(IN_MEMORY);
+    if (settings.standIn) database = openSqlite(IN_MEMORY);
     else database = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile(dataDir));
     await migrate(database);
     return database;

@@ -6,9 +6,10 @@ import type { Database, Db } from './database';
 import { GroupCommit } from './group-commit';
 
 export const IN_MEMORY = ':memory:';
+const LOCK_WAIT_MS = 10_000;
 
 function connect(file: string): Sqlite.Database {
-  const connection = new Sqlite(file, { timeout: 10_000 });
+  const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
@@ -71,7 +72,16 @@ export function openSqlite(file: string): Database {
   return {
     reader: queryBuilder(reading),
     transact: (work) => commits.run(() => work(writer)),
-    scrub: () => commits.betweenBatches(() => writing.pragma('wal_checkpoint(TRUNCATE)')),
+    scrub: () =>
+      commits.betweenBatches(() => {
+        // Waiting out another process's long read, such as a backup, would stall every request. The next scrub does it.
+        writing.pragma('busy_timeout = 100');
+        try {
+          writing.pragma('wal_checkpoint(TRUNCATE)');
+        } finally {
+          writing.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+        }
+      }),
     close: () =>
       commits.betweenBatches(() => {
         reading.close();

@@ -28,6 +28,8 @@ export function guardRoutes(app: App, ctx: Context): void {
     const route = request.routeOptions.url;
     if (route === undefined || isPublic(route)) return;
     reply.header('cache-control', 'no-store');
-    request.user = await authenticate(ctx, /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+    const { authorization = '', 'x-app-version': appVersion } = request.headers;
+    const token = /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '';
+    request.user = await authenticate(ctx, token, appVersion?.toString().slice(0, 60));
   });
 }

@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
+import { privacyPage } from '../legal/privacy-page';
 import type { App } from './app-type';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
@@ -35,6 +36,7 @@ export async function pageRoutes(app: App, ctx: Context, webRoot: string | undef
   });
 
   const page = { schema: { hide: true }, compress: false } as const;
+  app.get('/privacy', page, (_, reply) => reply.type('text/html; charset=utf-8').send(privacyPage(ctx.settings)));
 
   if (!webRoot || !existsSync(join(webRoot, 'index.html'))) {
     app.get('/', page, () => "Christian Men's Social is running, without its browser build.\n");

@@ -25,6 +25,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .createTable('sessions')
       .addColumn('tokenHash', 'text', key)
       .addColumn('userId', 'text', owner)
+      .addColumn('appVersion', 'text')
       .addColumn('createdAt', 'bigint', required)
       .addColumn('lastSeenAt', 'bigint', required),
     schema.createIndex('sessionsByUser').on('sessions').column('userId'),
@@ -37,6 +38,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     schema
       .createTable('passwordResets')
       .addColumn('userId', 'text', (column) => key(user(column)))
+      .addColumn('requestedAt', 'bigint', required)
       .addColumn('codeHash', 'text')
       .addColumn('triesLeft', 'integer', required)
       .addColumn('expiresAt', 'bigint', required)

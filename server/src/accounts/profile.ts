@@ -1,0 +1,49 @@
+import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { errorCode, RefusalError } from '../errors';
+import { hashSecret } from './passwords';
+import { lockUser } from './revision';
+import { endSessions } from './sessions';
+import type { SignedInUser } from './sessions';
+import { withPassword } from './sign-in';
+import { checkTimezone, emailTaken, loadUser, presentUser } from './users';
+import type { UserRow } from './users';
+
+const DUPLICATE = /^(SQLITE_CONSTRAINT_UNIQUE|23505)$/;
+
+async function updateUser(trx: Trx, id: string, changes: Partial<UserRow>): Promise<User> {
+  if (Object.keys(changes).length > 0) await trx.updateTable('users').set(changes).where('id', '=', id).execute();
+  trx.hintSync(id);
+  return presentUser(await loadUser(trx, id));
+}
+
+/** A code sent before the change must not undo it. */
+async function cancelReset(trx: Trx, userId: string): Promise<void> {
+  await trx.deleteFrom('passwordResets').where('userId', '=', userId).execute();
+}
+
+export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Promise<User> {
+  checkTimezone(edit.timezone);
+  return ctx.write(async (trx) => {
+    await lockUser(trx, userId);
+    if (edit.photoKey) throw new RefusalError(400, 'unknown_photo', 'That photo was not found.');
+    return updateUser(trx, userId, edit);
+  });
+}
+
+export function changeEmail(ctx: Context, user: SignedInUser, { email, password }: EmailChange): Promise<User> {
+  return withPassword(ctx, user, password, async (trx) => {
+    await cancelReset(trx, user.id);
+    return updateUser(trx, user.id, { email });
+  }).catch((error: unknown) => Promise.reject(DUPLICATE.test(errorCode(error)) ? emailTaken() : error));
+}
+
+export async function changePassword(ctx: Context, user: SignedInUser, change: PasswordChange): Promise<User> {
+  const passwordHash = await hashSecret(change.password);
+  return withPassword(ctx, user, change.currentPassword, async (trx) => {
+    await cancelReset(trx, user.id);
+    await endSessions(ctx, trx, user.id, { except: user.tokenHash });
+    return updateUser(trx, user.id, { passwordHash });
+  });
+}

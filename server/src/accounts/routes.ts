@@ -1,0 +1,74 @@
+import {
+  accountDeletionSchema,
+  emailChangeSchema,
+  passwordChangeSchema,
+  profileEditSchema,
+  settingsEditSchema,
+  userSchema,
+  userSettingsSchema,
+} from '@mens-social/core/accounts';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { App } from '../http/app-type';
+import { changeEmail, changePassword, editProfile } from './profile';
+import { editUserSettings, loadUserSettings } from './user-settings';
+import { loadUser, presentUser } from './users';
+import { deleteAccount, exportAccount } from './whole-account';
+
+const response = { 200: userSchema };
+const settings = { 200: userSettingsSchema };
+
+export function accountRoutes(app: App, ctx: Context): void {
+  app.get('/me', { schema: { summary: 'His own account', response } }, async ({ user }) =>
+    presentUser(await loadUser(ctx.db, user.id)),
+  );
+
+  app.patch(
+    '/me',
+    { schema: { summary: 'Change his name, timezone or photo', body: profileEditSchema, response } },
+    ({ user, body }) => editProfile(ctx, user.id, body),
+  );
+
+  app.put(
+    '/me/email',
+    { schema: { summary: 'Change his email', body: emailChangeSchema, response } },
+    ({ user, body }) => changeEmail(ctx, user, body),
+  );
+
+  app.put(
+    '/me/password',
+    { schema: { summary: 'Change his password, and end his other tokens', body: passwordChangeSchema, response } },
+    ({ user, body }) => changePassword(ctx, user, body),
+  );
+
+  app.get('/me/settings', { schema: { summary: 'His reminder time and toggles', response: settings } }, ({ user }) =>
+    loadUserSettings(ctx.db, user.id),
+  );
+
+  app.patch(
+    '/me/settings',
+    {
+      schema: {
+        summary: 'Change settings; the latest edit of each wins',
+        body: settingsEditSchema,
+        response: settings,
+      },
+    },
+    ({ user, body }) => editUserSettings(ctx, user.id, body),
+  );
+
+  app.get(
+    '/me/export',
+    { schema: { summary: 'Everything stored about him', response: { 200: z.looseObject({}) } } },
+    ({ user }) => exportAccount(ctx, user.id),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account', body: accountDeletionSchema, response: { 200: z.object({}) } } },
+    async ({ user, body }) => {
+      await deleteAccount(ctx, user, body);
+      return {};
+    },
+  );
+}
