@@ -81,7 +81,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: 120_000,
     return503OnClosing: false,
-    frameworkErrors: sendRefusal,
+    frameworkErrors: (error, request, reply) => sendRefusal(error, request, reply.header('x-server-time', now())),
   }).withTypeProvider<ZodTypeProvider>();
 
   const database = await openDatabase(settings, app.log);

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { OperatorError, RefusalError } from '../errors';
 import { printable } from './output';
 import { addReportCommands } from './reports';
@@ -11,7 +11,7 @@ import { addVerseCommands } from './verses';
 
 const program = new Command('mens-social')
   .description("The server of Christian Men's Social, and the editor's commands.")
-  .version(version)
+  .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.');
 
 for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands])

@@ -27,6 +27,8 @@ function closeOnSignal(app: App): void {
       // A launcher passes on the Ctrl-C that the terminal has already sent.
       if (closing) return;
       closing = true;
+      // A connection that was busy when the shutdown began is kept alive after its answer.
+      setInterval(() => app.server.closeIdleConnections(), 100).unref();
       setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
       void app.close().then(() => process.exit());
     });

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { refusalSchema } from '@mens-social/core/wire';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { App } from './app-type';
 import { isPublic } from './guard';
 
@@ -10,7 +10,7 @@ export async function describeApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: "Christian Men's Social", version },
+      info: { title: "Christian Men's Social", version: manifest.version },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) => {

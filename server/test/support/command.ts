@@ -20,3 +20,17 @@ export function spawnCommand(env: Record<string, string>, args: string[]) {
 export function runCommand(env: Record<string, string>, ...args: string[]) {
   return spawnCommand(env, args).finished;
 }
+
+/** A server in a process of its own, once it has printed its address. */
+export async function spawnServer(env: Record<string, string>, command = 'serve') {
+  const running = spawnCommand({ PORT: '0', ...env }, [command]);
+  const url = await new Promise<string>((resolve, reject) => {
+    running.child.stdout.on('data', () => {
+      const address = /running at (\S+)/.exec(running.output.stdout)?.[1];
+      if (address) resolve(address);
+    });
+    void running.finished.then(({ stderr }) => reject(new Error(`The server ended: ${stderr}`)));
+  });
+  const stop = (signal: NodeJS.Signals = 'SIGTERM') => (running.child.kill(signal), running.finished);
+  return { ...running, url, stop };
+}

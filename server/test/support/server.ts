@@ -61,7 +61,7 @@ export async function startServer(options: TestServerOptions = {}) {
     const impatience = setInterval(() => built.app.server.closeAllConnections(), 200);
     await built.app.close().finally(() => clearInterval(impatience));
   }
-  await start();
+  await start().catch((error) => storage.remove().then(() => Promise.reject(error)));
   const url = `http://127.0.0.1:${port}`;
 
   return {

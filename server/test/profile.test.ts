@@ -1,0 +1,78 @@
+import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
+import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
+import { toInstant } from '@mens-social/core/wire';
+import { afterAll, expect, test } from 'vitest';
+import { nextEvent, ok, startServer } from './support/server';
+
+const server = await startServer();
+afterAll(() => server.close());
+
+const signIn = (email: string, password: string) => server.stranger.post('/auth/login', { email, password });
+
+test('an edit changes only the fields that it names, and none that are not his to set', async () => {
+  const man = await server.signUp({ timezone: 'Asia/Kolkata' });
+  const edit = { displayName: 'Boaz', email: 'other@example.com', suspendedAt: 1 };
+  expect(await ok(man.patch('/me', edit))).toEqual({ ...man.user, displayName: 'Boaz' });
+  expect(await ok(man.patch('/me', {}))).toEqual(await ok(man.get('/me')));
+  expect((await man.patch('/me', { timezone: 'Nowhere/Else' })).status).toBe(400);
+  expect((await man.patch('/me', { photoKey: 'not-uploaded' })).body.code).toBe('unknown_photo');
+});
+
+test('changing the email takes his password and a free address', async () => {
+  const [man, other] = [await server.signUp(), await server.signUp()];
+  const change = (email: string, password = man.password) => man.put('/me/email', { email, password });
+  expect(await change('new@example.com', 'a wrong guess')).toMatchObject({
+    status: 403,
+    body: { code: 'wrong_password' },
+  });
+  expect((await change(other.email.toUpperCase())).body.code).toBe('email_taken');
+  expect((await ok(change('New@example.com'))).email).toBe('new@example.com');
+  expect((await signIn(man.email, man.password)).status).toBe(401);
+  await ok(signIn('new@example.com', man.password));
+});
+
+test('changing the password ends every other token', async () => {
+  const man = await server.signUp();
+  const otherPhone = server.as((await ok(signIn(man.email, man.password))).token);
+  await ok(man.put('/me/password', { currentPassword: man.password, password: 'something better' }));
+  await ok(man.get('/me'));
+  expect((await otherPhone.get('/me')).status).toBe(401);
+  expect((await signIn(man.email, man.password)).status).toBe(401);
+  await ok(signIn(man.email, 'something better'));
+});
+
+test('whoever holds his phone gets ten tries at the password, which does not stop him on another', async () => {
+  const man = await server.signUp();
+  for (let tries = 0; tries < 10; tries += 1) await man.delete('/me', { password: 'a wrong guess' });
+  expect((await man.delete('/me', { password: man.password })).status).toBe(429);
+  await ok(server.as((await ok(signIn(man.email, man.password))).token).delete('/me', { password: man.password }));
+});
+
+test('each setting takes its latest edit, whatever the order of arrival', async () => {
+  const man = await server.signUp();
+  const hoursAgo = (hours: number) => toInstant(server.clock.now() - hours * HOUR_MS);
+  expect(await ok(man.get('/me/settings'))).toEqual(DEFAULT_USER_SETTINGS);
+  await ok(man.patch('/me/settings', { verseReminderTime: '06:45', updatedAt: hoursAgo(1) }));
+  const stale = { verseReminderTime: '08:30', nudgesOn: false, updatedAt: hoursAgo(2) };
+  expect(await ok(man.patch('/me/settings', stale))).toEqual({
+    ...DEFAULT_USER_SETTINGS,
+    verseReminderTime: '06:45',
+    nudgesOn: false,
+  });
+  expect((await man.patch('/me/settings', { verseReminderTime: '24:00' })).status).toBe(400);
+});
+
+test('a phone whose clock runs ahead cannot pin a setting', async () => {
+  const man = await server.signUp();
+  await ok(man.patch('/me/settings', { socialOn: false, updatedAt: toInstant(server.clock.now() + DAY_MS) }));
+  expect((await ok(man.patch('/me/settings', { socialOn: true }))).socialOn).toBe(true);
+});
+
+test('his other phones are told to pull a change', async () => {
+  const man = await server.signUp();
+  const hint = nextEvent(await man.connect(), 'sync');
+  await ok(man.patch('/me/settings', { milestoneOn: false }));
+  await hint;
+  const { account } = await ok(man.get(`/sync?today=${toInstant(server.clock.now()).slice(0, 10)}`));
+  expect(account).toMatchObject({ user: man.user, settings: { milestoneOn: false }, notifications: [] });
+});
