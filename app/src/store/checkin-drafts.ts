@@ -37,7 +37,8 @@ export function setCommentDraft(checkInId: string, draft: CommentDraft | undefin
 }
 
 /** A draft from an earlier day keeps his words and unsent photo, but ticks belong to the day they were made on. */
-export function draftForDay(draft: CheckInDraft, date: Day): CheckInDraft {
-  if (draft.date === date) return draft;
-  return { date, habitIds: [], note: draft.note, photo: draft.photo?.kind === 'kept' ? draft.photo : null };
+export function draftForDay(draft: CheckInDraft, fresh: CheckInDraft): CheckInDraft {
+  if (draft.date === fresh.date) return draft;
+  const unsent = draft.photo?.kind === 'kept' ? draft.photo : null;
+  return { ...fresh, note: fresh.note || draft.note, photo: fresh.photo ?? unsent };
 }

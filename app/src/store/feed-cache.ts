@@ -2,10 +2,11 @@ import type { CheckIn, CheckInDetail, Comment, Person, SharedCheckIn } from '@me
 import type { Page } from '@mens-social/core/wire';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { newestFirst } from './feed-posts';
+import { groupKeys } from './groups';
 import { queryClient } from './query-client';
 
 export const feedKeys = {
-  feed: (groupId: string): QueryKey => ['feed', groupId],
+  feed: (groupId: string): QueryKey => [...groupKeys.all(groupId), 'feed'],
   checkIn: (checkInId: string): QueryKey => ['check-in', checkInId],
   comments: (checkInId: string): QueryKey => ['comments', checkInId],
 };
@@ -41,11 +42,15 @@ function amendPages<Item>(queryKey: QueryKey, change: (page: Page<Item>, index: 
   }));
 }
 
-export function patchCheckIn({ groupId, checkInId }: CheckInRef, patch: Partial<CheckIn>): void {
+export function patchFeed({ groupId, checkInId }: CheckInRef, patch: Partial<CheckIn>): void {
   amendPages<CheckIn>(feedKeys.feed(groupId), ({ items }) =>
     items.map((item) => (item.id === checkInId ? { ...item, ...patch } : item)),
   );
-  amend<CheckInDetail>(feedKeys.checkIn(checkInId), (detail) => ({ ...detail, ...patch }));
+}
+
+export function patchCheckIn(ref: CheckInRef, patch: Partial<CheckIn>): void {
+  patchFeed(ref, patch);
+  amend<CheckInDetail>(feedKeys.checkIn(ref.checkInId), (detail) => ({ ...detail, ...patch }));
 }
 
 /** Events can arrive out of order, so an older version never replaces a newer one. */
@@ -64,11 +69,20 @@ export function putCheckIn(checkIn: SharedCheckIn): void {
   amend<CheckInDetail>(feedKeys.checkIn(checkIn.id), (detail) => newerOf(detail, checkIn));
 }
 
-export function dropCheckIn({ groupId, checkInId }: CheckInRef): void {
+export function dropFromFeed({ groupId, checkInId }: CheckInRef): void {
   amendPages<CheckIn>(feedKeys.feed(groupId), ({ items }) => items.filter((item) => item.id !== checkInId));
-  // An open thread asks again, and learns from the server that it is gone.
+}
+
+/** An open thread asks again, and learns from the server that it is gone. */
+export function forgetThread(checkInId: string): void {
   for (const queryKey of [feedKeys.checkIn(checkInId), feedKeys.comments(checkInId)])
     void queryClient.resetQueries({ queryKey });
+}
+
+/** Threads are cached by check-in alone, so they do not go with the rest of a group. */
+export function forgetThreadsOf(groupId: string): void {
+  for (const [, detail] of queryClient.getQueriesData<CheckInDetail>({ queryKey: ['check-in'] }))
+    if (detail?.groupId === groupId) forgetThread(detail.id);
 }
 
 export function setSharpener(checkInId: string, person: Person, sharpened: boolean): void {
@@ -101,7 +115,12 @@ export function keepFirstPage(groupId: string): void {
 /** The check-in as some cached feed has it, which lets its thread open at once. */
 export function cachedCheckIn(checkInId: string): CheckIn | undefined {
   return queryClient
-    .getQueriesData<Paged<CheckIn>>({ queryKey: ['feed'] })
+    .getQueriesData<Paged<CheckIn>>({ predicate: ({ queryKey }) => queryKey.at(-1) === 'feed' })
     .flatMap(([, feed]) => feed?.pages.flatMap((page) => page.items) ?? [])
     .find((item) => item.id === checkInId);
+}
+
+/** Every loaded item once: one that arrived live can come again in a later page. */
+export function itemsOf<Item extends { id: string }>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
 }

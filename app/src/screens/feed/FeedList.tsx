@@ -1,0 +1,126 @@
+import type { CheckIn } from '@mens-social/core/checkins';
+import type { Day } from '@mens-social/core/days';
+import type { Group } from '@mens-social/core/groups';
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { QueryView } from '../../components/QueryView';
+import { useContentPadding } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { SkeletonList } from '../../components/Skeleton';
+import { EmptyState } from '../../components/States';
+import { useToday } from '../../store/clock';
+import { keepFirstPage } from '../../store/feed-cache';
+import type { Post } from '../../store/feed-posts';
+import { refreshGroup } from '../../store/groups';
+import { colors, space } from '../../theme';
+import { InviteCard } from '../groups/InviteCard';
+import { CheckInCard, type CardContext } from './card/CheckInCard';
+import { NextPage, useNextPage } from './NextPage';
+import { dayHeading } from './wording';
+
+interface Props {
+  group: Group;
+  query: UseInfiniteQueryResult<CheckIn[]>;
+  posts: Post[];
+  context: CardContext;
+  top: ReactElement;
+}
+
+type FeedRow = Day | Post;
+
+/** Within this many points of the top, the ranking and its button are what he is looking at. */
+const TOP_ZONE = 200;
+
+const withDayHeadings = (posts: Post[]): FeedRow[] =>
+  posts.flatMap((post, index) => (post.date === posts[index - 1]?.date ? [post] : [post.date, post]));
+
+/** By author and day, not by id, so a card stays mounted when the server's version replaces the queued one. */
+const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : `${row.userId}/${row.date}`);
+
+const typeOf = (row: FeedRow): string => (typeof row === 'string' ? 'day' : row.photo ? 'photo' : 'words');
+
+export function FeedList({ group, query, posts, context, top }: Props): ReactElement {
+  const today = useToday();
+  const padding = useContentPadding();
+  const rows = useMemo(() => withDayHeadings(posts), [posts]);
+  const loadMore = useNextPage(query);
+  const [refreshing, setRefreshing] = useState(false);
+  const [atTop, setAtTop] = useState(true);
+
+  const refresh = async (): Promise<void> => {
+    setRefreshing(true);
+    keepFirstPage(group.id);
+    await Promise.all([query.refetch(), refreshGroup(group.id)]);
+    setRefreshing(false);
+  };
+
+  const renderRow = useCallback(
+    ({ item }: { item: FeedRow }) => (
+      <View style={styles.row}>
+        {typeof item === 'string' ? (
+          <SectionHeading title={dayHeading(item, today)} />
+        ) : (
+          <CheckInCard post={item} context={context} />
+        )}
+      </View>
+    ),
+    [today, context],
+  );
+
+  const wantsCompany = !context.finished && (group.memberCount === 1 || (query.isSuccess && posts.length === 0));
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      contentContainerStyle={padding}
+      indicatorStyle="white"
+      // A check-in that arrives live must neither move what he is reading nor scroll the ranking away.
+      maintainVisibleContentPosition={{ disabled: atTop }}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < TOP_ZONE)}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={() => void refresh()}
+          tintColor={colors.gold}
+          colors={[colors.gold]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      ListHeaderComponent={top}
+      ListFooterComponent={
+        <View style={styles.foot}>
+          {wantsCompany && <InviteCard group={group} />}
+          <QueryView
+            query={query}
+            skeleton={<SkeletonList rows={2} height={180} />}
+            isEmpty={() => posts.length === 0}
+            empty={<NoCheckIns finished={context.finished} />}
+          >
+            {() => <NextPage query={query} />}
+          </QueryView>
+        </View>
+      }
+    />
+  );
+}
+
+function NoCheckIns({ finished }: { finished: boolean }): ReactElement {
+  return finished ? (
+    <EmptyState icon={Sunrise} title="No check-ins" message="Nobody checked in during this challenge." />
+  ) : (
+    <EmptyState icon={Sunrise} title="No check-ins yet" message="The first one sets the pace for everyone." />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 12 },
+  foot: { gap: space.sm, paddingTop: space.sm },
+});

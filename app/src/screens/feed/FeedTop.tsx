@@ -1,0 +1,78 @@
+import { challengePhase } from '@mens-social/core/challenge';
+import type { Group } from '@mens-social/core/groups';
+import type { Standing } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import BellDot from 'lucide-react-native/icons/bell-dot';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row, RowGroup } from '../../components/Rows';
+import { Text } from '../../components/Text';
+import { useToday } from '../../store/clock';
+import { colors, sizes, space } from '../../theme';
+import { WinnerCard } from '../groups/WinnerCard';
+import { RankingStrip } from './RankingStrip';
+import { dateInWords } from './wording';
+
+interface Props {
+  group: Group;
+  standings: Standing[] | undefined;
+  checkedIn: boolean;
+  onCheckIn: () => void;
+}
+
+/** What stands above the cards: the ranking, and the one thing to do at this stage of the challenge. */
+export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): ReactElement {
+  const today = useToday();
+  const phase = challengePhase(group, today);
+  return (
+    <View style={styles.top}>
+      {phase === 'finished' && <WinnerCard group={group} />}
+      <RankingStrip groupId={group.id} standings={standings} running={phase === 'running'} />
+      {phase === 'upcoming' && (
+        <Card feature style={styles.start}>
+          <CalendarClock size={sizes.icon} color={colors.gold} />
+          <Text variant="bodyStrong" style={styles.startWords}>
+            Starts on {dateInWords(group.startDate, today)}
+          </Text>
+        </Card>
+      )}
+      {phase === 'running' &&
+        (checkedIn ? (
+          <Button variant="outlined" icon={PenLine} label="Edit check-in" onPress={onCheckIn} />
+        ) : (
+          <Button icon={Check} label="Check in" onPress={onCheckIn} />
+        ))}
+      {phase !== 'finished' && <AwaitingAdmin group={group} />}
+    </View>
+  );
+}
+
+function AwaitingAdmin({ group }: { group: Group }): ReactElement | null {
+  const navigation = useNavigation();
+  const waiting = [
+    group.requestCount > 0 && `${countOf(group.requestCount, 'request')} to join`,
+    group.suggestionCount > 0 && countOf(group.suggestionCount, 'suggested habit'),
+  ].filter(Boolean);
+  if (waiting.length === 0) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon={BellDot}
+        label={waiting.join(' · ')}
+        onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: 12, paddingTop: space.xs, paddingBottom: space.xs },
+  start: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12, padding: space.md },
+  startWords: { flexShrink: 1 },
+});

@@ -1,0 +1,116 @@
+import { challengePhase } from '@mens-social/core/challenge';
+import type { Group } from '@mens-social/core/groups';
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { useFeed } from '../../hooks/useFeed';
+import { useGroup } from '../../hooks/useGroups';
+import { isGone } from '../../hooks/useThread';
+import type { ScreenProps } from '../../navigation/types';
+import { useMe } from '../../store/account';
+import { useToday } from '../../store/clock';
+import { storedPost } from '../../store/feed-posts';
+import { space } from '../../theme';
+import type { CardContext } from './card/CheckInCard';
+import { FeedList } from './FeedList';
+import { FeedTop } from './FeedTop';
+import { CheckInSheet } from './sheet/CheckInSheet';
+import { challengeLine } from './wording';
+
+export function GroupFeedScreen({ route, navigation }: ScreenProps<'GroupFeed'>): ReactElement {
+  const query = useGroup(route.params.groupId);
+  const lost = isGone(query.error);
+  if (query.data && !lost) return <GroupFeed key={query.data.id} group={query.data} />;
+  return (
+    <Screen header={<BackHeader title="Group" />}>
+      {lost ? (
+        <EmptyState
+          icon={Users}
+          title="You’re not in this group"
+          message="It was deleted, or you are no longer a member."
+          action={{ label: 'See your groups', onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }) }}
+        />
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function GroupFeed({ group }: { group: Group }): ReactElement {
+  const me = useMe();
+  const today = useToday();
+  const { query, posts, standings } = useFeed(group.id);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const openSheet = useCallback(() => setSheetOpen(true), []);
+  const phase = challengePhase(group, today);
+
+  // In a busy group his check-in may lie beyond the loaded pages, so the group's own copy stands in.
+  const todaysPost =
+    posts.find((post) => post.userId === me.id && post.date === today) ??
+    (group.todayCheckIn?.date === today ? storedPost(group.todayCheckIn) : undefined);
+  const context = useMemo<CardContext>(
+    () => ({ isAdmin: group.role === 'admin', finished: phase === 'finished', onEdit: openSheet }),
+    [group.role, phase, openSheet],
+  );
+  const covered = sheetOpen && phase === 'running';
+
+  return (
+    <View style={styles.fill}>
+      {/* `inert` keeps the browser's keyboard focus out, as `aria-hidden` does a screen reader. */}
+      <View style={styles.fill} aria-hidden={covered} {...{ inert: covered }}>
+        <Screen
+          scroll={false}
+          header={
+            <BackHeader
+              title={group.name}
+              subtitle={challengeLine(group, standings, today)}
+              action={<HeaderLinks group={group} />}
+            />
+          }
+        >
+          <OfflineBanner style={styles.banner} />
+          <FeedList
+            group={group}
+            query={query}
+            posts={posts}
+            context={context}
+            top={<FeedTop group={group} standings={standings} checkedIn={!!todaysPost} onCheckIn={openSheet} />}
+          />
+        </Screen>
+      </View>
+      {covered && <CheckInSheet group={group} current={todaysPost} onClosed={() => setSheetOpen(false)} />}
+    </View>
+  );
+}
+
+function HeaderLinks({ group }: { group: Group }): ReactElement {
+  const navigation = useNavigation();
+  const params = { groupId: group.id };
+  return (
+    <View style={styles.links}>
+      <IconButton icon={Users} label="Group info" onPress={() => navigation.navigate('GroupInfo', params)} />
+      {group.role === 'admin' && (
+        <IconButton
+          icon={Settings}
+          label="Group settings"
+          onPress={() => navigation.navigate('GroupSettings', params)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banner: { marginHorizontal: space.gutter, marginBottom: space.xs },
+  links: { flexDirection: 'row', marginRight: -10 },
+});

@@ -1,0 +1,126 @@
+import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useMe } from '../../store/account';
+import { useToday } from '../../store/clock';
+import { colors, radius, sizes, space } from '../../theme';
+import { firstName, ordinal } from './wording';
+
+interface Props {
+  groupId: string;
+  standings: Standing[] | undefined;
+  /** Before the start and after the end, nobody is "in today". */
+  running: boolean;
+}
+
+const FACE = 48;
+const NARROWEST_PLACE = 64;
+
+export function RankingStrip({ groupId, standings = [], running }: Props): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const openRanking = (): void => navigation.navigate('Ranking', { groupId });
+  const mine = standings.find((standing) => standing.userId === me.id);
+
+  // When they do not all fit, half a face at the edge shows that the row scrolls.
+  const room = Math.min(width, sizes.column) - 2 * (space.gutter + space.xs + 1);
+  const fitting = Math.max(2, Math.floor(room / (NARROWEST_PLACE * fontScale)));
+  const placeWidth = room / (standings.length > fitting ? fitting - 0.5 : fitting);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable pressScale={1} onPress={openRanking} style={styles.link}>
+        <Text variant="overline">Ranking</Text>
+        <Text variant="caption" color="secondary" align="right" style={styles.summary}>
+          {mine && standings.length > 1 ? `You’re ${ordinal(mine.rank)} of ${standings.length}` : ''}
+        </Text>
+        <ChevronRight size={16} color={colors.secondary} />
+      </Touchable>
+      <FlatList
+        horizontal
+        data={standings}
+        keyExtractor={(standing) => standing.userId}
+        showsHorizontalScrollIndicator={false}
+        windowSize={5}
+        contentContainerStyle={styles.places}
+        renderItem={({ item }) => (
+          <Place
+            standing={item}
+            isMe={item === mine}
+            checkedIn={running && hasCheckedIn(item, today)}
+            width={placeWidth}
+            onPress={openRanking}
+          />
+        )}
+      />
+    </Card>
+  );
+}
+
+interface PlaceProps {
+  standing: Standing;
+  isMe: boolean;
+  checkedIn: boolean;
+  width: number;
+  onPress: () => void;
+}
+
+function Place({ standing, isMe, checkedIn, width, onPress }: PlaceProps): ReactElement {
+  const { displayName, photoKey, rank, points } = standing;
+  const spoken = [ordinal(rank), isMe ? 'You' : displayName, countOf(points, 'point'), checkedIn && 'in today'];
+  return (
+    <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={[styles.place, { width }]}>
+      <View style={styles.face}>
+        <Avatar name={displayName} photoKey={photoKey} size={checkedIn ? FACE : FACE - 8} ring={checkedIn} />
+        {checkedIn && (
+          <View style={styles.tick}>
+            <Check size={10} color={colors.onGold} strokeWidth={4} />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" color={isMe ? 'text' : 'secondary'} numberOfLines={1}>
+        {rank} · {isMe ? 'You' : firstName(displayName)}
+      </Text>
+      <Text variant="smallStrong" color="gold">
+        {points}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  link: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: 12,
+  },
+  summary: { flex: 1 },
+  // The row keeps its height while the ranking loads.
+  places: { minHeight: 100, paddingHorizontal: space.xs, paddingBottom: 10 },
+  place: { alignItems: 'center', paddingHorizontal: 2 },
+  face: { width: FACE, height: FACE, alignItems: 'center', justifyContent: 'center', marginBottom: space.xs },
+  tick: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    padding: 2,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.gold,
+  },
+});

@@ -1,0 +1,153 @@
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sword from 'lucide-react-native/icons/sword';
+import { memo, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useMyself } from '../../../hooks/useFeed';
+import { haptics } from '../../../platform/haptics';
+import type { Post } from '../../../store/feed-posts';
+import { useSharpen, wishSharpen } from '../../../store/sharpens';
+import { colors, radius, space } from '../../../theme';
+import { attempt } from '../attempt';
+import { timeInWords } from '../wording';
+import { CardPhoto } from './CardPhoto';
+import { openCheckInMenu } from './check-in-menu';
+import { LostPhotoNotice, SendingStatus } from './SendingStatus';
+import { Spark } from './Spark';
+import { Tally } from './Tally';
+
+/** What a card needs to know of its group and screen. */
+export interface CardContext {
+  isAdmin: boolean;
+  finished: boolean;
+  /** Opens the sheet on today's check-in, on a screen that has one. */
+  onEdit?: () => void;
+}
+
+interface Props {
+  post: Post;
+  context: CardContext;
+  /** Given in the thread, where the card leads nowhere and its photo opens full screen. */
+  onOpenPhoto?: () => void;
+}
+
+export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhoto }: Props): ReactElement {
+  const navigation = useNavigation();
+  const me = useMyself();
+  const { sharpened, sharpenCount } = useSharpen(post);
+  const [spark, setSpark] = useState<{ on: 'icon' | 'photo'; count: number }>();
+  const { author, stored, write } = post;
+  const mine = post.userId === me.id;
+  const canSharpen = !mine && !context.finished;
+  const openThread =
+    stored && !onOpenPhoto ? (): void => navigation.navigate('Thread', { checkInId: stored.id }) : undefined;
+
+  const toggleSharpen = (on: 'icon' | 'photo'): void => {
+    if (!sharpened) {
+      haptics.success();
+      setSpark({ on, count: (spark?.count ?? 0) + 1 });
+    } else if (on === 'photo') haptics.tap();
+    attempt(wishSharpen(post, me, !sharpened));
+  };
+
+  return (
+    // The whole card answers a finger. Screen readers and keyboards reach the thread by its comment button.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={openThread}
+      style={({ pressed }) => pressed && openThread && styles.pressed}
+    >
+      <Card role="article" aria-label={`${mine ? 'Your' : `${author.displayName}’s`} check-in`} style={styles.card}>
+        <View style={styles.byline}>
+          <Avatar name={author.displayName} photoKey={author.photoKey} />
+          <View style={styles.who}>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {author.displayName}
+            </Text>
+            <Text variant="caption" color="muted">
+              {timeInWords(post.createdAt, post.date)}
+              {post.late && ' · sent late'}
+            </Text>
+          </View>
+          <View role="img" accessible aria-label={countOf(post.points, 'point')} style={styles.points}>
+            <Text variant="smallStrong" color="gold">
+              +{post.points}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.habits}>
+          {post.habits.map((habit, index) => (
+            <Chip key={index} label={`${habit.name} · ${habit.points}`} />
+          ))}
+        </View>
+        {post.photo && (
+          <CardPhoto
+            photo={post.photo}
+            label={`Photo by ${author.displayName}`}
+            onTap={openThread ?? onOpenPhoto}
+            onDoubleTap={canSharpen ? () => toggleSharpen('photo') : undefined}
+            onExpand={onOpenPhoto}
+          >
+            {spark?.on === 'photo' && <Spark key={spark.count} size={180} blade />}
+          </CardPhoto>
+        )}
+        {post.note ? <Text style={styles.note}>{post.note}</Text> : null}
+        {mine && <LostPhotoNotice post={post} />}
+        {write && <SendingStatus write={write} />}
+        {stored && (
+          <View style={styles.actions}>
+            <Tally
+              icon={Sword}
+              count={sharpenCount}
+              label={canSharpen ? `Sharpen, ${sharpenCount} so far` : countOf(sharpenCount, 'sharpen')}
+              lit={canSharpen ? sharpened : undefined}
+              onPress={canSharpen ? () => toggleSharpen('icon') : undefined}
+            >
+              {spark?.on === 'icon' && <Spark key={spark.count} size={64} />}
+            </Tally>
+            <Tally
+              icon={MessageCircle}
+              count={post.commentCount}
+              label={countOf(post.commentCount, 'comment')}
+              onPress={openThread}
+            />
+            <IconButton
+              icon={Ellipsis}
+              label="Check-in options"
+              color="muted"
+              style={styles.more}
+              onPress={() => attempt(openCheckInMenu(stored, { ...context, mine }))}
+            />
+          </View>
+        )}
+      </Card>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.8 },
+  card: { gap: 10 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  who: { flex: 1 },
+  points: {
+    paddingHorizontal: 12,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.goldEdgeStrong,
+    backgroundColor: colors.goldTint,
+  },
+  habits: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  note: { fontSize: 15, lineHeight: 23 },
+  actions: { flexDirection: 'row', alignItems: 'center', margin: -10, marginTop: -space.sm },
+  more: { marginLeft: 'auto' },
+});

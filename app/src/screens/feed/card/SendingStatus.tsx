@@ -1,0 +1,135 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ExplainedError } from '../../../api/errors';
+import { Button } from '../../../components/Button';
+import { dialog } from '../../../components/dialog';
+import type { Icon } from '../../../components/icon';
+import { Text } from '../../../components/Text';
+import { pickPhoto, UNREADABLE_PHOTO } from '../../../platform/photo-picker';
+import {
+  checkInRecord,
+  checkInWrites,
+  markPhotoLost,
+  PHOTO_TOO_LARGE,
+  requeueWithPhoto,
+  useLostPhotos,
+  useUploadProgress,
+  type QueuedCheckIn,
+} from '../../../store/checkins';
+import type { Post } from '../../../store/feed-posts';
+import { adoptPhoto } from '../../../store/kept-photos';
+import type { WaitingWrite } from '../../../store/outbox';
+import { colors, radius, sizes, space } from '../../../theme';
+import { attempt } from '../attempt';
+
+/** Whatever refused a photo of the usual size would refuse the next one too. */
+const SMALLER_PHOTO_SIDE = 1024;
+
+async function chooseSmallerPhoto(queued: QueuedCheckIn): Promise<void> {
+  const photo = await pickPhoto(SMALLER_PHOTO_SIDE).catch(() => Promise.reject(new ExplainedError(UNREADABLE_PHOTO)));
+  if (photo === 'denied') throw new ExplainedError('Photo is optional. The app has no access to your library.');
+  if (photo !== 'cancelled') await adoptPhoto(queued.userId, photo, (kept) => requeueWithPhoto(queued, kept));
+}
+
+async function discard(queued: QueuedCheckIn): Promise<void> {
+  const message = 'What has not been sent will be removed from this phone.';
+  if (await dialog.confirm({ title: 'Discard this check-in?', message, action: 'Discard', danger: true }))
+    await checkInWrites.discard(checkInRecord(queued));
+}
+
+/** Where a queued check-in stands, and what he can do about it. */
+export function SendingStatus({ write }: { write: WaitingWrite<QueuedCheckIn> }): ReactElement {
+  const { payload: queued, state, refusal } = write;
+  if (state === 'waiting') return <Progress record={checkInRecord(queued)} />;
+
+  const tooLarge = refusal === PHOTO_TOO_LARGE;
+  const wording =
+    state === 'offline'
+      ? { icon: WifiOff, title: 'Offline', message: 'Saved on this phone. It will post when you reconnect.' }
+      : { icon: CircleAlert, title: 'Not posted', message: refusal };
+  return (
+    <Notice {...wording}>
+      {tooLarge ? (
+        <Action label="Choose a smaller photo" onPress={() => attempt(chooseSmallerPhoto(queued))} />
+      ) : (
+        <Action label="Retry" onPress={() => checkInWrites.retry(checkInRecord(queued))} />
+      )}
+      {queued.photo?.kind === 'kept' && (state === 'offline' || tooLarge) && (
+        <Action label="Post without photo" onPress={() => attempt(requeueWithPhoto(queued, null))} />
+      )}
+      <Button compact variant="text" label="Discard" onPress={() => attempt(discard(queued))} />
+    </Notice>
+  );
+}
+
+export function LostPhotoNotice({ post }: { post: Post }): ReactElement | null {
+  const record = checkInRecord(post);
+  if (!useLostPhotos((lost) => lost.records.includes(record))) return null;
+  return (
+    <Notice icon={ImageOff} title="Posted without its photo" message="The photo was no longer on this phone. Your points count.">
+      <Action label="OK" onPress={() => void markPhotoLost(record, false)} />
+    </Notice>
+  );
+}
+
+function Progress({ record }: { record: string }): ReactElement {
+  const share = useUploadProgress((uploads) => uploads[record]);
+  const percent = Math.round((share ?? 0) * 100);
+  return (
+    <View style={styles.progress}>
+      <CloudUpload size={sizes.icon} color={colors.gold} />
+      <Text variant="small" color="secondary">
+        {share === undefined ? 'Sending…' : `Uploading ${percent}%`}
+      </Text>
+      {share !== undefined && (
+        <View role="progressbar" aria-label="Photo upload" aria-valuenow={percent} style={styles.track}>
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface NoticeProps {
+  icon: Icon;
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+function Notice({ icon: Glyph, title, message, children }: NoticeProps): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <View role="status" aria-live="polite">
+        <View style={styles.title}>
+          <Glyph size={16} color={colors.gold} />
+          <Text variant="smallStrong" color="gold" style={styles.shrink}>
+            {title}
+          </Text>
+        </View>
+        <Text variant="small" color="secondary">
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+function Action(props: { label: string; onPress: () => void }): ReactElement {
+  return <Button compact variant="outlined" style={styles.shrink} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  progress: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  track: { flex: 1, height: 4, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.fill },
+  bar: { height: '100%', backgroundColor: colors.gold },
+  notice: { gap: space.sm, padding: 12, borderRadius: radius.md, backgroundColor: colors.feature },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

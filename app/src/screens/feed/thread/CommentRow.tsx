@@ -1,0 +1,62 @@
+import type { Comment } from '@mens-social/core/checkins';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { dialog } from '../../../components/dialog';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../store/account';
+import { useToday } from '../../../store/clock';
+import { removeComment } from '../../../store/feed-actions';
+import { space } from '../../../theme';
+import { safetyActions } from '../../groups/safety-actions';
+import { attempt } from '../attempt';
+import { openMenu } from '../menu';
+import { timeInWords } from '../wording';
+
+async function confirmDelete(comment: Comment): Promise<void> {
+  if (await dialog.confirm({ title: 'Delete this comment?', action: 'Delete', danger: true }))
+    await removeComment(comment);
+}
+
+export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: boolean }): ReactElement {
+  const { author } = comment;
+  const mine = comment.userId === useMe().id;
+  const title = mine ? 'Your comment' : `${author.displayName}’s comment`;
+  const openOptions = (): Promise<void> =>
+    openMenu(title, [
+      ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
+      (mine || isAdmin) && { label: 'Delete comment', icon: Trash2, danger: true, run: () => confirmDelete(comment) },
+    ]);
+
+  return (
+    <View role="article" aria-label={title} style={styles.row}>
+      <Avatar name={author.displayName} photoKey={author.photoKey} size={34} />
+      <View style={styles.words}>
+        <View style={styles.byline}>
+          <Text variant="smallStrong" color={author.id ? 'text' : 'muted'} numberOfLines={1} style={styles.name}>
+            {author.displayName}
+          </Text>
+          <Text variant="caption" color="muted">
+            {timeInWords(comment.createdAt, useToday())}
+          </Text>
+        </View>
+        <Text selectable style={styles.text}>
+          {comment.text}
+        </Text>
+      </View>
+      <IconButton icon={Ellipsis} label="Comment options" color="muted" style={styles.more} onPress={() => attempt(openOptions())} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 10, paddingVertical: space.sm },
+  words: { flex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  name: { flexShrink: 1 },
+  text: { fontSize: 15, lineHeight: 23 },
+  more: { marginTop: -6, marginHorizontal: -10 },
+});

@@ -1,0 +1,52 @@
+import type { Person } from '@mens-social/core/checkins';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../store/account';
+import { colors, radius, space } from '../../../theme';
+
+const SHOWN_AT_FIRST = 8;
+
+export function Sharpeners({ people }: { people: Person[] }): ReactElement | null {
+  const me = useMe();
+  const [showsAll, setShowsAll] = useState(false);
+  if (people.length === 0) return null;
+  const shown = showsAll ? people : people.slice(0, SHOWN_AT_FIRST);
+
+  return (
+    <View style={styles.section}>
+      <Text variant="overline">Sharpened by</Text>
+      <View role="list" aria-label="Sharpened by" style={styles.people}>
+        {shown.map(({ id, displayName, photoKey }) => (
+          <View key={id} role="listitem" style={styles.person}>
+            <Avatar name={displayName} photoKey={photoKey} size={26} />
+            <Text variant="small" numberOfLines={1} style={styles.name}>
+              {id === me.id ? 'You' : displayName}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {shown.length < people.length && (
+        <Button variant="text" label={`Show all ${people.length}`} onPress={() => setShowsAll(true)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm, paddingTop: space.xs },
+  people: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  person: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: space.xs,
+    paddingRight: 12,
+    borderRadius: radius.pill,
+    backgroundColor: colors.violetTint,
+  },
+  name: { flexShrink: 1 },
+});

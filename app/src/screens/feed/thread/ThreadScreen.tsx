@@ -1,0 +1,162 @@
+import { groupStatus } from '@mens-social/core/challenge';
+import type { CheckInDetail, Comment } from '@mens-social/core/checkins';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import Users from 'lucide-react-native/icons/users';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { BackHeader } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { SkeletonList } from '../../../components/Skeleton';
+import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { isGone, useComments, useThread } from '../../../hooks/useThread';
+import type { ScreenProps } from '../../../navigation/types';
+import { useFeedDrafts } from '../../../store/checkin-drafts';
+import { useToday } from '../../../store/clock';
+import type { Post } from '../../../store/feed-posts';
+import { cachedGroup } from '../../../store/groups';
+import { space } from '../../../theme';
+import { CheckInCard } from '../card/CheckInCard';
+import { NextPage, useNextPage } from '../NextPage';
+import { dayHeading } from '../wording';
+import { CommentBox } from './CommentBox';
+import { CommentRow } from './CommentRow';
+import { PhotoViewer } from './PhotoViewer';
+import { Sharpeners } from './Sharpeners';
+
+export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactElement {
+  const { checkInId } = route.params;
+  const { query, post } = useThread(checkInId);
+  const unsent = useFeedDrafts((drafts) => drafts.byCheckIn[checkInId]?.text);
+  if (post) return <Thread key={checkInId} post={post} detail={query.data} />;
+  return (
+    <Screen header={<BackHeader title="Check-in" />}>
+      {isGone(query.error) ? (
+        <EmptyState
+          icon={MessageCircleOff}
+          title="This check-in is gone"
+          message="It was deleted, or you are no longer in its group."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<SkeletonList rows={1} height={260} />}>
+          {() => null}
+        </QueryView>
+      )}
+      {unsent && isGone(query.error) ? (
+        <Card>
+          <Text variant="overline">Your unsent comment</Text>
+          <Text selectable>{unsent}</Text>
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}
+
+function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefined }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const comments = useComments(post.id);
+  const loadMore = useNextPage(comments);
+  const list = useRef<FlashListRef<Comment>>(null);
+  const followsEnd = useRef(false);
+  const [photoOpen, setPhotoOpen] = useState(false);
+
+  const cached = cachedGroup(post.groupId);
+  const group = detail?.group ?? cached;
+  const finished = (cached ? groupStatus(cached, today) : group?.status) === 'finished';
+  const context = { isAdmin: group?.role === 'admin', finished };
+  const cameFromFeed = navigation.getState()?.routes.some(({ name }) => name === 'GroupFeed');
+
+  // From the moment he starts writing until he scrolls away, the newest comment stays just above the box.
+  const showEnd = (): void => void (followsEnd.current && list.current?.scrollToEnd({ animated: true }));
+  const follow = (): void => {
+    followsEnd.current = true;
+    showEnd();
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <BackHeader
+          title={group?.name ?? 'Check-in'}
+          subtitle={`Check-in · ${dayHeading(post.date, today)}`}
+          action={
+            !cameFromFeed && (
+              <IconButton
+                icon={Users}
+                label="Open the group"
+                onPress={() => navigation.navigate('GroupFeed', { groupId: post.groupId })}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        finished ? (
+          <Text variant="small" color="secondary" align="center">
+            This challenge has finished, so comments are closed.
+          </Text>
+        ) : (
+          <CommentBox checkInId={post.id} onWriting={follow} />
+        )
+      }
+    >
+      <OfflineBanner style={styles.banner} />
+      <FlashList
+        ref={list}
+        data={comments.data}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => <CommentRow comment={item} isAdmin={context.isAdmin} />}
+        contentContainerStyle={styles.content}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadMore}
+        onLayout={showEnd}
+        onContentSizeChange={showEnd}
+        onTouchStart={() => (followsEnd.current = false)}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <CheckInCard post={post} context={context} onOpenPhoto={() => setPhotoOpen(true)} />
+            <Sharpeners people={detail?.sharpeners ?? []} />
+            <SectionHeading title="Comments" />
+          </View>
+        }
+        ListFooterComponent={
+          <QueryView
+            query={comments}
+            skeleton={<SkeletonList rows={Math.min(post.commentCount, 3)} height={56} />}
+            isEmpty={(loaded) => loaded.length === 0 && !comments.hasNextPage}
+            empty={
+              <Text variant="small" color="secondary" style={styles.none}>
+                {finished ? 'No comments.' : 'No comments yet. A good word goes a long way.'}
+              </Text>
+            }
+          >
+            {() => <NextPage query={comments} />}
+          </QueryView>
+        }
+      />
+      {photoOpen && post.photo && (
+        <PhotoViewer photo={post.photo} label={`Photo by ${post.author.displayName}`} onClose={() => setPhotoOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.gutter, marginBottom: space.xs },
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  top: { gap: 12, paddingTop: space.xs, paddingBottom: space.sm },
+  none: { paddingVertical: space.sm },
+});

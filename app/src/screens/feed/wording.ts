@@ -1,0 +1,51 @@
+import { challengeDay, challengePhase, type Challenge } from '@mens-social/core/challenge';
+import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/days';
+import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+
+export const firstName = (displayName: string): string => displayName.split(/\s/)[0] ?? displayName;
+
+export const ordinal = (rank: number): string => enUS.localize.ordinalNumber(rank);
+
+export function dateInWords(day: Day, today: Day): string {
+  return format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+}
+
+export function dayHeading(day: Day, today: Day): string {
+  return ['Today', 'Yesterday'][daysBetween(day, today)] ?? dateInWords(day, today);
+}
+
+/** The time alone on the day that is understood, and with its date on any other. */
+export function timeInWords(instant: string, understood: Day): string {
+  const moment = new Date(instant);
+  return format(moment, localDay(moment) === understood ? 'H:mm' : 'd MMM, H:mm');
+}
+
+/** "Day 6 of 30 · 3 of 5 in today". */
+export function challengeLine(challenge: Challenge, standings: Standing[] | undefined, today: Day): string {
+  const progress = challengeDay(challenge, today);
+  if (!progress) {
+    if (challengePhase(challenge, today) === 'finished') return 'Finished';
+    return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
+  }
+  const day = progress.length ? `Day ${progress.day} of ${progress.length}` : `Day ${progress.day}`;
+  if (!standings) return day;
+  return `${day} · ${standings.filter((member) => hasCheckedIn(member, today)).length} of ${standings.length} in today`;
+}
+
+/** Where a check-in would put its author, measured against the man nearest to him. */
+export function outlook(standings: Standing[], checkIn: Parameters<typeof rankingWithCheckIn>[1]): string | undefined {
+  const isMine = ({ userId }: Standing): boolean => userId === checkIn.userId;
+  const after = rankingWithCheckIn(standings, checkIn);
+  const [was, mine] = [standings.find(isMine), after.find(isMine)];
+  if (!was || !mine) return undefined;
+  const level = after.find((other) => other !== mine && other.points === mine.points);
+  if (level) return `This brings you level with ${firstName(level.displayName)} at ${mine.points}.`;
+  const rival = after[mine.rank === 1 ? 1 : mine.rank - 2];
+  if (!rival) return `This brings you to ${countOf(mine.points, 'point')}.`;
+  const verb = was.rank === mine.rank && was.points > 0 ? 'keeps' : 'puts';
+  const gap = `${Math.abs(mine.points - rival.points)} ${mine.rank === 1 ? 'ahead of' : 'behind'}`;
+  return `This ${verb} you ${ordinal(mine.rank)}, ${gap} ${firstName(rival.displayName)}.`;
+}
