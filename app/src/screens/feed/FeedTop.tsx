@@ -1,7 +1,6 @@
 import { challengePhase } from '@mens-social/core/challenge';
 import type { Group } from '@mens-social/core/groups';
 import type { Standing } from '@mens-social/core/ranking';
-import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -16,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../store/clock';
 import { colors, sizes, space } from '../../theme';
 import { WinnerCard } from '../groups/WinnerCard';
+import { awaitedOf } from '../groups/wording';
 import { RankingStrip } from './RankingStrip';
 import { dateInWords } from './wording';
 
@@ -55,16 +55,13 @@ export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): Reac
 
 function AwaitingAdmin({ group }: { group: Group }): ReactElement | null {
   const navigation = useNavigation();
-  const waiting = [
-    group.requestCount > 0 && `${countOf(group.requestCount, 'request')} to join`,
-    group.suggestionCount > 0 && countOf(group.suggestionCount, 'suggested habit'),
-  ].filter(Boolean);
-  if (waiting.length === 0) return null;
+  const awaited = awaitedOf(group);
+  if (!awaited) return null;
   return (
     <RowGroup>
       <Row
         icon={BellDot}
-        label={waiting.join(' · ')}
+        label={awaited}
         onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })}
       />
     </RowGroup>

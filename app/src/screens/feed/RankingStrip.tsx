@@ -12,7 +12,8 @@ import { Touchable } from '../../components/Touchable';
 import { useMe } from '../../store/account';
 import { useToday } from '../../store/clock';
 import { colors, radius, sizes, space } from '../../theme';
-import { firstName, ordinal } from './wording';
+import { ordinal } from '../groups/wording';
+import { firstName } from './wording';
 
 interface Props {
   groupId: string;

@@ -3,11 +3,9 @@ import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/
 import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
+import { ordinal } from '../groups/wording';
 
 export const firstName = (displayName: string): string => displayName.split(/\s/)[0] ?? displayName;
-
-export const ordinal = (rank: number): string => enUS.localize.ordinalNumber(rank);
 
 export function dateInWords(day: Day, today: Day): string {
   return format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');

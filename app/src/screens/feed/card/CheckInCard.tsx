@@ -15,10 +15,11 @@ import { haptics } from '../../../platform/haptics';
 import type { Post } from '../../../store/feed-posts';
 import { useSharpen, wishSharpen } from '../../../store/sharpens';
 import { colors, radius, space } from '../../../theme';
-import { attempt } from '../attempt';
+import { attempt } from '../../groups/attempt';
+import { openMenu } from '../../groups/menu';
 import { timeInWords } from '../wording';
 import { CardPhoto } from './CardPhoto';
-import { openCheckInMenu } from './check-in-menu';
+import { checkInActions } from './check-in-menu';
 import { LostPhotoNotice, SendingStatus } from './SendingStatus';
 import { Spark } from './Spark';
 import { Tally } from './Tally';
@@ -49,12 +50,15 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
   const openThread =
     stored && !onOpenPhoto ? (): void => navigation.navigate('Thread', { checkInId: stored.id }) : undefined;
 
+  const title = `${mine ? 'Your' : `${author.displayName}’s`} check-in`;
+  const actions = stored ? checkInActions(stored, { ...context, mine }) : [];
+
   const toggleSharpen = (on: 'icon' | 'photo'): void => {
     if (!sharpened) {
       haptics.success();
       setSpark({ on, count: (spark?.count ?? 0) + 1 });
     } else if (on === 'photo') haptics.tap();
-    attempt(wishSharpen(post, me, !sharpened));
+    void attempt(wishSharpen(post, me, !sharpened));
   };
 
   return (
@@ -65,7 +69,7 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
       onPress={openThread}
       style={({ pressed }) => pressed && openThread && styles.pressed}
     >
-      <Card role="article" aria-label={`${mine ? 'Your' : `${author.displayName}’s`} check-in`} style={styles.card}>
+      <Card role="article" aria-label={title} style={styles.card}>
         <View style={styles.byline}>
           <Avatar name={author.displayName} photoKey={author.photoKey} />
           <View style={styles.who}>
@@ -119,13 +123,13 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
               label={countOf(post.commentCount, 'comment')}
               onPress={openThread}
             />
-            <IconButton
+            {actions.length > 0 && <IconButton
               icon={Ellipsis}
               label="Check-in options"
               color="muted"
               style={styles.more}
-              onPress={() => attempt(openCheckInMenu(stored, { ...context, mine }))}
-            />
+              onPress={() => void attempt(openMenu(title, actions))}
+            />}
           </View>
         )}
       </Card>

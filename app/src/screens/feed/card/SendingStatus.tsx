@@ -24,7 +24,7 @@ import type { Post } from '../../../store/feed-posts';
 import { adoptPhoto } from '../../../store/kept-photos';
 import type { WaitingWrite } from '../../../store/outbox';
 import { colors, radius, sizes, space } from '../../../theme';
-import { attempt } from '../attempt';
+import { attempt } from '../../groups/attempt';
 
 /** Whatever refused a photo of the usual size would refuse the next one too. */
 const SMALLER_PHOTO_SIDE = 1024;
@@ -54,14 +54,14 @@ export function SendingStatus({ write }: { write: WaitingWrite<QueuedCheckIn> })
   return (
     <Notice {...wording}>
       {tooLarge ? (
-        <Action label="Choose a smaller photo" onPress={() => attempt(chooseSmallerPhoto(queued))} />
+        <Action label="Choose a smaller photo" onPress={() => void attempt(chooseSmallerPhoto(queued))} />
       ) : (
         <Action label="Retry" onPress={() => checkInWrites.retry(checkInRecord(queued))} />
       )}
       {queued.photo?.kind === 'kept' && (state === 'offline' || tooLarge) && (
-        <Action label="Post without photo" onPress={() => attempt(requeueWithPhoto(queued, null))} />
+        <Action label="Post without photo" onPress={() => void attempt(requeueWithPhoto(queued, null))} />
       )}
-      <Button compact variant="text" label="Discard" onPress={() => attempt(discard(queued))} />
+      <Button compact variant="text" label="Discard" onPress={() => void attempt(discard(queued))} />
     </Notice>
   );
 }

@@ -9,7 +9,7 @@ import { toast } from '../../../components/toast';
 import { today } from '../../../store/clock';
 import { removeCheckIn, retract } from '../../../store/feed-actions';
 import { safetyActions } from '../../groups/safety-actions';
-import { openMenu } from '../menu';
+import type { MenuAction } from '../../groups/menu';
 import type { CardContext } from './CheckInCard';
 
 async function confirmDelete(checkIn: CheckIn): Promise<void> {
@@ -25,16 +25,17 @@ async function confirmRetract(checkIn: CheckIn, part: 'photo' | 'note'): Promise
     await retract(checkIn.id, part === 'photo' ? { photoKey: null } : { note: null });
 }
 
-export function openCheckInMenu(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): Promise<void> {
+/** A finished challenge's points are settled, so there only his own photo and words can still be taken back. */
+export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): MenuAction[] {
   const { mine, isAdmin, finished, onEdit } = viewer;
-  const edit = mine && !finished && checkIn.date === today() && onEdit;
-  const retracts = mine && !edit;
-  return openMenu(mine ? 'Your check-in' : `${checkIn.author.displayName}’s check-in`, [
-    edit && { label: 'Edit', icon: PenLine, run: edit },
-    retracts && !!checkIn.photo && { label: 'Remove photo', icon: ImageOff, run: () => confirmRetract(checkIn, 'photo') },
-    retracts && !!checkIn.note && { label: 'Remove note', icon: Eraser, run: () => confirmRetract(checkIn, 'note') },
-    ...(mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author)),
-    (mine || isAdmin) &&
-      !finished && { label: 'Delete check-in', icon: Trash2, danger: true, run: () => confirmDelete(checkIn) },
-  ]);
+  const actions: MenuAction[] = mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
+  if (mine && onEdit && !finished && checkIn.date === today()) {
+    actions.push({ label: 'Edit', icon: PenLine, value: onEdit });
+  } else if (mine) {
+    if (checkIn.photo) actions.push({ label: 'Remove photo', icon: ImageOff, value: () => confirmRetract(checkIn, 'photo') });
+    if (checkIn.note) actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
+  }
+  if ((mine || isAdmin) && !finished)
+    actions.push({ label: 'Delete check-in', icon: Trash2, danger: true, value: () => confirmDelete(checkIn) });
+  return actions;
 }

@@ -12,8 +12,8 @@ import { useToday } from '../../../store/clock';
 import { removeComment } from '../../../store/feed-actions';
 import { space } from '../../../theme';
 import { safetyActions } from '../../groups/safety-actions';
-import { attempt } from '../attempt';
-import { openMenu } from '../menu';
+import { attempt } from '../../groups/attempt';
+import { openMenu } from '../../groups/menu';
 import { timeInWords } from '../wording';
 
 async function confirmDelete(comment: Comment): Promise<void> {
@@ -28,7 +28,7 @@ export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: bo
   const openOptions = (): Promise<void> =>
     openMenu(title, [
       ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
-      (mine || isAdmin) && { label: 'Delete comment', icon: Trash2, danger: true, run: () => confirmDelete(comment) },
+      ...(mine || isAdmin ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }] : []),
     ]);
 
   return (
@@ -47,7 +47,7 @@ export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: bo
           {comment.text}
         </Text>
       </View>
-      <IconButton icon={Ellipsis} label="Comment options" color="muted" style={styles.more} onPress={() => attempt(openOptions())} />
+      <IconButton icon={Ellipsis} label="Comment options" color="muted" style={styles.more} onPress={() => void attempt(openOptions())} />
     </View>
   );
 }
