@@ -1,5 +1,16 @@
 import type { Phone } from './support/fixtures';
-import { addPhoto, card, chooseFile, expect, expectPhoto, ok, openFeed, openSheet, submit, test } from './support/group-feed';
+import {
+  addPhoto,
+  card,
+  chooseFile,
+  expect,
+  expectPhoto,
+  ok,
+  openFeed,
+  openSheet,
+  submit,
+  test,
+} from './support/group-feed';
 import { photoFile } from './support/photo';
 
 async function checkInWithPhoto(phone: Phone) {
@@ -12,12 +23,16 @@ async function checkInWithPhoto(phone: Phone) {
 /** Counts the photo files that wait on the phone, or deletes them. */
 const photoFiles = (phone: Phone, action: 'count' | 'clear') =>
   phone.page.evaluate(async (name) => {
-    const done = (request): Promise<IDBDatabase> => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const done = (request): Promise<IDBDatabase> =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await done(indexedDB.open('mens-social-photos'));
     return done(database.transaction('waiting', 'readwrite').objectStore('waiting')[name]());
   }, action);
 
-test('an upload gets three retries, then waits as "Offline" for Retry or Post without photo', async ({ runners, atFeed }) => {
+test('an upload gets three retries, then waits as "Offline" for Retry or Post without photo', async ({
+  runners,
+  atFeed,
+}) => {
   const sam = await atFeed(runners.sam);
   let uploads = 0;
   await sam.context.route('**/media', (route) => {
@@ -39,7 +54,11 @@ test('an upload gets three retries, then waits as "Offline" for Retry or Post wi
   await expect.poll(() => photoFiles(sam, 'count')).toBe(0);
 });
 
-test('a queued check-in survives a killed app, keeps its day, and brings its photo', async ({ runners, atFeed, travelTo }) => {
+test('a queued check-in survives a killed app, keeps its day, and brings its photo', async ({
+  runners,
+  atFeed,
+  travelTo,
+}) => {
   const sam = await atFeed(runners.sam);
   await sam.goOffline();
   await checkInWithPhoto(sam);
@@ -78,7 +97,9 @@ test('a check-in whose answers are lost is stored, shown and counted once', asyn
 
 test('an upload that the server has swept meanwhile goes up again', async ({ runners, atFeed, server, travelTo }) => {
   const sam = await atFeed(runners.sam);
-  await sam.context.route('**/checkins', (route) => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
+  await sam.context.route('**/checkins', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
   const upload = sam.page.waitForResponse('**/media');
   await checkInWithPhoto(sam);
   const { photoKey } = await (await upload).json();
@@ -121,7 +142,10 @@ test('a 413 is not retried, and asks for a smaller photo', async ({ runners, atF
   await expect.poll(() => runners.stored()).toMatchObject([{ note: 'Hill repeats', photo: { width: 1024 } }]);
 });
 
-test('a check-in queued for a group that he has since lost stays in sight until he discards it', async ({ runners, atFeed }) => {
+test('a check-in queued for a group that he has since lost stays in sight until he discards it', async ({
+  runners,
+  atFeed,
+}) => {
   const sam = await atFeed(runners.sam);
   await sam.goOffline();
   await checkInWithPhoto(sam);

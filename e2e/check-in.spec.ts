@@ -14,7 +14,10 @@ import {
 } from './support/group-feed';
 import { photoFile } from './support/photo';
 
-test('acceptance 7: both habits and a photo make a 15-point check-in, and the ranking updates', async ({ runners, atFeed }) => {
+test('acceptance 7: both habits and a photo make a 15-point check-in, and the ranking updates', async ({
+  runners,
+  atFeed,
+}) => {
   await runners.checkIn(runners.dan, ['Run']);
   const [sam, dan] = await Promise.all([atFeed(runners.sam), atFeed(runners.dan)]);
   await expect(sam.text('Day 6 of 30 · 1 of 2 in today')).toBeVisible();
@@ -38,7 +41,10 @@ test('acceptance 7: both habits and a photo make a 15-point check-in, and the ra
 });
 
 test('a second visit edits the check-in, and the others see it change', async ({ runners, atFeed }) => {
-  const first = await runners.checkIn(runners.sam, ['Run'], { note: 'Early', photoKey: await runners.upload(runners.sam) });
+  const first = await runners.checkIn(runners.sam, ['Run'], {
+    note: 'Early',
+    photoKey: await runners.upload(runners.sam),
+  });
   const [sam, dan] = await Promise.all([atFeed(runners.sam), atFeed(runners.dan)]);
 
   await openSheet(sam, 'Read');
@@ -114,7 +120,10 @@ test('a denied camera offers the library, and with neither the photo is optional
   await expect.poll(() => runners.stored()).toMatchObject([{ points: 10, photoKey: null }]);
 });
 
-test('whatever the picker hands over is sent as an upright JPEG, never enlarged, or refused', async ({ runners, atFeed }) => {
+test('whatever the picker hands over is sent as an upright JPEG, never enlarged, or refused', async ({
+  runners,
+  atFeed,
+}) => {
   const sam = await atFeed(runners.sam);
   const previewed = async () => {
     const bytes = await sam.page
@@ -127,7 +136,9 @@ test('whatever the picker hands over is sent as an upright JPEG, never enlarged,
   await chooseFile(sam, { name: 'sunrise.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('No picture at all') });
   await expect(sam.text('That file could not be read as a photo. Choose another.')).toBeVisible();
 
-  const sideways = await sharp((await photoFile()).buffer).withMetadata({ orientation: 6 }).toBuffer();
+  const sideways = await sharp((await photoFile()).buffer)
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
   await addPhoto(sam, { name: 'sunrise.jpg', mimeType: 'image/jpeg', buffer: sideways });
   await expectPhoto(sheet(sam));
   expect(await previewed()).toEqual({ format: 'jpeg', width: 1200, height: 1600 });
@@ -140,7 +151,10 @@ test('whatever the picker hands over is sent as an upright JPEG, never enlarged,
   await expect.poll(() => runners.stored()).toMatchObject([{ photo: { width: 500, height: 400 } }]);
 });
 
-test('on a small phone the note, the comment box and their buttons stay above the keyboard', async ({ runners, atFeed }) => {
+test('on a small phone the note, the comment box and their buttons stay above the keyboard', async ({
+  runners,
+  atFeed,
+}) => {
   const sam = await atFeed(runners.sam, { viewport: { width: 360, height: 640 } });
   const typeWithKeyboardUp = async (field: string, button: string) => {
     await sam.field(field).tap();

@@ -27,12 +27,22 @@ test('acceptance 8: a double tap on the photo sharpens, and another takes it bac
   await photo.tap();
   await sam.button('View full screen').tap();
   const full = sam.page.getByRole('dialog', { name: 'Photo by Dan Keller' });
-  await expect.poll(() => full.locator('img').last().evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(1200);
+  await expect
+    .poll(() =>
+      full
+        .locator('img')
+        .last()
+        .evaluate((image: HTMLImageElement) => image.naturalWidth),
+    )
+    .toBe(1200);
   await sam.button('Close photo').tap();
   await expect(sam.field('Comment')).toBeVisible();
 });
 
-test('a sharpen shows before the server answers, the last tap wins, and a failed one is undone', async ({ runners, atFeed }) => {
+test('a sharpen shows before the server answers, the last tap wins, and a failed one is undone', async ({
+  runners,
+  atFeed,
+}) => {
   await runners.checkIn(runners.dan);
   const sam = await atFeed(runners.sam);
   let answer;
@@ -83,7 +93,10 @@ test('acceptance 9: a comment appears in the thread and on the card, live', asyn
   await expect(sam.button('1 comment')).toBeVisible();
 });
 
-test('a comment whose answer is lost stays in the box, and sending it again adds no second', async ({ runners, atFeed }) => {
+test('a comment whose answer is lost stays in the box, and sending it again adds no second', async ({
+  runners,
+  atFeed,
+}) => {
   await runners.checkIn(runners.dan);
   const sam = await atFeed(runners.sam);
   await sam.button('0 comments').tap();

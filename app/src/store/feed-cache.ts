@@ -35,7 +35,10 @@ function amend<Data>(queryKey: QueryKey, change: (data: Data) => Data): void {
   if (query.state.fetchStatus === 'fetching') query.promise?.then(apply, () => undefined);
 }
 
-function amendPages<Item>(queryKey: QueryKey, change: (page: Page<Item>, index: number, all: Page<Item>[]) => Item[]): void {
+function amendPages<Item>(
+  queryKey: QueryKey,
+  change: (page: Page<Item>, index: number, all: Page<Item>[]) => Item[],
+): void {
   amend<Paged<Item>>(queryKey, (data) => ({
     ...data,
     pages: data.pages.map((page, index, all) => ({ ...page, items: change(page, index, all) })),

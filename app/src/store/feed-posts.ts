@@ -60,5 +60,8 @@ export function standingsWith(standings: Standing[], checkIn: Pick<CheckIn, 'use
 }
 
 export function standingsWithQueued(standings: Standing[], writes: readonly QueuedWrite[]): Standing[] {
-  return writes.reduce((sum, { state, payload }) => (state === 'refused' ? sum : standingsWith(sum, payload)), standings);
+  return writes.reduce(
+    (sum, { state, payload }) => (state === 'refused' ? sum : standingsWith(sum, payload)),
+    standings,
+  );
 }

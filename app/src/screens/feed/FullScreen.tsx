@@ -17,7 +17,14 @@ interface Props {
 export function FullScreen({ label, closeLabel, onClose, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <Modal aria-label={label} transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={label}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={styles.stage}>
         {children}

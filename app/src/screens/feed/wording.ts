@@ -1,9 +1,9 @@
-import { challengeDay, challengePhase, type Challenge } from '@mens-social/core/challenge';
+import { challengePhase, type Challenge } from '@mens-social/core/challenge';
 import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/days';
 import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
-import { ordinal } from '../groups/wording';
+import { ordinal, progressOf } from '../groups/wording';
 
 export const firstName = (displayName: string): string => displayName.split(/\s/)[0] ?? displayName;
 
@@ -23,13 +23,10 @@ export function timeInWords(instant: string, understood: Day): string {
 
 /** "Day 6 of 30 · 3 of 5 in today". */
 export function challengeLine(challenge: Challenge, standings: Standing[] | undefined, today: Day): string {
-  const progress = challengeDay(challenge, today);
-  if (!progress) {
-    if (challengePhase(challenge, today) === 'finished') return 'Finished';
-    return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
-  }
-  const day = progress.length ? `Day ${progress.day} of ${progress.length}` : `Day ${progress.day}`;
-  if (!standings) return day;
+  const phase = challengePhase(challenge, today);
+  if (phase === 'upcoming') return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
+  const day = progressOf(challenge, today);
+  if (phase === 'finished' || !standings) return day;
   return `${day} · ${standings.filter((member) => hasCheckedIn(member, today)).length} of ${standings.length} in today`;
 }
 

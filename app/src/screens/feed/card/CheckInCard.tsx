@@ -123,13 +123,15 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
               label={countOf(post.commentCount, 'comment')}
               onPress={openThread}
             />
-            {actions.length > 0 && <IconButton
-              icon={Ellipsis}
-              label="Check-in options"
-              color="muted"
-              style={styles.more}
-              onPress={() => void attempt(openMenu(title, actions))}
-            />}
+            {actions.length > 0 && (
+              <IconButton
+                icon={Ellipsis}
+                label="Check-in options"
+                color="muted"
+                style={styles.more}
+                onPress={() => void attempt(openMenu(title, actions))}
+              />
+            )}
           </View>
         )}
       </Card>

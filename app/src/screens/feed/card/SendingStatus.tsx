@@ -70,7 +70,11 @@ export function LostPhotoNotice({ post }: { post: Post }): ReactElement | null {
   const record = checkInRecord(post);
   if (!useLostPhotos((lost) => lost.records.includes(record))) return null;
   return (
-    <Notice icon={ImageOff} title="Posted without its photo" message="The photo was no longer on this phone. Your points count.">
+    <Notice
+      icon={ImageOff}
+      title="Posted without its photo"
+      message="The photo was no longer on this phone. Your points count."
+    >
       <Action label="OK" onPress={() => void markPhotoLost(record, false)} />
     </Notice>
   );

@@ -32,8 +32,10 @@ export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: b
   if (mine && onEdit && !finished && checkIn.date === today()) {
     actions.push({ label: 'Edit', icon: PenLine, value: onEdit });
   } else if (mine) {
-    if (checkIn.photo) actions.push({ label: 'Remove photo', icon: ImageOff, value: () => confirmRetract(checkIn, 'photo') });
-    if (checkIn.note) actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
+    if (checkIn.photo)
+      actions.push({ label: 'Remove photo', icon: ImageOff, value: () => confirmRetract(checkIn, 'photo') });
+    if (checkIn.note)
+      actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
   }
   if ((mine || isAdmin) && !finished)
     actions.push({ label: 'Delete check-in', icon: Trash2, danger: true, value: () => confirmDelete(checkIn) });

@@ -89,7 +89,14 @@ export function CameraModal({ onTaken, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center', justifyContent: 'center', gap: space.lg },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+  },
   // A phone's sensor is 3:4, so this frame shows what the shot will hold.
   finder: {
     width: '100%',

@@ -53,7 +53,9 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
               {hint.message}
             </Text>
           </View>
-          {Platform.OS !== 'web' && <Button variant="text" label="Settings" onPress={() => void Linking.openSettings()} />}
+          {Platform.OS !== 'web' && (
+            <Button variant="text" label="Settings" onPress={() => void Linking.openSettings()} />
+          )}
         </View>
       )}
       {choice.cameraOpen && <CameraModal onTaken={choice.acceptShot} onClose={choice.closeCamera} />}

@@ -36,7 +36,9 @@ export function usePhotoChoice(onChange: (photo: KeptPhoto | null) => Promise<vo
 
   function run(step: () => Promise<void>): void {
     setError(undefined);
-    step().catch((failure: unknown) => setError(failure instanceof ExplainedError ? failure.message : UNREADABLE_PHOTO));
+    step().catch((failure: unknown) =>
+      setError(failure instanceof ExplainedError ? failure.message : UNREADABLE_PHOTO),
+    );
   }
 
   async function accept(uri: string): Promise<void> {

@@ -63,7 +63,14 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
       numberOfLines={Platform.OS === 'web' ? 1 : undefined}
       style={styles.input}
       trailing={
-        <Touchable aria-label="Send" aria-busy={sending} disabled={blank} pressScale={0.88} onPress={() => void send()} style={styles.send}>
+        <Touchable
+          aria-label="Send"
+          aria-busy={sending}
+          disabled={blank}
+          pressScale={0.88}
+          onPress={() => void send()}
+          style={styles.send}
+        >
           {sending ? (
             <ActivityIndicator aria-label="Sending" color={colors.onGold} />
           ) : (

@@ -28,7 +28,9 @@ export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: bo
   const openOptions = (): Promise<void> =>
     openMenu(title, [
       ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
-      ...(mine || isAdmin ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }] : []),
+      ...(mine || isAdmin
+        ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }]
+        : []),
     ]);
 
   return (
@@ -47,7 +49,13 @@ export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: bo
           {comment.text}
         </Text>
       </View>
-      <IconButton icon={Ellipsis} label="Comment options" color="muted" style={styles.more} onPress={() => void attempt(openOptions())} />
+      <IconButton
+        icon={Ellipsis}
+        label="Comment options"
+        color="muted"
+        style={styles.more}
+        onPress={() => void attempt(openOptions())}
+      />
     </View>
   );
 }

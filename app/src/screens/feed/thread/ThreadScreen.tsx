@@ -148,7 +148,11 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
         }
       />
       {photoOpen && post.photo && (
-        <PhotoViewer photo={post.photo} label={`Photo by ${post.author.displayName}`} onClose={() => setPhotoOpen(false)} />
+        <PhotoViewer
+          photo={post.photo}
+          label={`Photo by ${post.author.displayName}`}
+          onClose={() => setPhotoOpen(false)}
+        />
       )}
     </Screen>
   );
