@@ -1,0 +1,52 @@
+import { LIMITS } from '@mens-social/core/limits';
+import type { Photo } from '@mens-social/core/media';
+import sharp, { type Sharp } from 'sharp';
+
+/** Room for a 50-megapixel camera; a file that claims more is refused before any pixel is decoded. */
+const MAX_PIXELS = 52_000_000;
+const FEED_SIDE = 800;
+const PLACEHOLDER_SIDE = 8;
+/** The feed copy is made smaller until it weighs at most this share of the full photo. */
+const FEED_SHARE = 0.25;
+/** Below this side, shrinking spoils the picture and saves next to nothing. */
+const SMALLEST_FEED_SIDE = 320;
+
+// Only these decoders ever see a member's bytes. SVG, above all, stays shut.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
+// Each photo is seen once, and on one thread, which leaves the other cores to the feeds.
+sharp.cache(false);
+sharp.concurrency(1);
+
+export interface PreparedPhoto extends Photo {
+  full: Buffer;
+  feed: Buffer;
+}
+
+const within = (image: Sharp, side: number): Sharp =>
+  image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+
+async function feedCopy(full: Buffer, side = FEED_SIDE): Promise<Buffer> {
+  const copy = await within(sharp(full), side).jpeg({ quality: 70 }).toBuffer();
+  const excess = copy.length / (full.length * FEED_SHARE);
+  if (excess <= 1 || side <= SMALLEST_FEED_SIDE) return copy;
+  return feedCopy(full, Math.max(SMALLEST_FEED_SIDE, Math.floor((0.95 * side) / Math.sqrt(excess))));
+}
+
+/** Re-encodes an upload as upright JPEGs with no metadata. Null when it is not a whole JPEG, PNG or WebP. */
+export async function preparePhoto(upload: Buffer): Promise<PreparedPhoto | null> {
+  if (upload.length === 0) return null;
+  const upright = sharp(upload, { limitInputPixels: MAX_PIXELS, failOn: 'truncated', autoOrient: true });
+  const encoded = await within(upright, LIMITS.photoSide)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => null);
+  if (!encoded) return null;
+
+  const { data: full, info } = encoded;
+  const feed = await feedCopy(full, Math.min(FEED_SIDE, Math.max(info.width, info.height)));
+  const tiny = await within(sharp(feed), PLACEHOLDER_SIDE).webp({ quality: 40 }).toBuffer();
+  const placeholder = `data:image/webp;base64,${tiny.toString('base64')}`;
+  return { full, feed, width: info.width, height: info.height, placeholder };
+}
