@@ -1,0 +1,96 @@
+import type { DailyVerse } from '@mens-social/core/reading';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Skeleton } from '../../components/Skeleton';
+import { ErrorState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import type { ShownVerse } from '../../hooks/useReading';
+import { shareText } from '../../platform/share';
+import { colors, space } from '../../theme';
+import { Arrive } from './Arrive';
+import { citation, verseToShare } from './wording';
+
+/** A passage longer than this many characters is set a size smaller. */
+const LONG_PASSAGE = 160;
+
+async function share(verse: DailyVerse): Promise<void> {
+  try {
+    if ((await shareText(verseToShare(verse))) === 'copied') toast('Verse copied');
+  } catch (error) {
+    toast(describeError(error), { tone: 'error' });
+  }
+}
+
+interface Props {
+  shown: ShownVerse;
+  overline: string;
+  /** Just poured, so the cards arrive one after another. */
+  fresh?: boolean;
+}
+
+/** A day's verse, its reflection, and the way to write about it. */
+export function VerseCards({ shown: { verse, error, retry }, overline, fresh = false }: Props): ReactElement {
+  const navigation = useNavigation();
+  if (!verse) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton height={220} />;
+  const { date, reference, text, reflection } = verse;
+  return (
+    <>
+      <Arrive play={fresh}>
+        <Card feature style={styles.verse}>
+          <Text variant="overline">{overline}</Text>
+          <View style={styles.quotation}>
+            <Text variant="scripture" selectable style={text.length > LONG_PASSAGE && styles.long}>
+              {text}
+            </Text>
+          </View>
+          <View style={styles.foot}>
+            <Text variant="smallStrong" color="gold" style={styles.citation}>
+              {citation(verse)}
+            </Text>
+            <IconButton
+              icon={BookOpen}
+              label="Read the whole chapter"
+              onPress={() => navigation.navigate('Chapter', { reference })}
+            />
+            <IconButton icon={Share} label="Share this verse" onPress={() => void share(verse)} />
+          </View>
+        </Card>
+      </Arrive>
+      {reflection !== '' && (
+        <Arrive play={fresh} order={1}>
+          <Card style={styles.reflection}>
+            <Text variant="overline">Reflection</Text>
+            <Text variant="body" color="secondary" selectable>
+              {reflection}
+            </Text>
+          </Card>
+        </Arrive>
+      )}
+      <Arrive play={fresh} order={2}>
+        <Button
+          label="Write in notebook"
+          icon={PenLine}
+          onPress={() => navigation.navigate('NoteEditor', { verseDate: date, verseReference: reference })}
+        />
+      </Arrive>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  verse: { gap: space.sm, paddingBottom: space.sm },
+  quotation: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
+  long: { fontSize: 19, lineHeight: 28 },
+  foot: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
+  citation: { flex: 1 },
+  reflection: { gap: space.sm, padding: space.lg },
+});

@@ -1,0 +1,50 @@
+import { localMoment, type Day } from '@mens-social/core/days';
+import type { DailyVerse, Streak } from '@mens-social/core/reading';
+import { nextMilestone } from '@mens-social/core/streak';
+import { countOf } from '@mens-social/core/text';
+import { format } from 'date-fns/format';
+
+const GOALS: Record<number, string> = { 3: 'three in a row', 7: 'a full week', 14: 'two weeks', 365: 'a whole year' };
+const SMALL_NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
+
+export const MILESTONE_WORDS: Record<number, string> = {
+  3: 'Three days running. This is how a habit begins.',
+  7: 'A full week in the Word. Well done.',
+  14: 'Two weeks, through good days and busy ones.',
+  30: 'A month of showing up. The roots are going down.',
+  50: 'Fifty days. Tell a brother what you have learned.',
+  100: 'A hundred days of daily bread.',
+  365: 'A whole year, and God was faithful in every day of it.',
+};
+
+export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d MMMM');
+export const fullDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMMM yyyy');
+export const shortDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMM yy');
+export const weekdayName = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE');
+
+export function greeting(hour: number, displayName: string): string {
+  const part = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+  return `Good ${part}, ${displayName.split(/\s/)[0]}`;
+}
+
+export const hasLapsed = ({ current, best }: Streak): boolean => current === 0 && best > 0;
+
+/** "Two more to a full week." */
+export function distanceToGo(current: number): string {
+  const goal = nextMilestone(current);
+  if (!goal) return 'A year, and still going.';
+  const left = goal - current;
+  return `${SMALL_NUMBERS[left - 1] ?? left} more to ${GOALS[goal] ?? `${goal} days`}.`;
+}
+
+export const bestSoFar = (best: number): string => `Your best is ${countOf(best, 'day')}.`;
+
+/** For a day that he has not read yet. */
+export function encouragement(streak: Streak): string {
+  if (hasLapsed(streak)) return `Today is a new start. ${bestSoFar(streak.best)}`;
+  return streak.current > 0 ? distanceToGo(streak.current) : 'Your first cup starts your streak.';
+}
+
+export const citation = ({ reference, translation }: DailyVerse): string => `${reference} · ${translation}`;
+
+export const verseToShare = (verse: DailyVerse): string => `${verse.text}\n\n${verse.reference} (${verse.translation})`;
