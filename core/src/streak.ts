@@ -1,7 +1,18 @@
 import { addDays, daysBetween, type Day } from './days';
 import type { Streak } from './reading';
 
-export const MILESTONES: readonly number[] = [3, 7, 14, 30, 50, 100, 365];
+/** Each milestone in days, with its congratulation. */
+export const MILESTONE_WORDS: Record<number, string> = {
+  3: 'Three days running. This is how a habit begins.',
+  7: 'A full week in the Word. Well done.',
+  14: 'Two weeks, through good days and busy ones.',
+  30: 'A month of showing up. The roots are going down.',
+  50: 'Fifty days. Tell a brother what you have learned.',
+  100: 'A hundred days of daily bread.',
+  365: 'A whole year, and God was faithful in every day of it.',
+};
+
+export const MILESTONES: readonly number[] = Object.keys(MILESTONE_WORDS).map(Number);
 
 /** Consecutive days read, both ends included. A list of runs is oldest first, and no two of them touch. */
 export interface Run {

@@ -1,6 +1,14 @@
 import type { PersonalData } from '../accounts/personal-data';
+import { presentRead } from './queries';
 
 export const verseData: PersonalData = {
-  collect: async () => ({}),
-  erase: async () => {},
+  async collect(ctx, userId) {
+    const reads = await ctx.db
+      .selectFrom('verseReads')
+      .selectAll()
+      .where('userId', '=', userId)
+      .orderBy('date')
+      .execute();
+    return { verseReads: reads.map(presentRead) };
+  },
 };

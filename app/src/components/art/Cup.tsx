@@ -30,7 +30,7 @@ export function Cup({ poured, settled, drift }: Props): ReactElement {
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Defs>
         <LinearGradient id={roast} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.amber} />
+          <Stop offset={0} stopColor={colors.coffeeLight} />
           <Stop offset={0.3} stopColor={colors.coffee} />
           <Stop offset={1} stopColor={colors.coffeeDark} />
         </LinearGradient>

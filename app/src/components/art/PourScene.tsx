@@ -82,7 +82,7 @@ export function PourScene({ width, poured, cut, settled }: Props): ReactElement 
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <Path d={`M14 ${TABLE_Y + 1}H286`} stroke={colors.goldEdgeStrong} strokeLinecap="round" />
-          <MovingPath animatedProps={stream} fill={colors.amber} />
+          <MovingPath animatedProps={stream} fill={colors.coffeeLight} />
           <Cup poured={poured} settled={settled} drift={drift} />
         </Svg>
       </View>

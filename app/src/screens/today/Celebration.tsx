@@ -1,3 +1,4 @@
+import { MILESTONE_WORDS } from '@mens-social/core/streak';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
@@ -7,7 +8,7 @@ import { Text } from '../../components/Text';
 import { colors, space, springs } from '../../theme';
 import { Arrive } from './Arrive';
 import { Medal } from './Medal';
-import { distanceToGo, MILESTONE_WORDS } from './wording';
+import { distanceToGo } from './wording';
 
 const BURST = 176;
 const BURST_MS = 1400;

@@ -64,7 +64,7 @@ export function CoffeeCard({ reference, onServed }: Props): ReactElement {
           <Text variant="overline" align="center">
             Today’s verse
           </Text>
-          <Text variant="heading" align="center">
+          <Text variant="title" align="center">
             {reference}
           </Text>
           <PourScene width={useSceneWidth()} poured={drawn} cut={cut} settled={drawnSettled} />

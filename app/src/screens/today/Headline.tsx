@@ -1,11 +1,10 @@
 import type { Streak } from '@mens-social/core/reading';
 import { countOf } from '@mens-social/core/text';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FullCup } from '../../components/art/FullCup';
 import { Text } from '../../components/Text';
-import { onForeground } from '../../platform/device';
+import { useHour } from '../../hooks/useHour';
 import { useMe } from '../../store/account';
 import { space } from '../../theme';
 import { Arrive } from './Arrive';
@@ -14,20 +13,12 @@ import { distanceToGo, greeting, hasLapsed } from './wording';
 /** On a screen shorter than this, the greeting makes room for the coffee. */
 const SHORT_SCREEN = 720;
 
-/** The hour when he last came to this screen. */
-function useHour(): number {
-  const [, noteVisit] = useState(0);
-  useIsFocused();
-  useEffect(() => onForeground(() => noteVisit((visits) => visits + 1)), []);
-  return new Date().getHours();
-}
-
 export function Greeting({ streak }: { streak: Streak }): ReactElement {
   const { displayName } = useMe();
   const short = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <View style={styles.words}>
-      <Text variant={short ? 'heading' : 'display'} role="heading" numberOfLines={3}>
+      <Text variant={short ? 'title' : 'display'} role="heading" numberOfLines={3}>
         {greeting(useHour(), displayName)}
       </Text>
       <Text variant="flourish">{hasLapsed(streak) ? 'Good to have you back.' : 'The pot is on.'}</Text>

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Text } from '../../components/Text';
-import { colors, fonts } from '../../theme';
+import { colors } from '../../theme';
 
 const POINTS = 20;
 
@@ -34,7 +34,7 @@ export function Medal({ days, size, earned }: Props): ReactElement {
           <Path
             d={`${EDGE}Z`}
             fill={earned ? `url(#${gilt})` : colors.fill}
-            stroke={earned ? colors.gold : colors.highlight}
+            stroke={earned ? colors.gold : colors.edge}
             strokeLinejoin="round"
           />
           <Circle cx={50} cy={50} r={37} fill="none" stroke={earned ? colors.onGold : colors.muted} opacity={0.4} />
@@ -44,7 +44,7 @@ export function Medal({ days, size, earned }: Props): ReactElement {
         variant="figure"
         color={earned ? 'onGold' : 'muted'}
         allowFontScaling={false}
-        style={{ fontFamily: fonts.serif, fontSize, lineHeight: fontSize * 1.3, marginTop: -fontSize * 0.12 }}
+        style={{ fontSize, lineHeight: fontSize * 1.3, marginTop: -fontSize * 0.12 }}
       >
         {days}
       </Text>

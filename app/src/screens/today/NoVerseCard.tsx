@@ -26,7 +26,7 @@ export function NoVerseCard({ why }: { why: keyof typeof WORDS }): ReactElement 
       <View style={styles.unlit}>
         <PourScene width={useSceneWidth() * 0.8} poured={idle} cut={idle} settled={idle} />
       </View>
-      <Text variant="heading" align="center">
+      <Text variant="title" align="center">
         {WORDS[why].title}
       </Text>
       <Text variant="small" color="secondary" align="center">

@@ -17,7 +17,11 @@ export function ReadingDayScreen({ navigation, route }: ScreenProps<'ReadingDay'
       <VerseCards shown={useVerseOn(date)} overline={`${weekdayName(date)}’s verse`} />
       {notes.length > 0 && <SectionHeading title="What you wrote" />}
       {notes.map((entry) => (
-        <NoteCard key={entry.id} entry={entry} onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })} />
+        <NoteCard
+          key={entry.id}
+          entry={entry}
+          onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })}
+        />
       ))}
     </Screen>
   );

@@ -69,11 +69,7 @@ function DayPage({ today }: { today: Day }): ReactElement {
           ) : (
             <NothingToPour known={planned === null} />
           )}
-          <WeekStrip
-            today={today}
-            caption={encouragement(streakBefore)}
-            onPress={openHistory}
-          />
+          <WeekStrip today={today} caption={encouragement(streakBefore)} onPress={openHistory} />
         </>
       )}
     </Screen>

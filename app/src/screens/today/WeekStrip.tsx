@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.highlight,
+    borderColor: colors.edge,
   },
   read: { backgroundColor: colors.gold, borderColor: colors.gold },
   due: { borderColor: colors.gold, borderStyle: 'dashed' },

@@ -1,5 +1,8 @@
 import type { Day } from '@mens-social/core/days';
 import type { Screens } from '../../navigation/types';
+import { ChapterScreen } from './ChapterScreen';
+import { HistoryScreen } from './HistoryScreen';
+import { ReadingDayScreen } from './ReadingDayScreen';
 
 export type TodayRoutes = {
   History: undefined;
@@ -7,6 +10,10 @@ export type TodayRoutes = {
   Chapter: { reference: string };
 };
 
-export const todayScreens: Screens<TodayRoutes> = {};
+export const todayScreens: Screens<TodayRoutes> = {
+  History: HistoryScreen,
+  ReadingDay: ReadingDayScreen,
+  Chapter: ChapterScreen,
+};
 
-export { Screen as TodayTab } from '../../components/Screen';
+export { TodayScreen as TodayTab } from './TodayScreen';

@@ -21,7 +21,8 @@ const DRAIN_MS = 420;
 const CUT_MS = 160;
 /** A thumb may wander this far. Beyond it, he is scrolling. */
 const WANDER = 32;
-const PULSES = 9;
+/** The pulses grow heavier as the cup fills. */
+const PULSES = ['tick', 'tick', 'tap', 'tap', 'tap', 'medium', 'medium', 'heavy'] as const;
 
 /** These values measure the hold, so they keep time under reduced motion too. The card decides what moves. */
 function over(duration: number): WithTimingConfig {
@@ -29,7 +30,7 @@ function over(duration: number): WithTimingConfig {
   return { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 }
 
-const pulse = (count: number): void => (count < PULSES / 2 ? haptics.tick() : haptics.tap());
+const pulse = (count: number): void => haptics[PULSES[count - 1] ?? 'heavy']();
 
 export type PourStage = 'waiting' | 'holding' | 'spilled' | 'served';
 
@@ -95,7 +96,7 @@ export function usePour(onServed: () => void): Pour {
 
   // Squaring makes the pulses crowd together as the cup fills.
   useAnimatedReaction(
-    () => (holding.get() ? Math.ceil(poured.get() ** 2 * PULSES) : 0),
+    () => (holding.get() ? Math.ceil(poured.get() ** 2 * PULSES.length) : 0),
     (count, before) => {
       if (count > (before ?? 0)) scheduleOnRN(pulse, count);
     },

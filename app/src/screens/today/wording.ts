@@ -7,16 +7,6 @@ import { format } from 'date-fns/format';
 const GOALS: Record<number, string> = { 3: 'three in a row', 7: 'a full week', 14: 'two weeks', 365: 'a whole year' };
 const SMALL_NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-export const MILESTONE_WORDS: Record<number, string> = {
-  3: 'Three days running. This is how a habit begins.',
-  7: 'A full week in the Word. Well done.',
-  14: 'Two weeks, through good days and busy ones.',
-  30: 'A month of showing up. The roots are going down.',
-  50: 'Fifty days. Tell a brother what you have learned.',
-  100: 'A hundred days of daily bread.',
-  365: 'A whole year, and God was faithful in every day of it.',
-};
-
 export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d MMMM');
 export const fullDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMMM yyyy');
 export const shortDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMM yy');

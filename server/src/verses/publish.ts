@@ -1,0 +1,58 @@
+import type { DailyVerse } from '@mens-social/core/reading';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { COLUMNS } from './draft';
+import { editorsVerses } from './queries';
+
+/** Keeps a statement's parameters under both databases' limits. */
+const ROWS_PER_STATEMENT = 500;
+
+export interface Changes {
+  added: DailyVerse[];
+  replaced: DailyVerse[];
+  unchanged: DailyVerse[];
+}
+
+/** What storing these verses would do to those that the editor has stored. */
+export async function compareWithStored(db: Db, verses: DailyVerse[]): Promise<Changes> {
+  const dates = verses.map(({ date }) => date).sort();
+  const rows = await editorsVerses(db, { from: dates[0] ?? '', to: dates.at(-1) ?? '' });
+  const stored = new Map(rows.map((verse) => [verse.date, verse]));
+  const changes: Changes = { added: [], replaced: [], unchanged: [] };
+  for (const verse of verses) {
+    const old = stored.get(verse.date);
+    if (!old) changes.added.push(verse);
+    else changes[COLUMNS.every((column) => old[column] === verse[column]) ? 'unchanged' : 'replaced'].push(verse);
+  }
+  return changes;
+}
+
+async function store(db: Db, verses: DailyVerse[]): Promise<void> {
+  const keys = { dailyVerses: ['date'], publishedVerses: ['date', 'reference'] } as const;
+  for (const table of ['dailyVerses', 'publishedVerses'] as const) {
+    await db
+      .insertInto(table)
+      .values(verses)
+      .onConflict((conflict) =>
+        conflict.columns(keys[table]).doUpdateSet((eb) => ({
+          reference: eb.ref('excluded.reference'),
+          text: eb.ref('excluded.text'),
+          reflection: eb.ref('excluded.reflection'),
+          translation: eb.ref('excluded.translation'),
+        })),
+      )
+      .execute();
+  }
+}
+
+/** Stores all of the verses, each for a different date, or none. */
+export function publishVerses(ctx: Context, verses: DailyVerse[]): Promise<Changes> {
+  return ctx.write(async (trx) => {
+    const changes = await compareWithStored(trx, verses);
+    const changed = [...changes.added, ...changes.replaced];
+    for (let start = 0; start < changed.length; start += ROWS_PER_STATEMENT) {
+      await store(trx, changed.slice(start, start + ROWS_PER_STATEMENT));
+    }
+    return changes;
+  });
+}
