@@ -1,0 +1,102 @@
+import type { Note, NoteRecord } from '@mens-social/core/notes';
+import { lastEditOf } from '@mens-social/core/notes-merge';
+import { toInstant } from '@mens-social/core/wire';
+import type { SelectQueryBuilder } from 'kysely';
+import { compileOnce } from '../db/compile-once';
+import type { Db, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { CappedEdit, StoredNote } from './edit-times';
+import type { NoteRow } from './tables';
+
+export function toRecord(row: NoteRow): NoteRecord {
+  const verse = row.verseDate === null ? null : { date: row.verseDate, reference: row.verseReference };
+  return {
+    id: row.id,
+    createdAt: row.createdAt,
+    text: { value: row.text, at: row.textAt },
+    tag: { value: row.tag, at: row.tagAt },
+    pinned: { value: row.pinned === 1, at: row.pinnedAt },
+    verse: { value: verse, at: row.verseAt },
+  };
+}
+
+export function presentNote(userId: string, note: NoteRecord): Note {
+  return {
+    id: note.id,
+    userId,
+    text: note.text.value ?? '',
+    tag: note.tag.value,
+    pinned: note.pinned.value,
+    verseDate: note.verse.value?.date ?? null,
+    verseReference: note.verse.value?.reference ?? null,
+    deleted: note.text.value === null,
+    createdAt: toInstant(note.createdAt),
+    updatedAt: toInstant(lastEditOf(note)),
+  };
+}
+
+export const presentRow = (row: NoteRow): Note => presentNote(row.userId, toRecord(row));
+
+export const notesOf = (db: Db, userId: string): SelectQueryBuilder<Tables, 'notes', NoteRow> =>
+  db.selectFrom('notes').selectAll().where('userId', '=', userId);
+
+export async function findStored(db: Db, userId: string, ids: string[]): Promise<Map<string, StoredNote>> {
+  const rows = await notesOf(db, userId).where('id', 'in', ids).execute();
+  return new Map(
+    rows.map((row) => [row.id, { note: toRecord(row), capped: JSON.parse(row.cappedEdits) as CappedEdit[] }]),
+  );
+}
+
+const upsertNote = compileOnce((db, row: NoteRow) => {
+  const edited = {
+    text: row.text,
+    textAt: row.textAt,
+    tag: row.tag,
+    tagAt: row.tagAt,
+    pinned: row.pinned,
+    pinnedAt: row.pinnedAt,
+    verseDate: row.verseDate,
+    verseReference: row.verseReference,
+    verseAt: row.verseAt,
+    cappedEdits: row.cappedEdits,
+    revision: row.revision,
+  };
+  return db
+    .insertInto('notes')
+    .values({ userId: row.userId, id: row.id, createdAt: row.createdAt, ...edited })
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(edited));
+});
+
+export async function storeNote(trx: Trx, userId: string, revision: number, stored: StoredNote): Promise<void> {
+  const { id, createdAt, text, tag, pinned, verse } = stored.note;
+  await upsertNote(trx, {
+    userId,
+    id,
+    createdAt,
+    revision,
+    text: text.value,
+    textAt: text.at,
+    tag: tag.value,
+    tagAt: tag.at,
+    pinned: Number(pinned.value),
+    pinnedAt: pinned.at,
+    verseDate: verse.value?.date ?? null,
+    verseReference: verse.value?.reference ?? null,
+    verseAt: verse.at,
+    cappedEdits: JSON.stringify(stored.capped),
+  });
+}
+
+const selectCount = compileOnce((db, { userId }: { userId: string }) =>
+  db.selectFrom('notebooks').select('noteCount').where('userId', '=', userId),
+);
+
+export const countNotes = async (db: Db, userId: string): Promise<number> =>
+  (await selectCount(db, { userId }))[0]?.noteCount ?? 0;
+
+export const storeCount = compileOnce((db, { userId, noteCount }: Tables['notebooks']) =>
+  db
+    .insertInto('notebooks')
+    .values({ userId, noteCount })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ noteCount })),
+);
