@@ -21,7 +21,7 @@ export function LinkedVerse({ link, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
   const { verse, error } = useVerseOn(link.date, link.reference ?? undefined);
   return (
-    <Card feature style={styles.card}>
+    <Card feature testID="linked-verse" style={styles.card}>
       <View style={styles.top}>
         <Text variant="smallStrong" color="gold" style={styles.reference}>
           {link.reference ?? verse?.reference ?? fullDate(link.date)}

@@ -1,0 +1,259 @@
+import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '@mens-social/core/days';
+import { expect, type Member, ok, type Phone, test as base } from './support/fixtures';
+import { entries, entry, ENTRY_FIELD, searchBox, seedNotes } from './support/notebook';
+
+const EMPTY = 'Write what God told you today';
+
+const test = base.extend<{ sam: Member; openNotebook(): Promise<Phone> }>({
+  sam: async ({ server }, provide) => provide(await server.signUp()),
+  openNotebook: ({ sam, openPhone }, provide) =>
+    provide(async () => {
+      const phone = await openPhone(sam);
+      await phone.openTab('Notebook');
+      return phone;
+    }),
+});
+
+const serverTexts = async (member: Member) => (await ok(member.get('/notes'))).items.map((note) => note.text);
+const confirm = (phone: Phone, name: string) =>
+  phone.page.getByRole('alertdialog').or(phone.page.getByRole('dialog')).getByRole('button', { name }).tap();
+const unsent = (phone: Phone) => phone.page.getByRole('img', { name: 'Not sent yet' });
+
+async function save(phone: Phone, text: string) {
+  await phone.field(ENTRY_FIELD).fill(text);
+  await phone.button('Save').tap();
+  await expect(phone.field(ENTRY_FIELD)).toHaveCount(0);
+}
+
+async function relaunch(phone: Phone) {
+  await phone.launch();
+  await phone.openTab('Notebook');
+}
+
+test('acceptance 4: a long entry is blocked; a short one is tagged, edited and deleted', async ({
+  sam,
+  openNotebook,
+}) => {
+  const phone = await openNotebook();
+  await expect(phone.text(EMPTY)).toBeVisible();
+  await phone.button('Write').tap();
+  await expect(phone.field(ENTRY_FIELD)).toBeFocused();
+  await phone.field(ENTRY_FIELD).fill('a'.repeat(300));
+  await expect(phone.text('300/280')).toBeVisible();
+  await phone.button('Save').tap();
+  await expect(phone.text(/20 characters too long/)).toBeVisible();
+  await expect(phone.field(ENTRY_FIELD)).toHaveValue('a'.repeat(300));
+
+  const fifty = 'Pray for Dan every morning before I open my email.';
+  expect(fifty).toHaveLength(50);
+  await phone.field('Tag (optional)').fill('prayer');
+  await save(phone, fifty);
+  await phone.button('prayer 1').tap();
+  await expect(phone.button('prayer 1')).toHaveAttribute('aria-pressed', 'true');
+  await entry(phone, fifty).tap();
+  await save(phone, 'Pray for Dan.');
+  await expect(entries(phone)).toHaveText([/^Pray for Dan\.prayer/]);
+  await expect.poll(() => serverTexts(sam)).toEqual(['Pray for Dan.']);
+
+  await phone.swipe(entry(phone, 'Pray for Dan.'), { x: -150 });
+  await phone.button('Delete').tap();
+  await confirm(phone, 'Delete');
+  await expect(phone.text(EMPTY)).toBeVisible();
+  await expect.poll(() => serverTexts(sam)).toEqual([]);
+});
+
+test('from verse to saved thought is two taps, and the entry leads back to its verse', async ({ sam, openPhone }) => {
+  const { verse } = await ok(sam.get('/verse/today'));
+  const phone = await openPhone(sam);
+  await phone.serveCoffee();
+  await phone.button('Write in notebook').tap();
+  await expect(phone.field(ENTRY_FIELD)).toBeFocused();
+  await expect(phone.page.getByTestId('linked-verse')).toHaveText(verse.reference + verse.text);
+  await phone.page.keyboard.type('Listen first.');
+  await phone.button('Save').tap();
+
+  await phone.openTab('Notebook');
+  await entry(phone, verse.reference).tap();
+  await phone.button('Open the verse and reflection').tap();
+  await expect(phone.text(verse.reflection).last()).toBeVisible();
+  await phone.button('Back').last().tap();
+  await phone.button('Remove the verse').tap();
+  await save(phone, 'Listen first, always.');
+  await expect
+    .poll(async () => (await ok(sam.get('/notes'))).items)
+    .toMatchObject([{ text: 'Listen first, always.', verseDate: null }]);
+});
+
+for (const signedOutBetween of [false, true])
+  test(`offline writing outlives a killed app${signedOutBetween ? ' and a 401' : ''}`, async ({
+    server,
+    sam,
+    openNotebook,
+  }) => {
+    const phone = await openNotebook();
+    await phone.goOffline();
+    await phone.button('Write').tap();
+    await save(phone, 'Call Dad');
+    await entry(phone, 'Call Dad').tap();
+    await save(phone, 'Call Dad tonight');
+    await relaunch(phone);
+    await expect(unsent(phone)).toBeVisible();
+
+    if (signedOutBetween) await server.ctx.write((trx) => trx.deleteFrom('sessions').execute());
+    await phone.goOnline();
+    if (signedOutBetween) {
+      await phone.signIn(sam);
+      await phone.openTab('Notebook');
+    }
+    await expect(entries(phone)).toHaveText([/^Call Dad tonight/]);
+    await expect(unsent(phone)).toHaveCount(0);
+    expect(await server.ctx.db.selectFrom('notes').select('text').execute()).toEqual([{ text: 'Call Dad tonight' }]);
+  });
+
+test('a draft outlives going back, a killed app and a 401', async ({ server, sam, openNotebook }) => {
+  const phone = await openNotebook();
+  await phone.button('Write').tap();
+  await phone.field(ENTRY_FIELD).fill('Half a thought');
+  await phone.button('Back').tap();
+  await phone.button(/^Draft/).tap();
+  await expect(phone.field(ENTRY_FIELD)).toHaveValue('Half a thought');
+  await phone.field('Tag (optional)').fill('work');
+  await phone.page.waitForTimeout(300);
+
+  await relaunch(phone);
+  await phone.button('Write').tap();
+  await expect(phone.field('Tag (optional)')).toHaveValue('work');
+  await phone.field(ENTRY_FIELD).fill('Half a thought, and more');
+  await phone.goOffline();
+  await server.ctx.write((trx) => trx.deleteFrom('sessions').execute());
+  await phone.goOnline();
+  await phone.signIn(sam);
+  await phone.openTab('Notebook');
+  await phone.button('Write').tap();
+  await expect(phone.field(ENTRY_FIELD)).toHaveValue('Half a thought, and more');
+  await phone.button('Save').tap();
+  await expect(entry(phone, 'Half a thought, and more')).toBeVisible();
+  await expect(phone.button(/^Draft/)).toHaveCount(0);
+});
+
+test('an entry edited offline stays deleted when another phone deleted it later', async ({
+  sam,
+  openNotebook,
+  travelTo,
+}) => {
+  await seedNotes(sam, [{ text: 'Call Dad', at: '2027-01-05T08:00Z' }]);
+  const [away, home] = [await openNotebook(), await openNotebook()];
+  await entry(away, 'Call Dad').tap();
+  await away.goOffline();
+  await travelTo('2027-01-06T09:00Z');
+  await save(away, 'Call Dad tonight');
+  await travelTo('2027-01-06T10:00Z');
+  await entry(home, 'Call Dad').tap();
+  await home.button('Delete').tap();
+  await confirm(home, 'Delete');
+  await expect.poll(() => serverTexts(sam)).toEqual([]);
+  await travelTo('2027-01-06T11:00Z');
+  await away.goOnline();
+  for (const phone of [away, home]) await expect(phone.text(EMPTY)).toBeVisible();
+  expect(await serverTexts(sam)).toEqual([]);
+});
+
+test('search ignores case, accents and curly quotes, and takes symbols as they are', async ({ sam, openNotebook }) => {
+  await seedNotes(sam, [
+    { text: 'Oração before work', tag: 'prayer', at: '2027-01-05T08:00Z' },
+    { text: 'God’s timing (again) is 100% right', tag: 'work', at: '2027-01-04T08:00Z' },
+  ]);
+  const phone = await openNotebook();
+  for (const [query, highlights] of [
+    ['oracao', ['Oração']],
+    ["right GOD's", ['God’s', 'right']],
+    ['%', ['%']],
+    ['(', ['(']],
+  ] as const) {
+    await searchBox(phone).fill(query);
+    await expect(entries(phone).getByTestId('match')).toHaveText(highlights);
+    await expect(entries(phone)).toHaveCount(1);
+  }
+  await phone.button('prayer 1').tap();
+  await expect(phone.text('No entries match')).toBeVisible();
+  await phone.button('Show all entries').tap();
+  await expect(entries(phone)).toHaveCount(2);
+});
+
+test('deleting an open row of a long list leaves no other row open', async ({ server, sam, openNotebook }) => {
+  const at = (age: number) => server.clock.now() - (age * DAY_MS) / 50;
+  await seedNotes(
+    sam,
+    Array.from({ length: 200 }, (_, age) => ({ text: `Entry ${age}.`, at: at(age) })),
+  );
+  const phone = await openNotebook();
+  const leftEdges = () =>
+    entries(phone).evaluateAll((cards) => [
+      ...new Set(cards.map((card) => Math.round(card.getBoundingClientRect().x))),
+    ]);
+  await phone.swipe(entry(phone, 'Entry 1.'), { x: -150 });
+  await phone.button('Delete').tap();
+  await confirm(phone, 'Delete');
+  await expect(entry(phone, 'Entry 1.')).toHaveCount(0);
+  await expect.poll(leftEdges).toEqual([20]);
+
+  await phone.swipe(entry(phone, 'Entry 2.'), { x: -150 });
+  await expect(phone.button('Delete')).toBeVisible();
+  await phone.page.mouse.move(200, 600);
+  await phone.page.mouse.wheel(0, 4000);
+  await expect(entry(phone, 'Entry 2.')).toHaveCount(0);
+  await expect.poll(leftEdges).toEqual([20]);
+  await expect(phone.button('Delete')).toHaveCount(0);
+});
+
+test('with storage full he is told, no save is claimed, and his text stays', async ({ sam, openNotebook }) => {
+  const phone = await openNotebook();
+  await phone.button('Write').tap();
+  const freeSpace = await phone.page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await phone.field(ENTRY_FIELD).fill('No room for this');
+  await phone.button('Save').tap();
+  await expect(phone.text(/^Not saved: this phone’s storage is full/)).toBeVisible();
+  await expect(phone.text('Saved')).toHaveCount(0);
+  await phone.button('Back').tap();
+  await confirm(phone, 'Keep editing');
+  expect(await serverTexts(sam)).toEqual([]);
+
+  await freeSpace.evaluate((free) => free());
+  await phone.button('Save').tap();
+  await expect.poll(() => serverTexts(sam)).toEqual(['No room for this']);
+});
+
+test('he pins, merges tags, looks back and exports, all offline', async ({ sam, openNotebook }) => {
+  await seedNotes(sam, [
+    { text: 'Be *patient*', tag: 'kids', at: '2027-01-05T08:00Z' },
+    { text: 'Forgive Dad', tag: 'family', at: '2026-01-06T08:00Z' },
+  ]);
+  const phone = await openNotebook();
+  await expect(phone.button(/On this day.*A year ago.*Forgive Dad/i)).toBeVisible();
+  await phone.goOffline();
+  await phone.swipe(entry(phone, 'Be *patient*'), { x: -150 });
+  await phone.button('Pin').tap();
+  await phone.button('Pinned 1').tap();
+  await expect(entries(phone)).toHaveText([/^Be \*patient/]);
+
+  await phone.button('Manage tags').tap();
+  await phone.button('kids 1 entry').tap();
+  await phone.button('family').tap();
+  await phone.button('Merge tags').tap();
+  await confirm(phone, 'Merge');
+  await expect(phone.button('family 2 entries')).toBeVisible();
+  await expect(phone.field('Tag name')).toHaveCount(0);
+  await phone.button('Back').tap();
+
+  const download = phone.page.waitForEvent('download');
+  await phone.button('Export notebook').tap();
+  const markdown = await readFile(await (await download).path(), 'utf8');
+  expect(markdown).toMatch(/## January 2027.*Be \\\*patient\\\*.*Tag: family · Pinned.*## January 2026.*Forgive Dad/s);
+});
