@@ -1,1 +1,40 @@
-export type CheckInTables = Record<never, never>;
+import type { Day } from '@mens-social/core/days';
+
+export interface CheckInRow {
+  id: string;
+  groupId: string;
+  userId: string;
+  date: Day;
+  /** `DoneHabit[]` as JSON. */
+  habits: string;
+  points: number;
+  photoKey: string | null;
+  note: string | null;
+  sharpenCount: number;
+  commentCount: number;
+  late: number;
+  createdAt: number;
+  /** When the last edit was made, not when it arrived. */
+  updatedAt: number;
+}
+
+export interface CommentRow {
+  id: string;
+  checkInId: string;
+  /** Its place in the thread, counted under the check-in's lock, so that no page misses one. */
+  position: number;
+  /** Null once its author has deleted his account. */
+  userId: string | null;
+  text: string;
+  /** A deleted comment keeps its row, without the text, so that a replay cannot bring it back. */
+  deleted: number;
+  createdAt: number;
+}
+
+export interface CheckInTables {
+  checkIns: CheckInRow;
+  /** Keeps a queued write from reviving a check-in, for as long as that day is still accepted. */
+  deletedCheckIns: { userId: string; groupId: string; date: Day; id: string; deletedAt: number };
+  sharpens: { checkInId: string; userId: string; createdAt: number };
+  comments: CommentRow;
+}

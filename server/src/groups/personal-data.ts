@@ -1,6 +1,43 @@
+import { toInstant } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
+import { findMembership } from './joining';
+import { depart, isPresent } from './leaving';
 
 export const groupData: PersonalData = {
-  collect: async () => ({}),
-  erase: async () => {},
+  async collect({ db }, userId) {
+    const groups = await db
+      .selectFrom('memberships')
+      .innerJoin('groups', 'groups.id', 'groupId')
+      .select(['groupId', 'name', 'role', 'state', 'points', 'days', 'joinedAt'])
+      .where('userId', '=', userId)
+      .orderBy('joinedAt')
+      .execute();
+    const suggestions = await db
+      .selectFrom('suggestions')
+      .select(['id', 'groupId', 'name', 'points', 'state', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('createdAt')
+      .execute();
+    return {
+      groups: groups.map((group) => ({ ...group, joinedAt: toInstant(group.joinedAt) })),
+      habitSuggestions: suggestions.map((suggestion) => ({
+        ...suggestion,
+        createdAt: toInstant(suggestion.createdAt),
+      })),
+    };
+  },
+
+  async erase(ctx, trx, userId) {
+    const groups = await trx
+      .updateTable('groups')
+      .set({ deletedAt: null })
+      .where('deletedAt', 'is', null)
+      .where('id', 'in', trx.selectFrom('memberships').select('groupId').where('userId', '=', userId))
+      .returningAll()
+      .execute();
+    for (const group of groups) {
+      const member = await findMembership(trx, { groupId: group.id, userId });
+      if (isPresent(member)) await depart(ctx, trx, group, member);
+    }
+  },
 };

@@ -1,6 +1,24 @@
+import { toInstant } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
+import { sweepPhotos } from './sweep';
 
 export const mediaData: PersonalData = {
-  collect: async () => ({}),
-  erase: async () => {},
+  async collect(ctx, userId) {
+    const photos = await ctx.db
+      .selectFrom('photos')
+      .select(['key as photoKey', 'width', 'height', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('createdAt')
+      .execute();
+    return { photos: photos.map((photo) => ({ ...photo, createdAt: toInstant(photo.createdAt) })) };
+  },
+
+  async erase(ctx, trx, userId) {
+    await trx
+      .updateTable('photos')
+      .set({ userId: null, placeholder: '', sweepAt: ctx.now() })
+      .where('userId', '=', userId)
+      .execute();
+    trx.afterCommit(() => sweepPhotos(ctx));
+  },
 };

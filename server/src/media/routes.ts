@@ -1,6 +1,88 @@
+import multipart from '@fastify/multipart';
+import { HOUR_MS } from '@mens-social/core/days';
+import { LIMITS } from '@mens-social/core/limits';
+import { photoKeySchema, photoQuerySchema, uploadedPhotoSchema } from '@mens-social/core/media';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Context } from '../context';
+import { errorCode, invalid, notFound, RefusalError } from '../errors';
 import type { App } from '../http/app-type';
+import { maySeePhoto } from './access';
+import { fileName, photoStore } from './store';
+import { sweepPhotos } from './sweep';
+import { storeUnavailable, uploadPhoto } from './upload';
 
-export function mediaRoutes(app: App, ctx: Context): void {
-  void [app, ctx];
+/** Each upload in hand holds up to 5 MB, and no one man may take every place. */
+const MAX_UPLOADS_IN_HAND = 64;
+const MAX_UPLOADS_PER_USER = 16;
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
+function tooLarge(): RefusalError {
+  return new RefusalError(413, 'photo_too_large', 'That photo is over 5 MB. Choose a smaller photo.');
+}
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
+  try {
+    const part = await request.file();
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+  }
+  throw invalid('Send one photo as multipart form data, in the field "file".');
+}
+
+export async function mediaRoutes(app: App, ctx: Context): Promise<void> {
+  await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 } });
+  ctx.jobs.every('photos', HOUR_MS, () => sweepPhotos(ctx));
+  const store = photoStore(ctx.settings);
+  const uploaders: string[] = [];
+
+  app.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Upload a JPEG, PNG or WebP of up to 5 MB, in the multipart field "file"',
+        consumes: ['multipart/form-data'],
+        response: { 201: uploadedPhotoSchema },
+      },
+    },
+    async (request, reply) => {
+      const userId = request.user.id;
+      if (
+        uploaders.length >= MAX_UPLOADS_IN_HAND ||
+        uploaders.filter((id) => id === userId).length >= MAX_UPLOADS_PER_USER
+      )
+        throw new RefusalError(429, 'busy', 'The server is busy with other photos. Try again shortly.');
+      uploaders.push(userId);
+      try {
+        const photo = await uploadPhoto(ctx, userId, await readUpload(request));
+        reply.status(201);
+        return photo;
+      } finally {
+        uploaders.splice(uploaders.indexOf(userId), 1);
+      }
+    },
+  );
+
+  app.get(
+    '/media/:photoKey',
+    {
+      compress: false,
+      schema: {
+        summary: 'A photo, as a JPEG',
+        params: z.object({ photoKey: photoKeySchema }),
+        querystring: photoQuerySchema,
+      },
+    },
+    async ({ params: { photoKey: key }, query, user }, reply) => {
+      const bytes =
+        (await maySeePhoto(ctx.db, { key, userId: user.id })) &&
+        (await store.get(fileName(key, query.size)).catch((error: unknown) => storeUnavailable(ctx, error)));
+      if (!bytes) throw notFound('That photo');
+      // A key's bytes never change. The token is part of the cache key, so the next man on this browser must ask.
+      reply.headers({ 'cache-control': 'private, max-age=604800, immutable', vary: 'authorization' });
+      return reply.type('image/jpeg').send(bytes);
+    },
+  );
 }

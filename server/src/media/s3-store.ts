@@ -1,23 +1,15 @@
 import { AwsClient } from 'aws4fetch';
+import type { S3Settings } from '../settings';
 import type { PhotoStore } from './store';
 
 const TIMEOUT_MS = 20_000;
 
-export interface Bucket {
-  /** The bucket's address, with any key prefix: `https://s3.example.org/photos`. */
-  url: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-  region: string;
-}
-
-export function s3PhotoStore({ url, ...credentials }: Bucket): PhotoStore {
+export function s3PhotoStore({ url, ...credentials }: S3Settings): PhotoStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 1 });
 
   /** Null when there is no such object. A missing bucket is a fault, not a missing photo. */
   async function call(method: string, name: string, init: RequestInit = {}): Promise<Buffer | null> {
-    const address = `${url.replace(/\/+$/, '')}/${name}`;
-    const response = await client.fetch(address, { ...init, method, signal: AbortSignal.timeout(TIMEOUT_MS) });
+    const response = await client.fetch(`${url}/${name}`, { ...init, method, signal: AbortSignal.timeout(TIMEOUT_MS) });
     const body = Buffer.from(await response.arrayBuffer());
     if (response.ok) return body;
     if (response.status === 404 && method !== 'PUT' && !body.includes('NoSuchBucket')) return null;

@@ -1,1 +1,20 @@
-export type ModerationTables = Record<never, never>;
+import type { ReportTarget } from '@mens-social/core/moderation';
+
+export interface ReportRow {
+  id: string;
+  reporterId: string;
+  /** The member whose conduct is reported; null for a comment whose author had already gone. */
+  subjectId: string | null;
+  targetType: ReportTarget;
+  targetId: string;
+  /** The words as they were, which an edit cannot hide. Erased when the report is answered. */
+  excerpt: string;
+  reason: string | null;
+  state: 'open' | 'dismissed' | 'removed';
+  createdAt: number;
+}
+
+export interface ModerationTables {
+  blocks: { userId: string; blockedId: string; createdAt: number };
+  reports: ReportRow;
+}

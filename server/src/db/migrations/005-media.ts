@@ -1,5 +1,25 @@
-import type { Kysely } from 'kysely';
+import { sql } from 'kysely';
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
 
-export async function up(db: Kysely<unknown>): Promise<void> {
-  void db;
+type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
+
+const key: Column = (column) => column.primaryKey().notNull();
+const required: Column = (column) => column.notNull();
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  const steps = [
+    schema
+      .createTable('photos')
+      .addColumn('key', 'text', key)
+      .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+      .addColumn('width', 'integer', required)
+      .addColumn('height', 'integer', required)
+      .addColumn('placeholder', 'text', required)
+      .addColumn('fresh', 'integer', required)
+      .addColumn('sweepAt', 'bigint')
+      .addColumn('createdAt', 'bigint', required),
+    schema.createIndex('photosByUser').on('photos').columns(['userId', 'fresh']),
+    schema.createIndex('photosToSweep').on('photos').column('sweepAt').where(sql.ref('sweepAt'), 'is not', null),
+  ];
+  for (const step of steps) await step.execute();
 }

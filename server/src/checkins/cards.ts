@@ -1,0 +1,131 @@
+import { FEED_PAGE_SIZE } from '@mens-social/core/checkins';
+import type { CheckIn, DoneHabit, SharedCheckIn } from '@mens-social/core/checkins';
+import type { Day } from '@mens-social/core/days';
+import type { Role } from '@mens-social/core/groups';
+import { toInstant } from '@mens-social/core/wire';
+import type { Page } from '@mens-social/core/wire';
+import { sql } from 'kysely';
+import { compileOnce } from '../db/compile-once';
+import type { Db } from '../db/database';
+import { invalid, notFound } from '../errors';
+import { requireRole } from '../groups/access';
+import type { MemberKey } from '../groups/access';
+import { isShownTo } from '../moderation/blocks';
+import type { CheckInRow } from './tables';
+
+/** A check-in with what its card shows of the author and the photo. */
+export interface CardRow extends CheckInRow {
+  displayName: string;
+  avatarKey: string | null;
+  width: number | null;
+  height: number | null;
+  placeholder: string | null;
+  /** The reader's id, if he has sharpened it. */
+  sharpenedBy?: string | null;
+}
+
+const cards = (db: Db, readerId: string) =>
+  db
+    .selectFrom('checkIns')
+    .innerJoin('users', 'users.id', 'checkIns.userId')
+    .leftJoin('photos', 'photos.key', 'checkIns.photoKey')
+    .leftJoin('sharpens', (join) => join.onRef('checkInId', '=', 'checkIns.id').on('sharpens.userId', '=', readerId))
+    .selectAll('checkIns')
+    .select(['displayName', 'users.photoKey as avatarKey', 'width', 'height', 'placeholder'])
+    .select('sharpens.userId as sharpenedBy');
+
+export function presentCheckIn(row: CardRow): CheckIn {
+  const { width, height, placeholder } = row;
+  const habits: DoneHabit[] = JSON.parse(row.habits);
+  const createdAt = toInstant(row.createdAt);
+  return {
+    id: row.id,
+    groupId: row.groupId,
+    userId: row.userId,
+    author: { id: row.userId, displayName: row.displayName, photoKey: row.avatarKey },
+    date: row.date,
+    habitIds: habits.map(({ id }) => id),
+    habits,
+    points: row.points,
+    photoKey: row.photoKey,
+    photo: width && height && placeholder ? { width, height, placeholder } : null,
+    note: row.note,
+    sharpenCount: row.sharpenCount,
+    commentCount: row.commentCount,
+    sharpened: Boolean(row.sharpenedBy),
+    late: row.late === 1,
+    createdAt,
+    updatedAt: row.updatedAt === row.createdAt ? createdAt : toInstant(row.updatedAt),
+  };
+}
+
+export function forEveryReader(checkIn: CheckIn): SharedCheckIn {
+  const shared: SharedCheckIn & { sharpened?: boolean } = { ...checkIn };
+  delete shared.sharpened;
+  return shared;
+}
+
+type Position = Pick<CheckInRow, 'date' | 'createdAt' | 'id'>;
+const TOP: Position = { date: '9999', createdAt: 0, id: '' };
+
+const feedAfter = compileOnce(
+  (db, { groupId, userId, role, date, createdAt, id }: MemberKey & Position & { role: Role }) =>
+    cards(db, userId)
+      .where('groupId', '=', groupId)
+      .where(sql<boolean>`("date", "checkIns"."createdAt", "checkIns"."id") < (${date}, ${createdAt}, ${id})`)
+      .where(isShownTo(userId, role, 'checkIns.userId'))
+      .orderBy('date', 'desc')
+      .orderBy('checkIns.createdAt', 'desc')
+      .orderBy('checkIns.id', 'desc')
+      .limit(sql.lit(FEED_PAGE_SIZE + 1)),
+);
+
+function readCursor(cursor: string): Position {
+  const [, date, createdAt, id] = /^([\d-]{10})~(\d{1,15})~(.+)$/.exec(cursor) ?? [];
+  if (!date || !id) throw invalid('That cursor is not valid.');
+  return { date, createdAt: Number(createdAt), id };
+}
+
+export async function readFeed(db: Db, { groupId, userId }: MemberKey, cursor?: string): Promise<Page<CheckIn>> {
+  const role = await requireRole(db, groupId, userId);
+  const rows = await feedAfter(db, { groupId, userId, role, ...(cursor ? readCursor(cursor) : TOP) });
+  const last = rows.splice(FEED_PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
+  return { items: rows.map(presentCheckIn), nextCursor: last ? `${last.date}~${last.createdAt}~${last.id}` : null };
+}
+
+const cardOfDay = compileOnce((db, { groupId, userId, date }: MemberKey & { date: Day }) =>
+  cards(db, userId).where('checkIns.userId', '=', userId).where('groupId', '=', groupId).where('date', '=', date),
+);
+
+export async function findOwnCheckIn(db: Db, day: MemberKey & { date: Day }): Promise<CheckIn | null> {
+  const [row] = await cardOfDay(db, day);
+  return row ? presentCheckIn(row) : null;
+}
+
+const visibleCard = compileOnce((db, { checkInId, userId }: { checkInId: string; userId: string }) =>
+  cards(db, userId)
+    .innerJoin('memberships as reader', 'reader.groupId', 'checkIns.groupId')
+    .innerJoin('groups', 'groups.id', 'checkIns.groupId')
+    .select(['reader.role', 'groups.name as groupName', 'startDate', 'endDate'])
+    .where('checkIns.id', '=', checkInId)
+    .where('reader.userId', '=', userId)
+    .where('reader.state', '=', 'active')
+    .where((eb) => isShownTo(userId, eb.ref('reader.role'), 'checkIns.userId')),
+);
+
+export type VisibleCheckIn = CardRow & { role: Role; groupName: string; startDate: Day; endDate: Day | null };
+
+export async function findVisibleCheckIn(
+  db: Db,
+  checkInId: string,
+  userId: string,
+): Promise<VisibleCheckIn | undefined> {
+  return (await visibleCard(db, { checkInId, userId }))[0];
+}
+
+/** The access check for everything done to one check-in: he is active in its group, and no block hides it from him. */
+export async function requireCheckIn(db: Db, checkInId: string, userId: string): Promise<VisibleCheckIn> {
+  const row = await findVisibleCheckIn(db, checkInId, userId);
+  if (!row) throw notFound('That check-in');
+  return row;
+}

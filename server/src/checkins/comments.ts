@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { COMMENT_PAGE_SIZE, DELETED_USER } from '@mens-social/core/checkins';
+import type { Comment, CommentInput } from '@mens-social/core/checkins';
+import { toInstant } from '@mens-social/core/wire';
+import type { Page } from '@mens-social/core/wire';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Db, Trx } from '../db/database';
+import { invalid, notFound } from '../errors';
+import { idTaken, refuseIfFinished } from '../groups/access';
+import { broadcast } from '../groups/rooms';
+import { hiddenFrom, isShownTo, refuseIfBlocked } from '../moderation/blocks';
+import { withdrawNotices } from '../notifications/notify';
+import { findVisibleCheckIn, requireCheckIn } from './cards';
+import type { VisibleCheckIn } from './cards';
+import { requireRightToRemove } from './removal';
+import { changeCount, notifyAuthor } from './responses';
+import type { CheckInRow, CommentRow } from './tables';
+
+type Author = { displayName: string | null; photoKey: string | null };
+
+function presentComment({ id, checkInId, userId, text, createdAt, deleted }: CommentRow, author: Author): Comment {
+  return {
+    id,
+    checkInId,
+    userId,
+    author: { id: userId, displayName: author.displayName ?? DELETED_USER, photoKey: author.photoKey },
+    text,
+    createdAt: toInstant(createdAt),
+    deleted: deleted === 1,
+  };
+}
+
+export const findComment = (db: Db, id: string): Promise<CommentRow | undefined> =>
+  db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** A comment on a check-in that he can see. */
+export async function requireComment(
+  db: Db,
+  id: string,
+  userId: string,
+): Promise<{ comment: CommentRow; checkIn: VisibleCheckIn }> {
+  const comment = await findComment(db, id);
+  const checkIn = comment && (await findVisibleCheckIn(db, comment.checkInId, userId));
+  if (!comment || !checkIn) throw notFound('That comment');
+  return { comment, checkIn };
+}
+
+export async function listComments(db: Db, userId: string, checkInId: string, cursor = '0'): Promise<Page<Comment>> {
+  const { role } = await requireCheckIn(db, checkInId, userId);
+  if (!/^\d{1,9}$/.test(cursor)) throw invalid('That cursor is not valid.');
+  const rows = await db
+    .selectFrom('comments')
+    .leftJoin('users', 'users.id', 'userId')
+    .selectAll('comments')
+    .select(['displayName', 'photoKey'])
+    .where('checkInId', '=', checkInId)
+    .where('position', '>', Number(cursor))
+    .where('deleted', '=', 0)
+    .where((eb) => eb('userId', 'is', null).or(isShownTo(userId, role, 'comments.userId')))
+    .orderBy('position')
+    .limit(COMMENT_PAGE_SIZE + 1)
+    .execute();
+  const last = rows.splice(COMMENT_PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
+  return { items: rows.map((row) => presentComment(row, row)), nextCursor: last ? String(last.position) : null };
+}
+
+export function addComment(ctx: Context, user: SignedInUser, checkInId: string, input: CommentInput): Promise<Comment> {
+  const { id = randomUUID(), text } = input;
+  return ctx.write(async (trx) => {
+    const checkIn = await requireCheckIn(trx, checkInId, user.id);
+    await changeCount(trx, checkInId, 'commentCount', 0);
+    const replayed = await findComment(trx, id);
+    if (replayed?.userId === user.id && replayed.checkInId === checkInId) return presentComment(replayed, user);
+    if (replayed) throw idTaken();
+    refuseIfFinished(ctx, user, checkIn);
+    await refuseIfBlocked(trx, user.id, checkIn.userId);
+
+    const position = trx
+      .selectFrom('comments')
+      .select((eb) => eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', eb.lit(1)).as('next'))
+      .where('checkInId', '=', checkInId);
+    const row = await trx
+      .insertInto('comments')
+      .values({ id, checkInId, position, userId: user.id, text, deleted: 0, createdAt: ctx.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const commentCount = await changeCount(trx, checkInId, 'commentCount', 1);
+    await notifyAuthor(ctx, trx, checkIn, {
+      kind: 'comment',
+      actorId: user.id,
+      commentId: id,
+      title: `${user.displayName} commented on your check-in`,
+      body: text,
+    });
+
+    const { groupId } = checkIn;
+    const comment = presentComment(row, user);
+    const hidden = await hiddenFrom(trx, groupId, [user.id, checkIn.userId]);
+    broadcast(ctx, trx, 'comment:new', { ...comment, groupId, commentCount }, hidden);
+    return comment;
+  });
+}
+
+export async function removeComment(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: CommentRow): Promise<void> {
+  const { id: checkInId, groupId } = checkIn;
+  const commentId = comment.id;
+  await changeCount(trx, checkInId, 'commentCount', 0);
+  const removed = await trx
+    .updateTable('comments')
+    .set({ deleted: 1, text: '' })
+    .where('id', '=', commentId)
+    .where('deleted', '=', 0)
+    .returning('id')
+    .executeTakeFirst();
+  if (!removed) return;
+  const commentCount = await changeCount(trx, checkInId, 'commentCount', -1);
+  await withdrawNotices(trx, { commentId });
+  const hidden = await hiddenFrom(trx, groupId, [checkIn.userId, comment.userId ?? checkIn.userId]);
+  broadcast(ctx, trx, 'comment:deleted', { groupId, checkInId, commentId, commentCount }, hidden);
+}
+
+export function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {
+  return ctx.write(async (trx) => {
+    const { comment, checkIn } = await requireComment(trx, commentId, user.id);
+    requireRightToRemove(ctx, user, comment.userId, checkIn);
+    await removeComment(ctx, trx, checkIn, comment);
+  });
+}

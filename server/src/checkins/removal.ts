@@ -1,0 +1,95 @@
+import { LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
+import type { CheckIn, CheckInRetraction } from '@mens-social/core/checkins';
+import { addDays, latestDayOnEarth } from '@mens-social/core/days';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { forbidden, lockMembership, refuseIfFinished, requireAdmin } from '../groups/access';
+import { broadcast } from '../groups/rooms';
+import { isFrozen, recountTotals } from '../groups/standings';
+import { releasePhotos } from '../media/usage';
+import { hiddenFrom } from '../moderation/blocks';
+import { withdrawNotices } from '../notifications/notify';
+import { forEveryReader, presentCheckIn, requireCheckIn } from './cards';
+import type { VisibleCheckIn } from './cards';
+import type { CheckInRow } from './tables';
+
+/** Timezones put a member's own date up to two days behind the newest on Earth. */
+const DELETIONS_KEPT_DAYS = LATE_CHECK_IN_DAYS + 2;
+
+/** A man can always take back his own; an admin can remove another's until the challenge has finished. */
+export function requireRightToRemove(
+  ctx: Context,
+  user: SignedInUser,
+  authorId: string | null,
+  within: VisibleCheckIn,
+): void {
+  if (authorId === user.id) return;
+  requireAdmin(within);
+  refuseIfFinished(ctx, user, within);
+}
+
+/** Removes a check-in with its thread. Its points go too, unless the ranking is frozen. */
+export async function removeCheckIn(ctx: Context, trx: Trx, { id, groupId, userId }: CheckInRow): Promise<void> {
+  await lockMembership(trx, { groupId, userId });
+  const removed = await trx
+    .deleteFrom('checkIns')
+    .where('id', '=', id)
+    .returning(['date', 'photoKey'])
+    .executeTakeFirst();
+  if (!removed) return;
+
+  const deletion = { id, deletedAt: ctx.now() };
+  await trx
+    .insertInto('deletedCheckIns')
+    .values({ userId, groupId, date: removed.date, ...deletion })
+    .onConflict((conflict) => conflict.columns(['userId', 'groupId', 'date']).doUpdateSet(deletion))
+    .execute();
+  const group = await trx
+    .selectFrom('groups')
+    .select(['id', 'startDate', 'endDate'])
+    .where('id', '=', groupId)
+    .executeTakeFirstOrThrow();
+  if (!(await isFrozen(ctx, trx, group))) await recountTotals(trx, group, userId);
+  await releasePhotos(ctx, trx, [removed.photoKey]);
+  await withdrawNotices(trx, { checkInId: id });
+  broadcast(ctx, trx, 'checkin:deleted', { groupId, checkInId: id }, await hiddenFrom(trx, groupId, [userId]));
+}
+
+export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
+  return ctx.write(async (trx) => {
+    const checkIn = await requireCheckIn(trx, checkInId, user.id);
+    requireRightToRemove(ctx, user, checkIn.userId, checkIn);
+    await removeCheckIn(ctx, trx, checkIn);
+  });
+}
+
+/** Takes the photo or the note off his own check-in, which he may do on any day. */
+export function retract(
+  ctx: Context,
+  user: SignedInUser,
+  checkInId: string,
+  parts: CheckInRetraction,
+): Promise<CheckIn> {
+  return ctx.write(async (trx) => {
+    const { groupId, userId } = await requireCheckIn(trx, checkInId, user.id);
+    if (userId !== user.id) throw forbidden('Only its author can change a check-in.');
+    await lockMembership(trx, { groupId, userId });
+    const { photoKey } = await requireCheckIn(trx, checkInId, userId);
+    await trx
+      .updateTable('checkIns')
+      .set({ ...parts, updatedAt: ctx.now() })
+      .where('id', '=', checkInId)
+      .execute();
+    if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);
+
+    const checkIn = presentCheckIn(await requireCheckIn(trx, checkInId, userId));
+    broadcast(ctx, trx, 'checkin:updated', forEveryReader(checkIn), await hiddenFrom(trx, groupId, [userId]));
+    return checkIn;
+  });
+}
+
+export async function forgetOldDeletions(ctx: Context): Promise<void> {
+  const oldest = addDays(latestDayOnEarth(ctx.now()), -DELETIONS_KEPT_DAYS);
+  await ctx.write((trx) => trx.deleteFrom('deletedCheckIns').where('date', '<', oldest).execute());
+}

@@ -1,0 +1,76 @@
+import type { Day } from '@mens-social/core/days';
+import { sql } from 'kysely';
+import { compileOnce } from '../db/compile-once';
+import type { MemberKey } from '../groups/access';
+import { blockedWith } from '../moderation/blocks';
+import type { CheckInRow } from './tables';
+
+/** All that a check-in's rules need, in one query. There is no row unless he is an active member. */
+export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberKey & { date: Day }) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .leftJoin('checkIns', (join) =>
+      join.on('checkIns.userId', '=', userId).on('checkIns.groupId', '=', groupId).on('checkIns.date', '=', date),
+    )
+    .leftJoin('photos', 'photos.key', 'checkIns.photoKey')
+    .leftJoin('deletedCheckIns as gone', (join) =>
+      join.on('gone.userId', '=', userId).on('gone.groupId', '=', groupId).on('gone.date', '=', date),
+    )
+    .select(['startDate', 'endDate', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
+    .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'late'])
+    .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'width', 'height', 'placeholder'])
+    .select(['gone.id as deletedId', 'gone.deletedAt'])
+    .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks'))
+    .where('memberships.groupId', '=', groupId)
+    .where('memberships.userId', '=', userId)
+    .where('state', '=', 'active'),
+);
+
+export type MemberDay = Awaited<ReturnType<typeof loadMemberDay>>[number];
+
+/** Returns no row if the id is taken. */
+export const insertCheckIn = compileOnce((db, row: CheckInRow) => {
+  const { id, groupId, userId, date, habits, points, photoKey, note, late, createdAt, updatedAt } = row;
+  return db
+    .insertInto('checkIns')
+    .values({
+      id,
+      groupId,
+      userId,
+      date,
+      habits,
+      points,
+      photoKey,
+      note,
+      late,
+      createdAt,
+      updatedAt,
+      sharpenCount: 0,
+      commentCount: 0,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('late');
+});
+
+export const updateCheckIn = compileOnce((db, { id, habits, points, photoKey, note, late, updatedAt }: CheckInRow) =>
+  db.updateTable('checkIns').set({ habits, points, photoKey, note, late, updatedAt }).where('id', '=', id),
+);
+
+export const addToTotals = compileOnce(
+  (
+    db,
+    {
+      groupId,
+      userId,
+      points,
+      days,
+      lastCheckInDate,
+    }: MemberKey & { points: number; days: number; lastCheckInDate: Day },
+  ) =>
+    db
+      .updateTable('memberships')
+      .set((eb) => ({ points: eb('points', '+', points), days: eb('days', '+', days), lastCheckInDate }))
+      .where('groupId', '=', groupId)
+      .where('userId', '=', userId),
+);

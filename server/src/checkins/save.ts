@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { checkInObstacle } from '@mens-social/core/challenge';
+import { doneHabits, totalPoints } from '@mens-social/core/checkins';
+import type { CheckInInput, DoneHabit, SavedCheckIn } from '@mens-social/core/checkins';
+import { latestDayOnEarth } from '@mens-social/core/days';
+import type { Day } from '@mens-social/core/days';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { invalid, notFound, RefusalError } from '../errors';
+import { idTaken, lockMembership } from '../groups/access';
+import { storedHabits } from '../groups/habits';
+import { broadcast } from '../groups/rooms';
+import { claimPhoto, releasePhotos } from '../media/usage';
+import { hiddenFrom } from '../moderation/blocks';
+import { dayIn } from '../zones';
+import { findVisibleCheckIn, forEveryReader, presentCheckIn } from './cards';
+import type { CardRow } from './cards';
+import { addToTotals, insertCheckIn, loadMemberDay, updateCheckIn } from './save-queries';
+import type { MemberDay } from './save-queries';
+
+/** One request to store a check-in. */
+interface Write {
+  user: SignedInUser;
+  groupId: string;
+  input: CheckInInput;
+  date: Day;
+  today: Day;
+  /** When he made it, which for a queued one is long before it arrives. */
+  editedAt: number;
+}
+
+const saved = (row: CardRow, deleted = false): SavedCheckIn => Object.assign(presentCheckIn(row), { deleted });
+
+/** His check-in of that day as it stands, which is an empty one if he has none. */
+function currentCard({ user, groupId, input, date, editedAt }: Write, day: MemberDay): CardRow {
+  return {
+    id: day.id ?? input.id ?? randomUUID(),
+    groupId,
+    userId: user.id,
+    displayName: user.displayName,
+    avatarKey: user.photoKey,
+    date,
+    habits: day.habits ?? '[]',
+    points: day.points ?? 0,
+    photoKey: day.photoKey,
+    width: day.width,
+    height: day.height,
+    placeholder: day.placeholder,
+    note: day.note,
+    sharpenCount: day.sharpenCount ?? 0,
+    commentCount: day.commentCount ?? 0,
+    late: day.late ?? 0,
+    createdAt: day.createdAt ?? editedAt,
+    updatedAt: day.updatedAt ?? editedAt,
+  };
+}
+
+function isOutranked({ input, editedAt }: Write, { updatedAt, deletedAt, deletedId }: MemberDay): boolean {
+  if (input.updatedAt === undefined) return input.id === deletedId;
+  return (updatedAt !== null && editedAt < updatedAt) || (deletedAt !== null && editedAt <= deletedAt);
+}
+
+/** A retired habit counts where it is already recorded, and on a check-in queued by the day that it was retired. */
+function chosenHabits({ user, input, date }: Write, day: MemberDay, recorded: DoneHabit[]): DoneHabit[] {
+  const queued = input.date !== undefined || input.updatedAt !== undefined;
+  const allowed = storedHabits({ habits: day.groupHabits }).filter(
+    ({ id, retiredAt }) =>
+      retiredAt === undefined ||
+      recorded.some((habit) => habit.id === id) ||
+      (queued && date <= dayIn(user.timezone, retiredAt)),
+  );
+  const habits = doneHabits(input.habitIds, allowed, recorded);
+  if (habits.length < new Set(input.habitIds).size)
+    throw new RefusalError(422, 'unknown_habit', 'One of those habits is not part of this group any more.');
+  return habits;
+}
+
+async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, before: CardRow): Promise<CardRow> {
+  const { user, input, date, today, editedAt } = write;
+  const habits = chosenHabits(write, day, JSON.parse(before.habits));
+  const after = { ...before, habits: JSON.stringify(habits), points: totalPoints(habits), updatedAt: editedAt };
+  if (date < today && after.points > before.points) after.late = 1;
+  if (input.note !== undefined) after.note = input.note || null;
+  if (input.photoKey === undefined || input.photoKey === before.photoKey) return after;
+
+  await releasePhotos(ctx, trx, [before.photoKey]);
+  const photo = input.photoKey && (await claimPhoto(trx, user.id, input.photoKey));
+  return { ...after, photoKey: input.photoKey, width: null, height: null, placeholder: null, ...(photo || {}) };
+}
+
+/** The id is in use, which is no fault if this is a dateless request replayed after midnight. */
+async function earlierAnswer(trx: Trx, { user, groupId, input }: Write, id: string): Promise<SavedCheckIn> {
+  const earlier = await findVisibleCheckIn(trx, id, user.id);
+  if (input.date !== undefined || earlier?.userId !== user.id || earlier.groupId !== groupId) throw idTaken();
+  return saved(earlier);
+}
+
+async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn> {
+  const { user, groupId, date, today } = write;
+  const userId = user.id;
+  await lockMembership(trx, { groupId, userId });
+  const [day] = await loadMemberDay(trx, { groupId, userId, date });
+  if (!day) throw notFound('That group');
+  const isNew = day.id === null;
+  const before = currentCard(write, day);
+  if (isOutranked(write, day)) return saved(before, isNew);
+
+  const obstacle = checkInObstacle(day, date, { today, joinedOn: dayIn(user.timezone, day.joinedAt) });
+  // A replay succeeds however late it comes.
+  if (obstacle && write.editedAt === day.updatedAt) return saved(before);
+  if (obstacle) throw new RefusalError(409, 'check_in_closed', obstacle);
+
+  const after = await edited(ctx, trx, write, day, before);
+  if (!isNew) await updateCheckIn(trx, after);
+  else if ((await insertCheckIn(trx, after)).length === 0) return earlierAnswer(trx, write, after.id);
+
+  const points = after.points - before.points;
+  const lastCheckInDate = day.lastCheckInDate && day.lastCheckInDate > date ? day.lastCheckInDate : date;
+  if (points !== 0) await addToTotals(trx, { groupId, userId, points, days: Number(isNew), lastCheckInDate });
+
+  const checkIn = presentCheckIn(after);
+  if (after.habits !== before.habits || after.note !== before.note || after.photoKey !== before.photoKey) {
+    const hidden = day.hasBlocks ? await hiddenFrom(trx, groupId, [userId]) : [];
+    broadcast(ctx, trx, isNew ? 'checkin:new' : 'checkin:updated', forEveryReader(checkIn), hidden);
+  }
+  return Object.assign(checkIn, { deleted: false });
+}
+
+/** Stores his check-in for a day, or edits the one that is there. Sending the same write again changes nothing. */
+export function saveCheckIn(
+  ctx: Context,
+  user: SignedInUser,
+  groupId: string,
+  input: CheckInInput,
+): Promise<SavedCheckIn> {
+  const now = ctx.now();
+  const today = dayIn(user.timezone, now);
+  const date = input.date ?? today;
+  if (date > today && date > latestDayOnEarth(now)) throw invalid('That day has not begun yet.');
+  const editedAt = input.updatedAt === undefined ? now : Math.max(0, Math.min(Date.parse(input.updatedAt), now));
+  return ctx.write((trx) => store(ctx, trx, { user, groupId, input, date, today, editedAt }));
+}

@@ -1,0 +1,101 @@
+import { groupStatus } from '@mens-social/core/challenge';
+import type { Challenge } from '@mens-social/core/challenge';
+import type { Day } from '@mens-social/core/days';
+import type { Role } from '@mens-social/core/groups';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import type { Db, Trx } from '../db/database';
+import { notFound, RefusalError } from '../errors';
+import { dayIn } from '../zones';
+import type { GroupRow } from './tables';
+
+// Locks are taken in this order: user, group, membership, check-in, photo.
+
+export type MemberKey = { groupId: string; userId: string };
+/** A group with the role of the active member who is acting in it. */
+export type JoinedGroup = GroupRow & { role: Role };
+
+export const todayOf = (ctx: Context, user: { timezone: string }): Day => dayIn(user.timezone, ctx.now());
+
+export function forbidden(message: string): RefusalError {
+  return new RefusalError(403, 'forbidden', message);
+}
+
+export function idTaken(): RefusalError {
+  return new RefusalError(409, 'id_taken', 'That id is already in use.');
+}
+
+export function overLimit(message: string): RefusalError {
+  return new RefusalError(409, 'limit_reached', message);
+}
+
+export function refuseIfFinished(ctx: Context, user: SignedInUser, challenge: Challenge): void {
+  if (groupStatus(challenge, todayOf(ctx, user)) === 'finished')
+    throw new RefusalError(409, 'challenge_finished', 'This challenge has finished.');
+}
+
+const activeRole = compileOnce((db, { groupId, userId }: MemberKey) =>
+  db
+    .selectFrom('memberships')
+    .select('role')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .where('state', '=', 'active'),
+);
+
+export async function findRole(db: Db, member: MemberKey): Promise<Role | undefined> {
+  return (await activeRole(db, member))[0]?.role;
+}
+
+/** To anyone but an active member, a group does not exist. */
+export async function requireRole(db: Db, groupId: string, userId: string): Promise<Role> {
+  const role = await findRole(db, { groupId, userId });
+  if (!role) throw notFound('That group');
+  return role;
+}
+
+/** Every change to a group's settings, habits or members holds this lock, so that their rules hold in a race. */
+export async function lockGroup(trx: Trx, groupId: string): Promise<GroupRow> {
+  const group = await trx
+    .updateTable('groups')
+    .set({ deletedAt: null })
+    .where('id', '=', groupId)
+    .where('deletedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!group) throw notFound('That group');
+  return group;
+}
+
+export async function lockAsMember(trx: Trx, groupId: string, user: SignedInUser): Promise<JoinedGroup> {
+  return { ...(await lockGroup(trx, groupId)), role: await requireRole(trx, groupId, user.id) };
+}
+
+export function requireAdmin(group: { role: Role }): void {
+  if (group.role !== 'admin') throw forbidden('Only an admin of the group can do that.');
+}
+
+/** An admin's change to a challenge that has not finished. */
+export function administer<Result>(
+  ctx: Context,
+  user: SignedInUser,
+  groupId: string,
+  change: (trx: Trx, group: JoinedGroup) => Promise<Result>,
+): Promise<Result> {
+  return ctx.write(async (trx) => {
+    const group = await lockAsMember(trx, groupId, user);
+    requireAdmin(group);
+    refuseIfFinished(ctx, user, group);
+    return change(trx, group);
+  });
+}
+
+/** Held by whatever changes a member's check-ins or totals. What is read after it is current. */
+export const lockMembership = compileOnce((db, { groupId, userId }: MemberKey) =>
+  db
+    .updateTable('memberships')
+    .set((eb) => ({ days: eb.ref('days') }))
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId),
+);

@@ -1,0 +1,99 @@
+import { groupStatus } from '@mens-social/core/challenge';
+import { canRemoveMember } from '@mens-social/core/groups';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { notFound, RefusalError } from '../errors';
+import { withdrawNotices } from '../notifications/notify';
+import { forbidden, lockAsMember, lockGroup, refuseIfFinished, requireAdmin, todayOf } from './access';
+import type { MemberKey } from './access';
+import { findMembership } from './joining';
+import { announceChange, shutOut } from './rooms';
+import { disband } from './service';
+import { isFrozen } from './standings';
+import type { GroupRow, MembershipRow } from './tables';
+
+export const isPresent = (member?: MembershipRow): member is MembershipRow =>
+  member?.state === 'active' || member?.state === 'pending';
+
+/** Who would lead the group without him: the longest-serving admin, else member. */
+export function successorTo(trx: Trx, { groupId, userId }: MemberKey): Promise<MembershipRow | undefined> {
+  return trx
+    .selectFrom('memberships')
+    .selectAll()
+    .where('groupId', '=', groupId)
+    .where('userId', '!=', userId)
+    .where('state', '=', 'active')
+    .orderBy((eb) => eb('role', '=', 'admin'), 'desc')
+    .orderBy('joinedAt')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function lastAdmin(): RefusalError {
+  return new RefusalError(409, 'last_admin', 'You are the last admin. Promote another member first.');
+}
+
+/** Ends a membership or request in a locked group, which is left with an admin, or deleted if it has nobody. */
+export async function depart(
+  ctx: Context,
+  trx: Trx,
+  group: GroupRow,
+  member: MembershipRow,
+  removed = false,
+): Promise<void> {
+  const { groupId, userId } = member;
+  const successor = await successorTo(trx, member);
+  if (!successor) return disband(ctx, trx, groupId);
+
+  const memberships = trx.updateTable('memberships').where('groupId', '=', groupId);
+  const barred = removed || member.barred === 1;
+  const ranked = (await isFrozen(ctx, trx, group)) ? member.ranked : 0;
+  await memberships
+    .set({ state: barred ? 'removed' : 'left', barred: Number(barred), role: 'member', ranked })
+    .where('userId', '=', userId)
+    .execute();
+  if (successor.role !== 'admin')
+    await memberships.set({ role: 'admin' }).where('userId', '=', successor.userId).execute();
+  if (group.creatorId === userId)
+    await trx.updateTable('groups').set({ creatorId: null }).where('id', '=', groupId).execute();
+  await trx
+    .deleteFrom('suggestions')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .where('state', '=', 'open')
+    .execute();
+
+  await withdrawNotices(trx, { groupId, userId });
+  await withdrawNotices(trx, { groupId, actorId: userId, kind: 'join_request' });
+  shutOut(ctx, trx, groupId, userId);
+  await announceChange(ctx, trx, groupId);
+}
+
+/** Leaves, or takes back his request. Anyone may leave a finished group, where nobody can be promoted any more. */
+export function leaveGroup(ctx: Context, user: SignedInUser, groupId: string): Promise<void> {
+  return ctx.write(async (trx) => {
+    const group = await lockGroup(trx, groupId);
+    const member = await findMembership(trx, { groupId, userId: user.id });
+    if (!isPresent(member)) throw notFound('That group');
+    const running = groupStatus(group, todayOf(ctx, user)) === 'active';
+    if (running && (await successorTo(trx, member))?.role === 'member') throw lastAdmin();
+    await depart(ctx, trx, group, member);
+  });
+}
+
+/** Removes a member, or turns down a request. */
+export function removeMember(ctx: Context, user: SignedInUser, target: MemberKey): Promise<void> {
+  return ctx.write(async (trx) => {
+    const group = await lockAsMember(trx, target.groupId, user);
+    requireAdmin(group);
+    const member = await findMembership(trx, target);
+    if (!isPresent(member)) throw notFound('That member');
+    if (member.state === 'active') refuseIfFinished(ctx, user, group);
+    if (!canRemoveMember(group, user.id, member))
+      throw forbidden(
+        member.userId === group.creatorId ? 'The creator cannot be removed.' : 'Only the creator can remove an admin.',
+      );
+    await depart(ctx, trx, group, member, member.state === 'active');
+  });
+}

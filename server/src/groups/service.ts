@@ -1,0 +1,101 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { DATES_OUT_OF_ORDER, datesInOrder, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups';
+import type { GroupEdit, GroupInput } from '@mens-social/core/groups';
+import { lockUser } from '../accounts/revision';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { invalid } from '../errors';
+import { withdrawNotices } from '../notifications/notify';
+import { administer, findRole, idTaken, lockAsMember, requireAdmin } from './access';
+import { newHabit } from './habits';
+import { enrol, refuseTooManyGroups } from './joining';
+import { announceChange, shutOut } from './rooms';
+import { recountTotals } from './standings';
+
+async function unusedCode(trx: Trx): Promise<string> {
+  const letter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
+  const code = Array.from({ length: INVITE_CODE_LENGTH }, letter).join('');
+  const taken = await trx.selectFrom('groups').select('id').where('inviteCode', '=', code).executeTakeFirst();
+  return taken ? unusedCode(trx) : code;
+}
+
+/** Returns the group's id. */
+export async function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
+  const { id = randomUUID(), name, startDate, policy } = input;
+  const habits = input.habits.map(newHabit);
+  if (new Set(habits.map((habit) => habit.id)).size < habits.length) throw idTaken();
+
+  await ctx.write(async (trx) => {
+    await lockUser(trx, user.id);
+    if (await findRole(trx, { groupId: id, userId: user.id })) return;
+    await refuseTooManyGroups(trx, user.id);
+    const created = await trx
+      .insertInto('groups')
+      .values({
+        ...{ id, name, startDate, policy },
+        description: input.description ?? '',
+        creatorId: user.id,
+        endDate: input.endDate ?? null,
+        inviteCode: await unusedCode(trx),
+        habits: JSON.stringify(habits),
+        createdAt: ctx.now(),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!created) throw idTaken();
+    await enrol(ctx, trx, { groupId: id, userId: user.id, role: 'admin', state: 'active' });
+  });
+  return id;
+}
+
+export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
+  return administer(ctx, user, groupId, async (trx, group) => {
+    const { name, description, startDate, endDate, policy } = { ...group, ...edit };
+    if (!datesInOrder({ startDate, endDate })) throw invalid(DATES_OUT_OF_ORDER);
+    await trx
+      .updateTable('groups')
+      .set({ name, description: description ?? '', startDate, endDate, policy })
+      .where('id', '=', groupId)
+      .execute();
+    if (startDate !== group.startDate || endDate !== group.endDate)
+      await recountTotals(trx, { id: groupId, startDate, endDate });
+    await announceChange(ctx, trx, groupId);
+  });
+}
+
+export function renewCode(ctx: Context, user: SignedInUser, groupId: string): Promise<void> {
+  return administer(ctx, user, groupId, async (trx) => {
+    await trx
+      .updateTable('groups')
+      .set({ inviteCode: await unusedCode(trx) })
+      .where('id', '=', groupId)
+      .execute();
+    await announceChange(ctx, trx, groupId);
+  });
+}
+
+/** Hides a locked group from everyone at once. Its check-ins and photos are left to the hourly purge. */
+export async function disband(ctx: Context, trx: Trx, groupId: string): Promise<void> {
+  await trx
+    .updateTable('groups')
+    .set({ deletedAt: ctx.now(), inviteCode: null, creatorId: null, name: '', description: '', habits: '[]' })
+    .where('id', '=', groupId)
+    .execute();
+  const members = await trx
+    .deleteFrom('memberships')
+    .where('groupId', '=', groupId)
+    .returning(['userId', 'state'])
+    .execute();
+  for (const { userId, state } of members)
+    if (state === 'active' || state === 'pending') shutOut(ctx, trx, groupId, userId);
+  await withdrawNotices(trx, { groupId });
+}
+
+export function deleteGroup(ctx: Context, user: SignedInUser, groupId: string): Promise<void> {
+  return ctx.write(async (trx) => {
+    requireAdmin(await lockAsMember(trx, groupId, user));
+    await disband(ctx, trx, groupId);
+  });
+}

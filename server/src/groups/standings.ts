@@ -1,0 +1,86 @@
+import { groupStatus, isSettled } from '@mens-social/core/challenge';
+import type { Challenge } from '@mens-social/core/challenge';
+import { latestDayOnEarth } from '@mens-social/core/days';
+import { rankMembers } from '@mens-social/core/ranking';
+import type { Ranking } from '@mens-social/core/ranking';
+import { toInstant } from '@mens-social/core/wire';
+import type { SignedInUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import type { Db, Trx } from '../db/database';
+import { notFound } from '../errors';
+import { todayOf } from './access';
+import type { MemberKey } from './access';
+
+type ChallengeGroup = Challenge & { id: string };
+
+const rankedMembers = compileOnce((db, { groupId }: { groupId: string }) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'displayName', 'photoKey', 'points', 'days', 'joinedAt', 'lastCheckInDate'])
+    .where('groupId', '=', groupId)
+    .where('ranked', '=', 1),
+);
+
+const challengeOfMember = compileOnce((db, { groupId, userId }: MemberKey) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['id', 'startDate', 'endDate'])
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .where('state', '=', 'active'),
+);
+
+/** True once no member, in whatever timezone, can still send a check-in that counts. */
+export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Promise<boolean> {
+  if (group.endDate === null || !isSettled(group, latestDayOnEarth(ctx.now()))) return false;
+  const zones = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('timezone')
+    .distinct()
+    .where('groupId', '=', group.id)
+    .where('state', '=', 'active')
+    .execute();
+  return zones.every((zone) => isSettled(group, todayOf(ctx, zone)));
+}
+
+export async function loadRanking(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking> {
+  const members = await rankedMembers(ctx.db, { groupId: group.id });
+  const items = rankMembers(members.map((member) => ({ ...member, joinedAt: toInstant(member.joinedAt) })));
+  if (groupStatus(group, todayOf(ctx, user)) === 'active') return { items, nextCursor: null, state: 'live' };
+  return { items, nextCursor: null, state: (await isFrozen(ctx, ctx.db, group)) ? 'final' : 'provisional' };
+}
+
+export async function readRanking(ctx: Context, user: SignedInUser, groupId: string): Promise<Ranking> {
+  const [group] = await challengeOfMember(ctx.db, { groupId, userId: user.id });
+  if (!group) throw notFound('That group');
+  return loadRanking(ctx, user, group);
+}
+
+/** Sums the totals afresh, for one member or for all, after a check-in has gone or the dates have moved. */
+export async function recountTotals(trx: Trx, group: ChallengeGroup, userId?: string): Promise<void> {
+  const members = trx
+    .updateTable('memberships')
+    .where('groupId', '=', group.id)
+    .$if(userId !== undefined, (query) => query.where('userId', '=', userId ?? ''));
+  // Locked first, so that the sums see every check-in that was on its way.
+  await members.set((eb) => ({ days: eb.ref('days') })).execute();
+  await members
+    .set((eb) => {
+      const counted = eb
+        .selectFrom('checkIns')
+        .whereRef('checkIns.userId', '=', 'memberships.userId')
+        .whereRef('checkIns.groupId', '=', 'memberships.groupId')
+        .where('date', '>=', group.startDate)
+        .where('date', '<=', group.endDate ?? '9999');
+      return {
+        points: counted.select(({ fn, lit }) => fn.coalesce(fn.sum<number>('checkIns.points'), lit(0)).as('points')),
+        days: counted.select(({ fn }) => fn.countAll<number>().as('days')),
+        lastCheckInDate: counted.select(({ fn }) => fn.max('date').as('date')),
+      };
+    })
+    .execute();
+}
