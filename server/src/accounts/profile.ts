@@ -1,7 +1,8 @@
 import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { errorCode, RefusalError } from '../errors';
+import { errorCode } from '../errors';
+import { setAvatar } from '../media/usage';
 import { hashSecret } from './passwords';
 import { lockUser } from './revision';
 import { endSessions } from './sessions';
@@ -27,7 +28,7 @@ export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Pr
   checkTimezone(edit.timezone);
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
-    if (edit.photoKey) throw new RefusalError(400, 'unknown_photo', 'That photo was not found.');
+    if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
     return updateUser(trx, userId, edit);
   });
 }

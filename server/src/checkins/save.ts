@@ -90,9 +90,15 @@ async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, befo
 }
 
 /** The id is in use, which is no fault if this is a dateless request replayed after midnight. */
-async function earlierAnswer(trx: Trx, { user, groupId, input }: Write, id: string): Promise<SavedCheckIn> {
+async function earlierAnswer(
+  ctx: Context,
+  trx: Trx,
+  { user, groupId, input }: Write,
+  id: string,
+): Promise<SavedCheckIn> {
   const earlier = await findVisibleCheckIn(trx, id, user.id);
   if (input.date !== undefined || earlier?.userId !== user.id || earlier.groupId !== groupId) throw idTaken();
+  await releasePhotos(ctx, trx, [input.photoKey ?? null]);
   return saved(earlier);
 }
 
@@ -113,7 +119,7 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
 
   const after = await edited(ctx, trx, write, day, before);
   if (!isNew) await updateCheckIn(trx, after);
-  else if ((await insertCheckIn(trx, after)).length === 0) return earlierAnswer(trx, write, after.id);
+  else if ((await insertCheckIn(trx, after)).length === 0) return earlierAnswer(ctx, trx, write, after.id);
 
   const points = after.points - before.points;
   const lastCheckInDate = day.lastCheckInDate && day.lastCheckInDate > date ? day.lastCheckInDate : date;

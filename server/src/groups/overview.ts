@@ -2,6 +2,7 @@ import { groupStatus } from '@mens-social/core/challenge';
 import type { Group } from '@mens-social/core/groups';
 import { hasCheckedIn } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
+import { sql } from 'kysely';
 import type { SignedInUser } from '../accounts/sessions';
 import { findOwnCheckIn } from '../checkins/cards';
 import type { Context } from '../context';
@@ -11,6 +12,15 @@ import { todayOf } from './access';
 import { presentHabit, storedHabits } from './habits';
 import { loadRanking } from './standings';
 
+/** A request for groups. `site` is the address that invite links begin with. */
+export interface Viewer {
+  user: SignedInUser;
+  site: string;
+}
+
+const countIn = (table: 'memberships' | 'suggestions', state: 'active' | 'pending' | 'open') =>
+  sql<number>`(select count(*) from ${sql.table(table)} where "groupId" = "groups"."id" and "state" = ${state})`;
+
 /** All of his groups, or with `only` that one. */
 const groupsOf = compileOnce((db, { userId, only }: { userId: string; only: string }) =>
   db
@@ -18,20 +28,11 @@ const groupsOf = compileOnce((db, { userId, only }: { userId: string; only: stri
     .innerJoin('groups', 'groups.id', 'own.groupId')
     .selectAll('groups')
     .select(['own.role', 'own.state', 'own.points', 'own.lastCheckInDate'])
-    .select((eb) => {
-      const count = (table: 'memberships' | 'suggestions', state: 'active' | 'pending' | 'open') =>
-        eb
-          .selectFrom(`${table} as counted`)
-          .select(({ fn }) => fn.countAll<number>().as('count'))
-          .whereRef('counted.groupId', '=', 'groups.id')
-          .where('counted.state', '=', state)
-          .$asScalar();
-      return [
-        count('memberships', 'active').as('memberCount'),
-        count('memberships', 'pending').as('requestCount'),
-        count('suggestions', 'open').as('suggestionCount'),
-      ];
-    })
+    .select([
+      countIn('memberships', 'active').as('memberCount'),
+      countIn('memberships', 'pending').as('requestCount'),
+      countIn('suggestions', 'open').as('suggestionCount'),
+    ])
     .where('own.userId', '=', userId)
     .where('own.state', 'in', ['active', 'pending'])
     .where((eb) => eb('own.groupId', '=', only).or(eb.val(only), '=', ''))
@@ -40,7 +41,7 @@ const groupsOf = compileOnce((db, { userId, only }: { userId: string; only: stri
 
 type Row = Awaited<ReturnType<typeof groupsOf>>[number];
 
-async function presentGroup(ctx: Context, user: SignedInUser, row: Row): Promise<Group> {
+async function presentGroup(ctx: Context, { user, site }: Viewer, row: Row): Promise<Group> {
   const { id, name, description, creatorId, startDate, endDate, policy, role, memberCount } = row;
   const today = todayOf(ctx, user);
   const status = groupStatus(row, today);
@@ -63,14 +64,13 @@ async function presentGroup(ctx: Context, user: SignedInUser, row: Row): Promise
   if (row.state !== 'active') return fromOutside;
 
   const { inviteCode, points, lastCheckInDate, requestCount, suggestionCount } = row;
-  const { publicUrl } = ctx.settings;
   const ranking = await loadRanking(ctx, user, row);
   const [leader] = ranking.items;
   return {
     ...fromOutside,
     ...{ state: 'active', inviteCode, points, lastCheckInDate },
     ...(role === 'admin' && status === 'active' && { requestCount, suggestionCount }),
-    inviteUrl: publicUrl ? `${publicUrl}/join/${inviteCode}` : null,
+    inviteUrl: `${site}/join/${inviteCode}`,
     habits: storedHabits(row).map((habit) => presentHabit(id, habit)),
     rank: ranking.items.find(({ userId }) => userId === user.id)?.rank ?? null,
     todayCheckIn: hasCheckedIn(row, today)
@@ -81,15 +81,15 @@ async function presentGroup(ctx: Context, user: SignedInUser, row: Row): Promise
   };
 }
 
-export async function listGroups(ctx: Context, user: SignedInUser): Promise<Group[]> {
+export async function listGroups(ctx: Context, viewer: Viewer): Promise<Group[]> {
   const groups = [];
-  for (const row of await groupsOf(ctx.db, { userId: user.id, only: '' }))
-    groups.push(await presentGroup(ctx, user, row));
+  for (const row of await groupsOf(ctx.db, { userId: viewer.user.id, only: '' }))
+    groups.push(await presentGroup(ctx, viewer, row));
   return groups;
 }
 
-export async function readGroup(ctx: Context, user: SignedInUser, groupId: string): Promise<Group> {
-  const [row] = await groupsOf(ctx.db, { userId: user.id, only: groupId });
+export async function readGroup(ctx: Context, viewer: Viewer, groupId: string): Promise<Group> {
+  const [row] = await groupsOf(ctx.db, { userId: viewer.user.id, only: groupId });
   if (row?.state !== 'active') throw notFound('That group');
-  return presentGroup(ctx, user, row);
+  return presentGroup(ctx, viewer, row);
 }

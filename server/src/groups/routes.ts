@@ -2,12 +2,14 @@ import { HOUR_MS } from '@mens-social/core/days';
 import { groupEditSchema, groupInputSchema, groupListSchema, groupSchema } from '@mens-social/core/groups';
 import { rankingSchema } from '@mens-social/core/ranking';
 import { idSchema } from '@mens-social/core/wire';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { groupHabitRoutes } from './habit-routes';
 import { memberRoutes } from './member-routes';
 import { listGroups, readGroup } from './overview';
+import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
 import { serveGroupRooms } from './rooms';
 import { createGroup, deleteGroup, editGroup, renewCode } from './service';
@@ -22,30 +24,31 @@ export function groupRoutes(app: App, ctx: Context): void {
   serveGroupRooms(app, ctx);
   ctx.jobs.every('deleted groups', HOUR_MS, () => purgeDeletedGroups(ctx));
 
+  const viewer = ({ user, protocol, host }: FastifyRequest): Viewer => ({
+    user,
+    site: ctx.settings.publicUrl ?? `${protocol}://${host}`,
+  });
+
   app.get(
     '/groups',
     { schema: { summary: 'His groups, and those he has asked to join', response: { 200: groupListSchema } } },
-    async ({ user }) => ({ items: await listGroups(ctx, user), nextCursor: null }),
+    async (request) => ({ items: await listGroups(ctx, viewer(request)), nextCursor: null }),
   );
 
-  app.post(
-    '/groups',
-    { schema: { summary: 'Create a group', body: groupInputSchema, response } },
-    async ({ user, body }) => readGroup(ctx, user, await createGroup(ctx, user, body)),
+  app.post('/groups', { schema: { summary: 'Create a group', body: groupInputSchema, response } }, async (request) =>
+    readGroup(ctx, viewer(request), await createGroup(ctx, request.user, request.body)),
   );
 
-  app.get(
-    '/groups/:id',
-    { schema: { summary: 'A group that he is in', params, response } },
-    ({ user, params: { id } }) => readGroup(ctx, user, id),
+  app.get('/groups/:id', { schema: { summary: 'A group that he is in', params, response } }, (request) =>
+    readGroup(ctx, viewer(request), request.params.id),
   );
 
   app.patch(
     '/groups/:id',
     { schema: { summary: 'Edit a group (admin)', params, body: groupEditSchema, response } },
-    async ({ user, params: { id }, body }) => {
-      await editGroup(ctx, user, id, body);
-      return readGroup(ctx, user, id);
+    async (request) => {
+      await editGroup(ctx, request.user, request.params.id, request.body);
+      return readGroup(ctx, viewer(request), request.params.id);
     },
   );
 
@@ -61,9 +64,9 @@ export function groupRoutes(app: App, ctx: Context): void {
   app.post(
     '/groups/:id/code',
     { schema: { summary: 'Replace the invite code (admin)', params, response } },
-    async ({ user, params: { id } }) => {
-      await renewCode(ctx, user, id);
-      return readGroup(ctx, user, id);
+    async (request) => {
+      await renewCode(ctx, request.user, request.params.id);
+      return readGroup(ctx, viewer(request), request.params.id);
     },
   );
 

@@ -11,9 +11,9 @@ const FEED_SHARE = 0.25;
 /** Below this side, shrinking spoils the picture and saves next to nothing. */
 const SMALLEST_FEED_SIDE = 320;
 
-// Only these decoders ever see a member's bytes. SVG, above all, stays shut.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
+/** How JPEG, PNG and WebP files begin, in hex. No other decoder, and above all not SVG's, sees a member's bytes. */
+const ALLOWED_START = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
 // Each photo is seen once, and on one thread, which leaves the other cores to the feeds.
 sharp.cache(false);
 sharp.concurrency(1);
@@ -35,7 +35,7 @@ async function feedCopy(full: Buffer, side = FEED_SIDE): Promise<Buffer> {
 
 /** Re-encodes an upload as upright JPEGs with no metadata. Null when it is not a whole JPEG, PNG or WebP. */
 export async function preparePhoto(upload: Buffer): Promise<PreparedPhoto | null> {
-  if (upload.length === 0) return null;
+  if (!ALLOWED_START.test(upload.toString('hex', 0, 12))) return null;
   const upright = sharp(upload, { limitInputPixels: MAX_PIXELS, failOn: 'truncated', autoOrient: true });
   const encoded = await within(upright, LIMITS.photoSide)
     .flatten({ background: 'white' })

@@ -5,7 +5,7 @@ import { photoKeySchema, photoQuerySchema, uploadedPhotoSchema } from '@mens-soc
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { errorCode, invalid, notFound, RefusalError } from '../errors';
+import { invalid, notFound, RefusalError } from '../errors';
 import type { App } from '../http/app-type';
 import { maySeePhoto } from './access';
 import { fileName, photoStore } from './store';
@@ -23,12 +23,10 @@ function tooLarge(): RefusalError {
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-  }
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw tooLarge();
+  if (bytes && part?.fieldname === 'file') return bytes;
   throw invalid('Send one photo as multipart form data, in the field "file".');
 }
 

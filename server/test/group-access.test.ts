@@ -1,0 +1,126 @@
+import { afterAll, expect, test } from 'vitest';
+import { evictStrangers } from '../src/groups/rooms';
+import { createGroup, uploadPhoto, watchGroup } from './support/groups';
+import { ok, startServer } from './support/server';
+
+const server = await startServer({ now: '2026-06-10T09:00:00Z' });
+afterAll(() => server.close());
+
+const ROLES = ['outsider', 'pending', 'removed', 'member', 'admin'] as const;
+const [admin, author, member, pending, removed, outsider, applicant] = await Promise.all(
+  Array.from({ length: 7 }, () => server.signUp()),
+);
+const cast = { outsider, pending, removed, member, admin };
+// Running a group of his own must give an outsider no rights in this one.
+await createGroup(outsider);
+
+async function stage() {
+  const group = await createGroup(admin, [author, member, removed]);
+  await ok(group.remove(removed));
+  await ok(admin.patch(group.path, { policy: 'approval' }));
+  await Promise.all([pending, applicant].map((man) => ok(group.join(man))));
+  const photoKey = await uploadPhoto(author);
+  const post = await ok(group.checkIn(author, { photoKey }));
+  const comment = await ok(author.post(`/checkins/${post.id}/comments`, { text: 'Mine' }));
+  const suggestion = await ok(author.post(`${group.path}/suggestions`, { name: 'Swim', points: 3 }));
+  return { group, photoKey, post, comment, suggestion };
+}
+
+const habit = { name: 'Pray', points: 1 };
+type Stage = Awaited<ReturnType<typeof stage>>;
+type Least = 'member' | 'admin' | 'author';
+
+const ROUTES: [string, Least, ((stage: Stage) => object)?][] = [
+  ['GET /groups/{id}', 'member'],
+  ['PATCH /groups/{id}', 'admin', () => ({ name: 'Renamed' })],
+  ['DELETE /groups/{id}', 'admin'],
+  ['POST /groups/{id}/code', 'admin'],
+  ['GET /groups/{id}/ranking', 'member'],
+  ['GET /groups/{id}/members', 'member'],
+  ['PATCH /groups/{id}/members/{userId}', 'admin', () => ({ state: 'active', role: 'admin' })],
+  ['DELETE /groups/{id}/members/{userId}', 'admin'],
+  ['POST /groups/{id}/habits', 'admin', () => habit],
+  ['PATCH /groups/{id}/habits/{habitId}', 'admin', () => habit],
+  ['GET /groups/{id}/suggestions', 'member'],
+  ['POST /groups/{id}/suggestions', 'member', () => habit],
+  ['PATCH /groups/{id}/suggestions/{suggestionId}', 'admin', () => ({ state: 'accepted' })],
+  ['GET /groups/{id}/checkins', 'member'],
+  ['POST /groups/{id}/checkins', 'member', ({ group }) => ({ habitIds: [group.run] })],
+  ['GET /checkins/{id}', 'member'],
+  ['PATCH /checkins/{id}', 'author', () => ({ photoKey: null })],
+  ['DELETE /checkins/{id}', 'admin'],
+  ['PUT /checkins/{id}/sharpen', 'member', () => ({ sharpened: true })],
+  ['GET /checkins/{id}/comments', 'member'],
+  ['POST /checkins/{id}/comments', 'member', () => ({ text: 'Amen' })],
+  ['DELETE /comments/{id}', 'admin'],
+  ['GET /media/{photoKey}', 'member'],
+  ['POST /reports', 'member', ({ post }) => ({ targetType: 'checkin', targetId: post.id })],
+  ['POST /reports', 'member', ({ comment }) => ({ targetType: 'comment', targetId: comment.id })],
+];
+
+test.each(ROUTES)('%s needs at least: %s', async (route, least, body) => {
+  const staged = await stage();
+  const { group, post, comment, suggestion, photoKey } = staged;
+  const [method, pattern] = route.split(' ');
+  const id = { groups: group.id, checkins: post.id, comments: comment.id }[pattern.split('/')[1]];
+  const values = { id, userId: applicant.id, habitId: group.run, suggestionId: suggestion.id, photoKey };
+  const path = pattern.replace(/{(\w+)}/g, (_, name) => values[name]);
+
+  const outcomes = [];
+  for (const role of ROLES) {
+    const { status } = await cast[role].send(method, path, body?.(staged));
+    outcomes.push(status < 300 ? 'allowed' : status);
+  }
+  const inside = { member: ['allowed', 'allowed'], admin: [403, 'allowed'], author: [403, 403] }[least];
+  expect(outcomes).toEqual([404, 404, 404, ...inside]);
+  expect((await server.stranger.send(method, path, body?.(staged))).status).toBe(401);
+});
+
+test('the table covers every route that names a group, check-in, comment or photo', async () => {
+  const { paths } = await ok(server.stranger.get('/openapi.json'));
+  const routes = Object.entries(paths)
+    .filter(([path]) => /^\/(groups|checkins|comments|media)\/{|^\/reports/.test(path))
+    .flatMap(([path, methods]) => Object.keys(methods as object).map((method) => `${method.toUpperCase()} ${path}`));
+  expect(new Set(routes)).toEqual(new Set(ROUTES.map(([route]) => route)));
+});
+
+test('only admins see requests', async () => {
+  const { group } = await stage();
+  const states = async (man) => (await ok(man.get(`${group.path}/members`))).items.map(({ state }) => state);
+  expect(await states(member)).toEqual(['active', 'active', 'active']);
+  expect(await states(admin)).toEqual(['active', 'active', 'active', 'pending', 'pending']);
+});
+
+test('the room admits active members only, and a removal evicts at once', async () => {
+  const { group, photoKey } = await stage();
+  const rooms = await Promise.all(ROLES.map((role) => watchGroup(cast[role], group.id)));
+  const heard = () => Promise.all(rooms.map((room) => room.names()));
+  expect(rooms.map(({ admitted }) => admitted)).toEqual([false, false, false, true, true]);
+  await ok(group.checkIn(admin));
+  expect(await heard()).toEqual([[], [], [], ['checkin:new'], ['checkin:new']]);
+
+  await ok(group.remove(member));
+  await ok(group.checkIn(admin, { note: 'After' }));
+  expect(await heard()).toEqual([[], [], [], ['group:gone'], ['group:changed', 'checkin:updated']]);
+  expect((await member.get(`/media/${photoKey}`)).status).toBe(404);
+
+  await ok(admin.delete(group.path));
+  expect(await heard()).toEqual([[], ['group:gone'], [], [], ['group:gone']]);
+  expect((await author.get(`/media/${photoKey}`)).status).toBe(404);
+});
+
+test('a member whose eviction was lost is put out of the room by the recheck', async () => {
+  const { group } = await stage();
+  const rooms = await Promise.all([member, admin].map((man) => watchGroup(man, group.id)));
+  await server.ctx.write((trx) =>
+    trx
+      .updateTable('memberships')
+      .set({ state: 'removed' })
+      .where('groupId', '=', group.id)
+      .where('userId', '=', member.id)
+      .execute(),
+  );
+  await evictStrangers(server.ctx);
+  await ok(group.checkIn(admin));
+  expect(await Promise.all(rooms.map((room) => room.names()))).toEqual([[], ['checkin:new']]);
+});
