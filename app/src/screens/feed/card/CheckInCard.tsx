@@ -5,7 +5,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sword from 'lucide-react-native/icons/sword';
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
@@ -14,13 +13,13 @@ import { useMyself } from '../../../hooks/useFeed';
 import { haptics } from '../../../platform/haptics';
 import type { Post } from '../../../store/feed-posts';
 import { useSharpen, wishSharpen } from '../../../store/sharpens';
-import { colors, radius, space } from '../../../theme';
+import { space } from '../../../theme';
 import { attempt } from '../../groups/attempt';
 import { openMenu } from '../../groups/menu';
-import { timeInWords } from '../wording';
+import { Byline } from './Byline';
 import { CardPhoto } from './CardPhoto';
 import { checkInActions } from './check-in-menu';
-import { LostPhotoNotice, SendingStatus } from './SendingStatus';
+import { LostPhotoNotice, StoppedNotice } from './Notices';
 import { Spark } from './Spark';
 import { Tally } from './Tally';
 
@@ -70,23 +69,9 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
       style={({ pressed }) => pressed && openThread && styles.pressed}
     >
       <Card role="article" aria-label={title} style={styles.card}>
-        <View style={styles.byline}>
-          <Avatar name={author.displayName} photoKey={author.photoKey} />
-          <View style={styles.who}>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {author.displayName}
-            </Text>
-            <Text variant="caption" color="muted">
-              {timeInWords(post.createdAt, post.date)}
-              {post.late && ' · sent late'}
-            </Text>
-          </View>
-          <View role="img" accessible aria-label={countOf(post.points, 'point')} style={styles.points}>
-            <Text variant="smallStrong" color="gold">
-              +{post.points}
-            </Text>
-          </View>
-        </View>
+        <Byline post={post} />
+        {write && write.state !== 'waiting' && <StoppedNotice write={write} />}
+        {mine && <LostPhotoNotice post={post} />}
         <View style={styles.habits}>
           {post.habits.map((habit, index) => (
             <Chip key={index} label={`${habit.name} · ${habit.points}`} />
@@ -100,12 +85,10 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
             onDoubleTap={canSharpen ? () => toggleSharpen('photo') : undefined}
             onExpand={onOpenPhoto}
           >
-            {spark?.on === 'photo' && <Spark key={spark.count} size={180} blade />}
+            {spark?.on === 'photo' && <Spark key={spark.count} size={220} blade />}
           </CardPhoto>
         )}
         {post.note ? <Text style={styles.note}>{post.note}</Text> : null}
-        {mine && <LostPhotoNotice post={post} />}
-        {write && <SendingStatus write={write} />}
         {stored && (
           <View style={styles.actions}>
             <Tally
@@ -142,16 +125,6 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
 const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
   card: { gap: 10 },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  who: { flex: 1 },
-  points: {
-    paddingHorizontal: 12,
-    paddingVertical: space.xs,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.goldEdgeStrong,
-    backgroundColor: colors.goldTint,
-  },
   habits: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   note: { fontSize: 15, lineHeight: 23 },
   actions: { flexDirection: 'row', alignItems: 'center', margin: -10, marginTop: -space.sm },

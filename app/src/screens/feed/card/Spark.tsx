@@ -38,7 +38,7 @@ export function Spark({ size, blade = false }: { size: number; blade?: boolean }
       </Animated.View>
       {blade && (
         <Animated.View style={[styles.layer, styles.disc, strike]}>
-          <Sword size={size / 4} color={colors.goldLight} fill={colors.gold} />
+          <Sword size={size / 6} color={colors.goldLight} fill={colors.gold} />
         </Animated.View>
       )}
     </View>

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { ExplainedError } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { dialog } from '../../../components/dialog';
 import type { Icon } from '../../../components/icon';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { pickPhoto, UNREADABLE_PHOTO } from '../../../platform/photo-picker';
 import {
@@ -17,13 +18,12 @@ import {
   PHOTO_TOO_LARGE,
   requeueWithPhoto,
   useLostPhotos,
-  useUploadProgress,
   type QueuedCheckIn,
 } from '../../../store/checkins';
 import type { Post } from '../../../store/feed-posts';
 import { adoptPhoto } from '../../../store/kept-photos';
 import type { WaitingWrite } from '../../../store/outbox';
-import { colors, radius, sizes, space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { attempt } from '../../groups/attempt';
 
 /** Whatever refused a photo of the usual size would refuse the next one too. */
@@ -41,18 +41,16 @@ async function discard(queued: QueuedCheckIn): Promise<void> {
     await checkInWrites.discard(checkInRecord(queued));
 }
 
-/** Where a queued check-in stands, and what he can do about it. */
-export function SendingStatus({ write }: { write: WaitingWrite<QueuedCheckIn> }): ReactElement {
+/** Why a queued check-in has stopped, and what he can do about it. */
+export function StoppedNotice({ write }: { write: WaitingWrite<QueuedCheckIn> }): ReactElement {
   const { payload: queued, state, refusal } = write;
-  if (state === 'waiting') return <Progress record={checkInRecord(queued)} />;
-
   const tooLarge = refusal === PHOTO_TOO_LARGE;
   const wording =
     state === 'offline'
       ? { icon: WifiOff, title: 'Offline', message: 'Saved on this phone. It will post when you reconnect.' }
       : { icon: CircleAlert, title: 'Not posted', message: refusal };
   return (
-    <Notice {...wording}>
+    <Notice {...wording} onDiscard={() => void attempt(discard(queued))}>
       {tooLarge ? (
         <Action label="Choose a smaller photo" onPress={() => void attempt(chooseSmallerPhoto(queued))} />
       ) : (
@@ -61,7 +59,6 @@ export function SendingStatus({ write }: { write: WaitingWrite<QueuedCheckIn> })
       {queued.photo?.kind === 'kept' && (state === 'offline' || tooLarge) && (
         <Action label="Post without photo" onPress={() => void attempt(requeueWithPhoto(queued, null))} />
       )}
-      <Button compact variant="text" label="Discard" onPress={() => void attempt(discard(queued))} />
     </Notice>
   );
 }
@@ -80,35 +77,18 @@ export function LostPhotoNotice({ post }: { post: Post }): ReactElement | null {
   );
 }
 
-function Progress({ record }: { record: string }): ReactElement {
-  const share = useUploadProgress((uploads) => uploads[record]);
-  const percent = Math.round((share ?? 0) * 100);
-  return (
-    <View style={styles.progress}>
-      <CloudUpload size={sizes.icon} color={colors.gold} />
-      <Text variant="small" color="secondary">
-        {share === undefined ? 'Sending…' : `Uploading ${percent}%`}
-      </Text>
-      {share !== undefined && (
-        <View role="progressbar" aria-label="Photo upload" aria-valuenow={percent} style={styles.track}>
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
-      )}
-    </View>
-  );
-}
-
 interface NoticeProps {
   icon: Icon;
   title: string;
   message?: string;
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
-function Notice({ icon: Glyph, title, message, children }: NoticeProps): ReactElement {
+function Notice({ icon: Glyph, title, message, onDiscard, children }: NoticeProps): ReactElement {
   return (
     <View style={styles.notice}>
-      <View role="status" aria-live="polite">
+      <View role="status" aria-live="polite" style={onDiscard && styles.besideDiscard}>
         <View style={styles.title}>
           <Glyph size={16} color={colors.gold} />
           <Text variant="smallStrong" color="gold" style={styles.shrink}>
@@ -120,20 +100,21 @@ function Notice({ icon: Glyph, title, message, children }: NoticeProps): ReactEl
         </Text>
       </View>
       <View style={styles.actions}>{children}</View>
+      {onDiscard && <IconButton icon={Trash2} label="Discard" onPress={onDiscard} style={styles.discard} />}
     </View>
   );
 }
 
 function Action(props: { label: string; onPress: () => void }): ReactElement {
-  return <Button compact variant="outlined" style={styles.shrink} {...props} />;
+  return <Button compact variant="outlined" style={styles.action} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  progress: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  track: { flex: 1, height: 4, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.fill },
-  bar: { height: '100%', backgroundColor: colors.gold },
   notice: { gap: space.sm, padding: 12, borderRadius: radius.md, backgroundColor: colors.feature },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  besideDiscard: { paddingRight: space.xl },
+  discard: { position: 'absolute', top: 2, right: 2 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
   shrink: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });
