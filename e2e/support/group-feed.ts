@@ -1,3 +1,4 @@
+import { sendFile } from '../../server/test/support/groups';
 import { expect, ok, test as base, type Member, type Phone, type TestServer } from './fixtures';
 import type { PhoneOptions } from './phone';
 import { photoFile } from './photo';
@@ -37,15 +38,7 @@ export class Runners {
   }
 
   async upload(member: Member, size = { width: 1200, height: 900 }) {
-    const body = new FormData();
-    body.append('file', new Blob([(await photoFile(size)).buffer], { type: 'image/jpeg' }), 'photo.jpg');
-    const answer = await fetch(`${this.server.url}/media`, { method: 'POST', body, headers: bearer(member) });
-    return (await answer.json()).photoKey;
-  }
-
-  async download(photoKey: string) {
-    const answer = await fetch(`${this.server.url}/media/${photoKey}`, { headers: bearer(this.dan) });
-    return Buffer.from(await answer.arrayBuffer());
+    return (await ok(sendFile(member, (await photoFile(size)).buffer))).photoKey;
   }
 
   /** The feed as the server has it. */
@@ -53,8 +46,6 @@ export class Runners {
     return (await ok(this.dan.get(`/groups/${this.group.id}/checkins`))).items;
   }
 }
-
-const bearer = ({ token }: Member) => ({ authorization: `Bearer ${token}` });
 
 export const test = base.extend<{ runners: Runners; atFeed(member: Member, options?: PhoneOptions): Promise<Phone> }>({
   runners: async ({ server }, provide) => provide(await new Runners(server).create()),

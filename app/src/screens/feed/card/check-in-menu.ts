@@ -12,8 +12,10 @@ import { safetyActions } from '../../groups/safety-actions';
 import type { MenuAction } from '../../groups/menu';
 import type { CardContext } from './CheckInCard';
 
-async function confirmDelete(checkIn: CheckIn): Promise<void> {
-  const message = `Its ${countOf(checkIn.points, 'point')}, sharpens and comments go with it.`;
+async function confirmDelete(checkIn: CheckIn, finished: boolean): Promise<void> {
+  const message = finished
+    ? 'Its sharpens and comments go with it. Once the ranking is final, it keeps the points.'
+    : `Its ${countOf(checkIn.points, 'point')}, sharpens and comments go with it.`;
   if (!(await dialog.confirm({ title: 'Delete this check-in?', message, action: 'Delete', danger: true }))) return;
   await removeCheckIn(checkIn);
   toast('Check-in deleted');
@@ -25,7 +27,7 @@ async function confirmRetract(checkIn: CheckIn, part: 'photo' | 'note'): Promise
     await retract(checkIn.id, part === 'photo' ? { photoKey: null } : { note: null });
 }
 
-/** A finished challenge's points are settled, so there only his own photo and words can still be taken back. */
+/** In a finished challenge a man can still take back what is his own, but an admin can remove nothing. */
 export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): MenuAction[] {
   const { mine, isAdmin, finished, onEdit } = viewer;
   const actions: MenuAction[] = mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
@@ -37,7 +39,12 @@ export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: b
     if (checkIn.note)
       actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
   }
-  if ((mine || isAdmin) && !finished)
-    actions.push({ label: 'Delete check-in', icon: Trash2, danger: true, value: () => confirmDelete(checkIn) });
+  if (mine || (isAdmin && !finished))
+    actions.push({
+      label: 'Delete check-in',
+      icon: Trash2,
+      danger: true,
+      value: () => confirmDelete(checkIn, finished),
+    });
   return actions;
 }

@@ -21,14 +21,14 @@ async function confirmDelete(comment: Comment): Promise<void> {
     await removeComment(comment);
 }
 
-export function CommentRow({ comment, isAdmin }: { comment: Comment; isAdmin: boolean }): ReactElement {
+export function CommentRow({ comment, canModerate }: { comment: Comment; canModerate: boolean }): ReactElement {
   const { author } = comment;
   const mine = comment.userId === useMe().id;
   const title = mine ? 'Your comment' : `${author.displayName}’s comment`;
   const openOptions = (): Promise<void> =>
     openMenu(title, [
       ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
-      ...(mine || isAdmin
+      ...(mine || canModerate
         ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }]
         : []),
     ]);

@@ -115,7 +115,7 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
         ref={list}
         data={comments.data}
         keyExtractor={(comment) => comment.id}
-        renderItem={({ item }) => <CommentRow comment={item} isAdmin={context.isAdmin} />}
+        renderItem={({ item }) => <CommentRow comment={item} canModerate={context.isAdmin && !finished} />}
         contentContainerStyle={styles.content}
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
