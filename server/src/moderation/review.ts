@@ -21,7 +21,10 @@ export interface ListedReport extends Omit<ReportRow, 'createdAt'> {
   photoKey: string | null;
 }
 
-export async function listReports(db: Db, { all = false, idPrefix = '' }): Promise<ListedReport[]> {
+export async function listReports(
+  db: Db,
+  { all = false, idPrefix = '' }: { all?: boolean; idPrefix?: string },
+): Promise<ListedReport[]> {
   const rows = await db
     .selectFrom('reports')
     .innerJoin('users as reporter', 'reporter.id', 'reporterId')
