@@ -19,6 +19,7 @@ import { useGroups } from '../../hooks/useGroups';
 import { useToday } from '../../store/clock';
 import { refreshStaleGroups } from '../../store/groups';
 import { colors, space } from '../../theme';
+import { StrandedCheckIns } from '../feed/StrandedCheckIns';
 import { GroupRow } from './GroupRow';
 import { openMenu } from './menu';
 import { PendingRow } from './PendingRow';
@@ -79,6 +80,7 @@ export function GroupsScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding({ floating: true })}
         refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.gold} />}
+        ListHeaderComponent={StrandedCheckIns}
         ListEmptyComponent={
           <QueryView query={groups}>
             {() => (

@@ -38,11 +38,11 @@ function roleChange(group: Group, member: Member): MenuAction {
   };
 }
 
-/** What he may do about another member. A finished group keeps its members, but its last admin can still hand over. */
+/** What he may do about another member. A finished group's members and roles are fixed. */
 export function memberActions(group: Group, member: Member, myId: string, finished: boolean): MenuAction[] {
   const { userId, displayName, blocked } = member;
   const actions: MenuAction[] = [];
-  if (canAppointAdmins(group, myId)) actions.push(roleChange(group, member));
+  if (!finished && canAppointAdmins(group, myId)) actions.push(roleChange(group, member));
   if (!finished && canRemoveMember(group, myId, member)) {
     actions.push({
       label: 'Remove from group',
