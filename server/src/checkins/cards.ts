@@ -5,6 +5,7 @@ import type { Role } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
 import { invalid, notFound } from '../errors';
@@ -13,29 +14,27 @@ import type { MemberKey } from '../groups/access';
 import { isShownTo } from '../moderation/blocks';
 import type { CheckInRow } from './tables';
 
-/** A check-in with what its card shows of the author and the photo. */
+/** A check-in with what its card shows of the author. */
 export interface CardRow extends CheckInRow {
   displayName: string;
   avatarKey: string | null;
-  width: number | null;
-  height: number | null;
-  placeholder: string | null;
-  /** The reader's id, if he has sharpened it. */
-  sharpenedBy?: string | null;
+  /** 1 if the reader has sharpened it. */
+  sharpened?: number | null;
 }
 
 const cards = (db: Db, readerId: string) =>
   db
     .selectFrom('checkIns')
     .innerJoin('users', 'users.id', 'checkIns.userId')
-    .leftJoin('photos', 'photos.key', 'checkIns.photoKey')
-    .leftJoin('sharpens', (join) => join.onRef('checkInId', '=', 'checkIns.id').on('sharpens.userId', '=', readerId))
     .selectAll('checkIns')
-    .select(['displayName', 'users.photoKey as avatarKey', 'width', 'height', 'placeholder'])
-    .select('sharpens.userId as sharpenedBy');
+    .select(['displayName', 'users.photoKey as avatarKey'])
+    .select(
+      sql<number | null>`case when "sharpenCount" > 0 then
+        (select 1 from "sharpens" where "checkInId" = "checkIns"."id" and "sharpens"."userId" = ${readerId})
+      end`.as('sharpened'),
+    );
 
 export function presentCheckIn(row: CardRow): CheckIn {
-  const { width, height, placeholder } = row;
   const habits: DoneHabit[] = JSON.parse(row.habits);
   const createdAt = toInstant(row.createdAt);
   return {
@@ -48,11 +47,11 @@ export function presentCheckIn(row: CardRow): CheckIn {
     habits,
     points: row.points,
     photoKey: row.photoKey,
-    photo: width && height && placeholder ? { width, height, placeholder } : null,
+    photo: row.photo === null ? null : JSON.parse(row.photo),
     note: row.note,
     sharpenCount: row.sharpenCount,
     commentCount: row.commentCount,
-    sharpened: Boolean(row.sharpenedBy),
+    sharpened: row.sharpened === 1,
     late: row.late === 1,
     createdAt,
     updatedAt: row.updatedAt === row.createdAt ? createdAt : toInstant(row.updatedAt),
@@ -68,12 +67,15 @@ export function forEveryReader(checkIn: CheckIn): SharedCheckIn {
 type Position = Pick<CheckInRow, 'date' | 'createdAt' | 'id'>;
 const TOP: Position = { date: '9999', createdAt: 0, id: '' };
 
+/** Hides a value from PostgreSQL's planner, which then keeps one plan: planning a page costs more than reading it. */
+const opaque = <Value extends string>(value: Value): RawBuilder<Value> => sql`(select ${value})`;
+
 const feedAfter = compileOnce(
   (db, { groupId, userId, role, date, createdAt, id }: MemberKey & Position & { role: Role }) =>
     cards(db, userId)
-      .where('groupId', '=', groupId)
-      .where(sql<boolean>`("date", "checkIns"."createdAt", "checkIns"."id") < (${date}, ${createdAt}, ${id})`)
-      .where(isShownTo(userId, role, 'checkIns.userId'))
+      .where('groupId', '=', opaque(groupId))
+      .where(sql<boolean>`("date", "checkIns"."createdAt", "checkIns"."id") < (${opaque(date)}, ${createdAt}, ${id})`)
+      .where(isShownTo(userId, opaque(role), 'checkIns.userId'))
       .orderBy('date', 'desc')
       .orderBy('checkIns.createdAt', 'desc')
       .orderBy('checkIns.id', 'desc')

@@ -78,7 +78,7 @@ export function retract(
     const { photoKey } = await requireCheckIn(trx, checkInId, userId);
     await trx
       .updateTable('checkIns')
-      .set({ ...parts, updatedAt: ctx.now() })
+      .set({ ...parts, photo: parts.photoKey, updatedAt: ctx.now() })
       .where('id', '=', checkInId)
       .execute();
     if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);

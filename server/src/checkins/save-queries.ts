@@ -13,13 +13,12 @@ export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberK
     .leftJoin('checkIns', (join) =>
       join.on('checkIns.userId', '=', userId).on('checkIns.groupId', '=', groupId).on('checkIns.date', '=', date),
     )
-    .leftJoin('photos', 'photos.key', 'checkIns.photoKey')
     .leftJoin('deletedCheckIns as gone', (join) =>
       join.on('gone.userId', '=', userId).on('gone.groupId', '=', groupId).on('gone.date', '=', date),
     )
     .select(['startDate', 'endDate', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
     .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'late'])
-    .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'width', 'height', 'placeholder'])
+    .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'photo'])
     .select(['gone.id as deletedId', 'gone.deletedAt'])
     .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks'))
     .where('memberships.groupId', '=', groupId)
@@ -31,7 +30,7 @@ export type MemberDay = Awaited<ReturnType<typeof loadMemberDay>>[number];
 
 /** Returns no row if the id is taken. */
 export const insertCheckIn = compileOnce((db, row: CheckInRow) => {
-  const { id, groupId, userId, date, habits, points, photoKey, note, late, createdAt, updatedAt } = row;
+  const { id, groupId, userId, date, habits, points, photoKey, photo, note, late, createdAt, updatedAt } = row;
   return db
     .insertInto('checkIns')
     .values({
@@ -42,6 +41,7 @@ export const insertCheckIn = compileOnce((db, row: CheckInRow) => {
       habits,
       points,
       photoKey,
+      photo,
       note,
       late,
       createdAt,
@@ -53,8 +53,9 @@ export const insertCheckIn = compileOnce((db, row: CheckInRow) => {
     .returning('late');
 });
 
-export const updateCheckIn = compileOnce((db, { id, habits, points, photoKey, note, late, updatedAt }: CheckInRow) =>
-  db.updateTable('checkIns').set({ habits, points, photoKey, note, late, updatedAt }).where('id', '=', id),
+export const updateCheckIn = compileOnce(
+  (db, { id, habits, points, photoKey, photo, note, late, updatedAt }: CheckInRow) =>
+    db.updateTable('checkIns').set({ habits, points, photoKey, photo, note, late, updatedAt }).where('id', '=', id),
 );
 
 export const addToTotals = compileOnce(

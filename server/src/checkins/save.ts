@@ -44,9 +44,7 @@ function currentCard({ user, groupId, input, date, editedAt }: Write, day: Membe
     habits: day.habits ?? '[]',
     points: day.points ?? 0,
     photoKey: day.photoKey,
-    width: day.width,
-    height: day.height,
-    placeholder: day.placeholder,
+    photo: day.photo,
     note: day.note,
     sharpenCount: day.sharpenCount ?? 0,
     commentCount: day.commentCount ?? 0,
@@ -86,7 +84,7 @@ async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, befo
 
   await releasePhotos(ctx, trx, [before.photoKey]);
   const photo = input.photoKey && (await claimPhoto(trx, user.id, input.photoKey));
-  return { ...after, photoKey: input.photoKey, width: null, height: null, placeholder: null, ...(photo || {}) };
+  return { ...after, photoKey: input.photoKey, photo: photo && JSON.stringify(photo) };
 }
 
 /** The id is in use, which is no fault if this is a dateless request replayed after midnight. */

@@ -40,7 +40,7 @@ export function setSharpened(
     await lockUser(trx, userId);
     const checkIn = await requireCheckIn(trx, checkInId, userId);
     if (checkIn.userId === userId) throw forbidden('You cannot sharpen your own check-in.');
-    if (Boolean(checkIn.sharpenedBy) === sharpened) return { sharpenCount: checkIn.sharpenCount, sharpened };
+    if (Boolean(checkIn.sharpened) === sharpened) return { sharpenCount: checkIn.sharpenCount, sharpened };
     refuseIfFinished(ctx, user, checkIn);
     if (sharpened) await refuseIfBlocked(trx, userId, checkIn.userId);
 

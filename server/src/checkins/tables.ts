@@ -9,6 +9,8 @@ export interface CheckInRow {
   habits: string;
   points: number;
   photoKey: string | null;
+  /** Its `Photo` as JSON, which never changes, and here spares the feed a lookup per card. */
+  photo: string | null;
   note: string | null;
   sharpenCount: number;
   commentCount: number;

@@ -20,6 +20,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('habits', 'text', required)
       .addColumn('points', 'integer', required)
       .addColumn('photoKey', 'text', (column) => column.references('photos.key'))
+      .addColumn('photo', 'text')
       .addColumn('note', 'text')
       .addColumn('sharpenCount', 'integer', required)
       .addColumn('commentCount', 'integer', required)
@@ -43,7 +44,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('userId', 'text', childOf('users'))
       .addColumn('createdAt', 'bigint', required)
       .addPrimaryKeyConstraint('sharpensKey', ['checkInId', 'userId']),
-    schema.createIndex('sharpensByUser').on('sharpens').columns(['userId', 'checkInId']),
+    schema.createIndex('sharpensByUser').on('sharpens').column('userId'),
     schema
       .createTable('comments')
       .addColumn('id', 'text', key)
