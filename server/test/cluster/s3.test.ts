@@ -59,7 +59,8 @@ beforeAll(async () => {
   await vi.waitFor(
     async () => {
       await s3.fetch(bucket, { method: 'PUT' });
-      expect((await s3.fetch(`${bucket}/ready`, { method: 'PUT', body: 'yes' })).status).toBe(200);
+      // Too large for the filer to keep by itself, so it waits for the first volume, which takes some 15 seconds.
+      expect((await s3.fetch(`${bucket}/ready`, { method: 'PUT', body: 'x'.repeat(500_000) })).status).toBe(200);
     },
     { timeout: 90_000, interval: 300 },
   );
