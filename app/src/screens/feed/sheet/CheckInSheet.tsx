@@ -6,17 +6,16 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { Group } from '@mens-social/core/groups';
 import { countOf } from '@mens-social/core/text';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckRow } from '../../../components/CheckRow';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
 import type { Post } from '../../../store/feed-posts';
 import { colors, radius, space } from '../../../theme';
 import { PhotoField } from './PhotoField';
-import { SheetFooter, SheetFormContext } from './SheetFooter';
+import { SheetContext } from './sheet-context';
+import { SheetFooter } from './SheetFooter';
+import { SheetHeader } from './SheetHeader';
 import { useCheckInForm } from './useCheckInForm';
 
 interface Props {
@@ -46,7 +45,7 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
     void form.change({ habitIds: done ? [...habitIds, id] : habitIds.filter((other) => other !== id) });
 
   return (
-    <SheetFormContext value={form}>
+    <SheetContext value={{ form, groupName: group.name, close }}>
       <View role="dialog" aria-modal aria-label="Today’s check-in" style={StyleSheet.absoluteFill}>
         <BottomSheet
           ref={sheet}
@@ -59,23 +58,12 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
           accessibilityLabel={null}
           backdropComponent={Scrim}
           backgroundComponent={Ground}
-          handleComponent={Handle}
+          handleComponent={SheetHeader}
           footerComponent={SheetFooter}
           onClose={onClosed}
         >
           <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
             <View style={styles.content}>
-              <View style={styles.heading}>
-                <View style={styles.titles}>
-                  <Text variant="overline" numberOfLines={1}>
-                    {group.name} · Today
-                  </Text>
-                  <Text variant="title" role="heading">
-                    {form.isEdit ? 'Anything to change?' : 'What did you do?'}
-                  </Text>
-                </View>
-                <IconButton icon={X} label="Close" onPress={close} style={styles.close} />
-              </View>
               {form.offered.map(({ id, name, points }) => (
                 <CheckRow
                   key={id}
@@ -91,7 +79,7 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </SheetFormContext>
+    </SheetContext>
   );
 }
 
@@ -131,10 +119,6 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.ground]} />;
 }
 
-function Handle(): ReactElement {
-  return <View style={styles.handle} />;
-}
-
 const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
   ground: {
@@ -145,16 +129,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: 'center',
-    marginVertical: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.muted,
-  },
-  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', marginBottom: space.xs },
-  titles: { flex: 1 },
-  close: { marginRight: -10 },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 });

@@ -1,26 +1,22 @@
 import { BottomSheetFooter, BottomSheetTextInput, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
-import { createContext, use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../theme';
-import type { CheckInForm } from './useCheckInForm';
-
-/** The sheet takes its footer as a component, which would remount and drop the keyboard if it closed over the form. */
-export const SheetFormContext = createContext<CheckInForm | null>(null);
+import { useSheet } from './sheet-context';
 
 /** The sheet's own input lifts it above the keyboard on phones. In a browser it throws when it loses focus. */
 const NOTE_INPUT = Platform.OS === 'web' ? undefined : BottomSheetTextInput;
 
 /** The note and the button stay pinned above the keyboard, however many habits scroll behind them. */
-export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null {
-  const form = use(SheetFormContext);
+export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  const { form } = useSheet();
   const { bottom } = useSafeAreaInsets();
-  if (!form) return null;
   const { draft, points, isEdit, error } = form;
   const verb = isEdit ? 'Save' : 'Check in';
 
