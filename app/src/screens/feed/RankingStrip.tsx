@@ -7,8 +7,10 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useRanking } from '../../hooks/useGroups';
 import { useMe } from '../../store/account';
 import { useToday } from '../../store/clock';
 import { colors, radius, sizes, space } from '../../theme';
@@ -29,6 +31,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
   const navigation = useNavigation();
   const me = useMe();
   const today = useToday();
+  const failed = useRanking(groupId).isError;
   const { width, fontScale } = useWindowDimensions();
   const openRanking = (): void => navigation.navigate('Ranking', { groupId });
   const mine = standings.find((standing) => standing.userId === me.id);
@@ -54,6 +57,17 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
         showsHorizontalScrollIndicator={false}
         windowSize={5}
         contentContainerStyle={styles.places}
+        ListEmptyComponent={
+          <View style={[styles.pending, { width: room }]}>
+            {failed ? (
+              <Text variant="small" color="secondary" align="center">
+                The ranking didn’t load. Open it to try again.
+              </Text>
+            ) : (
+              [1, 2, 3, 4].map((place) => <Skeleton key={place} round height={FACE} width={FACE} />)
+            )}
+          </View>
+        }
         renderItem={({ item }) => (
           <Place
             standing={item}
@@ -112,6 +126,7 @@ const styles = StyleSheet.create({
   summary: { flex: 1 },
   // The row keeps its height while the ranking loads.
   places: { minHeight: 100, paddingHorizontal: space.xs, paddingBottom: 10 },
+  pending: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   place: { alignItems: 'center', paddingHorizontal: 2 },
   face: { width: FACE, height: FACE, alignItems: 'center', justifyContent: 'center', marginBottom: space.xs },
   tick: {

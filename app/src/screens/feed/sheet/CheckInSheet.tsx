@@ -7,7 +7,7 @@ import BottomSheet, {
 import type { Group } from '@mens-social/core/groups';
 import { countOf } from '@mens-social/core/text';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckRow } from '../../../components/CheckRow';
 import type { Post } from '../../../store/feed-posts';
@@ -24,6 +24,9 @@ interface Props {
   current: Post | undefined;
   onClosed: () => void;
 }
+
+/** A browser scrolls even hidden overflow to reach a focused control, which would shift the whole sheet. */
+const UNSCROLLABLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle });
 
 /** Opens when it is mounted. */
 export function CheckInSheet({ group, current, onClosed }: Props): ReactElement {
@@ -50,6 +53,7 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
         <BottomSheet
           ref={sheet}
           topInset={top + space.sm}
+          containerStyle={UNSCROLLABLE}
           enablePanDownToClose
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"

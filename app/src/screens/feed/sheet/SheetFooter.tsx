@@ -56,5 +56,5 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, backgroundColor: colors.surface },
-  note: { minHeight: 28, maxHeight: 80 },
+  note: { minHeight: 28, maxHeight: 72 },
 });
