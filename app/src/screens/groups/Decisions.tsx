@@ -108,5 +108,5 @@ export function SuggestedHabits({ group }: { group: Group }): ReactElement | nul
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: 12 },
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.sm },
 });

@@ -66,6 +66,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
   const today = useToday();
   const status = useStatus(group, today, myId);
   const phase = challengePhase(group, today);
+  const isRanked = phase === 'running' || group.winner !== null;
   const awaited = phase === 'finished' ? '' : awaitedOf(group);
 
   const actions: SwipeAction[] = [{ label: 'Leave', icon: LogOut, onPress: () => void askToLeave(group, myId) }];
@@ -92,7 +93,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
               <Text variant="bodyStrong" numberOfLines={2} style={styles.words}>
                 {group.name}
               </Text>
-              {group.rank !== null && phase !== 'upcoming' && (
+              {group.rank !== null && isRanked && (
                 <Text variant="heading" color="gold">
                   {ordinal(group.rank)}
                 </Text>

@@ -100,6 +100,7 @@ export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactEle
       save={({ name, points }) => editGroupHabit(opened, changesFrom<GroupHabitEdit>(opened, { name, points }))}
     >
       <Button
+        compact
         variant={active ? 'danger' : 'outlined'}
         label={active ? 'Retire habit' : 'Restore habit'}
         busy={switching !== undefined}

@@ -29,7 +29,7 @@ export function InviteCard({ group, children }: { group: Group; children?: React
         {code}
       </Text>
       <Text variant="small" color="secondary" align="center">
-        {group.policy === 'open' ? 'Anyone with this code can join.' : 'An admin approves each man who uses this code.'}
+        {group.policy === 'open' ? 'Anyone with this code can join.' : 'An admin approves each request.'}
       </Text>
       <View style={styles.buttons}>
         <Button
