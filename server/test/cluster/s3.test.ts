@@ -59,8 +59,9 @@ beforeAll(async () => {
   await vi.waitFor(
     async () => {
       await s3.fetch(bucket, { method: 'PUT' });
-      // Too large for the filer to keep by itself, so it waits for the first volume, which takes some 15 seconds.
-      expect((await s3.fetch(`${bucket}/ready`, { method: 'PUT', body: 'x'.repeat(500_000) })).status).toBe(200);
+      // A new master makes no volumes for its first 15 seconds, which is not to count against an upload.
+      expect((await fetch(`http://127.0.0.1:${master}/vol/grow?collection=photos&count=4`)).status).toBe(200);
+      expect((await s3.fetch(`${bucket}/ready`, { method: 'PUT', body: 'yes' })).status).toBe(200);
     },
     { timeout: 90_000, interval: 300 },
   );
