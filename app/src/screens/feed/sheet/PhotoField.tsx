@@ -22,24 +22,7 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
   const { busy, hint, error } = choice;
   return (
     <>
-      <View style={styles.tiles}>
-        {(photo || busy) && (
-          <View style={styles.preview}>
-            {photo && <CheckInImage photo={photo} label="Your photo" />}
-            {busy ? (
-              <ActivityIndicator aria-label="Preparing the photo" color={colors.gold} style={styles.working} />
-            ) : (
-              <Touchable aria-label="Remove photo" pressScale={0.88} onPress={choice.remove} style={styles.remove}>
-                <View style={styles.cross}>
-                  <X size={14} color={colors.text} strokeWidth={2.5} />
-                </View>
-              </Touchable>
-            )}
-          </View>
-        )}
-        <Source icon={Camera} label={photo ? 'Retake' : 'Camera'} disabled={busy} onPress={choice.openCamera} />
-        <Source icon={ImageIcon} label="Library" disabled={busy} onPress={choice.openLibrary} />
-      </View>
+      {/* Above the tiles: below them, a message could land out of sight under the pinned footer. */}
       {error ? (
         <Text role="alert" variant="small" color="error">
           {error}
@@ -58,6 +41,24 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
           )}
         </View>
       )}
+      <View style={styles.tiles}>
+        {(photo || busy) && (
+          <View style={styles.preview}>
+            {photo && <CheckInImage photo={photo} label="Your photo" />}
+            {busy ? (
+              <ActivityIndicator aria-label="Preparing the photo" color={colors.gold} style={styles.working} />
+            ) : (
+              <Touchable aria-label="Remove photo" pressScale={0.88} onPress={choice.remove} style={styles.remove}>
+                <View style={styles.cross}>
+                  <X size={14} color={colors.text} strokeWidth={2.5} />
+                </View>
+              </Touchable>
+            )}
+          </View>
+        )}
+        <Source icon={Camera} label={photo ? 'Retake' : 'Camera'} disabled={busy} onPress={choice.openCamera} />
+        <Source icon={ImageIcon} label="Library" disabled={busy} onPress={choice.openLibrary} />
+      </View>
       {choice.cameraOpen && <CameraModal onTaken={choice.acceptShot} onClose={choice.closeCamera} />}
     </>
   );
