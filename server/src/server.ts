@@ -98,7 +98,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(notFound('That address'), request, reply));
   guardRoutes(app, ctx);
-  attachRealtime(app, ctx);
+  await attachRealtime(app, ctx);
   await describeApi(app);
 
   await app.register(async (api) => {

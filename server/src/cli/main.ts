@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { OperatorError, RefusalError } from '../errors';
+import { addDbCommands } from './db';
 import { printable } from './output';
 import { addReportCommands } from './reports';
 import { addServeCommand } from './serve';
@@ -14,7 +15,7 @@ const program = new Command('mens-social')
   .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.');
 
-for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands])
+for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands, addDbCommands])
   addCommands(program);
 
 try {

@@ -1,5 +1,4 @@
 import type { Kysely } from 'kysely';
-import type { Pool } from 'pg';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -14,6 +13,7 @@ export type Trx = Db & {
 
 /** What differs between SQLite and PostgreSQL. */
 export interface Database {
+  kind: 'sqlite' | 'postgres';
   /** Sees committed data only. */
   reader: Db;
   /** Runs `work` atomically, and resolves when it is on disk. `work` may be run again after a deadlock. */
@@ -21,6 +21,4 @@ export interface Database {
   /** Overwrites what the files still hold of deleted rows, where the database allows it. */
   scrub(): Promise<void>;
   close(): Promise<void>;
-  /** PostgreSQL only. */
-  pool?: Pool;
 }

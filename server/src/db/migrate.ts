@@ -17,7 +17,12 @@ const MIGRATIONS = [accounts, verses, notes, habits, media, groups, checkIns, mo
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
 export async function migrate(database: Database): Promise<void> {
   await database.transact(async (db) => {
-    if (database.pool) await sql`select pg_advisory_xact_lock(hashtext('mens-social migrations'))`.execute(db);
+    if (database.kind === 'postgres') {
+      await sql`select pg_advisory_xact_lock(hashtext('mens-social migrations'))`.execute(db);
+      // Socket.IO's adapter keeps an event here for half a minute when it is too long for NOTIFY.
+      await sql`create unlogged table if not exists "largeEvents"
+        (id bigserial primary key, created_at timestamptz default now(), payload bytea)`.execute(db);
+    }
     await db.schema
       .createTable('migrations')
       .ifNotExists()

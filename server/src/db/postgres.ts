@@ -28,12 +28,16 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
 }
 
-export function openPostgres(connectionString: string, log: Log): Database {
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000 });
+export function connectPool(connectionString: string, log: Log, max: number): pg.Pool {
+  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 10_000, keepAlive: true });
   // An unheard error event would end the process when PostgreSQL restarts. Queries report their own failures.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'));
+  return pool;
+}
 
+export function openPostgres(connectionString: string, log: Log): Database {
+  const pool = connectPool(connectionString, log, 10);
   const reader: Db = new Kysely({
     dialect: new PostgresDialect({
       pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
@@ -49,5 +53,5 @@ export function openPostgres(connectionString: string, log: Log): Database {
     }
   }
 
-  return { reader, transact, pool, scrub: async () => {}, close: () => pool.end() };
+  return { kind: 'postgres', reader, transact, scrub: async () => {}, close: () => pool.end() };
 }

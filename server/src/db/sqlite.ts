@@ -70,6 +70,7 @@ export function openSqlite(file: string): Database {
   });
 
   return {
+    kind: 'sqlite',
     reader: queryBuilder(reading),
     transact: (work) => commits.run(() => work(writer)),
     scrub: () =>

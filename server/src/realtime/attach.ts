@@ -2,6 +2,7 @@ import { authenticate, liveTokenHashes } from '../accounts/sessions';
 import type { Context } from '../context';
 import { refusalFor } from '../http/refusals';
 import type { App } from '../http/app-type';
+import { linkProcesses } from './across-processes';
 import { sessionRoom, userRoom } from './realtime';
 
 const RECHECK_MS = 15_000;
@@ -16,8 +17,10 @@ export async function dropEndedSockets(ctx: Context): Promise<void> {
   for (const socket of sockets) if (!live.has(socket.data.user.tokenHash)) socket.disconnect(true);
 }
 
-export function attachRealtime(app: App, ctx: Context): void {
+export async function attachRealtime(app: App, ctx: Context): Promise<void> {
   const { io } = ctx.realtime;
+  const { databaseUrl } = ctx.settings;
+  if (databaseUrl) app.addHook('onClose', await linkProcesses(ctx, databaseUrl));
   io.attach(app.server);
 
   io.use((socket, next) => {
@@ -28,7 +31,9 @@ export function attachRealtime(app: App, ctx: Context): void {
         next();
       },
       (error: unknown) => {
-        const { code, message } = refusalFor(error);
+        const { status, code, message } = refusalFor(error);
+        // A refused client gives up, while one that is cut off tries again.
+        if (status >= 500) return void socket.conn.close();
         next(Object.assign(new Error(message), { data: { code, message } }));
       },
     );

@@ -31,7 +31,10 @@ export class Realtime {
 
   /** Takes one man's sockets out of a room, or everyone's. */
   evict(room: string, userId?: string): void {
-    this.io.in(userId ? userRoom(userId) : room).socketsLeave(room);
+    const sockets = this.io.in(userId ? userRoom(userId) : room);
+    // The adapter reaches this process's own sockets only after it has told the others.
+    sockets.local.socketsLeave(room);
+    sockets.socketsLeave(room);
   }
 
   /** Ends every socket in a room. */
