@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { OperatorError, RefusalError } from '../errors';
+import { errorCode, OperatorError } from '../errors';
+import { addBackupCommands } from './backup';
 import { addDbCommands } from './db';
 import { printable } from './output';
 import { addReportCommands } from './reports';
@@ -15,13 +16,15 @@ const program = new Command('mens-social')
   .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.');
 
-for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands, addDbCommands])
+for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands, addBackupCommands, addDbCommands])
   addCommands(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError || error instanceof RefusalError)) throw error;
+  // The system's and the databases' errors have a code, and say enough. Anything else is a bug, and keeps its trace.
+  const understood = error instanceof OperatorError || (errorCode(error) !== '' && !errorCode(error).startsWith('ERR_'));
+  if (!understood || !(error instanceof Error)) throw error;
   console.error(error.message.split('\n').map(printable).join('\n'));
   process.exitCode = 1;
 }

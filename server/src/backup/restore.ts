@@ -1,0 +1,68 @@
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../db/database';
+import { openDatabase, sqliteFile } from '../db/open';
+import { OperatorError } from '../errors';
+import type { Log } from '../log';
+import { photoStore } from '../media/store';
+import type { Settings } from '../settings';
+import { BACKUP_FORMAT, backupPhotos, copyPhoto, manifestFile } from './format';
+import type { BackupSummary } from './format';
+
+const manifestSchema = z.object({ format: z.int(), accounts: z.int() });
+type Manifest = z.infer<typeof manifestSchema>;
+
+async function readManifest(folder: string): Promise<Manifest> {
+  const written = await readFile(manifestFile(folder), 'utf8').then(JSON.parse).catch(() => undefined);
+  if (written?.format > BACKUP_FORMAT) throw new OperatorError('This backup was made by a newer release. Upgrade to restore it.');
+  const { data: manifest } = manifestSchema.safeParse(written);
+  if (!manifest) throw new OperatorError(`${folder} is not a finished backup: it has no readable backup.json.`);
+  return manifest;
+}
+
+async function checkWhole({ reader }: Database, manifest: Manifest): Promise<void> {
+  const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reader);
+  const { accounts } = await reader.selectFrom('users').select(reader.fn.countAll<number>().as('accounts')).executeTakeFirstOrThrow();
+  if (rows[0]?.integrity_check !== 'ok' || accounts !== manifest.accounts)
+    throw new OperatorError("The backup's database is damaged, so it was not restored.");
+}
+
+async function restorePhotos({ reader }: Database, settings: Settings, folder: string): Promise<Omit<BackupSummary, 'accounts'>> {
+  const [from, to] = [backupPhotos(folder), photoStore(settings)];
+  const photos = await reader.selectFrom('photos').select('key').where('userId', 'is not', null).execute();
+  const missingPhotos = [];
+  for (const { key } of photos) if (!(await copyPhoto(key, from, to))) missingPhotos.push(key);
+  return { photos: photos.length - missingPhotos.length, missingPhotos };
+}
+
+/** Brings a backup into a data folder that has no database. The database appears last, so a failure can be retried. */
+export async function restore(settings: Settings, folder: string, log: Log): Promise<BackupSummary> {
+  const manifest = await readManifest(folder);
+  const target = sqliteFile(settings.dataDir);
+  // A log left beside a removed database would be replayed into the restored one.
+  const inTheWay = [target, `${target}-wal`].find(existsSync);
+  if (inTheWay) throw new OperatorError(`${inTheWay} already exists. Move it away, or set DATA_DIR to a new folder.`);
+
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const staging = await mkdtemp(join(settings.dataDir, 'restoring-'));
+  try {
+    await copyFile(sqliteFile(folder), sqliteFile(staging));
+    const database = await openDatabase({ ...settings, dataDir: staging }, log);
+    let photos;
+    try {
+      await checkWhole(database, manifest);
+      // Phones hold cursors from after the backup, and new writes must land beyond them. No counter outruns the clock.
+      await database.transact((db) => db.updateTable('users').set({ revision: sql`max(revision, ${Date.now()})` }).execute());
+      photos = await restorePhotos(database, settings, folder);
+    } finally {
+      await database.close();
+    }
+    await rename(sqliteFile(staging), target);
+    return { accounts: manifest.accounts, ...photos };
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+}
