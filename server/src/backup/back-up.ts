@@ -13,14 +13,21 @@ import type { BackupSummary } from './format';
  * Snapshots the database and copies the photos that the snapshot names, adding them to `copied`.
  * Answers nothing if the server removed one of them meanwhile: the next snapshot will not name it.
  */
-async function attempt(live: Sqlite.Database, settings: Settings, folder: string, copied: Set<string>): Promise<BackupSummary | undefined> {
+async function attempt(
+  live: Sqlite.Database,
+  settings: Settings,
+  folder: string,
+  copied: Set<string>,
+): Promise<BackupSummary | undefined> {
   const file = sqliteFile(folder);
   await rm(file, { force: true });
   live.prepare('vacuum into ?').run(file);
   const snapshot = new Sqlite(file);
   try {
     const [from, to] = [photoStore(settings), backupPhotos(folder)];
-    const photos = snapshot.prepare<[], { key: string; fresh: number }>('select key, fresh from photos where userId is not null').all();
+    const photos = snapshot
+      .prepare<[], { key: string; fresh: number }>('select key, fresh from photos where userId is not null')
+      .all();
     const stillKept = live.prepare('select 1 from photos where key = ? and userId is not null');
     const missingPhotos = [];
     for (const { key, fresh } of photos) {

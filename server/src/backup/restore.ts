@@ -16,8 +16,11 @@ const manifestSchema = z.object({ format: z.int(), accounts: z.int() });
 type Manifest = z.infer<typeof manifestSchema>;
 
 async function readManifest(folder: string): Promise<Manifest> {
-  const written = await readFile(manifestFile(folder), 'utf8').then(JSON.parse).catch(() => undefined);
-  if (written?.format > BACKUP_FORMAT) throw new OperatorError('This backup was made by a newer release. Upgrade to restore it.');
+  const written = await readFile(manifestFile(folder), 'utf8')
+    .then(JSON.parse)
+    .catch(() => undefined);
+  if (written?.format > BACKUP_FORMAT)
+    throw new OperatorError('This backup was made by a newer release. Upgrade to restore it.');
   const { data: manifest } = manifestSchema.safeParse(written);
   if (!manifest) throw new OperatorError(`${folder} is not a finished backup: it has no readable backup.json.`);
   return manifest;
@@ -25,12 +28,19 @@ async function readManifest(folder: string): Promise<Manifest> {
 
 async function checkWhole({ reader }: Database, manifest: Manifest): Promise<void> {
   const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reader);
-  const { accounts } = await reader.selectFrom('users').select(reader.fn.countAll<number>().as('accounts')).executeTakeFirstOrThrow();
+  const { accounts } = await reader
+    .selectFrom('users')
+    .select(reader.fn.countAll<number>().as('accounts'))
+    .executeTakeFirstOrThrow();
   if (rows[0]?.integrity_check !== 'ok' || accounts !== manifest.accounts)
     throw new OperatorError("The backup's database is damaged, so it was not restored.");
 }
 
-async function restorePhotos({ reader }: Database, settings: Settings, folder: string): Promise<Omit<BackupSummary, 'accounts'>> {
+async function restorePhotos(
+  { reader }: Database,
+  settings: Settings,
+  folder: string,
+): Promise<Omit<BackupSummary, 'accounts'>> {
   const [from, to] = [backupPhotos(folder), photoStore(settings)];
   const photos = await reader.selectFrom('photos').select('key').where('userId', 'is not', null).execute();
   const missingPhotos = [];
@@ -55,7 +65,12 @@ export async function restore(settings: Settings, folder: string, log: Log): Pro
     try {
       await checkWhole(database, manifest);
       // Phones hold cursors from after the backup, and new writes must land beyond them. No counter outruns the clock.
-      await database.transact((db) => db.updateTable('users').set({ revision: sql`max(revision, ${Date.now()})` }).execute());
+      await database.transact((db) =>
+        db
+          .updateTable('users')
+          .set({ revision: sql`max(revision, ${Date.now()})` })
+          .execute(),
+      );
       photos = await restorePhotos(database, settings, folder);
     } finally {
       await database.close();

@@ -13,14 +13,18 @@ import { printLine } from './output';
 function embeddedSettings(): Settings {
   const settings = readSettings(process.env);
   if (settings.databaseUrl)
-    throw new OperatorError('This command is for the embedded database. With DATABASE_URL set, use pg_dump and pg_restore.');
+    throw new OperatorError(
+      'This command is for the embedded database. With DATABASE_URL set, use pg_dump and pg_restore.',
+    );
   return settings;
 }
 
 function report(done: string, { accounts, photos, missingPhotos }: BackupSummary, folder: string): void {
   printLine(`${done} ${countOf(accounts, 'account')} and ${countOf(photos, 'photo')} to ${folder}`);
   if (missingPhotos.length > 0)
-    throw new OperatorError(`The files of ${countOf(missingPhotos.length, 'photo')} could not be found, such as ${missingPhotos[0]}.`);
+    throw new OperatorError(
+      `The files of ${countOf(missingPhotos.length, 'photo')} could not be found, such as ${missingPhotos[0]}.`,
+    );
 }
 
 export function addBackupCommands(program: Command): void {
@@ -30,7 +34,9 @@ export function addBackupCommands(program: Command): void {
     .argument('[folder]', 'where to (default: a dated folder in DATA_DIR/backups)')
     .action(async (given: string | undefined) => {
       const settings = embeddedSettings();
-      const folder = resolve(given ?? join(settings.dataDir, 'backups', new Date().toISOString().replace(/:|\.\d+/g, '')));
+      const folder = resolve(
+        given ?? join(settings.dataDir, 'backups', new Date().toISOString().replace(/:|\.\d+/g, '')),
+      );
       report('Backed up', await backUp(settings, folder), folder);
     });
 

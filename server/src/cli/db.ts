@@ -19,6 +19,7 @@ export function addDbCommands(program: Command): void {
       if (!settings.databaseUrl) throw new OperatorError('Name the PostgreSQL database, or set DATABASE_URL.');
       const counts = await copyToPostgres(settings, settings.databaseUrl, commandLog);
       printTable(counts, { Table: ({ table }) => table, Rows: ({ rows }) => rows }, options);
-      if (!options.json) printLine('Every count matches. Start the server with DATABASE_URL set; photos stay where they are.');
+      if (!options.json)
+        printLine('Every count matches. Start the server with DATABASE_URL set; photos stay where they are.');
     });
 }

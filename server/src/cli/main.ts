@@ -16,14 +16,23 @@ const program = new Command('mens-social')
   .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.');
 
-for (const addCommands of [addServeCommand, addStandInCommand, addVerseCommands, addTicketCommands, addReportCommands, addBackupCommands, addDbCommands])
+for (const addCommands of [
+  addServeCommand,
+  addStandInCommand,
+  addVerseCommands,
+  addTicketCommands,
+  addReportCommands,
+  addBackupCommands,
+  addDbCommands,
+])
   addCommands(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
   // The system's and the databases' errors have a code, and say enough. Anything else is a bug, and keeps its trace.
-  const understood = error instanceof OperatorError || (errorCode(error) !== '' && !errorCode(error).startsWith('ERR_'));
+  const understood =
+    error instanceof OperatorError || (errorCode(error) !== '' && !errorCode(error).startsWith('ERR_'));
   if (!understood || !(error instanceof Error)) throw error;
   console.error(error.message.split('\n').map(printable).join('\n'));
   process.exitCode = 1;

@@ -26,7 +26,9 @@ function openAlone(file: string): Sqlite.Database {
     return source.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE');
   } catch (error) {
     source.close();
-    throw errorCode(error) === 'SQLITE_BUSY' ? new OperatorError('The SQLite database is in use. Stop the server first.') : error;
+    throw errorCode(error) === 'SQLITE_BUSY'
+      ? new OperatorError('The SQLite database is in use. Stop the server first.')
+      : error;
   }
 }
 
@@ -60,7 +62,9 @@ export async function copyToPostgres(settings: Settings, databaseUrl: string, lo
     const opened = (source = openAlone(file));
     // In the order of creation, a table comes after those that it refers to.
     const tables = opened
-      .prepare<[], string>("select name from sqlite_schema where type = 'table' and name not like 'sqlite%' order by rowid")
+      .prepare<[], string>(
+        "select name from sqlite_schema where type = 'table' and name not like 'sqlite%' order by rowid",
+      )
       .pluck()
       .all()
       .filter((table) => !BOOKKEEPING.includes(table));

@@ -22,18 +22,36 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
+type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+/** Rows are fetched as arrays and given their names here, which takes half as long as having the driver do it. */
+function prepare(connection: Sqlite.Database, sql: string): Run {
+  const statement = connection.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader)
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const named = (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, at) => (row[name] = values[at]));
+    return row;
+  };
+  return (parameters) => ({ rows: statement.all(parameters).map(named) });
+}
+
 /** Kysely's own SQLite driver prepares every statement anew and queues every query behind a lock. */
 function queryBuilder(connection: Sqlite.Database, beforeQuery?: () => void): Db {
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
+  const statements = new LRUCache<string, Run>({ max: 500, memoMethod: (sql) => prepare(connection, sql) });
   const unsupported = (): never => {
     throw new Error('Transactions go through ctx.write, and results are not streamed.');
   };
   const session: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
       beforeQuery?.();
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+      return statements.memo(sql)(parameters) as QueryResult<Row>;
     },
     streamQuery: unsupported,
   };
