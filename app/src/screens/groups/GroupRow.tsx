@@ -25,7 +25,6 @@ import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
 import { useToday } from '../../store/clock';
 import { colors, space, type ColorName } from '../../theme';
 import { askToDelete, askToLeave } from './exits';
-import { openMenu } from './menu';
 import { awaitedOf, ordinal, outcomeOf, progressOf } from './wording';
 
 interface Status {
@@ -72,11 +71,6 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
   const actions: SwipeAction[] = [{ label: 'Leave', icon: LogOut, onPress: () => void askToLeave(group, myId) }];
   if (group.creatorId === myId)
     actions.push({ label: 'Delete', icon: Trash, danger: true, onPress: () => void askToDelete(group) });
-  const offerActions = (): void =>
-    void openMenu(
-      group.name,
-      actions.map(({ onPress, ...action }) => ({ ...action, value: onPress })),
-    );
 
   return (
     <SwipeRow id={group.id} actions={actions}>
@@ -85,7 +79,6 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
           {...alternative}
           style={styles.card}
           onPress={() => navigation.navigate('GroupFeed', { groupId: group.id })}
-          onLongPress={offerActions}
         >
           <Avatar name={group.name} size={44} />
           <View style={styles.words}>
