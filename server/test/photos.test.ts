@@ -132,6 +132,22 @@ test('within a day, and across a restart, the sweep removes every photo that not
   expect(await own.ctx.db.selectFrom('groups').select('id').where('id', '=', doomed.id).execute()).toEqual([]);
 });
 
+test('uploads that race the deletion of their account leave no file behind', async () => {
+  const own = await startServer();
+  onTestFinished(() => own.close());
+  const man = await own.signUp();
+  const bytes = await picture().jpeg().toBuffer();
+  const uploadUntilRefused = async () => {
+    while ((await sendFile(man, bytes)).status === 201);
+  };
+  await uploadPhoto(man);
+  await Promise.all([
+    ...Array.from({ length: 8 }, uploadUntilRefused),
+    ok(man.delete('/me', { password: man.password })),
+  ]);
+  expect(await keysOnDisk(own.dataDir)).toEqual([]);
+});
+
 test('an upload that cannot be stored is not acknowledged', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'photos-'));
   await writeFile(join(folder, 'file'), '');

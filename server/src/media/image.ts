@@ -2,8 +2,8 @@ import { LIMITS } from '@mens-social/core/limits';
 import type { Photo } from '@mens-social/core/media';
 import sharp, { type Sharp } from 'sharp';
 
-/** Room for a 50-megapixel camera; a file that claims more is refused before any pixel is decoded. */
-const MAX_PIXELS = 52_000_000;
+/** Room for a 24-megapixel camera; a file that claims more is refused before any pixel is decoded. */
+const MAX_PIXELS = 26_000_000;
 const FEED_SIDE = 800;
 const PLACEHOLDER_SIDE = 8;
 /** The feed copy is made smaller until it weighs at most this share of the full photo. */

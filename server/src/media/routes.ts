@@ -14,7 +14,7 @@ import { storeUnavailable, uploadPhoto } from './upload';
 
 /** Each upload in hand holds up to 5 MB, and no one man may take every place. */
 const MAX_UPLOADS_IN_HAND = 64;
-const MAX_UPLOADS_PER_USER = 16;
+const MAX_UPLOADS_PER_USER = 32;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
 function tooLarge(): RefusalError {

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { fileName, PHOTO_SIZES, photoStore } from './store';
+import { photoStore, removeFiles } from './store';
 
 const BATCH = 200;
 
@@ -36,7 +36,7 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
         now,
       ),
     );
-    for (const key of keys) await Promise.all(PHOTO_SIZES.map((size) => store.remove(fileName(key, size))));
+    for (const key of keys) await removeFiles(store, key);
     if (keys.length > 0) await ctx.write((trx) => trx.deleteFrom('photos').where('key', 'in', keys).execute());
   }
 }

@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { HOUR_MS } from '@mens-social/core/days';
 import type { UploadedPhoto } from '@mens-social/core/media';
 import type { Context } from '../context';
-import { RefusalError } from '../errors';
-import { fileName, PHOTO_SIZES, photoStore } from './store';
+import { RefusalError, signedOut } from '../errors';
+import { fileName, PHOTO_SIZES, photoStore, removeFiles } from './store';
 
 /** With the hourly sweep, an upload that nothing uses is gone well within a day. */
 const UNUSED_LIFE_MS = 12 * HOUR_MS;
@@ -59,6 +59,18 @@ export async function uploadPhoto(ctx: Context, userId: string, bytes: Buffer): 
     // Condemned at once, so that retries during an outage do not count against him.
     await ctx.write((trx) => trx.updateTable('photos').set({ userId: null }).where('key', '=', key).execute());
     storeUnavailable(ctx, error);
+  }
+  // His account may have been deleted meanwhile, and swept before these files were there.
+  if (
+    !(await ctx.db
+      .selectFrom('photos')
+      .select('key')
+      .where('key', '=', key)
+      .where('userId', '=', userId)
+      .executeTakeFirst())
+  ) {
+    await removeFiles(store, key);
+    throw signedOut();
   }
   return { photoKey: key, width, height, placeholder };
 }
