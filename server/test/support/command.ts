@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { buildServer } from '../../../scripts/builds';
 
-const entry = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+await buildServer();
+const entry = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
 
 /** Starts `mens-social ARGS` as a process of its own, with only the given settings. */
 export function spawnCommand(env: Record<string, string>, args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...args], {
+  const child = spawn(process.execPath, [entry, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   const output = { stdout: '', stderr: '' };

@@ -1,0 +1,102 @@
+import { cp, readdir, truncate, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { expect, onTestFinished, test } from 'vitest';
+import { restore } from '../src/backup/restore';
+import { commandLog } from '../src/log';
+import { readSettings } from '../src/settings';
+import { runCommand } from './support/command';
+import { useEveryFeature } from './support/full-account';
+import { uploadPhoto } from './support/groups';
+import { ok, startServer } from './support/server';
+import { freshStorage } from './support/storage';
+
+/** Made by the first release. It is never remade: every later release must open it as it is. */
+const formatOne = fileURLToPath(new URL('fixtures/backup-format-1', import.meta.url));
+const now = '2026-06-10T08:00:00Z';
+
+async function emptyFolder() {
+  const storage = await freshStorage(null);
+  onTestFinished(storage.remove);
+  return storage;
+}
+
+async function serverOn(env) {
+  const server = await startServer({ env, now });
+  onTestFinished(server.close);
+  return server;
+}
+
+test('a backup taken while photos come and go restores whole, and phones that were ahead of it still sync', async () => {
+  const [live, backup, restored] = [await emptyFolder(), await emptyFolder(), await emptyFolder()];
+  const before = await serverOn(live.env);
+  const [man, friend] = [await before.signUp(), await before.signUp()];
+  const { group, checkIn, today } = await useEveryFeature(man, friend, 'Kept');
+
+  let result;
+  void runCommand(live.env, 'backup', backup.dataDir).then((finished) => (result = finished));
+  while (!result) {
+    await ok(group.checkIn(friend, { photoKey: await uploadPhoto(friend) }));
+    before.clock.advance(3_600_000);
+    await before.runJobs();
+    before.clock.advance(-3_600_000);
+  }
+  expect(result).toMatchObject({ code: 0, stdout: expect.stringContaining('Backed up 2 accounts') });
+  await ok(man.post('/notes', { text: 'Written after the backup' }));
+  const { cursor } = (await ok(man.get(`/sync?today=${today}`))).notes;
+
+  expect(await runCommand(restored.env, 'restore', backup.dataDir)).toMatchObject({ code: 0 });
+  const again = (await serverOn(restored.env)).as(man.token);
+  expect((await ok(again.get('/notes'))).items).toMatchObject([{ text: 'Kept note' }]);
+  expect(await ok(again.get(`/media/${checkIn.photoKey}`))).toEqual(await ok(man.get(`/media/${checkIn.photoKey}`)));
+  for (const { photoKey } of await group.feed(again)) await ok(again.get(`/media/${photoKey}?size=feed`));
+  await ok(again.post('/notes', { text: 'Written after the restore' }));
+  expect((await ok(again.get(`/sync?today=${today}&notes=${cursor}`))).notes.notes).toHaveLength(1);
+
+  const refusals = await Promise.all([
+    runCommand(live.env, 'restore', backup.dataDir),
+    runCommand(live.env, 'backup', backup.dataDir),
+  ]);
+  expect(refusals).toMatchObject([
+    { code: 1, stderr: expect.stringContaining('already exists') },
+    { code: 1, stderr: expect.stringContaining('is not empty') },
+  ]);
+});
+
+test('a backup of format 1 opens whole', async () => {
+  const { env } = await emptyFolder();
+  expect(await restore(readSettings(env), formatOne, commandLog)).toEqual({
+    accounts: 2,
+    photos: 2,
+    missingPhotos: [],
+  });
+  const server = await serverOn(env);
+  const { token, user } = await ok(
+    server.stranger.post('/auth/login', { email: 'first@example.com', password: 'iron sharpens iron' }),
+  );
+  const man = server.as(token);
+  const list = async (path: string) => (await ok(man.get(path))).items;
+
+  expect((await ok(man.get('/verse/today'))).streak).toEqual({ current: 1, best: 1, lastReadDate: '2026-06-10' });
+  expect((await ok(man.get('/me/settings'))).verseReminderTime).toBe('06:45');
+  expect(await list('/notes')).toMatchObject([{ text: 'Oração note', tag: 'Oração tag' }]);
+  expect(await list('/habits')).toMatchObject([{ name: 'Oração habit', streak: { current: 1 } }]);
+  expect(await list('/support')).toMatchObject([{ text: 'Oração ticket text' }]);
+  const { todayCheckIn } = (await list('/groups')).find(({ name }) => name === 'Dawn Runners');
+  expect(todayCheckIn).toMatchObject({ note: 'Oração check-in', points: 10, sharpenCount: 1 });
+  expect(await list(`/checkins/${todayCheckIn.id}/comments`)).toMatchObject([{ text: 'Well done' }]);
+  for (const key of [user.photoKey, todayCheckIn.photoKey]) await ok(man.get(`/media/${key}`));
+});
+
+test.each([
+  ['unfinished', (folder) => truncate(join(folder, 'backup.json')), 'not a finished backup'],
+  ['from a newer release', (folder) => writeFile(join(folder, 'backup.json'), '{"format":2}'), 'newer release'],
+  ['cut short', (folder) => truncate(join(folder, 'social.db'), 50_000), 'malformed'],
+  ['emptied', (folder) => truncate(join(folder, 'social.db')), 'damaged'],
+])('a backup that is %s is refused, and leaves nothing in the way', async (_, spoil, message) => {
+  const [backup, target] = [await emptyFolder(), await emptyFolder()];
+  await cp(formatOne, backup.dataDir, { recursive: true });
+  await spoil(backup.dataDir);
+  await expect(restore(readSettings(target.env), backup.dataDir, commandLog)).rejects.toThrow(message);
+  expect(await readdir(target.dataDir)).toEqual([]);
+});
