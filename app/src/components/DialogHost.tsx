@@ -21,8 +21,8 @@ export function DialogHost(): ReactElement | null {
   return (
     <Overlay key={title} label={title} onDismiss={dismiss}>
       <View style={[styles.scrim, margins, layout === 'menu' && styles.low]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
-        <Appear style={styles.panel}>
+        {/* The focus starts on the panel, so that a held Enter key confirms nothing. */}
+        <Appear tabIndex={-1} style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
             <Text variant="title" role="heading">
               {title}
@@ -49,6 +49,7 @@ export function DialogHost(): ReactElement | null {
             </View>
           </ScrollView>
         </Appear>
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
       </View>
     </Overlay>
   );
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
   },
   low: { justifyContent: 'flex-end' },
   panel: {
+    zIndex: 1,
     width: '100%',
     maxWidth: sizes.column - space.xl,
     flexShrink: 1,

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { colors, radius, space } from '../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Swiping, Touchable } from './Touchable';
 
 export interface SwipeAction {
   label: string;
@@ -53,11 +53,13 @@ export function SwipeRow({ id, actions, children }: Props): ReactElement {
         <Actions actions={actions} drag={drag} revealed={revealedId === id} close={close} />
       )}
     >
-      {children({
-        accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-        onAccessibilityAction: ({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
-      })}
+      <Swiping value={revealedId === id}>
+        {children({
+          accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+          onAccessibilityAction: ({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+        })}
+      </Swiping>
     </Swipeable>
   );
 }

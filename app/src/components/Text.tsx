@@ -17,6 +17,7 @@ export function Text({ variant = 'body', color, align, style, ...rest }: Props):
   const ink = colors[color ?? (GOLDEN.includes(variant) ? 'gold' : 'text')];
   return (
     <NativeText
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={GROWTH[variant]}
       {...rest}
       style={[typography[variant], { color: ink, textAlign: align }, style]}

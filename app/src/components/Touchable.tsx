@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { createContext, use, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { haptics } from '../platform/haptics';
@@ -13,6 +13,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** True inside a row that is being swiped: a browser ends a mouse drag with a click, which is no press. */
+export const Swiping = createContext(false);
+
 /** The base of everything that can be tapped: it sinks and dims under the finger, with a light haptic. */
 export function Touchable({
   role = 'button',
@@ -24,6 +27,7 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps): ReactElement {
+  const swiping = use(Swiping);
   const depth = useSharedValue(0);
   const resting = disabled ? 0.5 : 1;
   const sinking = useAnimatedStyle(() => ({
@@ -32,6 +36,7 @@ export function Touchable({
   }));
 
   const press = (): void => {
+    if (swiping) return;
     haptics.tap();
     onPress?.();
   };

@@ -7,6 +7,7 @@ import { dialog, useQuestions } from '../components/dialog';
 import { DialogHost } from '../components/DialogHost';
 import { hideToast } from '../components/toast';
 import { ToastHost } from '../components/ToastHost';
+import { catchBackButton } from '../platform/back-button';
 import { useAccount } from '../store/account';
 import { colors } from '../theme';
 import { navigationRef, runWaitingMoves } from './ref';
@@ -19,6 +20,14 @@ const THEME: Theme = {
 
 /** Every other screen dims the backdrop. */
 const UNDER_OPEN_SKY: (string | undefined)[] = ['Welcome', 'Today'];
+
+function stepBack(): boolean {
+  const [question] = useQuestions.getState();
+  if (question) question.answer();
+  else if (navigationRef.canGoBack()) navigationRef.goBack();
+  else return false;
+  return true;
+}
 
 /** Screens are not mirrored into the browser's address, whose paths belong to the API. */
 export function Navigation(): ReactElement {
@@ -38,6 +47,7 @@ export function Navigation(): ReactElement {
 
   const followRoute = (): void => {
     setDimmed(!UNDER_OPEN_SKY.includes(navigationRef.getCurrentRoute()?.name));
+    if (navigationRef.canGoBack()) catchBackButton(stepBack);
     runWaitingMoves();
   };
 

@@ -1,56 +1,64 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SlidingMarker } from '../components/SlidingMarker';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTabBarLift } from '../hooks/useBottomClearance';
-import { colors, fonts, radius, sizes, space } from '../theme';
+import { useNarrow } from '../hooks/useNarrow';
+import { colors, fonts, gradients, radius, sizes, space } from '../theme';
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const lift = useTabBarLift();
+  const narrow = useNarrow();
   return (
-    <View style={[styles.bar, { bottom: useTabBarLift() }]}>
-      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
-      <View style={styles.glass}>
-        <View role="tablist" style={styles.tabs}>
-          <SlidingMarker index={state.index} count={state.routes.length} style={styles.capsule} />
-          {state.routes.map(({ key, name }, index) => {
-            const focused = index === state.index;
-            const ink = focused ? 'gold' : 'secondary';
-            const open = (): void => {
-              const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              if (!focused && !event.defaultPrevented) navigation.navigate(name);
-            };
-            return (
-              <Touchable
-                key={key}
-                role="tab"
-                aria-selected={focused}
-                pressScale={0.92}
-                onPress={open}
-                style={styles.tab}
-              >
-                {descriptors[key]?.options.tabBarIcon?.({ focused, color: colors[ink], size: sizes.icon })}
-                <Text
-                  color={ink}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.label}
+    <>
+      <LinearGradient colors={gradients.toGround} style={[styles.fade, { height: lift + sizes.tabBar }]} />
+      <View style={[styles.bar, { bottom: lift }]}>
+        <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+        <View style={styles.glass}>
+          <View role="tablist" style={styles.tabs}>
+            <SlidingMarker index={state.index} count={state.routes.length} style={styles.capsule} />
+            {state.routes.map(({ key, name }, index) => {
+              const focused = index === state.index;
+              const ink = focused ? 'gold' : 'secondary';
+              const open = (): void => {
+                const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                if (!focused && !event.defaultPrevented) navigation.navigate(name);
+              };
+              return (
+                <Touchable
+                  key={key}
+                  role="tab"
+                  aria-selected={focused}
+                  pressScale={0.92}
+                  onPress={open}
+                  style={styles.tab}
                 >
-                  {name}
-                </Text>
-              </Touchable>
-            );
-          })}
+                  {descriptors[key]?.options.tabBarIcon?.({ focused, color: colors[ink], size: sizes.icon })}
+                  <Text
+                    color={ink}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.2}
+                    style={[styles.label, narrow && styles.smallLabel]}
+                  >
+                    {name}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
         </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: sizes.tabBarInset,
@@ -72,4 +80,5 @@ const styles = StyleSheet.create({
   capsule: { borderWidth: 1, borderColor: colors.goldEdgeStrong, backgroundColor: colors.goldTint },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
   label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  smallLabel: { fontSize: 10 },
 });

@@ -22,7 +22,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
 export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
 
 /** An area's screens, by route name. */
-export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]?: ComponentType<ScreenProps<Name>> };
+export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { colors } from './colors';
 
 const RULES = `
-  :root { color-scheme: dark; background: ${colors.ground}; scrollbar-color: ${colors.edge} transparent; }
+  :root { background: ${colors.ground}; scrollbar-color: ${colors.edge} transparent; }
   * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
   ::selection { background: ${colors.highlight}; }
   :focus-visible { outline: 2px solid ${colors.text}; outline-offset: 2px; }

@@ -14,7 +14,7 @@ export const colors = {
   ground: GROUND,
   /** Opaque: sheets, dialogs and toasts. */
   surface: SURFACE,
-  card: alpha(SURFACE, 0.65),
+  card: alpha(SURFACE, 0.72),
   /** The feature card: gold at 10% over the card, as one colour. */
   feature: alpha('#33223E', 0.8),
   violetDeep: '#2D1B69',
@@ -50,7 +50,7 @@ export const colors = {
   /** Over the backdrop on inner screens. */
   veil: alpha(GROUND, 0.6),
   /** Over whatever scrolls beneath the tab bar. */
-  dock: alpha('#120A2E', 0.88),
+  dock: alpha('#120A2E', 0.92),
   black: BLACK,
   white: WHITE,
 
@@ -66,6 +66,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   gold: [colors.gold, colors.goldLight],
   violet: [colors.violetDeep, colors.violet],
+  toGround: [alpha(GROUND, 0), alpha(GROUND, 0.85), GROUND],
 } as const;
 
 export const shadows = {

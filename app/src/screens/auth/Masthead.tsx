@@ -2,12 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useNarrow } from '../../hooks/useNarrow';
 import { colors, fonts, gradients, radius, space } from '../../theme';
 
 export function Masthead(): ReactElement {
+  const narrow = useNarrow();
+  const headline = narrow ? 'display' : 'hero';
   return (
-    <View style={styles.masthead}>
-      <View style={styles.brand}>
+    <View style={!narrow && styles.masthead}>
+      <View style={[styles.brand, narrow && styles.brandNarrow]}>
         <LinearGradient aria-hidden colors={gradients.gold} style={styles.disc}>
           <Image
             source={require('../../../assets/notification-icon.png')}
@@ -19,12 +22,12 @@ export function Masthead(): ReactElement {
           Christian Men’s Social
         </Text>
       </View>
-      <Text variant="overline" style={styles.promise}>
+      <Text variant="overline" style={[styles.promise, narrow && styles.promiseNarrow]}>
         One verse · One habit · Your{'\u00a0'}brothers
       </Text>
-      <Text variant="hero" role="heading">
+      <Text variant={headline} role="heading">
         Iron sharpens{'\n'}
-        <Text variant="hero" color="gold" style={styles.italic}>
+        <Text variant={headline} color="gold" style={styles.italic}>
           iron.
         </Text>
       </Text>
@@ -36,10 +39,12 @@ export function Masthead(): ReactElement {
 const styles = StyleSheet.create({
   masthead: { paddingTop: space.md, paddingBottom: space.sm },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: space.xl + space.sm },
+  brandNarrow: { marginBottom: space.lg },
   disc: { padding: space.sm, borderRadius: radius.pill },
   mark: { width: 32, height: 32 },
   name: { flex: 1, fontSize: 13, lineHeight: 18 },
   promise: { marginBottom: space.sm },
+  promiseNarrow: { letterSpacing: 1 },
   italic: { fontFamily: fonts.serifItalic },
   rule: { width: 72, height: 1, marginTop: space.md, backgroundColor: colors.goldEdgeStrong },
 });
