@@ -16,7 +16,7 @@ export const colors = {
   surface: SURFACE,
   card: alpha(SURFACE, 0.72),
   /** The feature card: gold at 10% over the card, as one colour. */
-  feature: alpha('#33223E', 0.8),
+  feature: alpha('#30203C', 0.9),
   violetDeep: '#2D1B69',
   violet: '#6B3FA0',
   violetLight: '#9D6FD4',
