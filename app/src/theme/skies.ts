@@ -29,7 +29,7 @@ export const skies = {
     middle: '#241C68',
     horizon: '#3D2C84',
     glow: '#5B386C',
-    heart: '#935B52',
+    heart: '#8E574E',
     light: { x: 322, y: 196 },
     starlight: 0,
     ridges: ['#2F2070', '#221556', '#140B38'],
