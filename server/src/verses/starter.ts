@@ -1,6 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
-import starterYear from '../../content/starter-year.json';
+import starterYear from '../../content/starter-year.json' with { type: 'json' };
 import { TRANSLATION } from './bible';
 import { parsePassage, textOf } from './passage';
 
