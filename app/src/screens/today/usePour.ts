@@ -77,6 +77,7 @@ export function usePour(onServed: () => void): Pour {
         .minDuration(HOLD_MS - GRACE_MS)
         .maxDistance(WANDER)
         .onBegin(() => {
+          'worklet';
           if (full.get()) return;
           holding.set(true);
           cut.set(0);
@@ -85,6 +86,7 @@ export function usePour(onServed: () => void): Pour {
         })
         .onStart(serve)
         .onFinalize(() => {
+          'worklet';
           if (full.get()) return;
           holding.set(false);
           cut.set(withTiming(1, over(CUT_MS)));
