@@ -20,7 +20,7 @@ test('a check-in with both habits and a photo reaches the feed, the ranking and 
   expect(answers).toMatchObject([card, card, card, card]);
   expect(await group.feed(admin)).toMatchObject([card]);
   expect((await group.scores())[0]).toEqual([man.id, 15, 1]);
-  expect(await room.heard()).toMatchObject([['checkin:new', card]]);
+  expect(await room.heard(1)).toMatchObject([['checkin:new', card]]);
 
   server.clock.set('2026-06-11T00:00:01Z');
   expect(await ok(group.checkIn(man, body))).toMatchObject({ ...card, date: '2026-06-10' });
@@ -137,7 +137,7 @@ test('a sharpen carries its wanted state, and tells the owner at most once in te
   const counts = [];
   for (const wanted of [true, true, false, false, true]) counts.push((await sharpen(friend, wanted)).sharpenCount);
   expect(counts).toEqual([1, 1, 0, 0, 1]);
-  expect(await room.names()).toEqual(Array(3).fill('sharpen:changed'));
+  expect(await room.names(3)).toEqual(Array(3).fill('sharpen:changed'));
   expect(await inboxKinds(owner)).toEqual(['sharpen']);
 
   server.clock.advance(10 * 60_000);
@@ -157,11 +157,9 @@ test('a replayed comment is stored and announced once, and stays deleted', async
   const room = await watchGroup(owner, group.id);
   const comment = { id: randomUUID(), text: '<b>Strong</b> work' };
   await Promise.all([1, 2, 3].map(() => ok(friend.post(path, comment))));
+  expect(await room.heard(1)).toMatchObject([['comment:new', { ...comment, commentCount: 1 }]]);
   await ok(owner.post(path, { text: 'Thanks' }));
-  expect(await room.heard()).toMatchObject([
-    ['comment:new', { ...comment, commentCount: 1 }],
-    ['comment:new', { commentCount: 2 }],
-  ]);
+  expect(await room.heard(1)).toMatchObject([['comment:new', { text: 'Thanks', commentCount: 2 }]]);
   expect(await inboxKinds(owner)).toEqual(['comment']);
   expect((await friend.post(path, { text: 'x'.repeat(301) })).body.message).toMatch(/1 character too long/);
 

@@ -22,10 +22,10 @@ test('an approval group holds a request until an admin approves it', async () =>
   expect((await ok(friend.get('/groups'))).items).toMatchObject([{ state: 'pending', inviteCode: null, habits: [] }]);
   expect(await ok(admin.get(group.path))).toMatchObject({ requestCount: 1, memberCount: 1 });
 
-  const waiting = await watchGroup(friend, group.id);
+  const waiting = await watchGroup(friend, group.id, /^group:/);
   await ok(group.editMember(friend, { state: 'active' }));
   await ok(group.editMember(friend, { state: 'active' }));
-  expect(await waiting.names()).toEqual(['group:changed']);
+  expect(await waiting.names(1)).toEqual(['group:changed']);
   expect(await inboxKinds(friend)).toEqual(['join_approved']);
   expect(await group.feed(friend)).toEqual([]);
   expect((await ok(group.join(friend))).state).toBe('active');

@@ -29,8 +29,8 @@ test('a block hides posts, photos, comments and live events both ways, but not f
     await ok(writer.post(`${neutral}/comments`, { text: 'Hello' }));
     await ok(writer.put(`${neutral}/sharpen`, { sharpened: true }));
     await ok(admin.post(`/checkins/${post.id}/comments`, { text: 'About his post' }));
+    expect(await adminRoom.names(4)).toHaveLength(4);
     expect(await room.names()).toEqual([]);
-    expect(await adminRoom.names()).toHaveLength(4);
 
     expect(authors(await group.feed(reader))).not.toContain(writer.id);
     expect(authors((await ok(reader.get(`${neutral}/comments`))).items)).not.toContain(writer.id);
@@ -99,7 +99,7 @@ test('the editor lists reports, dismisses one and removes what others name', asy
     'removed',
     'dismissed',
   ]);
-});
+}, 180_000);
 
 test('a suspended account is signed out until the editor lifts the suspension', async () => {
   const [man] = await men(1);

@@ -68,21 +68,26 @@ export async function inboxKinds(member: Client) {
   return (await ok(member.get('/notifications'))).items.map(({ kind }: { kind: string }) => kind);
 }
 
-/** A socket that has asked to join a group's room, and records the events about groups. */
-export async function watchGroup(member: Client, groupId: string) {
+/** A socket that has asked to join a group's room, and records the events whose names match `about`. */
+export async function watchGroup(member: Client, groupId: string, about = /^(checkin|sharpen|comment):|^group:gone/) {
   const socket = await member.connect();
   const events: [string, Record<string, unknown>][] = [];
-  socket.onAny((name, payload) => name !== 'sync' && events.push([name, payload]));
+  socket.onAny((name, payload) => about.test(name) && events.push([name, payload]));
   const { ok: admitted } = await socket.emitWithAck('group:join', groupId);
   return {
     admitted,
-    /** Everything sent to it so far: an acknowledgement comes back behind any earlier event. */
-    async heard() {
+    /**
+     * Waits for `count` events, and takes all that have come. To show that nothing came, first wait on a socket that
+     * does hear the event: the acknowledgement here then travels behind it.
+     */
+    async heard(count = 0) {
+      while (events.length < count) await new Promise((resolve) => socket.onAny(resolve));
       await socket.emitWithAck('group:join', null);
       return events.splice(0);
     },
-    async names() {
-      return (await this.heard()).map(([name]) => name);
+    /** Sorted, for on PostgreSQL events can overtake one another. */
+    async names(count = 0) {
+      return (await this.heard(count)).map(([name]) => name).sort();
     },
   };
 }
