@@ -58,7 +58,10 @@ export function PourScene({ width, poured, cut, settled }: Props): ReactElement 
   const scale = width / SCENE.width;
   const drift = useDerivedValue(() => settled.get() * 4);
   const stream = useAnimatedProps(() => ({ d: streamPath(poured.get(), cut.get()) }));
-  const sunrise = useAnimatedStyle(() => ({ opacity: 0.5 + 0.5 * progressIn(poured.get(), 0.2, 1) }));
+  // The light grows with the pour, then gives way to the steam.
+  const sunrise = useAnimatedStyle(() => ({
+    opacity: 0.5 + 0.5 * progressIn(poured.get(), 0.2, 1) - 0.75 * progressIn(settled.get(), 0, 0.6),
+  }));
   const hand = useAnimatedStyle(() => {
     const { x, y, tilt } = potPose(poured.get(), settled.get());
     // A view turns about its centre, so the grip is carried there, turned, and carried back.

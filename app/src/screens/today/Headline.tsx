@@ -43,5 +43,5 @@ export function StreakHeadline({ streak, fresh }: { streak: Streak; fresh: boole
 const styles = StyleSheet.create({
   words: { gap: space.xs, paddingBottom: space.xs },
   beside: { flex: 1 },
-  served: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, marginTop: -space.md },
+  served: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, marginTop: -space.sm },
 });

@@ -4,7 +4,7 @@ import { nextMilestone } from '@mens-social/core/streak';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
-const GOALS: Record<number, string> = { 3: 'three in a row', 7: 'a full week', 14: 'two weeks', 365: 'a whole year' };
+const GOALS: Record<number, string> = { 3: 'day three', 7: 'a full week', 14: 'two weeks', 365: 'a whole year' };
 const SMALL_NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
 export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d MMMM');
