@@ -26,6 +26,12 @@ async function save(phone: Phone, text: string) {
   await expect(phone.field(ENTRY_FIELD)).toHaveCount(0);
 }
 
+async function swipeOpen(phone: Phone, text: string) {
+  await phone.swipe(entry(phone, text), { x: -150 });
+  // Chromium takes a tap straight after a swipe as stopping a fling.
+  await phone.page.waitForTimeout(400);
+}
+
 async function relaunch(phone: Phone) {
   await phone.launch();
   await phone.openTab('Notebook');
@@ -56,7 +62,7 @@ test('acceptance 4: a long entry is blocked; a short one is tagged, edited and d
   await expect(entries(phone)).toHaveText([/^Pray for Dan\.prayer/]);
   await expect.poll(() => serverTexts(sam)).toEqual(['Pray for Dan.']);
 
-  await phone.swipe(entry(phone, 'Pray for Dan.'), { x: -150 });
+  await swipeOpen(phone, 'Pray for Dan.');
   await phone.button('Delete').tap();
   await confirm(phone, 'Delete');
   await expect(phone.text(EMPTY)).toBeVisible();
@@ -78,6 +84,12 @@ test('from verse to saved thought is two taps, and the entry leads back to its v
   await phone.button('Open the verse and reflection').tap();
   await expect(phone.text(verse.reflection).last()).toBeVisible();
   await phone.button('Back').last().tap();
+  await phone.context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.button('Share').tap();
+  await expect(phone.text('Entry copied')).toBeVisible();
+  expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(
+    `Listen first.\n\nOn ${verse.reference}`,
+  );
   await phone.button('Remove the verse').tap();
   await save(phone, 'Listen first, always.');
   await expect
@@ -124,7 +136,8 @@ test('a draft outlives going back, a killed app and a 401', async ({ server, sam
   await relaunch(phone);
   await phone.button('Write').tap();
   await expect(phone.field('Tag (optional)')).toHaveValue('work');
-  await phone.field(ENTRY_FIELD).fill('Half a thought, and more');
+  await expect(phone.field(ENTRY_FIELD)).toBeFocused();
+  await phone.page.keyboard.type(', and more');
   await phone.goOffline();
   await server.ctx.write((trx) => trx.deleteFrom('sessions').execute());
   await phone.goOnline();
@@ -192,13 +205,13 @@ test('deleting an open row of a long list leaves no other row open', async ({ se
     entries(phone).evaluateAll((cards) => [
       ...new Set(cards.map((card) => Math.round(card.getBoundingClientRect().x))),
     ]);
-  await phone.swipe(entry(phone, 'Entry 1.'), { x: -150 });
+  await swipeOpen(phone, 'Entry 1.');
   await phone.button('Delete').tap();
   await confirm(phone, 'Delete');
   await expect(entry(phone, 'Entry 1.')).toHaveCount(0);
   await expect.poll(leftEdges).toEqual([20]);
 
-  await phone.swipe(entry(phone, 'Entry 2.'), { x: -150 });
+  await swipeOpen(phone, 'Entry 2.');
   await expect(phone.button('Delete')).toBeVisible();
   await phone.page.mouse.move(200, 600);
   await phone.page.mouse.wheel(0, 4000);
@@ -238,7 +251,7 @@ test('he pins, merges tags, looks back and exports, all offline', async ({ sam, 
   const phone = await openNotebook();
   await expect(phone.button(/On this day.*A year ago.*Forgive Dad/i)).toBeVisible();
   await phone.goOffline();
-  await phone.swipe(entry(phone, 'Be *patient*'), { x: -150 });
+  await swipeOpen(phone, 'Be *patient*');
   await phone.button('Pin').tap();
   await phone.button('Pinned 1').tap();
   await expect(entries(phone)).toHaveText([/^Be \*patient/]);

@@ -6,7 +6,7 @@ import { daySchema, idSchema, instantSchema, pullPositionSchema, refusalSchema, 
 /** The most notes that one batch write carries. */
 export const NOTE_BATCH_SIZE = 100;
 
-export const NOTEBOOK_FULL = 'Your notebook is full at 20,000 entries. Delete one to make room.';
+export const NOTEBOOK_FULL = 'Your notebook is full. Delete an entry to make room.';
 
 const noteTextSchema = textSchema('Your entry', LIMITS.noteText);
 const tagNameSchema = textSchema('The tag', LIMITS.tag);

@@ -7,8 +7,8 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { dialog } from '../../components/dialog';
 import { Field } from '../../components/Field';
@@ -44,6 +44,15 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
   const tags = useMemo(() => countTags(entries), [entries]);
   const refusal = noteWrites.useWaiting().get(start.id)?.refusal;
   const linkable = start.writing.verse ?? start.opened?.verse ?? servedVerse(entry?.day ?? today);
+  const { height } = useWindowDimensions();
+  // A browser would start him at the head of what he has written.
+  const [openingCaret, setOpeningCaret] = useState<TextInputProps['selection']>({ start: start.writing.text.length });
+
+  function save(): void {
+    // On a small phone the keyboard would hide the reason for a refusal.
+    Keyboard.dismiss();
+    void form.submit();
+  }
 
   async function discard(): Promise<void> {
     const title = start.opened ? 'Discard your changes?' : 'Discard this draft?';
@@ -78,7 +87,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
       footer={
         <>
           <FormError message={form.error ?? (draftAtRisk && changed ? DRAFT_AT_RISK : undefined)} />
-          <Button variant="primary" label="Save" icon={Check} busy={form.busy} onPress={form.submit} />
+          <Button variant="primary" label="Save" icon={Check} busy={form.busy} onPress={save} />
         </>
       }
     >
@@ -89,7 +98,9 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
         multiline
         autoFocus
         limit={LIMITS.noteText}
-        style={styles.page}
+        style={[styles.page, { maxHeight: height / 3 }]}
+        selection={openingCaret}
+        onFocus={() => setOpeningCaret(undefined)}
         {...form.field('text')}
       />
       <Field label="Tag (optional)" autoCapitalize="none" returnKeyType="done" {...form.field('tag')} />

@@ -97,7 +97,7 @@ function NoRows({ notebook, filter }: { notebook: NotebookState; filter: Noteboo
       title="Write what God told you today"
       message={
         everPulled
-          ? 'One or two sentences are enough. Nobody else can read them.'
+          ? 'One or two sentences are enough. No other member ever sees them.'
           : 'You can write now. Any earlier entries will appear once you are online.'
       }
     />
@@ -105,5 +105,5 @@ function NoRows({ notebook, filter }: { notebook: NotebookState; filter: Noteboo
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: space.md, paddingBottom: space.sm + space.xs },
+  month: { paddingTop: space.sm, paddingBottom: space.sm + space.xs },
 });

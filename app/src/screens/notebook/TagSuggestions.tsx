@@ -37,5 +37,5 @@ export function TagSuggestions({ tags, typed, unfiltered, onPick }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

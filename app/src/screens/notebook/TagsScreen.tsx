@@ -52,6 +52,6 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs, marginBottom: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs, marginTop: space.sm },
   name: { flex: 1 },
 });
