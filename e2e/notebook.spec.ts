@@ -1,41 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@mens-social/core/days';
-import { expect, type Member, ok, type Phone, test as base } from './support/fixtures';
+import { expect, ok } from './support/fixtures';
 import { entries, entry, ENTRY_FIELD, searchBox, seedNotes } from './support/notebook';
-
-const EMPTY = 'Write what God told you today';
-
-const test = base.extend<{ sam: Member; openNotebook(): Promise<Phone> }>({
-  sam: async ({ server }, provide) => provide(await server.signUp()),
-  openNotebook: ({ sam, openPhone }, provide) =>
-    provide(async () => {
-      const phone = await openPhone(sam);
-      await phone.openTab('Notebook');
-      return phone;
-    }),
-});
-
-const serverTexts = async (member: Member) => (await ok(member.get('/notes'))).items.map((note) => note.text);
-const confirm = (phone: Phone, name: string) =>
-  phone.page.getByRole('alertdialog').or(phone.page.getByRole('dialog')).getByRole('button', { name }).tap();
-const unsent = (phone: Phone) => phone.page.getByRole('img', { name: 'Not sent yet' });
-
-async function save(phone: Phone, text: string) {
-  await phone.field(ENTRY_FIELD).fill(text);
-  await phone.button('Save').tap();
-  await expect(phone.field(ENTRY_FIELD)).toHaveCount(0);
-}
-
-async function swipeOpen(phone: Phone, text: string) {
-  await phone.swipe(entry(phone, text), { x: -150 });
-  // Chromium takes a tap straight after a swipe as stopping a fling.
-  await phone.page.waitForTimeout(400);
-}
-
-async function relaunch(phone: Phone) {
-  await phone.launch();
-  await phone.openTab('Notebook');
-}
+import { confirm, EMPTY, save, serverTexts, swipeOpen, test } from './support/notebook-steps';
 
 test('acceptance 4: a long entry is blocked; a short one is tagged, edited and deleted', async ({
   sam,
@@ -97,81 +64,6 @@ test('from verse to saved thought is two taps, and the entry leads back to its v
     .toMatchObject([{ text: 'Listen first, always.', verseDate: null }]);
 });
 
-for (const signedOutBetween of [false, true])
-  test(`offline writing outlives a killed app${signedOutBetween ? ' and a 401' : ''}`, async ({
-    server,
-    sam,
-    openNotebook,
-  }) => {
-    const phone = await openNotebook();
-    await phone.goOffline();
-    await phone.button('Write').tap();
-    await save(phone, 'Call Dad');
-    await entry(phone, 'Call Dad').tap();
-    await save(phone, 'Call Dad tonight');
-    await relaunch(phone);
-    await expect(unsent(phone)).toBeVisible();
-
-    if (signedOutBetween) await server.ctx.write((trx) => trx.deleteFrom('sessions').execute());
-    await phone.goOnline();
-    if (signedOutBetween) {
-      await phone.signIn(sam);
-      await phone.openTab('Notebook');
-    }
-    await expect(entries(phone)).toHaveText([/^Call Dad tonight/]);
-    await expect(unsent(phone)).toHaveCount(0);
-    expect(await server.ctx.db.selectFrom('notes').select('text').execute()).toEqual([{ text: 'Call Dad tonight' }]);
-  });
-
-test('a draft outlives going back, a killed app and a 401', async ({ server, sam, openNotebook }) => {
-  const phone = await openNotebook();
-  await phone.button('Write').tap();
-  await phone.field(ENTRY_FIELD).fill('Half a thought');
-  await phone.button('Back').tap();
-  await phone.button(/^Draft/).tap();
-  await expect(phone.field(ENTRY_FIELD)).toHaveValue('Half a thought');
-  await phone.field('Tag (optional)').fill('work');
-  await phone.page.waitForTimeout(300);
-
-  await relaunch(phone);
-  await phone.button('Write').tap();
-  await expect(phone.field('Tag (optional)')).toHaveValue('work');
-  await expect(phone.field(ENTRY_FIELD)).toBeFocused();
-  await phone.page.keyboard.type(', and more');
-  await phone.goOffline();
-  await server.ctx.write((trx) => trx.deleteFrom('sessions').execute());
-  await phone.goOnline();
-  await phone.signIn(sam);
-  await phone.openTab('Notebook');
-  await phone.button('Write').tap();
-  await expect(phone.field(ENTRY_FIELD)).toHaveValue('Half a thought, and more');
-  await phone.button('Save').tap();
-  await expect(entry(phone, 'Half a thought, and more')).toBeVisible();
-  await expect(phone.button(/^Draft/)).toHaveCount(0);
-});
-
-test('an entry edited offline stays deleted when another phone deleted it later', async ({
-  sam,
-  openNotebook,
-  travelTo,
-}) => {
-  await seedNotes(sam, [{ text: 'Call Dad', at: '2027-01-05T08:00Z' }]);
-  const [away, home] = [await openNotebook(), await openNotebook()];
-  await entry(away, 'Call Dad').tap();
-  await away.goOffline();
-  await travelTo('2027-01-06T09:00Z');
-  await save(away, 'Call Dad tonight');
-  await travelTo('2027-01-06T10:00Z');
-  await entry(home, 'Call Dad').tap();
-  await home.button('Delete').tap();
-  await confirm(home, 'Delete');
-  await expect.poll(() => serverTexts(sam)).toEqual([]);
-  await travelTo('2027-01-06T11:00Z');
-  await away.goOnline();
-  for (const phone of [away, home]) await expect(phone.text(EMPTY)).toBeVisible();
-  expect(await serverTexts(sam)).toEqual([]);
-});
-
 test('search ignores case, accents and curly quotes, and takes symbols as they are', async ({ sam, openNotebook }) => {
   await seedNotes(sam, [
     { text: 'Oração before work', tag: 'prayer', at: '2027-01-05T08:00Z' },
@@ -218,29 +110,6 @@ test('deleting an open row of a long list leaves no other row open', async ({ se
   await expect(entry(phone, 'Entry 2.')).toHaveCount(0);
   await expect.poll(leftEdges).toEqual([20]);
   await expect(phone.button('Delete')).toHaveCount(0);
-});
-
-test('with storage full he is told, no save is claimed, and his text stays', async ({ sam, openNotebook }) => {
-  const phone = await openNotebook();
-  await phone.button('Write').tap();
-  const freeSpace = await phone.page.evaluateHandle(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
-    };
-    return () => void (IDBObjectStore.prototype.put = put);
-  });
-  await phone.field(ENTRY_FIELD).fill('No room for this');
-  await phone.button('Save').tap();
-  await expect(phone.text(/^Not saved: this phone’s storage is full/)).toBeVisible();
-  await expect(phone.text('Saved')).toHaveCount(0);
-  await phone.button('Back').tap();
-  await confirm(phone, 'Keep editing');
-  expect(await serverTexts(sam)).toEqual([]);
-
-  await freeSpace.evaluate((free) => free());
-  await phone.button('Save').tap();
-  await expect.poll(() => serverTexts(sam)).toEqual(['No room for this']);
 });
 
 test('he pins, merges tags, looks back and exports, all offline', async ({ sam, openNotebook }) => {

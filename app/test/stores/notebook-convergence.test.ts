@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ok, startServer, type TestServer } from '../../../server/test/support/server';
 import { NotebookPhone } from '../support/notebook';
