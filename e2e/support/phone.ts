@@ -147,6 +147,8 @@ export class Phone {
       await finger.move({ x: x + (across * step) / 10, y: y + (down * step) / 10 });
       await pause(16);
     }
+    // A finger that rests before it lifts leaves no fling, which would swallow the next tap.
+    await pause(300);
     await finger.up();
   }
 

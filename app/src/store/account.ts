@@ -4,6 +4,7 @@ import { setToken, tokenRejected } from '../api/client';
 import { ApiError } from '../api/errors';
 import { syncApi } from '../api/sync';
 import { readSecret, writeSecret } from '../platform/secrets';
+import { createQueue } from '../utils/queue';
 import { deviceDisk } from './disk';
 import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from './session';
 import { startSync, stopSync } from './sync';
@@ -26,14 +27,8 @@ export function useMe(): User {
 }
 
 let token: string | null = null;
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** Accounts open and close strictly one after another. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = Promise.allSettled([done]);
-  return done;
-}
+const inTurn = createQueue();
 
 async function open(newToken: string, user: User): Promise<void> {
   await openSession(user.id);

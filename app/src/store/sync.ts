@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@mens-social/core/days';
+import type { Pull, SectionName } from '@mens-social/core/sync';
 import { create } from 'zustand';
 import { requestEnded } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -11,7 +12,7 @@ import {
   socketLost,
   socketRegained,
 } from '../api/socket';
-import { syncApi, type Pull, type SectionName } from '../api/sync';
+import { syncApi } from '../api/sync';
 import { deviceTimezone, onForeground, onNetworkChange } from '../platform/device';
 import { backoffMs } from '../utils/backoff';
 import { createSignal } from '../utils/signal';
@@ -66,7 +67,7 @@ async function pullPages(started: Run): Promise<void> {
   do {
     started.pullAgain = false;
     const cursors = await Promise.all([...sections].map(async ([name, section]) => [name, await section.cursor()]));
-    const pull = await syncApi.pull(today(), Object.fromEntries(cursors));
+    const pull = await syncApi.pull({ today: today(), ...Object.fromEntries(cursors) });
     setOnline(true);
     await Promise.all([...sections].map(([name, section]) => section.apply(pull[name] as never)));
     started.pullAgain ||= [...sections.keys()].some((name) => pull[name].more);

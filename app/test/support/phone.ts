@@ -70,7 +70,7 @@ export class Phone<Stores = unknown> {
     const lost = () => new AxiosError('Network Error', 'ERR_NETWORK', request);
     if (!life.alive || network === 'down') throw lost();
     this.requests.push({ line, token: request.headers.Authorization?.slice('Bearer '.length) });
-    const answer = getAdapter('http')({ ...request, proxy: false });
+    const answer = getAdapter('http')(Object.assign(request, { proxy: false }));
     if (network === 'up') return answer;
     await Promise.allSettled([answer]);
     throw lost();
