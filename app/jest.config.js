@@ -1,0 +1,34 @@
+const path = require('node:path');
+
+// A zone with clock changes, whatever the machine's own.
+process.env.TZ = 'Europe/Berlin';
+
+const modules = path.join(__dirname, '../node_modules');
+
+function underPreset(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    modulePathIgnorePatterns: ['<rootDir>/dist'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/device.ts'],
+    // The network libraries run their Node builds, so that requests reach a real server.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^axios$': `${modules}/axios/dist/node/axios.cjs`,
+      '^ws$': `${modules}/ws/index.js`,
+      '^@gorhom/bottom-sheet$': `${modules}/@gorhom/bottom-sheet/src/index.ts`,
+      '^uuid$': `${modules}/uuid/dist/cjs/index.js`,
+      '^lucide-react-native/icons/(.*)$': `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
+    },
+    transformIgnorePatterns: [
+      preset.transformIgnorePatterns[0].replace('(.pnpm|', '(.pnpm|@shopify/flash-list|@gorhom|'),
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(underPreset), testTimeout: 120_000, maxWorkers: 2 };

@@ -1,0 +1,78 @@
+// Replaces the native side of each library. Everything in app/src runs as it would on a phone.
+const mockHardware = () => require('./hardware').hardware;
+const mockSubscription = (listeners, listener) => (
+  listeners.add(listener),
+  { remove: () => listeners.delete(listener) }
+);
+
+jest.mock('../../../src/platform/address', () => ({ serverAddress: () => mockHardware().serverUrl }));
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  getAllKeys: async () => [...mockHardware().storage.keys()],
+  multiGet: async (keys) => keys.map((key) => [key, mockHardware().storage.get(key) ?? null]),
+  multiSet: async (entries) => entries.forEach(([key, value]) => mockHardware().storage.set(key, value)),
+  multiRemove: async (keys) => keys.forEach((key) => mockHardware().storage.delete(key)),
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockHardware().keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockHardware().keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockHardware().keychain.delete(key),
+}));
+
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: process.env.TZ, firstWeekday: 2 }] }));
+jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: () => ({ remove() {} }) }));
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react').createElement('ExpoImage', props), {
+    clearDiskCache: async () => true,
+    clearMemoryCache: async () => true,
+  }),
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: (listener) => mockSubscription(mockHardware().networkListeners, listener),
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: {
+    currentState: 'active',
+    addEventListener: (event, listener) =>
+      mockSubscription(event === 'change' ? mockHardware().appStateListeners : new Set(), listener),
+  },
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => mockHardware().tasks.set(name, task) }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {},
+  unregisterTaskAsync: async () => {},
+}));
+
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
+  launchImageLibraryAsync: async () => ({ canceled: false, assets: [mockHardware().libraryPhoto] }),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const image = () => ({
+    ...mockHardware().libraryPhoto,
+    saveAsync: async () => mockHardware().libraryPhoto,
+    release() {},
+  });
+  const context = { resize: () => context, renderAsync: async () => image(), release() {} };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
+});
+
+jest.mock('react-native-modal-datetime-picker', () => 'DateTimePickerModal');
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});
