@@ -89,11 +89,13 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
           label={archived ? 'Restore habit' : 'Archive habit'}
           detail={archived ? undefined : 'Keeps the calendar and freezes the streak'}
           icon={archived ? ArchiveRestore : Archive}
+          trailing={false}
           onPress={() => void setArchived(habit, !archived)}
         />
         <Row
           label="Delete habit"
           icon={Trash}
+          trailing={false}
           danger
           onPress={() => void askToDelete(habit).then((gone) => gone && navigation.goBack())}
         />
