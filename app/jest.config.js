@@ -20,6 +20,7 @@ function underPreset(platform) {
       ...preset.moduleNameMapper,
       '^axios$': `${modules}/axios/dist/node/axios.cjs`,
       '^ws$': `${modules}/ws/index.js`,
+      // Its source, which is what Metro bundles for phones.
       '^@gorhom/bottom-sheet$': `${modules}/@gorhom/bottom-sheet/src/index.ts`,
       '^uuid$': `${modules}/uuid/dist/cjs/index.js`,
       '^lucide-react-native/icons/(.*)$': `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,

@@ -4,8 +4,6 @@ import sharp from 'sharp';
 import { launchApp, signUpElsewhere, startWorld } from './support/app';
 import { hardware } from './support/hardware';
 
-// Its source, which is what Metro bundles for phones.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) } }));
 
 async function openFeed(app) {
