@@ -13,6 +13,9 @@ const device = { regex: '^(react-native|expo)(-|$)', message: 'Reach the device 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'app/ios/', 'app/android/']),
   { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  // A cold start under Jest loads the app's modules afresh, which takes `require`.
+  { files: ['app/test/native/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['app/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { ignores: ['app/**'], extends: [typescript.configs.recommended] },
   {
     files: source.map((glob) => (glob.endsWith('**') ? `${glob}/*.{ts,tsx}` : glob)),

@@ -32,4 +32,5 @@ function underPreset(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(underPreset), testTimeout: 120_000, maxWorkers: 2 };
+// The first test of a run also waits for Babel to compile the whole app.
+module.exports = { projects: ['ios', 'android'].map(underPreset), testTimeout: 400_000, maxWorkers: 2 };

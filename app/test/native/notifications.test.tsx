@@ -3,7 +3,6 @@ import { registeredTasks } from './support/background';
 import { hardware } from './support/hardware';
 import { notificationCentre as centre } from './support/notifications';
 
-jest.mock('expo-background-task', () => require('./support/background'));
 
 beforeEach(() => {
   centre.reset();

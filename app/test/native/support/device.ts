@@ -45,11 +45,7 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
 }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => mockHardware().tasks.set(name, task) }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async () => {},
-  unregisterTaskAsync: async () => {},
-}));
+jest.mock('expo-background-task', () => require('./background'));
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
