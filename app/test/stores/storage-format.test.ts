@@ -1,0 +1,59 @@
+import { expect, test, vi } from 'vitest';
+import format1 from '../fixtures/phone-format-1.json';
+import { Phone } from '../support/phone';
+
+async function loadStores() {
+  vi.doMock('../../src/platform/photo-files', () => ({}));
+  return {
+    ...(await import('../../src/store/checkin-drafts')),
+    ...(await import('../../src/store/checkins')),
+    ...(await import('../../src/store/groups')),
+    ...(await import('../../src/store/habits')),
+    ...(await import('../../src/store/habits-confirmed')),
+    ...(await import('../../src/store/note-drafts')),
+    ...(await import('../../src/store/notebook')),
+    ...(await import('../../src/store/query-client')),
+    ...(await import('../../src/store/reading')),
+    ...(await import('../../src/store/settings')),
+  };
+}
+
+function offlinePhoneHolding(entries: Record<string, string>) {
+  const phone = new Phone({ url: 'http://127.0.0.1:1', now: () => Date.parse('2027-01-07T09:00:00Z') }, loadStores);
+  phone.network = 'down';
+  phone.secrets.set('token', 'a session');
+  for (const [key, value] of Object.entries(entries)) phone.storage.set(key, value);
+  return phone.launch();
+}
+
+test('what a phone stored in format 1 opens whole, sent and unsent alike', async () => {
+  const { stores, spine } = await offlinePhoneHolding(format1);
+  await stores.loadNotebook();
+
+  expect(spine.useAccount.getState()).toMatchObject({ status: 'signedIn', user: { displayName: 'Sam' } });
+  expect(Object.keys(stores.useReading.getState().reads).sort()).toEqual(['2027-01-06', '2027-01-07']);
+  expect(stores.plannedVerse('2027-01-06').reference).toBe('Proverbs 27:17');
+  expect(stores.useNotebook.getState().entries).toMatchObject([
+    { text: 'Call Dad' },
+    { text: 'Ask Dan what he sees in me.', tag: 'prayer' },
+  ]);
+  expect(stores.draftFor({}).writing.text).toBe('Half a thou');
+  expect(stores.useSettings.getState().verseReminderTime).toBe('06:45');
+  const [[habitId, tick]] = stores.habitWrites.waiting();
+  const habits = stores.useConfirmedHabits.getState();
+  expect([...stores.shownDoneDays(habits.doneDays.get(habitId), tick.payload)]).toEqual(['2027-01-06', '2027-01-07']);
+  expect([...stores.checkInWrites.waiting().values()]).toMatchObject([
+    { payload: { date: '2027-01-07', note: 'Cold one.', photo: { name: 'run.jpg' } } },
+  ]);
+  expect(JSON.stringify(stores.queryClient.getQueryData(stores.groupsQuery.queryKey))).toContain('Dawn Runners');
+});
+
+test('storage from a newer release is left untouched, and he is told to update', async () => {
+  const newer = { ...format1, 'device:format': '2' };
+  const phone = await offlinePhoneHolding(newer);
+  expect(phone.spine.useAccount.getState()).toMatchObject({
+    status: 'loading',
+    problem: expect.stringContaining('Update the app'),
+  });
+  expect(Object.fromEntries(phone.storage)).toEqual(newer);
+});
