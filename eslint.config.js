@@ -17,6 +17,7 @@ export default defineConfig(
   { files: ['app/test/native/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['app/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { ignores: ['app/**'], extends: [typescript.configs.recommended] },
+  { files: ['e2e/**'], rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
   {
     files: source.map((glob) => (glob.endsWith('**') ? `${glob}/*.{ts,tsx}` : glob)),
     rules: {

@@ -3,6 +3,9 @@ const path = require('node:path');
 // A zone with clock changes, whatever the machine's own.
 process.env.TZ = 'Europe/Berlin';
 
+// Each launch loads Testing Library afresh inside a test, where it may not add hooks; the harness cleans up itself.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 const modules = path.join(__dirname, '../node_modules');
 
 function underPreset(platform) {

@@ -3,7 +3,6 @@ import { registeredTasks } from './support/background';
 import { hardware } from './support/hardware';
 import { notificationCentre as centre } from './support/notifications';
 
-
 beforeEach(() => {
   centre.reset();
   registeredTasks.clear();

@@ -1,5 +1,5 @@
 import { addDays, weekdayOf } from '@mens-social/core/days';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { monthGrid, monthOf, stepMonth } from '../../src/utils/month-grid';
 

@@ -53,6 +53,8 @@ export async function launchApp() {
   await killApp();
   jest.resetModules();
   const library = require('@testing-library/react-native/pure');
+  // Answers come from a real server in their own time, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   library.configure({ asyncUtilTimeout: 20_000 });
   connectNetwork();
   const { App } = require('../../../App');
