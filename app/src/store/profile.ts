@@ -1,7 +1,7 @@
-import type { AccountDeletion, EmailChange, ProfileEdit } from '@mens-social/core/accounts';
+import type { EmailChange, ProfileEdit } from '@mens-social/core/accounts';
 import { accountsApi } from '../api/accounts';
 import { uploadPhoto } from '../api/media';
-import { setUser, signOut } from './account';
+import { setUser } from './account';
 import { useFeedDrafts } from './checkin-drafts';
 import { useNoteDrafts } from './note-drafts';
 import { unsentCount } from './outbox';
@@ -19,11 +19,6 @@ export async function setProfilePhoto(uri: string): Promise<void> {
 
 export async function changeEmail(change: EmailChange): Promise<void> {
   await setUser(await accountsApi.changeEmail(change));
-}
-
-export async function deleteAccount(deletion: AccountDeletion): Promise<void> {
-  await accountsApi.erase(deletion);
-  await signOut();
 }
 
 /** What exists only on this phone, and would be lost by signing out. */

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useForm } from '../../hooks/useForm';
-import { deleteAccount } from '../../store/profile';
+import { deleteAccount } from '../../store/account-deletion';
 
 export function DeleteAccountScreen(): ReactElement {
   const form = useForm({
