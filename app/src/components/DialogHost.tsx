@@ -9,6 +9,9 @@ import { useQuestions } from './dialog';
 import { Row, RowGroup } from './Rows';
 import { Text } from './Text';
 
+/** A title of more characters than this is set a size smaller, so that the choices stay in view. */
+const LONG_TITLE = 36;
+
 export function DialogHost(): ReactElement | null {
   const question = useQuestions((open) => open[0]);
   const insets = useSafeAreaInsets();
@@ -24,7 +27,7 @@ export function DialogHost(): ReactElement | null {
         {/* The focus starts on the panel, so that a held Enter key confirms nothing. */}
         <Appear tabIndex={-1} style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Text variant="title" role="heading">
+            <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} role="heading">
               {title}
             </Text>
             {message ? <Text color="secondary">{message}</Text> : null}

@@ -36,14 +36,16 @@ export function FieldFrame({ label, raised, focused, error, hint, counter, trail
   return (
     <View>
       <View style={[styles.box, { borderColor: accent ?? colors.edge }]}>
-        <Animated.Text
-          aria-hidden
-          numberOfLines={1}
-          style={[styles.label, { color: accent ?? colors.muted }, floating]}
-        >
-          {label}
-        </Animated.Text>
-        {children}
+        <View style={styles.entry}>
+          <Animated.Text
+            aria-hidden
+            numberOfLines={1}
+            style={[styles.label, { color: accent ?? colors.muted }, floating]}
+          >
+            {label}
+          </Animated.Text>
+          {children}
+        </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {note || counter ? (
@@ -73,10 +75,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.card,
   },
+  entry: { flex: 1, flexDirection: 'row' },
   label: {
     position: 'absolute',
     left: space.md,
-    right: space.md,
+    right: space.xs,
     fontFamily: fonts.regular,
     lineHeight: 22,
     pointerEvents: 'none',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNarrow } from '../hooks/useNarrow';
 import { sizes, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -10,6 +11,9 @@ interface Props {
   title: string;
   action?: ReactNode;
 }
+
+/** A title of more characters than this, usually a name that a member chose, is set a size smaller. */
+const LONG_TITLE = 20;
 
 export function TabHeader({ title, overline, action }: Props & { overline?: string }): ReactElement {
   return (
@@ -27,15 +31,17 @@ export function TabHeader({ title, overline, action }: Props & { overline?: stri
 
 export function BackHeader({ title, subtitle, action }: Props & { subtitle?: string }): ReactElement {
   const navigation = useNavigation();
+  const narrow = useNarrow();
+  const crowded = title.length > LONG_TITLE || (narrow && Boolean(action));
   return (
     <View style={styles.row}>
       <IconButton icon={ChevronLeft} label="Back" color="text" style={styles.back} onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={2}>
+        <Text variant={crowded ? 'heading' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="gold">
+          <Text variant="caption" color="gold" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}

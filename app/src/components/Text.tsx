@@ -11,7 +11,14 @@ interface Props extends TextProps {
 const GOLDEN: TextVariant[] = ['overline', 'flourish'];
 
 /** Type that is already large grows less with the system's text size, so that a word still fits a line. */
-const GROWTH: Partial<Record<TextVariant, number>> = { hero: 1.2, display: 1.3, figure: 1.4, title: 1.5 };
+const GROWTH: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  display: 1.3,
+  figure: 1.4,
+  title: 1.5,
+  heading: 1.6,
+  scripture: 1.6,
+};
 
 export function Text({ variant = 'body', color, align, style, ...rest }: Props): ReactElement {
   const ink = colors[color ?? (GOLDEN.includes(variant) ? 'gold' : 'text')];

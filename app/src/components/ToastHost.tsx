@@ -18,12 +18,14 @@ const TONES = {
 
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
+/** A toast covers the screen, so it grows less than the text beneath it. */
+const GROWTH = 1.4;
 
 /** Toasts appear at the top, where no keyboard covers them, and let touches through to what lies beneath. */
 export function ToastHost(): ReactElement {
   const shown = useToast((state) => state.shown);
   const { top } = useSafeAreaInsets();
-  const { message, action, tone = 'success' } = shown ?? {};
+  const { message, detail, action, tone = 'success' } = shown ?? {};
   const { Glyph, color } = TONES[tone];
 
   useEffect(() => {
@@ -35,11 +37,20 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.place, { top: top + space.sm }]}>
       {shown && (
-        <Appear key={message} style={[styles.toast, !action && styles.passive]}>
-          <Glyph size={sizes.iconSmall} color={color} />
-          <Text variant="smallStrong" style={styles.message}>
-            {message}
-          </Text>
+        <Appear key={message} style={styles.toast}>
+          <View style={styles.notice}>
+            <Glyph size={sizes.iconSmall} color={color} />
+            <View style={styles.words}>
+              <Text variant="smallStrong" numberOfLines={detail ? 2 : undefined} maxFontSizeMultiplier={GROWTH}>
+                {message}
+              </Text>
+              {detail ? (
+                <Text variant="small" color="secondary" numberOfLines={2} maxFontSizeMultiplier={GROWTH}>
+                  {detail}
+                </Text>
+              ) : null}
+            </View>
+          </View>
           {action && (
             <Button
               variant="text"
@@ -69,7 +80,8 @@ const styles = StyleSheet.create({
     borderColor: colors.goldEdgeStrong,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
+    pointerEvents: 'box-none',
   },
-  passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: 12 },
+  notice: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12, pointerEvents: 'none' },
+  words: { flexShrink: 1, paddingVertical: 12 },
 });

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 interface ToastOptions {
   tone?: 'success' | 'error' | 'info';
+  /** Shown under the message, which then serves as a title. Both are cut short. */
+  detail?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -11,7 +13,7 @@ export const useToast = create<{ shown?: ToastOptions & { message: string } }>((
 /** Says something in passing, in place of whatever was being said. */
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(options.detail ? `${message}. ${options.detail}` : message);
 }
 
 export function hideToast(): void {

@@ -16,7 +16,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   return (
     <>
       <LinearGradient colors={gradients.toGround} style={[styles.fade, { height: lift + sizes.tabBar }]} />
-      <View style={[styles.bar, { bottom: lift }]}>
+      <View style={[styles.bar, narrow && styles.wideBar, { bottom: lift }]}>
         <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
         <View style={styles.glass}>
           <View role="tablist" style={styles.tabs}>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
+  wideBar: { left: space.xs, right: space.xs },
   glass: {
     flex: 1,
     padding: space.xs,

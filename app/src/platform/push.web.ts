@@ -41,7 +41,9 @@ function showInSystem(notice: Notice): boolean {
 
 function show(notice: Notice): void {
   const action = { label: 'Open', onPress: () => opened.emit(notice) };
-  if (!showInSystem(notice)) toast(`${notice.title}\n${notice.body}`, { tone: 'info', action });
+  // Today celebrates a milestone itself, and a toast would cover the medal.
+  if (!showInSystem(notice) && notice.kind !== 'milestone')
+    toast(notice.title, { detail: notice.body, tone: 'info', action });
   received.emit(notice);
 }
 

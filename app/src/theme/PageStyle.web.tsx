@@ -4,6 +4,7 @@ import { colors } from './colors';
 const RULES = `
   :root { background: ${colors.ground}; scrollbar-color: ${colors.edge} transparent; }
   * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
+  svg { flex-shrink: 0; }
   ::selection { background: ${colors.highlight}; }
   :focus-visible { outline: 2px solid ${colors.text}; outline-offset: 2px; }
   input:focus-visible, textarea:focus-visible, [tabindex='-1']:focus-visible { outline: none; }

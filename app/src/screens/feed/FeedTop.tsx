@@ -59,7 +59,11 @@ function AwaitingAdmin({ group }: { group: Group }): ReactElement | null {
   if (!awaited) return null;
   return (
     <RowGroup>
-      <Row icon={BellDot} label={awaited} onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })} />
+      <Row
+        icon={BellDot}
+        label={`${awaited} to answer`}
+        onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })}
+      />
     </RowGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { Person } from '@mens-social/core/checkins';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Header';
@@ -41,18 +42,23 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
   const [sending, send] = useAttempt<true>();
   const { displayName, photoKey } = person;
   return (
-    <Row
-      label={displayName}
-      leading={<Avatar name={displayName} photoKey={photoKey} />}
-      trailing={
-        <Button
-          variant="text"
-          label="Unblock"
-          aria-label={`Unblock ${displayName}`}
-          busy={sending}
-          onPress={() => send(true, () => unblock(person))}
-        />
-      }
-    />
+    <View style={styles.row}>
+      <View style={styles.who}>
+        <Row label={displayName} leading={<Avatar name={displayName} photoKey={photoKey} />} />
+      </View>
+      <Button
+        variant="text"
+        label="Unblock"
+        aria-label={`Unblock ${displayName}`}
+        busy={sending}
+        onPress={() => send(true, () => unblock(person))}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button drops below a name that needs the whole width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  who: { flexGrow: 1, maxWidth: '100%', flexBasis: 200 },
+});

@@ -63,7 +63,7 @@ function Place({ standing, isMe, isIn }: { standing: Standing; isMe: boolean; is
       </Text>
       <Avatar name={displayName} photoKey={photoKey} ring={isIn} />
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {displayName}
         </Text>
         <Text variant="caption" color="muted">

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FloatingButton } from '../../components/FloatingButton';
 import { TabHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonList } from '../../components/Skeleton';
@@ -28,7 +27,7 @@ const renderItem = ({ item }: { item: Item }): React.JSX.Element => (
 
 export function HabitsScreen(): ReactNode {
   const navigation = useNavigation();
-  const padding = useContentPadding();
+  const padding = useContentPadding({ floating: true });
   const online = useConnection((connection) => connection.online);
   const { loaded, due, resting, archived, doneCount } = useHabitSections();
   const add = (): void => navigation.navigate('HabitForm');
@@ -37,8 +36,7 @@ export function HabitsScreen(): ReactNode {
     <EmptyState
       icon={CalendarCheck}
       title="Start with one small habit"
-      message="Pick the days, tick them off, and watch the streak grow. Only you see these."
-      action={{ label: 'Add your first habit', onPress: add }}
+      message="Tap Add, pick the days, tick them off, and watch the streak grow. Only you see these."
     />
   ) : online ? (
     <SkeletonList />
@@ -53,11 +51,11 @@ export function HabitsScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
+      floating={<FloatingButton label="Add" aria-label="Add habit" onPress={add} />}
       header={
         <TabHeader
           title="Habits"
           overline={due.length > 0 ? `${doneCount} of ${due.length} done today` : 'One day at a time'}
-          action={<IconButton icon={Plus} label="Add habit" onPress={add} filled />}
         />
       }
     >

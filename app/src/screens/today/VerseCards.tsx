@@ -13,6 +13,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
+import { useNarrow } from '../../hooks/useNarrow';
 import type { ShownVerse } from '../../hooks/useReading';
 import { shareText } from '../../platform/share';
 import { colors, space } from '../../theme';
@@ -40,15 +41,16 @@ interface Props {
 /** A day's verse, its reflection, and the way to write about it. */
 export function VerseCards({ shown: { verse, error, retry }, overline, fresh = false }: Props): ReactElement {
   const navigation = useNavigation();
+  const narrow = useNarrow();
   if (!verse) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton height={220} />;
   const { date, reference, text, reflection } = verse;
   return (
     <>
       <Arrive play={fresh}>
-        <Card feature style={styles.verse}>
+        <Card feature style={[styles.verse, narrow && styles.snug]}>
           <Text variant="overline">{overline}</Text>
           <View style={styles.quotation}>
-            <Text variant="scripture" selectable style={text.length > LONG_PASSAGE && styles.long}>
+            <Text variant="scripture" selectable style={(narrow || text.length > LONG_PASSAGE) && styles.smaller}>
               {text}
             </Text>
           </View>
@@ -67,7 +69,7 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
       </Arrive>
       {reflection !== '' && (
         <Arrive play={fresh} order={1}>
-          <Card style={styles.reflection}>
+          <Card style={[styles.reflection, narrow && styles.snug]}>
             <Text variant="overline">Reflection</Text>
             <Text variant="body" color="secondary" selectable>
               {reflection}
@@ -89,8 +91,9 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
 const styles = StyleSheet.create({
   verse: { gap: space.sm, paddingBottom: space.sm },
   quotation: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
-  long: { fontSize: 19, lineHeight: 28 },
+  smaller: { fontSize: 19, lineHeight: 28 },
   foot: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   citation: { flex: 1 },
   reflection: { gap: space.sm, padding: space.lg },
+  snug: { paddingHorizontal: space.md },
 });
