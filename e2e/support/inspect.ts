@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { Phone } from './phone';
+
+export const SMALL_PHONE = { width: 320, height: 640 };
+const USUAL_PHONE = { width: 390, height: 844 };
+const LARGE_PHONE = { width: 430, height: 932 };
+
+/** Words in sight that run past the screen's edge, other than in a strip that scrolls sideways. */
+function spilledText() {
+  const inStrip = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+  const spilled = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const holder = texts.currentNode.parentElement;
+    const inSight = holder.checkVisibility({ opacityProperty: true, visibilityProperty: true });
+    if (!inSight || holder.closest('[aria-hidden=true]') || inStrip(holder)) continue;
+    const { left, right } = holder.getBoundingClientRect();
+    if (left < -1 || right > innerWidth + 1) spilled.push(holder.textContent);
+  }
+  return document.documentElement.scrollWidth > innerWidth ? ['the page itself', ...spilled] : spilled;
+}
+
+/** Imitates a phone's text size, which a browser lacks: React's tree holds the app's `fontScale` and each text's limit. */
+function scaleText(scale: number) {
+  const ancestry = (element) => {
+    const fibers = [];
+    const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
+    for (let fiber = element[key]; fiber; fiber = fiber.return) fibers.push(fiber);
+    return fibers;
+  };
+  const limitOf = (element) =>
+    ancestry(element)
+      .map(({ memoizedProps: props }) => (props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier))
+      .find(Boolean) ?? Infinity;
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
+  for (const fiber of new Set(texts.flatMap(ancestry))) {
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (hook.memoizedState?.fontScale) hook.queue?.dispatch((size) => ({ ...size, fontScale: scale }));
+    }
+  }
+  for (const text of texts) {
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    text.dataset.usual ??= `${fontSize} ${lineHeight}`;
+  }
+  for (const text of texts) {
+    const [size, line] = text.dataset.usual.split(' ').map((px) => parseFloat(px) * Math.min(scale, limitOf(text)));
+    Object.assign(text.style, { fontSize: `${size}px`, lineHeight: `${line}px` });
+    if (scale === 1) delete text.dataset.usual;
+  }
+}
+
+async function savePictures(page: Page, stem: string) {
+  const save = async (suffix: string | number) => {
+    await page.waitForTimeout(250);
+    await page.screenshot({ path: `${stem}.${suffix}.png` });
+  };
+  for (const size of [SMALL_PHONE, LARGE_PHONE, USUAL_PHONE]) {
+    await page.setViewportSize(size);
+    await save(size.width);
+  }
+  await page.evaluate(scaleText, 2);
+  await save('large-text');
+  await page.evaluate(scaleText, 1);
+  await page.setViewportSize(SMALL_PHONE);
+}
+
+/** Checks the screen once `landmark` shows. With SCREENSHOTS=DIR it also saves it in three widths and in large text. */
+export async function inspect(phone: Phone, name: string, landmark: string | RegExp) {
+  const { page } = phone;
+  await expect(phone.text(landmark).last()).toBeVisible();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(serious, `axe on ${name}`).toEqual([]);
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(spilledText), { message: `overflow on ${name}`, timeout: 3000 })
+    .toEqual([]);
+  if (process.env.SCREENSHOTS) await savePictures(page, join(process.env.SCREENSHOTS, name));
+}
