@@ -1,5 +1,5 @@
 import { answer } from './support/dialogs';
-import { ok, test as base, type Member, type Phone } from './support/fixtures';
+import { expect, ok, test as base, type Member, type Phone } from './support/fixtures';
 import { addPhoto, openFeed, openSheet, submit } from './support/group-feed';
 import { inspect, SMALL_PHONE } from './support/inspect';
 import { livedIn, LONG_HABIT } from './support/lived-in';
@@ -32,6 +32,9 @@ test('the way in, and a new account’s empty screens, are accessible and fit', 
   await inspect(phone, 'sign-up-errors', /at least 8/i);
   await phone.signUp({ displayName: 'Sam Carter', email: 'sam@example.com', password: 'iron sharpens iron' });
   await inspect(phone, 'today-first', 'serve the coffee');
+  await phone.serveCoffee();
+  await inspect(phone, 'today-served', 'Reflection');
+  await expect(phone.button('Write in notebook')).toBeInViewport({ ratio: 1 });
   await phone.openTab('Notebook');
   await inspect(phone, 'notebook-empty', 'Write what God told you today');
   await phone.openTab('Habits');

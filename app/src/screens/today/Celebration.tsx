@@ -10,7 +10,7 @@ import { Arrive } from './Arrive';
 import { Medal } from './Medal';
 import { distanceToGo } from './wording';
 
-const BURST = 176;
+const BURST = 144;
 const BURST_MS = 1400;
 
 const around = (index: number, reach: number): { x: number; y: number } => ({
@@ -49,7 +49,7 @@ export function Celebration({ days }: { days: number }): ReactElement {
             </Svg>
           </Animated.View>
           <Animated.View style={medal}>
-            <Medal days={days} size={112} earned />
+            <Medal days={days} size={92} earned />
           </Animated.View>
         </View>
         <Text variant="title" align="center" role="heading">

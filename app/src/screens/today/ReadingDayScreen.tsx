@@ -8,13 +8,16 @@ import type { ScreenProps } from '../../navigation/types';
 import { NoteCard } from '../notebook/NoteCard';
 import { VerseCards } from './VerseCards';
 import { fullDate, weekdayName } from './wording';
+import { WriteButton } from './WriteButton';
 
 export function ReadingDayScreen({ navigation, route }: ScreenProps<'ReadingDay'>): ReactElement {
   const { date } = route.params;
   const notes = useNotesOnVerse(date);
+  const shown = useVerseOn(date);
   return (
     <Screen header={<BackHeader title={fullDate(date)} />}>
-      <VerseCards shown={useVerseOn(date)} overline={`${weekdayName(date)}’s verse`} />
+      <VerseCards shown={shown} overline={`${weekdayName(date)}’s verse`} />
+      {shown.verse && <WriteButton verse={shown.verse} />}
       {notes.length > 0 && <SectionHeading title="What you wrote" />}
       {notes.map((entry) => (
         <NoteCard

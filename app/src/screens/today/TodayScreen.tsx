@@ -21,6 +21,7 @@ import { useServing } from './useServing';
 import { VerseCards } from './VerseCards';
 import { WeekStrip } from './WeekStrip';
 import { bestSoFar, dayHeading, encouragement } from './wording';
+import { DockedWriteButton } from './WriteButton';
 
 function NothingToPour({ known }: { known: boolean }): ReactElement {
   const online = useConnection((connection) => connection.online);
@@ -41,8 +42,10 @@ function DayPage({ today }: { today: Day }): ReactElement {
   const [streakBefore, setStreakBefore] = useState(streak);
   if (!read && streakBefore !== streak) setStreakBefore(streak);
 
+  const revealed = read && stage !== 'settling';
+
   return (
-    <Screen>
+    <Screen floating={revealed && shown.verse && <DockedWriteButton verse={shown.verse} fresh={stage === 'fresh'} />}>
       <View style={styles.top}>
         <Text variant="overline" color="secondary" style={styles.date}>
           {dayHeading(today)}
@@ -50,7 +53,7 @@ function DayPage({ today }: { today: Day }): ReactElement {
         <StreakFlame count={streak.current} lit={read} onPress={openHistory} />
       </View>
       <RefusedReads />
-      {read && stage !== 'settling' ? (
+      {revealed ? (
         <>
           {milestone ? <Celebration days={milestone} /> : <StreakHeadline streak={streak} fresh={stage === 'fresh'} />}
           <VerseCards shown={shown} overline="Today’s verse" fresh={stage === 'fresh'} />

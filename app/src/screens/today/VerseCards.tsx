@@ -1,12 +1,10 @@
 import type { DailyVerse } from '@mens-social/core/reading';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/errors';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
@@ -21,7 +19,7 @@ import { Arrive } from './Arrive';
 import { citation, verseToShare } from './wording';
 
 /** A passage longer than this many characters is set a size smaller. */
-const LONG_PASSAGE = 160;
+const LONG_PASSAGE = 90;
 
 async function share(verse: DailyVerse): Promise<void> {
   try {
@@ -38,12 +36,12 @@ interface Props {
   fresh?: boolean;
 }
 
-/** A day's verse, its reflection, and the way to write about it. */
+/** A day's verse and its reflection. */
 export function VerseCards({ shown: { verse, error, retry }, overline, fresh = false }: Props): ReactElement {
   const navigation = useNavigation();
   const narrow = useNarrow();
   if (!verse) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton height={220} />;
-  const { date, reference, text, reflection } = verse;
+  const { reference, text, reflection } = verse;
   return (
     <>
       <Arrive play={fresh}>
@@ -71,29 +69,23 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
         <Arrive play={fresh} order={1}>
           <Card style={[styles.reflection, narrow && styles.snug]}>
             <Text variant="overline">Reflection</Text>
-            <Text variant="body" color="secondary" selectable>
+            <Text variant="body" color="secondary" selectable style={styles.prose}>
               {reflection}
             </Text>
           </Card>
         </Arrive>
       )}
-      <Arrive play={fresh} order={2}>
-        <Button
-          label="Write in notebook"
-          icon={PenLine}
-          onPress={() => navigation.navigate('NoteEditor', { verseDate: date, verseReference: reference })}
-        />
-      </Arrive>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  verse: { gap: space.sm, paddingBottom: space.sm },
+  verse: { gap: space.sm, padding: space.gutter, paddingBottom: space.xs },
   quotation: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
   smaller: { fontSize: 19, lineHeight: 28 },
-  foot: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
+  foot: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginRight: -12 },
   citation: { flex: 1 },
-  reflection: { gap: space.sm, padding: space.lg },
+  reflection: { gap: space.sm, padding: space.gutter },
+  prose: { lineHeight: 24 },
   snug: { paddingHorizontal: space.md },
 });
