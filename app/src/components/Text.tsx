@@ -18,6 +18,7 @@ const GROWTH: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   heading: 1.6,
   scripture: 1.6,
+  button: 1.5,
 };
 
 export function Text({ variant = 'body', color, align, style, ...rest }: Props): ReactElement {

@@ -87,7 +87,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
                 {group.name}
               </Text>
               {group.rank !== null && isRanked && (
-                <Text variant="heading" color="gold">
+                <Text variant="heading" color="gold" style={styles.rank}>
                   {ordinal(group.rank)}
                 </Text>
               )}
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12 },
   words: { flex: 1 },
   top: { flexDirection: 'row', gap: space.sm },
+  rank: { flexShrink: 0 },
   status: { flexDirection: 'row', gap: 6, paddingTop: space.xs },
   glyph: { marginTop: 3 },
 });
