@@ -10,7 +10,10 @@ export interface LogSink {
   write(line: string): void;
 }
 
-export function logOptions(level: string, stream?: LogSink): FastifyLoggerOptions {
+/** Drops a line that it cannot write. The logger's own output hangs the server when its disk is full. */
+const standardOutput = (): LogSink => process.stdout.on('error', () => {});
+
+export function logOptions(level: string, stream = standardOutput()): FastifyLoggerOptions {
   return {
     level,
     stream,

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { restore } from '../src/backup/restore';
 import { commandLog } from '../src/log';
+import { pullNotes } from '../src/notes/pull';
 import { readSettings } from '../src/settings';
 import { runCommand } from './support/command';
 import { useEveryFeature } from './support/full-account';
@@ -31,7 +32,7 @@ test('a backup taken while photos come and go restores whole, and phones that we
   const [live, backup, restored] = [await emptyFolder(), await emptyFolder(), await emptyFolder()];
   const before = await serverOn(live.env);
   const [man, friend] = [await before.signUp(), await before.signUp()];
-  const { group, checkIn, today } = await useEveryFeature(man, friend, 'Kept');
+  const { group, checkIn } = await useEveryFeature(man, friend, 'Kept');
 
   let result;
   void runCommand(live.env, 'backup', backup.dataDir).then((finished) => (result = finished));
@@ -43,15 +44,16 @@ test('a backup taken while photos come and go restores whole, and phones that we
   }
   expect(result).toMatchObject({ code: 0, stdout: expect.stringContaining('Backed up 2 accounts') });
   await ok(man.post('/notes', { text: 'Written after the backup' }));
-  const { cursor } = (await ok(man.get(`/sync?today=${today}`))).notes;
+  const { cursor } = await pullNotes(before.ctx, man, {});
 
   expect(await runCommand(restored.env, 'restore', backup.dataDir)).toMatchObject({ code: 0 });
-  const again = (await serverOn(restored.env)).as(man.token);
+  const after = await serverOn(restored.env);
+  const again = after.as(man.token);
   expect((await ok(again.get('/notes'))).items).toMatchObject([{ text: 'Kept note' }]);
   expect(await ok(again.get(`/media/${checkIn.photoKey}`))).toEqual(await ok(man.get(`/media/${checkIn.photoKey}`)));
   for (const { photoKey } of await group.feed(again)) await ok(again.get(`/media/${photoKey}?size=feed`));
   await ok(again.post('/notes', { text: 'Written after the restore' }));
-  expect((await ok(again.get(`/sync?today=${today}&notes=${cursor}`))).notes.notes).toHaveLength(1);
+  expect((await pullNotes(after.ctx, man, { cursor })).notes).toHaveLength(1);
 
   const refusals = await Promise.all([
     runCommand(live.env, 'restore', backup.dataDir),

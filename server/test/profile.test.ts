@@ -2,6 +2,7 @@ import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
 import { toInstant } from '@mens-social/core/wire';
 import { afterAll, expect, test } from 'vitest';
+import { pullAccount } from '../src/accounts/pull';
 import { nextEvent, ok, startServer } from './support/server';
 
 const server = await startServer();
@@ -73,6 +74,6 @@ test('his other phones are told to pull a change', async () => {
   const hint = nextEvent(await man.connect(), 'sync');
   await ok(man.patch('/me/settings', { milestoneOn: false }));
   await hint;
-  const { account } = await ok(man.get(`/sync?today=${toInstant(server.clock.now()).slice(0, 10)}`));
+  const account = await pullAccount(server.ctx, man);
   expect(account).toMatchObject({ user: man.user, settings: { milestoneOn: false }, notifications: [] });
 });

@@ -77,6 +77,14 @@ test('a shutdown finishes the request in flight, and lets sockets reconnect', as
   expect(await finished).toMatchObject({ code: 0, stderr: '' });
 });
 
+test('a log that cannot be written does not stop the server', async () => {
+  const server = await spawnServer((await storageForTest()).env);
+  onTestFinished(() => void server.stop('SIGKILL'));
+  server.child.stdout.destroy();
+  for (let logged = 0; logged < 3; logged += 1) expect((await clientFor(server.url).get('/me')).status).toBe(401);
+  expect((await server.stop()).code).toBe(0);
+});
+
 test('the stand-in accepts any sign-in, opens no real storage, and leaves nothing behind', async () => {
   const { dataDir } = await storageForTest();
   const real = {

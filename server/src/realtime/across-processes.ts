@@ -24,15 +24,38 @@ export async function linkProcesses(ctx: Context, databaseUrl: string): Promise<
     return client;
   }
 
-  async function query(text: string, values?: unknown[], retries = PUBLISH_RETRIES): Promise<pg.QueryResult> {
+  async function persevere(text: string, values?: unknown[], retries = PUBLISH_RETRIES): Promise<pg.QueryResult> {
     try {
       return await pool.query(text, values);
     } catch (error) {
       if (retries === 0 || pool.ending) throw error;
       await setTimeout(500);
-      return query(text, values, retries - 1);
+      return persevere(text, values, retries - 1);
     }
   }
+
+  const waiting = new Set<unknown>();
+  let nextBatch: Promise<unknown> | undefined;
+  let lastBatch: Promise<unknown> = Promise.resolve();
+
+  /** Events that gather while one statement is in flight go together in the next, which also keeps them in order. */
+  function publish(payload: unknown): Promise<unknown> {
+    // PostgreSQL would keep the first of two equal events, and the last is the one that must count.
+    waiting.delete(payload);
+    waiting.add(payload);
+    if (nextBatch) return nextBatch;
+    nextBatch = lastBatch.then(() => {
+      const payloads = [...waiting];
+      waiting.clear();
+      nextBatch = undefined;
+      return persevere('select pg_notify($1, payload) from unnest($2::text[]) as payload', [`${CHANNEL}#/`, payloads]);
+    });
+    lastBatch = nextBatch.catch(() => {});
+    return nextBatch;
+  }
+
+  const query = (text: string, values?: unknown[]): Promise<unknown> =>
+    text.includes('pg_notify') ? publish(values?.[1]) : persevere(text, values);
 
   io.adapter(
     createAdapter({ connect, query } as pg.Pool, {
