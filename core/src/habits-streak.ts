@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from './days';
+import { addDays, daysBetween, weekdayOf, type Day } from './days';
 import type { Change, HabitRecord } from './habits';
 
 export type HabitHistory = Pick<HabitRecord, 'weekdays' | 'archived'>;
@@ -24,6 +24,8 @@ export function isDueOn(habit: HabitHistory, day: Day): boolean {
 
 /** Whether a day that would break the streak if left undone lies strictly between the two. */
 function hasDueDayBetween(habit: HabitHistory, after: Day, before: Day): boolean {
+  // Most ticks follow one another, and counting days is far cheaper than writing the next one out.
+  if (daysBetween(after, before) <= 1) return false;
   let day = addDays(after, 1);
   while (day < before) {
     if (isArchivedOn(habit, day)) day = habit.archived.find((change) => change.from > day)?.from ?? before;
