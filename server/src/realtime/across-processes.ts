@@ -60,6 +60,8 @@ export async function linkProcesses(ctx: Context, databaseUrl: string): Promise<
   io.adapter(
     createAdapter({ connect, query } as pg.Pool, {
       channelPrefix: CHANNEL,
+      // NOTIFY takes less than 8,000 bytes, and the adapter's own limit lets exactly that many through.
+      payloadThreshold: 7999,
       tableName: '"largeEvents"',
       errorHandler: (err) => pool.ending || ctx.log.warn({ err }, 'An event did not pass between processes'),
     }),
