@@ -106,7 +106,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   top: { flexDirection: 'row', gap: space.sm },
   rank: { flexShrink: 0 },
   status: { flexDirection: 'row', gap: 6, paddingTop: space.xs },
