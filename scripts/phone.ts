@@ -19,7 +19,8 @@ await once(server.stdout, 'data');
 try {
   await run(`expo start ${process.argv.slice(2).join(' ')}`, {
     cwd: join(root, 'app'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: port },
+    // Expo Go on an iPhone wants a signed-in CLI, which takes EXPO_OFFLINE=0.
+    env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: port },
   });
 } finally {
   server.kill();
