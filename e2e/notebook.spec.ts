@@ -112,6 +112,23 @@ test('deleting an open row of a long list leaves no other row open', async ({ se
   await expect(phone.button('Delete')).toHaveCount(0);
 });
 
+test('a long list mounts only a screenful, and keeps its place, while the editor covers it', async ({
+  server,
+  sam,
+  openNotebook,
+}) => {
+  await seedNotes(
+    sam,
+    Array.from({ length: 300 }, (_, age) => ({ text: `Entry ${age}.`, at: server.clock.now() - age * 1000 })),
+  );
+  const phone = await openNotebook();
+  await entry(phone, 'Entry 8.').tap();
+  await expect(entries(phone)).toHaveCount(0);
+  await save(phone, 'Entry 8. Changed');
+  await expect(entry(phone, 'Entry 8. Changed')).toBeInViewport();
+  expect(await entries(phone).count()).toBeLessThan(50);
+});
+
 test('he pins, merges tags, looks back and exports, all offline', async ({ sam, openNotebook }) => {
   await seedNotes(sam, [
     { text: 'Be *patient*', tag: 'kids', at: '2027-01-05T08:00Z' },
