@@ -1,5 +1,9 @@
-import { createStackNavigator, type StackCardStyleInterpolator } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
+import {
+  createStackNavigator,
+  type StackCardStyleInterpolator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { authScreens } from '../screens/auth/routes';
@@ -11,6 +15,7 @@ import { notebookScreens } from '../screens/notebook/routes';
 import { profileScreens } from '../screens/profile/routes';
 import { todayScreens } from '../screens/today/routes';
 import { useAccount } from '../store/account';
+import { Scene } from './Scene';
 import { Tabs } from './Tabs';
 import type { RootRoutes } from './types';
 
@@ -33,26 +38,39 @@ function subjectOf({ params }: { params?: object }): string | undefined {
 }
 
 /** Screens are transparent, so the one beneath must fade away as the new one slides in. */
-const slideOver: StackCardStyleInterpolator = ({ current, next, layouts: { screen } }) => {
-  const position = next ? Animated.add(current.progress, next.progress) : current.progress;
-  return {
-    cardStyle: {
-      opacity: position.interpolate({ inputRange: [0, 0.6, 1, 1.6, 2], outputRange: [0, 1, 1, 0, 0] }),
-      transform: [
-        {
-          translateX: position.interpolate({
-            inputRange: [0, 1, 2],
-            outputRange: [screen.width, 0, -screen.width / 3],
-          }),
-        },
-      ],
-    },
+const slideOver =
+  (reach: number): StackCardStyleInterpolator =>
+  ({ current, next, layouts: { screen } }) => {
+    const position = next ? Animated.add(current.progress, next.progress) : current.progress;
+    return {
+      cardStyle: {
+        opacity: position.interpolate({ inputRange: [0, 0.6, 1, 1.6, 2], outputRange: [0, 1, 1, 0, 0] }),
+        transform: [
+          {
+            translateX: position.interpolate({
+              inputRange: [0, 1, 2],
+              outputRange: [screen.width * reach, 0, (-screen.width * reach) / 3],
+            }),
+          },
+        ],
+      },
+    };
   };
-};
+
+/**
+ * A covered screen must keep its layout, since a FlashList whose rows measure nothing mounts every one of them.
+ * The stack takes it away from a detached screen in a browser, and from an unanimated one on a phone, where reduced
+ * motion therefore gets a fade.
+ */
+function transition(still: boolean): StackNavigationOptions {
+  if (Platform.OS === 'web') return { animation: 'none', detachPreviousScreen: false };
+  return { animation: 'slide_from_right', cardStyleInterpolator: slideOver(still ? 0 : 1) };
+}
 
 export function RootStack(): ReactElement {
   const signedIn = useAccount((account) => account.status === 'signedIn');
-  const still = useReducedMotion() || Platform.OS === 'web';
+  const still = useReducedMotion();
+  const moves = useMemo(() => transition(still), [still]);
   useGroupLinks();
 
   return (
@@ -61,8 +79,9 @@ export function RootStack(): ReactElement {
         headerShown: false,
         headerMode: 'float',
         cardOverlayEnabled: false,
-        ...(still ? { animation: 'none' } : { animation: 'slide_from_right', cardStyleInterpolator: slideOver }),
+        ...moves,
       }}
+      screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
     >
       {Object.entries(signedIn ? memberScreens : authScreens).map(([name, component]) => (
         <Stack.Screen

@@ -1,18 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Coffee from 'lucide-react-native/icons/coffee';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
 import { GroupsTab } from '../screens/groups/routes';
 import { HabitsTab } from '../screens/habits/routes';
 import { NotebookTab } from '../screens/notebook/routes';
 import { useNotifications } from '../screens/notifications/useNotifications';
 import { ProfileTab } from '../screens/profile/routes';
 import { TodayTab } from '../screens/today/routes';
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
 
@@ -26,14 +25,6 @@ const TABS = [
   { name: 'Profile', component: ProfileTab, Glyph: UserRound },
 ] as const;
 
-/** Phones detach the other tabs. A browser stacks them, and they would show through and take the focus. */
-const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
-
-function TabScene({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
-  const current = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  return <View style={[{ flex: 1 }, !current && HIDDEN]}>{children}</View>;
-}
-
 /** The foot of a member's stack, so it is mounted for exactly as long as he is signed in. */
 export function Tabs(): ReactElement {
   useNotifications();
@@ -41,7 +32,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
     >
       {TABS.map(({ name, component, Glyph }) => (
         <Tab.Screen
