@@ -53,5 +53,5 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs, marginTop: space.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
