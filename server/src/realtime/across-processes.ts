@@ -19,8 +19,8 @@ export async function linkProcesses(ctx: Context, databaseUrl: string): Promise<
   async function connect(): Promise<pg.PoolClient> {
     const client = await pool.connect();
     client.once('end', () => client.release(true));
-    await client.query(`LISTEN "${CHANNEL}#/"`);
-    link.emit('listening');
+    // The adapter's only query here is its LISTEN. Until it has seen that finish, closing it would leave the client open.
+    client.once('drain', () => setImmediate(() => link.emit('listening')));
     return client;
   }
 
