@@ -1,11 +1,8 @@
 import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { key, owner, required } from '../columns';
 
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const key: Column = (column) => column.primaryKey().notNull();
-const required: Column = (column) => column.notNull();
-const user: Column = (column) => column.references('users.id').onDelete('cascade');
-const owner: Column = (column) => user(column).notNull();
+const user = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
+  column.references('users.id').onDelete('cascade');
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

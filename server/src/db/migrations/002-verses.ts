@@ -1,8 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
-const owner = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.references('users.id').onDelete('cascade').notNull();
+import type { Kysely } from 'kysely';
+import { owner, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

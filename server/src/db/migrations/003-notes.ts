@@ -1,9 +1,5 @@
-import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const required: Column = (column) => column.notNull();
-const owner: Column = (column) => column.notNull().references('users.id').onDelete('cascade');
+import { type Kysely, sql } from 'kysely';
+import { owner, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

@@ -1,10 +1,6 @@
 import { sql } from 'kysely';
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const key: Column = (column) => column.primaryKey().notNull();
-const required: Column = (column) => column.notNull();
+import type { Kysely } from 'kysely';
+import { key, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

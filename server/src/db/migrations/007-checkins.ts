@@ -1,13 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const key: Column = (column) => column.primaryKey().notNull();
-const required: Column = (column) => column.notNull();
-const childOf =
-  (table: string): Column =>
-  (column) =>
-    column.notNull().references(`${table}.id`).onDelete('cascade');
+import type { Kysely } from 'kysely';
+import { childOf, key, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

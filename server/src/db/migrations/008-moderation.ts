@@ -1,24 +1,19 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const key: Column = (column) => column.primaryKey().notNull();
-const required: Column = (column) => column.notNull();
-const user: Column = (column) => column.notNull().references('users.id').onDelete('cascade');
+import type { Kysely } from 'kysely';
+import { key, owner, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [
     schema
       .createTable('blocks')
-      .addColumn('userId', 'text', user)
-      .addColumn('blockedId', 'text', user)
+      .addColumn('userId', 'text', owner)
+      .addColumn('blockedId', 'text', owner)
       .addColumn('createdAt', 'bigint', required)
       .addPrimaryKeyConstraint('blocksKey', ['userId', 'blockedId']),
     schema.createIndex('blocksByBlocked').on('blocks').columns(['blockedId', 'userId']),
     schema
       .createTable('reports')
       .addColumn('id', 'text', key)
-      .addColumn('reporterId', 'text', user)
+      .addColumn('reporterId', 'text', owner)
       .addColumn('subjectId', 'text', (column) => column.references('users.id').onDelete('cascade'))
       .addColumn('targetType', 'text', required)
       .addColumn('targetId', 'text', required)
