@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, s
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { EXPO_ENV, root, run } from './commands';
+import { root, run } from './commands';
 
 export function filesUnder(path: string): string[] {
   if (!existsSync(path)) return [];
@@ -52,7 +52,7 @@ export async function exportApp(platform: 'web' | 'ios' | 'android'): Promise<st
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
   await run(`expo export --platform ${platform} --output-dir dist/${platform} ${bytecode}`, {
     cwd: join(root, 'app'),
-    env: EXPO_ENV,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     quiet: true,
   });
   return join(root, 'app/dist', platform);

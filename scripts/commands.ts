@@ -8,8 +8,6 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 
 const searchPath = [join(root, 'node_modules/.bin'), ...(process.env.PATH ?? '').split(delimiter)];
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-
 interface RunOptions {
   cwd?: string;
   env?: Record<string, string>;

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { buildServer } from './builds';
-import { EXPO_ENV, root, run } from './commands';
+import { root, run } from './commands';
 
 const port = process.env.PORT ?? '3000';
 
@@ -19,8 +19,7 @@ await once(server.stdout, 'data');
 try {
   await run(`expo start ${process.argv.slice(2).join(' ')}`, {
     cwd: join(root, 'app'),
-    // Expo Go on an iPhone wants a signed-in CLI, which takes EXPO_OFFLINE=0.
-    env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: port },
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: port },
   });
 } finally {
   server.kill();
