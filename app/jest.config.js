@@ -23,8 +23,9 @@ function underPreset(platform) {
       ...preset.moduleNameMapper,
       '^axios$': `${modules}/axios/dist/node/axios.cjs`,
       '^ws$': `${modules}/ws/index.js`,
-      // Its source, which is what Metro bundles for phones.
+      // Their source, which is what Metro bundles for phones.
       '^@gorhom/bottom-sheet$': `${modules}/@gorhom/bottom-sheet/src/index.ts`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${modules}/react-native-gesture-handler/src/components/ReanimatedSwipeable`,
       '^uuid$': `${modules}/uuid/dist/cjs/index.js`,
       '^lucide-react-native/icons/(.*)$': `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
     },
@@ -36,4 +37,10 @@ function underPreset(platform) {
 }
 
 // The first test of a run also waits for Babel to compile the whole app.
-module.exports = { projects: ['ios', 'android'].map(underPreset), testTimeout: 400_000, maxWorkers: 2 };
+// Libraries of a killed launch leave timers behind, which would keep Jest from ending.
+module.exports = {
+  forceExit: true,
+  projects: ['ios', 'android'].map(underPreset),
+  testTimeout: 400_000,
+  maxWorkers: 2,
+};

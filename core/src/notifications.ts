@@ -22,4 +22,3 @@ export type InboxItem = z.infer<typeof notificationSchema>;
 export const acknowledgementSchema = z.object({
   ids: z.array(idSchema).max(INBOX_PAGE, `Acknowledge at most ${INBOX_PAGE} notifications at a time.`),
 });
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

@@ -16,7 +16,6 @@ export type Standing = z.infer<typeof standingSchema>;
 
 /** `provisional` from the challenge's end until no member can still send a queued check-in; then `final`. */
 export const rankingStateSchema = z.enum(['live', 'provisional', 'final']);
-export type RankingState = z.infer<typeof rankingStateSchema>;
 
 /** Answer of `GET /groups/:id/ranking`: every member, in one page. */
 export const rankingSchema = z.object({
