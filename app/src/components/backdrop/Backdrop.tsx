@@ -11,14 +11,18 @@ export function Backdrop({ dimmed }: { dimmed: boolean }): ReactElement {
   const sky = skyAt(useHour());
   const fading = useAnimatedStyle(() => ({ opacity: withTiming(dimmed ? 1 : 0, { duration: durations.normal }) }));
   return (
-    <View aria-hidden style={styles.scene}>
-      <Scene sky={sky} />
-      <Animated.View style={[styles.veil, fading]} />
+    <View aria-hidden style={styles.frame}>
+      <View style={styles.scene}>
+        <Scene sky={sky} />
+        <Animated.View style={[styles.veil, fading]} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { position: 'absolute', top: 0, width: '100%', aspectRatio: SCENE_RATIO, pointerEvents: 'none' },
+  // Above a keyboard the scene is taller than the window, and a browser would scroll the whole app to its overflow.
+  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  scene: { width: '100%', aspectRatio: SCENE_RATIO },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: colors.veil },
 });
