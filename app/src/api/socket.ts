@@ -7,6 +7,8 @@ const events = createSignal<[name: string, payload: unknown]>();
 /** How many open screens want each group's room. */
 const rooms = new Map<string, number>();
 
+/** The socket connected for the first time. Nothing before this was heard. */
+export const socketOpened = createSignal();
 /** The socket dropped. */
 export const socketLost = createSignal();
 /** The socket is back in its rooms after a gap in which events were missed. */
@@ -22,7 +24,9 @@ export function openSocket(token: string): void {
     missedEvents = true;
     socketLost.emit();
   });
+  opened.once('connect', socketOpened.emit);
   opened.on('connect', () => {
+    missedEvents ||= rooms.size > 0;
     const joins = [...rooms.keys()].map((groupId) => opened.emitWithAck('group:join', groupId));
     void Promise.allSettled(joins).then(() => missedEvents && opened.connected && socketRegained.emit());
   });

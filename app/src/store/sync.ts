@@ -10,6 +10,7 @@ import {
   reviveSocket,
   socketGaveUp,
   socketLost,
+  socketOpened,
   socketRegained,
 } from '../api/socket';
 import { syncApi } from '../api/sync';
@@ -23,6 +24,8 @@ import { withinSession } from './session';
 
 /** Socket hints can be lost, and a server that refused writes for a while says nothing when it recovers. */
 const HEARTBEAT_MS = 5 * MINUTE_MS;
+/** The first pull follows the socket, so that no change falls between the two. It waits this long at most. */
+const SOCKET_WAIT_MS = 1000;
 
 export interface PullSection<Section> {
   /** Where the last stored page ended. */
@@ -120,6 +123,7 @@ export function startSync(token: string): void {
     onNetworkChange(syncNow),
     onNewDay(syncNow),
     onSocket('sync', syncNow),
+    socketOpened.on(syncNow),
     socketLost.on(syncNow),
     socketRegained.on(() => {
       catchUp();
@@ -132,7 +136,8 @@ export function startSync(token: string): void {
   ];
   run = started;
   openSocket(token);
-  catchUp();
+  wakeOutbox();
+  started.retry = setTimeout(syncNow, SOCKET_WAIT_MS);
 }
 
 export function stopSync(): void {
