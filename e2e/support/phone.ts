@@ -61,7 +61,10 @@ export class Phone {
 
   /** Kills the app if it is running, and starts it. */
   async launch(path = '/') {
+    // Closing a page releases the requests that a route was about to drop, so the network is cut meanwhile.
+    if (!this.online) await this.context.setOffline(true);
     await this.page?.close();
+    if (!this.online) await this.context.setOffline(false);
     this.page = await this.context.newPage();
     await this.page.goto(this.url + path);
   }
