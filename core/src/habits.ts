@@ -16,6 +16,7 @@ const NOT_A_WEEKDAY = 'Weekdays run from 0 (Sunday) to 6 (Saturday).';
 const weekdaysSchema = z
   .array(z.int(NOT_A_WEEKDAY).min(0, NOT_A_WEEKDAY).max(6, NOT_A_WEEKDAY), 'Give the weekdays as a list.')
   .min(1, 'Choose at least one day.')
+  .max(2 * EVERY_WEEKDAY.length, 'Give each weekday once.')
   .overwrite((weekdays) => [...new Set(weekdays)].sort());
 
 export const habitFormSchema = z.object({ name: nameSchema, weekdays: weekdaysSchema });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cleanText, countOf, textLength } from './text';
+import { cleanText, countOf } from './text';
 
 /** NUL and unpaired surrogates: no database stores them faithfully. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -19,13 +19,18 @@ export const instantSchema = z.iso.datetime({
 
 export const toInstant = (ms: number): string => new Date(ms).toISOString();
 
-/** Writing by a person: cleaned, counted by `textLength`, and refused with a sentence that names `label`. */
+/** The most that composing shortens text: a Greek vowel with three accents becomes one character. */
+const COMPOSES_BY = 4;
+
+/** Writing by a person: cleaned, counted as `textLength` does, and refused with a sentence that names `label`. */
 export function textSchema(label: string, max: number, min = 1): z.ZodString {
+  // Composing a run of accents takes time in the square of its length, so text that cannot fit is left as it is.
+  const clean = (text: string): string => (text.trim().length > COMPOSES_BY * max ? text.trim() : cleanText(text));
   return z
     .string(`${label} must be text.`)
-    .overwrite(cleanText)
+    .overwrite(clean)
     .superRefine((text, context) => {
-      const length = textLength(text);
+      const { length } = [...text];
       if (!isStorable(text)) context.addIssue(`${label} has a character that cannot be stored.`);
       else if (length > max)
         context.addIssue(`${label} is ${countOf(length - max, 'character')} too long (${max} at most).`);

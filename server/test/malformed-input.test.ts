@@ -123,6 +123,19 @@ test.each(operations)('%s %s never fails on malformed input', async (method, pat
   for (const member of [man, friend]) expect((await member.get('/me/export')).status).toBeLessThan(500);
 });
 
+test('a megabyte of stacked accents is refused without being composed, and text at its limit still is', async () => {
+  const signUp = (displayName: string) =>
+    server.stranger.post('/auth/signup', { displayName, email: 'accents@example.com', password: 'long enough' });
+  const stacked = await signUp(`a${'\u0301'.repeat(250_000)}${'\u0316'.repeat(250_000)}`);
+  expect(stacked).toMatchObject({ status: 400, body: { message: expect.stringContaining('too long') } });
+  expect((await ok(signUp(` ${'ᾂ'.normalize('NFD').repeat(40)} `))).user.displayName).toBe('ᾂ'.repeat(40));
+});
+
+test('an endless list of weekdays is refused for its length, unread', async () => {
+  const { body } = await untouched.man.post('/habits', { name: 'Run', weekdays: Array(400_000).fill(9) });
+  expect(body.message).toBe('Give each weekday once.');
+});
+
 test('an image that is cut short or claims a vast size is refused', async () => {
   const man = await server.signUp();
   const jpeg = await picture(400, 300).jpeg().toBuffer();
