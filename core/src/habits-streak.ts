@@ -1,4 +1,5 @@
-import { addDays, daysBetween, weekdayOf, type Day } from './days';
+import type { DayMarks } from './day-marks';
+import { daysBetween, weekdayOf, type Day } from './days';
 import type { Change, HabitRecord } from './habits';
 
 export type HabitHistory = Pick<HabitRecord, 'weekdays' | 'archived'>;
@@ -8,43 +9,58 @@ export interface HabitStreak {
   best: number;
 }
 
-const changeOn = <Value>(changes: Change<Value>[], day: Day): Change<Value> | undefined =>
-  changes[changes.filter((change) => change.from <= day).length - 1];
-
-const isArchivedOn = (habit: HabitHistory, day: Day): boolean => changeOn(habit.archived, day)?.value ?? false;
-
-/** The first weekdays also cover the days before the habit was added, which he may fill in. */
-const isScheduledOn = ({ weekdays }: HabitHistory, day: Day): boolean =>
-  (changeOn(weekdays, day) ?? weekdays[0])?.value.includes(weekdayOf(day)) ?? false;
-
-/** Whether a tick on `day` adds to the streak. One made on the day of archiving still does. */
-export function isDueOn(habit: HabitHistory, day: Day): boolean {
-  return isScheduledOn(habit, day) && !(isArchivedOn(habit, day) && isArchivedOn(habit, addDays(day, -1)));
+/** Answers the value on the nth day from `origin`, and must be asked about days in order. */
+function follow<Value>(changes: Change<Value>[], origin: Day, initial: Value): (nth: number) => Value {
+  let value = initial;
+  let next = 0;
+  return (nth) => {
+    for (let change = changes[next]; change && daysBetween(origin, change.from) <= nth; change = changes[++next])
+      value = change.value;
+    return value;
+  };
 }
 
-/** Whether a day that would break the streak if left undone lies strictly between the two. */
-function hasDueDayBetween(habit: HabitHistory, after: Day, before: Day): boolean {
-  // Most ticks follow one another, and counting days is far cheaper than writing the next one out.
-  if (daysBetween(after, before) <= 1) return false;
-  let day = addDays(after, 1);
-  while (day < before) {
-    if (isArchivedOn(habit, day)) day = habit.archived.find((change) => change.from > day)?.from ?? before;
-    else if (isScheduledOn(habit, day)) return true;
-    else day = addDays(day, 1);
-  }
-  return false;
+/** On the day of archiving a tick still counts, but its lack breaks nothing. */
+type Duty = 'due' | 'optional' | 'free';
+
+/** What the habit asks of the nth day from `origin`, for days in order. */
+function duties({ weekdays, archived }: HabitHistory, origin: Day): (nth: number) => Duty {
+  // The first weekdays also cover the days before the habit was added, which he may fill in.
+  const weekdaysOn = follow(weekdays, origin, weekdays[0]?.value ?? []);
+  const isArchivedOn = follow(archived, origin, false);
+  const firstWeekday = weekdayOf(origin);
+  return (nth) => {
+    if (!weekdaysOn(nth).includes((firstWeekday + nth) % 7)) return 'free';
+    const wasArchived = isArchivedOn(nth - 1);
+    return !isArchivedOn(nth) ? 'due' : wasArchived ? 'free' : 'optional';
+  };
+}
+
+/** Whether a tick on `day` adds to the streak. */
+export const isDueOn = (habit: HabitHistory, day: Day): boolean => duties(habit, day)(0) !== 'free';
+
+/** The days, counted from `origin` and ending with `end`, between which one week's duties repeat. */
+function turningPoints({ weekdays, archived }: HabitHistory, origin: Day, end: number): number[] {
+  const nthOf = ({ from }: Change<unknown>): number => daysBetween(origin, from);
+  const turns = [...weekdays.map(nthOf), ...archived.map(nthOf).flatMap((nth) => [nth, nth + 1])];
+  return [...turns.filter((nth) => nth > 0 && nth < end).sort((a, b) => a - b), end];
 }
 
 /** Consecutive due days marked done. Other days are skipped, and so is today while it is undone. */
-export function habitStreak(habit: HabitHistory, doneDays: Iterable<Day>, today: Day): HabitStreak {
-  let run = 0;
+export function habitStreak(habit: HabitHistory, { first, marks }: DayMarks, today: Day): HabitStreak {
+  const dutyOn = duties(habit, first);
+  const last = daysBetween(first, today);
+  let current = 0;
   let best = 0;
-  let last: Day | undefined;
-  for (const day of [...doneDays].sort()) {
-    if (day > today || !isDueOn(habit, day)) continue;
-    run = last && hasDueDayBetween(habit, last, day) ? 1 : run + 1;
-    best = Math.max(best, run);
-    last = day;
+  let nth = 0;
+  for (const end of turningPoints(habit, first, marks ? last + 1 : 0)) {
+    const start = nth;
+    const week = Array.from({ length: Math.min(7, end - start) }, (_, at) => dutyOn(start + at));
+    for (; nth < end; nth++) {
+      const duty = week[(nth - start) % 7];
+      if (duty !== 'free' && marks[nth] === '1') best = Math.max(best, ++current);
+      else if (duty === 'due' && nth < last) current = 0;
+    }
   }
-  return { current: last && hasDueDayBetween(habit, last, today) ? 0 : run, best };
+  return { current, best };
 }

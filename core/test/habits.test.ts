@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { NO_DAYS, withTicks } from '../src/day-marks';
 import { addDays, weekdayOf } from '../src/days';
 import { EVERY_WEEKDAY, habitFormSchema } from '../src/habits';
 import { applyHabitWrite, habitState, mergeHabitWrites, writeOfEdit } from '../src/habits-merge';
@@ -14,7 +15,15 @@ const habit = (weekdays, ...edits) =>
     applyHabitWrite,
     undefined,
   );
-const streak = (record, days, today) => habitStreak(record, days.map(june), june(today));
+const streak = (record, days, today) =>
+  habitStreak(
+    record,
+    withTicks(
+      NO_DAYS,
+      days.map((day) => ({ date: june(day), done: true })),
+    ),
+    june(today),
+  );
 
 describe('the streak of a personal habit', () => {
   test('acceptance 11: a daily habit done on the last 3 days shows 3', () => {

@@ -1,4 +1,4 @@
-import type { Day } from '@mens-social/core/days';
+import { isMarked, type DayMarks } from '@mens-social/core/day-marks';
 import type { HabitRecord } from '@mens-social/core/habits';
 import { habitState, type HabitState } from '@mens-social/core/habits-merge';
 import { habitStreak, isDueOn, type HabitStreak } from '@mens-social/core/habits-streak';
@@ -10,7 +10,7 @@ import { useConfirmedHabits } from '../store/habits-confirmed';
 export interface ShownHabit extends HabitState {
   id: string;
   record: HabitRecord;
-  doneDays: ReadonlySet<Day>;
+  doneDays: DayMarks;
   streak: HabitStreak;
   /** Why the server would not take his last change. */
   refusal?: string;
@@ -50,8 +50,7 @@ export function useHabitSections(): HabitSections {
       const live = isDueOn(record, today) ? 'due' : 'resting';
       sections[habitState(record).archived ? 'archived' : live].push(record.id);
     }
-    const isDone = (id: string): boolean =>
-      waiting.get(id)?.payload.ticks?.find((tick) => tick.date === today)?.done ?? !!doneDays.get(id)?.has(today);
+    const isDone = (id: string): boolean => isMarked(shownDoneDays(doneDays.get(id), waiting.get(id)?.payload), today);
     return { ...sections, doneCount: sections.due.filter(isDone).length };
   }, [records, doneDays, cursor, waiting, today]);
 }

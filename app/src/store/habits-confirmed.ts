@@ -1,5 +1,6 @@
+import { markedDays, NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
-import type { HabitRecord, HabitsPull } from '@mens-social/core/habits';
+import type { HabitLog, HabitRecord, HabitsPull } from '@mens-social/core/habits';
 import { create } from 'zustand';
 import { createQueue } from '../utils/queue';
 import type { Disk } from './disk';
@@ -8,7 +9,7 @@ import { onAccount } from './session';
 /** His habits as the server has confirmed them, up to `cursor`. */
 export interface ConfirmedHabits {
   records: ReadonlyMap<string, HabitRecord>;
-  doneDays: ReadonlyMap<string, ReadonlySet<Day>>;
+  doneDays: ReadonlyMap<string, DayMarks>;
   cursor: string | null;
 }
 
@@ -31,6 +32,14 @@ export const useConfirmedHabits = create<ConfirmedHabits>(() => NONE);
 
 let accountDisk: Disk | undefined;
 
+function withLogs(before: ConfirmedHabits['doneDays'], logs: HabitLog[]): Map<string, DayMarks> {
+  const byHabit = new Map(logs.map(({ habitId }) => [habitId, [] as HabitLog[]]));
+  for (const log of logs) byHabit.get(log.habitId)?.push(log);
+  const after = new Map(before);
+  for (const [id, ticks] of byHabit) after.set(id, withTicks(before.get(id) ?? NO_DAYS, ticks));
+  return after;
+}
+
 onAccount({
   async open(disk) {
     const stored = async <Value>(prefix: string): Promise<Value[]> =>
@@ -40,12 +49,10 @@ onAccount({
       stored<StoredYear>(YEARS),
       disk.get<string>(CURSOR_KEY),
     ]);
-    const doneDays = new Map<string, Set<Day>>();
-    for (const { habitId, year, days } of years) {
-      const done = doneDays.get(habitId) ?? new Set();
-      days.forEach((day) => done.add(`${year}-${day}`));
-      doneDays.set(habitId, done);
-    }
+    const logs = years.flatMap(({ habitId, year, days }) =>
+      days.map((day) => ({ habitId, date: `${year}-${day}`, done: true })),
+    );
+    const doneDays = withLogs(NONE.doneDays, logs);
     useConfirmedHabits.setState({ records: new Map(records.map((record) => [record.id, record])), doneDays, cursor });
     accountDisk = disk;
   },
@@ -57,14 +64,7 @@ onAccount({
 
 function withChanges(before: ConfirmedHabits, { habits, deleted, logs, cursor }: HabitsPull): ConfirmedHabits {
   const records = new Map([...before.records, ...habits.map((record) => [record.id, record] as const)]);
-  const ticked = new Map<string, Set<Day>>();
-  for (const { habitId, date, done } of logs) {
-    const days = ticked.get(habitId) ?? new Set(before.doneDays.get(habitId));
-    if (done) days.add(date);
-    else days.delete(date);
-    ticked.set(habitId, days);
-  }
-  const doneDays = new Map([...before.doneDays, ...ticked]);
+  const doneDays = withLogs(before.doneDays, logs);
   for (const id of deleted) {
     records.delete(id);
     doneDays.delete(id);
@@ -82,7 +82,7 @@ async function store(disk: Disk, page: HabitsPull): Promise<void> {
   const touched = new Map(page.logs.map((log) => [yearKey(log.habitId, yearOf(log.date)), log]));
   const years = [...touched].map(([key, { habitId, date }]): [string, StoredYear] => {
     const year = yearOf(date);
-    const days = [...(after.doneDays.get(habitId) ?? [])].filter((day) => day.startsWith(year));
+    const days = markedDays(after.doneDays.get(habitId) ?? NO_DAYS, `${year}-01-01`, `${year}-12-31`);
     return [key, { habitId, year, days: days.map((day) => day.slice(5)) }];
   });
   if (page.deleted.length > 0) {

@@ -1,3 +1,4 @@
+import { NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
 import {
   TICKS_PER_WRITE,
@@ -60,14 +61,8 @@ export function shownRecord(record: HabitRecord | undefined, write: HabitWrite |
   return write.deletedAt ? undefined : applyHabitWrite(record, write);
 }
 
-export function shownDoneDays(doneDays: ReadonlySet<Day> | undefined, write: HabitWrite | undefined): Set<Day> {
-  const shown = new Set(doneDays);
-  for (const { date, done } of write?.ticks ?? []) {
-    if (done) shown.add(date);
-    else shown.delete(date);
-  }
-  return shown;
-}
+export const shownDoneDays = (doneDays: DayMarks | undefined, write: HabitWrite | undefined): DayMarks =>
+  withTicks(doneDays ?? NO_DAYS, write?.ticks);
 
 /** Every habit that he sees, oldest first. */
 export function shownRecords(

@@ -1,3 +1,4 @@
+import { markedDays } from '@mens-social/core/day-marks';
 import { addDays, localDay, MINUTE_MS } from '@mens-social/core/days';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { ok, startServer } from '../../../server/test/support/server';
@@ -34,7 +35,7 @@ function shown({ stores }) {
       stores.useConfirmedHabits.getState().doneDays.get(id),
       stores.habitWrites.waiting().get(id)?.payload,
     );
-    return { name: name.value, days: [...days].sort() };
+    return { name: name.value, days: markedDays(days) };
   });
 }
 

@@ -1,3 +1,4 @@
+import { markedDays } from '@mens-social/core/day-marks';
 import { expect, test, vi } from 'vitest';
 import format1 from '../fixtures/phone-format-1.json';
 import { Phone } from '../support/phone';
@@ -41,7 +42,10 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
   expect(stores.useSettings.getState().verseReminderTime).toBe('06:45');
   const [[habitId, tick]] = stores.habitWrites.waiting();
   const habits = stores.useConfirmedHabits.getState();
-  expect([...stores.shownDoneDays(habits.doneDays.get(habitId), tick.payload)]).toEqual(['2027-01-06', '2027-01-07']);
+  expect(markedDays(stores.shownDoneDays(habits.doneDays.get(habitId), tick.payload))).toEqual([
+    '2027-01-06',
+    '2027-01-07',
+  ]);
   expect([...stores.checkInWrites.waiting().values()]).toMatchObject([
     { payload: { date: '2027-01-07', note: 'Cold one.', photo: { name: 'run.jpg' } } },
   ]);

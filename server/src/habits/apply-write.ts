@@ -6,7 +6,7 @@ import { nextRevision } from '../accounts/revision';
 import type { Trx } from '../db/database';
 import { notFound, RefusalError } from '../errors';
 import { capTimes, type CappedTimes } from './capped-times';
-import { countHabits, eraseLogs, findHabitRow, parseRecord, putHabitRow, putTicks } from './queries';
+import { countHabits, eraseLogs, findHabitRow, parseDoneDays, parseRecord, putHabitRow, putTicks } from './queries';
 
 /** `deleted`: the habit is gone, by this write or an earlier one. Nothing brings it back, since its logs are erased. */
 export type Outcome = 'stored' | 'deleted' | RefusalError;
@@ -40,7 +40,7 @@ export async function applyWrite(trx: Trx, userId: string, claimed: HabitWrite, 
   const lastDay = latestDayOnEarth(now);
   await putTicks(
     trx,
-    key,
+    { ...key, doneDays: parseDoneDays(row?.doneDays) },
     ticks.filter(({ date }) => date <= lastDay),
     revision,
   );

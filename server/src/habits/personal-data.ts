@@ -1,3 +1,4 @@
+import { markedDays } from '@mens-social/core/day-marks';
 import { habitState } from '@mens-social/core/habits-merge';
 import type { PersonalData } from '../accounts/personal-data';
 import { loadHabits } from './queries';
@@ -10,7 +11,7 @@ export const habitData: PersonalData = {
       createdAt: record.createdAt,
       ...habitState(record),
       history: { weekdays: record.weekdays, archived: record.archived },
-      doneDays,
+      doneDays: markedDays(doneDays),
     })),
   }),
 };

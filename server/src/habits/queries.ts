@@ -1,4 +1,4 @@
-import type { Day } from '@mens-social/core/days';
+import { NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { HabitRecord, Tick } from '@mens-social/core/habits';
 import { byAge } from '@mens-social/core/habits-merge';
 import { compileOnce } from '../db/compile-once';
@@ -12,6 +12,18 @@ export interface HabitKey {
 
 export const parseRecord = (json: string): HabitRecord => JSON.parse(json) as HabitRecord;
 
+export const parseDoneDays = (json?: string | null): DayMarks => (json ? (JSON.parse(json) as DayMarks) : NO_DAYS);
+
+export interface StoredHabit {
+  record: HabitRecord;
+  doneDays: DayMarks;
+}
+
+const parseHabit = (row: { record: string; doneDays: string | null }): StoredHabit => ({
+  record: parseRecord(row.record),
+  doneDays: parseDoneDays(row.doneDays),
+});
+
 const habitRow = compileOnce((db, { userId, id }: HabitKey) =>
   db.selectFrom('habits').selectAll().where('userId', '=', userId).where('id', '=', id),
 );
@@ -19,11 +31,12 @@ const habitRow = compileOnce((db, { userId, id }: HabitKey) =>
 export const findHabitRow = async (db: Db, key: HabitKey): Promise<HabitRow | undefined> =>
   (await habitRow(db, key))[0];
 
-export const putHabitRow = compileOnce((db, { userId, id, record, cappedTimes, revision }: HabitRow) =>
-  db
-    .insertInto('habits')
-    .values({ userId, id, record, cappedTimes, revision })
-    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ record, cappedTimes, revision })),
+export const putHabitRow = compileOnce(
+  (db, { userId, id, record, cappedTimes, revision }: Omit<HabitRow, 'doneDays'>) =>
+    db
+      .insertInto('habits')
+      .values({ userId, id, record, cappedTimes, revision })
+      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ record, cappedTimes, revision })),
 );
 
 export async function countHabits(db: Db, userId: string): Promise<number> {
@@ -36,32 +49,39 @@ export async function countHabits(db: Db, userId: string): Promise<number> {
   return Number(count);
 }
 
-/** His habits, or the one with `id`, oldest first, each with its done days. */
-export async function loadHabits(
-  db: Db,
-  userId: string,
-  id?: string,
-): Promise<{ record: HabitRecord; doneDays: Day[] }[]> {
-  const habits = db.selectFrom('habits').select('record').where('userId', '=', userId).where('record', 'is not', null);
-  const logs = db
-    .selectFrom('habitLogs')
-    .select(['habitId', 'date'])
+const livingHabits = compileOnce((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom('habits')
+    .select(['record', 'doneDays'])
     .where('userId', '=', userId)
-    .where('done', '=', 1);
-  const [habitRows, logRows] = await Promise.all([
-    (id ? habits.where('id', '=', id) : habits).$narrowType<{ record: string }>().execute(),
-    (id ? logs.where('habitId', '=', id) : logs).orderBy('habitId').orderBy('date').execute(),
-  ]);
-  const records = habitRows.map(({ record }) => parseRecord(record)).sort(byAge);
-  const loaded = new Map(records.map((record) => [record.id, { record, doneDays: [] as Day[] }]));
-  for (const { habitId, date } of logRows) loaded.get(habitId)?.doneDays.push(date);
-  return [...loaded.values()];
+    .where('record', 'is not', null)
+    .$narrowType<{ record: string }>(),
+);
+
+/** Oldest first. */
+export async function loadHabits(db: Db, userId: string): Promise<StoredHabit[]> {
+  const habits = (await livingHabits(db, { userId })).map(parseHabit);
+  return habits.sort((a, b) => byAge(a.record, b.record));
 }
 
+export async function findHabit(db: Db, key: HabitKey): Promise<StoredHabit | undefined> {
+  const row = await findHabitRow(db, key);
+  return row?.record ? parseHabit({ record: row.record, doneDays: row.doneDays }) : undefined;
+}
+
+const setDoneDays = compileOnce((db, { userId, id, doneDays }: HabitKey & { doneDays: string | null }) =>
+  db.updateTable('habits').set({ doneDays }).where('userId', '=', userId).where('id', '=', id),
+);
+
 /** Each day takes its latest tick. `ticks` must name no day twice. */
-export async function putTicks(trx: Trx, { userId, id }: HabitKey, ticks: Tick[], revision: number): Promise<void> {
+export async function putTicks(
+  trx: Trx,
+  { userId, id, doneDays }: HabitKey & { doneDays: DayMarks },
+  ticks: Tick[],
+  revision: number,
+): Promise<void> {
   if (ticks.length === 0) return;
-  await trx
+  const winners = await trx
     .insertInto('habitLogs')
     .values(
       ticks.map(({ date, done, at }) => ({
@@ -79,18 +99,13 @@ export async function putTicks(trx: Trx, { userId, id }: HabitKey, ticks: Tick[]
         .doUpdateSet((eb) => ({ done: eb.ref('excluded.done'), editedAt: eb.ref('excluded.editedAt'), revision }))
         .whereRef('habitLogs.editedAt', '<=', 'excluded.editedAt'),
     )
+    .returning(['date', 'done'])
     .execute();
-}
-
-export async function isDone(db: Db, { userId, id }: HabitKey, date: Day): Promise<boolean> {
-  const log = await db
-    .selectFrom('habitLogs')
-    .select('done')
-    .where((eb) => eb.and({ userId, habitId: id, date }))
-    .executeTakeFirst();
-  return log?.done === 1;
+  const changes = winners.map(({ date, done }) => ({ date, done: done === 1 }));
+  await setDoneDays(trx, { userId, id, doneDays: JSON.stringify(withTicks(doneDays, changes)) });
 }
 
 export async function eraseLogs(trx: Trx, { userId, id }: HabitKey): Promise<void> {
   await trx.deleteFrom('habitLogs').where('userId', '=', userId).where('habitId', '=', id).execute();
+  await setDoneDays(trx, { userId, id, doneDays: null });
 }

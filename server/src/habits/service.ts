@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isMarked } from '@mens-social/core/day-marks';
 import { DAY_MS, type Day } from '@mens-social/core/days';
 import type {
   CreateHabit,
@@ -18,30 +19,27 @@ import { notFound, RefusalError } from '../errors';
 import { dayIn } from '../zones';
 import { applyWrite } from './apply-write';
 import { pullHabits } from './pull';
-import { findHabitRow, isDone, loadHabits } from './queries';
+import { findHabit, findHabitRow, loadHabits, type StoredHabit } from './queries';
 
-export async function listHabits(ctx: Context, user: SignedInUser, id?: string): Promise<Habit[]> {
-  const today = dayIn(user.timezone, ctx.now());
-  return (await loadHabits(ctx.db, user.id, id)).map(({ record, doneDays }) => ({
-    id: record.id,
-    userId: user.id,
-    createdAt: record.createdAt,
-    ...habitState(record),
-    streak: habitStreak(record, doneDays, today),
-  }));
+function present(ctx: Context, user: SignedInUser, { record, doneDays }: StoredHabit): Habit {
+  const streak = habitStreak(record, doneDays, dayIn(user.timezone, ctx.now()));
+  return { id: record.id, userId: user.id, createdAt: record.createdAt, ...habitState(record), streak };
 }
 
-async function getHabit(ctx: Context, user: SignedInUser, id: string): Promise<Habit> {
-  const [habit] = await listHabits(ctx, user, id);
+export async function listHabits(ctx: Context, user: SignedInUser): Promise<Habit[]> {
+  return (await loadHabits(ctx.db, user.id)).map((habit) => present(ctx, user, habit));
+}
+
+async function requireHabit(ctx: Context, user: SignedInUser, id: string): Promise<StoredHabit> {
+  const habit = await findHabit(ctx.db, { userId: user.id, id });
   if (!habit) throw notFound('That habit');
   return habit;
 }
 
-function writeOne(ctx: Context, user: SignedInUser, write: HabitWrite): Promise<'stored' | 'deleted'> {
+function writeOne(ctx: Context, user: SignedInUser, write: HabitWrite): Promise<void> {
   return ctx.write(async (trx) => {
     const outcome = await applyWrite(trx, user.id, write, ctx.now());
     if (outcome instanceof RefusalError) throw outcome;
-    return outcome;
   });
 }
 
@@ -55,12 +53,12 @@ export async function createHabit(ctx: Context, user: SignedInUser, input: Creat
   const { id = randomUUID(), createdAt = input.updatedAt ?? toInstant(ctx.now()), updatedAt = createdAt } = input;
   const isReplay = input.id !== undefined && (await findHabitRow(ctx.db, { userId: user.id, id })) !== undefined;
   if (!isReplay) await writeOne(ctx, user, { ...writeOf(ctx, user, id, { ...input, updatedAt }), createdAt });
-  return getHabit(ctx, user, id);
+  return present(ctx, user, await requireHabit(ctx, user, id));
 }
 
 export async function editHabit(ctx: Context, user: SignedInUser, id: string, edit: EditHabit): Promise<Habit> {
   await writeOne(ctx, user, writeOf(ctx, user, id, edit));
-  return getHabit(ctx, user, id);
+  return present(ctx, user, await requireHabit(ctx, user, id));
 }
 
 export async function deleteHabit(ctx: Context, user: SignedInUser, id: string): Promise<void> {
@@ -74,9 +72,8 @@ export async function putLog(
   { id, date }: { id: string; date: Day },
   { done, updatedAt = toInstant(ctx.now()) }: { done: boolean; updatedAt?: string },
 ): Promise<HabitLog> {
-  const outcome = await writeOne(ctx, user, { id, ticks: [{ date, done, at: updatedAt }] });
-  if (outcome === 'deleted') throw notFound('That habit');
-  return { habitId: id, date, done: await isDone(ctx.db, { userId: user.id, id }, date) };
+  await writeOne(ctx, user, { id, ticks: [{ date, done, at: updatedAt }] });
+  return { habitId: id, date, done: isMarked((await requireHabit(ctx, user, id)).doneDays, date) };
 }
 
 export async function applyBatch(ctx: Context, user: SignedInUser, batch: HabitBatch): Promise<HabitBatchAnswer> {

@@ -5,6 +5,8 @@ export interface HabitRow {
   record: string | null;
   /** `CappedTimes` as JSON. */
   cappedTimes: string;
+  /** The days that its logs call done, as `DayMarks` in JSON, so that a streak needs no log. Null before any. */
+  doneDays: string | null;
   revision: number;
 }
 

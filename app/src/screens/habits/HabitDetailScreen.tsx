@@ -1,3 +1,4 @@
+import { countMarked, isMarked } from '@mens-social/core/day-marks';
 import { isDueOn } from '@mens-social/core/habits-streak';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -70,12 +71,12 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
         stats={[
           { label: 'Current streak', value: streak.current },
           { label: 'Best streak', value: streak.best },
-          { label: 'Days done', value: doneDays.size },
+          { label: 'Days done', value: countMarked(doneDays) },
         ]}
       />
       <MonthCalendar
         today={today}
-        isFilled={(day) => doneDays.has(day)}
+        isFilled={(day) => isMarked(doneDays, day)}
         isDimmed={(day) => !isDueOn(habit.record, day)}
         onPressDay={archived ? undefined : (day) => void toggleDay(habit, day)}
       />

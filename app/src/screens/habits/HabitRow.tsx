@@ -1,3 +1,4 @@
+import { isMarked } from '@mens-social/core/day-marks';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -20,7 +21,7 @@ export function HabitRow({ habitId }: Props): ReactNode {
   const habit = useHabit(habitId);
   if (!habit) return null;
   const { name, streak, archived } = habit;
-  const done = habit.doneDays.has(today);
+  const done = isMarked(habit.doneDays, today);
   return (
     <Card style={styles.card}>
       {!archived && (

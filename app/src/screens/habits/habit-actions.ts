@@ -1,3 +1,4 @@
+import { isMarked } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
 import { describeError } from '../../api/errors';
 import { dialog } from '../../components/dialog';
@@ -18,7 +19,7 @@ async function saved(write: Promise<void>): Promise<boolean> {
 }
 
 export async function toggleDay(habit: ShownHabit, day: Day): Promise<void> {
-  const done = !habit.doneDays.has(day);
+  const done = !isMarked(habit.doneDays, day);
   if ((await saved(tickHabit(habit.id, day, done))) && done) haptics.success();
 }
 
