@@ -8,7 +8,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { root, run } from './commands';
-import { freePort } from './postgres';
+import { freePort } from './free-port';
 
 const home = mkdtempSync(join(tmpdir(), 'mens-social-package-'));
 const command = join(home, 'node_modules/.bin/mens-social');

@@ -7,11 +7,11 @@ import { instantSchema, isStorable, pullPositionSchema, textSchema } from './wir
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
 
-export const displayNameSchema = textSchema('Display name', LIMITS.displayName);
+const displayNameSchema = textSchema('Display name', LIMITS.displayName);
 
 const NOT_AN_EMAIL = 'Enter your email address, such as name@example.com.';
 
-export const emailSchema = z
+const emailSchema = z
   .string(NOT_AN_EMAIL)
   .trim()
   .toLowerCase()
@@ -20,13 +20,13 @@ export const emailSchema = z
   .regex(/@.+\./, NOT_AN_EMAIL);
 
 /** A password that he already has. Passwords are never trimmed. */
-export const passwordSchema = z
+const passwordSchema = z
   .string('Enter your password.')
   .min(1, { error: 'Enter your password.', abort: true })
   .refine((text) => [...text].length <= LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters.`)
   .refine(isStorable, 'The password has a character that cannot be stored.');
 
-export const newPasswordSchema = passwordSchema.refine(
+const newPasswordSchema = passwordSchema.refine(
   (text) => [...text].length >= LIMITS.passwordMin,
   `The password needs at least ${LIMITS.passwordMin} characters.`,
 );
@@ -34,11 +34,11 @@ export const newPasswordSchema = passwordSchema.refine(
 export const UNKNOWN_TIMEZONE = 'Use a timezone name such as Europe/London.';
 
 /** Only the shape: the server, which has the list of zones, checks that it exists. */
-export const timezoneSchema = z.string(UNKNOWN_TIMEZONE).regex(/^[\w+:/-]{1,64}$/, UNKNOWN_TIMEZONE);
+const timezoneSchema = z.string(UNKNOWN_TIMEZONE).regex(/^[\w+:/-]{1,64}$/, UNKNOWN_TIMEZONE);
 
 const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
 
-export const resetCodeSchema = z
+const resetCodeSchema = z
   .string(NOT_A_CODE)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), NOT_A_CODE);

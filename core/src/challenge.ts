@@ -9,7 +9,7 @@ export interface Challenge {
 /** How long a queued check-in is accepted after its day. */
 export const LATE_CHECK_IN_DAYS = 7;
 /** How long after the challenge's end queued check-ins still count, and the ranking is provisional. */
-export const SETTLING_DAYS = 2;
+const SETTLING_DAYS = 2;
 
 export type ChallengePhase = 'upcoming' | 'running' | 'finished';
 

@@ -3,7 +3,7 @@ import { isWithinChallenge, type Challenge } from './challenge';
 import { addDays, localDay, localMoment, type Day } from './days';
 
 /** Four kinds for this many days stay within the 64 pending notifications that iOS keeps. */
-export const REMINDER_DAYS = 14;
+const REMINDER_DAYS = 14;
 
 export type ReminderKind = 'verse' | 'noon_nudge' | 'evening_nudge' | 'check_in';
 

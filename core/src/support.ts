@@ -8,7 +8,7 @@ export type TicketType = z.infer<typeof ticketTypeSchema>;
 export const ticketStatusSchema = z.enum(['open', 'answered', 'closed']);
 export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 
-export const ticketTextSchema = textSchema('The message', LIMITS.ticketMax, LIMITS.ticketMin);
+const ticketTextSchema = textSchema('The message', LIMITS.ticketMax, LIMITS.ticketMin);
 
 export const newTicketSchema = z.object({
   id: idSchema.optional(),

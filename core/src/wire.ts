@@ -19,6 +19,12 @@ export const instantSchema = z.iso.datetime({
 
 export const toInstant = (ms: number): string => new Date(ms).toISOString();
 
+/** A stored row as it is sent. */
+export const dated = <Row extends { createdAt: number }>(row: Row): Omit<Row, 'createdAt'> & { createdAt: string } => ({
+  ...row,
+  createdAt: toInstant(row.createdAt),
+});
+
 /** The most that composing shortens text: a Greek vowel with three accents becomes one character. */
 const COMPOSES_BY = 4;
 
@@ -39,7 +45,9 @@ export function textSchema(label: string, max: number, min = 1): z.ZodString {
     });
 }
 
-export const cursorSchema = z.string().regex(/^[\w.:~-]{1,200}$/, 'That cursor is not valid.');
+export const INVALID_CURSOR = 'That cursor is not valid.';
+
+export const cursorSchema = z.string().regex(/^[\w.:~-]{1,200}$/, INVALID_CURSOR);
 
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 

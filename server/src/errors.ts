@@ -1,3 +1,5 @@
+import { INVALID_CURSOR } from '@mens-social/core/wire';
+
 /** A request that the server declines. The message is shown to the member as it stands. */
 export class RefusalError extends Error {
   constructor(
@@ -18,7 +20,23 @@ export function invalid(message: string): RefusalError {
   return new RefusalError(400, 'invalid', message);
 }
 
-/** The only 401: the app answers it by returning to Welcome. */
+export function invalidCursor(): RefusalError {
+  return invalid(INVALID_CURSOR);
+}
+
+export function forbidden(message: string): RefusalError {
+  return new RefusalError(403, 'forbidden', message);
+}
+
+export function idTaken(): RefusalError {
+  return new RefusalError(409, 'id_taken', 'That id is already in use.');
+}
+
+export function overLimit(message: string): RefusalError {
+  return new RefusalError(409, 'limit_reached', message);
+}
+
+/** The app answers this by returning to Welcome. */
 export function signedOut(): RefusalError {
   return new RefusalError(401, 'unauthorized', 'Please sign in again.');
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { addDays } from '@mens-social/core/days';
 import { expect, onTestFinished, test } from 'vitest';
-import { freePort } from '../../scripts/postgres';
+import { freePort } from '../../scripts/free-port';
 import { ok, signUpAt } from './support/client';
 import { spawnServer } from './support/command';
 import { createGroup, uploadPhoto } from './support/groups';

@@ -3,7 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { freePort } from '../../scripts/postgres';
+import { freePort } from '../../scripts/free-port';
 import { readSettings } from '../src/settings';
 import { clientFor, nextEvent, ok, signUpAt } from './support/client';
 import { runCommand, spawnServer } from './support/command';

@@ -1,10 +1,10 @@
 import type { User } from '@mens-social/core/accounts';
+import { createQueue } from '@mens-social/core/queue';
 import { create } from 'zustand';
 import { setToken, tokenRejected } from '../api/client';
 import { ApiError } from '../api/errors';
 import { syncApi } from '../api/sync';
 import { readSecret, writeSecret } from '../platform/secrets';
-import { createQueue } from '../utils/queue';
 import { deviceDisk } from './disk';
 import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from './session';
 import { startSync, stopSync } from './sync';

@@ -1,21 +1,17 @@
 import type { Person } from '@mens-social/core/checkins';
 import { queryOptions } from '@tanstack/react-query';
 import { deleteBlock, fetchBlocked, putBlock } from '../api/moderation';
-import { queryClient } from './query-client';
+import { queryClient, refetchSharedData } from './query-client';
 
 export const blockedQuery = queryOptions({ queryKey: ['blocked'], queryFn: fetchBlocked });
 
-/** A block reaches into every feed, thread and member list. */
-const refetchSharedData = (): Promise<void> =>
-  queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.immutable });
-
 export async function blockMember(userId: string): Promise<void> {
   await putBlock(userId);
-  void refetchSharedData();
+  refetchSharedData();
 }
 
 export async function unblockMember(userId: string): Promise<void> {
   await deleteBlock(userId);
   queryClient.setQueryData<Person[]>(blockedQuery.queryKey, (people) => people?.filter(({ id }) => id !== userId));
-  void refetchSharedData();
+  refetchSharedData();
 }

@@ -1,8 +1,8 @@
 import { markedDays, NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
 import type { HabitLog, HabitRecord, HabitsPull } from '@mens-social/core/habits';
+import { createQueue } from '@mens-social/core/queue';
 import { create } from 'zustand';
-import { createQueue } from '../utils/queue';
 import type { Disk } from './disk';
 import { onAccount } from './session';
 

@@ -1,5 +1,6 @@
 import type { NoteRecord } from '@mens-social/core/notes';
 import { mergeNotes } from '@mens-social/core/notes-merge';
+import { createQueue } from '@mens-social/core/queue';
 import type { Disk } from './disk';
 
 /** A note at every limit is under 3 KB of JSON, so no chunk comes near 256 KB. */
@@ -22,7 +23,7 @@ export class NoteShelf {
   private readonly places = new Map<string, number>();
   private lastPlace = 0;
   private loading: Promise<void> | undefined;
-  private storing: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   /** `onChange` hears of notes as they are read from disk, and of each later change. */
   constructor(
@@ -49,12 +50,10 @@ export class NoteShelf {
 
   /** Merges the server's notes in, and then moves the cursor. Calls take turns, and wait for the whole shelf. */
   store(notes: NoteRecord[], cursor?: string): Promise<void> {
-    const stored = this.storing.then(async () => {
+    return this.inTurn(async () => {
       if (notes.length > 0) await this.writeNotes(notes);
       if (cursor !== undefined && cursor !== (await this.cursor())) await this.disk.setMany([[CURSOR_KEY, cursor]]);
     });
-    this.storing = stored.catch(() => undefined);
-    return stored;
   }
 
   private async readChunks(): Promise<void> {

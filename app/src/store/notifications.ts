@@ -1,9 +1,9 @@
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
+import { createQueue } from '@mens-social/core/queue';
 import { notificationsApi } from '../api/notifications';
 import { allowBackgroundWork, defineBackgroundWork } from '../platform/background';
 import { onForeground } from '../platform/device';
 import { push } from '../platform/push';
-import { createQueue } from '../utils/queue';
 import { useAccount } from './account';
 import { eventsPulled } from './account-pull';
 import { checkInWrites } from './checkins';

@@ -5,12 +5,12 @@ import { setUser } from './account';
 import { useFeedDrafts } from './checkin-drafts';
 import { useNoteDrafts } from './note-drafts';
 import { unsentCount } from './outbox';
-import { queryClient } from './query-client';
+import { refetchSharedData } from './query-client';
 
 export async function editProfile(edit: ProfileEdit): Promise<void> {
   await setUser(await accountsApi.editProfile(edit));
   // Feeds and rankings show his name and photo too.
-  void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.immutable });
+  refetchSharedData();
 }
 
 export async function setProfilePhoto(uri: string): Promise<void> {

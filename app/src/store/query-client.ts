@@ -27,6 +27,10 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Marks every feed, thread, ranking and list as out of date, and refetches those on screen. */
+export const refetchSharedData = (): void =>
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.immutable });
+
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 
@@ -66,10 +70,7 @@ onAccount({
     const save = debounce(() => Promise.allSettled([disk.setMany([[CACHE_KEY, snapshot()]])]), SAVE_DELAY_MS, {
       maxWait: 10 * SAVE_DELAY_MS,
     });
-    const refresh = debounce(
-      () => void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.immutable }),
-      50,
-    );
+    const refresh = debounce(refetchSharedData, 50);
     stops = [
       save.cancel,
       refresh.cancel,

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
-import { invalid, notFound } from '../errors';
+import { invalidCursor, notFound } from '../errors';
 import { requireRole } from '../groups/access';
 import type { MemberKey } from '../groups/access';
 import { isShownTo } from '../moderation/blocks';
@@ -84,7 +84,7 @@ const feedAfter = compileOnce(
 
 function readCursor(cursor: string): Position {
   const [, date, createdAt, id] = /^([\d-]{10})~(\d{1,15})~(.+)$/.exec(cursor) ?? [];
-  if (!date || !id) throw invalid('That cursor is not valid.');
+  if (!date || !id) throw invalidCursor();
   return { date, createdAt: Number(createdAt), id };
 }
 

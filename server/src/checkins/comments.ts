@@ -6,8 +6,8 @@ import type { Page } from '@mens-social/core/wire';
 import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
-import { invalid, notFound } from '../errors';
-import { idTaken, refuseIfFinished } from '../groups/access';
+import { idTaken, invalidCursor, notFound } from '../errors';
+import { refuseIfFinished } from '../groups/access';
 import { broadcast } from '../groups/rooms';
 import { hiddenFrom, isShownTo, refuseIfBlocked } from '../moderation/blocks';
 import { withdrawNotices } from '../notifications/notify';
@@ -48,7 +48,7 @@ export async function requireComment(
 
 export async function listComments(db: Db, userId: string, checkInId: string, cursor = '0'): Promise<Page<Comment>> {
   const { role } = await requireCheckIn(db, checkInId, userId);
-  if (!/^\d{1,9}$/.test(cursor)) throw invalid('That cursor is not valid.');
+  if (!/^\d{1,9}$/.test(cursor)) throw invalidCursor();
   const rows = await db
     .selectFrom('comments')
     .leftJoin('users', 'users.id', 'userId')

@@ -1,7 +1,5 @@
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
-
-const dated = <Row extends { createdAt: number }>(row: Row) => ({ ...row, createdAt: toInstant(row.createdAt) });
 
 export const checkInData: PersonalData = {
   async collect({ db }, userId) {

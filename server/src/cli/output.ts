@@ -22,7 +22,7 @@ export function printLine(text: string): void {
 }
 
 /** The escapes are JSON's own, so a program reads back the exact text. */
-export function printJson(value: unknown): void {
+function printJson(value: unknown): void {
   console.log(
     JSON.stringify(value, null, 2).replace(UNPRINTABLE, (found) => (found === '\n' ? found : escaped(found))),
   );

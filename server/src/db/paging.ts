@@ -1,7 +1,7 @@
 import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
-import { invalid } from '../errors';
+import { invalidCursor } from '../errors';
 import type { Tables } from './tables';
 
 /** The page size of an export. */
@@ -19,7 +19,7 @@ export async function newestFirst<Table extends keyof Tables, Row extends { id: 
     .limit(size + 1);
   if (cursor !== undefined) {
     const [, createdAt, id] = /^(\d{1,15})\.(.+)$/.exec(cursor) ?? [];
-    if (!id) throw invalid('That cursor is not valid.');
+    if (!id) throw invalidCursor();
     query = query.where(sql<boolean>`("createdAt", "id") < (${Number(createdAt)}, ${id})`);
   }
   const found = (await query.execute()) as Row[];

@@ -6,7 +6,7 @@ import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
-import { notFound, RefusalError } from '../errors';
+import { forbidden, notFound, RefusalError } from '../errors';
 import { dayIn } from '../zones';
 import type { GroupRow } from './tables';
 
@@ -17,18 +17,6 @@ export type MemberKey = { groupId: string; userId: string };
 export type JoinedGroup = GroupRow & { role: Role };
 
 export const todayOf = (ctx: Context, user: { timezone: string }): Day => dayIn(user.timezone, ctx.now());
-
-export function forbidden(message: string): RefusalError {
-  return new RefusalError(403, 'forbidden', message);
-}
-
-export function idTaken(): RefusalError {
-  return new RefusalError(409, 'id_taken', 'That id is already in use.');
-}
-
-export function overLimit(message: string): RefusalError {
-  return new RefusalError(409, 'limit_reached', message);
-}
 
 export function refuseIfFinished(ctx: Context, user: SignedInUser, challenge: Challenge): void {
   if (groupStatus(challenge, todayOf(ctx, user)) === 'finished')

@@ -4,8 +4,8 @@ import { LIMITS } from '@mens-social/core/limits';
 import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { invalid, notFound } from '../errors';
-import { administer, overLimit } from './access';
+import { invalid, notFound, overLimit } from '../errors';
+import { administer } from './access';
 import { announceChange } from './rooms';
 import type { GroupRow, StoredHabit } from './tables';
 

@@ -1,4 +1,4 @@
-import { toInstant } from '@mens-social/core/wire';
+import { dated, toInstant } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
 import { findMembership } from './joining';
 import { depart, isPresent } from './leaving';
@@ -20,10 +20,7 @@ export const groupData: PersonalData = {
       .execute();
     return {
       groups: groups.map((group) => ({ ...group, joinedAt: toInstant(group.joinedAt) })),
-      habitSuggestions: suggestions.map((suggestion) => ({
-        ...suggestion,
-        createdAt: toInstant(suggestion.createdAt),
-      })),
+      habitSuggestions: suggestions.map(dated),
     };
   },
 

@@ -4,9 +4,9 @@ import { toInstant } from '@mens-social/core/wire';
 import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { notFound, RefusalError } from '../errors';
+import { idTaken, notFound, overLimit, RefusalError } from '../errors';
 import { isShownTo } from '../moderation/blocks';
-import { administer, idTaken, lockAsMember, overLimit, refuseIfFinished, requireRole } from './access';
+import { administer, lockAsMember, refuseIfFinished, requireRole } from './access';
 import { appendHabit } from './habits';
 import { announceChange } from './rooms';
 

@@ -1,4 +1,4 @@
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
 import { sweepPhotos } from './sweep';
 
@@ -10,7 +10,7 @@ export const mediaData: PersonalData = {
       .where('userId', '=', userId)
       .orderBy('createdAt')
       .execute();
-    return { photos: photos.map((photo) => ({ ...photo, createdAt: toInstant(photo.createdAt) })) };
+    return { photos: photos.map(dated) };
   },
 
   async erase(ctx, trx, userId) {

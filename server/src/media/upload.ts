@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS } from '@mens-social/core/days';
 import type { UploadedPhoto } from '@mens-social/core/media';
+import { createQueue } from '@mens-social/core/queue';
 import type { Context } from '../context';
 import { RefusalError, signedOut } from '../errors';
 import { fileName, PHOTO_SIZES, photoStore, removeFiles } from './store';
@@ -9,17 +10,8 @@ import { fileName, PHOTO_SIZES, photoStore, removeFiles } from './store';
 const UNUSED_LIFE_MS = 12 * HOUR_MS;
 const MAX_UNUSED_PER_USER = 200;
 
-let line: Promise<unknown> = Promise.resolve();
-
 /** One photo is decoded at a time, which bounds memory and leaves the other cores and pool threads to everyone else. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = line.then(work);
-  line = result.then(
-    () => {},
-    () => {},
-  );
-  return result;
-}
+const inTurn = createQueue();
 
 export function storeUnavailable(ctx: Context, err: unknown): never {
   ctx.log.error({ err }, 'The photo store failed');

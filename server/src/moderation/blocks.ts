@@ -4,8 +4,7 @@ import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { invalid, notFound } from '../errors';
-import { forbidden } from '../groups/access';
+import { forbidden, invalid, notFound } from '../errors';
 import { withdrawNotices } from '../notifications/notify';
 
 /** The ids of everyone whom he has blocked or who has blocked him, as a subquery. */

@@ -1,4 +1,4 @@
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import type { PersonalData } from '../accounts/personal-data';
 import { listBlocked } from './blocks';
 
@@ -13,7 +13,7 @@ export const moderationData: PersonalData = {
       .execute();
     return {
       blocked: (await listBlocked(db, userId)).map(({ id, displayName }) => ({ id, displayName })),
-      reports: reports.map((report) => ({ ...report, createdAt: toInstant(report.createdAt) })),
+      reports: reports.map(dated),
     };
   },
 };

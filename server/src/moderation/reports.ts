@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mens-social/core/days';
 import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation';
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import { lockUser } from '../accounts/revision';
 import { requireCheckIn } from '../checkins/cards';
 import { requireComment } from '../checkins/comments';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { invalid, notFound } from '../errors';
-import { idTaken } from '../groups/access';
+import { idTaken, invalid, notFound } from '../errors';
 import { spend } from '../throttle';
 import { requireAcquaintance } from './blocks';
 import type { ReportRow } from './tables';
@@ -65,5 +64,5 @@ export async function fileReport(ctx: Context, reporterId: string, input: Report
       .executeTakeFirst();
   });
   if (!report) throw idTaken();
-  return { id: report.id, createdAt: toInstant(report.createdAt) };
+  return dated(report);
 }

@@ -1,5 +1,6 @@
 import { toInstant } from '@mens-social/core/wire';
 import { setSuspended } from '../accounts/sessions';
+import { findUserByEmail } from '../accounts/users';
 import { findComment, removeComment } from '../checkins/comments';
 import { removeCheckIn } from '../checkins/removal';
 import type { Context } from '../context';
@@ -91,11 +92,7 @@ export function answerReport(ctx: Context, typed: string, state: 'dismissed' | '
 
 export function suspendAccount(ctx: Context, email: string, suspended: boolean): Promise<void> {
   return ctx.write(async (trx) => {
-    const user = await trx
-      .selectFrom('users')
-      .select('id')
-      .where('email', '=', email.trim().toLowerCase())
-      .executeTakeFirst();
+    const user = await findUserByEmail(trx, email.trim().toLowerCase());
     if (!user) throw new OperatorError(`No account has the email ${email}.`);
     await setSuspended(ctx, trx, user.id, suspended);
   });

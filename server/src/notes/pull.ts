@@ -1,7 +1,7 @@
 import type { NotesPull } from '@mens-social/core/notes';
 import { compileOnce } from '../db/compile-once';
 import type { Context } from '../context';
-import { invalid } from '../errors';
+import { invalidCursor } from '../errors';
 import { notesOf, toRecord } from './queries';
 
 const PULL_SIZE = 500;
@@ -19,7 +19,7 @@ export async function pullNotes(
   user: { id: string },
   { cursor = '0' }: { cursor?: string },
 ): Promise<NotesPull> {
-  if (!/^\d{1,15}$/.test(cursor)) throw invalid('That cursor is not valid.');
+  if (!/^\d{1,15}$/.test(cursor)) throw invalidCursor();
   const found = await changedSince(ctx.db, { userId: user.id, revision: Number(cursor) });
   const page = found.slice(0, PULL_SIZE);
   return { notes: page.map(toRecord), cursor: String(page.at(-1)?.revision ?? cursor), more: found.length > PULL_SIZE };

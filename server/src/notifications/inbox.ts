@@ -1,7 +1,7 @@
 import { DAY_MS } from '@mens-social/core/days';
 import { INBOX_PAGE } from '@mens-social/core/notifications';
 import type { InboxItem } from '@mens-social/core/notifications';
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { newestFirst } from '../db/paging';
@@ -13,7 +13,7 @@ export function listInbox(ctx: Context, userId: string, cursor?: string, size = 
     .selectFrom('notifications')
     .select(['id', 'kind', 'title', 'body', 'groupId', 'checkInId', 'createdAt'])
     .where('userId', '=', userId);
-  return newestFirst(waiting, { cursor, size }, (row) => ({ ...row, createdAt: toInstant(row.createdAt) }));
+  return newestFirst(waiting, { cursor, size }, dated);
 }
 
 /** Returns the ids that this call took, so that of two phones that race only one shows each. */

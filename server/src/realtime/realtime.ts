@@ -29,9 +29,9 @@ export class Realtime {
     this.emit(userRoom(userId), event, payload);
   }
 
-  /** Takes one man's sockets out of a room, or everyone's. */
-  evict(room: string, userId?: string): void {
-    const sockets = this.io.in(userId ? userRoom(userId) : room);
+  /** Takes one man's sockets out of a room. */
+  evict(room: string, userId: string): void {
+    const sockets = this.io.in(userRoom(userId));
     // The adapter reaches this process's own sockets only after it has told the others.
     sockets.local.socketsLeave(room);
     sockets.socketsLeave(room);

@@ -1,7 +1,7 @@
 import type { Ticket, TicketStatus } from '@mens-social/core/support';
+import { dated } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { OperatorError } from '../errors';
-import { presentTicket } from './service';
 
 /** A ticket as the editor sees it. */
 export type DeskTicket = Ticket & { displayName: string; email: string };
@@ -19,7 +19,7 @@ export async function listTickets(
     .orderBy('tickets.createdAt');
   if (filter.status) tickets = tickets.where('status', '=', filter.status);
   if (filter.idStart) tickets = tickets.where('tickets.id', 'like', `${filter.idStart}%`);
-  return (await tickets.execute()).map(presentTicket);
+  return (await tickets.execute()).map(dated);
 }
 
 /** By its id, or by as much of the start of it as tells it from the others. */

@@ -1,27 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { NewTicket, Ticket } from '@mens-social/core/support';
-import { toInstant } from '@mens-social/core/wire';
+import { dated } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { newestFirst } from '../db/paging';
-import { RefusalError } from '../errors';
+import { idTaken } from '../errors';
 import { spend } from '../throttle';
-import type { SupportTables } from './tables';
 
 const TICKETS_PER_HOUR = 30;
 
-export function presentTicket<Row extends SupportTables['tickets']>(
-  row: Row,
-): Omit<Row, 'createdAt'> & { createdAt: string } {
-  return { ...row, createdAt: toInstant(row.createdAt) };
-}
-
 export function listOwnTickets(ctx: Context, userId: string, cursor?: string, size = 50): Promise<Page<Ticket>> {
-  return newestFirst(
-    ctx.db.selectFrom('tickets').selectAll().where('userId', '=', userId),
-    { cursor, size },
-    presentTicket,
-  );
+  return newestFirst(ctx.db.selectFrom('tickets').selectAll().where('userId', '=', userId), { cursor, size }, dated);
 }
 
 export function openTicket(ctx: Context, userId: string, ticket: NewTicket): Promise<Ticket> {
@@ -36,7 +25,7 @@ export function openTicket(ctx: Context, userId: string, ticket: NewTicket): Pro
     if (created) await spend(ctx, trx, [{ key: `tickets ${userId}`, limit: TICKETS_PER_HOUR }]);
 
     const stored = created ?? (await trx.selectFrom('tickets').selectAll().where('id', '=', id).executeTakeFirst());
-    if (stored?.userId !== userId) throw new RefusalError(409, 'id_taken', 'That id is already in use.');
-    return presentTicket(stored);
+    if (stored?.userId !== userId) throw idTaken();
+    return dated(stored);
   });
 }

@@ -10,7 +10,13 @@ import { dayIn } from '../zones';
 export function syncRoutes(app: App, ctx: Context): void {
   app.get(
     '/sync',
-    { schema: { querystring: pullQuerySchema, response: { 200: pullSchema } } },
+    {
+      schema: {
+        summary: 'What changed in his own data since each cursor',
+        querystring: pullQuerySchema,
+        response: { 200: pullSchema },
+      },
+    },
     async ({ user, query }): Promise<Pull> => {
       const today = query.today ?? dayIn(user.timezone, ctx.now());
       const [account, reading, notes, habits] = await Promise.all([

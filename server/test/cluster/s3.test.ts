@@ -7,7 +7,7 @@ import { HOUR_MS } from '@mens-social/core/days';
 import { AwsClient } from 'aws4fetch';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { freePort } from '../../../scripts/postgres';
+import { freePort } from '../../../scripts/free-port';
 import { createGroup, keysOnDisk, picture, sendFile, uploadPhoto } from '../support/groups';
 import { ok, startServer } from '../support/server';
 

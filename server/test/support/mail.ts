@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { freePort } from '../../../scripts/postgres';
+import { freePort } from '../../../scripts/free-port';
 
 export const codeIn = (text: string) => /\b\d{8}\b/.exec(text)![0];
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 
-export const postgresUrl = process.env.TEST_DATABASE_URL || undefined;
+const postgresUrl = process.env.TEST_DATABASE_URL || undefined;
 
 async function administer(url: string, statement: string) {
   const client = new pg.Client(url);
