@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const patient = { testTimeout: 60_000, hookTimeout: 60_000 };
+const withCommand = { ...patient, globalSetup: 'server/test/support/build.ts' };
 
 export default defineConfig({
   test: {
@@ -11,10 +12,10 @@ export default defineConfig({
           name: 'server',
           include: ['server/test/**/*.test.ts'],
           exclude: ['server/test/cluster/**'],
-          ...patient,
+          ...withCommand,
         },
       },
-      { test: { name: 'cluster', include: ['server/test/cluster/**/*.test.ts'], ...patient } },
+      { test: { name: 'cluster', include: ['server/test/cluster/**/*.test.ts'], ...withCommand } },
       { test: { name: 'stores', include: ['app/test/stores/**/*.test.ts'], ...patient } },
     ],
   },

@@ -28,15 +28,18 @@ async function whenStale(output: string, inputs: string[], make: () => Promise<v
   writeFileSync(stamp, digest);
 }
 
-/** The `mens-social` command: our code in one file, with its dependencies left to npm. */
+/** The `mens-social` command, with its dependencies left to npm. It is split so that only `serve` loads the server. */
 export function buildServer(): Promise<void> {
   return whenStale('cli.js', ['server/src', 'server/content', 'package.json'], async () => {
     const { build } = await import('esbuild');
     const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as { dependencies: object };
+    rmSync(join(root, 'dist/parts'), { recursive: true, force: true });
     await build({
       absWorkingDir: root,
-      entryPoints: ['server/src/cli/main.ts'],
-      outfile: 'dist/cli.js',
+      entryPoints: { cli: 'server/src/cli/main.ts' },
+      outdir: 'dist',
+      splitting: true,
+      chunkNames: 'parts/[name]-[hash]',
       bundle: true,
       platform: 'node',
       format: 'esm',

@@ -5,7 +5,6 @@ import type { Log } from '../log';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { migrate } from './migrate';
-import { openPostgres } from './postgres';
 import { IN_MEMORY, openSqlite } from './sqlite';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'social.db');
@@ -17,7 +16,8 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     if (settings.standIn) database = openSqlite(IN_MEMORY);
-    else database = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile(dataDir));
+    else if (databaseUrl) database = (await import('./postgres')).openPostgres(databaseUrl, log);
+    else database = openSqlite(sqliteFile(dataDir));
     await migrate(database);
     return database;
   } catch (cause) {

@@ -1,9 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { buildServer } from '../../../scripts/builds';
 
-await buildServer();
 const entry = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
 
 /** Starts `mens-social ARGS` as a process of its own, with only the given settings. */
