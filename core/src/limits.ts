@@ -7,8 +7,11 @@ export const LIMITS = {
   noteText: 280,
   tag: 24,
   notesPerUser: 20_000,
+  /** Deleted ones too, since each leaves a row that keeps it from coming back. */
+  notesEverPerUser: 200_000,
   habitName: 40,
   habitsPerUser: 100,
+  habitsEverPerUser: 2000,
   groupName: 60,
   groupDescription: 500,
   habitsPerGroup: 20,

@@ -1,6 +1,7 @@
 import { cp, readdir, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { restore } from '../src/backup/restore';
 import { commandLog } from '../src/log';
@@ -88,6 +89,24 @@ test('a backup of format 1 opens whole', async () => {
   expect(todayCheckIn).toMatchObject({ note: 'Oração check-in', points: 10, sharpenCount: 1 });
   expect(await list(`/checkins/${todayCheckIn.id}/comments`)).toMatchObject([{ text: 'Well done' }]);
   for (const key of [user.photoKey, todayCheckIn.photoKey]) await ok(man.get(`/media/${key}`));
+});
+
+test('notes that the first release deleted are counted when its database is opened', async () => {
+  const { env, dataDir } = await emptyFolder();
+  await cp(join(formatOne, 'social.db'), join(dataDir, 'social.db'));
+  new Sqlite(join(dataDir, 'social.db'))
+    .exec(
+      `insert into notes (userId, id, textAt, tagAt, pinned, pinnedAt, verseAt, cappedEdits, createdAt, revision)
+      select id, 'deleted', 1, 0, 0, 0, 0, '[]', 1, revision from users`,
+    )
+    .close();
+  const { db } = (await serverOn(env)).ctx;
+  expect(await db.selectFrom('notebooks').select(['noteCount', 'deletedCount']).orderBy('noteCount').execute()).toEqual(
+    [
+      { noteCount: 0, deletedCount: 1 },
+      { noteCount: 1, deletedCount: 1 },
+    ],
+  );
 });
 
 test.each([

@@ -110,6 +110,18 @@ describe('personal habits', () => {
     expect(await list()).toHaveLength(100);
   });
 
+  test('deleted habits cannot pile up for ever, and at that limit the others still change', async () => {
+    const { id } = await add();
+    const deleted = () => ({ ...creation(), deletedAt: new Date(server.clock.now()).toISOString() });
+    for (let round = 0; round < 101; round++) await batch(Array.from({ length: 20 }, deleted));
+    const rows = await server.ctx.db.selectFrom('habits').select('id').where('userId', '=', sam.id).execute();
+    expect(rows).toHaveLength(2000);
+    expect((await sam.post('/habits', { name: 'Run', weekdays: DAILY })).body.message).toContain('2,000 habits');
+    expect((await ok(sam.patch(`/habits/${id}`, { name: 'Swim' }))).name).toBe('Swim');
+    await ok(sam.delete(`/habits/${id}`));
+    expect(await list()).toEqual([]);
+  });
+
   test('his download holds his habits and their days, and deleting the account erases them', async () => {
     const { id } = await add();
     await ok(tick(id, 14));

@@ -4,7 +4,7 @@ import { LIMITS } from '@mens-social/core/limits';
 import { blankNote, editNote } from '@mens-social/core/notes-merge';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { pullNotes } from '../src/notes/pull';
-import { storeCount } from '../src/notes/queries';
+import { storeCounts } from '../src/notes/queries';
 import { type Member, ok, startServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -136,7 +136,9 @@ describe('backlogs', () => {
   });
 
   test('the notebook holds its limit under racing writes, and a delete makes room', async () => {
-    await server.ctx.write((trx) => storeCount(trx, { userId: sam.id, noteCount: LIMITS.notesPerUser - 2 }));
+    await server.ctx.write((trx) =>
+      storeCounts(trx, { userId: sam.id, noteCount: LIMITS.notesPerUser - 2, deletedCount: 0 }),
+    );
     const answers = await Promise.all([1, 2, 3, 4, 5].map((n) => sam.post('/notes', { text: `Note ${n}` })));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409, 409]);
     const { id } = answers.find(({ status }) => status === 200).body;
@@ -144,6 +146,22 @@ describe('backlogs', () => {
     await ok(sam.delete(`/notes/${id}`));
     await write('Room again');
     expect((await sam.patch(`/notes/${id}`, { text: 'Back' })).body.code).toBe('notebook_full');
+  });
+
+  test('deleted notes cannot pile up for ever, and at that limit nothing is lost or comes back', async () => {
+    const counts = { userId: sam.id, noteCount: 0, deletedCount: LIMITS.notesEverPerUser - 3 };
+    await server.ctx.write((trx) => storeCounts(trx, counts));
+    const [kept, deleted, unsent] = [record('Kept'), record('Deleted'), record('Deleted before it was sent')];
+    const erased = (note) => editNote(note, { text: null }, note.text.at + 1);
+    await batch([kept, deleted, erased(record('Takes the last row'))]);
+    await batch([erased(deleted), erased(unsent)]);
+    expect((await pull()).notes).toHaveLength(3);
+
+    const { refusals } = await batch([deleted, unsent]);
+    expect(refusals).toMatchObject([{ id: unsent.id, message: expect.stringContaining('200,000 entries') }]);
+    expect((await sam.post('/notes', { text: 'One more' })).status).toBe(409);
+    await ok(sam.patch(`/notes/${kept.id}`, { text: 'Still editable' }));
+    expect(await texts()).toEqual(['Still editable']);
   });
 
   test('pulls are paged and incremental, and carry deletions', async () => {

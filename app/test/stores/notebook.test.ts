@@ -3,7 +3,7 @@ import { LIMITS } from '@mens-social/core/limits';
 import { countTags } from '@mens-social/core/notes-entries';
 import { blankNote, editNote } from '@mens-social/core/notes-merge';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { storeCount } from '../../../server/src/notes/queries';
+import { storeCounts } from '../../../server/src/notes/queries';
 import { type Member, ok, startServer, type TestServer } from '../../../server/test/support/server';
 import { NotebookPhone } from '../support/notebook';
 
@@ -117,7 +117,8 @@ test('an open editor writes only what he changed', async () => {
 });
 
 test('a refused entry keeps its text and its reason, and goes through once there is room', async () => {
-  const setCount = (noteCount) => server.ctx.write((trx) => storeCount(trx, { userId: sam.id, noteCount }));
+  const setCount = (noteCount) =>
+    server.ctx.write((trx) => storeCounts(trx, { userId: sam.id, noteCount, deletedCount: 0 }));
   await setCount(LIMITS.notesPerUser);
   const phone = await newPhone();
   const id = await phone.write({ text: 'One too many' });

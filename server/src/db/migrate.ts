@@ -11,9 +11,10 @@ import { up as groups } from './migrations/006-groups';
 import { up as checkIns } from './migrations/007-checkins';
 import { up as moderation } from './migrations/008-moderation';
 import { up as doneDays } from './migrations/009-done-days';
+import { up as deletedNotes } from './migrations/010-deleted-notes';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
-const MIGRATIONS = [accounts, verses, notes, habits, media, groups, checkIns, moderation, doneDays];
+const MIGRATIONS = [accounts, verses, notes, habits, media, groups, checkIns, moderation, doneDays, deletedNotes];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
 export async function migrate(database: Database): Promise<void> {

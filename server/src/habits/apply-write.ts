@@ -11,6 +11,8 @@ import { countHabits, eraseLogs, findHabitRow, parseDoneDays, parseRecord, putHa
 /** `deleted`: the habit is gone, by this write or an earlier one. Nothing brings it back, since its logs are erased. */
 export type Outcome = 'stored' | 'deleted' | RefusalError;
 
+const NO_MORE_HABITS = `This account has had ${LIMITS.habitsEverPerUser.toLocaleString('en')} habits, deleted ones included. Rename one instead.`;
+
 /** Every change to a habit comes through here. A tick that is refused does not hold up the rest of its write. */
 export async function applyWrite(trx: Trx, userId: string, claimed: HabitWrite, now: number): Promise<Outcome> {
   const key = { userId, id: claimed.id };
@@ -22,13 +24,16 @@ export async function applyWrite(trx: Trx, userId: string, claimed: HabitWrite, 
   const record = applyHabitWrite(row?.record ? parseRecord(row.record) : undefined, write);
   if (!record) return notFound('That habit');
 
+  const { living, ever } = row ? { living: 0, ever: 0 } : await countHabits(trx, userId);
+  const hasRoom = ever < LIMITS.habitsEverPerUser;
   if (write.deletedAt && write.deletedAt >= habitState(record).updatedAt) {
     await eraseLogs(trx, key);
-    await putHabitRow(trx, { ...key, record: null, cappedTimes: '[]', revision });
+    // Where no new id is taken, one that was deleted before it was sent needs no row to keep it away.
+    if (hasRoom) await putHabitRow(trx, { ...key, record: null, cappedTimes: '[]', revision });
     return 'deleted';
   }
-  if (!row && (await countHabits(trx, userId)) >= LIMITS.habitsPerUser)
-    return new RefusalError(409, 'too_many_habits', TOO_MANY_HABITS);
+  if (!hasRoom) return new RefusalError(409, 'too_many_habits', NO_MORE_HABITS);
+  if (living >= LIMITS.habitsPerUser) return new RefusalError(409, 'too_many_habits', TOO_MANY_HABITS);
   if (Math.max(record.weekdays.length, record.archived.length) > CHANGES_PER_HABIT)
     return new RefusalError(409, 'too_many_changes', 'This habit has been changed too often. Start a new one.');
 

@@ -39,14 +39,12 @@ export const putHabitRow = compileOnce(
       .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ record, cappedTimes, revision })),
 );
 
-export async function countHabits(db: Db, userId: string): Promise<number> {
-  const { count } = await db
+export function countHabits(db: Db, userId: string): Promise<{ living: number; ever: number }> {
+  return db
     .selectFrom('habits')
-    .select((eb) => eb.fn.countAll().as('count'))
+    .select(({ fn }) => [fn.count<number>('record').as('living'), fn.countAll<number>().as('ever')])
     .where('userId', '=', userId)
-    .where('record', 'is not', null)
     .executeTakeFirstOrThrow();
-  return Number(count);
 }
 
 const livingHabits = compileOnce((db, { userId }: { userId: string }) =>

@@ -6,7 +6,7 @@ import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { CappedEdit, StoredNote } from './edit-times';
-import type { NoteRow } from './tables';
+import type { NoteCounts, NoteRow } from './tables';
 
 export function toRecord(row: NoteRow): NoteRecord {
   const verse = row.verseDate === null ? null : { date: row.verseDate, reference: row.verseReference };
@@ -87,16 +87,16 @@ export async function storeNote(trx: Trx, userId: string, revision: number, stor
   });
 }
 
-const selectCount = compileOnce((db, { userId }: { userId: string }) =>
-  db.selectFrom('notebooks').select('noteCount').where('userId', '=', userId),
+const selectCounts = compileOnce((db, { userId }: { userId: string }) =>
+  db.selectFrom('notebooks').select(['noteCount', 'deletedCount']).where('userId', '=', userId),
 );
 
-export const countNotes = async (db: Db, userId: string): Promise<number> =>
-  (await selectCount(db, { userId }))[0]?.noteCount ?? 0;
+export const countNotes = async (db: Db, userId: string): Promise<NoteCounts> =>
+  (await selectCounts(db, { userId }))[0] ?? { noteCount: 0, deletedCount: 0 };
 
-export const storeCount = compileOnce((db, { userId, noteCount }: Tables['notebooks']) =>
+export const storeCounts = compileOnce((db, { userId, noteCount, deletedCount }: Tables['notebooks']) =>
   db
     .insertInto('notebooks')
-    .values({ userId, noteCount })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ noteCount })),
+    .values({ userId, noteCount, deletedCount })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ noteCount, deletedCount })),
 );

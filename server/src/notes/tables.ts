@@ -18,8 +18,13 @@ export interface NoteRow {
   revision: number;
 }
 
+export interface NoteCounts {
+  noteCount: number;
+  deletedCount: number;
+}
+
 export interface NoteTables {
   notes: NoteRow;
-  /** Counts live notes as they are written, so the limit costs a full notebook no more than an empty one. */
-  notebooks: { userId: string; noteCount: number };
+  /** Counts notes as they are written, so the limits cost a full notebook no more than an empty one. */
+  notebooks: NoteCounts & { userId: string };
 }

@@ -7,7 +7,8 @@ import { nextRevision } from '../accounts/revision';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { capEditTimes } from './edit-times';
-import { countNotes, findStored, storeCount, storeNote } from './queries';
+import { countNotes, findStored, storeCounts, storeNote } from './queries';
+import type { NoteCounts } from './tables';
 
 export interface NoteWrite {
   id: string;
@@ -15,9 +16,21 @@ export interface NoteWrite {
   propose(known: NoteRecord | undefined, trx: Trx, now: number): NoteRecord | Promise<NoteRecord>;
 }
 
-function refusalOf(note: NoteRecord, known: NoteRecord | undefined, count: number, now: number): Refusal | undefined {
+const NO_MORE_NOTES = `This account has written ${LIMITS.notesEverPerUser.toLocaleString('en')} entries, deleted ones included, and can add no more.`;
+
+const takesNewIds = ({ noteCount, deletedCount }: NoteCounts): boolean =>
+  noteCount + deletedCount < LIMITS.notesEverPerUser;
+
+function refusalOf(
+  note: NoteRecord,
+  known: NoteRecord | undefined,
+  counts: NoteCounts,
+  now: number,
+): Refusal | undefined {
   if (!isLive(note)) return undefined;
-  if (!isLive(known) && count >= LIMITS.notesPerUser) return { code: 'notebook_full', message: NOTEBOOK_FULL };
+  if (!known && !takesNewIds(counts)) return { code: 'notebook_full', message: NO_MORE_NOTES };
+  if (!isLive(known) && counts.noteCount >= LIMITS.notesPerUser)
+    return { code: 'notebook_full', message: NOTEBOOK_FULL };
   const link = note.verse.value;
   if (link && link.date > latestDayOnEarth(now))
     return { code: 'future_date', message: 'The linked verse is from a day that has not begun yet.' };
@@ -32,23 +45,27 @@ export async function writeNotes(ctx: Context, userId: string, writes: NoteWrite
     const now = ctx.now();
     const ids = writes.map(({ id }) => id);
     const stored = await findStored(trx, userId, ids);
-    const countBefore = await countNotes(trx, userId);
-    let noteCount = countBefore;
+    const before = await countNotes(trx, userId);
+    const counts = { ...before };
     const answer: NoteBatchAnswer = { notes: [], refusals: [] };
 
     for (const { id, propose } of writes) {
       const known = stored.get(id)?.note;
       const { note: incoming, capped } = capEditTimes(await propose(known, trx, now), stored.get(id), now);
       const note = mergeNotes(known, incoming);
-      const refusal = note === known ? undefined : refusalOf(note, known, noteCount, now);
+      const refusal = note === known ? undefined : refusalOf(note, known, counts, now);
       if (refusal) answer.refusals.push({ id, ...refusal });
       else answer.notes.push(note);
       if (refusal || note === known) continue;
+      // This one was deleted before it was sent. Where no new id is taken, it needs no row to keep it away.
+      if (!known && !takesNewIds(counts)) continue;
       await storeNote(trx, userId, ++revision, { note, capped });
       stored.set(id, { note, capped });
-      noteCount += Number(isLive(note)) - Number(isLive(known));
+      if (known) counts[isLive(known) ? 'noteCount' : 'deletedCount'] -= 1;
+      counts[isLive(note) ? 'noteCount' : 'deletedCount'] += 1;
     }
-    if (noteCount !== countBefore) await storeCount(trx, { userId, noteCount });
+    if (counts.noteCount !== before.noteCount || counts.deletedCount !== before.deletedCount)
+      await storeCounts(trx, { userId, ...counts });
     return answer;
   });
 }
