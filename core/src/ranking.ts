@@ -25,18 +25,21 @@ export const rankingSchema = z.object({
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 
-type Score = Pick<Standing, 'userId' | 'points' | 'days' | 'joinedAt'>;
+type Unranked = Omit<Standing, 'rank'>;
 
 const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Most points first, then most days, then whoever joined first. No two members share a rank. */
-export function rankMembers<Member extends Score>(members: readonly Member[]): (Member & { rank: number })[] {
+export function rankMembers(members: readonly Unranked[]): Standing[] {
   return [...members]
     .sort(
       (a, b) =>
         b.points - a.points || b.days - a.days || ascending(a.joinedAt, b.joinedAt) || ascending(a.userId, b.userId),
     )
-    .map((member, index) => ({ ...member, rank: index + 1 }));
+    .map(({ userId, displayName, photoKey, points, days, joinedAt, lastCheckInDate }, index) =>
+      // Named one by one, because spreading a database row and adding a field is many times slower.
+      ({ userId, displayName, photoKey, rank: index + 1, points, days, joinedAt, lastCheckInDate }),
+    );
 }
 
 /** The ring on the strip and "today's status". A friend whose calendar is already on tomorrow counts too. */

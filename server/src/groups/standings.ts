@@ -49,7 +49,7 @@ export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Pro
 
 export async function loadRanking(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking> {
   const members = await rankedMembers(ctx.db, { groupId: group.id });
-  const items = rankMembers(members.map((member) => ({ ...member, joinedAt: toInstant(member.joinedAt) })));
+  const items = rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
   if (groupStatus(group, todayOf(ctx, user)) === 'active') return { items, nextCursor: null, state: 'live' };
   return { items, nextCursor: null, state: (await isFrozen(ctx, ctx.db, group)) ? 'final' : 'provisional' };
 }
