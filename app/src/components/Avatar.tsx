@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, gradients, radius } from '../theme';
 import { MemberPhoto } from './MemberPhoto';
@@ -18,7 +18,7 @@ function initialsOf(name: string): string {
 }
 
 /** Hidden from screen readers, since the name always stands beside it. */
-export function Avatar({ name, photoKey, size = 40, ring = false }: Props): ReactElement {
+export const Avatar = memo(function Avatar({ name, photoKey, size = 40, ring = false }: Props): ReactElement {
   return (
     <View aria-hidden style={[{ width: size, height: size }, ring && styles.ring]}>
       <LinearGradient colors={gradients.violet} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.face}>
@@ -29,7 +29,7 @@ export function Avatar({ name, photoKey, size = 40, ring = false }: Props): Reac
       </LinearGradient>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.gold },

@@ -20,7 +20,7 @@ export function useHabit(id: string | undefined = ''): ShownHabit | undefined {
   const today = useToday();
   const confirmed = useConfirmedHabits((habits) => habits.records.get(id));
   const confirmedDays = useConfirmedHabits((habits) => habits.doneDays.get(id));
-  const write = habitWrites.useWaiting().get(id);
+  const write = habitWrites.useWrite(id);
   return useMemo(() => {
     const record = shownRecord(confirmed, write?.payload);
     if (!record) return undefined;

@@ -1,4 +1,4 @@
-import { OutboxLane, type WaitingWrites, type WriteKind } from './outbox-lane';
+import { OutboxLane, type WaitingWrite, type WaitingWrites, type WriteKind } from './outbox-lane';
 import { onAccount } from './session';
 
 export type { WaitingWrite, WaitingWrites } from './outbox-lane';
@@ -8,6 +8,8 @@ export interface Writes<Payload> {
   add(...payloads: Payload[]): Promise<void>;
   waiting(): WaitingWrites<Payload>;
   useWaiting(): WaitingWrites<Payload>;
+  /** One record's write, so that a row is not drawn again for another's. */
+  useWrite(record: string): WaitingWrite<Payload> | undefined;
   subscribe(listener: (waiting: WaitingWrites<Payload>) => void): () => void;
   retry(record: string): void;
   discard(record: string): Promise<void>;
@@ -25,6 +27,7 @@ export function defineWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload>
     add: (...payloads) => lane.add(payloads),
     waiting: () => lane.waiting,
     useWaiting: () => useLane((state) => state.waiting),
+    useWrite: (record) => useLane((state) => state.waiting.get(record)),
     subscribe: (listener) => lane.store.subscribe((state) => listener(state.waiting)),
     retry: (record) => lane.startRound([record]),
     discard: (record) => lane.discard([record]),

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberPhoto } from '../../../components/MemberPhoto';
 import { useKeptPhotoUri } from '../../../hooks/useKeptPhotoUri';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Fills its parent with a check-in's photo, whether it is still on this phone or already on the server. */
-export function CheckInImage({ photo, label, contentFit = 'cover' }: Props): ReactElement {
+export const CheckInImage = memo(function CheckInImage({ photo, label, contentFit = 'cover' }: Props): ReactElement {
   if (photo.kind === 'kept') return <KeptImage name={photo.name} label={label} contentFit={contentFit} />;
   return (
     <MemberPhoto
@@ -23,7 +23,7 @@ export function CheckInImage({ photo, label, contentFit = 'cover' }: Props): Rea
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});
 
 function KeptImage({ name, label, contentFit }: Omit<Props, 'photo'> & { name: string }): ReactElement {
   return (
