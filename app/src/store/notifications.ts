@@ -1,5 +1,6 @@
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
 import { createQueue } from '@mens-social/core/queue';
+import { QueryObserver } from '@tanstack/react-query';
 import { notificationsApi } from '../api/notifications';
 import { allowBackgroundWork, defineBackgroundWork } from '../platform/background';
 import { onForeground } from '../platform/device';
@@ -28,7 +29,7 @@ async function whileSignedIn(job: () => Promise<void>): Promise<void> {
   await Promise.allSettled([withinSession(inTurn(async () => (isSignedIn() ? job() : undefined)))]);
 }
 
-/** The one fetch of his groups in this launch. Only the 19:00 reminder needs it, and no screen waits for it. */
+/** The first fetch of his groups in this launch. Only the 19:00 reminder needs it, and no screen waits for it. */
 let groupsFetch: Promise<void> | undefined;
 let nextRefresh: Promise<void> | undefined;
 
@@ -82,7 +83,10 @@ defineBackgroundWork(async () => {
 
 /** Keeps the reminders in step with what he does, until the returned function is called. */
 export function watchNotifications(): () => void {
+  // Only an observed query is refetched when it goes out of date, and he may never open the Groups tab.
+  const groups = new QueryObserver(queryClient, { ...groupsQuery, enabled: () => groupsFetch !== undefined });
   const stops = [
+    groups.subscribe(() => undefined),
     onForeground(refreshReminders),
     onNewDay(refreshReminders),
     onReadsChange(refreshReminders),

@@ -1,32 +1,11 @@
-import { killApp, launchApp, signUpElsewhere, startWorld, travelTo } from './support/app';
+import { killApp, launchApp, signUpElsewhere, travelTo } from './support/app';
 import { registeredTasks } from './support/background';
 import { hardware } from './support/hardware';
 import { notificationCentre as centre } from './support/notifications';
+import { berlin, passTime, signedIn, timesOn } from './support/reminders';
 
-beforeEach(() => {
-  centre.reset();
-  registeredTasks.clear();
-});
-
-// The phone is in Berlin, an hour ahead of UTC in January.
-const berlin = (dayAndTime) => `2027-01-${dayAndTime}:05+01:00`;
 const dueAt = (id) => centre.pending.get(id)?.trigger.date.toISOString();
 const presentedIds = () => centre.presented.map(({ identifier }) => identifier);
-const timesOn = (day) =>
-  [...centre.pending.values()]
-    .filter(({ identifier }) => identifier.endsWith(`2027-01-${day}`))
-    .map(({ trigger }) => trigger.date.toTimeString().slice(0, 5))
-    .sort();
-
-async function signedIn({ now = berlin('06T06:00'), permission = 'granted', prepare = async (sam) => sam } = {}) {
-  await startWorld(now);
-  centre.permission = permission;
-  const sam = await signUpElsewhere('Sam');
-  const prepared = await prepare(sam);
-  const app = await launchApp();
-  await app.signIn(sam);
-  return { app, sam, ...prepared };
-}
 
 async function withCheckIn(sam) {
   const dan = await signUpElsewhere('Dan');
@@ -35,12 +14,6 @@ async function withCheckIn(sam) {
   await dan.api.post('/groups/join', { code: group.inviteCode });
   const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
   return { dan, checkIn, comment: (text) => dan.api.post(`/checkins/${checkIn.id}/comments`, { text }) };
-}
-
-async function passTime(app, dayAndTime) {
-  await travelTo(berlin(dayAndTime));
-  await app.act(centre.deliverDue);
-  await app.foreground();
 }
 
 async function setReminderTime(app, time) {
