@@ -9,7 +9,7 @@ import type {
   SharpenResult,
 } from '@mens-social/core/checkins';
 import type { Page } from '@mens-social/core/wire';
-import { http } from './client';
+import { http, remove } from './client';
 
 export async function fetchFeedPage(groupId: string, cursor?: string): Promise<Page<CheckIn>> {
   return (await http.get<Page<CheckIn>>(`/groups/${groupId}/checkins`, { params: { cursor } })).data;
@@ -28,7 +28,7 @@ export async function retractFromCheckIn(checkInId: string, parts: CheckInRetrac
 }
 
 export async function deleteCheckIn(checkInId: string): Promise<void> {
-  await http.delete(`/checkins/${checkInId}`);
+  await remove(`/checkins/${checkInId}`);
 }
 
 export async function putSharpen(checkInId: string, sharpened: boolean): Promise<SharpenResult> {
@@ -44,5 +44,5 @@ export async function postComment(checkInId: string, input: CommentInput): Promi
 }
 
 export async function deleteComment(commentId: string): Promise<void> {
-  await http.delete(`/comments/${commentId}`);
+  await remove(`/comments/${commentId}`);
 }

@@ -68,3 +68,12 @@ function explainFailure(failure: unknown): never {
 }
 
 http.interceptors.response.use(acceptAnswer, explainFailure);
+
+/** A removal that finds nothing to remove has what it wanted, as when its first answer was lost. */
+export async function remove(path: string): Promise<void> {
+  try {
+    await http.delete(path);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.status !== 404) throw error;
+  }
+}

@@ -13,7 +13,7 @@ import type {
 } from '@mens-social/core/groups';
 import type { Ranking } from '@mens-social/core/ranking';
 import type { Page } from '@mens-social/core/wire';
-import { http } from './client';
+import { http, remove } from './client';
 
 export async function fetchGroups(): Promise<Group[]> {
   return (await http.get<Page<Group>>('/groups')).data.items;
@@ -32,7 +32,7 @@ export async function patchGroup(groupId: string, edit: GroupEdit): Promise<Grou
 }
 
 export async function deleteGroup(groupId: string): Promise<void> {
-  await http.delete(`/groups/${groupId}`);
+  await remove(`/groups/${groupId}`);
 }
 
 export async function postNewCode(groupId: string): Promise<Group> {
@@ -64,7 +64,7 @@ export async function patchMember(groupId: string, userId: string, edit: MemberE
 }
 
 export async function deleteMember(groupId: string, userId: string): Promise<void> {
-  await http.delete(`/groups/${groupId}/members/${userId}`);
+  await remove(`/groups/${groupId}/members/${userId}`);
 }
 
 export async function fetchSuggestions(groupId: string): Promise<Suggestion[]> {

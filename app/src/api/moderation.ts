@@ -1,7 +1,7 @@
 import type { Person } from '@mens-social/core/checkins';
 import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation';
 import type { Page } from '@mens-social/core/wire';
-import { http } from './client';
+import { http, remove } from './client';
 
 export async function postReport(input: ReportInput): Promise<ReportReceipt> {
   return (await http.post<ReportReceipt>('/reports', input)).data;
@@ -16,5 +16,5 @@ export async function putBlock(userId: string): Promise<void> {
 }
 
 export async function deleteBlock(userId: string): Promise<void> {
-  await http.delete(`/blocks/${userId}`);
+  await remove(`/blocks/${userId}`);
 }

@@ -11,7 +11,6 @@ import type {
   Suggestion,
   SuggestionAnswer,
 } from '@mens-social/core/groups';
-import { ApiError } from '../api/errors';
 import * as api from '../api/groups';
 import { newId } from '../platform/ids';
 import { forgetGroup, groupKeys, refreshGroup, storeGroup, updateGroup } from './groups';
@@ -27,15 +26,6 @@ async function change<Answer>(
     show(await request);
   } finally {
     void refreshGroup(groupId);
-  }
-}
-
-/** A removal that finds nothing to remove has what it wanted, as when its first answer was lost. */
-async function removal(request: Promise<void>): Promise<void> {
-  try {
-    await request;
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.status !== 404) throw error;
   }
 }
 
@@ -59,7 +49,7 @@ export function groupCreation(): (input: GroupInput) => Promise<Group> {
     if (isRetry && contentOf(group) !== contentOf(input)) {
       // An attempt whose answer was lost did arrive, and he has changed the form since.
       const outdated = id;
-      await removal(api.deleteGroup(outdated));
+      await api.deleteGroup(outdated);
       id = newId();
       group = await api.postGroup({ ...input, id });
     }
@@ -77,12 +67,12 @@ export async function joinByCode(code: string): Promise<JoinResult> {
 
 /** Also withdraws a request to join. */
 export async function leaveGroup(groupId: string, userId: string): Promise<void> {
-  await removal(api.deleteMember(groupId, userId));
+  await api.deleteMember(groupId, userId);
   forgetGroup(groupId);
 }
 
 export async function deleteGroup(groupId: string): Promise<void> {
-  await removal(api.deleteGroup(groupId));
+  await api.deleteGroup(groupId);
   forgetGroup(groupId);
 }
 
@@ -111,7 +101,7 @@ export const editMember = (groupId: string, userId: string, edit: MemberEdit): P
 
 /** Also rejects a request to join. */
 export const removeMember = (groupId: string, userId: string): Promise<void> =>
-  change(groupId, removal(api.deleteMember(groupId, userId)), () =>
+  change(groupId, api.deleteMember(groupId, userId), () =>
     showMembers(groupId, (members) => members.filter((member) => member.userId !== userId)),
   );
 
