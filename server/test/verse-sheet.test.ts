@@ -85,6 +85,23 @@ test.each([
   expect(readSheet(csv).problems).toEqual([expect.stringContaining(cause)]);
 });
 
+test('an exported text that was left behind when its reference changed is refused', () => {
+  const exported = writeSheet(readSheet('date,reference,reflection\n2027-03-04,"Micah 6:6, 8",Walk.').verses).slice(1);
+  expect(readSheet(exported).problems).toEqual([]);
+  for (const reference of ['John 3:16', 'Micah 6:8', 'Micah 6:6-8'])
+    expect(readSheet(exported.replace('Micah 6:6, 8', reference)).problems).toEqual([
+      `Line 2: The text is the WEB's, but not that of ${reference}. Clear it to have that passage looked up.`,
+    ]);
+  expect(readSheet(exported.replaceAll('Yahweh', 'the Lord')).verses[0].text).toContain('the Lord');
+  expect(readSheet(exported.replace('Micah 6:6, 8', 'Micah 6:6-8a')).problems).toEqual([]);
+});
+
+test('an endless cell in the date column is refused in a short line', () => {
+  expect(readSheet(sheetWithDates('t'.repeat(1_000_000))).problems).toEqual([
+    'Line 2: The date is too long to be one. Write it as YYYY-MM-DD.',
+  ]);
+});
+
 test('what is exported reads back unchanged, and no cell begins a formula', () => {
   const writing = fc
     .string({ unit: fc.constantFrom(...'=+-@\'",;\t\n aé'), minLength: 1 })

@@ -16,13 +16,13 @@ const NAMES: Record<string, string> = {
   '2Tim': '2 Timothy', Titus: 'Titus', Phlm: 'Philemon', Heb: 'Hebrews', Jas: 'James', '1Pet': '1 Peter',
   '2Pet': '2 Peter', '1John': '1 John', '2John': '2 John', '3John': '3 John', Jude: 'Jude', Rev: 'Revelation',
 };
-const FULL_NAMES = new Set(Object.values(NAMES));
+export const BOOKS = new Set(Object.values(NAMES));
 
 let parser: bcv_parser | undefined;
 
 /** The book that "1 Cor", "psalms" or "II Tim." stands for. */
 export function bookNamed(name: string): string | undefined {
-  if (FULL_NAMES.has(name)) return name;
+  if (BOOKS.has(name)) return name;
   parser ??= new bcv_parser(english);
   // The parser finds references inside any text and clamps their numbers, so it is trusted with the name alone.
   const probe = `${name} 1:1`;

@@ -2,7 +2,7 @@ import { VERSE_LIMITS, referenceSchema, type DailyVerse } from '@mens-social/cor
 import { textSchema } from '@mens-social/core/wire';
 import { ZodError } from 'zod';
 import { TRANSLATION } from './bible';
-import { parsePassage, PassageError, textOf } from './passage';
+import { isLookedUpText, isPartOfVerse, parsePassage, PassageError, textOf } from './passage';
 import { DateError, readDate, type DateOrder } from './written-date';
 
 export const COLUMNS = ['date', 'reference', 'reflection', 'text', 'translation'] as const;
@@ -19,11 +19,19 @@ function scriptureOf(draft: Draft): Pick<DailyVerse, 'reference' | 'text' | 'tra
   const passage = parsePassage(referenceSchema.parse(draft.reference));
   const reference = referenceSchema.parse(passage.reference);
   const translation = draft.translation.trim();
+  const isWeb = /^(web|world english bible)$/i.test(translation);
   if (draft.text.trim()) {
     if (!translation) throw new PassageError('The text needs the name of its translation, such as KJV.');
-    return { reference, text: verseTextSchema.parse(draft.text), translation: translationSchema.parse(translation) };
+    const text = verseTextSchema.parse(draft.text);
+    // An export fills in the text, which then stays behind when the row is given another reference.
+    if (isWeb && !isPartOfVerse(passage) && isLookedUpText(text) && text !== textOf(passage)) {
+      throw new PassageError(
+        `The text is the ${TRANSLATION}'s, but not that of ${reference}. Clear it to have that passage looked up.`,
+      );
+    }
+    return { reference, text, translation: translationSchema.parse(translation) };
   }
-  if (translation && !/^(web|world english bible)$/i.test(translation)) {
+  if (translation && !isWeb) {
     throw new PassageError(`Only the ${TRANSLATION} can be looked up. Give the ${translation} text too.`);
   }
   return { reference, text: verseTextSchema.parse(textOf(passage)), translation: TRANSLATION };

@@ -1,7 +1,7 @@
 import type { Chapter, ChapterVerse } from '@mens-social/core/reading';
 import { countOf } from '@mens-social/core/text';
 import { chaptersOf, TRANSLATION } from './bible';
-import { bookNamed } from './books';
+import { bookNamed, BOOKS } from './books';
 
 /** A reference that names no passage. The message says why. */
 export class PassageError extends Error {}
@@ -78,10 +78,14 @@ function covers({ ranges }: Passage, place: Place): boolean {
   return ranges.some(({ from, to }) => !isBefore(place, from) && !isBefore(to, place));
 }
 
+const asLine = ({ text }: ChapterVerse): string => text.replaceAll('\n', ' ');
+
+export const isPartOfVerse = ({ reference }: Passage): boolean => /\d[a-c]/.test(reference);
+
 /** The passage in the World English Bible, as one line. */
 export function textOf(passage: Passage): string {
   const { book, reference, ranges } = passage;
-  if (/\d[a-c]/.test(reference)) {
+  if (isPartOfVerse(passage)) {
     throw new PassageError(`Part of a verse cannot be looked up. Give the text of ${reference}, or the whole verse.`);
   }
   for (const { chapter, verse } of ranges.flatMap(({ from, to }) => [from, to])) {
@@ -95,8 +99,19 @@ export function textOf(passage: Passage): string {
   }
   return chaptersOf(book)
     .flatMap((verses, index) => verses.filter(({ number }) => covers(passage, { chapter: index + 1, verse: number })))
-    .map(({ text }) => text.replaceAll('\n', ' '))
+    .map(asLine)
     .join(' ');
+}
+
+let everyVerse: Set<string> | undefined;
+
+/** Whether `text` is nothing but whole verses of the World English Bible, as `textOf` joins them. */
+export function isLookedUpText(text: string): boolean {
+  const verses = (everyVerse ??= new Set([...BOOKS].flatMap((book) => chaptersOf(book).flat().map(asLine))));
+  const starts = [0];
+  for (const { index } of text.matchAll(/ |$/g))
+    if (starts.some((start) => verses.has(text.slice(start, index)))) starts.push(index + 1);
+  return starts.at(-1) === text.length + 1;
 }
 
 /** The chapter in which the passage begins. */

@@ -15,6 +15,8 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W*/;
 /** A spreadsheet adds midnight to a plain date. */
 const TIME = /[t ,]+\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z)?$/;
 
+const LONGEST_DATE = 80;
+
 type Reading = [year: string, month: string, day: string];
 
 function toDay([year, month, day]: Reading): Day | undefined {
@@ -31,6 +33,7 @@ function monthNamed(word: string): string | undefined {
 function readingsOf(written: string): Record<DateOrder, Day | undefined> {
   const parts = written
     .trim()
+    .slice(0, LONGEST_DATE)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY, '')
@@ -63,6 +66,8 @@ export function orderShownBy(dates: string[]): DateOrder | undefined {
 /** Reads "2027-01-06", "6 Jan 2027", "January 6th, 2027" and, where it has one meaning, "06/01/2027". */
 export function readDate(written: string, order?: DateOrder): Day {
   if (!written.trim()) throw new DateError('The date is missing.');
+  if (written.trim().length > LONGEST_DATE)
+    throw new DateError('The date is too long to be one. Write it as YYYY-MM-DD.');
   const readings = readingsOf(written);
   const { dmy, mdy } = readings;
   if (!order && dmy && mdy && dmy !== mdy) {
