@@ -51,6 +51,7 @@ describe('one note at a time', () => {
     [{ text: 'a', tag: 'b'.repeat(25) }, '1 character too long'],
     [{ text: 'a', verseDate: '2026-02-30' }, 'real date'],
     [{ text: 'a', verseDate: '2026-06-12' }, 'has not begun'],
+    [{ text: 'a', verseReference: 'John 3:16' }, 'needs the date'],
   ])('bad input is refused with a sentence (%#)', async (body, sentence) => {
     expect(await sam.post('/notes', body)).toMatchObject({
       status: 400,

@@ -5,7 +5,7 @@ import type { Page } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { newestFirst } from '../db/paging';
-import { notFound, RefusalError } from '../errors';
+import { invalid, notFound, RefusalError } from '../errors';
 import { referenceShown } from '../verses/plan';
 import { arrivalTime } from './edit-times';
 import { notesOf, presentNote, presentRow } from './queries';
@@ -40,6 +40,7 @@ async function toEdit(
   if (verseDate === undefined && verseReference === undefined) return { text, tag, pinned };
   const linked = note.verse.value;
   const date = verseDate === undefined ? linked?.date : verseDate;
+  if (!date && verseReference) throw invalid('A verse reference needs the date of its verse, in "verseDate".');
   if (!date) return { text, tag, pinned, verse: null };
   const kept = date === linked?.date ? linked.reference : null;
   const reference = verseReference ?? kept ?? (await referenceShown(ctx, trx, userId, date)) ?? null;
