@@ -47,7 +47,7 @@ export function privacyPage({ operatorContact }: Settings): string {
 </ul>
 
 <h2>Your copy, and deleting your account</h2>
-<p>Profile, Download my data gives you everything as a file.</p>
+<p>Profile, Download my data gives you your data as a file. It lists your photos, and does not hold the pictures themselves.</p>
 <p>To delete your account, choose Profile, Delete account. You need no phone: <a href="/">open the app in this browser</a> and sign in. Your data is erased at once. Your comments stay under the name "Deleted user" unless you choose to erase them too, and groups that you created pass to their other members. Backups hold older data until the operator discards them.</p>
 
 <h2>Terms</h2>
