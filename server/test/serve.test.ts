@@ -97,6 +97,9 @@ test('the stand-in accepts any sign-in, opens no real storage, and leaves nothin
 
   const { token, user } = await ok(signIn('sam@example.com', 'anything'));
   expect((await ok(signIn('sam@example.com', 'something else'))).user).toEqual(user);
+  const again = { displayName: 'Sam', email: user.email, password: 'long enough', code: '12345678' };
+  for (const path of ['/auth/signup', '/auth/reset'])
+    expect((await ok(clientFor(standIn.url).post(path, again))).user).toEqual(user);
   expect((await signIn('not an email', 'anything')).status).toBe(400);
   await ok(clientFor(standIn.url, token).post('/support', { type: 'suggestion', text: 'The same rules apply.' }));
   await vi.waitFor(() => expect(standIn.output.stdout).toContain('forgets everything'));

@@ -8,7 +8,7 @@ import { allowanceHere, allowancesFor } from './networks';
 import { hashSecret, matchesHash } from './passwords';
 import { sendResetMail } from './reset-mail';
 import { endSessions } from './sessions';
-import { admit } from './sign-in';
+import { admit, signIn } from './sign-in';
 import { findUserByEmail } from './users';
 
 const wrongCode = (): RefusalError =>
@@ -66,6 +66,7 @@ async function tryCode(ctx: Context, userId: string, code: string): Promise<stri
 
 /** Sets the new password, ends every session, and signs him in. */
 export async function resetPassword(ctx: Context, { email, code, password }: Reset, network: string): Promise<Session> {
+  if (ctx.settings.standIn) return signIn(ctx, { email, password }, network);
   const userId = (await findUserByEmail(ctx.db, email))?.id;
   const attempt = { email, network, userId };
   const codeHash = await limitGuesses(ctx, await allowancesFor(ctx, 'resetCode', attempt), () =>

@@ -36,6 +36,7 @@ export async function admit(ctx: Context, trx: Trx, user: UserRow, network: stri
 export async function signUp(ctx: Context, form: SignUp, network: string): Promise<Session> {
   const { displayName, email, password, timezone = 'UTC' } = form;
   checkTimezone(timezone);
+  if (ctx.settings.standIn && (await findUserByEmail(ctx.db, email))) return signIn(ctx, form, network);
   const allowance = { key: `sign-up ${network}`, limit: SIGN_UPS_PER_NETWORK, windowMs: NETWORK_WINDOW_MS };
   await ctx.write((trx) => spend(ctx, trx, [allowance]));
   const passwordHash = await hashSecret(password);
