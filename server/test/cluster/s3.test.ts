@@ -8,8 +8,10 @@ import { AwsClient } from 'aws4fetch';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../scripts/free-port';
+import { runCommand } from '../support/command';
 import { createGroup, keysOnDisk, picture, sendFile, uploadPhoto } from '../support/groups';
 import { ok, startServer } from '../support/server';
+import { freshStorage } from '../support/storage';
 
 const keys = { accessKeyId: 'photos', secretAccessKey: 'only-for-this-test' };
 const s3 = new AwsClient({ ...keys, service: 's3', region: 'us-east-1', retries: 0 });
@@ -101,6 +103,23 @@ test('photos are stored in the bucket, served from it, and swept out of it', asy
   await ok(man.delete('/me', { password: man.password }));
   expect(await listing()).not.toContain(photoKey);
   expect(await server.ctx.db.selectFrom('photos').select('key').execute()).toEqual([]);
+});
+
+test('a backup takes its photos out of the bucket, and a restore puts them back', async () => {
+  const [live, backup, restored] = [await freshStorage(null), await freshStorage(null), await freshStorage(null)];
+  for (const { remove } of [live, backup, restored]) onTestFinished(remove);
+  const before = await serverWith(live.env);
+  const man = await before.signUp();
+  const photoKey = await uploadPhoto(man);
+  await ok((await createGroup(man)).checkIn(man, { photoKey }));
+  const photo = await ok(man.get(`/media/${photoKey}`));
+  expect(await runCommand(before.env, 'backup', backup.dataDir)).toMatchObject({ code: 0 });
+  expect(await keysOnDisk(backup.dataDir)).toEqual([photoKey]);
+
+  for (const size of ['full', 'feed']) await s3.fetch(`${bucket}/${photoKey}-${size}.jpg`, { method: 'DELETE' });
+  expect(await runCommand({ ...env, ...restored.env }, 'restore', backup.dataDir)).toMatchObject({ code: 0 });
+  expect(await keysOnDisk(restored.dataDir)).toEqual([]);
+  expect(await ok((await serverWith(restored.env)).as(man.token).get(`/media/${photoKey}`))).toEqual(photo);
 });
 
 test('a wrong key is a fault of the store, not of the photo', async () => {
