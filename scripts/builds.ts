@@ -30,23 +30,27 @@ async function whenStale(output: string, inputs: string[], make: () => Promise<v
 
 /** The `mens-social` command, with its dependencies left to npm. It is split so that only `serve` loads the server. */
 export function buildServer(): Promise<void> {
-  return whenStale('cli.js', ['server/src', 'server/content', 'package.json'], async () => {
-    const { build } = await import('esbuild');
-    const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as { dependencies: object };
-    rmSync(join(root, 'dist/parts'), { recursive: true, force: true });
-    await build({
-      absWorkingDir: root,
-      entryPoints: { cli: 'server/src/cli/main.ts' },
-      outdir: 'dist',
-      splitting: true,
-      chunkNames: 'parts/[name]-[hash]',
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
-      external: Object.keys(dependencies),
-    });
-  });
+  return whenStale(
+    'cli.js',
+    ['server/src', 'server/content', 'package.json', 'scripts/bin.mjs', 'scripts/node-version.mjs'],
+    async () => {
+      const { build } = await import('esbuild');
+      const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as { dependencies: object };
+      rmSync(join(root, 'dist/parts'), { recursive: true, force: true });
+      await build({
+        absWorkingDir: root,
+        entryPoints: { cli: 'scripts/bin.mjs' },
+        outdir: 'dist',
+        splitting: true,
+        chunkNames: 'parts/[name]-[hash]',
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: Object.keys(dependencies),
+      });
+    },
+  );
 }
 
 /** Exports the app for one platform and returns the folder that holds it. */

@@ -2,6 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import './node-version.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 
@@ -23,11 +24,6 @@ const stop = (message) => {
   console.error(message);
   process.exit(1);
 };
-
-const [major = 0, minor = 0] = process.versions.node.split('.').map(Number);
-if (major < 20 || (major === 20 && minor < 19)) {
-  stop(`Node ${process.versions.node} is too old: install Node 20.19 or newer.`);
-}
 
 const [name] = process.argv.splice(2, 1);
 

@@ -38,7 +38,8 @@ function closeOnSignal(app: App): void {
 export async function listen(options: ServerOptions): Promise<string> {
   const { buildServer } = await import('../server');
   const { host, port, publicUrl } = options.settings;
-  const { app } = await buildServer({ webRoot: fileURLToPath(new URL('web', import.meta.url)), ...options });
+  // Once built, this file is in dist/parts, and the browser build in dist/web.
+  const { app } = await buildServer({ webRoot: fileURLToPath(new URL('../web', import.meta.url)), ...options });
   try {
     // Fastify's own announcement would repeat ours as a log entry.
     const { level } = app.log;
