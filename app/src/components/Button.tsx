@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, gradients, radius, shadows, sizes, space, type ColorName } from '../theme';
+import { colors, gradients, LABEL_GROWTH, radius, shadows, sizes, space, type ColorName } from '../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -53,6 +53,7 @@ export function Button({
         variant={variant === 'text' || compact ? 'smallStrong' : 'button'}
         color={ink}
         align="center"
+        maxFontSizeMultiplier={LABEL_GROWTH}
         style={styles.label}
       >
         {label}

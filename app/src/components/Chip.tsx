@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space, type ColorName } from '../theme';
+import { colors, LABEL_GROWTH, radius, sizes, space, type ColorName } from '../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,18 +14,25 @@ interface Props {
   selected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   tone?: 'gold';
+  /** Shares a row equally with its neighbours. */
+  stretched?: boolean;
   'aria-label'?: string;
 }
 
 /** A browser wants a toggle button "pressed"; phones know only "selected". */
 const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-export function Chip({ label, icon: Glyph, selected, role = 'button', tone, ...rest }: Props): ReactElement {
+export function Chip({ label, icon: Glyph, selected, role = 'button', tone, stretched, ...rest }: Props): ReactElement {
   const ink: ColorName = selected ? 'onGold' : (tone ?? 'secondary');
   const content = (
     <>
       {Glyph && <Glyph size={14} color={colors[ink]} />}
-      <Text variant={rest.onPress || tone ? 'smallStrong' : 'caption'} color={ink} style={styles.label}>
+      <Text
+        variant={rest.onPress || tone ? 'smallStrong' : 'caption'}
+        color={ink}
+        maxFontSizeMultiplier={LABEL_GROWTH}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>
@@ -34,8 +41,8 @@ export function Chip({ label, icon: Glyph, selected, role = 'button', tone, ...r
 
   const state = { [role === 'button' ? BUTTON_STATE : 'aria-checked']: selected };
   return (
-    <Touchable role={role} pressScale={0.94} {...state} {...rest} style={styles.target}>
-      <View style={[styles.pill, styles.choice, selected && styles.selected]}>{content}</View>
+    <Touchable role={role} pressScale={0.94} {...state} {...rest} style={[styles.target, stretched && styles.share]}>
+      <View style={[styles.pill, styles.choice, stretched && styles.snug, selected && styles.selected]}>{content}</View>
     </Touchable>
   );
 }
@@ -46,6 +53,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touch,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
   pill: {
@@ -66,6 +74,8 @@ const styles = StyleSheet.create({
   },
   gold: { paddingVertical: space.xs, borderColor: colors.goldEdgeStrong, backgroundColor: colors.dock },
   choice: { minHeight: 36, paddingHorizontal: 14, borderColor: colors.goldEdgeStrong, backgroundColor: colors.card },
+  share: { flex: 1 },
+  snug: { paddingHorizontal: 0 },
   selected: { borderColor: colors.gold, backgroundColor: colors.gold },
   label: { flexShrink: 1 },
 });

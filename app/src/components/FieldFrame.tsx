@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, durations, fonts, radius, sizes, space } from '../theme';
+import { colors, durations, fonts, LABEL_GROWTH, radius, sizes, space } from '../theme';
 import { Text } from './Text';
 
 interface Props {
@@ -20,7 +20,7 @@ const LABEL_LINE = 16;
 
 /** The padding that keeps an input's text clear of the frame's floating label, at any text size. */
 export function useFieldPadding(): Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number> {
-  const paddingTop = space.sm + LABEL_LINE * useWindowDimensions().fontScale;
+  const paddingTop = space.sm + LABEL_LINE * Math.min(useWindowDimensions().fontScale, LABEL_GROWTH);
   return { paddingTop, paddingBottom: space.sm, paddingLeft: space.md, paddingRight: space.md };
 }
 
@@ -40,6 +40,7 @@ export function FieldFrame({ label, raised, focused, error, hint, counter, trail
           <Animated.Text
             aria-hidden
             numberOfLines={1}
+            maxFontSizeMultiplier={LABEL_GROWTH}
             style={[styles.label, { color: accent ?? colors.muted }, floating]}
           >
             {label}

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useConnection } from '../store/sync';
-import { colors, radius, space } from '../theme';
+import { colors, LABEL_GROWTH, radius, space } from '../theme';
 import { Text } from './Text';
 
 /** Draws nothing while the server can be reached. */
@@ -12,7 +12,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
   return (
     <View role="status" aria-live="polite" style={[styles.banner, style]}>
       <WifiOff size={16} color={colors.gold} />
-      <Text variant="smallStrong" color="gold">
+      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
         Offline
       </Text>
     </View>

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, durations, radius, sizes, space } from '../theme';
+import { colors, durations, LABEL_GROWTH, radius, sizes, space } from '../theme';
 import { Card } from './Card';
 import type { Icon } from './icon';
 import { Text } from './Text';
@@ -71,7 +71,7 @@ export function Row({ value, trailing, role, onPress, 'aria-label': spoken, ...w
     <>
       <Words {...wording} />
       {value ? (
-        <Text variant="small" color="secondary" align="right" style={styles.value}>
+        <Text variant="small" color="secondary" align="right" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.value}>
           {value}
         </Text>
       ) : null}

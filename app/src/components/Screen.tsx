@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { sizes, space } from '../theme';
@@ -12,6 +12,7 @@ interface Props {
   /** Off when the content is a list that scrolls itself; pad that list with `useContentPadding`. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children?: ReactNode;
 }
 
@@ -21,7 +22,15 @@ export function useContentPadding({ floating = false } = {}): { paddingHorizonta
   return { paddingHorizontal: space.gutter, paddingBottom };
 }
 
-export function Screen({ header, footer, floating, scroll = true, scrollRef, children }: Props): ReactElement {
+export function Screen({
+  header,
+  footer,
+  floating,
+  scroll = true,
+  scrollRef,
+  onScroll,
+  children,
+}: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const padding = useContentPadding({ floating: Boolean(floating) });
@@ -41,6 +50,8 @@ export function Screen({ header, footer, floating, scroll = true, scrollRef, chi
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           automaticallyAdjustKeyboardInsets={scrollAvoids}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"

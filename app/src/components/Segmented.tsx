@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '../theme';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../theme';
 import { SlidingMarker } from './SlidingMarker';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +34,12 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.option}
           >
-            <Text variant="smallStrong" color={index === chosen ? 'onGold' : 'secondary'} align="center">
+            <Text
+              variant="smallStrong"
+              color={index === chosen ? 'onGold' : 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={LABEL_GROWTH}
+            >
               {option.label}
             </Text>
           </Touchable>

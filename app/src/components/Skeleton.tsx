@@ -19,7 +19,7 @@ export function Skeleton({ height, width = '100%', round }: Props): ReactElement
 
 export function SkeletonList({ rows = 3, height = 88 }: { rows?: number; height?: number }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={{ gap: space.md }}>
+    <View accessible role="progressbar" aria-label="Loading" style={{ gap: space.md, paddingTop: space.sm }}>
       {Array.from({ length: rows }, (_, row) => (
         <Skeleton key={row} height={height} />
       ))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../theme';
+import { colors, LABEL_GROWTH, space } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function StatStrip({ stats }: { stats: { label: string; value: string | n
           <Text variant="figure" color={index === 0 ? 'gold' : 'text'} align="center">
             {value}
           </Text>
-          <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={LABEL_GROWTH}>
             {label}
           </Text>
         </View>
@@ -29,6 +29,6 @@ export function StatStrip({ stats }: { stats: { label: string; value: string | n
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: 0 },
-  stat: { flex: 1, paddingHorizontal: space.xs },
+  stat: { flex: 1, paddingHorizontal: space.sm },
   divided: { borderLeftWidth: 1, borderColor: colors.hairline },
 });

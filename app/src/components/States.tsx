@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeError } from '../api/errors';
 import { colors, radius, space } from '../theme';
 import { Button } from './Button';
@@ -13,11 +13,17 @@ interface Props {
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** It is all that the screen holds, so on a tall phone it stands nearer the middle. */
+  alone?: boolean;
 }
 
-export function EmptyState({ icon: Glyph, title, message, action }: Props): ReactElement {
+const SHORT_PHONE = 640;
+
+export function EmptyState({ icon: Glyph, title, message, action, alone }: Props): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const spare = Math.max(0, height - SHORT_PHONE * fontScale);
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, alone && { marginTop: spare / 2 }]}>
       <View style={styles.halo}>
         <Glyph size={30} color={colors.gold} strokeWidth={1.6} />
       </View>

@@ -1,8 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { colors, radius, space } from '../theme';
+import { colors, LABEL_GROWTH, radius, space } from '../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Swiping, Touchable } from './Touchable';
@@ -32,15 +33,19 @@ function noteOpening(row: SwipeableMethods | null): void {
   openRow = row;
 }
 
+const closeOnLeaving = () => (): void => noteOpening(null);
+
 export function SwipeRow({ id, actions, children }: Props): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const [revealedId, setRevealedId] = useState<string>();
   if (revealedId !== undefined && revealedId !== id) setRevealedId(undefined);
   useEffect(() => row.current?.reset(), [id]);
+  useFocusEffect(closeOnLeaving);
 
   return (
     <Swipeable
       ref={row}
+      containerStyle={styles.unclipped}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       onSwipeableOpenStartDrag={() => {
@@ -88,7 +93,7 @@ function Actions({ actions, drag, revealed, close }: ActionsProps): ReactElement
             }}
           >
             <Glyph size={20} color={colors.white} />
-            <Text variant="caption" color="white" maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="white" maxFontSizeMultiplier={LABEL_GROWTH}>
               {label}
             </Text>
           </Touchable>
@@ -98,6 +103,7 @@ function Actions({ actions, drag, revealed, close }: ActionsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  unclipped: { overflow: 'visible' },
   actions: { flexDirection: 'row' },
   action: {
     width: ACTION_WIDTH,

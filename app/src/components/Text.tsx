@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../theme';
+import { colors, LABEL_GROWTH, typography, type ColorName, type TextVariant } from '../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,7 +18,8 @@ const GROWTH: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   heading: 1.6,
   scripture: 1.6,
-  button: 1.5,
+  flourish: 1.6,
+  button: LABEL_GROWTH,
 };
 
 export function Text({ variant = 'body', color, align, style, ...rest }: Props): ReactElement {

@@ -45,7 +45,7 @@ export function ToastHost(): ReactElement {
                 {message}
               </Text>
               {detail ? (
-                <Text variant="small" color="secondary" numberOfLines={2} maxFontSizeMultiplier={GROWTH}>
+                <Text variant="small" color="secondary" numberOfLines={3} maxFontSizeMultiplier={GROWTH}>
                   {detail}
                 </Text>
               ) : null}

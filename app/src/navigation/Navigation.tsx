@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
@@ -61,9 +60,7 @@ export function Navigation(): ReactElement {
     >
       <Backdrop dimmed={dimmed} />
       <View role="main" aria-hidden={asking && Platform.OS === 'android'} collapsable={false} style={{ flex: 1 }}>
-        <BottomSheetModalProvider>
-          <RootStack />
-        </BottomSheetModalProvider>
+        <RootStack />
       </View>
       <DialogHost />
       <ToastHost />

@@ -38,4 +38,7 @@ export const typography = {
   button: { ...sans(fonts.bold, 14, 20), letterSpacing: 1.2, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
+/** How far a control's label follows the system's text size. What he reads and writes has no limit. */
+export const LABEL_GROWTH = 1.5;
+
 export type TextVariant = keyof typeof typography;

@@ -43,7 +43,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
               </>
             )}
             <MemberList group={group} finished={finished} />
-            <Button variant="danger" label="Delete" icon={Trash} onPress={() => void askToDelete(group)} />
+            <Button variant="danger" label="Delete group" icon={Trash} onPress={() => void askToDelete(group)} />
           </>
         )
       }

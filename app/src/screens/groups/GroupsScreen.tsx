@@ -16,6 +16,7 @@ import { Screen, useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { EmptyState } from '../../components/States';
 import { useGroups } from '../../hooks/useGroups';
+import { checkInWrites } from '../../store/checkins';
 import { useToday } from '../../store/clock';
 import { refreshStaleGroups } from '../../store/groups';
 import { colors, space } from '../../theme';
@@ -45,6 +46,18 @@ function renderLine({ item }: { item: Line }): ReactElement {
         <GroupRow group={item} />
       )}
     </View>
+  );
+}
+
+function NoGroups(): ReactElement {
+  const stranded = checkInWrites.useWaiting().size > 0;
+  return (
+    <EmptyState
+      alone={!stranded}
+      icon={Users}
+      title="No groups yet"
+      message="Tap Add to start a challenge with your brothers, or to enter a friend’s invite code."
+    />
   );
 }
 
@@ -81,17 +94,7 @@ export function GroupsScreen(): ReactElement {
         contentContainerStyle={useContentPadding({ floating: true })}
         refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.gold} />}
         ListHeaderComponent={StrandedCheckIns}
-        ListEmptyComponent={
-          <QueryView query={groups}>
-            {() => (
-              <EmptyState
-                icon={Users}
-                title="No groups yet"
-                message="Tap Add to start a challenge with your brothers, or to enter a friend’s invite code."
-              />
-            )}
-          </QueryView>
-        }
+        ListEmptyComponent={<QueryView query={groups}>{() => <NoGroups />}</QueryView>}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { useRanking } from '../../hooks/useGroups';
 import type { ScreenProps } from '../../navigation/types';
 import { useMe } from '../../store/account';
 import { useToday } from '../../store/clock';
-import { colors, space } from '../../theme';
+import { colors, LABEL_GROWTH, space } from '../../theme';
 import { GroupPage } from './GroupPage';
 import { WinnerCard } from './WinnerCard';
 import { ordinal, progressOf } from './wording';
@@ -63,7 +63,7 @@ function Place({ standing, isMe, isIn }: { standing: Standing; isMe: boolean; is
       </Text>
       <Avatar name={displayName} photoKey={photoKey} ring={isIn} />
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH}>
           {displayName}
         </Text>
         <Text variant="caption" color="muted">

@@ -41,7 +41,7 @@ export function HabitRow({ habitId }: Props): ReactNode {
       >
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="smallStrong" color={streak.current > 0 && !archived ? 'gold' : 'secondary'}>
-          Streak {countOf(streak.current, 'day')} · Best {streak.best}
+          Streak {countOf(streak.current, 'day')} ·&nbsp;Best&nbsp;{streak.best}
         </Text>
         <Text variant="caption" color={habit.refusal ? 'error' : 'muted'}>
           {habit.refusal ? 'A change was not saved. Tap to see why.' : describeWeekdays(habit.weekdays)}

@@ -34,6 +34,7 @@ export function HabitsScreen(): ReactNode {
 
   const empty = loaded ? (
     <EmptyState
+      alone
       icon={CalendarCheck}
       title="Start with one small habit"
       message="Tap Add, pick the days, tick them off, and watch the streak grow. Only you see these."
@@ -42,6 +43,7 @@ export function HabitsScreen(): ReactNode {
     <SkeletonList />
   ) : (
     <EmptyState
+      alone
       icon={CalendarCheck}
       title="Connect to see your habits"
       message="They have not reached this phone yet. You can add one meanwhile."
