@@ -150,6 +150,23 @@ test('days read with no signal count at once, and reach the server later', async
   await expect.poll(() => onServer(man)).toMatchObject({ read: false, streak: { current: 7, best: 7 } });
 });
 
+test('Write in notebook waits above the tab bar until he scrolls to its place, and never covers the week', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.signUp(), { viewport: { width: 320, height: 640 } });
+  await phone.serveCoffee();
+  const [write, week] = [phone.button('Write in notebook'), phone.button(/^Read on 1 of the last 7 days/)];
+  await expect(write).toBeInViewport({ ratio: 1 });
+  await expect(week).not.toBeInViewport();
+
+  await week.evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await expect(async () => {
+    const [above, below] = await Promise.all([write.boundingBox(), week.boundingBox()]);
+    expect(below.y - above.y - above.height).toBeCloseTo(16, 0);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('past the verses that it holds, an offline phone asks to connect', async ({ server, openPhone, travelTo }) => {
   const phone = await openPhone(await server.signUp());
   await expect(card(phone)).toBeVisible();

@@ -90,6 +90,9 @@ export const plannedVerse = (day: Day): DailyVerse | null | undefined => verseIn
 export const usePlannedVerse = (day: Day): DailyVerse | null | undefined =>
   useConfirmed((confirmed) => verseIn(confirmed.plan, day));
 
+/** False on a new phone, until his reads have reached it. */
+export const useHasPulledReading = (): boolean => useConfirmed((confirmed) => confirmed.cursor !== undefined);
+
 /** Counts the verse's day as read at once. It rejects, and takes the read back, only if storage is full. */
 export async function recordRead(verse: DailyVerse): Promise<void> {
   const { date, reference } = verse;

@@ -16,7 +16,7 @@ export function ReminderInvitation(): ReactNode {
   return (
     <Card style={styles.card}>
       <Text variant="overline">Tomorrow too?</Text>
-      <Text variant="small" color="secondary">
+      <Text variant="small" color="secondary" style={styles.why}>
         Allow notifications and we will tell you when the day’s verse is ready, and when a brother sharpens you.
       </Text>
       <Button label="Turn on reminders" variant="outlined" icon={Bell} compact onPress={() => void ask()} />
@@ -26,5 +26,6 @@ export function ReminderInvitation(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+  card: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.gutter, paddingBottom: space.sm },
+  why: { marginBottom: space.sm },
 });

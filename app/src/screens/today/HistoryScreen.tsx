@@ -11,7 +11,7 @@ import { useReadingStreak } from '../../hooks/useReading';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/clock';
 import { useReading } from '../../store/reading';
-import { space } from '../../theme';
+import { LABEL_GROWTH, space } from '../../theme';
 import { Medal } from './Medal';
 import { encouragement, fullDate, shortDate } from './wording';
 
@@ -29,7 +29,12 @@ function Milestones({ caption }: { caption: string }): ReactElement {
           return (
             <View key={days} accessible role="img" aria-label={label} style={styles.medal}>
               <Medal days={days} size={56} earned={Boolean(date)} />
-              <Text variant="caption" color={date ? 'secondary' : 'muted'} align="center">
+              <Text
+                variant="caption"
+                color={date ? 'secondary' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={LABEL_GROWTH}
+              >
                 {date ? shortDate(date) : 'days'}
               </Text>
             </View>

@@ -5,7 +5,10 @@ import { PourScene } from '../../components/art/PourScene';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { syncNow } from '../../store/sync';
+import { toast } from '../../components/toast';
+import { today } from '../../store/clock';
+import { plannedVerse } from '../../store/reading';
+import { syncNow, useConnection } from '../../store/sync';
 import { space } from '../../theme';
 import { useSceneWidth } from './CoffeeCard';
 
@@ -17,9 +20,14 @@ const WORDS = {
 export function NoVerseCard({ why }: { why: keyof typeof WORDS }): ReactElement {
   const idle = useSharedValue(0);
   const [checking, setChecking] = useState(false);
-  const check = (): void => {
+  const check = async (): Promise<void> => {
     setChecking(true);
-    void syncNow().then(() => setChecking(false));
+    await syncNow();
+    setChecking(false);
+    if (plannedVerse(today())) return;
+    toast(useConnection.getState().online ? 'Not here yet. Look in again later.' : 'Still no connection.', {
+      tone: 'info',
+    });
   };
   return (
     <Card feature style={styles.card}>
@@ -32,7 +40,14 @@ export function NoVerseCard({ why }: { why: keyof typeof WORDS }): ReactElement 
       <Text variant="small" color="secondary" align="center">
         {WORDS[why].message}
       </Text>
-      <Button label="Check again" variant="outlined" compact busy={checking} onPress={check} style={styles.check} />
+      <Button
+        label="Check again"
+        variant="outlined"
+        compact
+        busy={checking}
+        onPress={() => void check()}
+        style={styles.check}
+      />
     </Card>
   );
 }

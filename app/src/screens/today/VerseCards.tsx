@@ -14,7 +14,7 @@ import { toast } from '../../components/toast';
 import { useNarrow } from '../../hooks/useNarrow';
 import type { ShownVerse } from '../../hooks/useReading';
 import { shareText } from '../../platform/share';
-import { colors, space } from '../../theme';
+import { colors, LABEL_GROWTH, space } from '../../theme';
 import { Arrive } from './Arrive';
 import { citation, verseToShare } from './wording';
 
@@ -53,7 +53,7 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
             </Text>
           </View>
           <View style={styles.foot}>
-            <Text variant="smallStrong" color="gold" style={styles.citation}>
+            <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.citation}>
               {citation(verse)}
             </Text>
             <IconButton
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   quotation: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
   smaller: { fontSize: 19, lineHeight: 28 },
   foot: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginRight: -12 },
-  citation: { flex: 1 },
+  citation: { flex: 1, paddingVertical: space.sm },
   reflection: { gap: space.sm, padding: space.gutter },
   prose: { lineHeight: 24 },
   snug: { paddingHorizontal: space.md },

@@ -20,23 +20,29 @@ export function WriteButton({ verse }: { verse: DailyVerse }): ReactElement {
   );
 }
 
-/** Stays above the tab bar, so that no verse or reflection is long enough to hide it. */
-export function DockedWriteButton({ verse, fresh }: { verse: DailyVerse; fresh: boolean }): ReactElement {
+interface DockProps {
+  verse: DailyVerse;
+  fresh: boolean;
+  docked: boolean;
+}
+
+/** Holds the button above the tab bar while `docked`, so that no verse or reflection is long enough to hide it. */
+export function WriteDock({ verse, fresh, docked }: DockProps): ReactElement {
   const clearance = useBottomClearance() + space.sm;
   return (
-    <View style={[styles.dock, { paddingBottom: clearance }]}>
-      <LinearGradient colors={gradients.toGround} style={[styles.fade, { bottom: clearance }]} />
-      <View style={[styles.ground, { height: clearance }]} />
-      <Arrive play={fresh} order={2} style={styles.button}>
-        <WriteButton verse={verse} />
-      </Arrive>
-    </View>
+    <Arrive play={fresh} order={2} style={styles.dock}>
+      {docked && (
+        <View style={[styles.ground, { paddingBottom: clearance }]}>
+          <LinearGradient colors={gradients.toGround} style={styles.fade} />
+          <WriteButton verse={verse} />
+        </View>
+      )}
+    </Arrive>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  fade: { position: 'absolute', top: -space.md, left: 0, right: 0, pointerEvents: 'none' },
-  button: { marginHorizontal: space.gutter },
-  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.ground },
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  ground: { paddingHorizontal: space.gutter, backgroundColor: colors.ground },
+  fade: { position: 'absolute', top: -space.lg, height: space.lg, left: 0, right: 0, pointerEvents: 'none' },
 });

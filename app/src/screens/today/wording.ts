@@ -7,9 +7,9 @@ import { format } from 'date-fns/format';
 const GOALS: Record<number, string> = { 3: 'day three', 7: 'a full week', 14: 'two weeks', 365: 'a whole year' };
 const SMALL_NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d MMMM');
+export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d\u00a0MMMM');
 export const fullDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMMM yyyy');
-export const shortDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMM yy');
+export const shortDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMM\nyyyy');
 export const weekdayName = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE');
 
 export function greeting(hour: number, displayName: string): string {
@@ -35,6 +35,6 @@ export function encouragement(streak: Streak): string {
   return streak.current > 0 ? distanceToGo(streak.current) : 'Your first cup starts your streak.';
 }
 
-export const citation = ({ reference, translation }: DailyVerse): string => `${reference} · ${translation}`;
+export const citation = ({ reference, translation }: DailyVerse): string => `${reference} ·\u00a0${translation}`;
 
 export const verseToShare = (verse: DailyVerse): string => `${verse.text}\n\n${verse.reference} (${verse.translation})`;
