@@ -17,7 +17,7 @@ export function DraftCards(): ReactElement {
         <Card key={key} onPress={() => navigation.navigate('NoteEditor', target)} style={styles.card}>
           <PencilLine size={sizes.icon} color={colors.gold} />
           <View style={styles.words}>
-            <Text variant="overline" color="gold">
+            <Text variant="overline" numberOfLines={1}>
               {[opened ? 'Unsaved edit' : 'Draft', writing.verse?.reference].filter(Boolean).join(' · ')}
             </Text>
             <Text variant="small" color="secondary" numberOfLines={2}>

@@ -19,7 +19,7 @@ export const EntryRow = memo(function EntryRow({ entry, words }: Props) {
   const navigation = useNavigation();
   const actions = [
     { label: entry.pinned ? 'Unpin' : 'Pin', icon: entry.pinned ? PinOff : Pin, onPress: () => void togglePin(entry) },
-    { label: 'Delete', icon: Trash, danger: true, onPress: () => void confirmDelete(entry.id) },
+    { label: 'Delete', icon: Trash, danger: true, onPress: () => void confirmDelete(entry) },
   ];
   const edit = (): void => navigation.navigate('NoteEditor', { noteId: entry.id });
   return (

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useVerseOn } from '../../hooks/useReading';
-import { colors, space } from '../../theme';
+import { colors, LABEL_GROWTH, space } from '../../theme';
 import { fullDate } from './wording';
 
 interface Props {
@@ -17,13 +17,16 @@ interface Props {
   onRemove: () => void;
 }
 
+/** A whole passage would push the field under the keyboard. The book opens the rest. */
+const QUOTED_LINES = 3;
+
 export function LinkedVerse({ link, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
   const { verse, error } = useVerseOn(link.date, link.reference ?? undefined);
   return (
     <Card feature testID="linked-verse" style={styles.card}>
       <View style={styles.top}>
-        <Text variant="smallStrong" color="gold" style={styles.reference}>
+        <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.reference}>
           {link.reference ?? verse?.reference ?? fullDate(link.date)}
         </Text>
         <IconButton
@@ -35,7 +38,7 @@ export function LinkedVerse({ link, onRemove }: Props): ReactElement {
       </View>
       <View style={styles.quote}>
         {verse ? (
-          <Text variant="flourish" color="text">
+          <Text variant="flourish" color="text" numberOfLines={QUOTED_LINES}>
             {verse.text}
           </Text>
         ) : error ? (

@@ -50,21 +50,23 @@ export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props
             {highlighted(verse.reference, words)}
           </Text>
         ) : null}
-        {tag !== null && <Chip label={tag} tone={tagMatches ? 'gold' : undefined} />}
-        <View style={styles.marks}>
-          {write && write.state !== 'refused' && (
-            <View role="img" aria-label="Not sent yet">
-              <CloudUpload size={MARK_SIZE} color={colors.muted} />
-            </View>
-          )}
-          {entry.pinned && (
-            <View role="img" aria-label="Pinned">
-              <Pin size={MARK_SIZE} color={colors.gold} fill={colors.gold} />
-            </View>
-          )}
-          <Text variant="caption" color="muted">
-            {dayInMonth(entry.day, today)}
-          </Text>
+        <View style={[styles.details, styles.rest]}>
+          {tag !== null && <Chip label={tag} tone={tagMatches ? 'gold' : undefined} />}
+          <View style={styles.marks}>
+            {write && write.state !== 'refused' && (
+              <View role="img" aria-label="Not sent yet">
+                <CloudUpload size={MARK_SIZE} color={colors.muted} />
+              </View>
+            )}
+            {entry.pinned && (
+              <View role="img" aria-label="Pinned">
+                <Pin size={MARK_SIZE} color={colors.gold} fill={colors.gold} />
+              </View>
+            )}
+            <Text variant="caption" color="muted">
+              {dayInMonth(entry.day, today)}
+            </Text>
+          </View>
         </View>
       </View>
       {write?.state === 'refused' && (
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
   card: { gap: space.sm },
   match: { backgroundColor: colors.gold, color: colors.onGold, borderRadius: 3 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  // The tag and the day wrap together, so that the day is not left on a line of its own.
+  rest: { flexGrow: 1, maxWidth: '100%' },
   marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginLeft: 'auto' },
   refusal: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   reason: { flex: 1 },

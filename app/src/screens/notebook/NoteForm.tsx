@@ -7,8 +7,8 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { dialog } from '../../components/dialog';
 import { Field } from '../../components/Field';
@@ -48,9 +48,18 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
   // A browser would start him at the head of what he has written.
   const [openingCaret, setOpeningCaret] = useState<TextInputProps['selection']>({ start: start.writing.text.length });
 
+  // On a small phone the keyboard or the verse would hide the reason for a refusal.
+  const page = useRef<ScrollView>(null);
+  const fieldTop = useRef(0);
+  const [tries, setTries] = useState(0);
+  const refused = Boolean(form.errors.text ?? form.errors.tag);
+  useEffect(() => {
+    if (refused) page.current?.scrollTo({ y: fieldTop.current - space.sm });
+  }, [refused, tries]);
+
   function save(): void {
-    // On a small phone the keyboard would hide the reason for a refusal.
     Keyboard.dismiss();
+    setTries(tries + 1);
     void form.submit();
   }
 
@@ -60,7 +69,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    if (await confirmDelete(start.id)) await finish();
+    if (entry && (await confirmDelete(entry))) await finish();
   }
 
   const tools = entry && (
@@ -77,6 +86,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
 
   return (
     <Screen
+      scrollRef={page}
       header={
         <BackHeader
           title={start.opened ? 'Entry' : 'New entry'}
@@ -93,16 +103,18 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
     >
       <FormError message={refusal && `Only on this phone. ${refusal} Save to try again.`} />
       {verse && <LinkedVerse link={verse} onRemove={() => setVerse(null)} />}
-      <Field
-        label="What did God tell you?"
-        multiline
-        autoFocus
-        limit={LIMITS.noteText}
-        style={[styles.page, { maxHeight: height / 3 }]}
-        selection={openingCaret}
-        onFocus={() => setOpeningCaret(undefined)}
-        {...form.field('text')}
-      />
+      <View onLayout={({ nativeEvent }) => (fieldTop.current = nativeEvent.layout.y)}>
+        <Field
+          label="What did God tell you?"
+          multiline
+          autoFocus
+          limit={LIMITS.noteText}
+          style={[styles.page, { maxHeight: height / 3 }]}
+          selection={openingCaret}
+          onFocus={() => setOpeningCaret(undefined)}
+          {...form.field('text')}
+        />
+      </View>
       <Field label="Tag (optional)" autoCapitalize="none" returnKeyType="done" {...form.field('tag')} />
       <TagSuggestions tags={tags} typed={form.values.tag} onPick={(tag) => form.set('tag', tag)} />
       <View style={styles.extras}>

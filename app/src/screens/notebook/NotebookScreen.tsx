@@ -93,6 +93,7 @@ function NoRows({ notebook, filter }: { notebook: NotebookState; filter: Noteboo
     );
   return (
     <EmptyState
+      alone
       icon={everPulled ? NotebookPen : CloudOff}
       title="Write what God told you today"
       message={

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { Screen, useContentPadding } from '../../components/Screen';
@@ -28,12 +28,12 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
         renderItem={({ item: { key, name, count } }) => (
           <Card onPress={() => navigation.navigate('TagEditor', { tagKey: key, name })} style={styles.row}>
             <Tag size={ICON_SIZE} color={colors.gold} />
-            <Text variant="bodyStrong" style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="small" color="muted">
-              {entryCount(count)}
-            </Text>
+            <View style={styles.words}>
+              <Text variant="bodyStrong">{name}</Text>
+              <Text variant="small" color="muted">
+                {entryCount(count)}
+              </Text>
+            </View>
             <ChevronRight size={ICON_SIZE} color={colors.muted} />
           </Card>
         )}
@@ -53,5 +53,5 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs, marginTop: space.sm },
-  name: { flex: 1, minWidth: 0 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -20,10 +20,11 @@ export async function attempt(work: () => Promise<unknown>): Promise<boolean> {
 }
 
 /** Asks first, and answers whether the entry is gone. */
-export async function confirmDelete(id: string): Promise<boolean> {
+export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
+  const opening = text.replace(/^(.{70}).+$/su, '$1…');
   const sure = await dialog.confirm({
     title: 'Delete this entry?',
-    message: 'It will be erased from all your phones. This cannot be undone.',
+    message: `“${opening}”\n\nIt will be erased from all your phones. This cannot be undone.`,
     action: 'Delete',
     danger: true,
   });
