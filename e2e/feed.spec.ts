@@ -39,6 +39,22 @@ test('acceptance 8: a double tap on the photo sharpens, and another takes it bac
   await expect(sam.field('Comment')).toBeVisible();
 });
 
+test('a toast shows above a full-screen photo, which gives way to the screen that the toast opens', async ({
+  runners,
+  atFeed,
+}) => {
+  const own = await runners.checkIn(runners.sam, ['Run'], { note: 'Five cold miles' });
+  await runners.checkIn(runners.dan, ['Run'], { photoKey: await runners.upload(runners.dan) });
+  const sam = await atFeed(runners.sam);
+  await card(sam, DANS).getByRole('button', { name: '0 comments' }).tap();
+  await sam.button('View full screen').tap();
+
+  await ok(runners.dan.post(`/checkins/${own.id}/comments`, { text: 'Strong start' }));
+  await sam.page.getByRole('dialog').getByRole('button', { name: 'Open' }).tap();
+  await expect(sam.button('Close photo')).toHaveCount(0);
+  await expect(sam.text('Five cold miles')).toBeVisible();
+});
+
 test('a sharpen shows before the server answers, the last tap wins, and a failed one is undone', async ({
   runners,
   atFeed,

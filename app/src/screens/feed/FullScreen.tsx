@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
+import { ToastHost } from '../../components/ToastHost';
 import { colors, space } from '../../theme';
 
 interface Props {
@@ -16,6 +18,9 @@ interface Props {
 /** A black stage over the whole app, for the camera and for a photo. */
 export function FullScreen({ label, closeLabel, onClose, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  // A notification or a link opens its screen beneath a modal, so this one gives way.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       aria-label={label}
@@ -31,6 +36,8 @@ export function FullScreen({ label, closeLabel, onClose, children }: Props): Rea
         <View style={[styles.close, { top: top + space.md }]}>
           <IconButton filled icon={X} color="text" label={closeLabel} onPress={onClose} />
         </View>
+        {/* The app's own toasts lie beneath it too. */}
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

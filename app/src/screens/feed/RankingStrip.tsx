@@ -13,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { useRanking } from '../../hooks/useGroups';
 import { useMe } from '../../store/account';
 import { useToday } from '../../store/clock';
-import { colors, radius, sizes, space } from '../../theme';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
 import { ordinal } from '../groups/wording';
 import { firstName } from './wording';
 
@@ -38,14 +38,22 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
 
   // When they do not all fit, half a face at the edge shows that the row scrolls.
   const room = Math.min(width, sizes.column) - 2 * (space.gutter + space.xs + 1);
-  const fitting = Math.max(2, Math.floor(room / (NARROWEST_PLACE * fontScale)));
-  const placeWidth = room / (standings.length > fitting ? fitting - 0.5 : fitting);
+  const fitting = Math.max(2, Math.floor(room / (NARROWEST_PLACE * Math.min(fontScale, LABEL_GROWTH))));
+  const placeWidth = room / (standings.length > fitting ? fitting - 0.5 : Math.max(standings.length, 1));
 
   return (
     <Card style={styles.card}>
       <Touchable pressScale={1} onPress={openRanking} style={styles.link}>
-        <Text variant="overline">Ranking</Text>
-        <Text variant="caption" color="secondary" align="right" style={styles.summary}>
+        <Text variant="overline" maxFontSizeMultiplier={LABEL_GROWTH}>
+          Ranking
+        </Text>
+        <Text
+          variant="caption"
+          color="secondary"
+          align="right"
+          maxFontSizeMultiplier={LABEL_GROWTH}
+          style={styles.summary}
+        >
           {mine && standings.length > 1 ? `You’re ${ordinal(mine.rank)} of ${standings.length}` : ''}
         </Text>
         <ChevronRight size={16} color={colors.secondary} />
@@ -103,10 +111,15 @@ function Place({ standing, isMe, checkedIn, width, onPress }: PlaceProps): React
           </View>
         )}
       </View>
-      <Text variant="caption" color={isMe ? 'text' : 'secondary'} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={isMe ? 'text' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LABEL_GROWTH}
+      >
         {rank} · {isMe ? 'You' : firstName(displayName)}
       </Text>
-      <Text variant="smallStrong" color="gold">
+      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
         {points}
       </Text>
     </Touchable>

@@ -5,7 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
 import { checkInRecord, useUploadProgress } from '../../../store/checkins';
 import type { Post } from '../../../store/feed-posts';
-import { colors, radius, space } from '../../../theme';
+import { colors, LABEL_GROWTH, radius, space } from '../../../theme';
 import { timeInWords } from '../wording';
 
 /** Who, when and how many points. Progress takes the time's place, so nothing moves when the sending ends. */
@@ -15,7 +15,7 @@ export function Byline({ post }: { post: Post }): ReactElement {
     <View style={styles.byline}>
       <Avatar name={author.displayName} photoKey={author.photoKey} />
       <View style={styles.who}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
           {author.displayName}
         </Text>
         {post.write?.state === 'waiting' ? (
@@ -28,7 +28,7 @@ export function Byline({ post }: { post: Post }): ReactElement {
         )}
       </View>
       <View role="img" accessible aria-label={countOf(points, 'point')} style={styles.points}>
-        <Text variant="smallStrong" color="gold">
+        <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
           +{points}
         </Text>
       </View>

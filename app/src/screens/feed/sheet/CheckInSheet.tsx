@@ -33,6 +33,7 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
   const sheet = useRef<BottomSheet>(null);
   const { top } = useSafeAreaInsets();
   const [closing, setClosing] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const close = useCallback(() => setClosing(true), []);
   const form = useCheckInForm(group, current, close);
   const { habitIds, photo } = form.draft;
@@ -48,7 +49,7 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
     void form.change({ habitIds: done ? [...habitIds, id] : habitIds.filter((other) => other !== id) });
 
   return (
-    <SheetContext value={{ form, groupName: group.name, close }}>
+    <SheetContext value={{ form, groupName: group.name, close, setFooterHeight }}>
       <View role="dialog" aria-modal aria-label="Today’s check-in" style={StyleSheet.absoluteFill}>
         <BottomSheet
           ref={sheet}
@@ -66,8 +67,9 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
           footerComponent={SheetFooter}
           onClose={onClosed}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-            <View style={styles.content}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {/* In a browser the library's own room for the footer does not follow a footer that grows. */}
+            <View style={[styles.content, { marginBottom: footerHeight }]}>
               {form.offered.map(({ id, name, points }) => (
                 <CheckRow
                   key={id}
@@ -133,5 +135,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 12 },
 });

@@ -8,7 +8,7 @@ import type { Icon } from '../../../components/icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { CheckInPhoto } from '../../../store/checkins';
-import { colors, radius, sizes, space } from '../../../theme';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../../../theme';
 import { CheckInImage } from '../card/CheckInImage';
 import { CameraModal } from './CameraModal';
 import type { PhotoChoice } from './usePhotoChoice';
@@ -75,7 +75,7 @@ function Source({ icon: Glyph, label, ...rest }: SourceProps): ReactElement {
   return (
     <Touchable aria-label={label} {...rest} style={styles.source}>
       <Glyph size={sizes.icon} color={colors.gold} />
-      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={1.5}>
+      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
         {label}
       </Text>
     </Touchable>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Text } from '../../../components/Text';
-import { colors, space } from '../../../theme';
+import { colors, LABEL_GROWTH, space } from '../../../theme';
 import { useSheet } from './sheet-context';
 
 /** The sheet's own input lifts it above the keyboard on phones. In a browser it throws when it loses focus. */
@@ -15,14 +15,17 @@ const NOTE_INPUT = Platform.OS === 'web' ? undefined : BottomSheetTextInput;
 
 /** The note and the button stay pinned above the keyboard, however many habits scroll behind them. */
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
-  const { form } = useSheet();
+  const { form, setFooterHeight } = useSheet();
   const { bottom } = useSafeAreaInsets();
   const { draft, points, isEdit, error } = form;
   const verb = isEdit ? 'Save' : 'Check in';
 
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}
+      >
         <Field
           label="Note (optional)"
           value={draft.note}
@@ -39,6 +42,7 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
           variant="small"
           color={error ? 'error' : 'secondary'}
           align="center"
+          maxFontSizeMultiplier={LABEL_GROWTH}
           role={error ? 'alert' : 'status'}
           aria-live="polite"
         >
@@ -55,6 +59,13 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, backgroundColor: colors.surface },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   note: { minHeight: 28, maxHeight: 72 },
 });

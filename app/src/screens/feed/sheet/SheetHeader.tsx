@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { colors, radius, space } from '../../../theme';
+import { colors, LABEL_GROWTH, radius, space } from '../../../theme';
 import { useSheet } from './sheet-context';
 
 /** All of it is the sheet's handle, so the sheet can be pulled down even while its habits are scrolled. */
@@ -14,7 +14,7 @@ export function SheetHeader(): ReactElement {
       <View style={styles.grip} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
             {groupName} · Today
           </Text>
           <Text variant="title" role="heading">

@@ -4,6 +4,7 @@ import type { CheckInForm } from './useCheckInForm';
 interface Sheet {
   form: CheckInForm;
   groupName: string;
+  setFooterHeight: (height: number) => void;
   close: () => void;
 }
 
