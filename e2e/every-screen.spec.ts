@@ -1,16 +1,9 @@
 import { answer } from './support/dialogs';
-import { expect, ok, test as base, type Member, type Phone } from './support/fixtures';
+import { expect, ok, type Phone } from './support/fixtures';
 import { addPhoto, openFeed, openSheet, submit } from './support/group-feed';
-import { inspect, SMALL_PHONE } from './support/inspect';
-import { livedIn, LONG_HABIT } from './support/lived-in';
+import { inspect } from './support/inspect';
+import { LONG_HABIT, test } from './support/lived-in';
 import { ENTRY_FIELD, searchBox } from './support/notebook';
-
-const test = base.extend<{ life; openSmall(member?: Member): Promise<Phone>; phone: Phone }>({
-  life: async ({ server }, provide) => provide(await livedIn(server)),
-  openSmall: ({ openPhone }, provide) =>
-    provide((member) => openPhone(member, { viewport: SMALL_PHONE, reducedMotion: 'reduce' })),
-  phone: async ({ life, openSmall }, provide) => provide(await openSmall(life.me)),
-});
 
 test.slow();
 

@@ -1,16 +1,16 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Phone } from './phone';
 
 export const SMALL_PHONE = { width: 320, height: 640 };
 const USUAL_PHONE = { width: 390, height: 844 };
 const LARGE_PHONE = { width: 430, height: 932 };
 
-/** Words in sight that run past the screen's edge, other than in a strip that scrolls sideways. */
+/** Words in sight that run past the screen's edge, other than in a strip that scrolls sideways or a swiped row. */
 function spilledText() {
-  const inStrip = (element) =>
-    element && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+  const slides = (box) => getComputedStyle(box).overflowX === 'auto' || box.style.transform.startsWith('translateX(-');
+  const inStrip = (element) => element && (slides(element) || inStrip(element.parentElement));
   const spilled = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
@@ -52,25 +52,44 @@ function scaleText(scale: number) {
   }
 }
 
+/** Scrolls whatever is in sight to its end, and gives the function that puts it back, or null if nothing moved. */
+function scrollToEnd() {
+  const moved = [...document.querySelectorAll('div')]
+    .filter((box) => getComputedStyle(box).overflowY === 'auto' && !box.closest('[aria-hidden=true]'))
+    .filter((box) => box.scrollHeight - box.clientHeight - box.scrollTop > 24)
+    .map((box) => ({ box, from: box.scrollTop }));
+  for (const { box } of moved) box.scrollTop = box.scrollHeight;
+  return moved.length > 0 ? () => moved.forEach(({ box, from }) => (box.scrollTop = from)) : null;
+}
+
+/** In three widths and in large text, and where it scrolls also at its end. */
 async function savePictures(page: Page, stem: string) {
   const save = async (suffix: string | number) => {
-    await page.waitForTimeout(250);
+    await page.waitForTimeout(400);
     await page.screenshot({ path: `${stem}.${suffix}.png` });
+  };
+  const saveEnd = async (suffix: string | number) => {
+    const scrollBack = await page.evaluateHandle(scrollToEnd);
+    if (await scrollBack.evaluate((undo) => undo !== null)) await save(`${suffix}-end`);
+    await scrollBack.evaluate((undo) => undo?.());
   };
   for (const size of [SMALL_PHONE, LARGE_PHONE, USUAL_PHONE]) {
     await page.setViewportSize(size);
     await save(size.width);
+    if (size === SMALL_PHONE) await saveEnd(size.width);
   }
   await page.evaluate(scaleText, 2);
   await save('large-text');
+  await saveEnd('large-text');
   await page.evaluate(scaleText, 1);
   await page.setViewportSize(SMALL_PHONE);
 }
 
-/** Checks the screen once `landmark` shows. With SCREENSHOTS=DIR it also saves it in three widths and in large text. */
-export async function inspect(phone: Phone, name: string, landmark: string | RegExp) {
+/** Checks the screen once `landmark` shows. With SCREENSHOTS=DIR it also saves pictures of it. */
+export async function inspect(phone: Phone, name: string, landmark: string | RegExp | Locator) {
   const { page } = phone;
-  await expect(phone.text(landmark).last()).toBeVisible();
+  const sign = typeof landmark === 'string' || landmark instanceof RegExp ? phone.text(landmark) : landmark;
+  await expect(sign.last()).toBeVisible();
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

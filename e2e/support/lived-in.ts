@@ -1,6 +1,7 @@
 import { addDays } from '@mens-social/core/days';
-import { ok, type TestServer } from './fixtures';
+import { ok, test as base, type Member, type Phone, type TestServer } from './fixtures';
 import { Runners } from './group-feed';
+import { SMALL_PHONE } from './inspect';
 import { seedNotes } from './notebook';
 
 export const LONG_NAME = 'Bartholomew Featherstonehaugh-Okonkwo Jr';
@@ -64,3 +65,11 @@ export async function livedIn(server: TestServer) {
   server.clock.set('2027-01-06T07:05:00Z');
   return { me, friend, runners };
 }
+
+/** `phone` is the smallest one, signed in as the man of `life`. */
+export const test = base.extend<{ life; openSmall(member?: Member): Promise<Phone>; phone: Phone }>({
+  life: async ({ server }, provide) => provide(await livedIn(server)),
+  openSmall: ({ openPhone }, provide) =>
+    provide((member) => openPhone(member, { viewport: SMALL_PHONE, reducedMotion: 'reduce' })),
+  phone: async ({ life, openSmall }, provide) => provide(await openSmall(life.me)),
+});
