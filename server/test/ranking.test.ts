@@ -50,6 +50,24 @@ test('only points within the dates count, also after the dates move', async () =
   expect(await group.scores()).toEqual([[man.id, 15, 2]]);
 });
 
+test('a deleted check-in takes its points and its day with it, if it counted', async () => {
+  const [man] = await men(1);
+  const group = await createGroup(man);
+  const made = [];
+  for (const day of [10, 11, 12]) {
+    server.clock.set(`2026-06-${day}T09:00:00Z`);
+    made.push(await ok(group.checkIn(man, { habitIds: day === 12 ? [group.run, group.read] : [group.read] })));
+  }
+  await ok(man.patch(group.path, { startDate: '2026-06-11' }));
+  const afterDeleting = async ({ id }) => {
+    await ok(man.delete(`/checkins/${id}`));
+    return (await ok(man.get(`${group.path}/ranking`))).items[0];
+  };
+  expect(await afterDeleting(made[0])).toMatchObject({ points: 20, days: 2, lastCheckInDate: '2026-06-12' });
+  expect(await afterDeleting(made[2])).toMatchObject({ points: 5, days: 1, lastCheckInDate: '2026-06-11' });
+  expect(await afterDeleting(made[1])).toMatchObject({ points: 0, days: 0, lastCheckInDate: null });
+});
+
 test('each member meets the end on his own calendar, and the ranking is final only when all have', async () => {
   const east = await server.signUp({ timezone: 'Pacific/Auckland' });
   const west = await server.signUp({ timezone: 'Pacific/Honolulu' });

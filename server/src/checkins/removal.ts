@@ -7,7 +7,7 @@ import type { Trx } from '../db/database';
 import { forbidden } from '../errors';
 import { lockMembership, refuseIfFinished, requireAdmin } from '../groups/access';
 import { broadcast } from '../groups/rooms';
-import { isFrozen, recountTotals } from '../groups/standings';
+import { deductCheckIn, isFrozen } from '../groups/standings';
 import { releasePhotos } from '../media/usage';
 import { hiddenFrom } from '../moderation/blocks';
 import { withdrawNotices } from '../notifications/notify';
@@ -36,7 +36,7 @@ export async function removeCheckIn(ctx: Context, trx: Trx, { id, groupId, userI
   const removed = await trx
     .deleteFrom('checkIns')
     .where('id', '=', id)
-    .returning(['date', 'photoKey'])
+    .returning(['userId', 'date', 'points', 'photoKey'])
     .executeTakeFirst();
   if (!removed) return;
 
@@ -51,7 +51,7 @@ export async function removeCheckIn(ctx: Context, trx: Trx, { id, groupId, userI
     .select(['id', 'startDate', 'endDate'])
     .where('id', '=', groupId)
     .executeTakeFirstOrThrow();
-  if (!(await isFrozen(ctx, trx, group))) await recountTotals(trx, group, userId);
+  if (!(await isFrozen(ctx, trx, group))) await deductCheckIn(trx, group, removed);
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawNotices(trx, { checkInId: id });
   broadcast(ctx, trx, 'checkin:deleted', { groupId, checkInId: id }, await hiddenFrom(trx, groupId, [userId]));

@@ -1,13 +1,15 @@
-import { groupStatus, isSettled } from '@mens-social/core/challenge';
+import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/challenge';
 import type { Challenge } from '@mens-social/core/challenge';
-import { latestDayOnEarth } from '@mens-social/core/days';
+import { latestDayOnEarth, type Day } from '@mens-social/core/days';
 import { rankMembers } from '@mens-social/core/ranking';
 import type { Ranking } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
+import type { ExpressionBuilder } from 'kysely';
 import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
 import { notFound } from '../errors';
 import { todayOf } from './access';
 import type { MemberKey } from './access';
@@ -60,27 +62,44 @@ export async function readRanking(ctx: Context, user: SignedInUser, groupId: str
   return loadRanking(ctx, user, group);
 }
 
-/** Sums the totals afresh, for one member or for all, after a check-in has gone or the dates have moved. */
-export async function recountTotals(trx: Trx, group: ChallengeGroup, userId?: string): Promise<void> {
-  const members = trx
-    .updateTable('memberships')
-    .where('groupId', '=', group.id)
-    .$if(userId !== undefined, (query) => query.where('userId', '=', userId ?? ''));
+/** The totals of a membership that is being updated, as its check-ins give them. */
+function summed(eb: ExpressionBuilder<Tables, 'memberships'>, { startDate, endDate }: Challenge) {
+  const counted = eb
+    .selectFrom('checkIns')
+    .whereRef('checkIns.userId', '=', 'memberships.userId')
+    .whereRef('checkIns.groupId', '=', 'memberships.groupId')
+    .where('date', '>=', startDate)
+    .where('date', '<=', endDate ?? '9999');
+  return {
+    points: counted.select(({ fn, lit }) => fn.coalesce(fn.sum<number>('checkIns.points'), lit(0)).as('points')),
+    days: counted.select(({ fn }) => fn.countAll<number>().as('days')),
+    lastCheckInDate: counted.select(({ fn }) => fn.max('date').as('date')),
+  };
+}
+
+/** Sums every member's totals afresh, after the dates have moved. */
+export async function recountTotals(trx: Trx, group: ChallengeGroup): Promise<void> {
+  const members = trx.updateTable('memberships').where('groupId', '=', group.id);
   // Locked first, so that the sums see every check-in that was on its way.
   await members.set((eb) => ({ days: eb.ref('days') })).execute();
-  await members
-    .set((eb) => {
-      const counted = eb
-        .selectFrom('checkIns')
-        .whereRef('checkIns.userId', '=', 'memberships.userId')
-        .whereRef('checkIns.groupId', '=', 'memberships.groupId')
-        .where('date', '>=', group.startDate)
-        .where('date', '<=', group.endDate ?? '9999');
-      return {
-        points: counted.select(({ fn, lit }) => fn.coalesce(fn.sum<number>('checkIns.points'), lit(0)).as('points')),
-        days: counted.select(({ fn }) => fn.countAll<number>().as('days')),
-        lastCheckInDate: counted.select(({ fn }) => fn.max('date').as('date')),
-      };
-    })
+  await members.set((eb) => summed(eb, group)).execute();
+}
+
+/** Takes a check-in that has just been deleted out of its author's totals. His membership must be locked. */
+export async function deductCheckIn(
+  trx: Trx,
+  group: ChallengeGroup,
+  { userId, date, points }: { userId: string; date: Day; points: number },
+): Promise<void> {
+  if (!isWithinChallenge(group, date)) return;
+  await trx
+    .updateTable('memberships')
+    .set((eb) => ({
+      points: eb('points', '-', points),
+      days: eb('days', '-', 1),
+      lastCheckInDate: summed(eb, group).lastCheckInDate,
+    }))
+    .where('groupId', '=', group.id)
+    .where('userId', '=', userId)
     .execute();
 }
