@@ -13,8 +13,9 @@ import { uploadPhoto } from './support/groups';
 import { ok, startServer } from './support/server';
 import { freshStorage } from './support/storage';
 
-/** Made by the first release. It is never remade: every later release must open it as it is. */
-const formatOne = fileURLToPath(new URL('fixtures/backup-format-1', import.meta.url));
+/** Each was made by the release of its format, and is never remade: every later release must open it as it is. */
+const fixture = (name: string) => fileURLToPath(new URL(`fixtures/${name}`, import.meta.url));
+const formatOne = fixture('backup-format-1');
 const now = '2026-06-10T08:00:00Z';
 
 async function emptyFolder() {
@@ -66,9 +67,9 @@ test('a backup taken while photos come and go restores whole, and phones that we
   ]);
 });
 
-test('a backup of format 1 opens whole', async () => {
+test.each(['backup-format-1', 'backup-migration-010'])('the stored %s opens whole', async (name) => {
   const { env } = await emptyFolder();
-  expect(await restore(readSettings(env), formatOne, commandLog)).toEqual({
+  expect(await restore(readSettings(env), fixture(name), commandLog)).toEqual({
     accounts: 2,
     photos: 2,
     missingPhotos: [],
