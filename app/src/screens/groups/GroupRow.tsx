@@ -23,7 +23,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
 import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
 import { useToday } from '../../store/clock';
-import { colors, space, type ColorName } from '../../theme';
+import { colors, LABEL_GROWTH, space, type ColorName } from '../../theme';
 import { askToDelete, askToLeave } from './exits';
 import { awaitedOf, ordinal, outcomeOf, progressOf } from './wording';
 
@@ -52,7 +52,7 @@ export function StatusLine({ icon: Glyph, color, text }: Status): ReactElement {
       <View style={styles.glyph}>
         <Glyph size={15} color={colors[color]} />
       </View>
-      <Text variant="small" color={color} style={styles.words}>
+      <Text variant="small" maxFontSizeMultiplier={LABEL_GROWTH} color={color} style={styles.words}>
         {text}
       </Text>
     </View>
@@ -83,7 +83,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
           <Avatar name={group.name} size={44} />
           <View style={styles.words}>
             <View style={styles.top}>
-              <Text variant="bodyStrong" numberOfLines={2} style={styles.words}>
+              <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH} style={styles.words}>
                 {group.name}
               </Text>
               {group.rank !== null && isRanked && (
@@ -92,7 +92,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
                 </Text>
               )}
             </View>
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" maxFontSizeMultiplier={LABEL_GROWTH}>
               {progressOf(group, today)} · {countOf(group.memberCount, 'member')}
             </Text>
             <StatusLine {...status} />

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
 import { leaveGroup } from '../../store/group-actions';
-import { space } from '../../theme';
+import { LABEL_GROWTH, space } from '../../theme';
 import { useAttempt } from './attempt';
 import { StatusLine } from './GroupRow';
 
@@ -18,7 +18,7 @@ export function PendingRow({ group }: { group: Group }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH}>
           {group.name}
         </Text>
         <StatusLine icon={Hourglass} color="secondary" text="Waiting for approval" />

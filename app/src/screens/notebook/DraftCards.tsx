@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useNoteDrafts } from '../../store/note-drafts';
-import { colors, sizes, space } from '../../theme';
+import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
 
 /** Every unfinished piece of writing, so that none is forgotten in an editor he never reopens. */
 export function DraftCards(): ReactElement {
@@ -17,8 +17,10 @@ export function DraftCards(): ReactElement {
         <Card key={key} onPress={() => navigation.navigate('NoteEditor', target)} style={styles.card}>
           <PencilLine size={sizes.icon} color={colors.gold} />
           <View style={styles.words}>
-            <Text variant="overline" numberOfLines={1}>
-              {[opened ? 'Unsaved edit' : 'Draft', writing.verse?.reference].filter(Boolean).join(' · ')}
+            <Text variant="overline" maxFontSizeMultiplier={LABEL_GROWTH}>
+              {[opened ? 'Unsaved edit' : 'Draft', writing.verse?.reference?.replaceAll(' ', '\u00a0')]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
             <Text variant="small" color="secondary" numberOfLines={2}>
               {writing.text.trim() || opened?.text}

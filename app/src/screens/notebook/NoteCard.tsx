@@ -11,7 +11,7 @@ import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { useToday } from '../../store/clock';
 import { noteWrites } from '../../store/notebook';
-import { colors, space } from '../../theme';
+import { colors, LABEL_GROWTH, space } from '../../theme';
 import { dayInMonth } from './wording';
 
 interface Props extends AccessibilityProps {
@@ -63,7 +63,7 @@ export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props
                 <Pin size={MARK_SIZE} color={colors.gold} fill={colors.gold} />
               </View>
             )}
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={LABEL_GROWTH}>
               {dayInMonth(entry.day, today)}
             </Text>
           </View>

@@ -13,7 +13,7 @@ import { useToday } from '../../store/clock';
 import { useReading } from '../../store/reading';
 import { LABEL_GROWTH, space } from '../../theme';
 import { Medal } from './Medal';
-import { encouragement, fullDate, shortDate } from './wording';
+import { encouragement, fullDate, twoLineDate } from './wording';
 
 function Milestones({ caption }: { caption: string }): ReactElement {
   const earned = milestonesEarned(useReading((reading) => reading.runs));
@@ -35,7 +35,7 @@ function Milestones({ caption }: { caption: string }): ReactElement {
                 align="center"
                 maxFontSizeMultiplier={LABEL_GROWTH}
               >
-                {date ? shortDate(date) : 'days'}
+                {date ? twoLineDate(date) : 'days'}
               </Text>
             </View>
           );

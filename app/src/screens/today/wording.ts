@@ -9,7 +9,7 @@ const SMALL_NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'E
 
 export const dayHeading = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE · d\u00a0MMMM');
 export const fullDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMMM yyyy');
-export const shortDate = (day: Day): string => format(localMoment(day, '12:00'), 'd MMM\nyyyy');
+export const twoLineDate = (day: Day): string => `${format(localMoment(day, '12:00'), 'd MMM')}\n${day.slice(0, 4)}`;
 export const weekdayName = (day: Day): string => format(localMoment(day, '12:00'), 'EEEE');
 
 export function greeting(hour: number, displayName: string): string {
