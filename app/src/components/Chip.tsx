@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, LABEL_GROWTH, radius, sizes, space, type ColorName } from '../theme';
 import type { Icon } from './icon';
@@ -22,7 +22,15 @@ interface Props {
 /** A browser wants a toggle button "pressed"; phones know only "selected". */
 const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-export function Chip({ label, icon: Glyph, selected, role = 'button', tone, stretched, ...rest }: Props): ReactElement {
+export const Chip = memo(function Chip({
+  label,
+  icon: Glyph,
+  selected,
+  role = 'button',
+  tone,
+  stretched,
+  ...rest
+}: Props): ReactElement {
   const ink: ColorName = selected ? 'onGold' : (tone ?? 'secondary');
   const content = (
     <>
@@ -45,7 +53,7 @@ export function Chip({ label, icon: Glyph, selected, role = 'button', tone, stre
       <View style={[styles.pill, styles.choice, stretched && styles.snug, selected && styles.selected]}>{content}</View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -3,7 +3,7 @@ import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -33,7 +33,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
   const today = useToday();
   const failed = useRanking(groupId).isError;
   const { width, fontScale } = useWindowDimensions();
-  const openRanking = (): void => navigation.navigate('Ranking', { groupId });
+  const openRanking = useCallback(() => navigation.navigate('Ranking', { groupId }), [navigation, groupId]);
   const mine = standings.find((standing) => standing.userId === me.id);
 
   // When they do not all fit, half a face at the edge shows that the row scrolls.
@@ -78,7 +78,10 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
         }
         renderItem={({ item }) => (
           <Place
-            standing={item}
+            displayName={item.displayName}
+            photoKey={item.photoKey}
+            rank={item.rank}
+            points={item.points}
             isMe={item === mine}
             checkedIn={running && hasCheckedIn(item, today)}
             width={placeWidth}
@@ -90,16 +93,15 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
   );
 }
 
-interface PlaceProps {
-  standing: Standing;
+interface PlaceProps extends Pick<Standing, 'displayName' | 'photoKey' | 'rank' | 'points'> {
   isMe: boolean;
   checkedIn: boolean;
   width: number;
   onPress: () => void;
 }
 
-function Place({ standing, isMe, checkedIn, width, onPress }: PlaceProps): ReactElement {
-  const { displayName, photoKey, rank, points } = standing;
+const Place = memo(function Place(props: PlaceProps): ReactElement {
+  const { displayName, photoKey, rank, points, isMe, checkedIn, width, onPress } = props;
   const spoken = [ordinal(rank), isMe ? 'You' : displayName, countOf(points, 'point'), checkedIn && 'in today'];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={[styles.place, { width }]}>
@@ -124,7 +126,7 @@ function Place({ standing, isMe, checkedIn, width, onPress }: PlaceProps): React
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },

@@ -1,7 +1,7 @@
 import { isMarked } from '@mens-social/core/day-marks';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CheckMark } from '../../components/CheckRow';
@@ -15,7 +15,7 @@ import { describeWeekdays } from './weekdays';
 
 type Props = { habitId: string };
 
-export function HabitRow({ habitId }: Props): ReactNode {
+export const HabitRow = memo(function HabitRow({ habitId }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const habit = useHabit(habitId);
@@ -49,7 +49,7 @@ export function HabitRow({ habitId }: Props): ReactNode {
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, gap: 0 },

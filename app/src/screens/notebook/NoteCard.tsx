@@ -38,7 +38,7 @@ function highlighted(text: string, words: readonly string[]): ReactNode {
 
 export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props): ReactElement {
   const today = useToday();
-  const write = noteWrites.useWaiting().get(entry.id);
+  const write = noteWrites.useWrite(entry.id);
   const { tag, verse } = entry;
   const tagMatches = tag !== null && words.some((word) => foldText(tag).includes(word));
   return (

@@ -42,7 +42,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
   const { form, verse, setVerse, changed, draftAtRisk, finish } = useNoteEditor(start);
   const entry = useMemo(() => (start.opened ? entries.find(({ id }) => id === start.id) : undefined), [entries, start]);
   const tags = useMemo(() => countTags(entries), [entries]);
-  const refusal = noteWrites.useWaiting().get(start.id)?.refusal;
+  const refusal = noteWrites.useWrite(start.id)?.refusal;
   const linkable = start.writing.verse ?? start.opened?.verse ?? servedVerse(entry?.day ?? today);
   const { height } = useWindowDimensions();
   // A browser would start him at the head of what he has written.

@@ -1,5 +1,5 @@
 import { countOf } from '@mens-social/core/text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
@@ -9,7 +9,7 @@ import { colors, LABEL_GROWTH, radius, space } from '../../../theme';
 import { timeInWords } from '../wording';
 
 /** Who, when and how many points. Progress takes the time's place, so nothing moves when the sending ends. */
-export function Byline({ post }: { post: Post }): ReactElement {
+export const Byline = memo(function Byline({ post }: { post: Post }): ReactElement {
   const { author, points } = post;
   return (
     <View style={styles.byline}>
@@ -34,7 +34,7 @@ export function Byline({ post }: { post: Post }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 function Progress({ record }: { record: string }): ReactElement {
   const share = useUploadProgress((uploads) => uploads[record]);
