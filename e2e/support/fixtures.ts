@@ -7,7 +7,7 @@ export { expect };
 export { ok } from '../../server/test/support/server';
 export type { Member, Phone, TestServer };
 
-export const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 interface Fixtures {
   /** Where the clocks of the server and of every phone start. Change it with `test.use({ now })`. */

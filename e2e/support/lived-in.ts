@@ -4,8 +4,8 @@ import { Runners } from './group-feed';
 import { SMALL_PHONE } from './inspect';
 import { seedNotes } from './notebook';
 
-export const LONG_NAME = 'Bartholomew Featherstonehaugh-Okonkwo Jr';
-export const LONG_GROUP = 'Dawn Runners of St Bartholomew’s and the Lower Valley Parish';
+const LONG_NAME = 'Bartholomew Featherstonehaugh-Okonkwo Jr';
+const LONG_GROUP = 'Dawn Runners of St Bartholomew’s and the Lower Valley Parish';
 export const LONG_HABIT = 'Read a chapter aloud to the boys at bed';
 const LONG_TAG = 'fatherhood-and-patience';
 

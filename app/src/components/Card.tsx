@@ -6,16 +6,11 @@ import { Touchable } from './Touchable';
 interface Props extends ViewProps {
   feature?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
-export function Card({ feature, onPress, onLongPress, style, ...rest }: Props): ReactElement {
+export function Card({ feature, onPress, style, ...rest }: Props): ReactElement {
   const look = [styles.card, feature && styles.feature, style];
-  return onPress ? (
-    <Touchable {...rest} onPress={onPress} onLongPress={onLongPress} style={look} />
-  ) : (
-    <View {...rest} style={look} />
-  );
+  return onPress ? <Touchable {...rest} onPress={onPress} style={look} /> : <View {...rest} style={look} />;
 }
 
 const styles = StyleSheet.create({

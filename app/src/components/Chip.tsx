@@ -10,7 +10,6 @@ interface Props {
   icon?: Icon;
   /** Without it the chip is a small tag that cannot be pressed. */
   onPress?: () => void;
-  onLongPress?: () => void;
   selected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   tone?: 'gold';

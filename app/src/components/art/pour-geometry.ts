@@ -4,7 +4,7 @@
 export const SCENE = { width: 300, height: 216 } as const;
 export const TABLE_Y = 210;
 
-export const CUP = { middle: 223, half: 36, rim: 140, floor: 202, corner: 26 } as const;
+const CUP = { middle: 223, half: 36, rim: 140, floor: 202, corner: 26 } as const;
 /** The coffee keeps this far inside the cup's line, which reads as the thickness of the glass. */
 const GLASS = 4.5;
 const BRIM = CUP.rim + 11;
