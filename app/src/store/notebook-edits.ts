@@ -38,7 +38,8 @@ function usualSpelling(tag: string): string {
 export async function saveNote(id: string, writing: Writing, opened?: Writing): Promise<void> {
   const form = noteFormSchema.safeParse(writing);
   if (!form.success) throw new ExplainedError(form.error.issues[0]?.message);
-  await loadNotebook();
+  // With nothing to wait for, the entry is drawn together with the rest of the tap's changes.
+  if (useNotebook.getState().status !== 'ready') await loadNotebook();
   const note = currentNote(id);
   const base = isLive(note) ? opened : undefined;
   if (!isLive(note) && useNotebook.getState().entries.length >= LIMITS.notesPerUser)
