@@ -16,7 +16,8 @@ function connect(file: string): Sqlite.Database {
     'foreign_keys = ON',
     'secure_delete = ON',
     'temp_store = MEMORY',
-    'mmap_size = 1073741824',
+    // 64 MB. Mapping the file into memory instead is no faster, and slows the writes of a large database.
+    'cache_size = -64000',
   ])
     connection.pragma(pragma);
   return connection;
