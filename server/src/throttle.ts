@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
+import { createQueue } from '@mens-social/core/queue';
 import { countOf } from '@mens-social/core/text';
 import type { Context } from './context';
 import type { Trx } from './db/database';
@@ -50,6 +51,13 @@ export async function restoreAllowance(trx: Trx, allowance: Allowance): Promise<
   await trx.deleteFrom('throttles').where('key', '=', storedKey(allowance)).execute();
 }
 
+/** A crowd on one network shares a counter, and would fill PostgreSQL's pool with writes that wait for its row. */
+const inTurn = createQueue();
+
+/** Like `spend`, in a write of its own. */
+export const spendFirst = (ctx: Context, allowances: Allowance[]): Promise<void> =>
+  inTurn(() => ctx.write((trx) => spend(ctx, trx, allowances)));
+
 const guessesInLine = new Map<string, Promise<unknown>>();
 
 /**
@@ -64,14 +72,14 @@ export function limitGuesses<Found>(
 ): Promise<Found | undefined> {
   const [{ key }] = allowances;
   const outcome = Promise.resolve(guessesInLine.get(key)).then(async () => {
-    await ctx.write((trx) => spend(ctx, trx, allowances));
+    await spendFirst(ctx, allowances);
     let wrong = false;
     try {
       const found = await guess();
       wrong = found === undefined;
       return found;
     } finally {
-      if (!wrong) await ctx.write((trx) => refund(trx, allowances));
+      if (!wrong) await inTurn(() => ctx.write((trx) => refund(trx, allowances)));
     }
   });
   const turn: Promise<unknown> = outcome

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';
-import { limitGuesses, spend } from '../throttle';
+import { limitGuesses, spendFirst } from '../throttle';
 import { allowancesFor, rememberNetwork } from './networks';
 import { hashSecret, matchesHash } from './passwords';
 import { startSession } from './sessions';
@@ -38,7 +38,7 @@ export async function signUp(ctx: Context, form: SignUp, network: string): Promi
   checkTimezone(timezone);
   if (ctx.settings.standIn && (await findUserByEmail(ctx.db, email))) return signIn(ctx, form, network);
   const allowance = { key: `sign-up ${network}`, limit: SIGN_UPS_PER_NETWORK, windowMs: NETWORK_WINDOW_MS };
-  await ctx.write((trx) => spend(ctx, trx, [allowance]));
+  await spendFirst(ctx, [allowance]);
   const passwordHash = await hashSecret(password);
   return ctx.write(async (trx) => {
     const user = await trx
