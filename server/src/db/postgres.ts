@@ -22,9 +22,14 @@ function statementName(text: string): string | undefined {
 }
 
 function preparing(client: pg.PoolClient): PostgresPoolClient {
-  // Long parameter lists are bulk writes, whose text changes with their size.
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ text, values, name: values.length > 0 && values.length <= 40 ? statementName(text) : undefined });
+    new Promise((resolve, reject) => {
+      // Long parameter lists are bulk writes, whose text changes with their size.
+      const name = values.length > 0 && values.length <= 40 ? statementName(text) : undefined;
+      // Named afterwards, because the driver is slow to copy an options object.
+      const statement = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+      client.query(Object.assign(statement, { name }));
+    });
   return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
 }
 
