@@ -11,6 +11,8 @@ export const LATE_CHECK_IN_DAYS = 7;
 /** How long after the challenge's end queued check-ins still count, and the ranking is provisional. */
 const SETTLING_DAYS = 2;
 
+export const CHALLENGE_FINISHED = 'This challenge has finished.';
+
 export type ChallengePhase = 'upcoming' | 'running' | 'finished';
 
 export function challengePhase({ startDate, endDate }: Challenge, today: Day): ChallengePhase {
@@ -43,7 +45,7 @@ export function isSettled({ endDate }: Challenge, today: Day): boolean {
 export function checkInObstacle(challenge: Challenge, date: Day, member: { today: Day; joinedOn: Day }): string | null {
   const phase = challengePhase(challenge, date);
   if (phase === 'upcoming') return 'This challenge has not started yet.';
-  if (phase === 'finished' || isSettled(challenge, member.today)) return 'This challenge has finished.';
+  if (phase === 'finished' || isSettled(challenge, member.today)) return CHALLENGE_FINISHED;
   if (date < member.joinedOn) return 'That day is before you joined this group.';
   if (daysBetween(date, member.today) > LATE_CHECK_IN_DAYS)
     return `A check-in must arrive within ${LATE_CHECK_IN_DAYS} days.`;

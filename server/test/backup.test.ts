@@ -67,30 +67,33 @@ test('a backup taken while photos come and go restores whole, and phones that we
   ]);
 });
 
-test.each(['backup-format-1', 'backup-migration-010'])('the stored %s opens whole', async (name) => {
-  const { env } = await emptyFolder();
-  expect(await restore(readSettings(env), fixture(name), commandLog)).toEqual({
-    accounts: 2,
-    photos: 2,
-    missingPhotos: [],
-  });
-  const server = await serverOn(env);
-  const { token, user } = await ok(
-    server.stranger.post('/auth/login', { email: 'first@example.com', password: 'iron sharpens iron' }),
-  );
-  const man = server.as(token);
-  const list = async (path: string) => (await ok(man.get(path))).items;
+test.each(['backup-format-1', 'backup-migration-010', 'backup-migration-011'])(
+  'the stored %s opens whole',
+  async (name) => {
+    const { env } = await emptyFolder();
+    expect(await restore(readSettings(env), fixture(name), commandLog)).toEqual({
+      accounts: 2,
+      photos: 2,
+      missingPhotos: [],
+    });
+    const server = await serverOn(env);
+    const { token, user } = await ok(
+      server.stranger.post('/auth/login', { email: 'first@example.com', password: 'iron sharpens iron' }),
+    );
+    const man = server.as(token);
+    const list = async (path: string) => (await ok(man.get(path))).items;
 
-  expect((await ok(man.get('/verse/today'))).streak).toEqual({ current: 1, best: 1, lastReadDate: '2026-06-10' });
-  expect((await ok(man.get('/me/settings'))).verseReminderTime).toBe('06:45');
-  expect(await list('/notes')).toMatchObject([{ text: 'Oração note', tag: 'Oração tag' }]);
-  expect(await list('/habits')).toMatchObject([{ name: 'Oração habit', streak: { current: 1 } }]);
-  expect(await list('/support')).toMatchObject([{ text: 'Oração ticket text' }]);
-  const { todayCheckIn } = (await list('/groups')).find(({ name }) => name === 'Dawn Runners');
-  expect(todayCheckIn).toMatchObject({ note: 'Oração check-in', points: 10, sharpenCount: 1 });
-  expect(await list(`/checkins/${todayCheckIn.id}/comments`)).toMatchObject([{ text: 'Well done' }]);
-  for (const key of [user.photoKey, todayCheckIn.photoKey]) await ok(man.get(`/media/${key}`));
-});
+    expect((await ok(man.get('/verse/today'))).streak).toEqual({ current: 1, best: 1, lastReadDate: '2026-06-10' });
+    expect((await ok(man.get('/me/settings'))).verseReminderTime).toBe('06:45');
+    expect(await list('/notes')).toMatchObject([{ text: 'Oração note', tag: 'Oração tag' }]);
+    expect(await list('/habits')).toMatchObject([{ name: 'Oração habit', streak: { current: 1 } }]);
+    expect(await list('/support')).toMatchObject([{ text: 'Oração ticket text' }]);
+    const { todayCheckIn } = (await list('/groups')).find(({ name }) => name === 'Dawn Runners');
+    expect(todayCheckIn).toMatchObject({ note: 'Oração check-in', points: 10, sharpenCount: 1 });
+    expect(await list(`/checkins/${todayCheckIn.id}/comments`)).toMatchObject([{ text: 'Well done' }]);
+    for (const key of [user.photoKey, todayCheckIn.photoKey]) await ok(man.get(`/media/${key}`));
+  },
+);
 
 test('notes that the first release deleted are counted when its database is opened', async () => {
   const { env, dataDir } = await emptyFolder();

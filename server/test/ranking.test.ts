@@ -89,6 +89,22 @@ test('each member meets the end on his own calendar, and the ranking is final on
   expect((await ok(east.get(group.path))).winner).toMatchObject({ userId: west.id, points: 15 });
 });
 
+test('a final ranking stays final when a member flies west, back into the last day for queued check-ins', async () => {
+  const [winner, traveller] = await men(2);
+  const group = await createGroup(winner, [traveller], { endDate: '2026-06-10' });
+  const post = await ok(group.checkIn(winner, { habitIds: [group.read] }));
+  const provisional = await createGroup(winner, [traveller], { endDate: '2026-06-11' });
+  server.clock.set('2026-06-13T02:00:00Z');
+  const final = await ok(winner.get(`${group.path}/ranking`));
+  expect(final.state).toBe('final');
+
+  await ok(traveller.patch('/me', { timezone: 'Pacific/Honolulu' }));
+  expect((await group.checkIn(traveller, { date: '2026-06-10' })).body.message).toBe('This challenge has finished.');
+  await ok(winner.delete(`/checkins/${post.id}`));
+  expect(await ok(winner.get(`${group.path}/ranking`))).toEqual(final);
+  await ok(provisional.checkIn(traveller, { date: '2026-06-11' }));
+});
+
 test('a finished group is read-only, and only the deletion of an account alters its frozen ranking', async () => {
   const [admin, winner, other, stranger] = await men(4);
   const group = await createGroup(admin, [winner, other], { endDate: '2026-06-10' });

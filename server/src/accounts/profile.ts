@@ -2,6 +2,7 @@ import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-socia
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { errorCode } from '../errors';
+import { keepRankingsFrozen } from '../groups/standings';
 import { setAvatar } from '../media/usage';
 import { hashSecret } from './passwords';
 import { lockUser } from './revision';
@@ -28,6 +29,7 @@ export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Pr
   checkTimezone(edit.timezone);
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
+    if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
     if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
     return updateUser(trx, userId, edit);
   });

@@ -16,7 +16,7 @@ export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberK
     .leftJoin('deletedCheckIns as gone', (join) =>
       join.on('gone.userId', '=', userId).on('gone.groupId', '=', groupId).on('gone.date', '=', date),
     )
-    .select(['startDate', 'endDate', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
+    .select(['startDate', 'endDate', 'frozenAt', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
     .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'late'])
     .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'photo'])
     .select(['gone.id as deletedId', 'gone.deletedAt'])

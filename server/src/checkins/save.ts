@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkInObstacle } from '@mens-social/core/challenge';
+import { CHALLENGE_FINISHED, checkInObstacle } from '@mens-social/core/challenge';
 import { doneHabits, totalPoints } from '@mens-social/core/checkins';
 import type { CheckInInput, DoneHabit, SavedCheckIn } from '@mens-social/core/checkins';
 import { latestDayOnEarth } from '@mens-social/core/days';
@@ -110,7 +110,8 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
   const before = currentCard(write, day);
   if (isOutranked(write, day)) return saved(before, isNew);
 
-  const obstacle = checkInObstacle(day, date, { today, joinedOn: dayIn(user.timezone, day.joinedAt) });
+  const joinedOn = dayIn(user.timezone, day.joinedAt);
+  const obstacle = day.frozenAt === null ? checkInObstacle(day, date, { today, joinedOn }) : CHALLENGE_FINISHED;
   // A replay succeeds however late it comes.
   if (obstacle && write.editedAt === day.updatedAt) return saved(before);
   if (obstacle) throw new RefusalError(409, 'check_in_closed', obstacle);

@@ -12,9 +12,22 @@ import { up as checkIns } from './migrations/007-checkins';
 import { up as moderation } from './migrations/008-moderation';
 import { up as doneDays } from './migrations/009-done-days';
 import { up as deletedNotes } from './migrations/010-deleted-notes';
+import { up as frozenRankings } from './migrations/011-frozen-rankings';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
-const MIGRATIONS = [accounts, verses, notes, habits, media, groups, checkIns, moderation, doneDays, deletedNotes];
+const MIGRATIONS = [
+  accounts,
+  verses,
+  notes,
+  habits,
+  media,
+  groups,
+  checkIns,
+  moderation,
+  doneDays,
+  deletedNotes,
+  frozenRankings,
+];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
 export async function migrate(database: Database): Promise<void> {

@@ -1,4 +1,4 @@
-import { groupStatus } from '@mens-social/core/challenge';
+import { CHALLENGE_FINISHED, groupStatus } from '@mens-social/core/challenge';
 import type { Challenge } from '@mens-social/core/challenge';
 import type { Day } from '@mens-social/core/days';
 import type { Role } from '@mens-social/core/groups';
@@ -20,7 +20,7 @@ export const todayOf = (ctx: Context, user: { timezone: string }): Day => dayIn(
 
 export function refuseIfFinished(ctx: Context, user: SignedInUser, challenge: Challenge): void {
   if (groupStatus(challenge, todayOf(ctx, user)) === 'finished')
-    throw new RefusalError(409, 'challenge_finished', 'This challenge has finished.');
+    throw new RefusalError(409, 'challenge_finished', CHALLENGE_FINISHED);
 }
 
 const activeRole = compileOnce((db, { groupId, userId }: MemberKey) =>

@@ -41,12 +41,29 @@ export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Pro
   const zones = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
-    .select('timezone')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['timezone', 'frozenAt'])
     .distinct()
     .where('groupId', '=', group.id)
     .where('state', '=', 'active')
     .execute();
-  return zones.every((zone) => isSettled(group, todayOf(ctx, zone)));
+  return zones.every((zone) => zone.frozenAt !== null || isSettled(group, todayOf(ctx, zone)));
+}
+
+/** Call before his timezone changes: his calendar may go back a day, and his final rankings must not reopen. */
+export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string): Promise<void> {
+  const groups = await trx
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['id', 'startDate', 'endDate'])
+    .where('userId', '=', userId)
+    .where('state', '=', 'active')
+    .where('frozenAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  for (const group of groups)
+    if (await isFrozen(ctx, trx, group))
+      await trx.updateTable('groups').set({ frozenAt: ctx.now() }).where('id', '=', group.id).execute();
 }
 
 export async function loadRanking(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking> {

@@ -13,6 +13,8 @@ export interface GroupRow {
   /** `StoredHabit[]` as JSON: few, always read with their group, and changed under its lock. */
   habits: string;
   createdAt: number;
+  /** Set where the ranking was final before a member changed timezone, after which the clock alone cannot tell. */
+  frozenAt: number | null;
   /** A deleted group has no members or code, and its row goes once its check-ins have been purged. */
   deletedAt: number | null;
 }
