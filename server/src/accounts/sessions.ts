@@ -32,6 +32,11 @@ const findSession = compileOnce((db, values: { tokenHash: string; idleSince: num
     .where('suspendedAt', 'is', null),
 );
 
+const markSeen = compileOnce(
+  (db, { tokenHash, now, appVersion }: { tokenHash: string; now: number; appVersion: string | null }) =>
+    db.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash),
+);
+
 export async function authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser> {
   const now = ctx.now();
   const tokenHash = hashToken(token);
@@ -40,9 +45,7 @@ export async function authenticate(ctx: Context, token: string, appVersion?: str
   // In the background, so that a read neither waits for the disk nor fails when it is full.
   if (now - user.lastSeenAt > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
     ctx.jobs.inBackground('last seen', () =>
-      ctx.write((trx) =>
-        trx.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash).execute(),
-      ),
+      ctx.write((trx) => markSeen(trx, { tokenHash, now, appVersion: appVersion ?? user.appVersion })),
     );
   return user;
 }

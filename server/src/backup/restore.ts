@@ -27,6 +27,8 @@ async function readManifest(folder: string): Promise<Manifest> {
 }
 
 async function checkWhole({ reader }: Database, manifest: Manifest): Promise<void> {
+  // The check jumps about the whole file, and takes half as long with it mapped into memory.
+  await sql`pragma mmap_size = 4000000000`.execute(reader);
   const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(reader);
   const { accounts } = await reader
     .selectFrom('users')

@@ -2,7 +2,7 @@ import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/cha
 import type { Challenge } from '@mens-social/core/challenge';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
 import { rankMembers } from '@mens-social/core/ranking';
-import type { Ranking } from '@mens-social/core/ranking';
+import type { Ranking, Standing } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
 import type { ExpressionBuilder } from 'kysely';
 import type { SignedInUser } from '../accounts/sessions';
@@ -66,17 +66,27 @@ export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string)
       await trx.updateTable('groups').set({ frozenAt: ctx.now() }).where('id', '=', group.id).execute();
 }
 
+async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
+  const members = await rankedMembers(db, { groupId });
+  return rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
+}
+
+async function rankingState(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking['state']> {
+  if (groupStatus(group, todayOf(ctx, user)) === 'active') return 'live';
+  return (await isFrozen(ctx, ctx.db, group)) ? 'final' : 'provisional';
+}
+
 export async function loadRanking(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking> {
-  const members = await rankedMembers(ctx.db, { groupId: group.id });
-  const items = rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
-  if (groupStatus(group, todayOf(ctx, user)) === 'active') return { items, nextCursor: null, state: 'live' };
-  return { items, nextCursor: null, state: (await isFrozen(ctx, ctx.db, group)) ? 'final' : 'provisional' };
+  return { items: await standingsIn(ctx.db, group.id), nextCursor: null, state: await rankingState(ctx, user, group) };
 }
 
 export async function readRanking(ctx: Context, user: SignedInUser, groupId: string): Promise<Ranking> {
-  const [group] = await challengeOfMember(ctx.db, { groupId, userId: user.id });
+  const [[group], items] = await Promise.all([
+    challengeOfMember(ctx.db, { groupId, userId: user.id }),
+    standingsIn(ctx.db, groupId),
+  ]);
   if (!group) throw notFound('That group');
-  return loadRanking(ctx, user, group);
+  return { items, nextCursor: null, state: await rankingState(ctx, user, group) };
 }
 
 /** The totals of a membership that is being updated, as its check-ins give them. */
