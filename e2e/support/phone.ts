@@ -20,6 +20,14 @@ type Point = { x: number; y: number };
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
+/** Runs in an offline page: it sends nothing more, and a last request fails only after those before it. */
+async function stopRequests() {
+  const last = fetch('/health');
+  XMLHttpRequest.prototype.send = () => {};
+  window.fetch = () => new Promise(() => {});
+  await last.catch(() => {});
+}
+
 /** A touch-screen browser with storage of its own, running the built app. */
 export class Phone {
   /** A new page after each `launch`. */
@@ -61,10 +69,9 @@ export class Phone {
 
   /** Kills the app if it is running, and starts it. */
   async launch(path = '/') {
-    // Closing a page releases the requests that a route was about to drop, so the network is cut meanwhile.
-    if (!this.online) await this.context.setOffline(true);
+    // Closing a page releases the requests that a route was about to drop, so it must have none left.
+    if (!this.online && this.page && !this.page.isClosed()) await this.page.evaluate(stopRequests);
     await this.page?.close();
-    if (!this.online) await this.context.setOffline(false);
     this.page = await this.context.newPage();
     await this.page.goto(this.url + path);
   }
