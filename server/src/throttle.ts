@@ -51,7 +51,7 @@ export async function restoreAllowance(trx: Trx, allowance: Allowance): Promise<
   await trx.deleteFrom('throttles').where('key', '=', storedKey(allowance)).execute();
 }
 
-/** A crowd on one network shares a counter, and would fill PostgreSQL's pool with writes that wait for its row. */
+/** A crowd on one network shares a counter's row. Taking turns here leaves PostgreSQL's pool to other requests. */
 const inTurn = createQueue();
 
 /** Like `spend`, in a write of its own. */
