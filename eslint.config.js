@@ -38,7 +38,10 @@ export default defineConfig(
     files: ['app/src/platform/**/*.{ts,tsx}'],
     rules: forbidImports(server, heavyRoots, { ...userInterface, regex: '/(screens|navigation)/' }),
   },
-  { files: ['app/src/{api,store}/**/*.ts'], rules: forbidImports(server, heavyRoots, userInterface, device) },
+  {
+    files: ['app/src/{api,sync,store,queries}/**/*.ts'],
+    rules: forbidImports(server, heavyRoots, userInterface, device),
+  },
   {
     files: ['core/src/**/*.ts', 'app/src/**/*.{ts,tsx}'],
     rules: {

@@ -2,7 +2,7 @@ import { photoPath, type PhotoSize } from '@mens-social/core/media';
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { usePhotoSource } from '../hooks/usePhotoSource';
-import { reconnected } from '../store/sync';
+import { reconnected } from '../sync/pull';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel'> {
   photoKey: string;

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useConnection } from '../store/sync';
+import { useConnection } from '../sync/pull';
 import { colors, LABEL_GROWTH, radius, space } from '../theme';
 import { Text } from './Text';
 

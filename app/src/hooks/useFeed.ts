@@ -6,10 +6,10 @@ import { fetchFeedPage } from '../api/checkins';
 import { joinGroupRoom } from '../api/socket';
 import { useMe } from '../store/account';
 import { checkInWrites } from '../store/checkins';
-import { feedKeys, itemsOf, keepFirstPage } from '../store/feed-cache';
-import { feedPosts, standingsWithQueued, writesOf, type Post } from '../store/feed-posts';
-import { groupKeys } from '../store/groups';
-import { queryClient } from '../store/query-client';
+import { feedKeys, itemsOf, keepFirstPage } from '../queries/feed-cache';
+import { feedPosts, standingsWithQueued, writesOf, type Post } from '../queries/feed-posts';
+import { groupKeys } from '../queries/groups';
+import { queryClient } from '../queries/client';
 import { useRanking } from './useGroups';
 
 /** The signed-in man as other members see him. */

@@ -2,7 +2,7 @@ import type { Group, Member, Suggestion } from '@mens-social/core/groups';
 import type { Ranking } from '@mens-social/core/ranking';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchMembers, fetchRanking, fetchSuggestions } from '../api/groups';
-import { groupKeys, groupQuery, groupsQuery } from '../store/groups';
+import { groupKeys, groupQuery, groupsQuery } from '../queries/groups';
 
 /** His groups and his waiting requests. */
 export function useGroups(): UseQueryResult<Group[]> {

@@ -3,7 +3,7 @@ import type { HabitRecord } from '@mens-social/core/habits';
 import { habitState, type HabitState } from '@mens-social/core/habits-merge';
 import { habitStreak, isDueOn, type HabitStreak } from '@mens-social/core/habits-streak';
 import { useMemo } from 'react';
-import { useToday } from '../store/clock';
+import { useToday } from '../sync/clock';
 import { habitWrites, shownDoneDays, shownRecord, shownRecords } from '../store/habits';
 import { useConfirmedHabits } from '../store/habits-confirmed';
 

@@ -2,7 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { apiUrl, authHeaders } from '../api/client';
 import { useAccount } from '../store/account';
-import { onAccount } from '../store/session';
+import { onAccount } from '../sync/session';
 
 onAccount({
   close: () => void Image.clearMemoryCache(),

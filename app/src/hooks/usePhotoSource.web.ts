@@ -1,7 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { downloadPhoto } from '../api/media';
-import { onAccount } from '../store/session';
+import { onAccount } from '../sync/session';
 
 /** How many photos stay in memory after they have left the screen. */
 const SPARE_PHOTOS = 30;

@@ -3,7 +3,7 @@ import type { Chapter, DailyVerse, Streak } from '@mens-social/core/reading';
 import { daysRead, MILESTONES, streakOf } from '@mens-social/core/streak';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useToday } from '../store/clock';
+import { useToday } from '../sync/clock';
 import { useLastPour, usePlannedVerse, useReading } from '../store/reading';
 import { loadChapter, loadVerse } from '../store/scripture';
 

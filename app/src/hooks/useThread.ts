@@ -4,8 +4,8 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryR
 import { fetchCheckIn, fetchCommentPage } from '../api/checkins';
 import { ApiError } from '../api/errors';
 import { checkInRecord, checkInWrites } from '../store/checkins';
-import { cachedCheckIn, dropFromFeed, feedKeys, itemsOf, patchFeed } from '../store/feed-cache';
-import { queuedPost, storedPost, type Post } from '../store/feed-posts';
+import { cachedCheckIn, dropFromFeed, feedKeys, itemsOf, patchFeed } from '../queries/feed-cache';
+import { queuedPost, storedPost, type Post } from '../queries/feed-posts';
 import { useGroupRoom, useMyself } from './useFeed';
 
 /** Deleted, or in a group that he is not in: the server does not say which. */

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { supportApi } from '../api/support';
 import { appVersion } from '../platform/device';
 import { newId } from '../platform/ids';
-import { queryClient } from '../store/query-client';
+import { queryClient } from '../queries/client';
 
 const ticketsQuery = infiniteQueryOptions({
   queryKey: ['tickets'],

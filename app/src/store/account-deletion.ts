@@ -4,7 +4,7 @@ import { serverTimeSeen, tokenRejected } from '../api/client';
 import { ApiError } from '../api/errors';
 import { deviceNow } from '../platform/device';
 import { signOut } from './account';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from '../sync/account-store';
 
 /** Whether he asked for deletion and no answer came. It is on disk, since the app may be closed before he learns. */
 const useDeletion = createAccountStore('deletion', { unanswered: false });

@@ -3,7 +3,7 @@ import type { InboxItem } from '@mens-social/core/notifications';
 import { createSignal } from '../utils/signal';
 import { setUser, useAccount } from './account';
 import { useConfirmedSettings } from './settings';
-import { definePull } from './sync';
+import { definePull } from '../sync/pull';
 
 /** A pull found server events waiting, oldest first. They come again until they are acknowledged. */
 export const eventsPulled = createSignal<[InboxItem[]]>();

@@ -5,9 +5,9 @@ import { setToken, tokenRejected } from '../api/client';
 import { ApiError } from '../api/errors';
 import { syncApi } from '../api/sync';
 import { readSecret, writeSecret } from '../platform/secrets';
-import { deviceDisk } from './disk';
-import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from './session';
-import { startSync, stopSync } from './sync';
+import { deviceDisk } from '../sync/disk';
+import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from '../sync/session';
+import { startSync, stopSync } from '../sync/pull';
 
 interface AccountState {
   status: 'loading' | 'signedOut' | 'signedIn';

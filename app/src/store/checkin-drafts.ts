@@ -1,6 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { CheckInPhoto } from './checkins';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from '../sync/account-store';
 
 /** What the check-in sheet holds before it is sent. */
 export interface CheckInDraft {

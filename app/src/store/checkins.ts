@@ -8,10 +8,10 @@ import { ApiError } from '../api/errors';
 import { uploadPhoto } from '../api/media';
 import { keptPhotoUri } from '../platform/photo-files';
 import { createSignal } from '../utils/signal';
-import { editTime } from './clock';
-import { defineWrites, type WaitingWrites } from './outbox';
-import { createAccountStore } from './persisted';
-import { onAccount } from './session';
+import { editTime } from '../sync/clock';
+import { defineWrites, type WaitingWrites } from '../sync/outbox';
+import { createAccountStore } from '../sync/account-store';
+import { onAccount } from '../sync/session';
 
 /** A photo in a file on this phone. */
 export interface KeptPhoto {

@@ -3,8 +3,8 @@ import type { Day } from '@mens-social/core/days';
 import type { HabitLog, HabitRecord, HabitsPull } from '@mens-social/core/habits';
 import { createQueue } from '@mens-social/core/queue';
 import { create } from 'zustand';
-import type { Disk } from './disk';
-import { onAccount } from './session';
+import type { Disk } from '../sync/disk';
+import { onAccount } from '../sync/session';
 
 /** His habits as the server has confirmed them, up to `cursor`. */
 export interface ConfirmedHabits {

@@ -16,10 +16,10 @@ import { toInstant } from '@mens-social/core/wire';
 import { ExplainedError } from '../api/errors';
 import { habitsApi } from '../api/habits';
 import { newId } from '../platform/ids';
-import { editTime, today } from './clock';
+import { editTime, today } from '../sync/clock';
 import { confirmHabits, useConfirmedHabits } from './habits-confirmed';
-import { defineWrites } from './outbox';
-import { definePull } from './sync';
+import { defineWrites } from '../sync/outbox';
+import { definePull } from '../sync/pull';
 
 const cursor = (): string | undefined => useConfirmedHabits.getState().cursor ?? undefined;
 

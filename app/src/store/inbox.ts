@@ -1,6 +1,6 @@
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
 import { push } from '../platform/push';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from '../sync/account-store';
 import { useSettings } from './settings';
 
 const REMEMBERED = 4 * INBOX_PAGE;

@@ -4,8 +4,8 @@ import { forgetPhoto, keepPhoto, keptPhotoNames } from '../platform/photo-files'
 import { useAccount } from './account';
 import { useFeedDrafts } from './checkin-drafts';
 import { checkInWrites, type KeptPhoto } from './checkins';
-import { StorageFullError } from './disk';
-import { onAccount } from './session';
+import { StorageFullError } from '../sync/disk';
+import { onAccount } from '../sync/session';
 
 /** Files that are being written, which no draft or queued check-in names yet. */
 const arriving = new Set<string>();

@@ -2,7 +2,7 @@ import type { Day } from '@mens-social/core/days';
 import { newId } from '../platform/ids';
 import { currentNote } from './notebook';
 import type { Writing } from './notebook-edits';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from '../sync/account-store';
 
 /** Which editor: an entry's own, the one for a new entry on a day's verse, or the one for a new entry on no verse. */
 export interface EditorTarget {

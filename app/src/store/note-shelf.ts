@@ -1,7 +1,7 @@
 import type { NoteRecord } from '@mens-social/core/notes';
 import { mergeNotes } from '@mens-social/core/notes-merge';
 import { createQueue } from '@mens-social/core/queue';
-import type { Disk } from './disk';
+import type { Disk } from '../sync/disk';
 
 /** A note at every limit is under 3 KB of JSON, so no chunk comes near 256 KB. */
 const CHUNK_SIZE = 64;

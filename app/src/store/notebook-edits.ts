@@ -3,7 +3,7 @@ import { NOTEBOOK_FULL, type NoteRecord, noteFormSchema, type VerseLink } from '
 import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
 import { blankNote, editNote, isLive, NOTE_FIELDS, type NoteEdit } from '@mens-social/core/notes-merge';
 import { ExplainedError } from '../api/errors';
-import { editTime } from './clock';
+import { editTime } from '../sync/clock';
 import { currentNote, loadNotebook, noteWrites, useNotebook } from './notebook';
 
 /** What the editor holds, as typed. */

@@ -5,9 +5,9 @@ import { create } from 'zustand';
 import { ExplainedError } from '../api/errors';
 import { notesApi } from '../api/notes';
 import { NoteShelf } from './note-shelf';
-import { defineWrites } from './outbox';
-import { onAccount } from './session';
-import { definePull } from './sync';
+import { defineWrites } from '../sync/outbox';
+import { onAccount } from '../sync/session';
+import { definePull } from '../sync/pull';
 
 export interface NotebookState {
   status: 'loading' | 'ready' | 'failed';

@@ -8,17 +8,17 @@ import { push } from '../platform/push';
 import { useAccount } from './account';
 import { eventsPulled } from './account-pull';
 import { checkInWrites } from './checkins';
-import { onNewDay } from './clock';
-import { groupsQuery } from './groups';
+import { onNewDay } from '../sync/clock';
+import { groupsQuery } from '../queries/groups';
 import { replayEvents } from './inbox';
 import { canNotify, checkPermission, usePushPermission } from './push-permission';
-import { queryClient } from './query-client';
+import { queryClient } from '../queries/client';
 import { onReadsChange } from './reading';
 import { reconcileReminders } from './reminders';
-import { withinSession } from './session';
+import { withinSession } from '../sync/session';
 import { useSettings } from './settings';
-import { startApp } from './start';
-import { syncNow } from './sync';
+import { startApp } from '../start';
+import { syncNow } from '../sync/pull';
 
 // All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.
 const inTurn = createQueue();

@@ -4,8 +4,8 @@ import { uploadPhoto } from '../api/media';
 import { setUser } from './account';
 import { useFeedDrafts } from './checkin-drafts';
 import { useNoteDrafts } from './note-drafts';
-import { unsentCount } from './outbox';
-import { refetchSharedData } from './query-client';
+import { unsentCount } from '../sync/outbox';
+import { refetchSharedData } from '../queries/client';
 
 export async function editProfile(edit: ProfileEdit): Promise<void> {
   await setUser(await accountsApi.editProfile(edit));

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { push } from '../platform/push';
 import type { PushPermission } from '../platform/push-channel';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from '../sync/account-store';
 
 /** Undefined until it has first been read from the system. */
 export const usePushPermission = create<{ permission?: PushPermission }>(() => ({}));

@@ -10,11 +10,11 @@ import { withDays, type Run } from '@mens-social/core/streak';
 import { toInstant } from '@mens-social/core/wire';
 import { create } from 'zustand';
 import { versesApi } from '../api/verses';
-import { correctedNow } from './clock';
-import { defineWrites } from './outbox';
-import { createAccountStore } from './persisted';
+import { correctedNow } from '../sync/clock';
+import { defineWrites } from '../sync/outbox';
+import { createAccountStore } from '../sync/account-store';
 import { keepVerse } from './scripture';
-import { definePull } from './sync';
+import { definePull } from '../sync/pull';
 
 /** The reference that he read, by day. */
 type Reads = Readonly<Record<Day, string>>;

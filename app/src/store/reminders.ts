@@ -4,9 +4,9 @@ import { deviceNow } from '../platform/device';
 import { push } from '../platform/push';
 import type { Notice } from '../platform/push-channel';
 import { checkInWrites } from './checkins';
-import { groupsQuery } from './groups';
-import { createAccountStore } from './persisted';
-import { queryClient } from './query-client';
+import { groupsQuery } from '../queries/groups';
+import { createAccountStore } from '../sync/account-store';
+import { queryClient } from '../queries/client';
 import { isDayRead } from './reading';
 import { useSettings } from './settings';
 

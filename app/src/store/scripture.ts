@@ -1,8 +1,8 @@
 import type { Day } from '@mens-social/core/days';
 import type { Chapter, DailyVerse } from '@mens-social/core/reading';
 import { versesApi } from '../api/verses';
-import type { Disk } from './disk';
-import { onAccount } from './session';
+import type { Disk } from '../sync/disk';
+import { onAccount } from '../sync/session';
 
 let accountDisk: Disk | undefined;
 

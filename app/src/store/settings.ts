@@ -2,9 +2,9 @@ import { DEFAULT_USER_SETTINGS, type UserSettings } from '@mens-social/core/acco
 import { toInstant } from '@mens-social/core/wire';
 import { create } from 'zustand';
 import { settingsApi } from '../api/settings';
-import { editTime } from './clock';
-import { defineWrites } from './outbox';
-import { createAccountStore } from './persisted';
+import { editTime } from '../sync/clock';
+import { defineWrites } from '../sync/outbox';
+import { createAccountStore } from '../sync/account-store';
 
 type SettingName = keyof UserSettings;
 

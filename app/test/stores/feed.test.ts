@@ -14,7 +14,7 @@ test('deleting a check-in again, after its first answer was lost, succeeds', asy
   const checkIn = await ok(group.checkIn(sam));
   const phone = await new Phone(
     { url: server.url, now: server.clock.now },
-    () => import('../../src/store/feed-actions'),
+    () => import('../../src/queries/feed-actions'),
   ).launch();
   await phone.signIn(sam.email, sam.password);
 

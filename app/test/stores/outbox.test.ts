@@ -14,7 +14,7 @@ afterEach(() => server.close());
 
 /** A kind of write with nothing of its own but a real route, so that these tests are about the outbox alone. */
 async function loadTickets() {
-  const { defineWrites } = await import('../../src/store/outbox');
+  const { defineWrites } = await import('../../src/sync/outbox');
   const { http } = await import('../../src/api/client');
   return defineWrites<{ id: string; text: string }>({
     kind: 'ticket',

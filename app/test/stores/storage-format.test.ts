@@ -8,12 +8,12 @@ async function loadStores() {
   return {
     ...(await import('../../src/store/checkin-drafts')),
     ...(await import('../../src/store/checkins')),
-    ...(await import('../../src/store/groups')),
+    ...(await import('../../src/queries/groups')),
     ...(await import('../../src/store/habits')),
     ...(await import('../../src/store/habits-confirmed')),
     ...(await import('../../src/store/note-drafts')),
     ...(await import('../../src/store/notebook')),
-    ...(await import('../../src/store/query-client')),
+    ...(await import('../../src/queries/client')),
     ...(await import('../../src/store/reading')),
     ...(await import('../../src/store/settings')),
   };

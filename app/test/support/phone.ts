@@ -112,9 +112,9 @@ async function loadSpine() {
   return {
     ...(await import('../../src/api/client')),
     ...(await import('../../src/store/account')),
-    ...(await import('../../src/store/clock')),
-    ...(await import('../../src/store/outbox')),
-    ...(await import('../../src/store/start')),
-    ...(await import('../../src/store/sync')),
+    ...(await import('../../src/sync/clock')),
+    ...(await import('../../src/sync/outbox')),
+    ...(await import('../../src/start')),
+    ...(await import('../../src/sync/pull')),
   };
 }

@@ -12,7 +12,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row, RowGroup } from '../../components/Rows';
 import { Text } from '../../components/Text';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { colors, sizes, space } from '../../theme';
 import { WinnerCard } from '../groups/WinnerCard';
 import { awaitedOf } from '../groups/wording';

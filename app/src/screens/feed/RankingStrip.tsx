@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRanking } from '../../hooks/useGroups';
 import { useMe } from '../../store/account';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
 import { ordinal } from '../groups/wording';
 import { firstName } from './wording';

@@ -4,7 +4,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { useMyself } from '../../hooks/useFeed';
 import { useGroups } from '../../hooks/useGroups';
 import { checkInWrites } from '../../store/checkins';
-import { queuedPost } from '../../store/feed-posts';
+import { queuedPost } from '../../queries/feed-posts';
 import { space } from '../../theme';
 import { CheckInCard } from './card/CheckInCard';
 

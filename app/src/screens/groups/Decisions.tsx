@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
 import { Row, RowGroup } from '../../components/Rows';
 import { useGroupMembers, useSuggestions } from '../../hooks/useGroups';
-import { answerSuggestion, editMember, removeMember } from '../../store/group-actions';
+import { answerSuggestion, editMember, removeMember } from '../../queries/group-actions';
 import { space } from '../../theme';
 import { useAttempt } from './attempt';
 

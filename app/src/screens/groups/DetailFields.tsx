@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Field } from '../../components/Field';
 import { DateField } from '../../components/PickerField';
 import type { Form } from '../../hooks/useForm';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import type { DetailValues } from './form-values';
 
 type Props = { form: Pick<Form<DetailValues>, 'values' | 'errors' | 'set' | 'field'> };

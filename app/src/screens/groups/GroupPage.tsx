@@ -7,7 +7,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useGroup } from '../../hooks/useGroups';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 
 interface Props {
   groupId: string;

@@ -22,7 +22,7 @@ import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
 import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space, type ColorName } from '../../theme';
 import { askToDelete, askToLeave } from './exits';
 import { awaitedOf, ordinal, outcomeOf, progressOf } from './wording';

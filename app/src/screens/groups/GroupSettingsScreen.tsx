@@ -13,7 +13,7 @@ import { Row, RowGroup } from '../../components/Rows';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
-import { editGroup, renewCode } from '../../store/group-actions';
+import { editGroup, renewCode } from '../../queries/group-actions';
 import { attempt, useAttempt } from './attempt';
 import { JoinRequests, SuggestedHabits } from './Decisions';
 import { askToDelete } from './exits';

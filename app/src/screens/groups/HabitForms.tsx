@@ -11,7 +11,7 @@ import { useForm } from '../../hooks/useForm';
 import { useGroup } from '../../hooks/useGroups';
 import type { ScreenProps } from '../../navigation/types';
 import { newId } from '../../platform/ids';
-import { addGroupHabit, editGroupHabit, suggestHabit } from '../../store/group-actions';
+import { addGroupHabit, editGroupHabit, suggestHabit } from '../../queries/group-actions';
 import { useAttempt } from './attempt';
 import { BLANK_HABIT, changesFrom, habitFormSchema } from './form-values';
 import { FormScreen } from './FormScreen';

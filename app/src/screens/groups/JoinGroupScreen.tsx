@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
-import { joinByCode } from '../../store/group-actions';
+import { joinByCode } from '../../queries/group-actions';
 import { fonts } from '../../theme';
 import { codeInLink } from '../../utils/invite-code';
 import { FormScreen } from './FormScreen';

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
-import { leaveGroup } from '../../store/group-actions';
+import { leaveGroup } from '../../queries/group-actions';
 import { LABEL_GROWTH, space } from '../../theme';
 import { useAttempt } from './attempt';
 import { StatusLine } from './GroupRow';

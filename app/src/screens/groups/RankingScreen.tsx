@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useRanking } from '../../hooks/useGroups';
 import type { ScreenProps } from '../../navigation/types';
 import { useMe } from '../../store/account';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { GroupPage } from './GroupPage';
 import { WinnerCard } from './WinnerCard';

@@ -3,7 +3,7 @@ import { ApiError } from '../../api/errors';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import { navigationRef } from '../../navigation/ref';
-import { deleteGroup, leaveGroup } from '../../store/group-actions';
+import { deleteGroup, leaveGroup } from '../../queries/group-actions';
 import { attempt } from './attempt';
 
 export async function askToDelete(group: Group, reason = ''): Promise<void> {

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { dialog } from '../../components/dialog';
-import { editMember, removeMember } from '../../store/group-actions';
+import { editMember, removeMember } from '../../queries/group-actions';
 import { attempt } from './attempt';
 import type { MenuAction } from './menu';
 import { safetyActions } from './safety-actions';

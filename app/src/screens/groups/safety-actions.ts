@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { dialog } from '../../components/dialog';
 import { navigationRef } from '../../navigation/ref';
-import { blockMember, unblockMember } from '../../store/blocks';
+import { blockMember, unblockMember } from '../../queries/blocks';
 import { attempt } from './attempt';
 import type { MenuAction } from './menu';
 

@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { toast } from '../../components/toast';
 import { navigationRef, whenSignedIn } from '../../navigation/ref';
-import { groupLost } from '../../store/groups';
+import { groupLost } from '../../queries/groups';
 import { clearInvite, useInviteCode } from '../../store/invite';
 
 function closeScreensOf(groupId: string): void {

@@ -20,7 +20,7 @@ import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
 import { useHabit } from '../../hooks/useHabits';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { habitWrites } from '../../store/habits';
 import { space } from '../../theme';
 import { askToDelete, setArchived, toggleDay } from './habit-actions';

@@ -8,7 +8,7 @@ import { CheckMark } from '../../components/CheckRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useHabit } from '../../hooks/useHabits';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { sizes, space } from '../../theme';
 import { toggleDay } from './habit-actions';
 import { describeWeekdays } from './weekdays';

@@ -10,7 +10,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonList } from '../../components/Skeleton';
 import { EmptyState } from '../../components/States';
 import { useHabitSections } from '../../hooks/useHabits';
-import { useConnection } from '../../store/sync';
+import { useConnection } from '../../sync/pull';
 import { space } from '../../theme';
 import { HabitRow } from './HabitRow';
 

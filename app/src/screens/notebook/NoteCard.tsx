@@ -9,7 +9,7 @@ import { type AccessibilityProps, Text as Run, StyleSheet, View } from 'react-na
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { noteWrites } from '../../store/notebook';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { dayInMonth } from './wording';

@@ -17,7 +17,7 @@ import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useNotes } from '../../hooks/useNotes';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import type { Draft } from '../../store/note-drafts';
 import { noteWrites } from '../../store/notebook';
 import { isDayRead, plannedVerse } from '../../store/reading';

@@ -4,7 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { space } from '../../theme';
 
 export function OnThisDayCard({ entries }: { entries: readonly Entry[] }): ReactElement | null {

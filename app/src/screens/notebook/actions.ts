@@ -4,7 +4,7 @@ import { describeError } from '../../api/errors';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import { shareFile, shareText } from '../../platform/share';
-import { today } from '../../store/clock';
+import { today } from '../../sync/clock';
 import { dropDraft } from '../../store/note-drafts';
 import { deleteNote, pinNote } from '../../store/notebook-edits';
 

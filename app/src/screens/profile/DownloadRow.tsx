@@ -4,8 +4,8 @@ import { accountsApi } from '../../api/accounts';
 import { Row } from '../../components/Rows';
 import { useTask } from '../../hooks/useTask';
 import { forgetSharedFiles, shareFile } from '../../platform/share';
-import { today } from '../../store/clock';
-import { onAccount } from '../../store/session';
+import { today } from '../../sync/clock';
+import { onAccount } from '../../sync/session';
 
 onAccount({ wipe: forgetSharedFiles });
 

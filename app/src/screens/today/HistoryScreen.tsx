@@ -9,7 +9,7 @@ import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
 import { useReadingStreak } from '../../hooks/useReading';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/clock';
+import { useToday } from '../../sync/clock';
 import { useReading } from '../../store/reading';
 import { LABEL_GROWTH, space } from '../../theme';
 import { Medal } from './Medal';

@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
-import { today } from '../../store/clock';
+import { today } from '../../sync/clock';
 import { plannedVerse } from '../../store/reading';
-import { syncNow, useConnection } from '../../store/sync';
+import { syncNow, useConnection } from '../../sync/pull';
 import { space } from '../../theme';
 import { useSceneWidth } from './CoffeeCard';
 

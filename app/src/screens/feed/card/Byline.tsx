@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
 import { checkInRecord, useUploadProgress } from '../../../store/checkins';
-import type { Post } from '../../../store/feed-posts';
+import type { Post } from '../../../queries/feed-posts';
 import { colors, LABEL_GROWTH, radius, space } from '../../../theme';
 import { timeInWords } from '../wording';
 

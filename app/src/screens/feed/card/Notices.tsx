@@ -20,9 +20,9 @@ import {
   useLostPhotos,
   type QueuedCheckIn,
 } from '../../../store/checkins';
-import type { Post } from '../../../store/feed-posts';
+import type { Post } from '../../../queries/feed-posts';
 import { adoptPhoto } from '../../../store/kept-photos';
-import type { WaitingWrite } from '../../../store/outbox';
+import type { WaitingWrite } from '../../../sync/outbox';
 import { colors, radius, space } from '../../../theme';
 import { attempt } from '../../groups/attempt';
 

@@ -10,7 +10,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckRow } from '../../../components/CheckRow';
-import type { Post } from '../../../store/feed-posts';
+import type { Post } from '../../../queries/feed-posts';
 import { colors, radius, space } from '../../../theme';
 import { PhotoField } from './PhotoField';
 import { SheetContext } from './sheet-context';

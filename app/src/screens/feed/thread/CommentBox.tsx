@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { haptics } from '../../../platform/haptics';
 import { newId } from '../../../platform/ids';
 import { setCommentDraft, useFeedDrafts } from '../../../store/checkin-drafts';
-import { addComment } from '../../../store/feed-actions';
+import { addComment } from '../../../queries/feed-actions';
 import { colors, radius, sizes } from '../../../theme';
 
 interface Props {

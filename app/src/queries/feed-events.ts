@@ -1,9 +1,9 @@
 import type { CheckIn, FeedEvents } from '@mens-social/core/checkins';
 import type { Ranking } from '@mens-social/core/ranking';
 import { onSocket } from '../api/socket';
-import { useAccount } from './account';
-import { checkInStored } from './checkins';
-import { today } from './clock';
+import { useAccount } from '../store/account';
+import { checkInStored } from '../store/checkins';
+import { today } from '../sync/clock';
 import {
   dropComment,
   dropFromFeed,
@@ -17,7 +17,7 @@ import {
 } from './feed-cache';
 import { standingsWith } from './feed-posts';
 import { groupKeys, groupLost, refreshGroup, updateGroup } from './groups';
-import { queryClient } from './query-client';
+import { queryClient } from './client';
 
 const isMe = (userId: string): boolean => userId === useAccount.getState().user?.id;
 

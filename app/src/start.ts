@@ -1,8 +1,8 @@
-import { describeError } from '../api/errors';
-import { claimStorage } from '../platform/sole-instance';
-import { closeAccount, resumeAccount, useAccount } from './account';
-import { startClock } from './clock';
-import { checkStorageFormat } from './disk';
+import { describeError } from './api/errors';
+import { claimStorage } from './platform/sole-instance';
+import { closeAccount, resumeAccount, useAccount } from './store/account';
+import { startClock } from './sync/clock';
+import { checkStorageFormat } from './sync/disk';
 
 let started: Promise<void> | undefined;
 

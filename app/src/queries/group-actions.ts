@@ -14,7 +14,7 @@ import type {
 import * as api from '../api/groups';
 import { newId } from '../platform/ids';
 import { forgetGroup, groupKeys, refreshGroup, storeGroup, updateGroup } from './groups';
-import { queryClient } from './query-client';
+import { queryClient } from './client';
 
 /** Waits for a change, and refetches whatever its outcome: a refusal often means that the screen was out of date. */
 async function change<Answer>(

@@ -3,7 +3,7 @@ import type { Page } from '@mens-social/core/wire';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { newestFirst } from './feed-posts';
 import { groupKeys } from './groups';
-import { queryClient } from './query-client';
+import { queryClient } from './client';
 
 export const feedKeys = {
   feed: (groupId: string): QueryKey => [...groupKeys.all(groupId), 'feed'],

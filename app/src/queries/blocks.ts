@@ -1,7 +1,7 @@
 import type { Person } from '@mens-social/core/checkins';
 import { queryOptions } from '@tanstack/react-query';
 import { deleteBlock, fetchBlocked, putBlock } from '../api/moderation';
-import { queryClient, refetchSharedData } from './query-client';
+import { queryClient, refetchSharedData } from './client';
 
 export const blockedQuery = queryOptions({ queryKey: ['blocked'], queryFn: fetchBlocked });
 

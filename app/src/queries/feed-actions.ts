@@ -1,10 +1,10 @@
 import type { CheckIn, CheckInRetraction, Comment, CommentInput } from '@mens-social/core/checkins';
 import { deleteCheckIn, deleteComment, postComment, retractFromCheckIn } from '../api/checkins';
-import { useAccount } from './account';
-import { checkInRecord, checkInWrites } from './checkins';
+import { useAccount } from '../store/account';
+import { checkInRecord, checkInWrites } from '../store/checkins';
 import { dropComment, feedKeys, putComment } from './feed-cache';
 import { showCheckInGone, showOwnCheckIn } from './feed-events';
-import { queryClient } from './query-client';
+import { queryClient } from './client';
 
 export async function removeCheckIn(checkIn: CheckIn): Promise<void> {
   await deleteCheckIn(checkIn.id);

@@ -4,7 +4,7 @@ import { ApiError } from '../api/errors';
 import { fetchGroup, fetchGroups } from '../api/groups';
 import { onSocket } from '../api/socket';
 import { createSignal } from '../utils/signal';
-import { queryClient } from './query-client';
+import { queryClient } from './client';
 
 export const groupKeys = {
   list: ['groups'],

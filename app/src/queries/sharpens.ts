@@ -2,7 +2,7 @@ import type { CheckIn, Person, SharpenResult } from '@mens-social/core/checkins'
 import { create } from 'zustand';
 import { putSharpen } from '../api/checkins';
 import { patchCheckIn, setSharpener } from './feed-cache';
-import { withinSession } from './session';
+import { withinSession } from '../sync/session';
 
 type Sharpenable = Pick<CheckIn, 'id' | 'groupId' | 'sharpened' | 'sharpenCount'>;
 

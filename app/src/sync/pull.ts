@@ -19,7 +19,7 @@ import { backoffMs } from '../utils/backoff';
 import { createSignal } from '../utils/signal';
 import { onNewDay, today } from './clock';
 import { wakeOutbox } from './outbox';
-import { createAccountStore } from './persisted';
+import { createAccountStore } from './account-store';
 import { withinSession } from './session';
 
 /** Socket hints can be lost, and a server that refused writes for a while says nothing when it recovers. */

@@ -3,8 +3,8 @@ import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteDat
 import debounce from 'lodash.debounce';
 import { ApiError } from '../api/errors';
 import { onForeground } from '../platform/device';
-import { onAccount } from './session';
-import { reconnected, useConnection } from './sync';
+import { onAccount } from '../sync/session';
+import { reconnected, useConnection } from '../sync/pull';
 
 const CACHE_KEY = 'queries';
 /** In UTF-16 units, which keeps the one storage entry under 256 KB. */

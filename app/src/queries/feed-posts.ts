@@ -1,7 +1,7 @@
 import { totalPoints, type CheckIn, type Person } from '@mens-social/core/checkins';
 import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
-import { postedPhoto, type CheckInPhoto, type QueuedCheckIn } from './checkins';
-import type { WaitingWrite, WaitingWrites } from './outbox';
+import { postedPhoto, type CheckInPhoto, type QueuedCheckIn } from '../store/checkins';
+import type { WaitingWrite, WaitingWrites } from '../sync/outbox';
 
 type QueuedWrite = WaitingWrite<QueuedCheckIn>;
 
