@@ -13,6 +13,13 @@ import { up as moderation } from './migrations/008-moderation';
 import { up as doneDays } from './migrations/009-done-days';
 import { up as deletedNotes } from './migrations/010-deleted-notes';
 import { up as frozenRankings } from './migrations/011-frozen-rankings';
+import { up as records } from './migrations/012-records';
+import { up as accountSafety } from './migrations/013-account-safety';
+import { up as bibles } from './migrations/014-bibles';
+import { up as honestCheckIns } from './migrations/015-honest-check-ins';
+import { up as groupRevisions } from './migrations/016-group-revisions';
+import { up as groupLife } from './migrations/017-group-life';
+import { up as activity } from './migrations/018-activity';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -27,6 +34,13 @@ const MIGRATIONS = [
   doneDays,
   deletedNotes,
   frozenRankings,
+  records,
+  accountSafety,
+  bibles,
+  honestCheckIns,
+  groupRevisions,
+  groupLife,
+  activity,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
