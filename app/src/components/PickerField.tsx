@@ -1,7 +1,7 @@
 import type { Day } from '@mens-social/core/days';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { PickerInput } from '../platform/PickerInput';
+import { PickerInput } from './PickerInput';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
 import { IconButton } from './IconButton';
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { describeError } from '../api/errors';
 
 interface ToastOptions {
   tone?: 'success' | 'error' | 'info';
@@ -14,6 +15,11 @@ export const useToast = create<{ shown?: ToastOptions & { message: string } }>((
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(options.detail ? `${message}. ${options.detail}` : message);
+}
+
+/** The `onError` of a mutation that has no form to show its failure in. */
+export function toastError(error: unknown): void {
+  toast(describeError(error), { tone: 'error' });
 }
 
 export function hideToast(): void {

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { ApiError, describeError } from '../api/errors';
@@ -27,7 +28,7 @@ export interface Form<Values> {
   dirty: boolean;
   set: <Name extends keyof Values>(name: Name, value: Values[Name]) => void;
   field: (name: TextNames<Values>) => { value: string; error?: string; onChangeText: (text: string) => void };
-  submit: () => Promise<void>;
+  submit: () => void;
   reset: (values?: Values) => void;
 }
 
@@ -43,7 +44,6 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
   const [values, setValues] = useState(options.initial);
   const [attempted, setAttempted] = useState(false);
   const [refusal, setRefusal] = useState<Errors>({});
-  const [busy, setBusy] = useState(false);
   // State lags a render behind, which is long enough for a second tap.
   const sending = useRef(false);
 
@@ -61,7 +61,25 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
     setRefusal({});
   };
 
-  const submit = async (): Promise<void> => {
+  const request = useMutation({
+    mutationFn: async (parsed: Parsed) => options.submit(parsed),
+    // What he typed may be a password, which no cache should keep.
+    gcTime: 0,
+    onSuccess() {
+      if (options.clearOnSuccess) reset();
+      haptics.success();
+    },
+    onError(error) {
+      const field = error instanceof ApiError ? options.fieldOfCode?.[error.code] : undefined;
+      setRefusal({ [field ?? '']: describeError(error) });
+      haptics.warning();
+    },
+    onSettled() {
+      sending.current = false;
+    },
+  });
+
+  const submit = (): void => {
     if (sending.current) return;
     setAttempted(true);
     setRefusal({});
@@ -69,26 +87,14 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
     if (!parsed.success) return haptics.warning();
 
     sending.current = true;
-    setBusy(true);
-    try {
-      await options.submit(parsed.data);
-      if (options.clearOnSuccess) reset();
-      haptics.success();
-    } catch (error) {
-      const field = error instanceof ApiError ? options.fieldOfCode?.[error.code] : undefined;
-      setRefusal({ [field ?? '']: describeError(error) });
-      haptics.warning();
-    } finally {
-      sending.current = false;
-      setBusy(false);
-    }
+    request.mutate(parsed.data);
   };
 
   return {
     values,
     errors,
     error: errors[''],
-    busy,
+    busy: request.isPending,
     dirty: JSON.stringify(values) !== JSON.stringify(pristine),
     set,
     field: (name) => ({

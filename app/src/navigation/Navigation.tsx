@@ -9,7 +9,7 @@ import { ToastHost } from '../components/ToastHost';
 import { catchBackButton } from '../platform/back-button';
 import { useAccount } from '../store/account';
 import { colors } from '../theme';
-import { navigationRef, runWaitingMoves } from './ref';
+import { navigationRef, runWaitingMoves } from '../routes/ref';
 import { RootStack } from './RootStack';
 
 const THEME: Theme = {

@@ -17,7 +17,7 @@ import { todayScreens } from '../screens/today/routes';
 import { useAccount } from '../store/account';
 import { Scene } from './Scene';
 import { Tabs } from './Tabs';
-import type { RootRoutes } from './types';
+import type { RootRoutes } from '../routes/types';
 
 const Stack = createStackNavigator<RootRoutes>();
 

@@ -13,7 +13,7 @@ import { ProfileTab } from '../screens/profile/routes';
 import { TodayTab } from '../screens/today/routes';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
-import type { TabRoutes } from './types';
+import type { TabRoutes } from '../routes/types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -39,4 +39,6 @@ export interface PushChannel {
   onReceive(handler: (notice: Notice) => void): () => void;
   /** Hears of each tap once, including the one that started the app. Answers a function that stops listening. */
   onOpen(handler: (notice: Notice) => void): () => void;
+  /** Hears of notices that a browser would not show, so that the app can. */
+  onUnshown?(handler: (notice: Notice) => void): () => void;
 }

@@ -1,4 +1,3 @@
-import { toast } from '../components/toast';
 import { createSignal } from '../utils/signal';
 import type { Notice, PushChannel, PushPermission } from './push-channel';
 
@@ -15,6 +14,7 @@ const waiting = new Map<string, Notice & { at: number }>();
 const showing = new Set<Notification>();
 const received = createSignal<[Notice]>();
 const opened = createSignal<[Notice]>();
+const unshown = createSignal<[Notice]>();
 let listeners = 0;
 let nextLook: ReturnType<typeof setTimeout> | undefined;
 
@@ -40,10 +40,7 @@ function showInSystem(notice: Notice): boolean {
 }
 
 function show(notice: Notice): void {
-  const action = { label: 'Open', onPress: () => opened.emit(notice) };
-  // Today celebrates a milestone itself, and a toast would cover the medal.
-  if (!showInSystem(notice) && notice.kind !== 'milestone')
-    toast(notice.title, { detail: notice.body, tone: 'info', action });
+  if (!showInSystem(notice)) unshown.emit(notice);
   received.emit(notice);
 }
 
@@ -96,4 +93,6 @@ export const push: PushChannel = {
   },
 
   onOpen: opened.on,
+
+  onUnshown: unshown.on,
 };

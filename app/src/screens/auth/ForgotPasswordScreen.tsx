@@ -8,7 +8,7 @@ import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 
 export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>): ReactElement {
   const form = useForm({

@@ -10,7 +10,7 @@ import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { resetPassword } from '../../store/sign-in';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {

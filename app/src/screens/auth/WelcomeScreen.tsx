@@ -9,12 +9,12 @@ import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
-import { openPrivacyAndTerms } from '../../platform/privacy-page';
+import type { ScreenProps } from '../../routes/types';
+import { openPrivacyAndTerms } from '../../api/privacy-page';
 import { useInviteCode } from '../../store/invite';
 import { signIn, signUp } from '../../store/sign-in';
 import { space } from '../../theme';
-import { OpenInApp } from '../groups/OpenInApp';
+import { OpenInApp } from '../../components/group/OpenInApp';
 import { Masthead } from './Masthead';
 
 const MODES = [

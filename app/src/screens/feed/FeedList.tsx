@@ -16,10 +16,10 @@ import { keepFirstPage } from '../../queries/feed-cache';
 import type { Post } from '../../queries/feed-posts';
 import { refreshGroup } from '../../queries/groups';
 import { colors, space } from '../../theme';
-import { InviteCard } from '../groups/InviteCard';
-import { CheckInCard, type CardContext } from './card/CheckInCard';
+import { InviteCard } from '../../components/group/InviteCard';
+import { CheckInCard, type CardContext } from '../../components/post/CheckInCard';
 import { NextPage, useNextPage } from './NextPage';
-import { dayHeading } from './wording';
+import { dayHeading } from '../../components/group/day-wording';
 
 interface Props {
   group: Group;

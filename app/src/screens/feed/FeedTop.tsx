@@ -14,10 +14,10 @@ import { Row, RowGroup } from '../../components/Rows';
 import { Text } from '../../components/Text';
 import { useToday } from '../../sync/clock';
 import { colors, sizes, space } from '../../theme';
-import { WinnerCard } from '../groups/WinnerCard';
-import { awaitedOf } from '../groups/wording';
+import { WinnerCard } from '../../components/group/WinnerCard';
+import { awaitedOf } from '../../components/group/wording';
 import { RankingStrip } from './RankingStrip';
-import { dateInWords } from './wording';
+import { dateInWords } from '../../components/group/day-wording';
 
 interface Props {
   group: Group;

@@ -11,19 +11,19 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useFeed } from '../../hooks/useFeed';
-import { useGroup } from '../../hooks/useGroups';
-import { isGone } from '../../hooks/useThread';
-import type { ScreenProps } from '../../navigation/types';
+import { useFeed } from '../../queries/feed';
+import { useGroup } from '../../queries/group-reads';
+import { isGone } from '../../queries/thread';
+import type { ScreenProps } from '../../routes/types';
 import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { storedPost } from '../../queries/feed-posts';
 import { space } from '../../theme';
-import type { CardContext } from './card/CheckInCard';
+import type { CardContext } from '../../components/post/CheckInCard';
 import { FeedList } from './FeedList';
 import { FeedTop } from './FeedTop';
-import { CheckInSheet } from './sheet/CheckInSheet';
-import { challengeLine } from './wording';
+import { CheckInSheet } from '../../components/check-in/CheckInSheet';
+import { challengeLine } from '../../components/group/day-wording';
 
 export function GroupFeedScreen({ route, navigation }: ScreenProps<'GroupFeed'>): ReactElement {
   const query = useGroup(route.params.groupId);

@@ -10,12 +10,12 @@ import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useRanking } from '../../hooks/useGroups';
+import { useRanking } from '../../queries/group-reads';
 import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
-import { ordinal } from '../groups/wording';
-import { firstName } from './wording';
+import { ordinal } from '../../components/group/wording';
+import { firstName } from '../../components/group/day-wording';
 
 interface Props {
   groupId: string;

@@ -1,4 +1,5 @@
 import type { Person } from '@mens-social/core/checkins';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +11,9 @@ import { QueryView } from '../../components/QueryView';
 import { Row, RowGroup } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useBlocked } from '../../hooks/useBlocked';
-import { useAttempt } from './attempt';
-import { unblock } from './safety-actions';
+import { toastError } from '../../components/toast';
+import { unblock } from '../../components/safety-actions';
+import { blockedQuery } from '../../queries/blocks';
 
 export function BlockedScreen(): ReactElement {
   const empty = (
@@ -25,7 +26,7 @@ export function BlockedScreen(): ReactElement {
   return (
     <Screen header={<BackHeader title="Blocked" />}>
       <OfflineBanner />
-      <QueryView query={useBlocked()} isEmpty={(people) => people.length === 0} empty={empty}>
+      <QueryView query={useQuery(blockedQuery)} isEmpty={(people) => people.length === 0} empty={empty}>
         {(people) => (
           <RowGroup>
             {people.map((person) => (
@@ -39,7 +40,7 @@ export function BlockedScreen(): ReactElement {
 }
 
 function BlockedRow({ person }: { person: Person }): ReactElement {
-  const [sending, send] = useAttempt<true>();
+  const unblocking = useMutation({ mutationFn: unblock, onError: toastError });
   const { displayName, photoKey } = person;
   return (
     <View style={styles.row}>
@@ -50,8 +51,8 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
         variant="text"
         label="Unblock"
         aria-label={`Unblock ${displayName}`}
-        busy={sending}
-        onPress={() => send(true, () => unblock(person))}
+        busy={unblocking.isPending}
+        onPress={() => unblocking.mutate(person)}
       />
     </View>
   );

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { today } from '../../sync/clock';
 import { groupCreation } from '../../queries/group-actions';
 import { DetailFields } from './DetailFields';
 import { BLANK_HABIT, groupFormSchema, type GroupValues } from './form-values';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { HabitRows } from './HabitRows';
 import { PolicyChoice } from './PolicyChoice';
 

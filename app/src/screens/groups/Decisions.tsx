@@ -1,16 +1,17 @@
 import type { Person } from '@mens-social/core/checkins';
 import type { Group } from '@mens-social/core/groups';
 import { countOf } from '@mens-social/core/text';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
 import { Row, RowGroup } from '../../components/Rows';
-import { useGroupMembers, useSuggestions } from '../../hooks/useGroups';
+import { toast, toastError } from '../../components/toast';
+import { useGroupMembers, useSuggestions } from '../../queries/group-reads';
 import { answerSuggestion, editMember, removeMember } from '../../queries/group-actions';
 import { space } from '../../theme';
-import { useAttempt } from './attempt';
 
 interface Answer {
   label: string;
@@ -27,16 +28,20 @@ interface Props {
 }
 
 function Decision({ subject, detail, person, yes, no }: Props): ReactElement {
-  const [sending, send] = useAttempt<string>();
-  const buttonFor = ({ label, give, done }: Answer, variant: 'outlined' | 'text'): ReactElement => (
+  const answering = useMutation({
+    mutationFn: ({ give }: Answer) => give(),
+    onSuccess: (_, { done }) => toast(done),
+    onError: toastError,
+  });
+  const buttonFor = (answer: Answer, variant: 'outlined' | 'text'): ReactElement => (
     <Button
       compact
       variant={variant}
-      label={label}
-      aria-label={`${label} ${subject}`}
-      busy={sending === label}
+      label={answer.label}
+      aria-label={`${answer.label} ${subject}`}
+      busy={answering.isPending && answering.variables.label === answer.label}
       style={styles.answer}
-      onPress={() => send(label, give, done)}
+      onPress={() => answering.isPending || answering.mutate(answer)}
     />
   );
   return (

@@ -3,15 +3,15 @@ import { groupEditSchema, type GroupEdit } from '@mens-social/core/groups';
 import { useState, type ReactElement } from 'react';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { today } from '../../sync/clock';
 import { editGroup } from '../../queries/group-actions';
 import { cachedGroup } from '../../queries/groups';
 import { DetailFields } from './DetailFields';
 import { changesFrom, type DetailValues } from './form-values';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from '../../components/FormScreen';
 
 function detailsOf(groupId: string): DetailValues {
   const { name = '', description = '', startDate = today(), endDate = null } = cachedGroup(groupId) ?? {};

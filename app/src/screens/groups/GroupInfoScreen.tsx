@@ -9,19 +9,18 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Row, RowGroup } from '../../components/Rows';
 import { Text } from '../../components/Text';
-import { useSuggestions } from '../../hooks/useGroups';
-import type { ScreenProps } from '../../navigation/types';
-import { useMe } from '../../store/account';
-import { askToLeave } from './exits';
+import { useSuggestions } from '../../queries/group-reads';
+import type { ScreenProps } from '../../routes/types';
+import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
-import { InviteCard } from './InviteCard';
+import { InviteCard } from '../../components/group/InviteCard';
 import { MemberList } from './MemberList';
-import { WinnerCard } from './WinnerCard';
-import { awaitedOf, longDate, POLICY_NAMES } from './wording';
+import { WinnerCard } from '../../components/group/WinnerCard';
+import { awaitedOf, longDate, POLICY_NAMES } from '../../components/group/wording';
 
 export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>): ReactElement {
   const { groupId } = route.params;
-  const myId = useMe().id;
+  const exits = useExits();
   return (
     <GroupPage groupId={groupId} title="Group info">
       {(group, finished) => (
@@ -47,7 +46,7 @@ export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>)
             {!finished && <Row label="Joining" value={POLICY_NAMES[group.policy]} />}
           </RowGroup>
           <MemberList group={group} finished={finished} />
-          <Button variant="danger" label="Leave" icon={LogOut} onPress={() => void askToLeave(group, myId)} />
+          <Button variant="danger" label="Leave" icon={LogOut} onPress={() => exits.leave(group)} />
         </>
       )}
     </GroupPage>

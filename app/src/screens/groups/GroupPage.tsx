@@ -6,7 +6,7 @@ import { BackHeader } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useGroup } from '../../hooks/useGroups';
+import { useGroup } from '../../queries/group-reads';
 import { useToday } from '../../sync/clock';
 
 interface Props {

@@ -24,8 +24,8 @@ import { useMe } from '../../store/account';
 import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space, type ColorName } from '../../theme';
-import { askToDelete, askToLeave } from './exits';
-import { awaitedOf, ordinal, outcomeOf, progressOf } from './wording';
+import { useExits } from './exits';
+import { awaitedOf, ordinal, outcomeOf, progressOf } from '../../components/group/wording';
 
 interface Status {
   icon: Icon;
@@ -68,9 +68,10 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
   const isRanked = phase === 'running' || group.winner !== null;
   const awaited = phase === 'finished' ? '' : awaitedOf(group);
 
-  const actions: SwipeAction[] = [{ label: 'Leave', icon: LogOut, onPress: () => void askToLeave(group, myId) }];
+  const exits = useExits();
+  const actions: SwipeAction[] = [{ label: 'Leave', icon: LogOut, onPress: () => exits.leave(group) }];
   if (group.creatorId === myId)
-    actions.push({ label: 'Delete', icon: Trash, danger: true, onPress: () => void askToDelete(group) });
+    actions.push({ label: 'Delete', icon: Trash, danger: true, onPress: () => exits.remove(group) });
 
   return (
     <SwipeRow id={group.id} actions={actions}>

@@ -2,6 +2,7 @@ import type { Group, Policy } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -12,18 +13,19 @@ import { dialog } from '../../components/dialog';
 import { Row, RowGroup } from '../../components/Rows';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/types';
+import { toast, toastError } from '../../components/toast';
+import type { ScreenProps } from '../../routes/types';
 import { editGroup, renewCode } from '../../queries/group-actions';
-import { attempt, useAttempt } from './attempt';
 import { JoinRequests, SuggestedHabits } from './Decisions';
-import { askToDelete } from './exits';
+import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
-import { InviteCard } from './InviteCard';
+import { InviteCard } from '../../components/group/InviteCard';
 import { MemberList } from './MemberList';
 import { PolicyChoice } from './PolicyChoice';
-import { longDate } from './wording';
+import { longDate } from '../../components/group/wording';
 
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactElement {
+  const exits = useExits();
   return (
     <GroupPage groupId={route.params.groupId} title="Group settings">
       {(group, finished) =>
@@ -43,7 +45,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
               </>
             )}
             <MemberList group={group} finished={finished} />
-            <Button variant="danger" label="Delete group" icon={Trash} onPress={() => void askToDelete(group)} />
+            <Button variant="danger" label="Delete group" icon={Trash} onPress={() => exits.remove(group)} />
           </>
         )
       }
@@ -85,17 +87,20 @@ async function askToRenew(group: Group): Promise<void> {
     message: 'The present code and its links stop working. Everyone in the group stays in.',
     action: 'Renew',
   });
-  if (agreed) await attempt(renewCode(group.id), 'Code renewed');
+  if (!agreed) return;
+  await renewCode(group.id);
+  toast('Code renewed');
 }
 
 function Joining({ group }: { group: Group }): ReactElement {
-  const [wanted, send] = useAttempt<Policy>();
+  const renew = useMutation({ mutationFn: askToRenew, onError: toastError });
+  const policy = useMutation({ mutationFn: (policy: Policy) => editGroup(group.id, { policy }), onError: toastError });
   return (
     <InviteCard group={group}>
-      <Button variant="text" label="Renew code" icon={RefreshCw} onPress={() => void askToRenew(group)} />
+      <Button variant="text" label="Renew code" icon={RefreshCw} onPress={() => renew.mutate(group)} />
       <PolicyChoice
-        value={wanted ?? group.policy}
-        onChange={(policy) => send(policy, () => editGroup(group.id, { policy }))}
+        value={policy.isPending ? policy.variables : group.policy}
+        onChange={(wanted) => policy.isPending || policy.mutate(wanted)}
       />
     </InviteCard>
   );

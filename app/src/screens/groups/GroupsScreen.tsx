@@ -15,14 +15,14 @@ import { QueryView } from '../../components/QueryView';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { EmptyState } from '../../components/States';
-import { useGroups } from '../../hooks/useGroups';
+import { useGroups } from '../../queries/group-reads';
 import { checkInWrites } from '../../store/checkins';
 import { useToday } from '../../sync/clock';
 import { refreshStaleGroups } from '../../queries/groups';
 import { colors, space } from '../../theme';
-import { StrandedCheckIns } from '../feed/StrandedCheckIns';
+import { StrandedCheckIns } from './StrandedCheckIns';
 import { GroupRow } from './GroupRow';
-import { openMenu } from './menu';
+import { useMenu } from '../../components/menu';
 import { PendingRow } from './PendingRow';
 
 /** A section's title, or a group. */
@@ -64,6 +64,7 @@ function NoGroups(): ReactElement {
 export function GroupsScreen(): ReactElement {
   const navigation = useNavigation();
   const groups = useGroups();
+  const openMenu = useMenu();
   const lines = inSections(groups.data ?? [], useToday());
   const [pulled, setPulled] = useState(false);
   useFocusEffect(refreshStaleGroups);
@@ -73,10 +74,13 @@ export function GroupsScreen(): ReactElement {
     void groups.refetch().then(() => setPulled(false));
   };
   const offerWaysIn = (): void =>
-    void openMenu('Add a group', [
-      { label: 'Create', icon: Plus, value: () => navigation.navigate('CreateGroup') },
-      { label: 'Join by code', icon: KeyRound, value: () => navigation.navigate('JoinGroup') },
-    ]);
+    openMenu({
+      title: 'Add a group',
+      options: [
+        { label: 'Create', icon: Plus, value: () => navigation.navigate('CreateGroup') },
+        { label: 'Join by code', icon: KeyRound, value: () => navigation.navigate('JoinGroup') },
+      ],
+    });
 
   return (
     <Screen

@@ -1,20 +1,18 @@
 import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
-import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import { useGroup } from '../../hooks/useGroups';
-import type { ScreenProps } from '../../navigation/types';
+import { toast, toastError } from '../../components/toast';
+import { useClosingForm } from '../../components/useClosingForm';
+import { useGroup } from '../../queries/group-reads';
+import type { ScreenProps } from '../../routes/types';
 import { newId } from '../../platform/ids';
 import { addGroupHabit, editGroupHabit, suggestHabit } from '../../queries/group-actions';
-import { useAttempt } from './attempt';
 import { BLANK_HABIT, changesFrom, habitFormSchema } from './form-values';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from '../../components/FormScreen';
 
 interface Props {
   title: string;
@@ -27,22 +25,17 @@ interface Props {
 }
 
 function HabitForm({ title, explanation, action, done, habit, save, children }: Props): ReactElement {
-  const navigation = useNavigation();
   // Sending the same words again is a replay; other words are another habit.
   const [ids] = useState(() => new Map<string, string>());
-  const form = useForm({
+  const form = useClosingForm(done, {
     schema: habitFormSchema,
     initial: habit ? { name: habit.name, points: String(habit.points) } : BLANK_HABIT,
     async submit(input) {
       const words = JSON.stringify(input);
       if (!ids.has(words)) ids.set(words, newId());
       await save({ ...input, id: ids.get(words) });
-      toast(done);
-      release();
-      if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const release = useDiscardGuard(form.dirty);
 
   return (
     <FormScreen title={title} action={action} form={form}>
@@ -76,7 +69,11 @@ export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactEle
   const { groupId, habitId } = route.params;
   const habit = useGroup(groupId).data?.habits.find(({ id }) => id === habitId);
   const [opened] = useState(habit);
-  const [switching, send] = useAttempt<boolean>();
+  const switching = useMutation({
+    mutationFn: (shown: GroupHabit) => editGroupHabit(shown, { active: !shown.active }),
+    onSuccess: (_, shown) => toast(shown.active ? 'Habit retired' : 'Habit restored'),
+    onError: toastError,
+  });
 
   if (!opened) {
     return (
@@ -103,10 +100,8 @@ export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactEle
         compact
         variant={active ? 'danger' : 'outlined'}
         label={active ? 'Retire habit' : 'Restore habit'}
-        busy={switching !== undefined}
-        onPress={() =>
-          send(!active, () => editGroupHabit(opened, { active: !active }), active ? 'Habit retired' : 'Habit restored')
-        }
+        busy={switching.isPending}
+        onPress={() => switching.mutate(habit ?? opened)}
       />
     </HabitForm>
   );

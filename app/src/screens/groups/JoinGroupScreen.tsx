@@ -5,12 +5,12 @@ import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { joinByCode } from '../../queries/group-actions';
 import { fonts } from '../../theme';
 import { codeInLink } from '../../utils/invite-code';
-import { FormScreen } from './FormScreen';
-import { OpenInApp } from './OpenInApp';
+import { FormScreen } from '../../components/FormScreen';
+import { OpenInApp } from '../../components/group/OpenInApp';
 
 export function JoinGroupScreen(props: ScreenProps<'JoinGroup'>): ReactElement {
   return <JoinForm key={props.route.params?.code} {...props} />;
@@ -48,7 +48,7 @@ function JoinForm({ route, navigation }: ScreenProps<'JoinGroup'>): ReactElement
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="join"
-        onSubmitEditing={() => void form.submit()}
+        onSubmitEditing={form.submit}
         style={styles.code}
       />
       <OpenInApp code={linked} />

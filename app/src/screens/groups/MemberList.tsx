@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { QueryView } from '../../components/QueryView';
 import { Row, RowGroup } from '../../components/Rows';
-import { useGroupMembers } from '../../hooks/useGroups';
+import { useGroupMembers } from '../../queries/group-reads';
 import { useMe } from '../../store/account';
 import { colors, sizes } from '../../theme';
 import { memberActions } from './member-actions';
-import { openMenu } from './menu';
+import { useMenu } from '../../components/menu';
 
 export function MemberList({ group, finished }: { group: Group; finished: boolean }): ReactElement {
   const myId = useMe().id;
+  const showMenu = useMenu();
 
   const rowOf = (member: Member): ReactElement => {
     const { userId, displayName, photoKey, role, blocked } = member;
@@ -24,7 +25,11 @@ export function MemberList({ group, finished }: { group: Group; finished: boolea
         detail={[isMe && 'You', office, blocked && 'Blocked'].filter(Boolean).join(' · ')}
         leading={<Avatar name={displayName} photoKey={photoKey} />}
         trailing={!isMe && <Ellipsis size={sizes.iconSmall} color={colors.muted} />}
-        onPress={isMe ? undefined : () => void openMenu(displayName, memberActions(group, member, myId, finished))}
+        onPress={
+          isMe
+            ? undefined
+            : () => showMenu({ title: displayName, options: memberActions(group, member, myId, finished) })
+        }
       />
     );
   };

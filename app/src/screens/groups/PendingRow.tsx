@@ -1,20 +1,25 @@
 import type { Group } from '@mens-social/core/groups';
+import { useMutation } from '@tanstack/react-query';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { toast, toastError } from '../../components/toast';
 import { useMe } from '../../store/account';
 import { leaveGroup } from '../../queries/group-actions';
 import { LABEL_GROWTH, space } from '../../theme';
-import { useAttempt } from './attempt';
 import { StatusLine } from './GroupRow';
 
 /** A group that he has asked to join. */
 export function PendingRow({ group }: { group: Group }): ReactElement {
   const myId = useMe().id;
-  const [cancelling, send] = useAttempt<string>();
+  const cancel = useMutation({
+    mutationFn: () => leaveGroup(group.id, myId),
+    onSuccess: () => toast('Request cancelled'),
+    onError: toastError,
+  });
   return (
     <Card style={styles.card}>
       <View style={styles.words}>
@@ -27,8 +32,8 @@ export function PendingRow({ group }: { group: Group }): ReactElement {
         variant="text"
         label="Cancel"
         aria-label={`Cancel your request to ${group.name}`}
-        busy={cancelling === group.id}
-        onPress={() => send(group.id, () => leaveGroup(group.id, myId), 'Request cancelled')}
+        busy={cancel.isPending}
+        onPress={() => cancel.mutate()}
       />
     </Card>
   );

@@ -6,14 +6,14 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { QueryView } from '../../components/QueryView';
 import { Text } from '../../components/Text';
-import { useRanking } from '../../hooks/useGroups';
-import type { ScreenProps } from '../../navigation/types';
+import { useRanking } from '../../queries/group-reads';
+import type { ScreenProps } from '../../routes/types';
 import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { GroupPage } from './GroupPage';
-import { WinnerCard } from './WinnerCard';
-import { ordinal, progressOf } from './wording';
+import { WinnerCard } from '../../components/group/WinnerCard';
+import { ordinal, progressOf } from '../../components/group/wording';
 
 export function RankingScreen({ route }: ScreenProps<'Ranking'>): ReactElement {
   const { groupId } = route.params;

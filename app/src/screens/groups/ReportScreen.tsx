@@ -4,11 +4,11 @@ import { postReport } from '../../api/moderation';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/types';
-import { FormScreen } from './FormScreen';
-import { TARGET_NAMES } from './safety-actions';
+import type { ScreenProps } from '../../routes/types';
+import { FormScreen } from '../../components/FormScreen';
+import { TARGET_NAMES } from '../../components/safety-actions';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const { type, id, authorName } = route.params;

@@ -1,19 +1,22 @@
 import type { Group } from '@mens-social/core/groups';
+import { useMutation } from '@tanstack/react-query';
 import { ApiError } from '../../api/errors';
 import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import { navigationRef } from '../../navigation/ref';
+import { toast, toastError } from '../../components/toast';
+import { navigationRef } from '../../routes/ref';
 import { deleteGroup, leaveGroup } from '../../queries/group-actions';
-import { attempt } from './attempt';
+import { useMe } from '../../store/account';
 
-export async function askToDelete(group: Group, reason = ''): Promise<void> {
+async function askToDelete(group: Group, reason = ''): Promise<void> {
   const agreed = await dialog.confirm({
     title: `Delete ${group.name}?`,
     message: `${reason}Its check-ins, photos, comments and ranking go for everyone. This cannot be undone.`,
     action: 'Delete group',
     danger: true,
   });
-  if (agreed) await attempt(deleteGroup(group.id), 'Group deleted');
+  if (!agreed) return;
+  await deleteGroup(group.id);
+  toast('Group deleted');
 }
 
 async function leaveOrHandOver(group: Group, myId: string): Promise<void> {
@@ -31,7 +34,7 @@ async function leaveOrHandOver(group: Group, myId: string): Promise<void> {
   }
 }
 
-export async function askToLeave(group: Group, myId: string): Promise<void> {
+async function askToLeave(group: Group, myId: string): Promise<void> {
   if (group.memberCount === 1) return askToDelete(group, 'You are its only member, so leaving deletes it. ');
   const agreed = await dialog.confirm({
     title: `Leave ${group.name}?`,
@@ -39,5 +42,13 @@ export async function askToLeave(group: Group, myId: string): Promise<void> {
     action: 'Leave group',
     danger: true,
   });
-  if (agreed) await attempt(leaveOrHandOver(group, myId));
+  if (agreed) await leaveOrHandOver(group, myId);
+}
+
+/** Each asks him first. */
+export function useExits(): Record<'leave' | 'remove', (group: Group) => void> {
+  const myId = useMe().id;
+  const leaving = useMutation({ mutationFn: (group: Group) => askToLeave(group, myId), onError: toastError });
+  const deleting = useMutation({ mutationFn: (group: Group) => askToDelete(group), onError: toastError });
+  return { leave: leaving.mutate, remove: deleting.mutate };
 }

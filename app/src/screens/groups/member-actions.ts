@@ -3,10 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { dialog } from '../../components/dialog';
+import { toast } from '../../components/toast';
 import { editMember, removeMember } from '../../queries/group-actions';
-import { attempt } from './attempt';
-import type { MenuAction } from './menu';
-import { safetyActions } from './safety-actions';
+import type { MenuAction } from '../../components/menu';
+import { safetyActions } from '../../components/safety-actions';
 
 async function askToRemove(group: Group, { userId, displayName }: Member): Promise<void> {
   const agreed = await dialog.confirm({
@@ -15,7 +15,9 @@ async function askToRemove(group: Group, { userId, displayName }: Member): Promi
     action: 'Remove',
     danger: true,
   });
-  if (agreed) await attempt(removeMember(group.id, userId), `${displayName} was removed`);
+  if (!agreed) return;
+  await removeMember(group.id, userId);
+  toast(`${displayName} was removed`);
 }
 
 async function askToPromote(group: Group, { userId, displayName }: Member): Promise<void> {
@@ -24,7 +26,9 @@ async function askToPromote(group: Group, { userId, displayName }: Member): Prom
     message: 'He will be able to change the group’s settings, remove members and delete the group.',
     action: 'Make admin',
   });
-  if (agreed) await attempt(editMember(group.id, userId, { role: 'admin' }), `${displayName} is now an admin`);
+  if (!agreed) return;
+  await editMember(group.id, userId, { role: 'admin' });
+  toast(`${displayName} is now an admin`);
 }
 
 function roleChange(group: Group, member: Member): MenuAction {
@@ -34,7 +38,7 @@ function roleChange(group: Group, member: Member): MenuAction {
   return {
     label: 'Take away admin',
     icon: ShieldOff,
-    value: () => attempt(editMember(group.id, member.userId, { role: 'member' }), done),
+    value: () => editMember(group.id, member.userId, { role: 'member' }).then(() => toast(done)),
   };
 }
 

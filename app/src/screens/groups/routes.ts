@@ -1,5 +1,4 @@
-import type { ReportTarget } from '@mens-social/core/moderation';
-import type { Screens } from '../../navigation/types';
+import type { GroupsRoutes, Screens } from '../../routes/types';
 import { BlockedScreen } from './BlockedScreen';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GroupDetailsScreen } from './GroupDetailsScreen';
@@ -10,20 +9,6 @@ import { HandOverScreen } from './HandOverScreen';
 import { JoinGroupScreen } from './JoinGroupScreen';
 import { RankingScreen } from './RankingScreen';
 import { ReportScreen } from './ReportScreen';
-
-export type GroupsRoutes = {
-  CreateGroup: undefined;
-  JoinGroup: { code?: string } | undefined;
-  GroupInfo: { groupId: string };
-  GroupSettings: { groupId: string };
-  GroupDetails: { groupId: string };
-  GroupHabit: { groupId: string; habitId?: string };
-  SuggestHabit: { groupId: string };
-  HandOver: { groupId: string };
-  Ranking: { groupId: string };
-  Report: { type: ReportTarget; id: string; authorName: string };
-  Blocked: undefined;
-};
 
 export const groupsScreens: Screens<GroupsRoutes> = {
   CreateGroup: CreateGroupScreen,

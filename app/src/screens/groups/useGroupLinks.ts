@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { toast } from '../../components/toast';
-import { navigationRef, whenSignedIn } from '../../navigation/ref';
+import { navigationRef, whenSignedIn } from '../../routes/ref';
 import { groupLost } from '../../queries/groups';
 import { clearInvite, useInviteCode } from '../../store/invite';
 

@@ -1,5 +1,6 @@
 import { countMarked, isMarked } from '@mens-social/core/day-marks';
 import { isDueOn } from '@mens-social/core/habits-streak';
+import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -18,18 +19,26 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
+import { toastError } from '../../components/toast';
 import { useHabit } from '../../hooks/useHabits';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { useToday } from '../../sync/clock';
 import { habitWrites } from '../../store/habits';
 import { space } from '../../theme';
-import { askToDelete, setArchived, toggleDay } from './habit-actions';
+import { askToDelete, toggleArchived, toggleDay } from './habit-actions';
 import { describeWeekdays } from './weekdays';
 
 export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetail'>): ReactNode {
   const { habitId } = route.params;
   const today = useToday();
   const habit = useHabit(habitId);
+  const tick = useMutation({ mutationFn: toggleDay, onError: toastError });
+  const archiving = useMutation({ mutationFn: toggleArchived, onError: toastError });
+  const deleting = useMutation({
+    mutationFn: askToDelete,
+    onSuccess: (gone) => gone && navigation.goBack(),
+    onError: toastError,
+  });
 
   if (!habit) {
     return (
@@ -78,7 +87,7 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
         today={today}
         isFilled={(day) => isMarked(doneDays, day)}
         isDimmed={(day) => !isDueOn(habit.record, day)}
-        onPressDay={archived ? undefined : (day) => void toggleDay(habit, day)}
+        onPressDay={archived ? undefined : (day) => tick.mutate({ habit, day })}
       />
       <Text variant="small" color="secondary" align="center">
         {archived
@@ -91,15 +100,9 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
           detail={archived ? undefined : 'Keeps the calendar and freezes the streak'}
           icon={archived ? ArchiveRestore : Archive}
           trailing={false}
-          onPress={() => void setArchived(habit, !archived)}
+          onPress={() => archiving.mutate(habit)}
         />
-        <Row
-          label="Delete habit"
-          icon={Trash}
-          trailing={false}
-          danger
-          onPress={() => void askToDelete(habit).then((gone) => gone && navigation.goBack())}
-        />
+        <Row label="Delete habit" icon={Trash} trailing={false} danger onPress={() => deleting.mutate(habit)} />
       </RowGroup>
     </Screen>
   );

@@ -7,10 +7,10 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useHabit } from '../../hooks/useHabits';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { addHabit, reviseHabit } from '../../store/habits';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -1,11 +1,13 @@
 import { isMarked } from '@mens-social/core/day-marks';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CheckMark } from '../../components/CheckRow';
 import { Text } from '../../components/Text';
+import { toastError } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { useHabit } from '../../hooks/useHabits';
 import { useToday } from '../../sync/clock';
@@ -19,6 +21,7 @@ export const HabitRow = memo(function HabitRow({ habitId }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const habit = useHabit(habitId);
+  const tick = useMutation({ mutationFn: toggleDay, onError: toastError });
   if (!habit) return null;
   const { name, streak, archived } = habit;
   const done = isMarked(habit.doneDays, today);
@@ -29,7 +32,7 @@ export const HabitRow = memo(function HabitRow({ habitId }: Props): ReactNode {
           role="checkbox"
           aria-label={`${name}, done today`}
           aria-checked={done}
-          onPress={() => void toggleDay(habit, today)}
+          onPress={() => tick.mutate({ habit, day: today })}
           style={styles.check}
         >
           <CheckMark checked={done} />

@@ -1,30 +1,21 @@
 import { isMarked } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
-import { describeError } from '../../api/errors';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import type { ShownHabit } from '../../hooks/useHabits';
 import { haptics } from '../../platform/haptics';
 import { deleteHabit, editHabit, tickHabit } from '../../store/habits';
 
-/** Whether the write was saved. If not, he is told why. */
-async function saved(write: Promise<void>): Promise<boolean> {
-  try {
-    await write;
-    return true;
-  } catch (error) {
-    toast(describeError(error), { tone: 'error' });
-    return false;
-  }
-}
-
-export async function toggleDay(habit: ShownHabit, day: Day): Promise<void> {
+export async function toggleDay({ habit, day }: { habit: ShownHabit; day: Day }): Promise<void> {
   const done = !isMarked(habit.doneDays, day);
-  if ((await saved(tickHabit(habit.id, day, done))) && done) haptics.success();
+  await tickHabit(habit.id, day, done);
+  if (done) haptics.success();
 }
 
-export async function setArchived(habit: ShownHabit, archived: boolean): Promise<void> {
-  if (await saved(editHabit(habit.id, { archived }))) toast(archived ? 'Habit archived' : 'Habit restored');
+export async function toggleArchived(habit: ShownHabit): Promise<void> {
+  const archived = !habit.archived;
+  await editHabit(habit.id, { archived });
+  toast(archived ? 'Habit archived' : 'Habit restored');
 }
 
 /** Whether the habit is now gone. */
@@ -35,5 +26,6 @@ export async function askToDelete(habit: ShownHabit): Promise<boolean> {
     action: 'Delete',
     danger: true,
   });
-  return confirmed && saved(deleteHabit(habit.id));
+  if (confirmed) await deleteHabit(habit.id);
+  return confirmed;
 }

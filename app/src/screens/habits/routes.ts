@@ -1,11 +1,6 @@
-import type { Screens } from '../../navigation/types';
+import type { HabitsRoutes, Screens } from '../../routes/types';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitFormScreen } from './HabitFormScreen';
-
-export type HabitsRoutes = {
-  HabitDetail: { habitId: string };
-  HabitForm: { habitId?: string } | undefined;
-};
 
 export const habitsScreens: Screens<HabitsRoutes> = { HabitDetail: HabitDetailScreen, HabitForm: HabitFormScreen };
 

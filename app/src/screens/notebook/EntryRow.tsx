@@ -1,14 +1,16 @@
 import type { Entry } from '@mens-social/core/notes-entries';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeRow } from '../../components/SwipeRow';
+import { toastError } from '../../components/toast';
 import { space } from '../../theme';
 import { confirmDelete, togglePin } from './actions';
-import { NoteCard } from './NoteCard';
+import { NoteCard } from '../../components/note/NoteCard';
 
 interface Props {
   entry: Entry;
@@ -17,9 +19,11 @@ interface Props {
 
 export const EntryRow = memo(function EntryRow({ entry, words }: Props) {
   const navigation = useNavigation();
+  const pin = useMutation({ mutationFn: togglePin, onError: toastError });
+  const deleting = useMutation({ mutationFn: confirmDelete, onError: toastError });
   const actions = [
-    { label: entry.pinned ? 'Unpin' : 'Pin', icon: entry.pinned ? PinOff : Pin, onPress: () => void togglePin(entry) },
-    { label: 'Delete', icon: Trash, danger: true, onPress: () => void confirmDelete(entry) },
+    { label: entry.pinned ? 'Unpin' : 'Pin', icon: entry.pinned ? PinOff : Pin, onPress: () => pin.mutate(entry) },
+    { label: 'Delete', icon: Trash, danger: true, onPress: () => deleting.mutate(entry) },
   ];
   const edit = (): void => navigation.navigate('NoteEditor', { noteId: entry.id });
   return (

@@ -10,7 +10,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useVerseOn } from '../../hooks/useReading';
 import { colors, LABEL_GROWTH, space } from '../../theme';
-import { fullDate } from './wording';
+import { fullDate } from '../../components/note/wording';
 
 interface Props {
   link: VerseLink;

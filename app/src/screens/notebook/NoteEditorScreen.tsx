@@ -4,7 +4,7 @@ import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useNotes } from '../../hooks/useNotes';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { beginDraft, draftKey, type EditorTarget } from '../../store/note-drafts';
 import { NotebookUnread } from './NotebookUnread';
 import { NoteForm } from './NoteForm';

@@ -1,6 +1,7 @@
 import { LIMITS } from '@mens-social/core/limits';
 import type { VerseLink } from '@mens-social/core/notes';
 import { countTags } from '@mens-social/core/notes-entries';
+import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Link from 'lucide-react-native/icons/link';
 import Pin from 'lucide-react-native/icons/pin';
@@ -16,6 +17,7 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { toastError } from '../../components/toast';
 import { useNotes } from '../../hooks/useNotes';
 import { useToday } from '../../sync/clock';
 import type { Draft } from '../../store/note-drafts';
@@ -26,7 +28,7 @@ import { confirmDelete, shareEntry, togglePin } from './actions';
 import { LinkedVerse } from './LinkedVerse';
 import { TagSuggestions } from './TagSuggestions';
 import { useNoteEditor } from './useNoteEditor';
-import { fullDate } from './wording';
+import { fullDate } from '../../components/note/wording';
 
 const DRAFT_AT_RISK = 'This phone’s storage is full, so your draft cannot be kept. Free some space.';
 
@@ -60,7 +62,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
   function save(): void {
     Keyboard.dismiss();
     setTries(tries + 1);
-    void form.submit();
+    form.submit();
   }
 
   async function discard(): Promise<void> {
@@ -72,15 +74,19 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
     if (entry && (await confirmDelete(entry))) await finish();
   }
 
+  const removing = useMutation({ mutationFn: remove, onError: toastError });
+  const pin = useMutation({ mutationFn: togglePin, onError: toastError });
+  const share = useMutation({ mutationFn: shareEntry, onError: toastError });
+
   const tools = entry && (
     <View style={styles.tools}>
       <IconButton
         icon={entry.pinned ? PinOff : Pin}
         label={entry.pinned ? 'Unpin' : 'Pin'}
         color={entry.pinned ? 'gold' : undefined}
-        onPress={() => void togglePin(entry)}
+        onPress={() => pin.mutate(entry)}
       />
-      <IconButton icon={Share} label="Share" onPress={() => void shareEntry({ text: form.values.text, verse })} />
+      <IconButton icon={Share} label="Share" onPress={() => share.mutate({ text: form.values.text, verse })} />
     </View>
   );
 
@@ -135,7 +141,7 @@ export function NoteForm({ start }: { start: Draft }): ReactElement {
             onPress={() => void discard()}
           />
         )}
-        {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => void remove()} />}
+        {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => removing.mutate()} />}
       </View>
     </Screen>
   );

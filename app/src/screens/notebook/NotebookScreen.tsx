@@ -20,7 +20,7 @@ import { EntryRow } from './EntryRow';
 import { NotebookTop } from './NotebookTop';
 import { NotebookUnread } from './NotebookUnread';
 import { type NotebookFilter, useNotebookFilter } from './useNotebookFilter';
-import { monthHeading } from './wording';
+import { monthHeading } from '../../components/note/wording';
 
 const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : row.id);
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');

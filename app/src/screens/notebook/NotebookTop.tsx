@@ -1,5 +1,6 @@
 import type { Entry } from '@mens-social/core/notes-entries';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
@@ -8,13 +9,14 @@ import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
+import { toastError } from '../../components/toast';
 import { space } from '../../theme';
 import { exportNotebook } from './actions';
 import { DraftCards } from './DraftCards';
 import { FilterChips } from './FilterChips';
 import { OnThisDayCard } from './OnThisDayCard';
 import type { NotebookFilter } from './useNotebookFilter';
-import { entryCount } from './wording';
+import { entryCount } from '../../components/note/wording';
 
 interface Props {
   entries: readonly Entry[];
@@ -24,12 +26,13 @@ interface Props {
 /** Everything above the first month. It scrolls away with the list. */
 export function NotebookTop({ entries, filter }: Props): ReactElement {
   const navigation = useNavigation();
+  const exporting = useMutation({ mutationFn: exportNotebook, onError: toastError });
   const written = entries.length > 0;
   const total = entryCount(entries.length);
   const tools = (
     <View style={styles.tools}>
       <IconButton icon={Tags} label="Manage tags" onPress={() => navigation.navigate('Tags')} />
-      <IconButton icon={FileDown} label="Export notebook" onPress={() => void exportNotebook(entries)} />
+      <IconButton icon={FileDown} label="Export notebook" onPress={() => exporting.mutate(entries)} />
     </View>
   );
   return (

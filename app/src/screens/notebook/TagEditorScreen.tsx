@@ -1,6 +1,7 @@
 import { LIMITS } from '@mens-social/core/limits';
 import { tagFormSchema } from '@mens-social/core/notes';
 import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
+import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo } from 'react';
 import { Button } from '../../components/Button';
@@ -10,15 +11,14 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { toast, toastError } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useNotes } from '../../hooks/useNotes';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { changeTag } from '../../store/notebook-edits';
-import { attempt } from './actions';
 import { TagSuggestions } from './TagSuggestions';
-import { entryCount } from './wording';
+import { entryCount } from '../../components/note/wording';
 
 export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>): ReactElement {
   const { tagKey, name } = route.params;
@@ -50,8 +50,11 @@ export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>)
   async function remove(): Promise<void> {
     const message = `The tag comes off ${tagged}. What you wrote stays.`;
     const sure = await dialog.confirm({ title: `Remove “${name}”?`, message, action: 'Remove', danger: true });
-    if (sure && (await attempt(() => changeTag(tagKey, null)))) leave('Tag removed');
+    if (!sure) return;
+    await changeTag(tagKey, null);
+    leave('Tag removed');
   }
+  const removing = useMutation({ mutationFn: remove, onError: toastError });
 
   return (
     <Screen
@@ -82,7 +85,7 @@ export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>)
         </Text>
       )}
       <TagSuggestions tags={others} typed={form.values.tag} unfiltered onPick={(tag) => form.set('tag', tag || name)} />
-      <Button variant="danger" icon={Trash} label="Remove tag" onPress={() => void remove()} />
+      <Button variant="danger" icon={Trash} label="Remove tag" onPress={() => removing.mutate()} />
     </Screen>
   );
 }

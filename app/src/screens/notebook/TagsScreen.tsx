@@ -10,10 +10,10 @@ import { Screen, useContentPadding } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useNotes } from '../../hooks/useNotes';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { colors, space } from '../../theme';
 import { NotebookUnread } from './NotebookUnread';
-import { entryCount } from './wording';
+import { entryCount } from '../../components/note/wording';
 
 const ICON_SIZE = 18;
 

@@ -2,7 +2,7 @@ import { noteFormSchema, type VerseLink } from '@mens-social/core/notes';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { type Form, useForm } from '../../hooks/useForm';
 import { type Draft, draftFor, dropDraft, holdsChanges, keepDraft } from '../../store/note-drafts';
 import { saveNote } from '../../store/notebook-edits';

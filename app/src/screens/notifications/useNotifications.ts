@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { navigationRef, whenSignedIn } from '../../navigation/ref';
+import { toast } from '../../components/toast';
+import { navigationRef, whenSignedIn } from '../../routes/ref';
 import { push } from '../../platform/push';
 import type { Notice } from '../../platform/push-channel';
 import { watchNotifications } from '../../store/notifications';
@@ -21,8 +22,16 @@ function openScreenOf({ kind, groupId, checkInId }: Notice): void {
   }
 }
 
+function showAsToast(notice: Notice): void {
+  // Today celebrates a milestone itself, and a toast would cover the medal.
+  if (notice.kind === 'milestone') return;
+  const action = { label: 'Open', onPress: () => openScreenOf(notice) };
+  toast(notice.title, { detail: notice.body, tone: 'info', action });
+}
+
 /** While he is signed in: keeps his reminders current, and opens the screen of a notification that he taps. */
 export function useNotifications(): void {
+  useEffect(() => push.onUnshown?.(showAsToast), []);
   useEffect(watchNotifications, []);
   useEffect(() => push.onOpen((notice) => whenSignedIn(() => openScreenOf(notice))), []);
 }

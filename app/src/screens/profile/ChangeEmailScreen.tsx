@@ -9,12 +9,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
 import { changeEmail } from '../../store/profile';
-import { useAccountChange } from './useAccountChange';
+import { useClosingForm } from '../../components/useClosingForm';
 
 export function ChangeEmailScreen(): ReactElement {
   const { email } = useMe();
   const password = useRef<TextInput>(null);
-  const form = useAccountChange('Email changed', {
+  const form = useClosingForm('Email changed', {
     schema: emailChangeSchema,
     initial: { email: '', password: '' },
     submit: changeEmail,

@@ -9,11 +9,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe } from '../../store/account';
 import { editProfile } from '../../store/profile';
-import { useAccountChange } from './useAccountChange';
+import { useClosingForm } from '../../components/useClosingForm';
 
 export function ChangeNameScreen(): ReactElement {
   const { displayName } = useMe();
-  const form = useAccountChange('Name changed', {
+  const form = useClosingForm('Name changed', {
     schema: profileEditSchema,
     initial: { displayName },
     submit: editProfile,

@@ -8,11 +8,11 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAccountChange } from './useAccountChange';
+import { useClosingForm } from '../../components/useClosingForm';
 
 export function ChangePasswordScreen(): ReactElement {
   const password = useRef<TextInput>(null);
-  const form = useAccountChange('Password changed', {
+  const form = useClosingForm('Password changed', {
     schema: passwordChangeSchema,
     initial: { currentPassword: '', password: '' },
     submit: accountsApi.changePassword,

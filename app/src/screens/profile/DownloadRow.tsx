@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { accountsApi } from '../../api/accounts';
 import { Row } from '../../components/Rows';
-import { useTask } from '../../hooks/useTask';
+import { toastError } from '../../components/toast';
 import { forgetSharedFiles, shareFile } from '../../platform/share';
 import { today } from '../../sync/clock';
 import { onAccount } from '../../sync/session';
@@ -15,14 +16,14 @@ async function download(): Promise<void> {
 }
 
 export function DownloadRow(): ReactElement {
-  const { busy, start } = useTask(download);
+  const { isPending, mutate } = useMutation({ mutationFn: download, onError: toastError });
   return (
     <Row
       icon={Download}
       label="Download my data"
-      value={busy ? 'Gathering…' : undefined}
+      value={isPending ? 'Gathering…' : undefined}
       trailing={false}
-      onPress={start}
+      onPress={() => mutate()}
     />
   );
 }

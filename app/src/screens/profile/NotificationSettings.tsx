@@ -1,11 +1,10 @@
-import type { UserSettings } from '@mens-social/core/accounts';
+import { useMutation } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/errors';
 import { TimeField } from '../../components/PickerField';
 import { Row, RowGroup, SwitchRow } from '../../components/Rows';
-import { toast } from '../../components/toast';
+import { toastError } from '../../components/toast';
 import { useNotificationPermission, type NotificationPermissionControls } from '../../hooks/useNotificationPermission';
 import { changeSettings, useSettings } from '../../store/settings';
 import { space } from '../../theme';
@@ -18,10 +17,6 @@ const TOGGLES = [
   { name: 'socialOn', label: 'Group activity', detail: 'Sharpens, comments and requests' },
 ] as const;
 
-function change(patch: Partial<UserSettings>): void {
-  changeSettings(patch).catch((error: unknown) => toast(describeError(error), { tone: 'error' }));
-}
-
 function remedy({ permission, ask, openSettings }: NotificationPermissionControls): {
   detail: string;
   onPress?: () => void;
@@ -33,6 +28,7 @@ function remedy({ permission, ask, openSettings }: NotificationPermissionControl
 
 export function NotificationSettings(): ReactElement {
   const settings = useSettings();
+  const { mutate: change } = useMutation({ mutationFn: changeSettings, onError: toastError });
   const controls = useNotificationPermission();
   const off = controls.permission === 'denied' || controls.permission === 'undecided';
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,8 +8,8 @@ import { ExplainedError } from '../../api/errors';
 import { Avatar } from '../../components/Avatar';
 import { dialog } from '../../components/dialog';
 import { Text } from '../../components/Text';
+import { toastError } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
-import { useTask } from '../../hooks/useTask';
 import { pickPhoto, UNREADABLE_PHOTO } from '../../platform/photo-picker';
 import { useMe } from '../../store/account';
 import { editProfile, setProfilePhoto } from '../../store/profile';
@@ -34,14 +35,14 @@ async function changePhoto(hasPhoto: boolean): Promise<void> {
 
 export function Portrait(): ReactElement {
   const { displayName, email, photoKey } = useMe();
-  const { busy, start } = useTask(() => changePhoto(photoKey !== null));
+  const { isPending: busy, mutate } = useMutation({ mutationFn: changePhoto, onError: toastError });
 
   return (
     <View style={styles.portrait}>
       <Touchable
         aria-label={photoKey ? 'Change photo' : 'Add photo'}
         aria-busy={busy}
-        onPress={start}
+        onPress={() => busy || mutate(photoKey !== null)}
         style={styles.photo}
       >
         <Avatar name={displayName} photoKey={photoKey} size={104} ring />

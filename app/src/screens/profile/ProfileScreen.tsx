@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useNoteCount } from '../../hooks/useNotes';
 import { useReadingStreak } from '../../hooks/useReading';
 import { appVersion } from '../../platform/device';
-import { openPrivacyAndTerms } from '../../platform/privacy-page';
+import { openPrivacyAndTerms } from '../../api/privacy-page';
 import { DownloadRow } from './DownloadRow';
 import { NotificationSettings } from './NotificationSettings';
 import { Portrait } from './Portrait';

@@ -1,9 +1,10 @@
 import { countOf } from '@mens-social/core/text';
+import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { dialog } from '../../components/dialog';
 import { Row } from '../../components/Rows';
-import { useTask } from '../../hooks/useTask';
+import { toastError } from '../../components/toast';
 import { signOut } from '../../store/account';
 import { unsentWork } from '../../store/profile';
 
@@ -23,6 +24,9 @@ function askToSignOut(): Promise<boolean> {
 }
 
 export function SignOutRow(): ReactElement {
-  const { start } = useTask(async () => (await askToSignOut()) && signOut());
-  return <Row icon={LogOut} label="Sign out" trailing={false} onPress={start} />;
+  const { isPending, mutate } = useMutation({
+    mutationFn: async () => (await askToSignOut()) && signOut(),
+    onError: toastError,
+  });
+  return <Row icon={LogOut} label="Sign out" trailing={false} onPress={() => isPending || mutate()} />;
 }

@@ -12,9 +12,9 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { useSendTicket, useTickets } from '../../hooks/useTickets';
+import { useSendTicket, useTickets } from '../../queries/tickets';
 import { TICKET_TYPES, TicketCard } from './TicketCard';
 
 export function SupportScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { SkeletonList } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useChapter } from '../../hooks/useReading';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { colors, radius, space } from '../../theme';
 
 /** How much of what comes before the passage is left in view. */

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { StatStrip } from '../../components/StatStrip';
 import { Text } from '../../components/Text';
 import { useReadingStreak } from '../../hooks/useReading';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../routes/types';
 import { useToday } from '../../sync/clock';
 import { useReading } from '../../store/reading';
 import { LABEL_GROWTH, space } from '../../theme';

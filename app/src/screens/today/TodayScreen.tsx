@@ -10,7 +10,7 @@ import { useToday } from '../../sync/clock';
 import { useHasPulledReading, usePlannedVerse, useReading } from '../../store/reading';
 import { useConnection } from '../../sync/pull';
 import { sizes, space } from '../../theme';
-import { ReminderInvitation } from '../notifications/ReminderInvitation';
+import { ReminderInvitation } from './ReminderInvitation';
 import { Arrive } from './Arrive';
 import { Celebration } from './Celebration';
 import { CoffeeCard } from './CoffeeCard';

@@ -1,16 +1,16 @@
 import type { DailyVerse } from '@mens-social/core/reading';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/errors';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
+import { toast, toastError } from '../../components/toast';
 import { useNarrow } from '../../hooks/useNarrow';
 import type { ShownVerse } from '../../hooks/useReading';
 import { shareText } from '../../platform/share';
@@ -22,11 +22,7 @@ import { citation, verseToShare } from './wording';
 const LONG_PASSAGE = 90;
 
 async function share(verse: DailyVerse): Promise<void> {
-  try {
-    if ((await shareText(verseToShare(verse))) === 'copied') toast('Verse copied');
-  } catch (error) {
-    toast(describeError(error), { tone: 'error' });
-  }
+  if ((await shareText(verseToShare(verse))) === 'copied') toast('Verse copied');
 }
 
 interface Props {
@@ -39,6 +35,7 @@ interface Props {
 /** A day's verse and its reflection. */
 export function VerseCards({ shown: { verse, error, retry }, overline, fresh = false }: Props): ReactElement {
   const navigation = useNavigation();
+  const sharing = useMutation({ mutationFn: share, onError: toastError });
   const narrow = useNarrow();
   if (!verse) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton height={220} />;
   const { reference, text, reflection } = verse;
@@ -61,7 +58,7 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
               label="Read the whole chapter"
               onPress={() => navigation.navigate('Chapter', { reference })}
             />
-            <IconButton icon={Share} label="Share this verse" onPress={() => void share(verse)} />
+            <IconButton icon={Share} label="Share this verse" onPress={() => sharing.mutate(verse)} />
           </View>
         </Card>
       </Arrive>

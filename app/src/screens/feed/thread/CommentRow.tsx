@@ -11,10 +11,9 @@ import { useMe } from '../../../store/account';
 import { useToday } from '../../../sync/clock';
 import { removeComment } from '../../../queries/feed-actions';
 import { space } from '../../../theme';
-import { safetyActions } from '../../groups/safety-actions';
-import { attempt } from '../../groups/attempt';
-import { openMenu } from '../../groups/menu';
-import { timeInWords } from '../wording';
+import { safetyActions } from '../../../components/safety-actions';
+import { useMenu } from '../../../components/menu';
+import { timeInWords } from '../../../components/group/day-wording';
 
 async function confirmDelete(comment: Comment): Promise<void> {
   if (await dialog.confirm({ title: 'Delete this comment?', action: 'Delete', danger: true }))
@@ -25,13 +24,13 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
   const { author } = comment;
   const mine = comment.userId === useMe().id;
   const title = mine ? 'Your comment' : `${author.displayName}’s comment`;
-  const openOptions = (): Promise<void> =>
-    openMenu(title, [
-      ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
-      ...(mine || canModerate
-        ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }]
-        : []),
-    ]);
+  const showMenu = useMenu();
+  const options = [
+    ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
+    ...(mine || canModerate
+      ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }]
+      : []),
+  ];
 
   return (
     <View role="article" aria-label={title} style={styles.row}>
@@ -54,7 +53,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
         label="Comment options"
         color="muted"
         style={styles.more}
-        onPress={() => void attempt(openOptions())}
+        onPress={() => showMenu({ title, options })}
       />
     </View>
   );

@@ -5,8 +5,8 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import { MemberPhoto } from '../../../components/MemberPhoto';
 import type { CheckInPhoto } from '../../../store/checkins';
-import { CheckInImage } from '../card/CheckInImage';
-import { FullScreen } from '../FullScreen';
+import { CheckInImage } from '../../../components/check-in/CheckInImage';
+import { FullScreen } from '../../../components/FullScreen';
 
 interface Props {
   photo: CheckInPhoto;

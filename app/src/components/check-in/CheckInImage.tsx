@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MemberPhoto } from '../MemberPhoto';
+import { useKeptPhotoUri } from '../../hooks/useKeptPhotoUri';
+import type { CheckInPhoto } from '../../store/checkins';
+
+interface Props {
+  photo: CheckInPhoto;
+  label: string;
+  contentFit?: 'cover' | 'contain';
+}
+
+/** Fills its parent with a check-in's photo, whether it is still on this phone or already on the server. */
+export const CheckInImage = memo(function CheckInImage({ photo, label, contentFit = 'cover' }: Props): ReactElement {
+  if (photo.kind === 'kept') return <KeptImage name={photo.name} label={label} contentFit={contentFit} />;
+  return (
+    <MemberPhoto
+      photoKey={photo.photoKey}
+      placeholder={photo.placeholder}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+function KeptImage({ name, label, contentFit }: Omit<Props, 'photo'> & { name: string }): ReactElement {
+  return (
+    <Image
+      source={useKeptPhotoUri(name)}
+      recyclingKey={name}
+      cachePolicy="memory"
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { LIMITS } from '@mens-social/core/limits';
+import { useState } from 'react';
+import { ExplainedError } from '../../api/errors';
+import { encodePhoto } from '../../platform/photo-encoder';
+import { allowCamera, chooseFromLibrary, UNREADABLE_PHOTO } from '../../platform/photo-picker';
+import { useMe } from '../../store/account';
+import type { KeptPhoto } from '../../store/checkins';
+import { adoptPhoto, sweepPhotos } from '../../store/kept-photos';
+
+export interface PhotoChoice {
+  /** A chosen photo is being encoded and stored. */
+  busy: boolean;
+  cameraOpen: boolean;
+  hint?: { title: string; message: string };
+  error?: string;
+  openCamera(): void;
+  closeCamera(): void;
+  acceptShot(uri: string): void;
+  openLibrary(): void;
+  remove(): void;
+}
+
+const HINTS = {
+  noCamera: { title: 'The camera is off for this app', message: 'Choose a photo from your library instead.' },
+  noLibrary: { title: 'Your library is off for this app', message: 'Take one with the camera, or go without.' },
+  neither: { title: 'Photo is optional', message: 'Your check-in counts just the same without one.' },
+};
+
+/** The ways to a photo, and what to say when the phone closes one of them. */
+export function usePhotoChoice(onChange: (photo: KeptPhoto | null) => Promise<void>): PhotoChoice {
+  const me = useMe();
+  const [busy, setBusy] = useState(false);
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const [hint, setHint] = useState<keyof typeof HINTS>();
+  const [error, setError] = useState<string>();
+
+  function run(step: () => Promise<void>): void {
+    setError(undefined);
+    step().catch((failure: unknown) =>
+      setError(failure instanceof ExplainedError ? failure.message : UNREADABLE_PHOTO),
+    );
+  }
+
+  async function accept(uri: string): Promise<void> {
+    setHint(undefined);
+    setCameraOpen(false);
+    setBusy(true);
+    try {
+      await adoptPhoto(me.id, await encodePhoto(uri, LIMITS.photoSide), onChange);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  async function openCamera(): Promise<void> {
+    if (await allowCamera()) setCameraOpen(true);
+    else setHint(hint === 'noLibrary' || hint === 'neither' ? 'neither' : 'noCamera');
+  }
+
+  async function openLibrary(): Promise<void> {
+    const chosen = await chooseFromLibrary();
+    if (typeof chosen === 'object') return accept(chosen.uri);
+    // With the camera off, closing the library counts as its refusal too: a browser has no other way to refuse it.
+    if (hint === 'noCamera' || hint === 'neither') setHint('neither');
+    else if (chosen === 'denied') setHint('noLibrary');
+  }
+
+  return {
+    busy,
+    cameraOpen,
+    hint: hint && HINTS[hint],
+    error,
+    openCamera: () => run(openCamera),
+    closeCamera: () => setCameraOpen(false),
+    acceptShot: (uri) => run(() => accept(uri)),
+    openLibrary: () => run(openLibrary),
+    remove: () => run(() => onChange(null).then(sweepPhotos)),
+  };
+}

@@ -1,0 +1,69 @@
+import type { Group } from '@mens-social/core/groups';
+import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { toast, toastError } from '../toast';
+import { shareText } from '../../platform/share';
+import { fonts, space } from '../../theme';
+import { invitationTo } from './wording';
+
+async function shareInvitation(group: Group): Promise<void> {
+  if ((await shareText(invitationTo(group))) === 'copied') toast('Invitation copied');
+}
+
+export function InviteCard({ group, children }: { group: Group; children?: ReactNode }): ReactElement | null {
+  const copy = useMutation({
+    mutationFn: (text: string) => setStringAsync(text),
+    onSuccess: () => toast('Code copied'),
+    onError: toastError,
+  });
+  const share = useMutation({ mutationFn: shareInvitation, onError: toastError });
+  const code = group.inviteCode;
+  if (!code) return null;
+  return (
+    <Card feature style={styles.card}>
+      <Text variant="overline" role="heading" aria-level={2} align="center">
+        Invite your brothers
+      </Text>
+      <Text testID="invite-code" selectable color="gold" align="center" maxFontSizeMultiplier={1} style={styles.code}>
+        {code}
+      </Text>
+      <Text variant="small" color="secondary" align="center">
+        {group.policy === 'open' ? 'Anyone with this code can join.' : 'An admin approves each request.'}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          compact
+          variant="outlined"
+          label="Copy"
+          icon={Copy}
+          style={styles.button}
+          onPress={() => copy.mutate(code)}
+        />
+        <Button
+          compact
+          variant="outlined"
+          label="Share"
+          icon={Share}
+          style={styles.button}
+          onPress={() => share.mutate(group)}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.md, paddingTop: space.gutter },
+  // Six of the widest letter still fit a 320 px phone.
+  code: { fontFamily: fonts.bold, fontSize: 33, lineHeight: 46, letterSpacing: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,31 @@
+import { challengePhase, type Challenge } from '@mens-social/core/challenge';
+import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/days';
+import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { format } from 'date-fns/format';
+import { progressOf } from './wording';
+
+export const firstName = (displayName: string): string => displayName.split(/\s/)[0] ?? displayName;
+
+export function dateInWords(day: Day, today: Day): string {
+  return format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+}
+
+export function dayHeading(day: Day, today: Day): string {
+  return ['Today', 'Yesterday'][daysBetween(day, today)] ?? dateInWords(day, today);
+}
+
+/** The time alone on the day that is understood, and with its date on any other. */
+export function timeInWords(instant: string, understood: Day): string {
+  const moment = new Date(instant);
+  return format(moment, localDay(moment) === understood ? 'H:mm' : 'd MMM, H:mm');
+}
+
+/** "Day 6 of 30 · 3 of 5 in today". */
+export function challengeLine(challenge: Challenge, standings: Standing[] | undefined, today: Day): string {
+  const phase = challengePhase(challenge, today);
+  if (phase === 'upcoming') return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
+  const day = progressOf(challenge, today);
+  if (phase === 'finished' || !standings) return day;
+  return `${day} · ${standings.filter((member) => hasCheckedIn(member, today)).length} of ${standings.length} in today`;
+}

@@ -1,0 +1,93 @@
+import type { Entry } from '@mens-social/core/notes-entries';
+import { markMatches } from '@mens-social/core/notes-search';
+import { foldText } from '@mens-social/core/text';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, Text as Run, StyleSheet, View } from 'react-native';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Text } from '../Text';
+import { useToday } from '../../sync/clock';
+import { noteWrites } from '../../store/notebook';
+import { colors, LABEL_GROWTH, space } from '../../theme';
+import { dayInMonth } from './wording';
+
+interface Props extends AccessibilityProps {
+  entry: Entry;
+  onPress: () => void;
+  /** Search words to highlight. */
+  words?: readonly string[];
+}
+
+const MARK_SIZE = 14;
+
+function highlighted(text: string, words: readonly string[]): ReactNode {
+  if (words.length === 0) return text;
+  return markMatches(text, words).map((run, place) =>
+    run.matched ? (
+      <Run key={place} testID="match" style={styles.match}>
+        {run.text}
+      </Run>
+    ) : (
+      run.text
+    ),
+  );
+}
+
+export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props): ReactElement {
+  const today = useToday();
+  const write = noteWrites.useWrite(entry.id);
+  const { tag, verse } = entry;
+  const tagMatches = tag !== null && words.some((word) => foldText(tag).includes(word));
+  return (
+    <Card testID="entry" onPress={onPress} style={styles.card} {...accessibility}>
+      <Text variant="body">{highlighted(entry.text, words)}</Text>
+      <View style={styles.details}>
+        {verse?.reference ? (
+          <Text variant="smallStrong" color="gold">
+            {highlighted(verse.reference, words)}
+          </Text>
+        ) : null}
+        <View style={[styles.details, styles.rest]}>
+          {tag !== null && <Chip label={tag} tone={tagMatches ? 'gold' : undefined} />}
+          <View style={styles.marks}>
+            {write && write.state !== 'refused' && (
+              <View role="img" aria-label="Not sent yet">
+                <CloudUpload size={MARK_SIZE} color={colors.muted} />
+              </View>
+            )}
+            {entry.pinned && (
+              <View role="img" aria-label="Pinned">
+                <Pin size={MARK_SIZE} color={colors.gold} fill={colors.gold} />
+              </View>
+            )}
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={LABEL_GROWTH}>
+              {dayInMonth(entry.day, today)}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {write?.state === 'refused' && (
+        <View style={styles.refusal}>
+          <CircleAlert size={MARK_SIZE + 2} color={colors.error} />
+          <Text variant="small" color="error" style={styles.reason}>
+            Only on this phone. {write.refusal}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  match: { backgroundColor: colors.gold, color: colors.onGold, borderRadius: 3 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  // The tag and the day wrap together, so that the day is not left on a line of its own.
+  rest: { flexGrow: 1, maxWidth: '100%' },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginLeft: 'auto' },
+  refusal: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  reason: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { CheckIn } from '@mens-social/core/checkins';
+import { countOf } from '@mens-social/core/text';
+import Eraser from 'lucide-react-native/icons/eraser';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { dialog } from '../dialog';
+import { toast } from '../toast';
+import { today } from '../../sync/clock';
+import { removeCheckIn, retract } from '../../queries/feed-actions';
+import { safetyActions } from '../safety-actions';
+import type { MenuAction } from '../menu';
+import type { CardContext } from './CheckInCard';
+
+async function confirmDelete(checkIn: CheckIn, finished: boolean): Promise<void> {
+  const message = finished
+    ? 'Its sharpens and comments go with it. Once the ranking is final, it keeps the points.'
+    : `Its ${countOf(checkIn.points, 'point')}, sharpens and comments go with it.`;
+  if (!(await dialog.confirm({ title: 'Delete this check-in?', message, action: 'Delete', danger: true }))) return;
+  await removeCheckIn(checkIn);
+  toast('Check-in deleted');
+}
+
+async function confirmRetract(checkIn: CheckIn, part: 'photo' | 'note'): Promise<void> {
+  const question = { title: `Remove the ${part}?`, message: 'The check-in keeps its points.' };
+  if (await dialog.confirm({ ...question, action: 'Remove', danger: true }))
+    await retract(checkIn.id, part === 'photo' ? { photoKey: null } : { note: null });
+}
+
+/** In a finished challenge a man can still take back what is his own, but an admin can remove nothing. */
+export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): MenuAction[] {
+  const { mine, isAdmin, finished, onEdit } = viewer;
+  const actions: MenuAction[] = mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
+  if (mine && onEdit && !finished && checkIn.date === today()) {
+    actions.push({ label: 'Edit', icon: PenLine, value: onEdit });
+  } else if (mine) {
+    if (checkIn.photo)
+      actions.push({ label: 'Remove photo', icon: ImageOff, value: () => confirmRetract(checkIn, 'photo') });
+    if (checkIn.note)
+      actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
+  }
+  if (mine || (isAdmin && !finished))
+    actions.push({
+      label: 'Delete check-in',
+      icon: Trash2,
+      danger: true,
+      value: () => confirmDelete(checkIn, finished),
+    });
+  return actions;
+}

@@ -1,0 +1,41 @@
+import type { NewTicket, Ticket } from '@mens-social/core/support';
+import { infiniteQueryOptions, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { supportApi } from '../api/support';
+import { appVersion } from '../platform/device';
+import { newId } from '../platform/ids';
+import { queryClient } from './client';
+
+const ticketsQuery = infiniteQueryOptions({
+  queryKey: ['tickets'],
+  queryFn: ({ pageParam }) => supportApi.list(pageParam || undefined),
+  initialPageParam: '',
+  getNextPageParam: (page) => page.nextCursor,
+  select: ({ pages }) => pages.flatMap((page) => page.items),
+  staleTime: 0,
+});
+
+export function useTickets(): UseInfiniteQueryResult<Ticket[]> {
+  return useInfiniteQuery(ticketsQuery);
+}
+
+function showTicket(ticket: Ticket): void {
+  queryClient.setQueryData(ticketsQuery.queryKey, (cached) => {
+    const [first = { items: [], nextCursor: null }, ...older] = cached?.pages ?? [];
+    const items = [ticket, ...first.items.filter(({ id }) => id !== ticket.id)];
+    return { pages: [{ ...first, items }, ...older], pageParams: cached?.pageParams ?? [''] };
+  });
+  void queryClient.invalidateQueries({ queryKey: ticketsQuery.queryKey });
+}
+
+/** Sending the same words again after a lost answer reuses their id, so that no second ticket is opened. */
+export function useSendTicket(): (message: NewTicket) => Promise<void> {
+  const unanswered = useRef<NewTicket>(null);
+  return async ({ type, text }) => {
+    if (unanswered.current?.type !== type || unanswered.current.text !== text) {
+      unanswered.current = { id: newId(), type, text, appVersion: appVersion() };
+    }
+    showTicket(await supportApi.send(unanswered.current));
+    unanswered.current = null;
+  };
+}

@@ -1,0 +1,78 @@
+import type { Day } from '@mens-social/core/days';
+import type { ReportTarget } from '@mens-social/core/moderation';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  ForgotPassword: { email: string };
+  /** `notice` is the server's answer to a request for a code. */
+  ResetPassword: { email: string; notice?: string };
+};
+
+export type TodayRoutes = {
+  History: undefined;
+  ReadingDay: { date: Day };
+  Chapter: { reference: string };
+};
+
+export type NotebookRoutes = {
+  NoteEditor: { noteId?: string; verseDate?: Day; verseReference?: string } | undefined;
+  Tags: undefined;
+  TagEditor: { tagKey: string; name: string };
+};
+
+export type HabitsRoutes = {
+  HabitDetail: { habitId: string };
+  HabitForm: { habitId?: string } | undefined;
+};
+
+export type GroupsRoutes = {
+  CreateGroup: undefined;
+  JoinGroup: { code?: string } | undefined;
+  GroupInfo: { groupId: string };
+  GroupSettings: { groupId: string };
+  GroupDetails: { groupId: string };
+  GroupHabit: { groupId: string; habitId?: string };
+  SuggestHabit: { groupId: string };
+  HandOver: { groupId: string };
+  Ranking: { groupId: string };
+  Report: { type: ReportTarget; id: string; authorName: string };
+  Blocked: undefined;
+};
+
+export type FeedRoutes = {
+  GroupFeed: { groupId: string };
+  Thread: { checkInId: string };
+};
+
+export type ProfileRoutes = {
+  ChangeName: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  Support: undefined;
+  DeleteAccount: undefined;
+};
+
+export type TabRoutes = Record<'Today' | 'Notebook' | 'Habits' | 'Groups' | 'Profile', undefined>;
+
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
+  TodayRoutes &
+  NotebookRoutes &
+  HabitsRoutes &
+  GroupsRoutes &
+  FeedRoutes &
+  ProfileRoutes;
+
+export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+
+/** An area's screens, by route name. */
+export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>> };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merging is how `useNavigation` gets its types
+    interface RootParamList extends RootRoutes {}
+  }
+}

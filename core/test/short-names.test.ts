@@ -1,0 +1,12 @@
+import { expect, test } from 'vitest';
+import { shortNames } from '../src/short-names';
+
+const shorten = (...names: string[]) => names.map(shortNames(names.map((displayName) => ({ displayName }))));
+
+test('a first name is enough until two men share it', () => {
+  expect(shorten('Sam Okafor', 'Caleb Ward', 'caleb Nunez', 'Caleb')).toEqual(['Sam', 'Caleb W.', 'caleb N.', 'Caleb']);
+});
+
+test('men who share an initial too keep their whole names', () => {
+  expect(shorten('John Smith', 'John Stone', 'John Östberg')).toEqual(['John Smith', 'John Stone', 'John Ö.']);
+});
