@@ -1,4 +1,5 @@
-import type { Context } from './context';
+import type { Trx } from './db/database';
+import type { Log } from './log';
 
 const TICK_MS = 15_000;
 
@@ -10,13 +11,19 @@ interface Job {
   notBefore: number;
 }
 
+interface JobContext {
+  write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  now(): number;
+  log: Log;
+}
+
 /** Work that goes on beside requests. A shutdown waits for it. */
 export class Jobs {
   private readonly jobs: Job[] = [];
   private readonly running = new Set<Promise<unknown>>();
   private timer?: NodeJS.Timeout;
 
-  constructor(private readonly ctx: Pick<Context, 'write' | 'now' | 'log'>) {}
+  constructor(private readonly ctx: JobContext) {}
 
   /** Runs once per period among all the processes that share the database. A failed run waits for the next period. */
   every(name: string, everyMs: number, run: () => Promise<unknown>): void {

@@ -4,13 +4,18 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
+import { pullAccount } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
+import { checkInData } from './checkins/personal-data';
 import { checkInRoutes } from './checkins/routes';
 import { createContext } from './context';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { notFound } from './errors';
+import { groupData } from './groups/personal-data';
 import { groupRoutes } from './groups/routes';
+import { habitData } from './habits/personal-data';
+import { pullHabits } from './habits/pull';
 import { habitRoutes } from './habits/routes';
 import type { App } from './http/app-type';
 import { guardRoutes } from './http/guard';
@@ -18,17 +23,29 @@ import { describeApi } from './http/openapi';
 import { pageRoutes } from './http/pages';
 import { sendRefusal } from './http/refusals';
 import { applySchemas } from './http/schemas';
+import { attachRealtime } from './http/sockets';
+import { legalRoutes } from './legal/routes';
 import { logOptions } from './log';
 import type { LogSink } from './log';
+import { mediaData } from './media/personal-data';
 import { mediaRoutes } from './media/routes';
+import { moderationData } from './moderation/personal-data';
 import { moderationRoutes } from './moderation/routes';
+import { noteData } from './notes/personal-data';
+import { pullNotes } from './notes/pull';
 import { noteRoutes } from './notes/routes';
+import { notificationData } from './notifications/personal-data';
 import { notificationRoutes } from './notifications/routes';
-import { attachRealtime } from './realtime/attach';
 import type { Settings } from './settings';
+import { supportData } from './support/personal-data';
 import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
+import type { PullSections } from './sync/routes';
 import { sweepThrottles } from './throttle';
+import type { PersonalData } from './users/personal-data';
+import { sessionTokens } from './users/sessions';
+import { verseData } from './verses/personal-data';
+import { pullReading } from './verses/pull';
 import { verseRoutes } from './verses/routes';
 
 export interface ServerOptions {
@@ -54,11 +71,26 @@ function healthRoutes(app: App, ctx: Context): void {
   });
 }
 
+/** In the order of erasure: what points at something goes before it. */
+const PERSONAL_DATA: PersonalData[] = [
+  moderationData,
+  checkInData,
+  groupData,
+  mediaData,
+  habitData,
+  noteData,
+  verseData,
+  supportData,
+  notificationData,
+];
+
+const PULL: PullSections = { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits };
+
 /** Each adds its routes, socket listeners and jobs. */
 const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
-  accountRoutes,
+  (app, ctx) => accountRoutes(app, ctx, PERSONAL_DATA),
   notificationRoutes,
   supportRoutes,
   verseRoutes,
@@ -68,7 +100,7 @@ const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   groupRoutes,
   checkInRoutes,
   moderationRoutes,
-  syncRoutes,
+  (app, ctx) => syncRoutes(app, ctx, PULL),
 ];
 
 /** Opens and migrates the database and assembles the server. `app.listen` starts it, and `app.close` ends all of it. */
@@ -97,8 +129,8 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   applySchemas(app, options.checkResponses ?? false);
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(notFound('That address'), request, reply));
-  guardRoutes(app, ctx);
-  await attachRealtime(app, ctx);
+  guardRoutes(app, ctx, sessionTokens);
+  await attachRealtime(app, ctx, sessionTokens);
   await describeApi(app);
 
   await app.register(async (api) => {
@@ -106,6 +138,9 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     await api.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
     for (const addFeature of FEATURES) await api.register(async (scope: App) => addFeature(scope, ctx));
   });
-  await app.register((scope: App) => pageRoutes(scope, ctx, options.webRoot));
+  await app.register(async (scope: App) => {
+    await pageRoutes(scope, ctx, options.webRoot);
+    legalRoutes(scope, ctx);
+  });
   return { app, ctx };
 }

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
 import { afterAll, describe, expect, test } from 'vitest';
 import { networkOf } from '../src/accounts/networks';
-import { setSuspended } from '../src/accounts/sessions';
-import { dropEndedSockets } from '../src/realtime/attach';
+import { sessionTokens, setSuspended } from '../src/users/sessions';
+import { dropEndedSockets } from '../src/http/sockets';
 import { clientFor } from './support/client';
 import { nextEvent, ok, startServer } from './support/server';
 
@@ -89,7 +89,7 @@ describe('tokens', () => {
     const ended = nextEvent(await man.connect(), 'disconnect');
     server.clock.advance(90 * DAY_MS);
     expect((await man.get('/me')).status).toBe(401);
-    await dropEndedSockets(server.ctx);
+    await dropEndedSockets(server.ctx, sessionTokens);
     expect(await ended).toBe('io server disconnect');
   });
 

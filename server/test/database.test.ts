@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { HOUR_MS } from '@mens-social/core/days';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { nextRevision } from '../src/accounts/revision';
+import { nextRevision } from '../src/users/revision';
 import { ok, startServer } from './support/server';
 
 const server = await startServer();

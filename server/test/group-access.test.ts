@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { evictStrangers } from '../src/groups/rooms';
+import { evictStrangers } from '../src/feed/rooms';
 import { createGroup, uploadPhoto, watchGroup } from './support/groups';
 import { ok, startServer } from './support/server';
 

@@ -10,10 +10,10 @@ import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { endSessions, sweepSessions } from '../users/sessions';
 import { networkOf } from './networks';
 import { requestReset, resetPassword } from './reset';
 import { retryResetMail, sweepResets } from './reset-mail';
-import { endSessions, sweepSessions } from './sessions';
 import { signIn, signUp } from './sign-in';
 
 const response = { 200: sessionSchema };

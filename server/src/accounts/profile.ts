@@ -2,15 +2,15 @@ import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-socia
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { errorCode } from '../errors';
-import { keepRankingsFrozen } from '../groups/standings';
+import { keepRankingsFrozen } from '../feed/standings';
 import { setAvatar } from '../media/usage';
+import type { SignedInUser } from '../signed-in-user';
+import { checkTimezone, emailTaken, loadUser, presentUser } from '../users/queries';
+import type { UserRow } from '../users/queries';
+import { lockUser } from '../users/revision';
+import { endSessions } from '../users/sessions';
 import { hashSecret } from './passwords';
-import { lockUser } from './revision';
-import { endSessions } from './sessions';
-import type { SignedInUser } from './sessions';
 import { withPassword } from './sign-in';
-import { checkTimezone, emailTaken, loadUser, presentUser } from './users';
-import type { UserRow } from './users';
 
 const DUPLICATE = /^(SQLITE_CONSTRAINT_UNIQUE|23505)$/;
 

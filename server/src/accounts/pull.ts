@@ -1,9 +1,9 @@
 import type { AccountPull } from '@mens-social/core/accounts';
 import type { Context } from '../context';
 import { listInbox } from '../notifications/inbox';
-import type { SignedInUser } from './sessions';
-import { loadUserSettings } from './user-settings';
-import { loadUser, presentUser } from './users';
+import type { SignedInUser } from '../signed-in-user';
+import { loadUserSettings } from '../user-settings/service';
+import { loadUser, presentUser } from '../users/queries';
 
 /** Always the whole section, so its cursor never moves. */
 export async function pullAccount(ctx: Context, { id }: SignedInUser): Promise<AccountPull> {

@@ -4,12 +4,12 @@ import type { Context } from '../context';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';
 import { limitGuesses, restoreAllowance, spend } from '../throttle';
+import { findUserByEmail } from '../users/queries';
+import { endSessions } from '../users/sessions';
 import { allowanceHere, allowancesFor } from './networks';
 import { hashSecret, matchesHash } from './passwords';
 import { sendResetMail } from './reset-mail';
-import { endSessions } from './sessions';
 import { admit, signIn } from './sign-in';
-import { findUserByEmail } from './users';
 
 const wrongCode = (): RefusalError =>
   new RefusalError(

@@ -10,15 +10,16 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { editUserSettings, loadUserSettings } from '../user-settings/service';
+import type { PersonalData } from '../users/personal-data';
+import { loadUser, presentUser } from '../users/queries';
 import { changeEmail, changePassword, editProfile } from './profile';
-import { editUserSettings, loadUserSettings } from './user-settings';
-import { loadUser, presentUser } from './users';
 import { deleteAccount, exportAccount } from './whole-account';
 
 const response = { 200: userSchema };
 const settings = { 200: userSettingsSchema };
 
-export function accountRoutes(app: App, ctx: Context): void {
+export function accountRoutes(app: App, ctx: Context, personalData: PersonalData[]): void {
   app.get('/me', { schema: { summary: 'His own account', response } }, async ({ user }) =>
     presentUser(await loadUser(ctx.db, user.id)),
   );
@@ -60,14 +61,14 @@ export function accountRoutes(app: App, ctx: Context): void {
   app.get(
     '/me/export',
     { schema: { summary: 'Everything stored about him', response: { 200: z.looseObject({}) } } },
-    ({ user }) => exportAccount(ctx, user.id),
+    ({ user }) => exportAccount(ctx, personalData, user.id),
   );
 
   app.delete(
     '/me',
     { schema: { summary: 'Delete the account', body: accountDeletionSchema, response: { 200: z.object({}) } } },
     async ({ user, body }) => {
-      await deleteAccount(ctx, user, body);
+      await deleteAccount(ctx, personalData, user, body);
       return {};
     },
   );

@@ -6,13 +6,13 @@ import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';
+import type { SignedInUser } from '../signed-in-user';
 import { limitGuesses, spendFirst } from '../throttle';
+import { checkTimezone, emailTaken, findUserByEmail, loadUser, presentUser } from '../users/queries';
+import type { UserRow } from '../users/queries';
+import { startSession } from '../users/sessions';
 import { allowancesFor, rememberNetwork } from './networks';
 import { hashSecret, matchesHash } from './passwords';
-import { startSession } from './sessions';
-import type { SignedInUser } from './sessions';
-import { checkTimezone, emailTaken, findUserByEmail, loadUser, presentUser } from './users';
-import type { UserRow } from './users';
 
 /** From one network in ten minutes: far more than a church hall holds, far fewer than a script would like. */
 const SIGN_UPS_PER_NETWORK = 2000;

@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { diskPhotoStore } from '../media/disk-store';
 import { fileName, PHOTO_SIZES } from '../media/store';
-import type { PhotoStore } from '../media/store';
+import type { PhotoStore } from '../media/photo-store';
 
 /** A backup is a folder: the database, the photos, and a manifest that is written last. */
 export const BACKUP_FORMAT = 1;

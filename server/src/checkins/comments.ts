@@ -3,19 +3,19 @@ import { COMMENT_PAGE_SIZE, DELETED_USER } from '@mens-social/core/checkins';
 import type { Comment, CommentInput } from '@mens-social/core/checkins';
 import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
-import type { SignedInUser } from '../accounts/sessions';
+import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
+import { refuseIfFinished } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
+import type { CheckInRow, CommentRow } from '../db/tables/checkins';
 import { idTaken, invalidCursor, notFound } from '../errors';
-import { refuseIfFinished } from '../groups/access';
-import { broadcast } from '../groups/rooms';
-import { hiddenFrom, isShownTo, refuseIfBlocked } from '../moderation/blocks';
+import { findVisibleCheckIn, requireCheckIn } from '../feed/cards';
+import type { VisibleCheckIn } from '../feed/cards';
+import { broadcast } from '../feed/rooms';
 import { withdrawNotices } from '../notifications/notify';
-import { findVisibleCheckIn, requireCheckIn } from './cards';
-import type { VisibleCheckIn } from './cards';
+import type { SignedInUser } from '../signed-in-user';
 import { requireRightToRemove } from './removal';
 import { changeCount, notifyAuthor } from './responses';
-import type { CheckInRow, CommentRow } from './tables';
 
 type Author = { displayName: string | null; photoKey: string | null };
 

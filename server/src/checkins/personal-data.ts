@@ -1,5 +1,5 @@
 import { dated } from '@mens-social/core/wire';
-import type { PersonalData } from '../accounts/personal-data';
+import type { PersonalData } from '../users/personal-data';
 
 export const checkInData: PersonalData = {
   async collect({ db }, userId) {

@@ -1,19 +1,19 @@
 import { LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
 import type { CheckIn, CheckInRetraction } from '@mens-social/core/checkins';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
-import type { SignedInUser } from '../accounts/sessions';
+import { hiddenFrom } from '../access/blocks';
+import { lockMembership, refuseIfFinished, requireAdmin } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { CheckInRow } from '../db/tables/checkins';
 import { forbidden } from '../errors';
-import { lockMembership, refuseIfFinished, requireAdmin } from '../groups/access';
-import { broadcast } from '../groups/rooms';
-import { deductCheckIn, isFrozen } from '../groups/standings';
+import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
+import type { VisibleCheckIn } from '../feed/cards';
+import { broadcast } from '../feed/rooms';
+import { deductCheckIn, isFrozen } from '../feed/standings';
 import { releasePhotos } from '../media/usage';
-import { hiddenFrom } from '../moderation/blocks';
 import { withdrawNotices } from '../notifications/notify';
-import { forEveryReader, presentCheckIn, requireCheckIn } from './cards';
-import type { VisibleCheckIn } from './cards';
-import type { CheckInRow } from './tables';
+import type { SignedInUser } from '../signed-in-user';
 
 /** Timezones put a member's own date up to two days behind the newest on Earth. */
 const DELETIONS_KEPT_DAYS = LATE_CHECK_IN_DAYS + 2;

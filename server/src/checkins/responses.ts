@@ -1,10 +1,10 @@
+import { findRole } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { CheckInRow } from '../db/tables/checkins';
 import { notFound } from '../errors';
-import { findRole } from '../groups/access';
 import { notify } from '../notifications/notify';
 import type { Notice } from '../notifications/notify';
-import type { CheckInRow } from './tables';
 
 export type Counter = 'sharpenCount' | 'commentCount';
 

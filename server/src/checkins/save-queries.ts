@@ -1,14 +1,14 @@
 import type { Day } from '@mens-social/core/days';
 import { sql } from 'kysely';
+import { blockedWith } from '../access/blocks';
+import type { MemberKey } from '../access/membership';
+import { membership } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
-import type { MemberKey } from '../groups/access';
-import { blockedWith } from '../moderation/blocks';
-import type { CheckInRow } from './tables';
+import type { CheckInRow } from '../db/tables/checkins';
 
 /** All that a check-in's rules need, in one query. There is no row unless he is an active member. */
 export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberKey & { date: Day }) =>
-  db
-    .selectFrom('memberships')
+  membership(db, { groupId, userId })
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .leftJoin('checkIns', (join) =>
       join.on('checkIns.userId', '=', userId).on('checkIns.groupId', '=', groupId).on('checkIns.date', '=', date),
@@ -20,10 +20,7 @@ export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberK
     .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'late'])
     .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'photo'])
     .select(['gone.id as deletedId', 'gone.deletedAt'])
-    .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks'))
-    .where('memberships.groupId', '=', groupId)
-    .where('memberships.userId', '=', userId)
-    .where('state', '=', 'active'),
+    .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks')),
 );
 
 export type MemberDay = Awaited<ReturnType<typeof loadMemberDay>>[number];

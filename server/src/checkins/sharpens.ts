@@ -1,14 +1,14 @@
 import { groupStatus } from '@mens-social/core/challenge';
 import type { CheckInDetail, SharpenResult } from '@mens-social/core/checkins';
 import { MINUTE_MS } from '@mens-social/core/days';
-import { lockUser } from '../accounts/revision';
-import type { SignedInUser } from '../accounts/sessions';
+import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
+import { refuseIfFinished, todayOf } from '../access/membership';
 import type { Context } from '../context';
 import { forbidden } from '../errors';
-import { refuseIfFinished, todayOf } from '../groups/access';
-import { broadcast } from '../groups/rooms';
-import { hiddenFrom, isShownTo, refuseIfBlocked } from '../moderation/blocks';
-import { presentCheckIn, requireCheckIn } from './cards';
+import { presentCheckIn, requireCheckIn } from '../feed/cards';
+import { broadcast } from '../feed/rooms';
+import type { SignedInUser } from '../signed-in-user';
+import { lockUser } from '../users/revision';
 import { changeCount, notifyAuthor } from './responses';
 
 const NOTICE_PAUSE_MS = 10 * MINUTE_MS;

@@ -1,13 +1,13 @@
-import type { AccountTables } from '../accounts/tables';
-import type { CheckInTables } from '../checkins/tables';
-import type { GroupTables } from '../groups/tables';
-import type { HabitTables } from '../habits/tables';
-import type { MediaTables } from '../media/tables';
-import type { ModerationTables } from '../moderation/tables';
-import type { NoteTables } from '../notes/tables';
-import type { NotificationTables } from '../notifications/tables';
-import type { SupportTables } from '../support/tables';
-import type { VerseTables } from '../verses/tables';
+import type { AccountTables } from './tables/accounts';
+import type { CheckInTables } from './tables/checkins';
+import type { GroupTables } from './tables/groups';
+import type { HabitTables } from './tables/habits';
+import type { MediaTables } from './tables/media';
+import type { ModerationTables } from './tables/moderation';
+import type { NoteTables } from './tables/notes';
+import type { NotificationTables } from './tables/notifications';
+import type { SupportTables } from './tables/support';
+import type { VerseTables } from './tables/verses';
 
 /** Both databases run the same SQL: ids and days are text, instants are bigint milliseconds, flags are 0 or 1. */
 export interface Tables

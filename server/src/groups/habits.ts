@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
-import type { SignedInUser } from '../accounts/sessions';
+import { administer } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { GroupRow, StoredHabit } from '../db/tables/groups';
 import { invalid, notFound, overLimit } from '../errors';
-import { administer } from './access';
-import { announceChange } from './rooms';
-import type { GroupRow, StoredHabit } from './tables';
+import { announceChange } from '../feed/rooms';
+import type { SignedInUser } from '../signed-in-user';
 
 const MAX_WITH_RETIRED = 5 * LIMITS.habitsPerGroup;
 

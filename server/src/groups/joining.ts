@@ -1,18 +1,18 @@
 import type { JoinResult } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
 import { isStorable } from '@mens-social/core/wire';
-import { lockUser } from '../accounts/revision';
-import type { SignedInUser } from '../accounts/sessions';
+import { blockedWith } from '../access/blocks';
+import { lockGroup, refuseIfFinished, membersOf } from '../access/membership';
+import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
+import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { overLimit, RefusalError } from '../errors';
-import { blockedWith } from '../moderation/blocks';
+import { announceChange } from '../feed/rooms';
 import { notify } from '../notifications/notify';
+import type { SignedInUser } from '../signed-in-user';
 import { limitGuesses } from '../throttle';
-import { lockGroup, refuseIfFinished } from './access';
-import type { MemberKey } from './access';
-import { announceChange } from './rooms';
-import type { GroupRow, MembershipRow } from './tables';
+import { lockUser } from '../users/revision';
 
 const WRONG_CODES_PER_HOUR = 10;
 
@@ -70,11 +70,8 @@ export async function enrol(
 }
 
 async function notifyAdmins(ctx: Context, trx: Trx, group: GroupRow, applicant: SignedInUser): Promise<void> {
-  const admins = await trx
-    .selectFrom('memberships')
+  const admins = await membersOf(trx, group.id)
     .select('userId')
-    .where('groupId', '=', group.id)
-    .where('state', '=', 'active')
     .where('role', '=', 'admin')
     .where('userId', 'not in', blockedWith(applicant.id))
     .execute();

@@ -1,29 +1,26 @@
 import { groupStatus } from '@mens-social/core/challenge';
 import { canRemoveMember } from '@mens-social/core/groups';
-import type { SignedInUser } from '../accounts/sessions';
+import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
+import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
+import { announceChange, shutOut } from '../feed/rooms';
+import { isFrozen } from '../feed/standings';
 import { withdrawNotices } from '../notifications/notify';
-import { lockAsMember, lockGroup, refuseIfFinished, requireAdmin, todayOf } from './access';
-import type { MemberKey } from './access';
+import type { SignedInUser } from '../signed-in-user';
 import { findMembership } from './joining';
-import { announceChange, shutOut } from './rooms';
 import { disband } from './service';
-import { isFrozen } from './standings';
-import type { GroupRow, MembershipRow } from './tables';
 
 export const isPresent = (member?: MembershipRow): member is MembershipRow =>
   member?.state === 'active' || member?.state === 'pending';
 
 /** Who would lead the group without him: the longest-serving admin, else member. */
 export function successorTo(trx: Trx, { groupId, userId }: MemberKey): Promise<MembershipRow | undefined> {
-  return trx
-    .selectFrom('memberships')
+  return membersOf(trx, groupId)
     .selectAll()
-    .where('groupId', '=', groupId)
     .where('userId', '!=', userId)
-    .where('state', '=', 'active')
     .orderBy((eb) => eb('role', '=', 'admin'), 'desc')
     .orderBy('joinedAt')
     .limit(1)

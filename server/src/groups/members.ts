@@ -1,16 +1,16 @@
 import { canAppointAdmins } from '@mens-social/core/groups';
 import type { Member, MemberEdit, Role } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
-import type { SignedInUser } from '../accounts/sessions';
+import { administer, requireRole } from '../access/membership';
+import type { JoinedGroup, MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { forbidden, invalid, notFound } from '../errors';
+import { announceChange } from '../feed/rooms';
 import { notify } from '../notifications/notify';
-import { administer, requireRole } from './access';
-import type { JoinedGroup, MemberKey } from './access';
+import type { SignedInUser } from '../signed-in-user';
 import { enrol, findMembership } from './joining';
 import { isPresent, lastAdmin, successorTo } from './leaving';
-import { announceChange } from './rooms';
 
 async function loadMembers(db: Db, reader: MemberKey & { role: Role }): Promise<Member[]> {
   const rows = await db

@@ -3,14 +3,14 @@ import type { Group } from '@mens-social/core/groups';
 import { hasCheckedIn } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
-import type { SignedInUser } from '../accounts/sessions';
-import { findOwnCheckIn } from '../checkins/cards';
+import { todayOf } from '../access/membership';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import { notFound } from '../errors';
-import { todayOf } from './access';
+import { findOwnCheckIn } from '../feed/cards';
+import { loadRanking } from '../feed/standings';
+import type { SignedInUser } from '../signed-in-user';
 import { presentHabit, storedHabits } from './habits';
-import { loadRanking } from './standings';
 
 /** A request for groups. `site` is the address that invite links begin with. */
 export interface Viewer {

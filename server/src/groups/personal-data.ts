@@ -1,5 +1,5 @@
 import { dated, toInstant } from '@mens-social/core/wire';
-import type { PersonalData } from '../accounts/personal-data';
+import type { PersonalData } from '../users/personal-data';
 import { findMembership } from './joining';
 import { depart, isPresent } from './leaving';
 

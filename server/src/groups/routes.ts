@@ -5,15 +5,15 @@ import { idSchema } from '@mens-social/core/wire';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { serveGroupRooms } from '../feed/rooms';
+import { readRanking } from '../feed/standings';
 import type { App } from '../http/app-type';
 import { groupHabitRoutes } from './habit-routes';
 import { memberRoutes } from './member-routes';
 import { listGroups, readGroup } from './overview';
 import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
-import { serveGroupRooms } from './rooms';
 import { createGroup, deleteGroup, editGroup, renewCode } from './service';
-import { readRanking } from './standings';
 
 const params = z.object({ id: idSchema });
 const response = { 200: groupSchema };

@@ -1,17 +1,17 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { DATES_OUT_OF_ORDER, datesInOrder, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups';
 import type { GroupEdit, GroupInput } from '@mens-social/core/groups';
-import { lockUser } from '../accounts/revision';
-import type { SignedInUser } from '../accounts/sessions';
+import { administer, findRole, lockAsMember, requireAdmin } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { idTaken, invalid } from '../errors';
+import { announceChange, shutOut } from '../feed/rooms';
+import { recountTotals } from '../feed/standings';
 import { withdrawNotices } from '../notifications/notify';
-import { administer, findRole, lockAsMember, requireAdmin } from './access';
+import type { SignedInUser } from '../signed-in-user';
+import { lockUser } from '../users/revision';
 import { newHabit } from './habits';
 import { enrol, refuseTooManyGroups } from './joining';
-import { announceChange, shutOut } from './rooms';
-import { recountTotals } from './standings';
 
 async function unusedCode(trx: Trx): Promise<string> {
   const letter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));

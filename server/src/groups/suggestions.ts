@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { GroupHabitInput, Suggestion, SuggestionAnswer } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
-import type { SignedInUser } from '../accounts/sessions';
+import { isShownTo } from '../access/blocks';
+import { administer, lockAsMember, refuseIfFinished, requireRole } from '../access/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { idTaken, notFound, overLimit, RefusalError } from '../errors';
-import { isShownTo } from '../moderation/blocks';
-import { administer, lockAsMember, refuseIfFinished, requireRole } from './access';
+import { announceChange } from '../feed/rooms';
+import type { SignedInUser } from '../signed-in-user';
 import { appendHabit } from './habits';
-import { announceChange } from './rooms';
 
 const MAX_OPEN_PER_MEMBER = 10;
 const MAX_LISTED = 200;

@@ -2,9 +2,9 @@ import { latestDayOnEarth } from '@mens-social/core/days';
 import { CHANGES_PER_HABIT, TOO_MANY_HABITS, type HabitWrite } from '@mens-social/core/habits';
 import { applyHabitWrite, habitState, latestTicks } from '@mens-social/core/habits-merge';
 import { LIMITS } from '@mens-social/core/limits';
-import { nextRevision } from '../accounts/revision';
 import type { Trx } from '../db/database';
 import { notFound, RefusalError } from '../errors';
+import { nextRevision } from '../users/revision';
 import { capTimes, type CappedTimes } from './capped-times';
 import { countHabits, eraseLogs, findHabitRow, parseDoneDays, parseRecord, putHabitRow, putTicks } from './queries';
 

@@ -1,6 +1,6 @@
 import { markedDays } from '@mens-social/core/day-marks';
 import { habitState } from '@mens-social/core/habits-merge';
-import type { PersonalData } from '../accounts/personal-data';
+import type { PersonalData } from '../users/personal-data';
 import { loadHabits } from './queries';
 
 /** Habits and their logs cascade from the user's row, so there is nothing more to erase. */

@@ -1,7 +1,7 @@
 import type { HabitsPull } from '@mens-social/core/habits';
-import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
+import type { SignedInUser } from '../signed-in-user';
 import { parseRecord } from './queries';
 
 const HABITS_PER_PAGE = 200;

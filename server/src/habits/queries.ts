@@ -3,7 +3,7 @@ import type { HabitRecord, Tick } from '@mens-social/core/habits';
 import { byAge } from '@mens-social/core/habits-merge';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
-import type { HabitRow } from './tables';
+import type { HabitRow } from '../db/tables/habits';
 
 export interface HabitKey {
   userId: string;

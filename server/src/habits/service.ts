@@ -13,9 +13,9 @@ import type {
 import { habitState, writeOfEdit } from '@mens-social/core/habits-merge';
 import { habitStreak } from '@mens-social/core/habits-streak';
 import { toInstant } from '@mens-social/core/wire';
-import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { notFound, RefusalError } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { applyWrite } from './apply-write';
 import { pullHabits } from './pull';

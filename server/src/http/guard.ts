@@ -1,6 +1,12 @@
-import { authenticate } from '../accounts/sessions';
 import type { Context } from '../context';
+import type { SignedInUser } from '../signed-in-user';
 import type { App } from './app-type';
+
+/** How requests and sockets learn whose token they hold. */
+export interface Tokens {
+  authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser>;
+  liveTokenHashes(ctx: Context, tokenHashes: string[]): Promise<Set<string>>;
+}
 
 /** Every other route needs a token. */
 const PUBLIC_ROUTES = new Set([
@@ -20,7 +26,7 @@ const PUBLIC_ROUTES = new Set([
 export const isPublic = (route: string): boolean => PUBLIC_ROUTES.has(route);
 
 /** Runs before a body is read, so a stranger cannot make the server take one in. */
-export function guardRoutes(app: App, ctx: Context): void {
+export function guardRoutes(app: App, ctx: Context, tokens: Tokens): void {
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('x-server-time', ctx.now());
@@ -30,6 +36,6 @@ export function guardRoutes(app: App, ctx: Context): void {
     reply.header('cache-control', 'no-store');
     const { authorization = '', 'x-app-version': appVersion } = request.headers;
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '';
-    request.user = await authenticate(ctx, token, appVersion?.toString().slice(0, 60));
+    request.user = await tokens.authenticate(ctx, token, appVersion?.toString().slice(0, 60));
   });
 }

@@ -4,7 +4,6 @@ import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
-import { privacyPage } from '../legal/privacy-page';
 import type { App } from './app-type';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
@@ -24,7 +23,7 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-/** What a browser opens: the app's browser build in `webRoot`, and the Privacy and Terms page. */
+/** Serves the app's browser build from `webRoot`, and sets the headers of every page in this scope. */
 export async function pageRoutes(app: App, ctx: Context, webRoot: string | undefined): Promise<void> {
   // On plain http, as on a church's own network, these headers are ignored with a warning or break the page.
   const secure = ctx.settings.publicUrl?.startsWith('https:') ?? false;
@@ -36,7 +35,6 @@ export async function pageRoutes(app: App, ctx: Context, webRoot: string | undef
   });
 
   const page = { schema: { hide: true }, compress: false } as const;
-  app.get('/privacy', page, (_, reply) => reply.type('text/html; charset=utf-8').send(privacyPage(ctx.settings)));
 
   if (!webRoot || !existsSync(join(webRoot, 'index.html'))) {
     app.get('/', page, () => "Christian Men's Social is running, without its browser build.\n");

@@ -1,17 +1,16 @@
+import { isShownTo } from '../access/blocks';
+import { asReader } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
-import { isShownTo } from '../moderation/blocks';
 
 type Request = { key: string; userId: string };
 
 const onVisibleCheckIn = compileOnce((db, { key, userId }: Request) =>
   db
     .selectFrom('checkIns')
-    .innerJoin('memberships as reader', 'reader.groupId', 'checkIns.groupId')
+    .innerJoin(asReader(db, userId), 'reader.groupId', 'checkIns.groupId')
     .select('checkIns.id')
     .where('checkIns.photoKey', '=', key)
-    .where('reader.userId', '=', userId)
-    .where('reader.state', '=', 'active')
     .where((eb) => isShownTo(userId, eb.ref('reader.role'), 'checkIns.userId'))
     .limit(1),
 );
@@ -20,11 +19,9 @@ const avatarOfFellowOrApplicant = compileOnce((db, { key, userId }: Request) =>
   db
     .selectFrom('users')
     .innerJoin('memberships as owner', 'owner.userId', 'users.id')
-    .innerJoin('memberships as reader', 'reader.groupId', 'owner.groupId')
+    .innerJoin(asReader(db, userId), 'reader.groupId', 'owner.groupId')
     .select('users.id')
     .where('users.photoKey', '=', key)
-    .where('reader.userId', '=', userId)
-    .where('reader.state', '=', 'active')
     .where((eb) =>
       eb('owner.state', '=', 'active').or(eb('owner.state', '=', 'pending').and('reader.role', '=', 'admin')),
     )

@@ -1,6 +1,6 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { PhotoStore } from './store';
+import type { PhotoStore } from './photo-store';
 
 async function flushFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and its file system journals new names itself.

@@ -1,6 +1,6 @@
 import { AwsClient } from 'aws4fetch';
 import type { S3Settings } from '../settings';
-import type { PhotoStore } from './store';
+import type { PhotoStore } from './photo-store';
 
 const TIMEOUT_MS = 20_000;
 

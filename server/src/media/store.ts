@@ -1,16 +1,8 @@
 import type { PhotoSize } from '@mens-social/core/media';
 import type { Settings } from '../settings';
 import { diskPhotoStore } from './disk-store';
+import type { PhotoStore } from './photo-store';
 import { s3PhotoStore } from './s3-store';
-
-export interface PhotoStore {
-  /** Resolves once the bytes are durable. */
-  put(name: string, bytes: Buffer): Promise<void>;
-  /** Null when there is no such file. */
-  get(name: string): Promise<Buffer | null>;
-  /** Succeeds for a file that is already gone. */
-  remove(name: string): Promise<void>;
-}
 
 export const PHOTO_SIZES: PhotoSize[] = ['full', 'feed'];
 

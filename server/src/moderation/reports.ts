@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mens-social/core/days';
 import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation';
 import { dated } from '@mens-social/core/wire';
-import { lockUser } from '../accounts/revision';
-import { requireCheckIn } from '../checkins/cards';
 import { requireComment } from '../checkins/comments';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import type { ReportRow } from '../db/tables/moderation';
 import { idTaken, invalid, notFound } from '../errors';
+import { requireCheckIn } from '../feed/cards';
 import { spend } from '../throttle';
+import { lockUser } from '../users/revision';
 import { requireAcquaintance } from './blocks';
-import type { ReportRow } from './tables';
 
 const REPORTS_PER_DAY = 50;
 

@@ -1,15 +1,15 @@
 import { toInstant } from '@mens-social/core/wire';
-import { setSuspended } from '../accounts/sessions';
-import { findUserByEmail } from '../accounts/users';
 import { findComment, removeComment } from '../checkins/comments';
 import { removeCheckIn } from '../checkins/removal';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
+import type { ReportRow } from '../db/tables/moderation';
 import { OperatorError } from '../errors';
 import { fileName, photoStore } from '../media/store';
 import { sweepPhotos } from '../media/sweep';
 import { setAvatar } from '../media/usage';
-import type { ReportRow } from './tables';
+import { findUserByEmail } from '../users/queries';
+import { setSuspended } from '../users/sessions';
 
 /** How much of a report's id the table shows, and the least that a command accepts. */
 export const SHORT_ID = 8;

@@ -1,4 +1,4 @@
-import type { PersonalData } from '../accounts/personal-data';
+import type { PersonalData } from '../users/personal-data';
 import { notesOf, presentRow } from './queries';
 
 /** His notes go with his account's row. */

@@ -1,6 +1,6 @@
 import type { NotesPull } from '@mens-social/core/notes';
-import { compileOnce } from '../db/compile-once';
 import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
 import { invalidCursor } from '../errors';
 import { notesOf, toRecord } from './queries';
 

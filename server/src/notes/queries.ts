@@ -5,8 +5,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
+import type { NoteCounts, NoteRow } from '../db/tables/notes';
 import type { CappedEdit, StoredNote } from './edit-times';
-import type { NoteCounts, NoteRow } from './tables';
 
 export function toRecord(row: NoteRow): NoteRecord {
   const verse = row.verseDate === null ? null : { date: row.verseDate, reference: row.verseReference };

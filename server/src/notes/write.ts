@@ -3,12 +3,12 @@ import { LIMITS } from '@mens-social/core/limits';
 import { type NoteBatchAnswer, NOTEBOOK_FULL, type NoteRecord } from '@mens-social/core/notes';
 import { isLive, mergeNotes } from '@mens-social/core/notes-merge';
 import type { Refusal } from '@mens-social/core/wire';
-import { nextRevision } from '../accounts/revision';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { NoteCounts } from '../db/tables/notes';
+import { nextRevision } from '../users/revision';
 import { capEditTimes } from './edit-times';
 import { countNotes, findStored, storeCounts, storeNote } from './queries';
-import type { NoteCounts } from './tables';
 
 export interface NoteWrite {
   id: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { NotificationKind } from '@mens-social/core/notifications';
-import { loadUserSettings } from '../accounts/user-settings';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import { loadUserSettings } from '../user-settings/service';
 
 export interface Notice {
   userId: string;

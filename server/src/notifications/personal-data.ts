@@ -1,6 +1,6 @@
 import { toInstant } from '@mens-social/core/wire';
-import type { PersonalData } from '../accounts/personal-data';
 import { EVERY_ROW } from '../db/paging';
+import type { PersonalData } from '../users/personal-data';
 import { listInbox } from './inbox';
 
 export const notificationData: PersonalData = {

@@ -2,17 +2,17 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
-import type { Context } from '../context';
 import { connectPool } from '../db/postgres';
+import type { Log } from '../log';
+import type { Realtime } from './realtime';
 
 const CHANNEL = 'mens-social';
 const PUBLISH_RETRIES = 3;
 
 /** Carries events and evictions between the processes that share a PostgreSQL database. Returns what ends that. */
-export async function linkProcesses(ctx: Context, databaseUrl: string): Promise<() => Promise<void>> {
-  const { io } = ctx.realtime;
+export async function linkProcesses({ io }: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
   // A pool of its own, so that events never queue behind requests.
-  const pool = connectPool(databaseUrl, ctx.log, 4);
+  const pool = connectPool(databaseUrl, log, 4);
   const link = new EventEmitter();
 
   /** The adapter calls this for its listening connection, and again whenever it loses it. */
@@ -63,7 +63,7 @@ export async function linkProcesses(ctx: Context, databaseUrl: string): Promise<
       // NOTIFY takes less than 8,000 bytes, and the adapter's own limit lets exactly that many through.
       payloadThreshold: 7999,
       tableName: '"largeEvents"',
-      errorHandler: (err) => pool.ending || ctx.log.warn({ err }, 'An event did not pass between processes'),
+      errorHandler: (err) => pool.ending || log.warn({ err }, 'An event did not pass between processes'),
     }),
   );
   await once(link, 'listening');

@@ -1,6 +1,6 @@
 import { Server } from 'socket.io';
 import type { DefaultEventsMap, Socket } from 'socket.io';
-import type { SignedInUser } from '../accounts/sessions';
+import type { SignedInUser } from '../signed-in-user';
 
 type SocketData = { user: SignedInUser };
 export type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;

@@ -1,5 +1,5 @@
-import type { PersonalData } from '../accounts/personal-data';
 import { EVERY_ROW } from '../db/paging';
+import type { PersonalData } from '../users/personal-data';
 import { listOwnTickets } from './service';
 
 export const supportData: PersonalData = {

@@ -1,13 +1,19 @@
+import type { Day } from '@mens-social/core/days';
 import { pullQuerySchema, pullSchema, type Pull } from '@mens-social/core/sync';
-import { pullAccount } from '../accounts/pull';
 import type { Context } from '../context';
-import { pullHabits } from '../habits/pull';
 import type { App } from '../http/app-type';
-import { pullNotes } from '../notes/pull';
-import { pullReading } from '../verses/pull';
+import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 
-export function syncRoutes(app: App, ctx: Context): void {
+export type PullSections = {
+  [Name in keyof Pull]: (
+    ctx: Context,
+    user: SignedInUser,
+    from: { cursor?: string; today: Day },
+  ) => Promise<Pull[Name]>;
+};
+
+export function syncRoutes(app: App, ctx: Context, sections: PullSections): void {
   app.get(
     '/sync',
     {
@@ -20,10 +26,10 @@ export function syncRoutes(app: App, ctx: Context): void {
     async ({ user, query }): Promise<Pull> => {
       const today = query.today ?? dayIn(user.timezone, ctx.now());
       const [account, reading, notes, habits] = await Promise.all([
-        pullAccount(ctx, user),
-        pullReading(ctx, user, { cursor: query.reading, today }),
-        pullNotes(ctx, user, { cursor: query.notes }),
-        pullHabits(ctx, user, { cursor: query.habits }),
+        sections.account(ctx, user, { today }),
+        sections.reading(ctx, user, { cursor: query.reading, today }),
+        sections.notes(ctx, user, { cursor: query.notes, today }),
+        sections.habits(ctx, user, { cursor: query.habits, today }),
       ]);
       return { account, reading, notes, habits };
     },

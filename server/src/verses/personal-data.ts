@@ -1,4 +1,4 @@
-import type { PersonalData } from '../accounts/personal-data';
+import type { PersonalData } from '../users/personal-data';
 import { presentRead } from './queries';
 
 export const verseData: PersonalData = {

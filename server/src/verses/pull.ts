@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { addDays, type Day } from '@mens-social/core/days';
 import { DAYS_AHEAD, type ReadingPull } from '@mens-social/core/reading';
-import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
+import type { SignedInUser } from '../signed-in-user';
 import { plannedDays } from './plan';
 import { presentRead } from './queries';
 

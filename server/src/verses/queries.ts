@@ -4,7 +4,7 @@ import type { Run } from '@mens-social/core/streak';
 import { toInstant } from '@mens-social/core/wire';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
-import type { VerseTables } from './tables';
+import type { VerseTables } from '../db/tables/verses';
 
 export type ReadRow = Pick<VerseTables['verseReads'], 'date' | 'reference' | 'readAt'>;
 

@@ -2,11 +2,11 @@ import { daysBetween, HOUR_MS, latestDayOnEarth, type Day } from '@mens-social/c
 import { LATE_READ_DAYS, type ReadInput, type ReadOutcome } from '@mens-social/core/reading';
 import { milestoneGained, MILESTONE_WORDS, streakOf, withDays, type Run } from '@mens-social/core/streak';
 import type { Refusal } from '@mens-social/core/wire';
-import { lockUser, nextRevision } from '../accounts/revision';
-import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { notify } from '../notifications/notify';
+import type { SignedInUser } from '../signed-in-user';
+import { lockUser, nextRevision } from '../users/revision';
 import { dayIn } from '../zones';
 import { verseAsGiven, verseShown } from './plan';
 import { insertRead, loadRuns, presentRead, readOn, saveRuns, type ReadRow } from './queries';

@@ -1,9 +1,9 @@
 import type { Day } from '@mens-social/core/days';
 import type { Chapter, DailyVerse, ReadInput, Streak, VerseToday } from '@mens-social/core/reading';
 import { streakOf } from '@mens-social/core/streak';
-import type { SignedInUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { invalid, notFound, RefusalError } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { chapterAround, parsePassage, PassageError } from './passage';
 import { verseAsGiven, verseShown } from './plan';

@@ -1,5 +1,5 @@
 import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-import { key, owner, required } from '../columns';
+import { key, owner, required } from './columns';
 
 const user = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.references('users.id').onDelete('cascade');

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { owner, required } from '../columns';
+import { owner, required } from './columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

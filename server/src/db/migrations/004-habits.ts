@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { required } from '../columns';
+import { required } from './columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

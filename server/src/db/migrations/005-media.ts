@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Kysely } from 'kysely';
-import { key, required } from '../columns';
+import { key, required } from './columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { childOf, key, required } from '../columns';
+import { childOf, key, required } from './columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

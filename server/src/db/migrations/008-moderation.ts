@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { key, owner, required } from '../columns';
+import { key, owner, required } from './columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const steps = [

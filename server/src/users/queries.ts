@@ -5,9 +5,9 @@ import { toInstant } from '@mens-social/core/wire';
 import type { Selectable } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
+import type { AccountTables } from '../db/tables/accounts';
 import { invalid, RefusalError, signedOut } from '../errors';
 import { isKnownZone } from '../zones';
-import type { AccountTables } from './tables';
 
 export type UserRow = Selectable<AccountTables['users']>;
 

@@ -5,14 +5,14 @@ import { rankMembers } from '@mens-social/core/ranking';
 import type { Ranking, Standing } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
 import type { ExpressionBuilder } from 'kysely';
-import type { SignedInUser } from '../accounts/sessions';
+import { membership, membershipsOf, membersOf, todayOf } from '../access/membership';
+import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
 import { notFound } from '../errors';
-import { todayOf } from './access';
-import type { MemberKey } from './access';
+import type { SignedInUser } from '../signed-in-user';
 
 type ChallengeGroup = Challenge & { id: string };
 
@@ -26,38 +26,28 @@ const rankedMembers = compileOnce((db, { groupId }: { groupId: string }) =>
 );
 
 const challengeOfMember = compileOnce((db, { groupId, userId }: MemberKey) =>
-  db
-    .selectFrom('memberships')
+  membership(db, { groupId, userId })
     .innerJoin('groups', 'groups.id', 'groupId')
-    .select(['id', 'startDate', 'endDate'])
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .where('state', '=', 'active'),
+    .select(['id', 'startDate', 'endDate']),
 );
 
 /** True once no member, in whatever timezone, can still send a check-in that counts. */
 export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Promise<boolean> {
   if (group.endDate === null || !isSettled(group, latestDayOnEarth(ctx.now()))) return false;
-  const zones = await db
-    .selectFrom('memberships')
+  const zones = await membersOf(db, group.id)
     .innerJoin('users', 'users.id', 'userId')
     .innerJoin('groups', 'groups.id', 'groupId')
     .select(['timezone', 'frozenAt'])
     .distinct()
-    .where('groupId', '=', group.id)
-    .where('state', '=', 'active')
     .execute();
   return zones.every((zone) => zone.frozenAt !== null || isSettled(group, todayOf(ctx, zone)));
 }
 
 /** Call before his timezone changes: his calendar may go back a day, and his final rankings must not reopen. */
 export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string): Promise<void> {
-  const groups = await trx
-    .selectFrom('memberships')
+  const groups = await membershipsOf(trx, userId)
     .innerJoin('groups', 'groups.id', 'groupId')
     .select(['id', 'startDate', 'endDate'])
-    .where('userId', '=', userId)
-    .where('state', '=', 'active')
     .where('frozenAt', 'is', null)
     .orderBy('id')
     .execute();

@@ -3,7 +3,7 @@ import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
-import { lockUser } from './revision';
+import { lockUser } from '../users/revision';
 
 const changedSettings = compileOnce((db, { userId }: { userId: string }) =>
   db.selectFrom('userSettings').select(['name', 'json']).where('userId', '=', userId),

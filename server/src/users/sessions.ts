@@ -4,21 +4,13 @@ import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Trx } from '../db/database';
 import { signedOut } from '../errors';
+import type { Tokens } from '../http/guard';
 import { sessionRoom } from '../realtime/realtime';
+import type { SignedInUser } from '../signed-in-user';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 const LAST_SEEN_STEP_MS = HOUR_MS;
 const HASHES_PER_QUERY = 1000;
-
-export interface SignedInUser {
-  id: string;
-  displayName: string;
-  timezone: string;
-  photoKey: string | null;
-  createdAt: number;
-  /** Names the session that made this request. */
-  tokenHash: string;
-}
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
@@ -37,7 +29,7 @@ const markSeen = compileOnce(
     db.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash),
 );
 
-export async function authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser> {
+async function authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser> {
   const now = ctx.now();
   const tokenHash = hashToken(token);
   const [user] = await findSession(ctx.db, { tokenHash, idleSince: now - IDLE_LIMIT_MS });
@@ -51,7 +43,7 @@ export async function authenticate(ctx: Context, token: string, appVersion?: str
 }
 
 /** Those of `tokenHashes` that `authenticate` would still accept. */
-export async function liveTokenHashes(ctx: Context, tokenHashes: string[]): Promise<Set<string>> {
+async function liveTokenHashes(ctx: Context, tokenHashes: string[]): Promise<Set<string>> {
   const live = new Set<string>();
   for (let start = 0; start < tokenHashes.length; start += HASHES_PER_QUERY) {
     const sessions = await ctx.db
@@ -66,6 +58,8 @@ export async function liveTokenHashes(ctx: Context, tokenHashes: string[]): Prom
   }
   return live;
 }
+
+export const sessionTokens: Tokens = { authenticate, liveTokenHashes };
 
 /** Returns the token, of which only the hash is kept. */
 export async function startSession(ctx: Context, trx: Trx, userId: string): Promise<string> {

@@ -6,13 +6,13 @@ import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
+import { isShownTo } from '../access/blocks';
+import { asReader, requireRole } from '../access/membership';
+import type { MemberKey } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
+import type { CheckInRow } from '../db/tables/checkins';
 import { invalidCursor, notFound } from '../errors';
-import { requireRole } from '../groups/access';
-import type { MemberKey } from '../groups/access';
-import { isShownTo } from '../moderation/blocks';
-import type { CheckInRow } from './tables';
 
 /** A check-in with what its card shows of the author. */
 export interface CardRow extends CheckInRow {
@@ -106,12 +106,10 @@ export async function findOwnCheckIn(db: Db, day: MemberKey & { date: Day }): Pr
 
 const visibleCard = compileOnce((db, { checkInId, userId }: { checkInId: string; userId: string }) =>
   cards(db, userId)
-    .innerJoin('memberships as reader', 'reader.groupId', 'checkIns.groupId')
+    .innerJoin(asReader(db, userId), 'reader.groupId', 'checkIns.groupId')
     .innerJoin('groups', 'groups.id', 'checkIns.groupId')
     .select(['reader.role', 'groups.name as groupName', 'startDate', 'endDate'])
     .where('checkIns.id', '=', checkInId)
-    .where('reader.userId', '=', userId)
-    .where('reader.state', '=', 'active')
     .where((eb) => isShownTo(userId, eb.ref('reader.role'), 'checkIns.userId')),
 );
 

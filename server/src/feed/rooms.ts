@@ -1,11 +1,11 @@
 import type { GroupEvents } from '@mens-social/core/groups';
 import { idSchema } from '@mens-social/core/wire';
+import { activeMemberships, findRole, membersOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { App } from '../http/app-type';
 import { userRoom } from '../realtime/realtime';
 import type { MemberSocket } from '../realtime/realtime';
-import { findRole } from './access';
 
 const ROOM_PREFIX = 'group:';
 const RECHECK_MS = 15_000;
@@ -26,12 +26,7 @@ export function broadcast<Name extends keyof GroupEvents>(
 
 /** Reaches every active member, on whichever screen, since his list of groups shows what changed. */
 export async function announceChange(ctx: Context, trx: Trx, groupId: string): Promise<void> {
-  const members = await trx
-    .selectFrom('memberships')
-    .select('userId')
-    .where('groupId', '=', groupId)
-    .where('state', '=', 'active')
-    .execute();
+  const members = await membersOf(trx, groupId).select('userId').execute();
   // With no room named, Socket.IO would tell everyone.
   if (members.length === 0) return;
   const rooms = members.map(({ userId }) => userRoom(userId));
@@ -65,15 +60,13 @@ export async function evictStrangers(ctx: Context): Promise<void> {
     .map(([room, socketIds]) => ({ groupId: room.slice(ROOM_PREFIX.length), socketIds: [...socketIds] }));
   while (occupied.length > 0) {
     const batch = occupied.splice(0, GROUPS_PER_QUERY);
-    const members = await ctx.db
-      .selectFrom('memberships')
+    const members = await activeMemberships(ctx.db)
       .select(['groupId', 'userId'])
       .where(
         'groupId',
         'in',
         batch.map(({ groupId }) => groupId),
       )
-      .where('state', '=', 'active')
       .execute();
     const allowed = new Set(members.map(({ groupId, userId }) => groupId + userId));
     for (const { groupId, socketIds } of batch)

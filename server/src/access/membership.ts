@@ -2,13 +2,15 @@ import { CHALLENGE_FINISHED, groupStatus } from '@mens-social/core/challenge';
 import type { Challenge } from '@mens-social/core/challenge';
 import type { Day } from '@mens-social/core/days';
 import type { Role } from '@mens-social/core/groups';
-import type { SignedInUser } from '../accounts/sessions';
+import type { AliasedExpression, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { GroupRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import type { GroupRow } from './tables';
 
 // Locks are taken in this order: user, group, membership, check-in, photo.
 
@@ -23,13 +25,28 @@ export function refuseIfFinished(ctx: Context, user: SignedInUser, challenge: Ch
     throw new RefusalError(409, 'challenge_finished', CHALLENGE_FINISHED);
 }
 
+type Memberships = SelectQueryBuilder<Tables, 'memberships', object>;
+
+/** The one rule of who is in a group. Every query that decides what a man may see or do starts from it. */
+export const activeMemberships = (db: Db): Memberships =>
+  db.selectFrom('memberships').where('memberships.state', '=', 'active');
+
+export const membershipsOf = (db: Db, userId: string): Memberships =>
+  activeMemberships(db).where('memberships.userId', '=', userId);
+
+export const membersOf = (db: Db, groupId: string): Memberships =>
+  activeMemberships(db).where('memberships.groupId', '=', groupId);
+
+/** One row if he is in the group, and otherwise none. */
+export const membership = (db: Db, { groupId, userId }: MemberKey): Memberships =>
+  membersOf(db, groupId).where('memberships.userId', '=', userId);
+
+/** His groups as the table `reader`: joining it on `reader.groupId` leaves only rows of groups that he is in. */
+export const asReader = (db: Db, userId: string): AliasedExpression<{ groupId: string; role: Role }, 'reader'> =>
+  membershipsOf(db, userId).select(['groupId', 'role']).as('reader');
+
 const activeRole = compileOnce((db, { groupId, userId }: MemberKey) =>
-  db
-    .selectFrom('memberships')
-    .select('role')
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .where('state', '=', 'active'),
+  membership(db, { groupId, userId }).select('role'),
 );
 
 export async function findRole(db: Db, member: MemberKey): Promise<Role | undefined> {
