@@ -31,12 +31,12 @@ export interface ReminderFacts {
   groups: ReminderGroup[];
 }
 
-type Draft = Omit<Reminder, 'id' | 'at'> & { time: string };
+type DailyReminder = Omit<Reminder, 'id' | 'at'> & { time: string };
 
 const CHECK_IN_TIME = '19:00';
 const VERSE_WAITING = { title: 'The pot is on', body: 'Today’s verse is ready for you.' };
 const VERSE_READ = { title: 'What did God tell you today?', body: 'Put a sentence in your notebook.' };
-const NUDGES: Draft[] = [
+const NUDGES: DailyReminder[] = [
   { kind: 'noon_nudge', time: '12:00', title: 'Your coffee is still warm', body: 'Take a minute for today’s verse.' },
   {
     kind: 'evening_nudge',
@@ -46,17 +46,15 @@ const NUDGES: Draft[] = [
   },
 ];
 
-function verseDrafts({ settings, hasRead }: ReminderFacts, day: Day): Draft[] {
+function verseReminders({ settings, hasRead }: ReminderFacts, day: Day): DailyReminder[] {
   const time = settings.verseReminderTime;
   const read = hasRead(day);
-  const reminder: Draft = { kind: 'verse', time, ...(read ? VERSE_READ : VERSE_WAITING) };
-  return [
-    ...(settings.verseReminderOn ? [reminder] : []),
-    ...(settings.nudgesOn && !read ? NUDGES.filter((nudge) => nudge.time > time) : []),
-  ];
+  const reminder: DailyReminder = { kind: 'verse', time, ...(read ? VERSE_READ : VERSE_WAITING) };
+  const nudges = settings.nudgesOn && !read ? NUDGES : [];
+  return settings.verseReminderOn ? [reminder, ...nudges.filter((nudge) => nudge.time > time)] : nudges;
 }
 
-function checkInDrafts({ settings, groups }: ReminderFacts, day: Day): Draft[] {
+function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyReminder[] {
   const waiting = groups.filter((group) => isWithinChallenge(group, day) && !group.checkedInOn.includes(day));
   const [first] = waiting;
   if (!settings.groupReminderOn || !first) return [];
@@ -69,9 +67,9 @@ function checkInDrafts({ settings, groups }: ReminderFacts, day: Day): Draft[] {
 
 /** Every reminder that `day` calls for on this device's clock, whether or not its time has passed. */
 export function remindersOn(facts: ReminderFacts, day: Day): Reminder[] {
-  return [...verseDrafts(facts, day), ...checkInDrafts(facts, day)].map(({ time, ...draft }) => ({
-    ...draft,
-    id: `${draft.kind}:${day}`,
+  return [...verseReminders(facts, day), ...checkInReminders(facts, day)].map(({ time, ...reminder }) => ({
+    ...reminder,
+    id: `${reminder.kind}:${day}`,
     at: localMoment(day, time).getTime(),
   }));
 }

@@ -39,6 +39,7 @@ test.each([
   [{ verseReminderTime: '12:00' }, ['12:00', '19:00', '21:00']],
   [{ verseReminderTime: '21:00' }, ['19:00', '21:00']],
   [{ verseReminderOn: false }, ['12:00', '19:00', '21:00']],
+  [{ verseReminderOn: false, verseReminderTime: '21:30' }, ['12:00', '19:00', '21:00']],
   [{ nudgesOn: false }, ['08:00', '19:00']],
   [{ groupReminderOn: false }, ['08:00', '12:00', '21:00']],
 ])('with %o the day holds %o', (settings, times) => {
