@@ -6,11 +6,11 @@ import { dialog, useQuestions } from '../components/dialog';
 import { DialogHost } from '../components/DialogHost';
 import { hideToast } from '../components/toast';
 import { ToastHost } from '../components/ToastHost';
-import { catchBackButton } from '../platform/back-button';
 import { useAccount } from '../store/account';
 import { colors } from '../theme';
 import { navigationRef, runWaitingMoves } from '../routes/ref';
 import { RootStack } from './RootStack';
+import { useAddressBar } from './useAddressBar';
 
 const THEME: Theme = {
   ...DarkTheme,
@@ -20,17 +20,9 @@ const THEME: Theme = {
 /** Every other screen dims the backdrop. */
 const UNDER_OPEN_SKY: (string | undefined)[] = ['Welcome', 'Today'];
 
-function stepBack(): boolean {
-  const [question] = useQuestions.getState();
-  if (question) question.answer();
-  else if (navigationRef.canGoBack()) navigationRef.goBack();
-  else return false;
-  return true;
-}
-
-/** Screens are not mirrored into the browser's address, whose paths belong to the API. */
 export function Navigation(): ReactElement {
   const [dimmed, setDimmed] = useState(false);
+  const linking = useAddressBar();
   const asking = useQuestions((open) => open.length > 0);
 
   // Nothing that was said to one account stays on screen for the next.
@@ -46,7 +38,6 @@ export function Navigation(): ReactElement {
 
   const followRoute = (): void => {
     setDimmed(!UNDER_OPEN_SKY.includes(navigationRef.getCurrentRoute()?.name));
-    if (navigationRef.canGoBack()) catchBackButton(stepBack);
     runWaitingMoves();
   };
 
@@ -54,12 +45,13 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={followRoute}
       onStateChange={followRoute}
     >
       <Backdrop dimmed={dimmed} />
-      <View role="main" aria-hidden={asking && Platform.OS === 'android'} collapsable={false} style={{ flex: 1 }}>
+      <View role="main" aria-hidden={asking && Platform.OS !== 'web'} collapsable={false} style={{ flex: 1 }}>
         <RootStack />
       </View>
       <DialogHost />

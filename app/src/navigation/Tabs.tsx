@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { GroupsTab } from '../screens/groups/routes';
 import { HabitsTab } from '../screens/habits/routes';
 import { NotebookTab } from '../screens/notebook/routes';
@@ -30,6 +31,7 @@ export function Tabs(): ReactElement {
   useNotifications();
   return (
     <Tab.Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}

@@ -1,8 +1,15 @@
+let held: string | undefined;
+
+/** Hears the invitation that the page was opened with. Every other address is a screen's. */
 export function onLink(listener: (url: string) => void): void {
-  listener(window.location.href);
+  const path = location.pathname + location.search;
+  if (!/^\/(join\/|\?(.*&)?join=)/.test(path)) return;
+  held = path;
+  listener(location.href);
 }
 
-/** Until this is called the link stays in the address bar, so that it survives a reload during sign-up. */
+export const heldLink = (): string | undefined => held;
+
 export function dismissLink(): void {
-  window.history.replaceState(window.history.state, '', '/');
+  held = undefined;
 }

@@ -50,6 +50,5 @@ export async function pageRoutes(app: App, ctx: Context, webRoot: string | undef
       response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });
   const openApp = (_: unknown, reply: FastifyReply): FastifyReply => reply.sendFile('index.html');
-  app.get('/', page, openApp);
-  app.get('/join/:code', page, openApp);
+  for (const path of ['/', '/app', '/app/*', '/join/:code']) app.get(path, page, openApp);
 }

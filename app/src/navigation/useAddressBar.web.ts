@@ -1,0 +1,41 @@
+import { findFocusedRoute, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { closeTopLayer } from '../components/layers';
+import { heldLink } from '../platform/links';
+import { navigationRef } from '../routes/ref';
+import { pathOf, placesAt } from '../routes/paths';
+import type { RootRoutes } from '../routes/types';
+
+function pathOfState(state: InitialState = { routes: [] }): string {
+  const route = findFocusedRoute(state);
+  if (!route || route.name === 'Tabs') return pathOf({ name: 'Today' });
+  // An invitation stays in the address until he has an account, so that it outlasts a reload or a change of browser.
+  return (state.routes[0]?.name === 'Welcome' && heldLink()) || pathOf(route);
+}
+
+const LINKING: LinkingOptions<RootRoutes> = {
+  prefixes: [],
+  getPathFromState: pathOfState,
+  getStateFromPath(path) {
+    const [foot, ...above] = placesAt(path);
+    if (!foot) return undefined;
+    return { routes: [foot.name === 'Welcome' ? foot : { name: 'Tabs', state: { routes: [foot] } }, ...above] };
+  },
+};
+
+/** Back closes a dialog or a photo before it leaves a screen. The navigator's own moves end on the screen's address. */
+function closeLayerFirst(event: PopStateEvent): void {
+  if (location.pathname + location.search === pathOfState(navigationRef.getRootState()) || !closeTopLayer()) return;
+  event.stopImmediatePropagation();
+  addEventListener('popstate', (undone) => undone.stopImmediatePropagation(), { capture: true, once: true });
+  history.forward();
+}
+
+/** Keeps the browser's address and history in step with the screens. */
+export function useAddressBar(): LinkingOptions<RootRoutes> {
+  useEffect(() => {
+    addEventListener('popstate', closeLayerFirst, true);
+    return () => removeEventListener('popstate', closeLayerFirst, true);
+  }, []);
+  return LINKING;
+}

@@ -1,2 +1,0 @@
-/** Android's back button already reaches the navigator and the dialog. */
-export const catchBackButton: (goBack: () => boolean) => void = () => undefined;
