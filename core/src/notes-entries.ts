@@ -1,8 +1,13 @@
 import { type Day, localDay } from './days';
 import type { NoteRecord, VerseLink } from './notes';
-import { cleanText, countOf, foldText } from './text';
+import { cleanText } from './text';
 
-/** A live note, with what listing and searching need worked out once. */
+export interface EntryAnswer {
+  date: Day;
+  text: string | null;
+}
+
+/** A live note, as it is listed. */
 export interface Entry {
   id: string;
   text: string;
@@ -10,12 +15,15 @@ export interface Entry {
   tagKey: string | null;
   pinned: boolean;
   verse: VerseLink | null;
+  answer: EntryAnswer | null;
+  /** False once he has asked never to be shown it again. */
+  resurface: boolean;
   createdAt: number;
   /** The day of writing on this device's calendar, and its `YYYY-MM`. */
   day: Day;
   month: string;
-  /** Text, tag and reference, folded. */
-  searchable: string;
+  /** His words, folded. Searching fills it in, so that opening the notebook need not. */
+  folded?: string;
 }
 
 export interface TagCount {
@@ -41,10 +49,11 @@ export function toEntry(note: NoteRecord): Entry | undefined {
     tagKey: tag === null ? null : tagKeyOf(tag),
     pinned: note.pinned.value,
     verse,
+    answer: null,
+    resurface: true,
     createdAt: note.createdAt,
     day,
     month: day.slice(0, 7),
-    searchable: foldText(`${text}\n${tag ?? ''}\n${verse?.reference ?? ''}`),
   };
 }
 
@@ -74,22 +83,4 @@ export function countTags(entries: readonly Entry[]): TagCount[] {
     else tags.set(tagKey, { key: tagKey, name: tag, count: 1 });
   }
   return [...tags.values()].sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1));
-}
-
-export interface Memory {
-  entry: Entry;
-  /** "A month ago", "A year ago", "2 years ago". */
-  age: string;
-}
-
-/** An entry written on today's date in an earlier year, or else last month. */
-export function onThisDay(entries: readonly Entry[], today: Day): Memory | undefined {
-  const monthsIn = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
-  const monthsAgo = (entry: Entry): number => monthsIn(today) - monthsIn(entry.day);
-  const dayOfMonth = today.slice(7);
-  const sameDate = entries.filter((entry) => entry.day.endsWith(dayOfMonth) && entry.day < today);
-  const entry = sameDate.find((e) => monthsAgo(e) % 12 === 0) ?? sameDate.find((e) => monthsAgo(e) === 1);
-  if (!entry) return undefined;
-  const years = Math.floor(monthsAgo(entry) / 12);
-  return { entry, age: years > 1 ? `${countOf(years, 'year')} ago` : `A ${years ? 'year' : 'month'} ago` };
 }

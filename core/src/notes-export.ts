@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
-import { localMoment } from './days';
 import type { Entry } from './notes-entries';
 import { underMonths } from './notes-search';
-import { countOf } from './text';
+import { answeredOn, entryCount, monthTitle, PARTIAL_COPY } from './notes-wording';
 
 /** Escapes whatever Markdown would take for markup, a link or HTML, and leaves ordinary sentences as they are. */
 function asPlainLine(line: string): string {
@@ -22,21 +21,37 @@ const asPlainText = (text: string): string =>
 
 const asPlainLabel = (label: string): string => asPlainLine(label.replace(/\s+/g, ' '));
 
-function entryAsMarkdown({ createdAt, text, verse, tag, pinned }: Entry): string {
+function entryAsMarkdown({ createdAt, day, text, verse, tag, pinned, answer }: Entry): string {
   const details = [verse?.reference, tag && `Tag: ${tag}`, pinned && 'Pinned'].flatMap((detail) =>
     detail ? [asPlainLabel(detail)] : [],
   );
   const parts = [`### ${format(createdAt, 'EEEE d MMMM')}`, asPlainText(text)];
+  if (answer) parts.push(`**${answeredOn(day, answer.date)}**${answer.text ? `  \n${asPlainText(answer.text)}` : ''}`);
   if (details.length > 0) parts.push(`_${details.join(' · ')}_`);
   return parts.join('\n\n');
 }
 
+export interface MarkdownExtras {
+  /** The phone may not hold every entry. */
+  partial?: boolean;
+  /** Writing that is in no entry. */
+  setAside?: readonly string[];
+  drafts?: readonly string[];
+}
+
+const appendix = (title: string, texts: readonly string[] = []): string[] =>
+  texts.length > 0 ? [`## ${title}`, texts.map(asPlainText).join('\n\n---\n\n')] : [];
+
 /** The whole notebook as a Markdown document, in the order given. */
-export function notebookAsMarkdown(entries: readonly Entry[]): string {
-  const sections = underMonths(entries).map((row) =>
-    typeof row === 'string' ? `## ${format(localMoment(`${row}-01`), 'MMMM yyyy')}` : entryAsMarkdown(row),
-  );
-  return `${['# Notebook', countOf(entries.length, 'entry', 'entries'), ...sections].join('\n\n')}\n`;
+export function notebookAsMarkdown(entries: readonly Entry[], extras: MarkdownExtras = {}): string {
+  const blocks = [
+    extras.partial ? '# Notebook (partial)' : '# Notebook',
+    entryCount(entries.length) + (extras.partial ? `. ${PARTIAL_COPY}` : ''),
+    ...underMonths(entries).map((row) => (typeof row === 'string' ? `## ${monthTitle(row)}` : entryAsMarkdown(row))),
+    ...appendix('Set aside', extras.setAside),
+    ...appendix('Drafts', extras.drafts),
+  ];
+  return `${blocks.join('\n\n')}\n`;
 }
 
 /** One entry as a message to a friend. His tag and pin are his own filing, and stay behind. */

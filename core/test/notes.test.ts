@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { noteFormSchema } from '../src/notes';
-import { countTags, onThisDay, placeEntries, toEntry } from '../src/notes-entries';
+import { countTags, placeEntries, toEntry } from '../src/notes-entries';
 import { entryAsMessage, notebookAsMarkdown } from '../src/notes-export';
 import { blankNote, editNote, isLive, mergeNotes } from '../src/notes-merge';
-import { findEntries, markMatches, searchWords, underMonths } from '../src/notes-search';
+import { onThisDay } from '../src/notes-recall';
+import { findEntries, indexPassages, markMatches, readSearch, underMonths } from '../src/notes-search';
 
 const SEEDED = { seed: 4, numRuns: 300 };
 const first = editNote(blankNote('n', 1), { text: 'Call Dad', tag: 'family' }, 1);
@@ -64,8 +65,9 @@ describe('searching', () => {
     entry('God’s timing (again) is 100% right', { tag: 'prayer' }),
     entry('Be patient', { tag: 'family', verse: { date: '2026-06-10', reference: 'Psalm 103:13' } }),
   ];
+  const search = (query) => readSearch(query, indexPassages(['Psalm 103:13'], new Map()), '2026-06-10');
   const found = (query, filter = {}) =>
-    findEntries(entries, { words: searchWords(query), ...filter }).map((match) => entries.indexOf(match));
+    findEntries(entries, filter, search(query)).map((match) => entries.indexOf(match));
 
   test.each([
     ['oracao', [0]],
@@ -92,7 +94,7 @@ describe('searching', () => {
 
   test('highlights land on the original characters', () => {
     const marked = (text, query) =>
-      markMatches(text, searchWords(query))
+      markMatches(text, search(query).words)
         .map((run) => (run.matched ? `[${run.text}]` : run.text))
         .join('');
     expect(marked('🙏 İyi Oração, God’s', "god's oracao")).toBe('🙏 İyi [Oração], [God’s]');

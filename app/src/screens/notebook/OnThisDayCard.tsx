@@ -1,4 +1,5 @@
-import { type Entry, onThisDay } from '@mens-social/core/notes-entries';
+import type { Entry } from '@mens-social/core/notes-entries';
+import { onThisDay } from '@mens-social/core/notes-recall';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';

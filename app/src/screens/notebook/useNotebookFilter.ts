@@ -1,7 +1,8 @@
 import { countTags, type Entry, type TagCount } from '@mens-social/core/notes-entries';
-import { findEntries, searchWords } from '@mens-social/core/notes-search';
+import { findEntries, readSearch } from '@mens-social/core/notes-search';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
+import { useToday } from '../../sync/clock';
 
 const SEARCH_PAUSE_MS = 150;
 
@@ -40,8 +41,10 @@ export function useNotebookFilter(entries: readonly Entry[]): NotebookFilter {
   const chipGone = chip.pinnedOnly ? pinnedCount === 0 : chip.tagKey && !tags.some(({ key }) => key === chip.tagKey);
   if (chipGone) choose(ALL);
 
-  const words = useMemo(() => searchWords(settledQuery), [settledQuery]);
-  const matches = useMemo(() => findEntries(entries, { words, ...chip }), [entries, words, chip]);
+  const today = useToday();
+  const asked = useMemo(() => readSearch(settledQuery, [], today), [settledQuery, today]);
+  const { words } = asked;
+  const matches = useMemo(() => findEntries(entries, chip, asked), [entries, asked, chip]);
 
   function search(typed: string): void {
     setQuery(typed);
