@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { admitTap } from '../platform/double-tap';
 import { Overlay } from '../platform/Overlay';
 import { colors, radius, shadows, sizes, space } from '../theme';
 import { Appear } from './Appear';
 import { Button } from './Button';
-import { useQuestions } from './dialog';
+import { useQuestions, type Question } from './dialog';
+import { useLayer } from './layers';
 import { Row, RowGroup } from './Rows';
 import { Text } from './Text';
 
@@ -14,15 +16,17 @@ const LONG_TITLE = 36;
 
 export function DialogHost(): ReactElement | null {
   const question = useQuestions((open) => open[0]);
-  const insets = useSafeAreaInsets();
-  if (!question) return null;
+  return question ? <Dialog key={question.title} {...question} /> : null;
+}
 
-  const { title, message, layout, options, dismissLabel, answer } = question;
+function Dialog({ title, message, layout, options, dismissLabel, answer }: Question): ReactElement {
+  const insets = useSafeAreaInsets();
   const dismiss = (): void => answer();
+  useLayer(dismiss);
   const margins = { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.md };
 
   return (
-    <Overlay key={title} label={title} onDismiss={dismiss}>
+    <Overlay label={title} onDismiss={dismiss}>
       <View style={[styles.scrim, margins, layout === 'menu' && styles.low]}>
         {/* The focus starts on the panel, so that a held Enter key confirms nothing. */}
         <Appear tabIndex={-1} style={styles.panel}>
@@ -52,7 +56,12 @@ export function DialogHost(): ReactElement | null {
             </View>
           </ScrollView>
         </Appear>
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => admitTap(event) && dismiss()}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </Overlay>
   );

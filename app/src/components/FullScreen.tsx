@@ -5,6 +5,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { useLayer } from './layers';
 import { ToastHost } from './ToastHost';
 import { colors, space } from '../theme';
 
@@ -17,10 +18,11 @@ interface Props {
 
 /** A black stage over the whole app, for the camera and for a photo. */
 export function FullScreen({ label, closeLabel, onClose, children }: Props): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   // A notification or a link opens its screen beneath a modal, so this one gives way.
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+  useLayer(onClose);
   return (
     <Modal
       aria-label={label}
@@ -36,8 +38,7 @@ export function FullScreen({ label, closeLabel, onClose, children }: Props): Rea
         <View style={[styles.close, { top: top + space.md }]}>
           <IconButton filled icon={X} color="text" label={closeLabel} onPress={onClose} />
         </View>
-        {/* The app's own toasts lie beneath it too. */}
-        <ToastHost />
+        <ToastHost below={bottom + space.sm} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { sizes, space } from '../theme';
+import { ToastHost } from './ToastHost';
 
 interface Props {
   header?: ReactNode;
@@ -15,6 +16,15 @@ interface Props {
   onScroll?: ScrollViewProps['onScroll'];
   children?: ReactNode;
 }
+
+/**
+ * For whatever scrolls while he types: a tap reaches its button, and a drag puts the keyboard away. A browser is left
+ * alone, since react-native-web would put it away at every scroll, also the one that brings a field into view.
+ */
+export const KEYBOARD_SCROLLING: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'> = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+};
 
 /** The gutter, and enough room at the foot for the last row to clear the tab bar and a floating button. */
 export function useContentPadding({ floating = false } = {}): { paddingHorizontal: number; paddingBottom: number } {
@@ -32,6 +42,7 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  const [lift, setLift] = useState(0);
   const clearance = useBottomClearance();
   const padding = useContentPadding({ floating: Boolean(floating) });
   // An iOS scroll view makes room for the keyboard itself, and brings the caret into view. Everything else is padded,
@@ -53,7 +64,7 @@ export function Screen({
           onScroll={onScroll}
           scrollEventThrottle={16}
           automaticallyAdjustKeyboardInsets={scrollAvoids}
-          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_SCROLLING}
           indicatorStyle="white"
           contentContainerStyle={[styles.content, padding, !header && styles.headless, !!footer && styles.footed]}
         >
@@ -62,8 +73,12 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      <ToastHost
+        below={footer ? 0 : clearance + space.sm}
+        onLayout={({ nativeEvent }) => setLift(nativeEvent.layout.height)}
+      />
       {footer && <View style={[styles.footer, { paddingBottom: clearance + space.md }]}>{footer}</View>}
-      {floating}
+      {floating && <View style={[styles.floating, { bottom: lift }]}>{floating}</View>}
     </KeyboardAvoidingView>
   );
 }
@@ -74,5 +89,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, paddingTop: space.sm },
   headless: { paddingTop: space.md },
   footed: { paddingBottom: space.md },
+  floating: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

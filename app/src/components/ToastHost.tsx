@@ -1,9 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { create } from 'zustand';
 import { colors, radius, shadows, sizes, space } from '../theme';
 import { Appear } from './Appear';
 import { Button } from './Button';
@@ -18,13 +19,28 @@ const TONES = {
 
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
-/** A toast covers the screen, so it grows less than the text beneath it. */
+/** A toast takes room from the screen, so it grows less than the text there. */
 const GROWTH = 1.4;
 
-/** Toasts appear at the top, where no keyboard covers them, and let touches through to what lies beneath. */
-export function ToastHost(): ReactElement {
-  const shown = useToast((state) => state.shown);
-  const { top } = useSafeAreaInsets();
+/** The hosts by when each last came into view. The last one shows the toast. */
+const useHosts = create<string[]>(() => []);
+
+const without = (id: string): string[] => useHosts.getState().filter((other) => other !== id);
+
+function useIsForemost(): boolean {
+  const id = useId();
+  useFocusEffect(useCallback(() => useHosts.setState([...without(id), id], true), [id]));
+  useEffect(() => () => useHosts.setState(without(id), true), [id]);
+  return useHosts((hosts) => hosts.at(-1) === id);
+}
+
+/**
+ * A toast has a row of its own under the content of a screen or sheet, which scrolls in what is left: it covers
+ * nothing. `below` is the room to keep beneath it.
+ */
+export function ToastHost({ below = 0, onLayout }: { below?: number } & Pick<ViewProps, 'onLayout'>): ReactElement {
+  const foremost = useIsForemost();
+  const shown = useToast((state) => (foremost ? state.shown : undefined));
   const { message, detail, action, tone = 'success' } = shown ?? {};
   const { Glyph, color } = TONES[tone];
 
@@ -35,7 +51,11 @@ export function ToastHost(): ReactElement {
   }, [shown, tone]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + space.sm }]}>
+    <View
+      role="status"
+      onLayout={onLayout}
+      style={[styles.place, shown && { paddingTop: space.sm, marginBottom: below }]}
+    >
       {shown && (
         <Appear key={message} style={styles.toast}>
           <View style={styles.notice}>
@@ -68,9 +88,8 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+  place: { paddingHorizontal: sizes.tabBarInset },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -80,8 +99,7 @@ const styles = StyleSheet.create({
     borderColor: colors.goldEdgeStrong,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
-    pointerEvents: 'box-none',
   },
-  notice: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12, pointerEvents: 'none' },
+  notice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flexShrink: 1, paddingVertical: 12 },
 });

@@ -1,11 +1,21 @@
 import { createContext, use, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { admitTap } from '../platform/double-tap';
 import { haptics } from '../platform/haptics';
 import { springs } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
+  /** For a key or a stepper, where quick taps all count. Elsewhere a double tap is one press. */
+  repeats?: boolean;
   pressScale?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -20,6 +30,7 @@ export const Swiping = createContext(false);
 export function Touchable({
   role = 'button',
   pressScale = 0.97,
+  repeats,
   disabled,
   onPress,
   onPressIn,
@@ -35,8 +46,8 @@ export function Touchable({
     transform: [{ scale: 1 - depth.get() * (1 - pressScale) }],
   }));
 
-  const press = (): void => {
-    if (swiping) return;
+  const press = (event?: GestureResponderEvent): void => {
+    if (swiping || !(repeats || admitTap(event))) return;
     haptics.tap();
     onPress?.();
   };

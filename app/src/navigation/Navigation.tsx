@@ -5,7 +5,6 @@ import { Backdrop } from '../components/backdrop/Backdrop';
 import { dialog, useQuestions } from '../components/dialog';
 import { DialogHost } from '../components/DialogHost';
 import { hideToast } from '../components/toast';
-import { ToastHost } from '../components/ToastHost';
 import { useAccount } from '../store/account';
 import { colors } from '../theme';
 import { navigationRef, runWaitingMoves } from '../routes/ref';
@@ -55,7 +54,6 @@ export function Navigation(): ReactElement {
         <RootStack />
       </View>
       <DialogHost />
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -21,8 +21,9 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     return () => back.remove();
   }, [onDismiss]);
 
+  // A plain `View` ignores `aria-modal`.
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    <View role="dialog" accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );
