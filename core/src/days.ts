@@ -25,10 +25,12 @@ export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();
 }
 
+const twoDigits = (number: number): string => (number < 10 ? `0${number}` : `${number}`);
+
 /** The day on this device's own calendar. */
 export function localDay(at: number | Date): Day {
   const date = new Date(at);
-  return utcDay(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
 
 /** The moment when this device's clock shows `time` (`HH:mm`) on `day`. */

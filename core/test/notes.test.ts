@@ -85,7 +85,7 @@ describe('searching', () => {
   test('a search combines with a tag or the pins, and tags are case-blind', () => {
     expect(found('', { tagKey: 'prayer' })).toEqual([0, 1]);
     expect(found('be', { tagKey: 'prayer' })).toEqual([0]);
-    expect(found('prayer', { pinnedOnly: true })).toEqual([0]);
+    expect(found('prayer', { only: 'pinned' })).toEqual([0]);
     expect(countTags(entries)).toEqual([
       { key: 'prayer', name: 'Prayer', count: 2 },
       { key: 'family', name: 'family', count: 1 },

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   icon?: Icon;
+  /** Follows the label, set apart from it, since a label can itself be a number. */
+  count?: number;
   /** Without it the chip is a small tag that cannot be pressed. */
   onPress?: () => void;
   selected?: boolean;
@@ -24,13 +26,14 @@ const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 export const Chip = memo(function Chip({
   label,
   icon: Glyph,
+  count,
   selected,
   role = 'button',
   tone,
   stretched,
   ...rest
 }: Props): ReactElement {
-  const ink: ColorName = selected ? 'onGold' : (tone ?? 'secondary');
+  const ink: ColorName = selected ? 'onGold' : (tone ?? (count === undefined ? 'secondary' : 'text'));
   const content = (
     <>
       {Glyph && <Glyph size={14} color={colors[ink]} />}
@@ -42,6 +45,13 @@ export const Chip = memo(function Chip({
       >
         {label}
       </Text>
+      {count !== undefined && (
+        <View style={[styles.count, selected && styles.countOnGold]}>
+          <Text variant="caption" color={selected ? 'onGold' : 'secondary'} maxFontSizeMultiplier={LABEL_GROWTH}>
+            {count}
+          </Text>
+        </View>
+      )}
     </>
   );
   if (!rest.onPress) return <View style={[styles.pill, styles.tag, tone && styles.gold]}>{content}</View>;
@@ -84,5 +94,7 @@ const styles = StyleSheet.create({
   share: { flex: 1 },
   snug: { paddingHorizontal: 0 },
   selected: { borderColor: colors.gold, backgroundColor: colors.gold },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
+  count: { marginLeft: space.xs, paddingLeft: space.sm, borderLeftWidth: 1, borderColor: colors.edge },
+  countOnGold: { borderColor: colors.onGold },
 });

@@ -21,6 +21,8 @@ interface Props {
   isDimmed?: (day: Day) => boolean;
   onPressDay?: (day: Day) => void;
   canPress?: (day: Day) => boolean;
+  /** The month to show, for a screen that turns the pages itself. */
+  month?: Month;
   onMonthChange?: (month: Month) => void;
 }
 
@@ -33,11 +35,12 @@ export function MonthCalendar({
   isDimmed,
   onPressDay,
   canPress = (day) => day <= today,
+  month: given,
   onMonthChange,
 }: Props): ReactElement {
   const [chosen, setChosen] = useState<Month>();
   const [firstWeekday] = useState(weekStart);
-  const month = chosen ?? monthOf(today);
+  const month = given ?? chosen ?? monthOf(today);
 
   const turn = (step: 1 | -1): void => {
     const next = stepMonth(month, step);

@@ -12,6 +12,7 @@ interface Props {
   /** Makes the value optional. */
   onClear?: () => void;
   min?: Day;
+  max?: Day;
   error?: string;
   hint?: string;
 }
@@ -31,6 +32,6 @@ export function DateField(props: Props): ReactElement {
 }
 
 /** Its value is `HH:mm`. */
-export function TimeField(props: Omit<Props, 'min'>): ReactElement {
+export function TimeField(props: Omit<Props, 'min' | 'max'>): ReactElement {
   return <PickerField mode="time" {...props} />;
 }

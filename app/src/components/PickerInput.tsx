@@ -14,6 +14,7 @@ export interface PickerInputProps {
   /** A day, or a time as `HH:mm`. */
   value: string | null;
   min?: Day;
+  max?: Day;
   onChange: (value: string) => void;
   style: Pick<ViewStyle, 'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight'>;
 }
@@ -22,7 +23,7 @@ export interface PickerInputProps {
 const ANY_DAY = '2001-01-15';
 
 /** Shows a day or a time, and opens the system's picker when pressed. */
-export function PickerInput({ mode, label, value, min, onChange, style }: PickerInputProps): ReactElement {
+export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
   const [open, setOpen] = useState(false);
   // Android's dialog jumps back to `date` whenever it is given a new object.
   const date = useMemo(
@@ -53,6 +54,7 @@ export function PickerInput({ mode, label, value, min, onChange, style }: Picker
         mode={mode}
         date={date}
         minimumDate={min ? localMoment(min) : undefined}
+        maximumDate={max ? localMoment(max, '23:59') : undefined}
         is24Hour={is24Hour}
         isDarkModeEnabled
         themeVariant="dark"

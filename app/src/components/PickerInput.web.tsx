@@ -2,7 +2,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { colors, fonts, radius, typography } from '../theme';
 import type { PickerInputProps } from './PickerInput';
 
-export function PickerInput({ mode, label, value, min, onChange, style }: PickerInputProps): ReactElement {
+export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
   // A half-typed date reads as empty. It stays here until it is whole, and is dropped when the field is left.
   const [typed, setTyped] = useState<string>();
   const [focused, setFocused] = useState(false);
@@ -11,6 +11,7 @@ export function PickerInput({ mode, label, value, min, onChange, style }: Picker
       type={mode}
       aria-label={label}
       min={min}
+      max={max}
       value={typed ?? value ?? ''}
       onChange={({ target }) => {
         setTyped(target.value ? undefined : '');

@@ -7,11 +7,12 @@ import { IconButton } from './IconButton';
 
 interface Props {
   label?: string;
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label = 'Search', value, onChangeText }: Props): ReactElement {
+export function SearchField({ label = 'Search', placeholder = label, value, onChangeText }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused]}>
@@ -19,7 +20,7 @@ export function SearchField({ label = 'Search', value, onChangeText }: Props): R
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         selectionColor={colors.gold}
         keyboardAppearance="dark"
