@@ -1,11 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, fonts, gradients, radius } from '../theme';
+import { avatarColors, colors, fonts, radius } from '../theme';
 import { MemberPhoto } from './MemberPhoto';
 import { Text } from './Text';
 
 interface Props {
+  /** Decides the colour, which is therefore his on every phone and under any name. */
+  id: string | null;
   name: string;
   photoKey?: string | null;
   size?: number;
@@ -17,16 +18,21 @@ function initialsOf(name: string): string {
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 }
 
+function colorOf(id: string | null): string | undefined {
+  if (id === null) return colors.violetDeep;
+  return avatarColors[[...id].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % avatarColors.length];
+}
+
 /** Hidden from screen readers, since the name always stands beside it. */
-export const Avatar = memo(function Avatar({ name, photoKey, size = 40, ring = false }: Props): ReactElement {
+export const Avatar = memo(function Avatar({ id, name, photoKey, size = 40, ring = false }: Props): ReactElement {
   return (
     <View aria-hidden style={[{ width: size, height: size }, ring && styles.ring]}>
-      <LinearGradient colors={gradients.violet} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.face}>
+      <View style={[styles.face, { backgroundColor: colorOf(id) }]}>
         <Text allowFontScaling={false} style={{ fontFamily: fonts.bold, fontSize: size * 0.35, lineHeight: size / 2 }}>
           {initialsOf(name)}
         </Text>
         {photoKey ? <MemberPhoto photoKey={photoKey} size="feed" style={StyleSheet.absoluteFill} /> : null}
-      </LinearGradient>
+      </View>
     </View>
   );
 });

@@ -63,9 +63,24 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** Grounds for a man's initials, each dark enough for the main text colour. */
+export const avatarColors = [
+  '#1F6F6A',
+  '#6B3FA0',
+  '#9A4420',
+  '#2B56A3',
+  '#47662A',
+  '#8F2F5B',
+  '#7A5A14',
+  '#1B6485',
+  '#A03238',
+  '#4A48B0',
+  '#236B43',
+  '#85358C',
+] as const;
+
 export const gradients = {
   gold: [colors.gold, colors.goldLight],
-  violet: [colors.violetDeep, colors.violet],
   toGround: [alpha(GROUND, 0), alpha(GROUND, 0.85), GROUND],
 } as const;
 

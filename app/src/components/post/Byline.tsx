@@ -13,7 +13,7 @@ export const Byline = memo(function Byline({ post }: { post: Post }): ReactEleme
   const { author, points } = post;
   return (
     <View style={styles.byline}>
-      <Avatar name={author.displayName} photoKey={author.photoKey} />
+      <Avatar id={author.id} name={author.displayName} photoKey={author.photoKey} />
       <View style={styles.who}>
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
           {author.displayName}

@@ -78,6 +78,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
         }
         renderItem={({ item }) => (
           <Place
+            userId={item.userId}
             displayName={item.displayName}
             photoKey={item.photoKey}
             rank={item.rank}
@@ -93,7 +94,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
   );
 }
 
-interface PlaceProps extends Pick<Standing, 'displayName' | 'photoKey' | 'rank' | 'points'> {
+interface PlaceProps extends Pick<Standing, 'userId' | 'displayName' | 'photoKey' | 'rank' | 'points'> {
   isMe: boolean;
   checkedIn: boolean;
   width: number;
@@ -106,7 +107,13 @@ const Place = memo(function Place(props: PlaceProps): ReactElement {
   return (
     <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={[styles.place, { width }]}>
       <View style={styles.face}>
-        <Avatar name={displayName} photoKey={photoKey} size={checkedIn ? FACE : FACE - 8} ring={checkedIn} />
+        <Avatar
+          id={props.userId}
+          name={displayName}
+          photoKey={photoKey}
+          size={checkedIn ? FACE : FACE - 8}
+          ring={checkedIn}
+        />
         {checkedIn && (
           <View style={styles.tick}>
             <Check size={10} color={colors.onGold} strokeWidth={4} />

@@ -45,7 +45,7 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.who}>
-        <Row label={displayName} leading={<Avatar name={displayName} photoKey={photoKey} />} />
+        <Row label={displayName} leading={<Avatar id={person.id} name={displayName} photoKey={photoKey} />} />
       </View>
       <Button
         variant="text"

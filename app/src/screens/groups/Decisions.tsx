@@ -22,7 +22,7 @@ interface Answer {
 interface Props {
   subject: string;
   detail: string;
-  person: Omit<Person, 'id'>;
+  person: Person;
   yes: Answer;
   no: Answer;
 }
@@ -46,7 +46,11 @@ function Decision({ subject, detail, person, yes, no }: Props): ReactElement {
   );
   return (
     <>
-      <Row label={subject} detail={detail} leading={<Avatar name={person.displayName} photoKey={person.photoKey} />} />
+      <Row
+        label={subject}
+        detail={detail}
+        leading={<Avatar id={person.id} name={person.displayName} photoKey={person.photoKey} />}
+      />
       <View style={styles.answers}>
         {buttonFor(no, 'text')}
         {buttonFor(yes, 'outlined')}
@@ -65,7 +69,7 @@ export function JoinRequests({ group }: { group: Group }): ReactElement | null {
           key={userId}
           subject={person.displayName}
           detail="Asks to join"
-          person={person}
+          person={{ id: userId, ...person }}
           yes={{
             label: 'Approve',
             give: () => editMember(group.id, userId, { state: 'active' }),

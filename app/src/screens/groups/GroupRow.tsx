@@ -81,7 +81,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
           style={styles.card}
           onPress={() => navigation.navigate('GroupFeed', { groupId: group.id })}
         >
-          <Avatar name={group.name} size={44} />
+          <Avatar id={group.id} name={group.name} size={44} />
           <View style={styles.words}>
             <View style={styles.top}>
               <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH} style={styles.words}>

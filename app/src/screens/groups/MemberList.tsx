@@ -23,7 +23,7 @@ export function MemberList({ group, finished }: { group: Group; finished: boolea
         key={userId}
         label={displayName}
         detail={[isMe && 'You', office, blocked && 'Blocked'].filter(Boolean).join(' · ')}
-        leading={<Avatar name={displayName} photoKey={photoKey} />}
+        leading={<Avatar id={userId} name={displayName} photoKey={photoKey} />}
         trailing={!isMe && <Ellipsis size={sizes.iconSmall} color={colors.muted} />}
         onPress={
           isMe

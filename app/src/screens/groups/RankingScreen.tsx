@@ -61,7 +61,7 @@ function Place({ standing, isMe, isIn }: { standing: Standing; isMe: boolean; is
       <Text variant="heading" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
         {rank}
       </Text>
-      <Avatar name={displayName} photoKey={photoKey} ring={isIn} />
+      <Avatar id={standing.userId} name={displayName} photoKey={photoKey} ring={isIn} />
       <View style={styles.words}>
         <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH}>
           {displayName}

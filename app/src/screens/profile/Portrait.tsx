@@ -34,7 +34,7 @@ async function changePhoto(hasPhoto: boolean): Promise<void> {
 }
 
 export function Portrait(): ReactElement {
-  const { displayName, email, photoKey } = useMe();
+  const { id, displayName, email, photoKey } = useMe();
   const { isPending: busy, mutate } = useMutation({ mutationFn: changePhoto, onError: toastError });
 
   return (
@@ -45,7 +45,7 @@ export function Portrait(): ReactElement {
         onPress={() => busy || mutate(photoKey !== null)}
         style={styles.photo}
       >
-        <Avatar name={displayName} photoKey={photoKey} size={104} ring />
+        <Avatar id={id} name={displayName} photoKey={photoKey} size={104} ring />
         <View aria-hidden style={styles.badge}>
           {busy ? <ActivityIndicator color={colors.onGold} /> : <Camera size={16} color={colors.onGold} />}
         </View>

@@ -34,7 +34,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
 
   return (
     <View role="article" aria-label={title} style={styles.row}>
-      <Avatar name={author.displayName} photoKey={author.photoKey} size={34} />
+      <Avatar id={author.id} name={author.displayName} photoKey={author.photoKey} size={34} />
       <View style={styles.words}>
         <View style={styles.byline}>
           <Text variant="smallStrong" color={author.id ? 'text' : 'muted'} numberOfLines={1} style={styles.name}>

@@ -21,7 +21,7 @@ export function Sharpeners({ people }: { people: Person[] }): ReactElement | nul
       <View role="list" aria-label="Sharpened by" style={styles.people}>
         {shown.map(({ id, displayName, photoKey }) => (
           <View key={id} role="listitem" style={styles.person}>
-            <Avatar name={displayName} photoKey={photoKey} size={26} />
+            <Avatar id={id} name={displayName} photoKey={photoKey} size={26} />
             <Text variant="small" numberOfLines={1} style={styles.name}>
               {id === me.id ? 'You' : displayName}
             </Text>
