@@ -27,6 +27,8 @@ export const checkInSchema = z.object({
   photoKey: z.string().nullable(),
   photo: photoSchema.nullable(),
   note: z.string().nullable(),
+  /** He asks for prayer. On such a card a sharpen is called "Praying". */
+  askPrayer: z.boolean(),
   sharpenCount: z.int(),
   commentCount: z.int(),
   /** Whether the reader has sharpened it. */
@@ -41,23 +43,60 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 /** Answer of `GET /groups/:id/checkins?cursor=`: by date, then by time, newest first. */
 export const feedPageSchema = pageSchema(checkInSchema);
 
-/** Body of `POST /groups/:id/checkins`. A second one for that date edits the first, which keeps its own id. */
-export const checkInInputSchema = z.object({
-  id: idSchema.optional(),
-  date: daySchema.optional(),
-  habitIds: z
-    .array(idSchema, 'Choose at least one habit.')
-    .min(1, 'Choose at least one habit.')
-    .max(2 * LIMITS.habitsPerGroup, 'That is too many habits.'),
-  photoKey: photoKeySchema.nullish(),
-  note: textSchema('The note', LIMITS.checkInNote, 0).nullish(),
-  updatedAt: instantSchema.optional(),
-});
+export const NOTHING_TO_POST = 'Choose at least one habit. On a hard day, a note alone will do.';
+/** How many earlier notes, and photos, a write can name as seen. */
+export const SEEN_VERSIONS = 20;
+
+export const checkInNoteSchema = textSchema('The note', LIMITS.checkInNote, 0);
+
+/**
+ * Body of `POST /groups/:id/checkins`. A second one for that date edits the first, which keeps its own id and every
+ * field that is left out.
+ */
+export const checkInInputSchema = z
+  .object({
+    id: idSchema.optional(),
+    date: daySchema.optional(),
+    habitIds: z
+      .array(idSchema, NOTHING_TO_POST)
+      .max(2 * LIMITS.habitsPerGroup, 'That is too many habits.')
+      .optional(),
+    photoKey: photoKeySchema.nullish(),
+    note: checkInNoteSchema.nullish(),
+    askPrayer: z.boolean('Say whether it asks for prayer: true or false.').optional(),
+    updatedAt: instantSchema.optional(),
+    /** The notes and photos that he has seen on it. The write erases no other; without this, the last write wins. */
+    seen: z
+      .object({
+        notes: z.array(z.string().max(2 * LIMITS.checkInNote)).max(SEEN_VERSIONS),
+        photoKeys: z.array(photoKeySchema).max(SEEN_VERSIONS),
+      })
+      .optional(),
+  })
+  .refine(
+    ({ habitIds, note, photoKey, askPrayer }) =>
+      habitIds ? habitIds.length > 0 || !!note : [note, photoKey, askPrayer].some((field) => field !== undefined),
+    { path: ['habitIds'], error: NOTHING_TO_POST },
+  );
 export type CheckInInput = z.infer<typeof checkInInputSchema>;
 
-/** Answer of `POST /groups/:id/checkins`: what is stored now. `deleted` means that a later deletion outranked it. */
-export const savedCheckInSchema = checkInSchema.extend({ deleted: z.boolean() });
+/**
+ * Why a write changed nothing: a later edit `outdated` it; he `deleted` the check-in later; an admin or the editor
+ * `removed` it; or it would erase a note or photo that he has not seen (`unseen`).
+ */
+const unappliedSchema = z.enum(['outdated', 'deleted', 'removed', 'unseen']);
+export type Unapplied = z.infer<typeof unappliedSchema>;
+
+/** Answer of `POST /groups/:id/checkins`: what is stored now. With `deleted`, nothing is. */
+export const savedCheckInSchema = checkInSchema.extend({ deleted: z.boolean(), unapplied: unappliedSchema.nullable() });
 export type SavedCheckIn = z.infer<typeof savedCheckInSchema>;
+
+/**
+ * Body of `POST /groups/:id/checkins/withdraw`: a deletion that can be queued. It takes back that check-in as it was
+ * at `updatedAt`, whether or not it has arrived, and leaves one that was edited since.
+ */
+export const withdrawalSchema = z.object({ id: idSchema, date: daySchema, updatedAt: instantSchema });
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
 /** Body of `PATCH /checkins/:id`: the author takes back his photo or note, on any day. Answers the check-in. */
 export const checkInRetractionSchema = z.object({ photoKey: z.null().optional(), note: z.null().optional() });

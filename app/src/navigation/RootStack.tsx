@@ -15,7 +15,7 @@ import { notebookScreens } from '../screens/notebook/routes';
 import { profileScreens } from '../screens/profile/routes';
 import { todayScreens } from '../screens/today/routes';
 import { useAccount } from '../store/account';
-import { Scene } from './Scene';
+import { isSheet, Scene } from './Scene';
 import { Tabs } from './Tabs';
 import type { RootRoutes } from '../routes/types';
 
@@ -67,6 +67,9 @@ function transition(still: boolean): StackNavigationOptions {
   return { animation: 'slide_from_right', cardStyleInterpolator: slideOver(still ? 0 : 1) };
 }
 
+/** A sheet slides in by itself. */
+const SHEET: StackNavigationOptions = { presentation: 'transparentModal', animation: 'none', gestureEnabled: false };
+
 export function RootStack(): ReactElement {
   const signedIn = useAccount((account) => account.status === 'signedIn');
   const still = useReducedMotion();
@@ -89,6 +92,7 @@ export function RootStack(): ReactElement {
           name={name as keyof RootRoutes}
           component={component as ComponentType}
           getId={subjectOf}
+          options={isSheet(name) ? SHEET : undefined}
         />
       ))}
     </Stack.Navigator>

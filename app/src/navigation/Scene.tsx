@@ -5,8 +5,19 @@ import { Platform, View, type ViewStyle } from 'react-native';
 /** Phones detach the other screens. A browser stacks them, and they would show through and take the focus. */
 const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
 
-/** Hides a screen that is not the current one, and keeps its layout. */
+/** A route that leaves the screen beneath it in sight. */
+export const isSheet = (name?: string): boolean => name === 'CheckIn';
+
+/** Hides a screen that is not the current one, and keeps its layout. Under a sheet it is seen but out of reach. */
 export function Scene({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
-  const current = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  return <View style={[{ flex: 1 }, !current && HIDDEN]}>{children}</View>;
+  const current = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const underSheet = useNavigationState(
+    ({ routes, index }) => isSheet(routes[index]?.name) && routes[index - 1]?.key === routeKey,
+  );
+  return (
+    // `inert` keeps the browser's keyboard focus out, as the stack's `aria-hidden` does a screen reader.
+    <View style={[{ flex: 1 }, !current && !underSheet && HIDDEN]} {...{ inert: underSheet }}>
+      {children}
+    </View>
+  );
 }

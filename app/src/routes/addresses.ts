@@ -46,6 +46,7 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
   CreateGroup: 'groups/new',
   JoinGroup: 'groups/join?code',
   Thread: 'groups/check-ins/:checkInId',
+  CheckIn: 'today/check-in?groupId&date',
   Report: { passing: 'groups/report' },
   GroupFeed: 'groups/:groupId',
   Ranking: 'groups/:groupId/ranking',

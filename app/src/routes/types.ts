@@ -45,6 +45,8 @@ export type GroupsRoutes = {
 export type FeedRoutes = {
   GroupFeed: { groupId: string };
   Thread: { checkInId: string };
+  /** With no group, the sheet covers every one that waits for him. */
+  CheckIn: { groupId?: string; date?: Day } | undefined;
 };
 
 export type ProfileRoutes = {

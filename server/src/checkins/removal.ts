@@ -1,11 +1,12 @@
 import { LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
-import type { CheckIn, CheckInRetraction } from '@mens-social/core/checkins';
+import type { CheckIn, CheckInRetraction, Withdrawal } from '@mens-social/core/checkins';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
+import type { Day } from '@mens-social/core/days';
 import { hiddenFrom } from '../access/blocks';
-import { lockMembership, refuseIfFinished, requireAdmin } from '../access/membership';
+import { lockMembership, refuseIfFinished, requireAdmin, requireRole } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import type { CheckInRow } from '../db/tables/checkins';
+import type { CheckInRow, CheckInTables } from '../db/tables/checkins';
 import { forbidden } from '../errors';
 import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
@@ -14,9 +15,12 @@ import { deductCheckIn, isFrozen } from '../feed/standings';
 import { releasePhotos } from '../media/usage';
 import { withdrawNotices } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
+import { whenMade } from './when-made';
 
 /** Timezones put a member's own date up to two days behind the newest on Earth. */
 const DELETIONS_KEPT_DAYS = LATE_CHECK_IN_DAYS + 2;
+
+const oldestRemembered = (ctx: Context): Day => addDays(latestDayOnEarth(ctx.now()), -DELETIONS_KEPT_DAYS);
 
 /** A man can always take back his own; an admin can remove another's until the challenge has finished. */
 export function requireRightToRemove(
@@ -30,8 +34,29 @@ export function requireRightToRemove(
   refuseIfFinished(ctx, user, within);
 }
 
+/** Of two deletions on one day the later is kept, since it outranks every write that the earlier does. */
+async function recordDeletion(trx: Trx, deletion: CheckInTables['deletedCheckIns']): Promise<void> {
+  const { id, deletedAt } = deletion;
+  await trx
+    .insertInto('deletedCheckIns')
+    .values(deletion)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'groupId', 'date'])
+        .doUpdateSet({ id, deletedAt })
+        .where('deletedCheckIns.deletedAt', '<=', deletedAt),
+    )
+    .execute();
+}
+
 /** Removes a check-in with its thread. Its points go too, unless the ranking is frozen. */
-export async function removeCheckIn(ctx: Context, trx: Trx, { id, groupId, userId }: CheckInRow): Promise<void> {
+export async function removeCheckIn(
+  ctx: Context,
+  trx: Trx,
+  { id, groupId, userId }: Pick<CheckInRow, 'id' | 'groupId' | 'userId'>,
+  by: 'author' | 'admin' | 'editor',
+  deletedAt = ctx.now(),
+): Promise<void> {
   await lockMembership(trx, { groupId, userId });
   const removed = await trx
     .deleteFrom('checkIns')
@@ -40,12 +65,15 @@ export async function removeCheckIn(ctx: Context, trx: Trx, { id, groupId, userI
     .executeTakeFirst();
   if (!removed) return;
 
-  const deletion = { id, deletedAt: ctx.now() };
-  await trx
-    .insertInto('deletedCheckIns')
-    .values({ userId, groupId, date: removed.date, ...deletion })
-    .onConflict((conflict) => conflict.columns(['userId', 'groupId', 'date']).doUpdateSet(deletion))
-    .execute();
+  const { date, photoKey } = removed;
+  await recordDeletion(trx, { userId, groupId, date, id, deletedAt });
+  if (by !== 'author') {
+    await trx
+      .insertInto('removedCheckIns')
+      .values({ id, userId, groupId, date, photoKey })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
   const group = await trx
     .selectFrom('groups')
     .select(['id', 'startDate', 'endDate'])
@@ -61,7 +89,24 @@ export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: strin
   return ctx.write(async (trx) => {
     const checkIn = await requireCheckIn(trx, checkInId, user.id);
     requireRightToRemove(ctx, user, checkIn.userId, checkIn);
-    await removeCheckIn(ctx, trx, checkIn);
+    await removeCheckIn(ctx, trx, checkIn, checkIn.userId === user.id ? 'author' : 'admin');
+  });
+}
+
+/** Deletes his own check-in as of a time. If it has yet to arrive, it is turned away when it does. */
+export function withdrawCheckIn(ctx: Context, user: SignedInUser, groupId: string, input: Withdrawal): Promise<void> {
+  const { date, editedAt } = whenMade(ctx, user, input);
+  const checkIn = { id: input.id, groupId, userId: user.id, date };
+  return ctx.write(async (trx) => {
+    await lockMembership(trx, checkIn);
+    await requireRole(trx, groupId, user.id);
+    const stored = await trx
+      .selectFrom('checkIns')
+      .select('updatedAt')
+      .where((eb) => eb.and(checkIn))
+      .executeTakeFirst();
+    if (stored && stored.updatedAt <= editedAt) await removeCheckIn(ctx, trx, checkIn, 'author', editedAt);
+    if (!stored && date >= oldestRemembered(ctx)) await recordDeletion(trx, { ...checkIn, deletedAt: editedAt });
   });
 }
 
@@ -91,6 +136,6 @@ export function retract(
 }
 
 export async function forgetOldDeletions(ctx: Context): Promise<void> {
-  const oldest = addDays(latestDayOnEarth(ctx.now()), -DELETIONS_KEPT_DAYS);
-  await ctx.write((trx) => trx.deleteFrom('deletedCheckIns').where('date', '<', oldest).execute());
+  for (const table of ['deletedCheckIns', 'removedCheckIns'] as const)
+    await ctx.write((trx) => trx.deleteFrom(table).where('date', '<', oldestRemembered(ctx)).execute());
 }

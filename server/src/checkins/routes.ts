@@ -10,6 +10,7 @@ import {
   savedCheckInSchema,
   sharpenInputSchema,
   sharpenResultSchema,
+  withdrawalSchema,
 } from '@mens-social/core/checkins';
 import { DAY_MS } from '@mens-social/core/days';
 import { idSchema, pageQuerySchema } from '@mens-social/core/wire';
@@ -18,7 +19,7 @@ import type { Context } from '../context';
 import { readFeed } from '../feed/cards';
 import type { App } from '../http/app-type';
 import { addComment, deleteComment, listComments } from './comments';
-import { deleteCheckIn, forgetOldDeletions, retract } from './removal';
+import { deleteCheckIn, forgetOldDeletions, retract, withdrawCheckIn } from './removal';
 import { saveCheckIn } from './save';
 import { readCheckIn, setSharpened } from './sharpens';
 
@@ -45,6 +46,15 @@ export function checkInRoutes(app: App, ctx: Context): void {
       },
     },
     ({ user, params: { id }, body }) => saveCheckIn(ctx, user, id, body),
+  );
+
+  app.post(
+    '/groups/:id/checkins/withdraw',
+    { schema: { summary: 'Take back a check-in that may not have arrived', params, body: withdrawalSchema } },
+    async ({ user, params: { id }, body }, reply) => {
+      await withdrawCheckIn(ctx, user, id, body);
+      return reply.status(204).send();
+    },
   );
 
   app.get(

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CHALLENGE_FINISHED, checkInObstacle } from '@mens-social/core/challenge';
-import { doneHabits, totalPoints } from '@mens-social/core/checkins';
-import type { CheckInInput, DoneHabit, SavedCheckIn } from '@mens-social/core/checkins';
-import { latestDayOnEarth } from '@mens-social/core/days';
+import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins';
+import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
 import { hiddenFrom } from '../access/blocks';
 import { lockMembership } from '../access/membership';
@@ -16,8 +15,9 @@ import { storedHabits } from '../groups/habits';
 import { claimPhoto, releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import { addToTotals, insertCheckIn, loadMemberDay, updateCheckIn } from './save-queries';
+import { addToTotals, insertCheckIn, loadMemberDay, removedThatDay, updateCheckIn } from './save-queries';
 import type { MemberDay } from './save-queries';
+import { whenMade } from './when-made';
 
 /** One request to store a check-in. */
 interface Write {
@@ -30,7 +30,10 @@ interface Write {
   editedAt: number;
 }
 
-const saved = (row: CardRow, deleted = false): SavedCheckIn => Object.assign(presentCheckIn(row), { deleted });
+const saved = (row: CardRow, unapplied: Unapplied | null = null, deleted = false): SavedCheckIn =>
+  Object.assign(presentCheckIn(row), { deleted, unapplied });
+
+const SHOWN_FIELDS = ['habits', 'note', 'photoKey', 'askPrayer'] as const;
 
 /** His check-in of that day as it stands, which is an empty one if he has none. */
 function currentCard({ user, groupId, input, date, editedAt }: Write, day: MemberDay): CardRow {
@@ -46,6 +49,7 @@ function currentCard({ user, groupId, input, date, editedAt }: Write, day: Membe
     photoKey: day.photoKey,
     photo: day.photo,
     note: day.note,
+    askPrayer: day.askPrayer ?? 0,
     sharpenCount: day.sharpenCount ?? 0,
     commentCount: day.commentCount ?? 0,
     late: day.late ?? 0,
@@ -54,13 +58,30 @@ function currentCard({ user, groupId, input, date, editedAt }: Write, day: Membe
   };
 }
 
-function isOutranked({ input, editedAt }: Write, { updatedAt, deletedAt, deletedId }: MemberDay): boolean {
-  if (input.updatedAt === undefined) return input.id === deletedId;
-  return (updatedAt !== null && editedAt < updatedAt) || (deletedAt !== null && editedAt <= deletedAt);
+/** He may check in afresh after a removal, but not under the same id or with the same photo. */
+async function bringsBackRemoved(trx: Trx, { user, groupId, date, input }: Write, day: MemberDay): Promise<boolean> {
+  if (day.deletedId === null) return false;
+  const removed = await removedThatDay(trx, { groupId, userId: user.id, date });
+  return removed.some(({ id, photoKey }) => id === input.id || (photoKey !== null && photoKey === input.photoKey));
+}
+
+/** What he has done since he made this write. */
+function outranking({ input, editedAt }: Write, { updatedAt, deletedAt, deletedId }: MemberDay): Unapplied | null {
+  if (input.updatedAt === undefined) return input.id === deletedId ? 'deleted' : null;
+  if (updatedAt !== null && editedAt < updatedAt) return 'outdated';
+  const concernsIt = updatedAt === null || input.id === deletedId;
+  return concernsIt && deletedAt !== null && editedAt <= deletedAt ? 'deleted' : null;
+}
+
+function erasesUnseen({ seen, note, photoKey }: CheckInInput, stored: CardRow): boolean {
+  const erases = (held: string | null, next: string | null | undefined, known: string[]): boolean =>
+    held !== null && next !== undefined && next !== held && !known.includes(held);
+  return !!seen && (erases(stored.note, note, seen.notes) || erases(stored.photoKey, photoKey, seen.photoKeys));
 }
 
 /** A retired habit counts where it is already recorded, and on a check-in queued by the day that it was retired. */
 function chosenHabits({ user, input, date }: Write, day: MemberDay, recorded: DoneHabit[]): DoneHabit[] {
+  if (!input.habitIds) return recorded;
   const queued = input.date !== undefined || input.updatedAt !== undefined;
   const allowed = storedHabits({ habits: day.groupHabits }).filter(
     ({ id, retiredAt }) =>
@@ -78,8 +99,10 @@ async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, befo
   const { user, input, date, today, editedAt } = write;
   const habits = chosenHabits(write, day, JSON.parse(before.habits));
   const after = { ...before, habits: JSON.stringify(habits), points: totalPoints(habits), updatedAt: editedAt };
-  if (date < today && after.points > before.points) after.late = 1;
+  if (date < today && (day.id === null || after.points > before.points)) after.late = 1;
   if (input.note !== undefined) after.note = input.note || null;
+  if (habits.length === 0 && after.note === null) throw invalid(NOTHING_TO_POST);
+  if (input.askPrayer !== undefined) after.askPrayer = Number(input.askPrayer);
   if (input.photoKey === undefined || input.photoKey === before.photoKey) return after;
 
   await releasePhotos(ctx, trx, [before.photoKey]);
@@ -108,13 +131,15 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
   if (!day) throw notFound('That group');
   const isNew = day.id === null;
   const before = currentCard(write, day);
-  if (isOutranked(write, day)) return saved(before, isNew);
+  const unapplied = (await bringsBackRemoved(trx, write, day)) ? 'removed' : outranking(write, day);
+  if (unapplied) return saved(before, unapplied, isNew);
 
   const joinedOn = dayIn(user.timezone, day.joinedAt);
   const obstacle = day.frozenAt === null ? checkInObstacle(day, date, { today, joinedOn }) : CHALLENGE_FINISHED;
   // A replay succeeds however late it comes.
   if (obstacle && write.editedAt === day.updatedAt) return saved(before);
   if (obstacle) throw new RefusalError(409, 'check_in_closed', obstacle);
+  if (erasesUnseen(write.input, before)) return saved(before, 'unseen');
 
   const after = await edited(ctx, trx, write, day, before);
   if (!isNew) await updateCheckIn(trx, after);
@@ -122,14 +147,14 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
 
   const points = after.points - before.points;
   const lastCheckInDate = day.lastCheckInDate && day.lastCheckInDate > date ? day.lastCheckInDate : date;
-  if (points !== 0) await addToTotals(trx, { groupId, userId, points, days: Number(isNew), lastCheckInDate });
+  if (isNew || points !== 0) await addToTotals(trx, { groupId, userId, points, days: Number(isNew), lastCheckInDate });
 
   const checkIn = presentCheckIn(after);
-  if (after.habits !== before.habits || after.note !== before.note || after.photoKey !== before.photoKey) {
+  if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {
     const hidden = day.hasBlocks ? await hiddenFrom(trx, groupId, [userId]) : [];
     broadcast(ctx, trx, isNew ? 'checkin:new' : 'checkin:updated', forEveryReader(checkIn), hidden);
   }
-  return Object.assign(checkIn, { deleted: false });
+  return Object.assign(checkIn, { deleted: false, unapplied: null });
 }
 
 /** Stores his check-in for a day, or edits the one that is there. Sending the same write again changes nothing. */
@@ -139,10 +164,6 @@ export function saveCheckIn(
   groupId: string,
   input: CheckInInput,
 ): Promise<SavedCheckIn> {
-  const now = ctx.now();
-  const today = dayIn(user.timezone, now);
-  const date = input.date ?? today;
-  if (date > today && date > latestDayOnEarth(now)) throw invalid('That day has not begun yet.');
-  const editedAt = input.updatedAt === undefined ? now : Math.max(0, Math.min(Date.parse(input.updatedAt), now));
+  const { date, today, editedAt } = whenMade(ctx, user, input);
   return ctx.write((trx) => store(ctx, trx, { user, groupId, input, date, today, editedAt }));
 }

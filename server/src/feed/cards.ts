@@ -49,6 +49,7 @@ export function presentCheckIn(row: CardRow): CheckIn {
     photoKey: row.photoKey,
     photo: row.photo === null ? null : JSON.parse(row.photo),
     note: row.note,
+    askPrayer: row.askPrayer === 1,
     sharpenCount: row.sharpenCount,
     commentCount: row.commentCount,
     sharpened: row.sharpened === 1,

@@ -30,8 +30,6 @@ export interface CheckInForm {
   submit(): Promise<void>;
 }
 
-const inputSchema = checkInInputSchema.pick({ habitIds: true, note: true });
-
 /** Every change goes to the group's draft, so a dismissed sheet or a killed app loses nothing. */
 export function useCheckInForm(group: Group, todaysPost: Post | undefined, onQueued: () => void): CheckInForm {
   const me = useMe();
@@ -55,7 +53,7 @@ export function useCheckInForm(group: Group, todaysPost: Post | undefined, onQue
   const offered = doneHabits(offeredIds, group.habits, current?.habits);
   const habits = offered.filter((habit) => draft.habitIds.includes(habit.id));
   const points = totalPoints(habits);
-  const input = inputSchema.safeParse({ habitIds: habits.map((habit) => habit.id), note: draft.note });
+  const input = checkInInputSchema.safeParse({ habitIds: habits.map((habit) => habit.id), note: draft.note });
   const problemWith = (field: string): string | undefined =>
     input.error?.issues.find(({ path }) => path[0] === field)?.message;
   const checkIn = { userId: me.id, date, points, replacedPoints: current?.stored?.points };

@@ -3,7 +3,7 @@ import type { Group } from '@mens-social/core/groups';
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -22,7 +22,6 @@ import { space } from '../../theme';
 import type { CardContext } from '../../components/post/CheckInCard';
 import { FeedList } from './FeedList';
 import { FeedTop } from './FeedTop';
-import { CheckInSheet } from '../../components/check-in/CheckInSheet';
 import { challengeLine } from '../../components/group/day-wording';
 
 export function GroupFeedScreen({ route, navigation }: ScreenProps<'GroupFeed'>): ReactElement {
@@ -49,8 +48,8 @@ function GroupFeed({ group }: { group: Group }): ReactElement {
   const me = useMe();
   const today = useToday();
   const { query, posts, standings } = useFeed(group.id);
-  const [sheetOpen, setSheetOpen] = useState(false);
-  const openSheet = useCallback(() => setSheetOpen(true), []);
+  const navigation = useNavigation();
+  const openSheet = useCallback(() => navigation.navigate('CheckIn', { groupId: group.id }), [navigation, group.id]);
   const phase = challengePhase(group, today);
 
   // In a busy group his check-in may lie beyond the loaded pages, so the group's own copy stands in.
@@ -61,34 +60,27 @@ function GroupFeed({ group }: { group: Group }): ReactElement {
     () => ({ isAdmin: group.role === 'admin', finished: phase === 'finished', onEdit: openSheet }),
     [group.role, phase, openSheet],
   );
-  const covered = sheetOpen && phase === 'running';
 
   return (
-    <View style={styles.fill}>
-      {/* `inert` keeps the browser's keyboard focus out, as `aria-hidden` does a screen reader. */}
-      <View style={styles.fill} aria-hidden={covered} {...{ inert: covered }}>
-        <Screen
-          scroll={false}
-          header={
-            <BackHeader
-              title={group.name}
-              subtitle={challengeLine(group, standings, today)}
-              action={<HeaderLinks group={group} />}
-            />
-          }
-        >
-          <OfflineBanner style={styles.banner} />
-          <FeedList
-            group={group}
-            query={query}
-            posts={posts}
-            context={context}
-            top={<FeedTop group={group} standings={standings} checkedIn={!!todaysPost} onCheckIn={openSheet} />}
-          />
-        </Screen>
-      </View>
-      {covered && <CheckInSheet group={group} current={todaysPost} onClosed={() => setSheetOpen(false)} />}
-    </View>
+    <Screen
+      scroll={false}
+      header={
+        <BackHeader
+          title={group.name}
+          subtitle={challengeLine(group, standings, today)}
+          action={<HeaderLinks group={group} />}
+        />
+      }
+    >
+      <OfflineBanner style={styles.banner} />
+      <FeedList
+        group={group}
+        query={query}
+        posts={posts}
+        context={context}
+        top={<FeedTop group={group} standings={standings} checkedIn={!!todaysPost} onCheckIn={openSheet} />}
+      />
+    </Screen>
   );
 }
 
@@ -110,7 +102,6 @@ function HeaderLinks({ group }: { group: Group }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   banner: { marginHorizontal: space.gutter, marginBottom: space.xs },
   links: { flexDirection: 'row', marginRight: -10 },
 });

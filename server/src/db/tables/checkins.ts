@@ -12,6 +12,7 @@ export interface CheckInRow {
   /** Its `Photo` as JSON, which never changes, and here spares the feed a lookup per card. */
   photo: string | null;
   note: string | null;
+  askPrayer: number;
   sharpenCount: number;
   commentCount: number;
   late: number;
@@ -37,6 +38,8 @@ export interface CheckInTables {
   checkIns: CheckInRow;
   /** Keeps a queued write from reviving a check-in, for as long as that day is still accepted. */
   deletedCheckIns: { userId: string; groupId: string; date: Day; id: string; deletedAt: number };
+  /** What an admin or the editor removed: no write with that id or photo is applied, however new. */
+  removedCheckIns: { id: string; userId: string; groupId: string; date: Day; photoKey: string | null };
   sharpens: { checkInId: string; userId: string; createdAt: number };
   comments: CommentRow;
 }
