@@ -76,6 +76,28 @@ async function precompress(file: string): Promise<void> {
   writeFileSync(`${file}.gz`, gzipped);
 }
 
+/** The worker keeps the files of this build and answers for the app's own addresses. All else goes past it. */
+export async function addServiceWorker(folder: string): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    // The fonts are exported into a folder named node_modules, which is otherwise passed over.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 10e6,
+    navigateFallback: '/index.html',
+    navigateFallbackAllowlist: [/^\/(app|join)?([/?]|$)/],
+    // A release is one script, so a page that is open needs nothing more from the one before.
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 export function buildWeb(): Promise<void> {
   const inputs = ['src', 'assets', 'public', 'index.ts', 'App.tsx', 'app.json', 'babel.config.js', 'metro.config.js'];
   return whenStale(
@@ -84,6 +106,7 @@ export function buildWeb(): Promise<void> {
     async () => {
       console.error('Building the browser app.');
       const exported = await exportApp('web');
+      await addServiceWorker(exported);
       await Promise.all(
         filesUnder(exported)
           .filter((file) => /\.(js|css|ttf)$/.test(file))

@@ -1,9 +1,21 @@
 import { statSync } from 'node:fs';
-import { exportApp, filesUnder } from './builds';
+import { join } from 'node:path';
+import { buildWeb, exportApp, filesUnder } from './builds';
+import { root } from './commands';
 
-// Exporting for the phones catches imports that only the browser accepts.
-for (const platform of ['ios', 'android'] as const) {
-  const code = filesUnder(await exportApp(platform)).filter((file) => /\.(hbc|js)$/.test(file));
-  const bytes = code.reduce((sum, file) => sum + statSync(file).size, 0);
-  console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of code`);
+const PHONE_LIMIT_MB = 6.5;
+const BROWSER_LIMIT_MB = 1;
+
+function check(name: string, folder: string, code: RegExp, limit: number): void {
+  const files = filesUnder(folder).filter((file) => code.test(file));
+  const size = files.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6;
+  console.log(`${name}: ${size.toFixed(2)} MB of code, ${size > limit ? 'over' : 'within'} the limit of ${limit} MB`);
+  if (size > limit) process.exitCode = 1;
 }
+
+// Exporting for the phones also catches imports that only the browser accepts.
+for (const platform of ['ios', 'android'] as const)
+  check(platform, await exportApp(platform), /\.(hbc|js)$/, PHONE_LIMIT_MB);
+
+await buildWeb();
+check('browser, with gzip', join(root, 'dist/web'), /\.js\.gz$/, BROWSER_LIMIT_MB);

@@ -20,6 +20,9 @@ const DISC = `<circle cx="50" cy="50" r="50" fill="${colors.gold}" />`;
 /** `share` is the mark's part of the side. Android's launchers crop an adaptive icon to a circle of 61%. */
 const IMAGES = [
   { name: 'icon', side: 1024, share: 72, ink: colors.gold, ground: DAWN },
+  { name: '../public/icon-192', side: 192, share: 72, ink: colors.gold, ground: DAWN },
+  { name: '../public/icon-512', side: 512, share: 72, ink: colors.gold, ground: DAWN },
+  { name: '../public/icon-maskable', side: 512, share: 60, ink: colors.gold, ground: DAWN },
   { name: 'adaptive-icon', side: 1024, share: 56, ink: colors.gold },
   { name: 'splash', side: 512, share: 66, ink: colors.gold },
   { name: 'notification-icon', side: 96, share: 100, ink: colors.white },

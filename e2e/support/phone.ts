@@ -14,6 +14,8 @@ export interface PhoneOptions {
   permissions?: string[];
   reducedMotion?: 'reduce';
   deviceScaleFactor?: number;
+  userAgent?: string;
+  serviceWorkers?: 'allow';
 }
 
 type Point = { x: number; y: number };
@@ -49,6 +51,7 @@ export class Phone {
       hasTouch: true,
       isMobile: true,
       locale: 'en-US',
+      serviceWorkers: 'block',
       timezoneId: timezone ?? 'UTC',
       ...options,
     });

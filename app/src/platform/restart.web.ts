@@ -1,0 +1,37 @@
+import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
+
+const IDLE_MS = 5 * MINUTE_MS;
+
+/**
+ * In a browser this run is out of date once the service worker has fetched a new release. The page then reloads if he
+ * has yet to touch it, or comes back to it after a while with nothing open. Otherwise the next launch is the new one.
+ */
+export function restartWhenOutdated(isAtRest: () => boolean): () => void {
+  // Browsers give a page on plain HTTP no service worker.
+  if (!('serviceWorker' in navigator)) return () => undefined;
+  const workers = navigator.serviceWorker;
+  const listening = new AbortController();
+  const options = { signal: listening.signal, capture: true };
+  let running = workers.controller;
+  let touchedAt: number | undefined;
+
+  const look = (): void => {
+    running ??= workers.controller;
+    const undisturbed = touchedAt === undefined || (Date.now() - touchedAt > IDLE_MS && isAtRest());
+    if (running !== workers.controller && undisturbed) location.reload();
+  };
+  // With no connection this fails, and the next return to the app asks again.
+  const fetchRelease = (): void =>
+    void Promise.allSettled([workers.register('/sw.js'), workers.ready.then((worker) => worker.update())]);
+
+  for (const event of ['pointerdown', 'keydown', 'input'])
+    addEventListener(event, () => (touchedAt = Date.now()), options);
+  workers.addEventListener('controllerchange', look, options);
+  for (const job of [look, fetchRelease]) document.addEventListener('visibilitychange', job, options);
+  const timer = setInterval(fetchRelease, HOUR_MS);
+  fetchRelease();
+  return () => {
+    clearInterval(timer);
+    listening.abort();
+  };
+}
