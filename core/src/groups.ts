@@ -1,17 +1,13 @@
 import { z } from 'zod';
 import type { Challenge } from './challenge';
 import { checkInSchema, personSchema, type FeedEvents } from './checkins';
+import { findCode } from './groups-codes';
 import { LIMITS } from './limits';
 import { rankingStateSchema, standingSchema } from './ranking';
+import { foldText } from './text';
 import { daySchema, idSchema, pageSchema, textSchema } from './wire';
 
-export const INVITE_CODE_LENGTH = 6;
-/** No 0, O, 1, I or L, which are mistaken for one another. */
-export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-export function normaliseCode(typed: string): string {
-  return typed.replace(/[\s-]/g, '').toUpperCase();
-}
+export { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from './groups-codes';
 
 export const policySchema = z.enum(['open', 'approval'], 'Choose who can join: open or approval.');
 export type Policy = z.infer<typeof policySchema>;
@@ -42,6 +38,14 @@ export const groupHabitSchema = z.object({
 });
 export type GroupHabit = z.infer<typeof groupHabitSchema>;
 
+const habitKey = (name: string): string => foldText(name).replace(/\s+/g, ' ');
+
+/** Two habits in use cannot share a name, whatever its case, accents or spacing. */
+export const hasHabitNamed = (habits: readonly { name: string }[], name: string): boolean =>
+  habits.some((habit) => habitKey(habit.name) === habitKey(name));
+
+export const habitNameTaken = (name: string): string => `The group already has a habit called “${name}”.`;
+
 const groupFields = z.object({
   name: textSchema('The name', LIMITS.groupName),
   description: textSchema('The description', LIMITS.groupDescription, 0).nullish(),
@@ -65,7 +69,13 @@ export const groupInputSchema = groupFields
     habits: z
       .array(groupHabitInputSchema, 'Add at least one habit.')
       .min(1, 'Add at least one habit.')
-      .max(LIMITS.habitsPerGroup, `A group can have ${LIMITS.habitsPerGroup} habits at most.`),
+      .max(LIMITS.habitsPerGroup, `A group can have ${LIMITS.habitsPerGroup} habits at most.`)
+      .superRefine((habits, context) => {
+        habits.slice(0, LIMITS.habitsPerGroup).forEach(({ name }, at) => {
+          if (hasHabitNamed(habits.slice(0, at), name))
+            context.addIssue({ code: 'custom', path: [at, 'name'], message: habitNameTaken(name) });
+        });
+      }),
   })
   .refine(datesInOrder, orderRule);
 export type GroupInput = z.infer<typeof groupInputSchema>;
@@ -73,6 +83,15 @@ export type GroupInput = z.infer<typeof groupInputSchema>;
 /** Body of `PATCH /groups/:id` (admin); answers the group. */
 export const groupEditSchema = groupFields.partial().refine(datesInOrder, orderRule);
 export type GroupEdit = z.infer<typeof groupEditSchema>;
+
+/** Body of `POST /groups/:id/rematch` (admin; answers the new group), and query of `GET /groups/:id/uncounted`. */
+export const challengeDatesSchema = groupFields
+  .pick({ startDate: true, endDate: true })
+  .refine(datesInOrder, orderRule);
+export type ChallengeDates = z.infer<typeof challengeDatesSchema>;
+
+/** Answer of `GET /groups/:id/uncounted` (admin): the check-ins that count now, and would not within those dates. */
+export const uncountedSchema = z.object({ checkIns: z.int() });
 
 /**
  * Answer of `GET /groups/:id` and `POST /groups/:id/code` (admin: renews the code), and a row of `GET /groups`.
@@ -115,14 +134,26 @@ export type Group = z.infer<typeof groupSchema>;
 /** Answer of `GET /groups`: all of his, most recently joined first, in one page. */
 export const groupListSchema = pageSchema(groupSchema);
 
-/** Body of `POST /groups/join`. Refusal: 404 "Code not found". */
+const LONGEST_PASTE = 2000;
+
+/** Body of `POST /groups/join`, and params of `GET /invites/:code`: whatever he pasted. Refusal: 404 "Code not found". */
 export const joinInputSchema = z.object({
   code: z
     .string('Enter the invite code.')
-    .max(100, 'Code not found')
-    .overwrite(normaliseCode)
+    .max(LONGEST_PASTE, 'Code not found')
+    .overwrite((pasted) => findCode(pasted.slice(0, LONGEST_PASTE)) ?? pasted.trim())
     .min(1, 'Enter the invite code.'),
 });
+
+/** Answer of `GET /invites/:code`, which needs no token. A group that needs approval shows only its name. */
+export const invitePreviewSchema = z.discriminatedUnion('policy', [
+  z.object({ policy: z.literal('approval'), name: z.string() }),
+  groupSchema.pick({ name: true, description: true, startDate: true, endDate: true, memberCount: true }).extend({
+    policy: z.literal('open'),
+    habits: z.array(groupHabitSchema.pick({ name: true, points: true })),
+  }),
+]);
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 /** Answer of `POST /groups/join`, also for one who is already a member or waiting. */
 export const joinResultSchema = z.object({

@@ -15,6 +15,10 @@ export interface GroupRow {
   createdAt: number;
   /** Set where the ranking was final before a member changed timezone, after which the clock alone cannot tell. */
   frozenAt: number | null;
+  /** Set once the final result has been told and counted. */
+  closedAt: number | null;
+  /** The group that "Go again" started from this one. */
+  rematchId: string | null;
   /** A deleted group has no members or code, and its row goes once its check-ins have been purged. */
   deletedAt: number | null;
 }
@@ -33,18 +37,35 @@ export interface MembershipRow {
   state: 'pending' | 'active' | 'left' | 'removed';
   /** 1 from his removal until an admin lets him back in. */
   barred: number;
-  /** 1 while he is active, and for good if he leaves after the ranking is frozen. */
+  /** 1 while he is active, and for good if he leaves on the end date or later. */
   ranked: number;
   /** Totals of his check-ins within the challenge, kept in the transaction that changes them. */
   points: number;
   days: number;
   lastCheckInDate: Day | null;
   joinedAt: number;
+  /** When an admin last turned down his request. */
+  declinedAt: number | null;
+  toldOfEndAt: number | null;
 }
 
 export interface GroupTables {
   groups: GroupRow;
   memberships: MembershipRow;
+  /** Men asked into a group by "Go again", who need no approval. */
+  invitations: { groupId: string; userId: string };
+  /** What a deleted account leaves in a result. `joinedAt` only keeps its side of a tie. */
+  formerPlaces: { id: string; groupId: string; points: number; days: number; joinedAt: number };
+  recaps: {
+    groupId: string;
+    /** The group's revision when it was counted; null once the result is final, after which the count stands. */
+    revision: number | null;
+    /** `Recap['totals']` as JSON. */
+    totals: string;
+    /** The ids of the most sharpened check-ins that have a photo, as JSON. */
+    pictured: string;
+  };
+  recapFigures: { groupId: string; userId: string; longestRun: number; sharpensGiven: number };
   suggestions: {
     id: string;
     groupId: string;
