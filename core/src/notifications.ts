@@ -1,15 +1,13 @@
 import { z } from 'zod';
+import { activityKindSchema } from './activity';
 import { idSchema } from './wire';
 
 export const INBOX_PAGE = 50;
 
-export const notificationKindSchema = z.enum(['sharpen', 'comment', 'join_request', 'join_approved', 'milestone']);
-export type NotificationKind = z.infer<typeof notificationKindSchema>;
-
-/** A server event that waits in a man's inbox. The ids say which screen a tap opens. */
+/** The announcement of an item of Activity, while it waits in a man's inbox. The ids say which screen a tap opens. */
 export const notificationSchema = z.object({
   id: z.string(),
-  kind: notificationKindSchema,
+  kind: activityKindSchema,
   title: z.string(),
   body: z.string(),
   groupId: z.string().nullable(),

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
 import { pullAccount } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
+import { activityRoutes } from './activity/routes';
 import { checkInData } from './checkins/personal-data';
 import { checkInRoutes } from './checkins/routes';
 import { createContext } from './context';
@@ -91,6 +92,7 @@ const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
   (app, ctx) => accountRoutes(app, ctx, PERSONAL_DATA),
+  activityRoutes,
   notificationRoutes,
   supportRoutes,
   verseRoutes,

@@ -1,24 +1,29 @@
 import { DAY_MS, MINUTE_MS } from '@mens-social/core/days';
 import { afterAll, expect, test } from 'vitest';
-import { notify } from '../src/notifications/notify';
+import { recordActivity } from '../src/activity/record';
+import { createGroup } from './support/groups';
 import { nextEvent, ok, startServer } from './support/server';
 
 const server = await startServer();
 afterAll(() => server.close());
 
-const send = (man, notice = {}) =>
+const send = (man, event = {}) =>
   server.ctx.write((trx) =>
-    notify(server.ctx, trx, { userId: man.id, kind: 'comment', title: 'Title', body: 'Body', ...notice }),
+    recordActivity(server.ctx, trx, { to: [man.id], kind: 'join_declined', detail: 'Dawn Runners', ...event }),
   );
 const inbox = async (man) => (await ok(man.get('/notifications'))).items;
 
-test('a notice is hinted at, waits for him alone, and is taken once', async () => {
+test('a notification is hinted at, waits for him alone, and is taken once', async () => {
   const [man, other] = [await server.signUp(), await server.signUp()];
   const hint = nextEvent(await man.connect(), 'sync');
-  await send(man, { groupId: 'a-group' });
+  await send(man);
   await hint;
   const [item] = await inbox(man);
-  expect(item).toMatchObject({ kind: 'comment', title: 'Title', groupId: 'a-group', checkInId: null });
+  expect(item).toMatchObject({
+    kind: 'join_declined',
+    title: expect.stringContaining('Dawn Runners'),
+    checkInId: null,
+  });
   expect(await inbox(other)).toEqual([]);
 
   const take = (who) => ok(who.post('/notifications/ack', { ids: [item.id] }));
@@ -36,18 +41,19 @@ test('his toggles decide what is kept', async () => {
   expect((await inbox(man)).map(({ kind }) => kind)).toEqual(['milestone']);
 });
 
-test('the log allows one notice per key, in each window or ever', async () => {
-  const man = await server.signUp();
+test('the log allows one notification per key in each window', async () => {
+  const [man, friend] = [await server.signUp(), await server.signUp()];
+  const checkInId = (await ok((await createGroup(man, [friend])).checkIn(man))).id;
   const sendBoth = () =>
     Promise.all([
-      send(man, { kind: 'sharpen', once: { key: 'a', everyMs: 10 * MINUTE_MS } }),
-      send(man, { kind: 'milestone', once: { key: 'a' } }),
+      send(man, { kind: 'sharpen', checkInId, actorId: friend.id }),
+      send(man, { kind: 'encouragement', actorId: friend.id, detail: '2026-06-10' }),
     ]);
   await Promise.all([sendBoth(), sendBoth()]);
   expect(await inbox(man)).toHaveLength(2);
   server.clock.advance(10 * MINUTE_MS);
   await sendBoth();
-  expect((await inbox(man)).map(({ kind }) => kind).sort()).toEqual(['milestone', 'sharpen', 'sharpen']);
+  expect((await inbox(man)).map(({ kind }) => kind).sort()).toEqual(['encouragement', 'sharpen', 'sharpen']);
 });
 
 test('a long inbox pages without gaps, and empties after 30 days', async () => {

@@ -5,17 +5,18 @@ import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished } from '../access/membership';
+import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { CheckInRow, CommentRow } from '../db/tables/checkins';
 import { idTaken, invalidCursor, notFound } from '../errors';
 import { findVisibleCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
 import { broadcast } from '../feed/rooms';
-import { withdrawNotices } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { requireRightToRemove } from './removal';
-import { changeCount, notifyAuthor } from './responses';
+import { changeCount } from './responses';
 
 type Author = { displayName: string | null; photoKey: string | null };
 
@@ -65,6 +66,20 @@ export async function listComments(db: Db, userId: string, checkInId: string, cu
   return { items: rows.map((row) => presentComment(row, row)), nextCursor: last ? String(last.position) : null };
 }
 
+const commenters = compileOnce((db, { checkInId }: { checkInId: string }) =>
+  db.selectFrom('comments').select('userId').distinct().where('checkInId', '=', checkInId).where('deleted', '=', 0),
+);
+
+/** A comment reaches the check-in's author and, as a reply, the men who commented before. */
+async function tellThread(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: CommentRow): Promise<void> {
+  const { id: checkInId, groupId, userId: authorId } = checkIn;
+  const source = { groupId, checkInId, commentId: comment.id, actorId: comment.userId };
+  await recordActivity(ctx, trx, { ...source, kind: 'comment', to: [authorId] });
+  if (comment.position === 1) return;
+  const to = (await commenters(trx, source)).flatMap(({ userId }) => (userId && userId !== authorId ? [userId] : []));
+  await recordActivity(ctx, trx, { ...source, kind: 'reply', to, otherId: authorId });
+}
+
 export function addComment(ctx: Context, user: SignedInUser, checkInId: string, input: CommentInput): Promise<Comment> {
   const { id = randomUUID(), text } = input;
   return ctx.write(async (trx) => {
@@ -86,13 +101,7 @@ export function addComment(ctx: Context, user: SignedInUser, checkInId: string, 
       .returningAll()
       .executeTakeFirstOrThrow();
     const commentCount = await changeCount(trx, checkInId, 'commentCount', 1);
-    await notifyAuthor(ctx, trx, checkIn, {
-      kind: 'comment',
-      actorId: user.id,
-      commentId: id,
-      title: `${user.displayName} commented on your check-in`,
-      body: text,
-    });
+    await tellThread(ctx, trx, checkIn, row);
 
     const { groupId } = checkIn;
     const comment = presentComment(row, user);
@@ -102,7 +111,13 @@ export function addComment(ctx: Context, user: SignedInUser, checkInId: string, 
   });
 }
 
-export async function removeComment(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: CommentRow): Promise<void> {
+export async function removeComment(
+  ctx: Context,
+  trx: Trx,
+  checkIn: CheckInRow,
+  comment: CommentRow,
+  by: 'author' | 'admin' | 'editor',
+): Promise<void> {
   const { id: checkInId, groupId } = checkIn;
   const commentId = comment.id;
   await changeCount(trx, checkInId, 'commentCount', 0);
@@ -115,7 +130,9 @@ export async function removeComment(ctx: Context, trx: Trx, checkIn: CheckInRow,
     .executeTakeFirst();
   if (!removed) return;
   const commentCount = await changeCount(trx, checkInId, 'commentCount', -1);
-  await withdrawNotices(trx, { commentId });
+  await withdrawActivity(trx, { checkInId, commentId });
+  if (by !== 'author' && comment.userId)
+    await recordActivity(ctx, trx, { kind: 'comment_removed', to: [comment.userId], groupId, checkInId, detail: by });
   const hidden = await hiddenFrom(trx, groupId, [checkIn.userId, comment.userId ?? checkIn.userId]);
   broadcast(ctx, trx, 'comment:deleted', { groupId, checkInId, commentId, commentCount }, hidden);
 }
@@ -124,6 +141,6 @@ export function deleteComment(ctx: Context, user: SignedInUser, commentId: strin
   return ctx.write(async (trx) => {
     const { comment, checkIn } = await requireComment(trx, commentId, user.id);
     requireRightToRemove(ctx, user, comment.userId, checkIn);
-    await removeComment(ctx, trx, checkIn, comment);
+    await removeComment(ctx, trx, checkIn, comment, comment.userId === user.id ? 'author' : 'admin');
   });
 }

@@ -1,17 +1,16 @@
 import { groupStatus } from '@mens-social/core/challenge';
 import type { CheckInDetail, SharpenResult } from '@mens-social/core/checkins';
-import { MINUTE_MS } from '@mens-social/core/days';
 import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished, todayOf } from '../access/membership';
+import { recordActivity } from '../activity/record';
+import { withdrawSharpen } from '../activity/sharpeners';
 import type { Context } from '../context';
 import { forbidden } from '../errors';
 import { presentCheckIn, requireCheckIn } from '../feed/cards';
 import { broadcast } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
-import { changeCount, notifyAuthor } from './responses';
-
-const NOTICE_PAUSE_MS = 10 * MINUTE_MS;
+import { changeCount } from './responses';
 
 /** A check-in with its sharpeners, and what a thread opened on its own must know of the group. */
 export async function readCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<CheckInDetail> {
@@ -46,18 +45,23 @@ export function setSharpened(
     if (sharpened) await refuseIfBlocked(trx, userId, checkIn.userId);
 
     const sharpenCount = await changeCount(trx, checkInId, 'sharpenCount', sharpened ? 1 : -1);
-    if (sharpened) {
-      await trx.insertInto('sharpens').values({ checkInId, userId, createdAt: ctx.now() }).execute();
-      await notifyAuthor(ctx, trx, checkIn, {
-        kind: 'sharpen',
-        actorId: userId,
-        title: `${user.displayName} sharpened your check-in`,
-        body: checkIn.groupName,
-        once: { key: checkInId, everyMs: NOTICE_PAUSE_MS },
-      });
-    } else await trx.deleteFrom('sharpens').where('checkInId', '=', checkInId).where('userId', '=', userId).execute();
-
     const { groupId } = checkIn;
+    if (sharpened) {
+      const at = ctx.now();
+      await trx.insertInto('sharpens').values({ checkInId, userId, createdAt: at }).execute();
+      await recordActivity(ctx, trx, {
+        kind: 'sharpen',
+        to: [checkIn.userId],
+        groupId,
+        checkInId,
+        actorId: userId,
+        at,
+      });
+    } else {
+      await trx.deleteFrom('sharpens').where('checkInId', '=', checkInId).where('userId', '=', userId).execute();
+      await withdrawSharpen(trx, userId, checkInId);
+    }
+
     const hidden = await hiddenFrom(trx, groupId, [userId, checkIn.userId]);
     broadcast(ctx, trx, 'sharpen:changed', { groupId, checkInId, sharpenCount, userId, sharpened }, hidden);
     return { sharpenCount, sharpened };

@@ -1,15 +1,14 @@
 import type { JoinResult } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
 import { isStorable } from '@mens-social/core/wire';
-import { blockedWith } from '../access/blocks';
-import { lockGroup, refuseIfFinished, membersOf } from '../access/membership';
+import { lockGroup, refuseIfFinished } from '../access/membership';
 import type { MemberKey } from '../access/membership';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
-import type { GroupRow, MembershipRow } from '../db/tables/groups';
+import type { MembershipRow } from '../db/tables/groups';
 import { overLimit, RefusalError } from '../errors';
 import { announceChange } from '../feed/rooms';
-import { notify } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { limitGuesses } from '../throttle';
 import { lockUser } from '../users/revision';
@@ -69,17 +68,6 @@ export async function enrol(
   await announceChange(ctx, trx, groupId);
 }
 
-async function notifyAdmins(ctx: Context, trx: Trx, group: GroupRow, applicant: SignedInUser): Promise<void> {
-  const admins = await membersOf(trx, group.id)
-    .select('userId')
-    .where('role', '=', 'admin')
-    .where('userId', 'not in', blockedWith(applicant.id))
-    .execute();
-  const notice = { title: group.name, body: `${applicant.displayName} asked to join.`, groupId: group.id };
-  for (const { userId } of admins)
-    await notify(ctx, trx, { ...notice, userId, kind: 'join_request', actorId: applicant.id });
-}
-
 export async function joinByCode(ctx: Context, user: SignedInUser, code: string): Promise<JoinResult> {
   const found = await limitGuesses(ctx, [{ key: `invite:${user.id}`, limit: WRONG_CODES_PER_HOUR }], async () =>
     isStorable(code)
@@ -103,7 +91,8 @@ export async function joinByCode(ctx: Context, user: SignedInUser, code: string)
     refuseIfFinished(ctx, user, group);
     if (before?.state !== 'pending') await refuseTooManyGroups(trx, user.id);
     await enrol(ctx, trx, { ...member, role: 'member', state });
-    if (state === 'pending') await notifyAdmins(ctx, trx, group, user);
+    if (state === 'pending')
+      await recordActivity(ctx, trx, { kind: 'join_request', to: 'admins', groupId: group.id, actorId: user.id });
     return answer(state);
   });
 }

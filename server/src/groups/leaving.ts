@@ -2,13 +2,13 @@ import { groupStatus } from '@mens-social/core/challenge';
 import { canRemoveMember } from '@mens-social/core/groups';
 import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
+import { withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
 import { announceChange, shutOut } from '../feed/rooms';
 import { isFrozen } from '../feed/standings';
-import { withdrawNotices } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { findMembership } from './joining';
 import { disband } from './service';
@@ -61,8 +61,8 @@ export async function depart(
     .where('state', '=', 'open')
     .execute();
 
-  await withdrawNotices(trx, { groupId, userId });
-  await withdrawNotices(trx, { groupId, actorId: userId, kind: 'join_request' });
+  await withdrawActivity(trx, { groupId, userId });
+  await withdrawActivity(trx, { groupId, actorId: userId, kind: 'join_request' });
   shutOut(ctx, trx, groupId, userId);
   await announceChange(ctx, trx, groupId);
 }

@@ -3,11 +3,11 @@ import type { Member, MemberEdit, Role } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
 import { administer, requireRole } from '../access/membership';
 import type { JoinedGroup, MemberKey } from '../access/membership';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { forbidden, invalid, notFound } from '../errors';
 import { announceChange } from '../feed/rooms';
-import { notify } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { enrol, findMembership } from './joining';
 import { isPresent, lastAdmin, successorTo } from './leaving';
@@ -36,13 +36,7 @@ export async function listMembers(ctx: Context, user: SignedInUser, groupId: str
 
 async function approve(ctx: Context, trx: Trx, group: JoinedGroup, userId: string): Promise<void> {
   await enrol(ctx, trx, { groupId: group.id, userId, role: 'member', state: 'active' });
-  await notify(ctx, trx, {
-    userId,
-    kind: 'join_approved',
-    title: group.name,
-    body: 'You are in. Welcome to the group.',
-    groupId: group.id,
-  });
+  await recordActivity(ctx, trx, { kind: 'join_approved', to: [userId], groupId: group.id });
 }
 
 async function changeRole(ctx: Context, trx: Trx, group: JoinedGroup, target: MemberKey, role: Role): Promise<void> {

@@ -7,7 +7,6 @@ import type { Trx } from '../db/database';
 import { idTaken, invalid } from '../errors';
 import { announceChange, shutOut } from '../feed/rooms';
 import { recountTotals } from '../feed/standings';
-import { withdrawNotices } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { newHabit } from './habits';
@@ -90,7 +89,6 @@ export async function disband(ctx: Context, trx: Trx, groupId: string): Promise<
     .execute();
   for (const { userId, state } of members)
     if (state === 'active' || state === 'pending') shutOut(ctx, trx, groupId, userId);
-  await withdrawNotices(trx, { groupId });
 }
 
 export function deleteGroup(ctx: Context, user: SignedInUser, groupId: string): Promise<void> {

@@ -1,9 +1,10 @@
 import type { Person } from '@mens-social/core/checkins';
 import { membershipsOf } from '../access/membership';
+import { withdrawActivity } from '../activity/record';
+import { withdrawSharpener } from '../activity/sharpeners';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
-import { withdrawNotices } from '../notifications/notify';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
 export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<{ displayName: string }> {
@@ -29,6 +30,13 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
     .execute();
 }
 
+/** Takes what the actor did out of a man's Activity. */
+async function forget(trx: Trx, userId: string, actorId: string): Promise<void> {
+  await withdrawSharpener(trx, actorId, { userId });
+  await withdrawActivity(trx, { userId, actorId });
+  trx.hintSync(userId);
+}
+
 export function block(ctx: Context, userId: string, blockedId: string): Promise<void> {
   return ctx.write(async (trx) => {
     await requireAcquaintance(trx, userId, blockedId);
@@ -37,8 +45,8 @@ export function block(ctx: Context, userId: string, blockedId: string): Promise<
       .values({ userId, blockedId, createdAt: ctx.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    await withdrawNotices(trx, { userId, actorId: blockedId });
-    await withdrawNotices(trx, { userId: blockedId, actorId: userId });
+    await forget(trx, userId, blockedId);
+    await forget(trx, blockedId, userId);
   });
 }
 

@@ -71,7 +71,7 @@ async function takeDown(ctx: Context, trx: Trx, { targetType, targetId }: Listed
     .selectAll()
     .where('id', '=', comment?.checkInId ?? targetId)
     .executeTakeFirst();
-  if (checkIn) await (comment ? removeComment(ctx, trx, checkIn, comment) : removeCheckIn(ctx, trx, checkIn, 'editor'));
+  if (checkIn) await (comment ? removeComment(ctx, trx, checkIn, comment, 'editor') : removeCheckIn(ctx, trx, checkIn, 'editor'));
 }
 
 /** A removal also answers every other open report of the same thing. Returns the report. */

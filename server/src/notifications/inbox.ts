@@ -1,37 +1,55 @@
-import { DAY_MS } from '@mens-social/core/days';
+import { ACTIVITY_KINDS } from '@mens-social/core/activity-kinds';
 import { INBOX_PAGE } from '@mens-social/core/notifications';
 import type { InboxItem } from '@mens-social/core/notifications';
-import { dated } from '@mens-social/core/wire';
+import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import { newestFirst } from '../db/paging';
+import { compileOnce } from '../db/compile-once';
+import { factsOf, itemsWithFacts } from '../activity/items';
+import type { ItemWithFacts } from '../activity/items';
+import { cutPage, positionAt } from '../activity/list';
+import type { Position } from '../activity/list';
 
-const KEPT_MS = 30 * DAY_MS;
+const waitingAfter = compileOnce((db, { userId, createdAt, id, most }: Position & { userId: string; most: number }) =>
+  itemsWithFacts(db, userId)
+    .innerJoin('announcements', (join) =>
+      join.onRef('announcements.key', '=', 'activity.key').on('announcements.userId', '=', userId),
+    )
+    // Said again, so that the search starts from the few that wait and not from all his items.
+    .where('activity.key', 'in', db.selectFrom('announcements').select('key').where('userId', '=', userId))
+    .select(['announcements.id', 'announcements.createdAt'])
+    .where(sql<boolean>`("announcements"."createdAt", "announcements"."id") < (${createdAt}, ${id})`)
+    .orderBy('announcements.createdAt', 'desc')
+    .orderBy('announcements.id', 'desc')
+    .limit(most),
+);
 
-export function listInbox(ctx: Context, userId: string, cursor?: string, size = INBOX_PAGE): Promise<Page<InboxItem>> {
-  const waiting = ctx.db
-    .selectFrom('notifications')
-    .select(['id', 'kind', 'title', 'body', 'groupId', 'checkInId', 'createdAt'])
-    .where('userId', '=', userId);
-  return newestFirst(waiting, { cursor, size }, dated);
+function presentNotification(row: ItemWithFacts & Position): InboxItem {
+  const { id, kind, groupId, checkInId } = row;
+  const { words, announcement } = ACTIVITY_KINDS[kind];
+  const facts = factsOf(row);
+  const { titleParts, body = facts.group } = words(facts);
+  const text = announcement?.(facts) ?? { title: titleParts.join(''), body };
+  return { id, kind, ...text, groupId, checkInId, createdAt: toInstant(row.createdAt) };
+}
+
+export async function listInbox(
+  ctx: Context,
+  userId: string,
+  cursor?: string,
+  size = INBOX_PAGE,
+): Promise<Page<InboxItem>> {
+  const rows = await waitingAfter(ctx.db, { userId, most: size + 1, ...positionAt(cursor) });
+  const nextCursor = cutPage(rows, size);
+  return { items: rows.map(presentNotification), nextCursor };
 }
 
 /** Returns the ids that this call took, so that of two phones that race only one shows each. */
 export async function acknowledge(ctx: Context, userId: string, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
   const taken = await ctx.write((trx) =>
-    trx.deleteFrom('notifications').where('userId', '=', userId).where('id', 'in', ids).returning('id').execute(),
+    trx.deleteFrom('announcements').where('userId', '=', userId).where('id', 'in', ids).returning('id').execute(),
   );
   return taken.map(({ id }) => id);
-}
-
-export async function sweepInbox(ctx: Context): Promise<void> {
-  const now = ctx.now();
-  await ctx.write(async (trx) => {
-    await trx
-      .deleteFrom('notifications')
-      .where('createdAt', '<', now - KEPT_MS)
-      .execute();
-    await trx.deleteFrom('notificationLog').where('repeatsAt', '<=', now).execute();
-  });
 }

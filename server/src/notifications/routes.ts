@@ -1,9 +1,8 @@
-import { HOUR_MS } from '@mens-social/core/days';
 import { acknowledgementSchema, notificationSchema } from '@mens-social/core/notifications';
 import { pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { acknowledge, listInbox, sweepInbox } from './inbox';
+import { acknowledge, listInbox } from './inbox';
 
 export function notificationRoutes(app: App, ctx: Context): void {
   app.get(
@@ -29,6 +28,4 @@ export function notificationRoutes(app: App, ctx: Context): void {
     },
     async ({ user, body }) => ({ ids: await acknowledge(ctx, user.id, body.ids) }),
   );
-
-  ctx.jobs.every('inbox', 6 * HOUR_MS, () => sweepInbox(ctx));
 }

@@ -1,10 +1,10 @@
 import { daysBetween, HOUR_MS, latestDayOnEarth, type Day } from '@mens-social/core/days';
 import { LATE_READ_DAYS, type ReadInput, type ReadOutcome } from '@mens-social/core/reading';
-import { milestoneGained, MILESTONE_WORDS, streakOf, withDays, type Run } from '@mens-social/core/streak';
+import { milestoneGained, streakOf, withDays, type Run } from '@mens-social/core/streak';
 import type { Refusal } from '@mens-social/core/wire';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { notify } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser, nextRevision } from '../users/revision';
 import { dayIn } from '../zones';
@@ -55,10 +55,7 @@ async function extendRuns(ctx: Context, trx: Trx, userId: string, before: Run[],
   await saveRuns(trx, { userId, runs: JSON.stringify(runs), revision });
 
   const milestone = milestoneGained(before, runs)?.milestone;
-  if (milestone) {
-    const [title, body] = [`${milestone} days in a row`, MILESTONE_WORDS[milestone] ?? ''];
-    await notify(ctx, trx, { userId, kind: 'milestone', title, body });
-  }
+  if (milestone) await recordActivity(ctx, trx, { kind: 'milestone', to: [userId], detail: String(milestone) });
   return runs;
 }
 

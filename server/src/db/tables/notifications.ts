@@ -1,19 +1,21 @@
-import type { NotificationKind } from '@mens-social/core/notifications';
+import type { ActivityKind, ActivitySource } from '@mens-social/core/activity-kinds';
+
+/** It holds ids and no member's words: what it says is read from its source each time. */
+export interface ActivityRow extends Required<ActivitySource> {
+  userId: string;
+  key: string;
+  /** New whenever the item gathers another event, so that marking what he saw as read leaves what he did not. */
+  id: string;
+  kind: ActivityKind;
+  unread: number;
+  readAt: number | null;
+  createdAt: number;
+}
 
 export interface NotificationTables {
-  /** The inbox. A row goes when a phone acknowledges it. */
-  notifications: {
-    id: string;
-    userId: string;
-    actorId: string | null;
-    kind: NotificationKind;
-    title: string;
-    body: string;
-    groupId: string | null;
-    checkInId: string | null;
-    commentId: string | null;
-    createdAt: number;
-  };
-  /** What has been sent, and when the same may be sent again: never, where `repeatsAt` is null. */
-  notificationLog: { userId: string; kind: NotificationKind; key: string; sentAt: number; repeatsAt: number | null };
+  activity: ActivityRow;
+  /** The inbox: items that wait to be announced. A row goes when a phone acknowledges it. */
+  announcements: { id: string; userId: string; key: string; createdAt: number };
+  /** What has been announced, and when the same may be again. */
+  notificationLog: { userId: string; kind: ActivityKind; key: string; sentAt: number; repeatsAt: number | null };
 }

@@ -1,0 +1,56 @@
+import { ACTIVITY_DAYS } from '@mens-social/core/activity';
+import type { ActivityFacts } from '@mens-social/core/activity-kinds';
+import { DAY_MS } from '@mens-social/core/days';
+import { sql } from 'kysely';
+import type { InferResult } from 'kysely';
+import { blockedWith } from '../access/blocks';
+import { membershipsOf } from '../access/membership';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+
+export const oldestKept = (ctx: Context): number => ctx.now() - ACTIVITY_DAYS * DAY_MS;
+
+/** His items whose source is still there and his to see. This holds even where nothing withdrew the others. */
+export const visibleItems = (db: Db, userId: string) =>
+  db
+    .selectFrom('activity')
+    .leftJoin('checkIns', 'checkIns.id', 'activity.checkInId')
+    .where('activity.userId', '=', userId)
+    .where((eb) =>
+      eb.and([
+        eb('activity.groupId', 'is', null).or('activity.groupId', 'in', membershipsOf(db, userId).select('groupId')),
+        eb('activity.checkInId', 'is', null).or('checkIns.id', 'is not', null),
+        eb('actorId', 'is', null).or('actorId', 'not in', blockedWith(userId)),
+        eb('kind', '!=', sql.lit('reply' as const)).or('otherId', 'not in', blockedWith(userId)),
+      ]),
+    );
+
+/** The same, with what their sources say now. */
+export const itemsWithFacts = (db: Db, userId: string) =>
+  visibleItems(db, userId)
+    .leftJoin('users as actor', 'actor.id', 'actorId')
+    .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail'])
+    .select(['actor.displayName as actorName', 'actor.photoKey as actorPhotoKey'])
+    .select(({ selectFrom }) => [
+      selectFrom('users').select('displayName').whereRef('users.id', '=', 'otherId').as('otherName'),
+      selectFrom('groups').select('name').whereRef('groups.id', '=', 'activity.groupId').as('groupName'),
+      selectFrom('comments').select('text').whereRef('comments.id', '=', 'commentId').as('comment'),
+      sql<number>`case when "kind" != 'sharpen' or "otherId" is null then 1
+        when not exists ${blockedWith(userId)} then "sharpenCount"
+        else (select cast(count(*) as integer) from "sharpens"
+          where "sharpens"."checkInId" = "checkIns"."id" and "sharpens"."userId" not in ${blockedWith(userId)})
+      end`.as('count'),
+    ]);
+
+export type ItemWithFacts = InferResult<ReturnType<typeof itemsWithFacts>>[number];
+
+export const factsOf = (row: ItemWithFacts): ActivityFacts => ({
+  actor: row.actorName ?? '',
+  other: row.otherName ?? '',
+  group: row.groupName ?? '',
+  comment: row.comment ?? '',
+  detail: row.detail ?? '',
+  count: row.count,
+  askPrayer: false,
+  actorIsOther: row.actorId === row.otherId,
+});

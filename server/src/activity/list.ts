@@ -1,0 +1,102 @@
+import { hash } from 'node:crypto';
+import { ACTIVITY_PAGE_SIZE, MOST_UNREAD } from '@mens-social/core/activity';
+import type { ActivityItem, ActivityPage, ActivityPull } from '@mens-social/core/activity';
+import { ACTIVITY_KINDS } from '@mens-social/core/activity-kinds';
+import { toInstant } from '@mens-social/core/wire';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import { invalidCursor } from '../errors';
+import { factsOf, itemsWithFacts, oldestKept, visibleItems } from './items';
+import type { ItemWithFacts } from './items';
+
+export type Position = { createdAt: number; id: string };
+type Reader = { userId: string; oldest: number };
+
+export function positionAt(cursor: string | undefined): Position {
+  if (cursor === undefined) return { createdAt: Number.MAX_SAFE_INTEGER, id: '' };
+  const [, createdAt, id] = /^(\d{1,15})\.(.+)$/.exec(cursor) ?? [];
+  if (!id) throw invalidCursor();
+  return { createdAt: Number(createdAt), id };
+}
+
+/** Cuts rows that were read one past a page down to that page, and answers the cursor of the next. */
+export function cutPage(rows: Position[], size: number): string | null {
+  const last = rows.splice(size).length > 0 ? rows.at(-1) : undefined;
+  return last ? `${last.createdAt}.${last.id}` : null;
+}
+
+const itemsAfter = compileOnce((db, { userId, oldest, createdAt, id }: Reader & Position) =>
+  itemsWithFacts(db, userId)
+    .select(['activity.id', 'activity.createdAt', 'unread'])
+    .where('activity.createdAt', '>', oldest)
+    .where(sql<boolean>`("activity"."createdAt", "activity"."id") < (${createdAt}, ${id})`)
+    .orderBy('activity.createdAt', 'desc')
+    .orderBy('activity.id', 'desc')
+    .limit(sql.lit(ACTIVITY_PAGE_SIZE + 1)),
+);
+
+const unreadItems = compileOnce((db, { userId, oldest }: Reader) =>
+  db
+    .selectFrom(
+      visibleItems(db, userId)
+        .select('unread')
+        .where('unread', '=', sql.lit(1))
+        .where('activity.createdAt', '>', oldest)
+        .limit(sql.lit(MOST_UNREAD))
+        .as('items'),
+    )
+    .select(({ fn }) => fn.countAll<number>().as('unread')),
+);
+
+async function countUnread(ctx: Context, userId: string): Promise<number> {
+  return (await unreadItems(ctx.db, { userId, oldest: oldestKept(ctx) }))[0]?.unread ?? 0;
+}
+
+function presentItem(row: ItemWithFacts & Position & { unread: number }): ActivityItem {
+  const { titleParts, body = null } = ACTIVITY_KINDS[row.kind].words(factsOf(row));
+  return {
+    id: row.id,
+    kind: row.kind,
+    read: row.unread === 0,
+    createdAt: toInstant(row.createdAt),
+    title: titleParts.join(''),
+    titleParts,
+    body,
+    actor: row.actorId ? { id: row.actorId, displayName: row.actorName ?? '', photoKey: row.actorPhotoKey } : null,
+    count: row.count,
+    groupId: row.groupId,
+    groupName: row.groupName,
+    checkInId: row.checkInId,
+  };
+}
+
+export async function listActivity(ctx: Context, userId: string, cursor?: string): Promise<ActivityPage> {
+  const [rows, unread] = await Promise.all([
+    itemsAfter(ctx.db, { userId, oldest: oldestKept(ctx), ...positionAt(cursor) }),
+    countUnread(ctx, userId),
+  ]);
+  const nextCursor = cutPage(rows, ACTIVITY_PAGE_SIZE);
+  return { items: rows.map(presentItem), nextCursor, unread };
+}
+
+export async function pullActivity(ctx: Context, userId: string, known: string): Promise<ActivityPull> {
+  const page = await listActivity(ctx, userId);
+  const cursor = hash('sha1', JSON.stringify(page), 'base64url');
+  return { page: cursor === known ? null : page, cursor, more: false };
+}
+
+/** Answers how many are still unread. */
+export async function markRead(ctx: Context, userId: string, ids?: string[]): Promise<number> {
+  if (ids?.length !== 0)
+    await ctx.write(async (trx) => {
+      const unread = trx
+        .updateTable('activity')
+        .set({ unread: 0, readAt: ctx.now() })
+        .where('userId', '=', userId)
+        .where('unread', '=', sql.lit(1));
+      const { numUpdatedRows } = await (ids ? unread.where('id', 'in', ids) : unread).executeTakeFirstOrThrow();
+      if (numUpdatedRows > 0) trx.hintSync(userId);
+    });
+  return countUnread(ctx, userId);
+}
