@@ -1,10 +1,5 @@
-import type { NotificationKind } from '@mens-social/core/notifications';
-import type { ReminderKind } from '@mens-social/core/reminders';
-
-export type NoticeKind = ReminderKind | NotificationKind;
-
-export interface NoticeMessage {
-  /** Scheduling an id again replaces the earlier notice. */
+export interface PushMessage {
+  /** Scheduling an id again replaces the earlier notification. */
   id: string;
   title: string;
   body: string;
@@ -12,33 +7,36 @@ export interface NoticeMessage {
   checkInId?: string | null;
 }
 
-export interface Notice extends NoticeMessage {
-  kind: NoticeKind;
+export interface LocalNotification extends PushMessage {
+  /** A kind of reminder or of Activity, which may be newer than this app. */
+  kind: string;
   /** When it is due, or null if it was shown at once. */
   at: number | null;
 }
 
 export type PushPermission = 'granted' | 'undecided' | 'denied';
 
-/** The app's one way to notify. There is no push vendor: every notice is raised by the device itself. */
+/** The app's one way to notify. There is no push vendor: every notification is raised by the device itself. */
 export interface PushChannel {
-  /** False where a notice can still be shown inside the app without permission. */
+  /** False where a notification can still be shown inside the app without permission. */
   readonly needsPermission: boolean;
   permission(): Promise<PushPermission>;
   /** Asks for permission. The token names the local channel, and is null if he refuses. */
   registerToken(): Promise<string | null>;
   /** Absent where the system has no settings page to open. */
   openSettings?(): Promise<void>;
-  /** Shows a notice at `time`, which must be in the future, or at once if it is null. */
-  schedule(kind: NoticeKind, time: Date | null, message: NoticeMessage): Promise<void>;
-  pending(): Promise<Notice[]>;
+  /** Shows a notification at `time`, which must be in the future, or at once if it is null. */
+  schedule(kind: string, time: Date | null, message: PushMessage): Promise<void>;
+  pending(): Promise<LocalNotification[]>;
   cancel(id: string): Promise<void>;
   /** Removes whatever is pending, showing, or tapped but not yet opened. */
   clear(): Promise<void>;
-  /** Hears of notices that are shown while the app is open. Answers a function that stops listening. */
-  onReceive(handler: (notice: Notice) => void): () => void;
+  /** Hears of notifications that are shown while the app is open. Answers a function that stops listening. */
+  onReceive(handler: (notification: LocalNotification) => void): () => void;
   /** Hears of each tap once, including the one that started the app. Answers a function that stops listening. */
-  onOpen(handler: (notice: Notice) => void): () => void;
-  /** Hears of notices that a browser would not show, so that the app can. */
-  onUnshown?(handler: (notice: Notice) => void): () => void;
+  onOpen(handler: (notification: LocalNotification) => void): () => void;
+  /** Hears of notifications that a browser would not show, so that the app can. */
+  onUnshown?(handler: (notification: LocalNotification) => void): () => void;
 }
+
+export type Notice = LocalNotification;

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { Notice, PushChannel, PushPermission } from './push-channel';
+import type { LocalNotification, PushChannel, PushPermission } from './push-channel';
 
 const ANDROID_CHANNELS = { reminders: 'Daily reminders', activity: 'Groups and milestones' } as const;
 
@@ -35,9 +35,9 @@ function permissionOf({ status, granted, canAskAgain }: Notifications.Notificati
   return canAskAgain && !granted ? 'undecided' : 'denied';
 }
 
-// The whole notice travels in `data`, because iOS hands a date trigger back as an interval.
-const noticeOf = (request: Notifications.NotificationRequest): Notice =>
-  JSON.parse(String(request.content.data?.notice)) as Notice;
+// The whole notification travels in `data`, because iOS hands a date trigger back as an interval.
+const notificationOf = (request: Notifications.NotificationRequest): LocalNotification =>
+  JSON.parse(String(request.content.data?.notice)) as LocalNotification;
 
 export const push: PushChannel = {
   needsPermission: true,
@@ -53,18 +53,23 @@ export const push: PushChannel = {
   openSettings: () => Linking.openSettings(),
 
   async schedule(kind, time, message) {
-    const notice: Notice = { ...message, kind, at: time && time.getTime() };
+    const notification: LocalNotification = { ...message, kind, at: time && time.getTime() };
     await makeChannels();
     await Notifications.scheduleNotificationAsync({
-      identifier: notice.id,
-      content: { title: notice.title, body: notice.body, sound: true, data: { notice: JSON.stringify(notice) } },
+      identifier: notification.id,
+      content: {
+        title: notification.title,
+        body: notification.body,
+        sound: true,
+        data: { notice: JSON.stringify(notification) },
+      },
       trigger: time
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time, channelId: 'reminders' }
         : { channelId: 'activity' },
     });
   },
 
-  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(noticeOf),
+  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(notificationOf),
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
@@ -75,7 +80,9 @@ export const push: PushChannel = {
   },
 
   onReceive(handler) {
-    const subscription = Notifications.addNotificationReceivedListener(({ request }) => handler(noticeOf(request)));
+    const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
+      handler(notificationOf(request)),
+    );
     return () => subscription.remove();
   },
 
@@ -87,7 +94,7 @@ export const push: PushChannel = {
       if (!request || request.identifier === lastOpened) return;
       lastOpened = request.identifier;
       Notifications.clearLastNotificationResponse();
-      handler(noticeOf(request));
+      handler(notificationOf(request));
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
     open(Notifications.getLastNotificationResponse());

@@ -1,5 +1,5 @@
 import { createSignal } from '../utils/signal';
-import type { Notice, PushChannel, PushPermission } from './push-channel';
+import type { LocalNotification, PushChannel, PushPermission } from './push-channel';
 
 /** A timer stands still while the computer sleeps, so the clock is read at least this often. */
 const LOOK_EVERY_MS = 30_000;
@@ -10,27 +10,27 @@ const PERMISSIONS: Record<NotificationPermission, PushPermission> = {
   denied: 'denied',
 };
 
-const waiting = new Map<string, Notice & { at: number }>();
+const waiting = new Map<string, LocalNotification & { at: number }>();
 const showing = new Set<Notification>();
-const received = createSignal<[Notice]>();
-const opened = createSignal<[Notice]>();
-const unshown = createSignal<[Notice]>();
+const received = createSignal<[LocalNotification]>();
+const opened = createSignal<[LocalNotification]>();
+const unshown = createSignal<[LocalNotification]>();
 let listeners = 0;
 let nextLook: ReturnType<typeof setTimeout> | undefined;
 
 /** Where the browser has no notifications there is nothing to ask for: toasts need no permission. */
 const permission = (): PushPermission => ('Notification' in window ? PERMISSIONS[Notification.permission] : 'granted');
 
-function showInSystem(notice: Notice): boolean {
+function showInSystem(notification: LocalNotification): boolean {
   if (window.Notification?.permission !== 'granted') return false;
   try {
-    const shown = new Notification(notice.title, { body: notice.body, tag: notice.id });
+    const shown = new Notification(notification.title, { body: notification.body, tag: notification.id });
     showing.add(shown);
     shown.onclose = () => showing.delete(shown);
     shown.onclick = () => {
       window.focus();
       shown.close();
-      opened.emit(notice);
+      opened.emit(notification);
     };
     return true;
   } catch {
@@ -39,17 +39,17 @@ function showInSystem(notice: Notice): boolean {
   }
 }
 
-function show(notice: Notice): void {
-  if (!showInSystem(notice)) unshown.emit(notice);
-  received.emit(notice);
+function show(notification: LocalNotification): void {
+  if (!showInSystem(notification)) unshown.emit(notification);
+  received.emit(notification);
 }
 
 function showWhatIsDue(): void {
   const now = Date.now();
-  for (const notice of [...waiting.values()].filter(({ at }) => at <= now)) {
-    waiting.delete(notice.id);
+  for (const notification of [...waiting.values()].filter(({ at }) => at <= now)) {
+    waiting.delete(notification.id);
     // Nobody listens in a tab that another has taken over from, and yesterday's reminder helps no one.
-    if (listeners > 0 && new Date(notice.at).toDateString() === new Date(now).toDateString()) show(notice);
+    if (listeners > 0 && new Date(notification.at).toDateString() === new Date(now).toDateString()) show(notification);
   }
   clearTimeout(nextLook);
   if (waiting.size === 0) return;

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { toast } from '../../components/toast';
 import { navigationRef, whenSignedIn } from '../../routes/ref';
 import { push } from '../../platform/push';
-import type { Notice } from '../../platform/push-channel';
+import type { LocalNotification } from '../../platform/push-channel';
 import { watchNotifications } from '../../store/notifications';
 
 /** A thread or group that has gone since says so on its own screen. */
-function openScreenOf({ kind, groupId, checkInId }: Notice): void {
+function openScreenOf({ kind, groupId, checkInId }: LocalNotification): void {
   const tab = (screen: 'Today' | 'Groups'): void => navigationRef.navigate('Tabs', { screen }, { pop: true });
   switch (kind) {
     case 'sharpen':
@@ -22,16 +22,16 @@ function openScreenOf({ kind, groupId, checkInId }: Notice): void {
   }
 }
 
-function showAsToast(notice: Notice): void {
+function showAsToast(notification: LocalNotification): void {
   // Today celebrates a milestone itself, and a toast would cover the medal.
-  if (notice.kind === 'milestone') return;
-  const action = { label: 'Open', onPress: () => openScreenOf(notice) };
-  toast(notice.title, { detail: notice.body, tone: 'info', action });
+  if (notification.kind === 'milestone') return;
+  const action = { label: 'Open', onPress: () => openScreenOf(notification) };
+  toast(notification.title, { detail: notification.body, tone: 'info', action });
 }
 
 /** While he is signed in: keeps his reminders current, and opens the screen of a notification that he taps. */
 export function useNotifications(): void {
   useEffect(() => push.onUnshown?.(showAsToast), []);
   useEffect(watchNotifications, []);
-  useEffect(() => push.onOpen((notice) => whenSignedIn(() => openScreenOf(notice))), []);
+  useEffect(() => push.onOpen((notification) => whenSignedIn(() => openScreenOf(notification))), []);
 }
