@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { idSchema, textSchema } from './wire';
 
+export const TICKET_LOG_LENGTH = 8000;
+
 export const ticketTypeSchema = z.enum(['problem', 'suggestion'], 'Choose problem or suggestion.');
 export type TicketType = z.infer<typeof ticketTypeSchema>;
 
@@ -15,6 +17,8 @@ export const newTicketSchema = z.object({
   type: ticketTypeSchema,
   text: ticketTextSchema,
   appVersion: textSchema('The app version', 60, 0).optional(),
+  /** The phone's error log, if he chose to attach it. */
+  log: textSchema('The error log', TICKET_LOG_LENGTH, 0).optional(),
 });
 export type NewTicket = z.infer<typeof newTicketSchema>;
 
@@ -26,6 +30,7 @@ export const ticketSchema = z.object({
   appVersion: z.string(),
   status: ticketStatusSchema,
   answer: z.string().nullable(),
+  hasLog: z.boolean(),
   createdAt: z.string(),
 });
 export type Ticket = z.infer<typeof ticketSchema>;

@@ -1,10 +1,11 @@
 import type { Ticket, TicketStatus } from '@mens-social/core/support';
 import { dated } from '@mens-social/core/wire';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import { OperatorError } from '../errors';
 
 /** A ticket as the editor sees it. */
-export type DeskTicket = Ticket & { displayName: string; email: string };
+export type DeskTicket = Omit<Ticket, 'hasLog'> & { log: string | null; displayName: string; email: string };
 
 /** Oldest first. */
 export async function listTickets(
@@ -39,6 +40,11 @@ export async function settleTicket(
   change: { status: TicketStatus; answer?: string },
 ): Promise<DeskTicket> {
   const ticket = await findTicket(ctx, idStart);
-  await ctx.write((trx) => trx.updateTable('tickets').set(change).where('id', '=', ticket.id).execute());
+  await ctx.write(async (trx) => {
+    await trx.updateTable('tickets').set(change).where('id', '=', ticket.id).execute();
+    if (change.answer && change.answer !== ticket.answer)
+      await recordActivity(ctx, trx, { kind: 'support_answer', to: [ticket.userId], detail: ticket.id });
+    trx.afterCommit(() => ctx.realtime.emitToUser(ticket.userId, 'support:changed'));
+  });
   return { ...ticket, ...change };
 }

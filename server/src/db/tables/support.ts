@@ -1,5 +1,5 @@
 import type { Ticket } from '@mens-social/core/support';
 
 export interface SupportTables {
-  tickets: Omit<Ticket, 'createdAt'> & { createdAt: number };
+  tickets: Omit<Ticket, 'createdAt' | 'hasLog'> & { createdAt: number; log: string | null };
 }
