@@ -22,6 +22,7 @@ export const visibleItems = (db: Db, userId: string) =>
         eb('activity.checkInId', 'is', null).or('checkIns.id', 'is not', null),
         eb('actorId', 'is', null).or('actorId', 'not in', blockedWith(userId)),
         eb('kind', '!=', sql.lit('reply' as const)).or('otherId', 'not in', blockedWith(userId)),
+        eb('kind', '!=', sql.lit('prayer' as const)).or('askPrayer', '=', sql.lit(1)),
       ]),
     );
 
@@ -29,7 +30,7 @@ export const visibleItems = (db: Db, userId: string) =>
 export const itemsWithFacts = (db: Db, userId: string) =>
   visibleItems(db, userId)
     .leftJoin('users as actor', 'actor.id', 'actorId')
-    .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail'])
+    .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail', 'askPrayer'])
     .select(['actor.displayName as actorName', 'actor.photoKey as actorPhotoKey'])
     .select(({ selectFrom }) => [
       selectFrom('users').select('displayName').whereRef('users.id', '=', 'otherId').as('otherName'),
@@ -51,6 +52,6 @@ export const factsOf = (row: ItemWithFacts): ActivityFacts => ({
   comment: row.comment ?? '',
   detail: row.detail ?? '',
   count: row.count,
-  askPrayer: false,
+  askPrayer: row.askPrayer === 1,
   actorIsOther: row.actorId === row.otherId,
 });

@@ -74,7 +74,8 @@ const enterInLog = compileOnce((db, { userId, kind, key, sentAt, repeatsAt }: No
       conflict
         .columns(['userId', 'kind', 'key'])
         .doUpdateSet({ sentAt, repeatsAt })
-        .where('notificationLog.repeatsAt', '<=', sentAt),
+        // An entry from the future was made by a clock that has since been put right.
+        .where((eb) => eb('notificationLog.repeatsAt', '<=', sentAt).or('notificationLog.sentAt', '>', repeatsAt)),
     )
     .returning('key'),
 );
@@ -118,4 +119,14 @@ export async function withdrawActivity(trx: Trx, subject: Subject): Promise<void
     .returning('userId')
     .execute();
   for (const { userId } of withdrawn) trx.hintSync(userId);
+}
+
+/** Their source has changed, so the phones that hold these items read them again. */
+export async function refreshActivity(trx: Trx, subject: Subject): Promise<void> {
+  const holders = await trx
+    .selectFrom('activity')
+    .select('userId')
+    .where((eb) => eb.and(subject))
+    .execute();
+  for (const { userId } of holders) trx.hintSync(userId);
 }

@@ -4,6 +4,7 @@ import { addDays, latestDayOnEarth } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
 import { hiddenFrom } from '../access/blocks';
 import { lockMembership, refuseIfFinished, requireAdmin, requireRole } from '../access/membership';
+import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { CheckInRow, CheckInTables } from '../db/tables/checkins';
@@ -13,7 +14,6 @@ import type { VisibleCheckIn } from '../feed/cards';
 import { broadcast } from '../feed/rooms';
 import { deductCheckIn, isFrozen } from '../feed/standings';
 import { releasePhotos } from '../media/usage';
-import { withdrawNotices } from '../notifications/notify';
 import type { SignedInUser } from '../signed-in-user';
 import { whenMade } from './when-made';
 
@@ -81,7 +81,8 @@ export async function removeCheckIn(
     .executeTakeFirstOrThrow();
   if (!(await isFrozen(ctx, trx, group))) await deductCheckIn(trx, group, removed);
   await releasePhotos(ctx, trx, [removed.photoKey]);
-  await withdrawNotices(trx, { checkInId: id });
+  await withdrawActivity(trx, { checkInId: id });
+  if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });
   broadcast(ctx, trx, 'checkin:deleted', { groupId, checkInId: id }, await hiddenFrom(trx, groupId, [userId]));
 }
 

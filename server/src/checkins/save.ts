@@ -5,6 +5,7 @@ import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-soc
 import type { Day } from '@mens-social/core/days';
 import { hiddenFrom } from '../access/blocks';
 import { lockMembership } from '../access/membership';
+import { recordActivity, refreshActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { idTaken, invalid, notFound, RefusalError } from '../errors';
@@ -148,6 +149,10 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
   const points = after.points - before.points;
   const lastCheckInDate = day.lastCheckInDate && day.lastCheckInDate > date ? day.lastCheckInDate : date;
   if (isNew || points !== 0) await addToTotals(trx, { groupId, userId, points, days: Number(isNew), lastCheckInDate });
+
+  if (after.askPrayer > before.askPrayer)
+    await recordActivity(ctx, trx, { kind: 'prayer', to: 'members', groupId, checkInId: after.id, actorId: userId });
+  if (after.askPrayer < before.askPrayer) await refreshActivity(trx, { checkInId: after.id });
 
   const checkIn = presentCheckIn(after);
   if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {

@@ -1,12 +1,18 @@
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { photoStore, removeFiles } from './store';
 
 const BATCH = 200;
 
+/** An open report holds a photo while its owner and its group are there. It stays due, and goes when the hold ends. */
+const isNotHeld = sql<boolean>`("photos"."userId" is null or not exists (
+  select 1 from "reports" left join "groups" on "groups"."id" = "reports"."groupId" and "groups"."deletedAt" is null
+  where "reports"."photoKey" = "photos"."key" and ("reports"."groupId" is null or "groups"."id" is not null)))`;
+
 /** Of the photos that are due, spares those in use and returns the rest, which nothing can claim from here on. */
 async function condemnUnused(trx: Trx, due: string[], now: number): Promise<string[]> {
-  const stillDue = trx.updateTable('photos').where('key', 'in', due).where('sweepAt', '<=', now);
+  const stillDue = trx.updateTable('photos').where('key', 'in', due).where('sweepAt', '<=', now).where(isNotHeld);
   // Locked first, so that a check-in taking or dropping one of them is either seen or made to wait.
   await stillDue.set({ fresh: 0 }).execute();
   await stillDue
@@ -27,7 +33,13 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
   const store = photoStore(ctx.settings);
   for (;;) {
     const now = ctx.now();
-    const due = await ctx.db.selectFrom('photos').select('key').where('sweepAt', '<=', now).limit(BATCH).execute();
+    const due = await ctx.db
+      .selectFrom('photos')
+      .select('key')
+      .where('sweepAt', '<=', now)
+      .where(isNotHeld)
+      .limit(BATCH)
+      .execute();
     if (due.length === 0) return;
     const keys = await ctx.write((trx) =>
       condemnUnused(

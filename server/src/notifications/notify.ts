@@ -1,1 +1,0 @@
-export { withdrawActivity as withdrawNotices } from '../activity/record';
