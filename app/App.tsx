@@ -11,22 +11,15 @@ import { Standstill } from './src/components/States';
 import { Navigation } from './src/navigation/Navigation';
 import { useAccount } from './src/store/account';
 import { queryClient } from './src/queries/client';
-import { startApp } from './src/start';
 import { colors, sizes } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 import { PageStyle } from './src/theme/PageStyle';
-
-void SplashScreen.preventAutoHideAsync();
 
 export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const accountKnown = useAccount((account) => account.status !== 'loading');
   const problem = useAccount((account) => account.problem);
   const ready = (accountKnown || Boolean(problem)) && (fontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    void startApp();
-  }, []);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();

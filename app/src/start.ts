@@ -1,23 +1,58 @@
-import { describeError } from './api/errors';
-import { claimStorage } from './platform/sole-instance';
-import { closeAccount, resumeAccount, useAccount } from './store/account';
-import { startClock } from './sync/clock';
-import { checkStorageFormat } from './sync/disk';
+import { photoCachePart } from './hooks/usePhotoSource';
+import { defineBackgroundWork } from './platform/background';
+import { logError } from './platform/log';
+import { forgetSharedFiles } from './platform/share';
+import { onUncaught } from './platform/uncaught';
+import { queryCachePart } from './queries/client';
+import { feedEventsPart } from './queries/feed-events';
+import { groupsPart } from './queries/groups';
+import { deletionPart } from './store/account-deletion';
+import { accountPullPart } from './store/account-pull';
+import { feedDraftsPart } from './store/checkin-drafts';
+import { checkInsPart } from './store/checkins';
+import { habitsPart } from './store/habits';
+import { watchInviteLinks } from './store/invite';
+import { keptPhotosPart } from './store/kept-photos';
+import { launch } from './store/launch';
+import { noteDraftsPart } from './store/note-drafts';
+import { notebookPart } from './store/notebook';
+import { catchUpInBackground, followSignIn, notificationsPart } from './store/notifications';
+import { readingPart } from './store/reading';
+import { scripturePart } from './store/scripture';
+import { settingsPart } from './store/settings';
+import type { AccountPart } from './sync/session';
 
-let started: Promise<void> | undefined;
+/** Everything that holds an account's data or works for it. */
+const ACCOUNT_PARTS: AccountPart[] = [
+  // His account
+  accountPullPart,
+  deletionPart,
+  { wipe: forgetSharedFiles },
+  // His own records
+  settingsPart,
+  readingPart,
+  scripturePart,
+  notebookPart,
+  noteDraftsPart,
+  habitsPart,
+  // His check-ins
+  checkInsPart,
+  feedDraftsPart,
+  keptPhotosPart,
+  // What he shares with others
+  queryCachePart,
+  groupsPart,
+  feedEventsPart,
+  photoCachePart,
+  // What follows from all of those
+  notificationsPart,
+];
 
-async function start(): Promise<void> {
-  claimStorage(() => {
-    void closeAccount('loading');
-    useAccount.setState({ problem: 'The app is open in another tab. Tap to use it here.' });
-  });
-  try {
-    await Promise.all([checkStorageFormat(), startClock()]);
-    await resumeAccount();
-  } catch (error) {
-    useAccount.setState({ problem: describeError(error) });
-  }
+/** Puts the app together. It runs as the bundle loads, since the system may start the app with no screen. */
+export function startApp(): void {
+  onUncaught((error) => logError('uncaught', error));
+  watchInviteLinks();
+  followSignIn();
+  const launched = launch(ACCOUNT_PARTS);
+  defineBackgroundWork(() => launched.then(catchUpInBackground));
 }
-
-/** Opens the signed-in account from storage, waiting for no request. Calling it again changes nothing. */
-export const startApp = (): Promise<void> => (started ??= start());

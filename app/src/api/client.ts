@@ -1,4 +1,4 @@
-import { create, isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { serverAddress } from '../platform/address';
 import { appVersion, deviceNow } from '../platform/device';
 import { createSignal } from '../utils/signal';
@@ -15,8 +15,8 @@ interface Credentials {
 let credentials: Credentials = { token: null, requests: new AbortController() };
 const sentAt = new WeakMap<InternalAxiosRequestConfig, number>();
 
-/** The server no longer accepts the token. */
-export const tokenRejected = createSignal();
+/** The server no longer accepts the token. Its epoch tells whether it has been restored from a backup. */
+export const tokenRejected = createSignal<[refusal: ApiError, epoch: string]>();
 /** A request ended, with whether the server answered it. */
 export const requestEnded = createSignal<[answered: boolean]>();
 /** The server's clock showed `serverTime` between two readings of the device's. */
@@ -27,25 +27,21 @@ export function setToken(token: string | null): void {
   credentials = { token, requests: new AbortController() };
 }
 
+export const currentToken = (): string | null => credentials.token;
+
 export const apiUrl = (path: string): string => serverAddress() + path;
 
 export const authHeaders = (): Record<string, string> =>
   credentials.token ? { Authorization: `Bearer ${credentials.token}` } : {};
 
-export const http = create({ timeout: TIMEOUT_MS });
-
-http.interceptors.request.use(
-  (request) => {
-    request.baseURL = serverAddress();
-    request.headers.set({ ...authHeaders(), 'x-app-version': appVersion() }, false);
-    request.signal = credentials.requests.signal;
-    sentAt.set(request, deviceNow());
-    return request;
-  },
-  null,
-  // The token is the one in force at the call, not a tick later.
-  { synchronous: true },
-);
+function signRequest(request: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  request.baseURL = serverAddress();
+  request.headers.set({ ...authHeaders(), 'x-app-version': appVersion() }, false);
+  // A caller that brings its own signal fires it when the account closes.
+  request.signal ??= credentials.requests.signal;
+  sentAt.set(request, deviceNow());
+  return request;
+}
 
 function acceptAnswer(response: AxiosResponse): AxiosResponse {
   const { headers, config } = response;
@@ -59,15 +55,24 @@ function acceptAnswer(response: AxiosResponse): AxiosResponse {
 }
 
 function explainFailure(failure: unknown): never {
-  const request = isAxiosError(failure) ? failure.config : undefined;
+  const { config: request, response } = isAxiosError(failure) ? failure : {};
   if (request?.signal?.aborted) throw new ApiError('signed_out', 'You were signed out. Sign in and try again.');
   const error = toApiError(failure);
   requestEnded.emit(error.status !== undefined);
-  if (error.status === 401 && request?.headers.Authorization === `Bearer ${credentials.token}`) tokenRejected.emit();
+  if (error.status === 401 && request?.headers.Authorization === `Bearer ${credentials.token}`)
+    tokenRejected.emit(error, String(response?.headers['x-server-epoch']));
   throw error;
 }
 
-http.interceptors.response.use(acceptAnswer, explainFailure);
+function createClient(): AxiosInstance {
+  const client = create({ timeout: TIMEOUT_MS });
+  // The token is the one in force at the call, not a tick later.
+  client.interceptors.request.use(signRequest, null, { synchronous: true });
+  client.interceptors.response.use(acceptAnswer, explainFailure);
+  return client;
+}
+
+export const http = createClient();
 
 /** A removal that finds nothing to remove has what it wanted, as when its first answer was lost. */
 export async function remove(path: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { refusalSchema } from '@mens-social/core/wire';
 import { isAxiosError } from 'axios';
+import { logError } from '../platform/log';
 
 /** A failure with a sentence that is fit to show. */
 export class ExplainedError extends Error {}
@@ -10,6 +11,8 @@ export class ApiError extends ExplainedError {
     readonly code: string,
     message: string,
     readonly status?: number,
+    /** Whatever the refusal carried beside its code and message. */
+    readonly details: Readonly<Record<string, unknown>> = {},
   ) {
     super(message);
   }
@@ -28,13 +31,29 @@ export function toApiError(error: unknown): ApiError {
       ? new ApiError('slow', 'The server is taking too long to answer. Please try again.')
       : new ApiError('unreachable', 'The server is out of reach. Check your connection and try again.');
   }
-  const refusal = refusalSchema.safeParse(response.data);
-  if (refusal.success) return new ApiError(refusal.data.code, refusal.data.message, response.status);
+  const refusal = refusalSchema.loose().safeParse(response.data);
+  if (refusal.success) return new ApiError(refusal.data.code, refusal.data.message, response.status, refusal.data);
   if (response.status === 413) return new ApiError('too_large', 'That is too large to send.', 413);
   // Not our server's words: a proxy or a captive portal answered, so this is no verdict on the request.
-  return new ApiError('unreachable', 'The server is not answering properly. Try again in a moment.');
+  return new ApiError('garbled', 'The server is not answering properly. Try again in a moment.');
 }
 
-export function describeError(error: unknown): string {
-  return error instanceof ExplainedError ? error.message : 'Something went wrong. Please try again.';
+const APP_FAULT = 'Something went wrong in the app. Please try again.';
+
+/** A sentence for him. A failure that has none of its own is a fault in the app, and is logged. */
+export function describeError(error: unknown, doing = 'acting on a tap'): string {
+  if (error instanceof ExplainedError) return error.message;
+  logError(doing, error);
+  return APP_FAULT;
+}
+
+export const OFFLINE = 'Offline';
+
+/** Why work in the background is held up. It is "Offline" only when nothing answered. */
+export const causeOf = (doing: string, error: unknown): string =>
+  error instanceof ApiError && error.code === 'unreachable' ? OFFLINE : describeError(error, doing);
+
+/** Awaits work whose failure loses nothing, so he need not be told. A fault in the app is still logged. */
+export async function tolerate(doing: string, work: Promise<unknown> | undefined): Promise<void> {
+  await work?.catch((error: unknown) => describeError(error, doing));
 }

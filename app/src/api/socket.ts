@@ -1,6 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 import { serverAddress } from '../platform/address';
 import { createSignal } from '../utils/signal';
+import { currentToken } from './client';
 
 let socket: Socket | undefined;
 const events = createSignal<[name: string, payload: unknown]>();
@@ -14,9 +15,13 @@ export const socketLost = createSignal();
 /** The socket is back in its rooms after a gap in which events were missed. */
 export const socketRegained = createSignal();
 
-export function openSocket(token: string): void {
+export function openSocket(): void {
   // WebSocket alone: polling would need every request to reach the same server process.
-  const opened = io(serverAddress(), { auth: { token }, transports: ['websocket'], reconnectionDelayMax: 20_000 });
+  const opened = io(serverAddress(), {
+    auth: { token: currentToken() },
+    transports: ['websocket'],
+    reconnectionDelayMax: 20_000,
+  });
   let missedEvents = false;
   opened.onAny(events.emit);
   opened.on('connect_error', () => (missedEvents = true));

@@ -1,20 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useConnection } from '../sync/pull';
-import { colors, LABEL_GROWTH, radius, space } from '../theme';
+import { OFFLINE } from '../api/errors';
+import { catchUp, useConnection } from '../sync/pull';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** Draws nothing while the server can be reached. */
+/** Says why the phone is out of step with the server, and tries again at a tap. Otherwise it draws nothing. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
-  const online = useConnection((state) => state.online);
-  if (online) return null;
+  const trouble = useConnection((state) => state.trouble);
+  if (!trouble) return null;
+  const Icon = trouble === OFFLINE ? WifiOff : CircleAlert;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, style]}>
-      <WifiOff size={16} color={colors.gold} />
-      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
-        Offline
-      </Text>
+    <View role="status" aria-live="polite" style={style}>
+      <Touchable aria-label={`${trouble}: sync now`} onPress={catchUp} style={styles.banner}>
+        <Icon size={16} color={colors.gold} />
+        <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.cause}>
+          {trouble}
+        </Text>
+        <RefreshCw size={16} color={colors.gold} />
+      </Touchable>
     </View>
   );
 }
@@ -23,10 +31,12 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    minHeight: sizes.touch,
     gap: space.sm,
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     backgroundColor: colors.feature,
   },
+  cause: { flex: 1 },
 });

@@ -2,12 +2,12 @@ import { Image, type ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { apiUrl, authHeaders } from '../api/client';
 import { useAccount } from '../store/account';
-import { onAccount } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 
-onAccount({
+export const photoCachePart: AccountPart = {
   close: () => void Image.clearMemoryCache(),
   wipe: async () => void (await Image.clearDiskCache()),
-});
+};
 
 /**
  * What expo-image needs to show a photo that only members may see: undefined while it is on its way, null if it could

@@ -1,7 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { downloadPhoto } from '../api/media';
-import { onAccount } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 
 /** How many photos stay in memory after they have left the screen. */
 const SPARE_PHOTOS = 30;
@@ -44,7 +44,7 @@ function hold(path: string): HeldPhoto {
   return photo;
 }
 
-onAccount({ close: () => [...held.keys()].forEach(drop) });
+export const photoCachePart: AccountPart = { close: () => [...held.keys()].forEach(drop) };
 
 /** An `<img>` cannot send the bearer header, so the bytes are fetched and shown from an object URL. */
 export function usePhotoSource(path: string): ImageSource | null | undefined {

@@ -1,9 +1,10 @@
 import { DAY_MS } from '@mens-social/core/days';
 import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import { z } from 'zod';
 import { ApiError } from '../api/errors';
 import { onForeground } from '../platform/device';
-import { onAccount } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 import { reconnected, useConnection } from '../sync/pull';
 
 const CACHE_KEY = 'queries';
@@ -60,18 +61,18 @@ function snapshot(): DehydratedState {
   return { mutations: [], queries: kept };
 }
 
-let stops: (() => void)[] = [];
-
-onAccount({
-  async open(disk) {
-    const stored = await disk.get<DehydratedState>(CACHE_KEY);
+export const queryCachePart: AccountPart = {
+  async open({ disk }) {
+    const stored = await disk.get(CACHE_KEY, z.custom<DehydratedState>());
     if (stored) hydrate(queryClient, stored);
+  },
+  run({ disk }) {
     // Only a cache: when storage is full, going without it is the right loss.
     const save = debounce(() => Promise.allSettled([disk.setMany([[CACHE_KEY, snapshot()]])]), SAVE_DELAY_MS, {
       maxWait: 10 * SAVE_DELAY_MS,
     });
     const refresh = debounce(refetchSharedData, 50);
-    stops = [
+    return [
       save.cancel,
       refresh.cancel,
       queryClient.getQueryCache().subscribe((event) => {
@@ -82,8 +83,5 @@ onAccount({
       onForeground(refresh),
     ];
   },
-  close() {
-    stops.splice(0).forEach((stop) => stop());
-    queryClient.clear();
-  },
-});
+  close: () => queryClient.clear(),
+};

@@ -9,7 +9,7 @@ import { queryClient } from './client';
 export async function removeCheckIn(checkIn: CheckIn): Promise<void> {
   await deleteCheckIn(checkIn.id);
   showCheckInGone({ groupId: checkIn.groupId, checkInId: checkIn.id });
-  if (checkIn.userId === useAccount.getState().user?.id) await checkInWrites.discard(checkInRecord(checkIn));
+  if (checkIn.userId === useAccount.getState().user?.id) await checkInWrites.discard([checkInRecord(checkIn)]);
 }
 
 export async function retract(checkInId: string, parts: CheckInRetraction): Promise<void> {

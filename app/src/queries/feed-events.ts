@@ -4,6 +4,7 @@ import { onSocket } from '../api/socket';
 import { useAccount } from '../store/account';
 import { checkInStored } from '../store/checkins';
 import { today } from '../sync/clock';
+import type { AccountPart } from '../sync/session';
 import {
   dropComment,
   dropFromFeed,
@@ -42,33 +43,37 @@ export function showCheckInGone(gone: CheckInRef): void {
   void refreshGroup(gone.groupId);
 }
 
-function on<Name extends keyof FeedEvents>(name: Name, handler: (event: FeedEvents[Name]) => void): void {
-  onSocket(name, handler);
+function on<Name extends keyof FeedEvents>(name: Name, handler: (event: FeedEvents[Name]) => void): () => void {
+  return onSocket(name, handler);
 }
 
-// Cached feeds, threads and rankings follow the outbox and the socket, whichever screen is open.
-checkInStored.on(({ deleted, ...checkIn }) =>
-  deleted ? showCheckInGone({ groupId: checkIn.groupId, checkInId: checkIn.id }) : showOwnCheckIn(checkIn),
-);
-groupLost.on(forgetThreadsOf);
+/** Cached feeds, threads and rankings follow the outbox and the socket, whichever screen is open. */
+export const feedEventsPart: AccountPart = {
+  run: () => [
+    checkInStored.on(({ deleted, ...checkIn }) =>
+      deleted ? showCheckInGone({ groupId: checkIn.groupId, checkInId: checkIn.id }) : showOwnCheckIn(checkIn),
+    ),
+    groupLost.on(forgetThreadsOf),
 
-for (const name of ['checkin:new', 'checkin:updated'] as const) {
-  on(name, (checkIn) => {
-    putCheckIn(checkIn);
-    void refreshGroup(checkIn.groupId);
-  });
-}
-on('checkin:deleted', showCheckInGone);
-on('sharpen:changed', ({ userId, sharpened, sharpenCount, ...ref }) => {
-  patchCheckIn(ref, isMe(userId) ? { sharpenCount, sharpened } : { sharpenCount });
-  // The event does not name him, and an open thread lists the sharpeners.
-  if (!isMe(userId)) void queryClient.invalidateQueries({ queryKey: feedKeys.checkIn(ref.checkInId) });
-});
-on('comment:new', ({ groupId, commentCount, ...comment }) => {
-  putComment(comment);
-  patchCheckIn({ groupId, checkInId: comment.checkInId }, { commentCount });
-});
-on('comment:deleted', ({ commentId, commentCount, ...ref }) => {
-  dropComment(ref.checkInId, commentId);
-  patchCheckIn(ref, { commentCount });
-});
+    ...(['checkin:new', 'checkin:updated'] as const).map((name) =>
+      on(name, (checkIn) => {
+        putCheckIn(checkIn);
+        void refreshGroup(checkIn.groupId);
+      }),
+    ),
+    on('checkin:deleted', showCheckInGone),
+    on('sharpen:changed', ({ userId, sharpened, sharpenCount, ...ref }) => {
+      patchCheckIn(ref, isMe(userId) ? { sharpenCount, sharpened } : { sharpenCount });
+      // The event does not name him, and an open thread lists the sharpeners.
+      if (!isMe(userId)) void queryClient.invalidateQueries({ queryKey: feedKeys.checkIn(ref.checkInId) });
+    }),
+    on('comment:new', ({ groupId, commentCount, ...comment }) => {
+      putComment(comment);
+      patchCheckIn({ groupId, checkInId: comment.checkInId }, { commentCount });
+    }),
+    on('comment:deleted', ({ commentId, commentCount, ...ref }) => {
+      dropComment(ref.checkInId, commentId);
+      patchCheckIn(ref, { commentCount });
+    }),
+  ],
+};

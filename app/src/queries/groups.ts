@@ -3,6 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import { fetchGroup, fetchGroups } from '../api/groups';
 import { onSocket } from '../api/socket';
+import type { AccountPart } from '../sync/session';
 import { createSignal } from '../utils/signal';
 import { queryClient } from './client';
 
@@ -106,5 +107,9 @@ export const groupQuery = (groupId: string): ReturnType<typeof queryOptions<Grou
     initialDataUpdatedAt: () => queryClient.getQueryState(groupKeys.list)?.dataUpdatedAt,
   });
 
-onSocket<GroupEvents['group:changed']>('group:changed', ({ groupId }) => void refreshGroup(groupId));
-onSocket<GroupEvents['group:gone']>('group:gone', ({ groupId }) => forgetGroup(groupId));
+export const groupsPart: AccountPart = {
+  run: () => [
+    onSocket<GroupEvents['group:changed']>('group:changed', ({ groupId }) => void refreshGroup(groupId)),
+    onSocket<GroupEvents['group:gone']>('group:gone', ({ groupId }) => forgetGroup(groupId)),
+  ],
+};

@@ -1,13 +1,15 @@
 import type { AccountDeletion } from '@mens-social/core/accounts';
+import { z } from 'zod';
 import { accountsApi } from '../api/accounts';
 import { serverTimeSeen, tokenRejected } from '../api/client';
 import { ApiError } from '../api/errors';
 import { deviceNow } from '../platform/device';
+import { joinParts } from '../sync/session';
 import { signOut } from './account';
 import { createAccountStore } from '../sync/account-store';
 
 /** Whether he asked for deletion and no answer came. It is on disk, since the app may be closed before he learns. */
-const useDeletion = createAccountStore('deletion', { unanswered: false });
+const useDeletion = createAccountStore('deletion', z.object({ unanswered: z.boolean() }), { unanswered: false });
 
 /** When the last attempt ended; Infinity while one is under way. */
 let attemptEnded = 0;
@@ -29,12 +31,15 @@ export async function deleteAccount(deletion: AccountDeletion): Promise<void> {
   await signOut();
 }
 
-// An ended session usually keeps his data for his return. After an unanswered deletion there is none to return to.
-tokenRejected.on(() => {
-  if (useDeletion.getState().unanswered) void signOut();
-});
-
-// A later request that succeeds shows that the deletion never arrived.
-serverTimeSeen.on((_serverTime, sentAt) => {
-  if (useDeletion.getState().unanswered && sentAt > attemptEnded) void remember(false);
+export const deletionPart = joinParts(useDeletion, {
+  run: () => [
+    // An ended session usually keeps his data for his return. After an unanswered deletion there is none to return to.
+    tokenRejected.on(() => {
+      if (useDeletion.getState().unanswered) void signOut();
+    }),
+    // A later request that succeeds shows that the deletion never arrived.
+    serverTimeSeen.on((_serverTime, sentAt) => {
+      if (useDeletion.getState().unanswered && sentAt > attemptEnded) void remember(false);
+    }),
+  ],
 });

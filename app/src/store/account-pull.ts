@@ -1,9 +1,8 @@
-import type { AccountPull } from '@mens-social/core/accounts';
 import type { InboxItem } from '@mens-social/core/notifications';
 import { createSignal } from '../utils/signal';
 import { setUser, useAccount } from './account';
 import { useConfirmedSettings } from './settings';
-import { definePull } from '../sync/pull';
+import { pullSection } from '../sync/pull';
 
 /** A pull found server events waiting, oldest first. They come again until they are acknowledged. */
 export const eventsPulled = createSignal<[InboxItem[]]>();
@@ -17,7 +16,7 @@ let knownWhenAsked = known();
 
 // The section always comes whole, so it has no cursor. An edit that was confirmed while the pull was under way may be
 // newer than the pull's answer, which is then passed over: the edit's own hint brings another pull.
-definePull<AccountPull>('account', {
+export const accountPullPart = pullSection('account', {
   cursor() {
     knownWhenAsked = known();
     return undefined;

@@ -1,13 +1,12 @@
-import type { User } from '@mens-social/core/accounts';
+import { userSchema, type User } from '@mens-social/core/accounts';
 import { createQueue } from '@mens-social/core/queue';
 import { create } from 'zustand';
-import { setToken, tokenRejected } from '../api/client';
-import { ApiError } from '../api/errors';
+import { currentToken, setToken, tokenRejected } from '../api/client';
+import { ApiError, tolerate } from '../api/errors';
 import { syncApi } from '../api/sync';
 import { readSecret, writeSecret } from '../platform/secrets';
 import { deviceDisk } from '../sync/disk';
-import { closeSession, dropOtherAccountsCaches, openSession, wipeAccount } from '../sync/session';
-import { startSync, stopSync } from '../sync/pull';
+import { closeSession, openSession, wipeAccount, type AccountPart } from '../sync/session';
 
 interface AccountState {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -26,22 +25,18 @@ export function useMe(): User {
   return user;
 }
 
-let token: string | null = null;
 /** Accounts open and close strictly one after another. */
 const inTurn = createQueue();
 
-async function open(newToken: string, user: User): Promise<void> {
-  await openSession(user.id);
-  token = newToken;
-  setToken(token);
-  useAccount.setState({ status: 'signedIn', user });
-  startSync(token);
+function open(token: string, user: User): Promise<void> {
+  return openSession(user.id, () => {
+    setToken(token);
+    useAccount.setState({ status: 'signedIn', user });
+  });
 }
 
 /** Stops all work for the open account and leaves its data on disk. */
 export async function closeAccount(status: 'signedOut' | 'loading'): Promise<void> {
-  token = null;
-  stopSync();
   setToken(null);
   useAccount.setState({ status });
   await closeSession();
@@ -66,7 +61,7 @@ async function revokeEndedToken(): Promise<void> {
 
 export function resumeAccount(): Promise<void> {
   return inTurn(async () => {
-    const [storedToken, user] = await Promise.all([readSecret('token'), deviceDisk.get<User>('user')]);
+    const [storedToken, user] = await Promise.all([readSecret('token'), deviceDisk.get('user', userSchema)]);
     if (storedToken && user) await open(storedToken, user);
     else {
       // The iOS keychain outlives a reinstall, which leaves a token with no user beside it.
@@ -79,8 +74,7 @@ export function resumeAccount(): Promise<void> {
 
 export function enterAccount(signedIn: { token: string; user: User }): Promise<void> {
   return inTurn(async () => {
-    if (token) await closeAccount('signedOut');
-    await dropOtherAccountsCaches(signedIn.user.id);
+    if (currentToken()) await closeAccount('signedOut');
     await writeSecret('token', signedIn.token);
     await deviceDisk.setMany([['user', signedIn.user]]);
     await open(signedIn.token, signedIn.user);
@@ -92,10 +86,10 @@ export function enterAccount(signedIn: { token: string; user: User }): Promise<v
 export function signOut(): Promise<void> {
   const { user } = useAccount.getState();
   return inTurn(async () => {
-    const ended = token;
+    const ended = currentToken();
     await closeAccount('signedOut');
     await forgetSignIn();
-    if (user) await wipeAccount(user.id);
+    if (user) await wipeAccount(user.id, 'all');
     if (ended) await writeSecret('ended-token', ended);
     void revokeEndedToken();
   });
@@ -103,18 +97,20 @@ export function signOut(): Promise<void> {
 
 export async function setUser(user: User): Promise<void> {
   const account = useAccount.getState();
-  if (!token || account.user?.id !== user.id || JSON.stringify(account.user) === JSON.stringify(user)) return;
+  if (!currentToken() || account.user?.id !== user.id || JSON.stringify(account.user) === JSON.stringify(user)) return;
   useAccount.setState({ user });
   // The server has it, so a full disk loses nothing.
-  await Promise.allSettled([deviceDisk.setMany([['user', user]])]);
+  await tolerate('keeping his profile', deviceDisk.setMany([['user', user]]));
 }
 
-// His unsent work stays on disk, and is sent when he signs in again.
-tokenRejected.on(() => {
-  const rejected = token;
+/** Everything of his stays on disk, and his unsent work is sent when he signs in again. */
+function leaveRejectedAccount(): void {
+  const rejected = currentToken();
   void inTurn(async () => {
-    if (token !== rejected) return;
+    if (currentToken() !== rejected) return;
     await closeAccount('signedOut');
     await forgetSignIn();
   });
-});
+}
+
+export const accountPart: AccountPart = { run: () => [tokenRejected.on(leaveRejectedAccount)] };

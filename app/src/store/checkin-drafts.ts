@@ -1,4 +1,6 @@
 import type { Day } from '@mens-social/core/days';
+import { z } from 'zod';
+import { joinParts } from '../sync/session';
 import type { CheckInPhoto } from './checkins';
 import { createAccountStore } from '../sync/account-store';
 
@@ -21,7 +23,7 @@ interface Drafts {
   byCheckIn: Record<string, CommentDraft | undefined>;
 }
 
-export const useFeedDrafts = createAccountStore<Drafts>('feed-drafts', { byGroup: {}, byCheckIn: {} });
+export const useFeedDrafts = createAccountStore('feed-drafts', z.custom<Drafts>(), { byGroup: {}, byCheckIn: {} });
 
 // With storage full a draft still lives in memory, and sending it reports the problem.
 async function keep(patch: Partial<Drafts>): Promise<void> {
@@ -42,3 +44,5 @@ export function draftForDay(draft: CheckInDraft, fresh: CheckInDraft): CheckInDr
   const unsent = draft.photo?.kind === 'kept' ? draft.photo : null;
   return { ...fresh, note: fresh.note || draft.note, photo: fresh.photo ?? unsent };
 }
+
+export const feedDraftsPart = joinParts(useFeedDrafts);

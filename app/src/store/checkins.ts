@@ -2,6 +2,7 @@ import type { CheckIn, DoneHabit, SavedCheckIn } from '@mens-social/core/checkin
 import type { Day } from '@mens-social/core/days';
 import { UNKNOWN_PHOTO, type Photo } from '@mens-social/core/media';
 import { toInstant } from '@mens-social/core/wire';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { postCheckIn } from '../api/checkins';
 import { ApiError } from '../api/errors';
@@ -9,9 +10,9 @@ import { uploadPhoto } from '../api/media';
 import { keptPhotoUri } from '../platform/photo-files';
 import { createSignal } from '../utils/signal';
 import { editTime } from '../sync/clock';
-import { defineWrites, type WaitingWrites } from '../sync/outbox';
+import { createWrites, type WaitingWrites } from '../sync/outbox';
 import { createAccountStore } from '../sync/account-store';
-import { onAccount } from '../sync/session';
+import { joinParts } from '../sync/session';
 
 /** A photo in a file on this phone. */
 export interface KeptPhoto {
@@ -55,12 +56,12 @@ export const checkInStored = createSignal<[SavedCheckIn]>();
 export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
 
 /** Check-ins that were posted without their photo because its file had gone, until he has read that. */
-export const useLostPhotos = createAccountStore<{ records: string[] }>('lost-photos', { records: [] });
+export const useLostPhotos = createAccountStore('lost-photos', z.object({ records: z.array(z.string()) }), {
+  records: [],
+});
 
 /** The keys of uploaded photos by file name, so that a retry of the check-in does not send its photo again. */
 const uploaded = new Map<string, string>();
-
-onAccount({ close: () => uploaded.clear() });
 
 /** Undefined when there is no file left to upload. */
 async function keyFor(queued: QueuedCheckIn, photo: CheckInPhoto): Promise<string | undefined> {
@@ -109,8 +110,9 @@ async function send(queued: QueuedCheckIn): Promise<void> {
   }
 }
 
-export const checkInWrites = defineWrites<QueuedCheckIn>({
+export const checkInWrites = createWrites<QueuedCheckIn>({
   kind: 'checkin',
+  schema: z.custom<QueuedCheckIn>(),
   record: checkInRecord,
   async send(payloads) {
     for (const queued of payloads) await send(queued);
@@ -125,7 +127,7 @@ export async function markPhotoLost(record: string, lost: boolean): Promise<void
 /** Sends a queued check-in again with another photo, or with none. */
 export function requeueWithPhoto(queued: QueuedCheckIn, photo: KeptPhoto | null): Promise<void> {
   const updatedAt = toInstant(editTime(Date.parse(queued.updatedAt)));
-  return checkInWrites.add({ ...queued, photo, isEdit: true, updatedAt });
+  return checkInWrites.add([{ ...queued, photo, isEdit: true, updatedAt }]);
 }
 
 /** Whether a check-in for that group and day is on its way. One that the server refused is not. */
@@ -137,3 +139,5 @@ export function hasQueuedCheckIn(waiting: WaitingWrites<QueuedCheckIn>, groupId:
 export function postedPhoto({ photoKey, photo }: Pick<CheckIn, 'photoKey' | 'photo'>): PostedPhoto | null {
   return photoKey && photo ? { kind: 'posted', photoKey, ...photo } : null;
 }
+
+export const checkInsPart = joinParts(checkInWrites, useLostPhotos, { close: () => uploaded.clear() });

@@ -2,9 +2,10 @@ import { markedDays, NO_DAYS, withTicks, type DayMarks } from '@mens-social/core
 import type { Day } from '@mens-social/core/days';
 import type { HabitLog, HabitRecord, HabitsPull } from '@mens-social/core/habits';
 import { createQueue } from '@mens-social/core/queue';
+import { z } from 'zod';
 import { create } from 'zustand';
 import type { Disk } from '../sync/disk';
-import { onAccount } from '../sync/session';
+import { joinParts } from '../sync/session';
 
 /** His habits as the server has confirmed them, up to `cursor`. */
 export interface ConfirmedHabits {
@@ -40,14 +41,14 @@ function withLogs(before: ConfirmedHabits['doneDays'], logs: HabitLog[]): Map<st
   return after;
 }
 
-onAccount({
-  async open(disk) {
+export const confirmedHabits = joinParts({
+  async open({ disk }) {
     const stored = async <Value>(prefix: string): Promise<Value[]> =>
-      (await disk.getMany<Value>(await disk.keys(prefix))).filter((value) => value !== undefined);
+      (await disk.getMany(await disk.keys(prefix), z.custom<Value>())).filter((value) => value !== undefined);
     const [records, years, cursor = null] = await Promise.all([
       stored<HabitRecord>(recordKey('')),
       stored<StoredYear>(YEARS),
-      disk.get<string>(CURSOR_KEY),
+      disk.get(CURSOR_KEY, z.string()),
     ]);
     const logs = years.flatMap(({ habitId, year, days }) =>
       days.map((day) => ({ habitId, date: `${year}-${day}`, done: true })),

@@ -12,14 +12,16 @@ import {
 } from '@mens-social/core/habits';
 import { applyHabitWrite, byAge, habitState, mergeHabitWrites, writeOfEdit } from '@mens-social/core/habits-merge';
 import { LIMITS } from '@mens-social/core/limits';
-import { toInstant } from '@mens-social/core/wire';
+import { toInstant, type Refusal } from '@mens-social/core/wire';
+import { z } from 'zod';
 import { ExplainedError } from '../api/errors';
 import { habitsApi } from '../api/habits';
 import { newId } from '../platform/ids';
 import { editTime, today } from '../sync/clock';
-import { confirmHabits, useConfirmedHabits } from './habits-confirmed';
-import { defineWrites } from '../sync/outbox';
-import { definePull } from '../sync/pull';
+import { joinParts } from '../sync/session';
+import { confirmedHabits, confirmHabits, useConfirmedHabits } from './habits-confirmed';
+import { createWrites } from '../sync/outbox';
+import { pullSection } from '../sync/pull';
 
 const cursor = (): string | undefined => useConfirmedHabits.getState().cursor ?? undefined;
 
@@ -32,12 +34,12 @@ function split({ ticks = [], ...rest }: HabitWrite): HabitWrite[] {
 }
 
 /** Each answer holds what changed since the cursor, these writes included, so it is stored just as a pull is. */
-async function send(writes: HabitWrite[]): Promise<Map<string, string>> {
+async function send(writes: HabitWrite[]): Promise<Map<string, Refusal>> {
   const unsent = writes.flatMap(split);
-  const refusals = new Map<string, string>();
+  const refusals = new Map<string, Refusal>();
   for (let more = true; more || unsent.length > 0;) {
     const answer = await habitsApi.sendBatch({ writes: unsent.splice(0, WRITES_PER_BATCH), cursor: cursor() });
-    for (const { id, message } of answer.refused) if (!refusals.has(id)) refusals.set(id, message);
+    for (const { id, ...why } of answer.refused) if (!refusals.has(id)) refusals.set(id, why);
     await confirmHabits(answer.changes);
     more = answer.changes.more;
   }
@@ -45,15 +47,20 @@ async function send(writes: HabitWrite[]): Promise<Map<string, string>> {
 }
 
 /** A habit's edits and ticks wait as one write, so a tick can never overtake the habit's creation. */
-export const habitWrites = defineWrites<HabitWrite>({
+export const habitWrites = createWrites<HabitWrite>({
   kind: 'habit',
+  schema: z.custom<HabitWrite>(),
   record: (write) => write.id,
   merge: mergeHabitWrites,
   batchSize: WRITES_PER_BATCH,
   send,
 });
 
-definePull<HabitsPull>('habits', { cursor, apply: confirmHabits });
+export const habitsPart = joinParts(
+  confirmedHabits,
+  habitWrites,
+  pullSection('habits', { cursor, apply: confirmHabits }),
+);
 
 /** The habit that he sees: the confirmed one with its waiting write laid over it. */
 export function shownRecord(record: HabitRecord | undefined, write: HabitWrite | undefined): HabitRecord | undefined {
@@ -85,12 +92,12 @@ export async function addHabit(form: HabitForm): Promise<string> {
   if (shownRecords().length >= LIMITS.habitsPerUser) throw new ExplainedError(TOO_MANY_HABITS);
   const id = newId();
   const createdAt = toInstant(editTime());
-  await habitWrites.add({ ...writeOfEdit(id, form, createdAt, today()), createdAt });
+  await habitWrites.add([{ ...writeOfEdit(id, form, createdAt, today()), createdAt }]);
   return id;
 }
 
 export async function editHabit(id: string, edit: EditHabit): Promise<void> {
-  await habitWrites.add(writeOfEdit(id, edit, writeTime(id), today()));
+  await habitWrites.add([writeOfEdit(id, edit, writeTime(id), today())]);
 }
 
 /** Saves only what he changed in the form: the rest may have newer values from another device. */
@@ -102,10 +109,10 @@ export function reviseHabit(id: string, before: HabitForm, after: HabitForm): Pr
 }
 
 export async function deleteHabit(id: string): Promise<void> {
-  await habitWrites.add({ id, deletedAt: writeTime(id) });
+  await habitWrites.add([{ id, deletedAt: writeTime(id) }]);
 }
 
 export async function tickHabit(id: string, date: Day, done: boolean): Promise<void> {
   if (date > today()) throw new ExplainedError('That day has not come yet.');
-  await habitWrites.add({ id, ticks: [{ date, done, at: writeTime(id) }] });
+  await habitWrites.add([{ id, ticks: [{ date, done, at: writeTime(id) }] }]);
 }

@@ -1,4 +1,5 @@
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
+import { z } from 'zod';
 import { push } from '../platform/push';
 import { createAccountStore } from '../sync/account-store';
 import { useSettings } from './settings';
@@ -6,7 +7,7 @@ import { useSettings } from './settings';
 const REMEMBERED = 4 * INBOX_PAGE;
 
 /** An item stays in the inbox until its acknowledgement gets through, so the phone remembers what it has shown. */
-const useReplayed = createAccountStore<{ ids: string[] }>('replayed-events', { ids: [] });
+export const useReplayed = createAccountStore('replayed-events', z.object({ ids: z.array(z.string()) }), { ids: [] });
 
 /** The server applies his toggles too, but may not yet know of one that he has just switched off. */
 function isWanted({ kind }: InboxItem): boolean {

@@ -12,7 +12,9 @@ export function clearInvite(): void {
   dismissLink();
 }
 
-onLink((url) => {
-  const code = codeInLink(url);
-  if (code) useInvite.setState({ code });
-});
+export function watchInviteLinks(): void {
+  onLink((url) => {
+    const code = codeInLink(url);
+    if (code) useInvite.setState({ code });
+  });
+}

@@ -5,7 +5,7 @@ import { useAccount } from './account';
 import { useFeedDrafts } from './checkin-drafts';
 import { checkInWrites, type KeptPhoto } from './checkins';
 import { StorageFullError } from '../sync/disk';
-import { onAccount } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 
 /** Files that are being written, which no draft or queued check-in names yet. */
 const arriving = new Set<string>();
@@ -51,16 +51,12 @@ export async function adoptPhoto(
   }
 }
 
-let queuedCount = 0;
-checkInWrites.subscribe(({ size }) => {
-  if (size < queuedCount) sweepPhotos();
-  queuedCount = size;
-});
-
-useAccount.subscribe((account, before) => account.status !== before.status && sweepPhotos());
-
-onAccount({
-  async wipe(userId) {
-    await Promise.all((await keptPhotoNames(userId)).map((name) => forgetPhoto(userId, name)));
+export const keptPhotosPart: AccountPart = {
+  run() {
+    sweepPhotos();
+    return [checkInWrites.subscribe((waiting, before) => waiting.size < before.size && sweepPhotos())];
   },
-});
+  async wipe(userId, scope) {
+    if (scope === 'all') await Promise.all((await keptPhotoNames(userId)).map((name) => forgetPhoto(userId, name)));
+  },
+};

@@ -1,5 +1,7 @@
 import type { Day } from '@mens-social/core/days';
+import { z } from 'zod';
 import { newId } from '../platform/ids';
+import { joinParts } from '../sync/session';
 import { currentNote } from './notebook';
 import type { Writing } from './notebook-edits';
 import { createAccountStore } from '../sync/account-store';
@@ -21,7 +23,9 @@ export interface Draft {
 }
 
 /** Unsaved writing, by editor. It stays on this phone. */
-export const useNoteDrafts = createAccountStore<{ drafts: Record<string, Draft> }>('note-drafts', { drafts: {} });
+export const useNoteDrafts = createAccountStore('note-drafts', z.custom<{ drafts: Record<string, Draft> }>(), {
+  drafts: {},
+});
 
 export const draftKey = ({ noteId, verseDate }: EditorTarget): string => noteId ?? verseDate ?? 'new';
 
@@ -57,3 +61,5 @@ export function keepDraft(draft: Draft): Promise<void> {
   if (!holdsChanges(draft)) return dropDraft(draft.target);
   return useNoteDrafts.save({ drafts: { ...useNoteDrafts.getState().drafts, [draftKey(draft.target)]: draft } });
 }
+
+export const noteDraftsPart = joinParts(useNoteDrafts);

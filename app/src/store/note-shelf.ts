@@ -1,6 +1,7 @@
 import type { NoteRecord } from '@mens-social/core/notes';
 import { mergeNotes } from '@mens-social/core/notes-merge';
 import { createQueue } from '@mens-social/core/queue';
+import { z } from 'zod';
 import type { Disk } from '../sync/disk';
 
 /** A note at every limit is under 3 KB of JSON, so no chunk comes near 256 KB. */
@@ -37,7 +38,7 @@ export class NoteShelf {
   }
 
   cursor(): Promise<string | undefined> {
-    return this.disk.get<string>(CURSOR_KEY);
+    return this.disk.get(CURSOR_KEY, z.string());
   }
 
   load(): Promise<void> {
@@ -60,7 +61,10 @@ export class NoteShelf {
     const places = (await this.disk.keys(CHUNK_PREFIX)).map((key) => Number(key.slice(CHUNK_PREFIX.length)));
     while (places.length > 0) {
       const next = places.splice(0, CHUNKS_PER_READ);
-      const stored = await this.disk.getMany<NoteRecord[]>(next.map((place) => CHUNK_PREFIX + place));
+      const stored = await this.disk.getMany(
+        next.map((place) => CHUNK_PREFIX + place),
+        z.custom<NoteRecord[]>(),
+      );
       const chunks = new Map(next.map((place, at) => [place, new Map(stored[at]?.map((note) => [note.id, note]))]));
       this.adopt(chunks);
       this.onChange([...chunks.values()].flatMap((chunk) => [...chunk.keys()]));

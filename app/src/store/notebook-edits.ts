@@ -22,7 +22,7 @@ function edited(note: NoteRecord, edit: NoteEdit): NoteRecord {
 async function editNotes(choose: () => string[], edit: NoteEdit): Promise<void> {
   await loadNotebook();
   const notes = choose().flatMap((id) => currentNote(id) ?? []);
-  await noteWrites.add(...notes.map((note) => edited(note, edit)));
+  await noteWrites.add(notes.map((note) => edited(note, edit)));
 }
 
 /** A tag that he already uses keeps its spelling. */
@@ -50,8 +50,8 @@ export async function saveNote(id: string, writing: Writing, opened?: Writing): 
   if (text !== base?.text) edit.text = text;
   if ((tag ?? '') !== base?.tag) edit.tag = tag && usualSpelling(tag);
   if (!base || writing.verse?.date !== base.verse?.date) edit.verse = writing.verse;
-  if (Object.keys(edit).length > 0) await noteWrites.add(edited(note ?? blankNote(id, editTime()), edit));
-  else noteWrites.retry(id);
+  if (Object.keys(edit).length > 0) await noteWrites.add([edited(note ?? blankNote(id, editTime()), edit)]);
+  else noteWrites.retry([id]);
 }
 
 export const deleteNote = (id: string): Promise<void> => editNotes(() => [id], { text: null });

@@ -1,13 +1,14 @@
-import { NOTE_BATCH_SIZE, type NoteRecord, type NotesPull } from '@mens-social/core/notes';
+import { NOTE_BATCH_SIZE, type NoteRecord } from '@mens-social/core/notes';
 import { type Entry, placeEntries, toEntry } from '@mens-social/core/notes-entries';
 import { mergeNotes } from '@mens-social/core/notes-merge';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { ExplainedError } from '../api/errors';
 import { notesApi } from '../api/notes';
 import { NoteShelf } from './note-shelf';
-import { defineWrites } from '../sync/outbox';
-import { onAccount } from '../sync/session';
-import { definePull } from '../sync/pull';
+import { createWrites } from '../sync/outbox';
+import { joinParts } from '../sync/session';
+import { pullSection } from '../sync/pull';
 
 export interface NotebookState {
   status: 'loading' | 'ready' | 'failed';
@@ -34,8 +35,9 @@ function openShelf(): NoteShelf {
 }
 
 /** A waiting write is the whole note as this phone last knew it, so it stands alone wherever it arrives. */
-export const noteWrites = defineWrites<NoteRecord>({
+export const noteWrites = createWrites<NoteRecord>({
   kind: 'note',
+  schema: z.custom<NoteRecord>(),
   record: (note) => note.id,
   merge: mergeNotes,
   batchSize: NOTE_BATCH_SIZE,
@@ -43,7 +45,7 @@ export const noteWrites = defineWrites<NoteRecord>({
     const sender = openShelf();
     const answer = await notesApi.write(notes);
     await sender.store(answer.notes);
-    return new Map(answer.refusals.map(({ id, message }) => [id, message]));
+    return new Map(answer.refusals.map(({ id, ...why }) => [id, why]));
   },
 });
 
@@ -73,10 +75,6 @@ function overlayWaiting(): void {
   redraw([...ids].filter((id) => before.get(id)?.payload !== overlaid.get(id)?.payload));
 }
 
-noteWrites.subscribe(() => {
-  if (useNotebook.getState().status === 'ready') overlayWaiting();
-});
-
 /** Reads the notebook from disk, once. It rejects, and may be called again, if storage cannot be read. */
 export async function loadNotebook(): Promise<void> {
   const loading = openShelf();
@@ -96,7 +94,7 @@ export async function loadNotebook(): Promise<void> {
   }
 }
 
-definePull<NotesPull>('notes', {
+const pulled = pullSection('notes', {
   cursor: () => shelf?.cursor(),
   async apply({ notes, cursor }) {
     await openShelf().store(notes, cursor);
@@ -104,8 +102,9 @@ definePull<NotesPull>('notes', {
   },
 });
 
-onAccount({
-  open(disk) {
+export const notebookPart = joinParts(noteWrites, pulled, {
+  run: () => [noteWrites.subscribe(() => useNotebook.getState().status === 'ready' && overlayWaiting())],
+  open({ disk }) {
     const opened: NoteShelf = new NoteShelf(disk, (ids) => opened === shelf && redraw(ids));
     shelf = opened;
   },

@@ -2,7 +2,7 @@ import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
 import { createQueue } from '@mens-social/core/queue';
 import { QueryObserver } from '@tanstack/react-query';
 import { notificationsApi } from '../api/notifications';
-import { allowBackgroundWork, defineBackgroundWork } from '../platform/background';
+import { allowBackgroundWork } from '../platform/background';
 import { onForeground } from '../platform/device';
 import { push } from '../platform/push';
 import { useAccount } from './account';
@@ -10,14 +10,13 @@ import { eventsPulled } from './account-pull';
 import { checkInWrites } from './checkins';
 import { onNewDay } from '../sync/clock';
 import { groupsQuery } from '../queries/groups';
-import { replayEvents } from './inbox';
-import { canNotify, checkPermission, usePushPermission } from './push-permission';
+import { replayEvents, useReplayed } from './inbox';
+import { canNotify, checkPermission, useInvitation, usePushPermission } from './push-permission';
 import { queryClient } from '../queries/client';
 import { onReadsChange } from './reading';
-import { reconcileReminders } from './reminders';
-import { withinSession } from '../sync/session';
+import { reconcileReminders, useReminderLog } from './reminders';
+import { joinParts, withinSession } from '../sync/session';
 import { useSettings } from './settings';
-import { startApp } from '../start';
 import { syncNow } from '../sync/pull';
 
 // All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.
@@ -52,7 +51,7 @@ function acknowledge(items: InboxItem[]): void {
   acknowledging = Promise.allSettled([sent.then(() => (items.length === INBOX_PAGE ? syncNow() : undefined))]);
 }
 
-eventsPulled.on((items) => {
+function announce(items: InboxItem[]): void {
   void whileSignedIn(async () => {
     const permission = await checkPermission();
     // Until he has been asked, events wait on the server.
@@ -62,24 +61,30 @@ eventsPulled.on((items) => {
     if (items.some(({ kind }) => kind === 'join_approved'))
       void queryClient.prefetchQuery({ ...groupsQuery, staleTime: 0 });
   });
+}
+
+export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, {
+  run: () => [eventsPulled.on(announce)],
 });
 
-useAccount.subscribe(({ status }, before) => {
-  if (status === before.status || status === 'loading') return;
-  groupsFetch = undefined;
-  const signedIn = status === 'signedIn';
-  void inTurn(() => Promise.allSettled([allowBackgroundWork(signedIn), signedIn || push.clear()]));
-});
+/** Background work and notifications last only while someone is signed in. */
+export function followSignIn(): void {
+  useAccount.subscribe(({ status }, before) => {
+    if (status === before.status || status === 'loading') return;
+    groupsFetch = undefined;
+    const signedIn = status === 'signedIn';
+    void inTurn(() => Promise.allSettled([allowBackgroundWork(signedIn), signedIn || push.clear()]));
+  });
+}
 
-defineBackgroundWork(async () => {
-  await startApp();
+export async function catchUpInBackground(): Promise<void> {
   if (!isSignedIn()) return;
   await syncNow();
   groupsFetch = undefined;
   await refreshReminders();
   await Promise.all([groupsFetch, acknowledging]);
   await refreshReminders();
-});
+}
 
 /** Keeps the reminders in step with what he does, until the returned function is called. */
 export function watchNotifications(): () => void {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { push } from '../platform/push';
 import type { PushPermission } from '../platform/push-channel';
@@ -7,9 +8,13 @@ import { createAccountStore } from '../sync/account-store';
 export const usePushPermission = create<{ permission?: PushPermission }>(() => ({}));
 
 /** What he did with the offer of reminders that follows his first read. */
-export const useInvitation = createAccountStore<{ answer: 'asked' | 'declined' | null }>('push-invitation', {
-  answer: null,
-});
+export const useInvitation = createAccountStore(
+  'push-invitation',
+  z.object({ answer: z.enum(['asked', 'declined']).nullable() }),
+  {
+    answer: null,
+  },
+);
 
 /** He can change it in the system's settings at any time, so it is read afresh. */
 export async function checkPermission(): Promise<PushPermission> {

@@ -3,29 +3,37 @@ import {
   READS_PER_BATCH,
   type DailyVerse,
   type ReadingPlan,
-  type ReadingPull,
+  verseReadSchema,
   type VerseRead,
 } from '@mens-social/core/reading';
 import { withDays, type Run } from '@mens-social/core/streak';
 import { toInstant } from '@mens-social/core/wire';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { versesApi } from '../api/verses';
 import { correctedNow } from '../sync/clock';
-import { defineWrites } from '../sync/outbox';
+import { createWrites } from '../sync/outbox';
 import { createAccountStore } from '../sync/account-store';
+import { joinParts } from '../sync/session';
 import { keepVerse } from './scripture';
-import { definePull } from '../sync/pull';
+import { pullSection } from '../sync/pull';
 
 /** The reference that he read, by day. */
 type Reads = Readonly<Record<Day, string>>;
 
-const useConfirmed = createAccountStore<{ reads: Reads; plan: ReadingPlan | null; cursor?: string }>('reading', {
-  reads: {},
-  plan: null,
-});
+const useConfirmed = createAccountStore(
+  'reading',
+  z.custom<{ reads: Reads; plan: ReadingPlan | null; cursor?: string }>(),
+  {
+    reads: {},
+    plan: null,
+  },
+);
 
 /** The day of his last pour on this phone, until he has seen any celebration that it earned. */
-export const useLastPour = createAccountStore<{ uncelebrated: Day | null }>('last-pour', { uncelebrated: null });
+export const useLastPour = createAccountStore('last-pour', z.object({ uncelebrated: z.string().nullable() }), {
+  uncelebrated: null,
+});
 
 const byDay = (reads: VerseRead[]): Reads => Object.fromEntries(reads.map((read) => [read.date, read.reference]));
 
@@ -34,19 +42,20 @@ function withConfirmed(reads: VerseRead[]): Reads {
   return reads.length ? { ...known, ...byDay(reads) } : known;
 }
 
-export const readWrites = defineWrites<VerseRead>({
+export const readWrites = createWrites<VerseRead>({
   kind: 'read',
+  schema: verseReadSchema,
   record: (read) => read.date,
   // Days read offline arrive together, so that only the highest milestone among them is congratulated.
   batchSize: READS_PER_BATCH,
   async send(waiting) {
     const { reads, refused } = await versesApi.sendReads(waiting);
     await useConfirmed.save({ reads: withConfirmed(reads) });
-    return new Map(refused.map(({ date, message }) => [date, message]));
+    return new Map(refused.map(({ date, ...why }) => [date, why]));
   },
 });
 
-definePull<ReadingPull>('reading', {
+const pulled = pullSection('reading', {
   cursor: () => useConfirmed.getState().cursor,
   async apply({ reads, plan, cursor }) {
     const confirmed = useConfirmed.getState();
@@ -72,8 +81,13 @@ function layWaitingOverConfirmed(): void {
   useReading.setState({ reads, runs: withDays([], days) });
 }
 
-useConfirmed.subscribe(layWaitingOverConfirmed);
-readWrites.subscribe(layWaitingOverConfirmed);
+export const readingPart = joinParts(useConfirmed, useLastPour, readWrites, pulled, {
+  run() {
+    layWaitingOverConfirmed();
+    return [useConfirmed.subscribe(layWaitingOverConfirmed), readWrites.subscribe(layWaitingOverConfirmed)];
+  },
+  close: layWaitingOverConfirmed,
+});
 
 export const isDayRead = (day: Day): boolean => day in useReading.getState().reads;
 
@@ -97,7 +111,7 @@ export const useHasPulledReading = (): boolean => useConfirmed((confirmed) => co
 export async function recordRead(verse: DailyVerse): Promise<void> {
   const { date, reference } = verse;
   if (isDayRead(date)) return;
-  const saved = readWrites.add({ date, reference, readAt: toInstant(correctedNow()) });
+  const saved = readWrites.add([{ date, reference, readAt: toInstant(correctedNow()) }]);
   await Promise.allSettled([saved, keepVerse(verse), useLastPour.save({ uncelebrated: date })]);
   await saved;
 }

@@ -1,5 +1,6 @@
 import { addDays, localDay, type Day } from '@mens-social/core/days';
 import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders';
+import { z } from 'zod';
 import { deviceNow } from '../platform/device';
 import { push } from '../platform/push';
 import type { Notice } from '../platform/push-channel';
@@ -10,19 +11,32 @@ import { queryClient } from '../queries/client';
 import { isDayRead } from './reading';
 import { useSettings } from './settings';
 
-interface ReminderLog {
+const reminderLogSchema = z.object({
   /** When each pending reminder is due, by id. The system does not say what went off while the app was closed. */
-  scheduled: Record<string, number>;
-  fired: string[];
+  scheduled: z.record(z.string(), z.number()),
+  fired: z.array(z.string()),
   /** His groups as last seen, since the query cache may drop them. */
-  groups: ReminderGroup[];
-}
+  groups: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      startDate: z.string(),
+      endDate: z.string().nullable(),
+      checkedInOn: z.array(z.string()),
+    }),
+  ),
+});
+type ReminderLog = z.infer<typeof reminderLogSchema>;
 
-const useLog = createAccountStore<ReminderLog>('reminder-log', { scheduled: {}, fired: [], groups: [] });
+export const useReminderLog = createAccountStore('reminder-log', reminderLogSchema, {
+  scheduled: {},
+  fired: [],
+  groups: [],
+});
 
 function knownGroups(): ReminderGroup[] {
   const listed = queryClient.getQueryData(groupsQuery.queryKey)?.filter(({ state }) => state === 'active');
-  if (!listed) return useLog.getState().groups;
+  if (!listed) return useReminderLog.getState().groups;
   return listed.map(({ id, name, startDate, endDate, lastCheckInDate }) => ({
     ...{ id, name, startDate, endDate },
     checkedInOn: lastCheckInDate ? [lastCheckInDate] : [],
@@ -38,7 +52,7 @@ function withQueuedCheckIns(group: ReminderGroup): ReminderGroup {
 
 /** A day either side of today is remembered, because travel can bring a date round again. */
 function firedAround(today: Day, now: number): string[] {
-  const { scheduled, fired } = useLog.getState();
+  const { scheduled, fired } = useReminderLog.getState();
   const days = [addDays(today, -1), today, addDays(today, 1)];
   const due = Object.entries(scheduled).flatMap(([id, at]) => (at <= now ? [id] : []));
   return [...new Set([...fired, ...due])].filter((id) => days.some((day) => id.endsWith(day)));
@@ -70,5 +84,5 @@ export async function reconcileReminders(allowed: boolean): Promise<void> {
   await Promise.allSettled(changed.map(({ kind, at, ...message }) => push.schedule(kind, new Date(at), message)));
 
   const log: ReminderLog = { scheduled: Object.fromEntries(plan.map(({ id, at }) => [id, at])), fired, groups };
-  if (JSON.stringify(log) !== JSON.stringify(useLog.getState())) await useLog.save(log);
+  if (JSON.stringify(log) !== JSON.stringify(useReminderLog.getState())) await useReminderLog.save(log);
 }

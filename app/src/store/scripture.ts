@@ -1,15 +1,16 @@
 import type { Day } from '@mens-social/core/days';
-import type { Chapter, DailyVerse } from '@mens-social/core/reading';
+import { chapterSchema, dailyVerseSchema, type Chapter, type DailyVerse } from '@mens-social/core/reading';
+import type { z } from 'zod';
 import { versesApi } from '../api/verses';
 import type { Disk } from '../sync/disk';
-import { onAccount } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 
 let accountDisk: Disk | undefined;
 
-onAccount({
-  open: (disk) => void (accountDisk = disk),
+export const scripturePart: AccountPart = {
+  open: ({ disk }) => void (accountDisk = disk),
   close: () => (accountDisk = undefined),
-});
+};
 
 const verseKey = (date: Day, reference: string): string => `verse:${date}:${reference}`;
 
@@ -20,10 +21,11 @@ async function keep(disk: Disk | undefined, key: string, value: DailyVerse | Cha
 
 async function keptOrFetched<Value extends DailyVerse | Chapter>(
   key: string,
+  schema: z.ZodType<Value>,
   fetchValue: () => Promise<Value>,
 ): Promise<Value> {
   const disk = accountDisk;
-  const kept = await disk?.get<Value>(key);
+  const kept = await disk?.get(key, schema);
   if (kept) return kept;
   const fetched = await fetchValue();
   await keep(disk, key, fetched);
@@ -37,10 +39,10 @@ export function keepVerse(verse: DailyVerse): Promise<void> {
 /** The verse that he was shown on a day. Once poured or opened here, it needs no network. */
 export function loadVerse(date: Day, reference?: string): Promise<DailyVerse> {
   if (!reference) return versesApi.shownOn(date);
-  return keptOrFetched(verseKey(date, reference), () => versesApi.shownOn(date, reference));
+  return keptOrFetched(verseKey(date, reference), dailyVerseSchema, () => versesApi.shownOn(date, reference));
 }
 
 /** The chapter around a passage. Once opened, it needs no network. */
 export function loadChapter(reference: string): Promise<Chapter> {
-  return keptOrFetched(`chapter:${reference}`, () => versesApi.chapter(reference));
+  return keptOrFetched(`chapter:${reference}`, chapterSchema, () => versesApi.chapter(reference));
 }

@@ -1,10 +1,12 @@
-import { DEFAULT_USER_SETTINGS, type UserSettings } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS, userSettingsSchema, type UserSettings } from '@mens-social/core/accounts';
 import { toInstant } from '@mens-social/core/wire';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { settingsApi } from '../api/settings';
 import { editTime } from '../sync/clock';
-import { defineWrites } from '../sync/outbox';
+import { createWrites } from '../sync/outbox';
 import { createAccountStore } from '../sync/account-store';
+import { joinParts } from '../sync/session';
 
 type SettingName = keyof UserSettings;
 
@@ -14,11 +16,12 @@ interface SettingWrite {
   updatedAt: string;
 }
 
-export const useConfirmedSettings = createAccountStore<UserSettings>('settings', DEFAULT_USER_SETTINGS);
+export const useConfirmedSettings = createAccountStore('settings', userSettingsSchema, DEFAULT_USER_SETTINGS);
 
 /** One write for each setting, since each keeps its own edit time. */
-const settingWrites = defineWrites<SettingWrite>({
+const settingWrites = createWrites<SettingWrite>({
   kind: 'setting',
+  schema: z.custom<SettingWrite>(),
   record: (write) => write.name,
   async send(writes) {
     for (const { name, value, updatedAt } of writes) {
@@ -36,13 +39,18 @@ function layWaitingOverConfirmed(): void {
   useSettings.setState({ ...useConfirmedSettings.getState(), ...Object.fromEntries(waiting) });
 }
 
-useConfirmedSettings.subscribe(layWaitingOverConfirmed);
-settingWrites.subscribe(layWaitingOverConfirmed);
+export const settingsPart = joinParts(useConfirmedSettings, settingWrites, {
+  run() {
+    layWaitingOverConfirmed();
+    return [useConfirmedSettings.subscribe(layWaitingOverConfirmed), settingWrites.subscribe(layWaitingOverConfirmed)];
+  },
+  close: layWaitingOverConfirmed,
+});
 
 /** Takes effect at once, with or without a network. It rejects, and takes the change back, only if storage is full. */
 export function changeSettings(patch: Partial<UserSettings>): Promise<void> {
   const updatedAt = toInstant(editTime());
   return settingWrites.add(
-    ...Object.entries(patch).map(([name, value]) => ({ name: name as SettingName, value, updatedAt })),
+    Object.entries(patch).map(([name, value]) => ({ name: name as SettingName, value, updatedAt })),
   );
 }

@@ -1,30 +1,35 @@
+import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { Disk } from './disk';
-import { onAccount } from './session';
+import type { AccountPart, Session } from './session';
 
-export type AccountStore<State> = UseBoundStore<StoreApi<State>> & {
-  /** Shows the change at once, and resolves when it is on disk. */
-  save(patch: Partial<State>): Promise<void>;
-};
+export type AccountStore<State> = UseBoundStore<StoreApi<State>> &
+  AccountPart & {
+    /** Shows the change at once, and resolves when it is on disk. */
+    save(patch: Partial<State>): Promise<void>;
+  };
 
 /** A store kept whole in one storage entry of the open account, so it suits data that stays small. */
-export function createAccountStore<State extends object>(name: string, initial: State): AccountStore<State> {
+export function createAccountStore<State extends object>(
+  name: string,
+  schema: z.ZodType<State>,
+  initial: NoInfer<State>,
+): AccountStore<State> {
   const store = create<State>(() => initial);
   let accountDisk: Disk | undefined;
-  onAccount({
-    async open(disk) {
-      store.setState({ ...initial, ...(await disk.get<State>(name)) }, true);
+  return Object.assign(store, {
+    async open({ disk }: Session): Promise<void> {
+      store.setState((await disk.get(name, schema)) ?? initial, true);
       accountDisk = disk;
     },
-    close() {
+    close(): void {
       accountDisk = undefined;
       store.setState(initial, true);
     },
+    async save(patch: Partial<State>): Promise<void> {
+      if (!accountDisk) return;
+      store.setState(patch);
+      await accountDisk.setMany([[name, store.getState()]]);
+    },
   });
-  async function save(patch: Partial<State>): Promise<void> {
-    if (!accountDisk) return;
-    store.setState(patch);
-    await accountDisk.setMany([[name, store.getState()]]);
-  }
-  return Object.assign(store, { save });
 }

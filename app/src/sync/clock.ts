@@ -1,4 +1,5 @@
 import { addDays, localDay, localMoment, MINUTE_MS, type Day } from '@mens-social/core/days';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { serverTimeSeen } from '../api/client';
 import { deviceNow, onForeground } from '../platform/device';
@@ -53,7 +54,7 @@ function watchCalendar(): void {
 }
 
 export async function startClock(): Promise<void> {
-  offset = savedOffset = (await deviceDisk.get<number>('clock-offset')) ?? 0;
+  offset = savedOffset = (await deviceDisk.get('clock-offset', z.number())) ?? 0;
   serverTimeSeen.on(correctClock);
   onForeground(watchCalendar);
   watchCalendar();

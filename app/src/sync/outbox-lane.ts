@@ -1,7 +1,9 @@
+import type { Refusal } from '@mens-social/core/wire';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { ApiError, ExplainedError } from '../api/errors';
+import { ApiError, causeOf, tolerate } from '../api/errors';
 import { backoffMs } from '../utils/backoff';
-import type { Disk } from './disk';
+import { SignedOutError, type Disk } from './disk';
 import { withinSession } from './session';
 
 const RETRIES = 3;
@@ -10,65 +12,90 @@ const PARALLEL_SENDS = 3;
 
 export interface WriteKind<Payload> {
   kind: string;
+  /** Checks the shape alone, with no rule that a later release could tighten. */
+  schema: z.ZodType<Payload>;
   /** What the write changes. A record has at most one waiting write, and one send at a time. */
   record(payload: Payload): string;
   /** Folds a new write into the waiting one. Without it, the new one replaces it. */
   merge?(older: Payload, newer: Payload): Payload;
   batchSize?: number;
-  /** Sends, then stores the server's answer. It must be safe to repeat. It may name refused records, with why. */
-  send(payloads: Payload[]): Promise<void | ReadonlyMap<string, string>>;
+  /** True while the write must wait for one of another kind. */
+  isHeld?(payload: Payload): boolean;
+  /**
+   * Sends, then stores the server's answer. It must be safe to repeat. It may name refused records, with why.
+   * `unwanted` fires once all of these writes have been replaced or discarded.
+   */
+  send(payloads: Payload[], unwanted: AbortSignal): Promise<void | Refusals>;
 }
 
 export interface WaitingWrite<Payload> {
   payload: Payload;
-  /** `offline` has used up its retries and waits for another round. */
-  state: 'waiting' | 'offline' | 'refused';
+  /** `stalled` has used up its quick retries, and is now tried about once a minute. */
+  state: 'waiting' | 'stalled' | 'refused';
+  /** Why it is stalled: "Offline", or a sentence. */
+  cause?: string;
   refusal?: string;
+  /** The code that the server gave with the refusal. */
+  code?: string;
 }
 
 export type WaitingWrites<Payload> = ReadonlyMap<string, WaitingWrite<Payload>>;
+type Refusals = ReadonlyMap<string, Refusal>;
+type Batch<Payload> = [record: string, write: WaitingWrite<Payload>][];
 type Changes<Payload> = (readonly [record: string, write: WaitingWrite<Payload> | undefined])[];
 
 /** One account's progress in sending. Replaced whole when the account closes, which strands what was under way. */
-interface Run<Payload> {
+interface Progress<Payload> {
   disk: Disk;
   /** What is on disk. Only that is sent, and a failed save falls back to it. */
   durable: Map<string, WaitingWrite<Payload>>;
   sending: Set<string>;
-  sends: number;
+  sends: Map<Batch<Payload>, AbortController>;
   failures: Map<string, number>;
   resting: Map<string, ReturnType<typeof setTimeout>>;
 }
 
+export const outboxKey = (kind: string, record: string): string => `outbox:${kind}:${record}`;
+
 /** The waiting writes of one kind: on disk before they count as saved, and there until the server has them. */
 export class OutboxLane<Payload> {
   readonly store = create<{ waiting: WaitingWrites<Payload> }>(() => ({ waiting: new Map() }));
-  private run: Run<Payload> | undefined;
+  private progress: Progress<Payload> | undefined;
   private started = false;
 
-  constructor(private readonly kind: WriteKind<Payload>) {}
+  /** `onVerdict` lets writes that were held for these go. */
+  constructor(
+    private readonly kind: WriteKind<Payload>,
+    private readonly onVerdict: () => void,
+  ) {}
 
   get waiting(): WaitingWrites<Payload> {
     return this.store.getState().waiting;
   }
 
   async open(disk: Disk): Promise<void> {
-    const stored = await disk.getMany<WaitingWrite<Payload>>(await disk.keys(this.keyOf('')));
-    const durable = new Map(stored.flatMap((write) => (write ? [[this.kind.record(write.payload), write]] : [])));
-    this.run = { disk, durable, sending: new Set(), sends: 0, failures: new Map(), resting: new Map() };
+    const schema = z.object({
+      payload: this.kind.schema,
+      state: z.enum(['waiting', 'refused']),
+      refusal: z.string().optional(),
+      code: z.string().optional(),
+    });
+    const durable = await disk.getAll<WaitingWrite<Payload>>(this.keyOf(''), schema);
+    this.progress = { disk, durable, sending: new Set(), sends: new Map(), failures: new Map(), resting: new Map() };
     this.store.setState({ waiting: new Map(durable) });
   }
 
   close(): void {
-    this.run?.resting.forEach((timer) => clearTimeout(timer));
-    this.run = undefined;
+    this.progress?.resting.forEach((timer) => clearTimeout(timer));
+    this.progress?.sends.forEach((send) => send.abort());
+    this.progress = undefined;
     this.started = false;
     this.store.setState({ waiting: new Map() });
   }
 
   async add(payloads: Payload[]): Promise<void> {
-    const { run, kind } = this;
-    if (!run) throw new ExplainedError('Not saved: you were signed out.');
+    const { progress, kind } = this;
+    if (!progress) throw new SignedOutError();
     const added = new Map<string, WaitingWrite<Payload>>();
     for (const newer of payloads) {
       const record = kind.record(newer);
@@ -77,22 +104,23 @@ export class OutboxLane<Payload> {
     }
     this.show([...added]);
     try {
-      await this.persist(run, [...added]);
+      await this.persist(progress, [...added]);
     } catch (error) {
-      if (run === this.run) this.show(this.stillShown([...added]).map(([record]) => [record, run.durable.get(record)]));
+      if (progress === this.progress)
+        this.show(this.stillShown([...added]).map(([record]) => [record, progress.durable.get(record)]));
       throw error;
     } finally {
-      if (run === this.run) this.startRound([...added.keys()]);
+      if (progress === this.progress) this.startRound([...added.keys()]);
     }
   }
 
   async discard(records: string[]): Promise<void> {
-    const { run } = this;
-    if (!run || records.length === 0) return;
-    const removal = run.disk.removeMany(records.map((record) => this.keyOf(record)));
+    const { progress } = this;
+    if (!progress || records.length === 0) return;
+    const removal = progress.disk.removeMany(records.map((record) => this.keyOf(record)));
     for (const record of records) {
-      run.durable.delete(record);
-      run.failures.delete(record);
+      progress.durable.delete(record);
+      progress.failures.delete(record);
     }
     this.show(records.map((record) => [record, undefined]));
     await removal;
@@ -105,21 +133,21 @@ export class OutboxLane<Payload> {
   }
 
   startRound(records: string[]): void {
-    const { run } = this;
-    if (!run) return;
+    const { progress } = this;
+    if (!progress) return;
     const revived: Changes<Payload> = [];
     for (const record of records) {
-      run.failures.delete(record);
-      run.resting.delete(record);
+      progress.failures.delete(record);
+      progress.resting.delete(record);
       const write = this.waiting.get(record);
       if (write && write.state !== 'waiting') revived.push([record, { payload: write.payload, state: 'waiting' }]);
     }
     this.show(revived);
-    this.pump(run);
+    this.pump();
   }
 
   private keyOf(record: string): string {
-    return `outbox:${this.kind.kind}:${record}`;
+    return outboxKey(this.kind.kind, record);
   }
 
   private show(changes: Changes<Payload>): void {
@@ -130,83 +158,85 @@ export class OutboxLane<Payload> {
       else waiting.delete(record);
     }
     this.store.setState({ waiting });
+    this.progress?.sends.forEach((send, batch) => this.stillShown(batch).length === 0 && send.abort());
   }
 
   /** Those that no newer write has replaced. */
-  private stillShown(writes: [string, WaitingWrite<Payload>][]): [string, WaitingWrite<Payload>][] {
+  private stillShown(writes: Batch<Payload>): Batch<Payload> {
     return writes.filter(([record, write]) => this.waiting.get(record)?.payload === write.payload);
   }
 
-  private async persist(run: Run<Payload>, writes: [string, WaitingWrite<Payload>][]): Promise<void> {
-    await run.disk.setMany(writes.map(([record, write]) => [this.keyOf(record), write]));
-    for (const [record, write] of writes) if (this.waiting.has(record)) run.durable.set(record, write);
+  private async persist(progress: Progress<Payload>, writes: Batch<Payload>): Promise<void> {
+    await progress.disk.setMany(writes.map(([record, write]) => [this.keyOf(record), write]));
+    for (const [record, write] of writes) if (this.waiting.has(record)) progress.durable.set(record, write);
   }
 
-  private pump(run: Run<Payload>): void {
+  pump(): void {
+    const { progress } = this;
     const size = this.kind.batchSize ?? 1;
-    while (run === this.run && this.started && run.sends < (size > 1 ? 1 : PARALLEL_SENDS)) {
-      const batch: [string, WaitingWrite<Payload>][] = [];
+    while (progress && this.started && progress.sends.size < (size > 1 ? 1 : PARALLEL_SENDS)) {
+      const batch: Batch<Payload> = [];
       for (const [record, write] of this.waiting) {
-        const idle = write.state === 'waiting' && !run.sending.has(record) && !run.resting.has(record);
-        if (idle && run.durable.get(record)?.payload === write.payload && batch.push([record, write]) === size) break;
+        const idle = write.state !== 'refused' && !progress.sending.has(record) && !progress.resting.has(record);
+        const ready =
+          idle && progress.durable.get(record)?.payload === write.payload && !this.kind.isHeld?.(write.payload);
+        if (ready && batch.push([record, write]) === size) break;
       }
       if (batch.length === 0) return;
-      void withinSession(this.deliver(run, batch));
+      void withinSession(this.deliver(progress, batch));
     }
   }
 
-  private async deliver(run: Run<Payload>, batch: [string, WaitingWrite<Payload>][]): Promise<void> {
-    run.sends += 1;
-    batch.forEach(([record]) => run.sending.add(record));
-    const refusals = await this.attempt(batch);
-    run.sends -= 1;
-    batch.forEach(([record]) => run.sending.delete(record));
-    if (run !== this.run) return;
-    if (refusals) this.settle(run, this.stillShown(batch), refusals);
-    else this.postpone(run, this.stillShown(batch));
-    this.pump(run);
+  private async deliver(progress: Progress<Payload>, batch: Batch<Payload>): Promise<void> {
+    const send = new AbortController();
+    progress.sends.set(batch, send);
+    batch.forEach(([record]) => progress.sending.add(record));
+    const outcome = await this.verdictOn(batch, send.signal);
+    progress.sends.delete(batch);
+    batch.forEach(([record]) => progress.sending.delete(record));
+    if (progress !== this.progress) return;
+    if (typeof outcome === 'string') this.postpone(progress, this.stillShown(batch), outcome);
+    else this.settle(progress, this.stillShown(batch), outcome);
+    this.onVerdict();
   }
 
-  /** The server's verdict as the records it refused, or nothing when there was no verdict. */
-  private async attempt(batch: [string, WaitingWrite<Payload>][]): Promise<ReadonlyMap<string, string> | undefined> {
+  /** The records that the server refused, or the cause of its giving no verdict. */
+  private async verdictOn(batch: Batch<Payload>, unwanted: AbortSignal): Promise<Refusals | string> {
     try {
-      return (await this.kind.send(batch.map(([, write]) => write.payload))) ?? new Map();
+      const payloads = batch.map(([, write]) => write.payload);
+      return (await this.kind.send(payloads, unwanted)) ?? new Map();
     } catch (error) {
-      if (error instanceof ApiError && !error.retryable)
-        return new Map(batch.map(([record]) => [record, error.message]));
-      return undefined;
+      if (error instanceof ApiError && !error.retryable) return new Map(batch.map(([record]) => [record, error]));
+      return causeOf(`sending ${this.kind.kind}`, error);
     }
   }
 
-  private settle(
-    run: Run<Payload>,
-    sent: [string, WaitingWrite<Payload>][],
-    refusals: ReadonlyMap<string, string>,
-  ): void {
-    const refused = sent
-      .filter(([record]) => refusals.has(record))
-      .map(([record, { payload }]): [string, WaitingWrite<Payload>] => [
-        record,
-        { payload, state: 'refused', refusal: refusals.get(record) },
-      ]);
+  private settle(progress: Progress<Payload>, sent: Batch<Payload>, refusals: Refusals): void {
+    const refused = sent.flatMap(([record, { payload }]): Batch<Payload> => {
+      const why = refusals.get(record);
+      return why ? [[record, { payload, state: 'refused', refusal: why.message, code: why.code }]] : [];
+    });
     this.show(refused);
     const accepted = sent.map(([record]) => record).filter((record) => !refusals.has(record));
     // If storage fails here, the next launch sends these again and gets the same verdict.
-    void Promise.allSettled([this.persist(run, refused), this.discard(accepted)]);
+    void tolerate('clearing sent writes', Promise.all([this.persist(progress, refused), this.discard(accepted)]));
   }
 
-  private postpone(run: Run<Payload>, failed: [string, WaitingWrite<Payload>][]): void {
+  private postpone(progress: Progress<Payload>, failed: Batch<Payload>, cause: string): void {
     if (failed.length === 0) return;
-    const failures = 1 + Math.min(...failed.map(([record]) => run.failures.get(record) ?? 0));
-    if (failures > RETRIES)
-      return this.show(failed.map(([record, { payload }]) => [record, { payload, state: 'offline' }]));
-    const timer = setTimeout(() => {
-      for (const [record] of failed) if (run.resting.get(record) === timer) run.resting.delete(record);
-      this.pump(run);
-    }, backoffMs(failures));
+    const failures = 1 + Math.min(...failed.map(([record]) => progress.failures.get(record) ?? 0));
+    const stalled = failures > RETRIES;
+    if (stalled) this.show(failed.map(([record, { payload }]) => [record, { payload, state: 'stalled', cause }]));
+    const timer = setTimeout(
+      () => {
+        for (const [record] of failed) if (progress.resting.get(record) === timer) progress.resting.delete(record);
+        this.pump();
+      },
+      backoffMs(stalled ? Infinity : failures),
+    );
     for (const [record] of failed) {
-      run.failures.set(record, failures);
-      run.resting.set(record, timer);
+      progress.failures.set(record, failures);
+      progress.resting.set(record, timer);
     }
   }
 }

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@mens-social/core/days';
 import type { Pull, SectionName } from '@mens-social/core/sync';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { requestEnded } from '../api/client';
-import { ApiError } from '../api/errors';
+import { ApiError, causeOf, tolerate } from '../api/errors';
 import {
   closeSocket,
   onSocket,
@@ -20,52 +21,57 @@ import { createSignal } from '../utils/signal';
 import { onNewDay, today } from './clock';
 import { wakeOutbox } from './outbox';
 import { createAccountStore } from './account-store';
-import { withinSession } from './session';
+import { joinParts, withinSession, type AccountPart } from './session';
 
-/** Socket hints can be lost, and a server that refused writes for a while says nothing when it recovers. */
+/** Socket hints can be lost. */
 const HEARTBEAT_MS = 5 * MINUTE_MS;
 /** The first pull follows the socket, so that no change falls between the two. It waits this long at most. */
 const SOCKET_WAIT_MS = 1000;
 
-export interface PullSection<Section> {
+interface PullSection<Section> {
   /** Where the last stored page ended. */
   cursor(): string | undefined | Promise<string | undefined>;
   /** Stores a page together with its cursor. */
   apply(section: Section): Promise<void>;
 }
 
-/** `online` is whether the last pull was answered. */
-export const useConnection = create(() => ({ online: true }));
+/** `online` is whether the last pull was answered, and `trouble` why it failed: "Offline", or a sentence. */
+export const useConnection = create<{ online: boolean; trouble?: string }>(() => ({ online: true }));
 
 /** The server is back in reach after a gap, so anything cached may be out of date. */
 export const reconnected = createSignal();
 
-const sections = new Map<SectionName, PullSection<never>>();
-const useReportedZone = createAccountStore<{ timezone: string | null }>('reported-zone', { timezone: null });
+/** The server has gone back to a backup. It fires again at the next pull if the app is killed before it is mended. */
+export const serverRestored = createSignal<[waitUntil: (requeued: Promise<unknown>) => void]>();
 
-interface Run {
-  stops: (() => void)[];
+const sections = new Map<SectionName, PullSection<never>>();
+const useReportedZone = createAccountStore('reported-zone', z.object({ timezone: z.string().nullable() }), {
+  timezone: null,
+});
+
+interface Puller {
   pulling?: Promise<void>;
   pullAgain: boolean;
   failures: number;
   retry?: ReturnType<typeof setTimeout>;
 }
 
-let run: Run | undefined;
+let puller: Puller | undefined;
 
-export function definePull<Section extends Pull[SectionName]>(name: SectionName, section: PullSection<Section>): void {
-  sections.set(name, section);
-}
+/** The part that asks for one section of every pull, and stores it. */
+export const pullSection = <Name extends SectionName>(name: Name, section: PullSection<Pull[Name]>): AccountPart => ({
+  open: () => void sections.set(name, section),
+});
 
 // Only a change is reported: two phones in different zones would otherwise correct each other for ever.
 async function reportTimezone(): Promise<void> {
   const timezone = deviceTimezone();
   if (timezone === useReportedZone.getState().timezone) return;
   await syncApi.reportTimezone(timezone).catch((error: ApiError) => error.retryable && Promise.reject(error));
-  await Promise.allSettled([useReportedZone.save({ timezone })]);
+  await tolerate('noting the timezone', useReportedZone.save({ timezone }));
 }
 
-async function pullPages(started: Run): Promise<void> {
+async function pullPages(started: Puller): Promise<void> {
   await reportTimezone();
   do {
     started.pullAgain = false;
@@ -74,7 +80,7 @@ async function pullPages(started: Run): Promise<void> {
     setOnline(true);
     await Promise.all([...sections].map(([name, section]) => section.apply(pull[name] as never)));
     started.pullAgain ||= [...sections.keys()].some((name) => pull[name].more);
-  } while (started.pullAgain && started === run);
+  } while (started.pullAgain && started === puller);
 }
 
 function setOnline(online: boolean): void {
@@ -89,7 +95,7 @@ function setOnline(online: boolean): void {
 
 /** Pulls until the phone has everything. It never rejects: a failure is tried again with backoff. */
 export function syncNow(): Promise<void> {
-  const started = run;
+  const started = puller;
   if (!started) return Promise.resolve();
   started.pullAgain = true;
   clearTimeout(started.retry);
@@ -97,11 +103,13 @@ export function syncNow(): Promise<void> {
     () => {
       started.pulling = undefined;
       started.failures = 0;
-      return started.pullAgain && started === run ? syncNow() : undefined;
+      if (useConnection.getState().trouble) useConnection.setState({ trouble: undefined });
+      return started.pullAgain && started === puller ? syncNow() : undefined;
     },
     (error: unknown) => {
       started.pulling = undefined;
-      if (started !== run) return;
+      if (started !== puller) return;
+      useConnection.setState({ trouble: causeOf('pulling', error) });
       if (error instanceof ApiError && error.retryable) setOnline(false);
       started.retry = setTimeout(syncNow, backoffMs(++started.failures));
     },
@@ -109,16 +117,26 @@ export function syncNow(): Promise<void> {
   return started.pulling;
 }
 
-function catchUp(): void {
+/** Sends what waits and pulls, now, whatever the backoff. */
+export function catchUp(): void {
   wakeOutbox();
   void syncNow();
 }
 
-export function startSync(token: string): void {
+function keepInStep(): (() => void)[] {
   const heartbeat = setInterval(catchUp, HEARTBEAT_MS);
-  const started: Run = { stops: [], pullAgain: false, failures: 0 };
-  started.stops = [
-    () => clearInterval(heartbeat),
+  const started: Puller = { pullAgain: false, failures: 0, retry: setTimeout(syncNow, SOCKET_WAIT_MS) };
+  puller = started;
+  openSocket();
+  wakeOutbox();
+  return [
+    () => {
+      clearInterval(heartbeat);
+      clearTimeout(started.retry);
+      puller = undefined;
+      closeSocket();
+      useConnection.setState({ online: true }, true);
+    },
     onForeground(catchUp),
     onNetworkChange(syncNow),
     onNewDay(syncNow),
@@ -134,16 +152,6 @@ export function startSync(token: string): void {
       if (answered !== useConnection.getState().online && !started.pulling) void syncNow();
     }),
   ];
-  run = started;
-  openSocket(token);
-  wakeOutbox();
-  started.retry = setTimeout(syncNow, SOCKET_WAIT_MS);
 }
 
-export function stopSync(): void {
-  run?.stops.forEach((stop) => stop());
-  clearTimeout(run?.retry);
-  run = undefined;
-  closeSocket();
-  useConnection.setState({ online: true });
-}
+export const syncPart = joinParts(useReportedZone, { run: keepInStep });

@@ -1,27 +1,52 @@
 import { diskAt, type Disk } from './disk';
 
-/** Something that holds one account's data while that account is open. */
-export interface AccountPart {
-  /** The account opens, and its first screen shows, once every part has. */
-  open?(disk: Disk, userId: string): void | Promise<void>;
-  /** Forget everything held in memory. */
-  close?(): void;
-  /** Sign-out: remove what was kept for him outside `disk`. It runs after `close`. */
-  wipe?(userId: string): Promise<void>;
+/** One account's two corners of the phone's storage. */
+export interface AccountDisks {
+  /** Copies of what the server has, and what he chose on this phone. */
+  disk: Disk;
+  /** What exists nowhere else: waiting writes and drafts. */
+  unsent: Disk;
 }
 
-const ACCOUNTS_ROOT = 'account:';
-/** Keys of what exists nowhere but on this phone: the outbox, and any store with "draft" in its name. */
-const UNSENT = /^[^:]+:(outbox:|.*draft)/i;
+export interface Session extends AccountDisks {
+  userId: string;
+}
 
-const everyAccount = diskAt(ACCOUNTS_ROOT);
-const parts: AccountPart[] = [];
+export type WipeScope = 'all' | 'allButUnsent';
+
+type Stop = () => void;
+
+/** Something that holds one account's data, or works for it, while that account is open. `start.ts` lists them. */
+export interface AccountPart {
+  /** Reads from disk. The first screen shows once every part has. */
+  open?(session: Session): void | Promise<void>;
+  /** Starts listeners and timers, once every part is open. Answers with the functions that stop them. */
+  run?(session: Session): Stop[];
+  /** Forgets everything held in memory. */
+  close?(): void;
+  /** Removes what was kept for him outside his disks. It runs after `close`. */
+  wipe?(userId: string, scope: WipeScope): Promise<void>;
+}
+
+export const joinParts = (...parts: AccountPart[]): Required<AccountPart> => ({
+  open: async (session) => void (await Promise.all(parts.map((part) => part.open?.(session)))),
+  run: (session) => parts.flatMap((part) => part.run?.(session) ?? []),
+  close: () => parts.forEach((part) => part.close?.()),
+  wipe: async (userId, scope) => void (await Promise.all(parts.map((part) => part.wipe?.(userId, scope)))),
+});
+
+export const disksOf = (userId: string, isOpen?: () => boolean): AccountDisks => ({
+  disk: diskAt(`account:${userId}:`, isOpen),
+  unsent: diskAt(`unsent:${userId}:`, isOpen),
+});
+
 const underWay = new Set<Promise<unknown>>();
-let current: { userId: string; disk: Disk } | undefined;
+let everyPart = joinParts();
+let current: Session | undefined;
+let stops: Stop[] = [];
 
-export function onAccount(part: AccountPart): void {
-  parts.push(part);
-  if (current) void part.open?.(current.disk, current.userId);
+export function setAccountParts(parts: AccountPart[]): void {
+  everyPart = joinParts(...parts);
 }
 
 /** Marks work that takes several steps. The next account opens only after it ends, so no step can run as him. */
@@ -32,28 +57,28 @@ export function withinSession<Result>(work: Promise<Result>): Promise<Result> {
   return work;
 }
 
-export async function openSession(userId: string): Promise<void> {
-  const disk: Disk = diskAt(`${ACCOUNTS_ROOT}${userId}:`, () => current?.disk === disk);
-  current = { userId, disk };
-  await Promise.all(parts.map((part) => part.open?.(disk, userId)));
+/** `opened` is called between the parts' reading from disk and their starting to run. */
+export async function openSession(userId: string, opened: () => void): Promise<void> {
+  const session: Session = { userId, ...disksOf(userId, () => current === session) };
+  current = session;
+  await everyPart.open(session);
+  if (current !== session) return;
+  opened();
+  stops = everyPart.run(session);
 }
 
 export async function closeSession(): Promise<void> {
   current = undefined;
-  parts.forEach((part) => part.close?.());
+  stops.splice(0).forEach((stop) => stop());
+  everyPart.close();
   if (underWay.size === 0) return;
   await Promise.allSettled([...underWay]);
   // What was under way may have left its result in a store.
-  parts.forEach((part) => part.close?.());
+  everyPart.close();
 }
 
-export async function wipeAccount(userId: string): Promise<void> {
-  await everyAccount.removeMany(await everyAccount.keys(`${userId}:`));
-  await Promise.all(parts.map((part) => part.wipe?.(userId)));
-}
-
-/** An account whose session expired keeps its unsent work here, and nothing else once another man signs in. */
-export async function dropOtherAccountsCaches(userId: string): Promise<void> {
-  const keys = await everyAccount.keys();
-  await everyAccount.removeMany(keys.filter((key) => !key.startsWith(`${userId}:`) && !UNSENT.test(key)));
+export async function wipeAccount(userId: string, scope: WipeScope): Promise<void> {
+  const { disk, unsent } = disksOf(userId);
+  for (const wiped of scope === 'all' ? [disk, unsent] : [disk]) await wiped.removeMany(await wiped.keys());
+  await everyPart.wipe(userId, scope);
 }

@@ -1,5 +1,5 @@
 const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 30_000;
+const LONGEST_WAIT_MS = 50_000;
 
 /** How long to wait after `failures` failures in a row. Jitter keeps phones from all returning at once. */
 export function backoffMs(failures: number): number {

@@ -61,7 +61,7 @@ test('a backlog of years goes in one request, and is kept in small entries', asy
   const id = await phone.stores.addHabit(RUN);
   const at = new Date(server.clock.now()).toISOString();
   const ticks = Array.from({ length: 1500 }, (_, ago) => ({ date: daysAgo(ago), done: true, at }));
-  await phone.stores.habitWrites.add({ id, ticks });
+  await phone.stores.habitWrites.add([{ id, ticks }]);
   phone.network = 'up';
   await phone.settle();
   expect(phone.requests.filter(({ line }) => line === 'POST /habits/batch')).toHaveLength(1);

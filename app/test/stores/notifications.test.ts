@@ -27,10 +27,16 @@ async function openPhone(man) {
   };
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => {
     vi.doMock('../../src/platform/push', () => ({ push }));
-    vi.doMock('../../src/platform/background', () => ({ defineBackgroundWork() {}, allowBackgroundWork() {} }));
+    vi.doMock('../../src/platform/background', () => ({ allowBackgroundWork() {} }));
     vi.doMock('../../src/platform/photo-files', () => ({ keptPhotoNames: async () => [] }));
+    const notifications = await import('../../src/store/notifications');
+    notifications.followSignIn();
     return {
-      ...(await import('../../src/store/notifications')),
+      ...notifications,
+      ...(await import('../../src/queries/client')),
+      ...(await import('../../src/queries/groups')),
+      ...(await import('../../src/store/account-pull')),
+      ...(await import('../../src/store/reading')),
       ...(await import('../../src/store/checkins')),
       ...(await import('../../src/store/settings')),
     };
@@ -86,10 +92,12 @@ test('a queued check-in cancels that day’s 19:00 reminder, and his groups are 
 
   phone.network = (line) => (line.endsWith('/checkins') ? 'down' : 'up');
   const at = new Date(server.clock.now()).toISOString();
-  await phone.stores.checkInWrites.add({
-    ...{ id: randomUUID(), userId: sam.id, groupId: group.id, groupName: group.name, date: '2026-06-15' },
-    ...{ habits: group.habits, note: null, photo: null, isEdit: false, createdAt: at, updatedAt: at },
-  });
+  await phone.stores.checkInWrites.add([
+    {
+      ...{ id: randomUUID(), userId: sam.id, groupId: group.id, groupName: group.name, date: '2026-06-15' },
+      ...{ habits: group.habits, note: null, photo: null, isEdit: false, createdAt: at, updatedAt: at },
+    },
+  ]);
   await vi.waitUntil(() => !pending.has('check_in:2026-06-15'), 10_000);
   stop();
   expect(pending.get('check_in:2026-06-16')).toMatchObject({ groupId: group.id });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { z } from 'zod';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
 
@@ -14,13 +15,15 @@ afterEach(() => server.close());
 
 /** A kind of write with nothing of its own but a real route, so that these tests are about the outbox alone. */
 async function loadTickets() {
-  const { defineWrites } = await import('../../src/sync/outbox');
+  const { createWrites } = await import('../../src/sync/outbox');
   const { http } = await import('../../src/api/client');
-  return defineWrites<{ id: string; text: string }>({
+  const writes = createWrites<{ id: string; text: string }>({
     kind: 'ticket',
+    schema: z.object({ id: z.string(), text: z.string() }),
     record: ({ id }) => id,
     send: async ([ticket]) => void (await http.post('/support', { ...ticket, type: 'problem', appVersion: '1.0.0' })),
   });
+  return { ...writes, ticketsPart: writes };
 }
 
 async function phoneOf(member: Member) {
@@ -37,7 +40,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 20_000 });
 test('a write made offline outlives a killed app', async () => {
   const phone = await phoneOf(sam);
   phone.network = 'down';
-  await phone.stores.add(ticket());
+  await phone.stores.add([ticket()]);
   await phone.launch();
   expect(phone.spine.unsentCount()).toBe(1);
 
@@ -52,12 +55,12 @@ test('lost answers get three retries, then wait for a tap, and count once', asyn
   const phone = await phoneOf(sam);
   const write = ticket();
   phone.network = (line) => (line === 'POST /support' ? 'loses-answers' : 'up');
-  await phone.stores.add(write);
-  await eventually(() => expect(stateOf(phone, write)).toBe('offline'));
+  await phone.stores.add([write]);
+  await eventually(() => expect(stateOf(phone, write)).toBe('stalled'));
   expect(phone.requests.filter(({ line }) => line === 'POST /support')).toHaveLength(4);
 
   phone.network = 'up';
-  phone.stores.retry(write.id);
+  phone.stores.retry([write.id]);
   await eventually(() => expect(phone.spine.unsentCount()).toBe(0));
   expect(await textsOnServer(sam)).toHaveLength(1);
 });
@@ -65,13 +68,14 @@ test('lost answers get three retries, then wait for a tap, and count once', asyn
 test('a refused write keeps its text and its reason, and holds up no other', async () => {
   const phone = await phoneOf(sam);
   const tooShort = ticket('Short');
-  await phone.stores.add(tooShort, ticket());
+  await phone.stores.add([tooShort, ticket()]);
   await eventually(() => expect(stateOf(phone, tooShort)).toBe('refused'));
   await eventually(() => expect(phone.spine.unsentCount()).toBe(1));
   await phone.launch();
   expect(phone.stores.waiting().get(tooShort.id)).toEqual({
     payload: tooShort,
     state: 'refused',
+    code: 'invalid',
     refusal: expect.stringContaining('10 characters'),
   });
   expect(await textsOnServer(sam)).toHaveLength(1);
@@ -81,9 +85,9 @@ test('with storage full the save fails, and the earlier write stands', async () 
   const phone = await phoneOf(sam);
   const first = ticket();
   phone.network = 'down';
-  await phone.stores.add(first);
+  await phone.stores.add([first]);
   phone.storageFull = true;
-  await expect(phone.stores.add({ ...first, text: 'Words that found no room.' })).rejects.toThrow('storage is full');
+  await expect(phone.stores.add([{ ...first, text: 'Words that found no room.' }])).rejects.toThrow('storage is full');
   expect(phone.stores.waiting().get(first.id).payload).toEqual(first);
 
   phone.network = 'up';
@@ -95,7 +99,7 @@ test('after a 401 his unsent work waits for him, and is never sent as another ma
   const dan = await server.signUp();
   const phone = await phoneOf(sam);
   phone.network = 'down';
-  await phone.stores.add(ticket());
+  await phone.stores.add([ticket()]);
   await ok(server.as(phone.secrets.get('token')).post('/auth/logout'));
   phone.network = 'up';
   phone.foreground();
@@ -113,7 +117,7 @@ test('signing out offline wipes the phone, and ends the session at the next laun
   const phone = await phoneOf(sam);
   const session = server.as(phone.secrets.get('token'));
   phone.network = 'down';
-  await phone.stores.add(ticket());
+  await phone.stores.add([ticket()]);
   await phone.spine.signOut();
   expect(JSON.stringify([...phone.storage])).not.toContain(sam.id);
   expect((await session.get('/me')).status).toBe(200);

@@ -53,7 +53,7 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
 });
 
 test('storage from a newer release is left untouched, and he is told to update', async () => {
-  const newer = { ...format1, 'device:format': '2' };
+  const newer = { ...format1, 'device:format': '3' };
   const phone = await offlinePhoneHolding(newer);
   expect(phone.spine.useAccount.getState()).toMatchObject({
     status: 'loading',

@@ -6,7 +6,8 @@ type Network = 'up' | 'down' | 'loses-answers';
 
 /**
  * A phone with no screen: the app's real stores, outbox and client over its own storage, clock and network.
- * `load` imports the stores under test, afresh at each launch. Launch phones one at a time.
+ * `load` imports the stores under test, afresh at each launch, and its exports named `…Part` make up the app.
+ * Launch phones one at a time.
  */
 export class Phone<Stores = unknown> {
   readonly storage = new Map<string, string>();
@@ -36,7 +37,9 @@ export class Phone<Stores = unknown> {
     this.spine = await loadSpine();
     this.spine.http.defaults.adapter = (request) => this.carry(request, life);
     this.stores = await this.load();
-    await this.spine.startApp();
+    await this.spine.launch(
+      Object.entries(this.stores).flatMap(([name, part]) => (name.endsWith('Part') ? [part] : [])),
+    );
     return this;
   }
 
@@ -114,7 +117,7 @@ async function loadSpine() {
     ...(await import('../../src/store/account')),
     ...(await import('../../src/sync/clock')),
     ...(await import('../../src/sync/outbox')),
-    ...(await import('../../src/start')),
+    ...(await import('../../src/store/launch')),
     ...(await import('../../src/sync/pull')),
   };
 }

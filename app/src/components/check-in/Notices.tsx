@@ -39,7 +39,7 @@ async function chooseSmallerPhoto(queued: QueuedCheckIn): Promise<void> {
 async function discard(queued: QueuedCheckIn): Promise<void> {
   const message = 'What has not been sent will be removed from this phone.';
   if (await dialog.confirm({ title: 'Discard this check-in?', message, action: 'Discard', danger: true }))
-    await checkInWrites.discard(checkInRecord(queued));
+    await checkInWrites.discard([checkInRecord(queued)]);
 }
 
 /** Why a queued check-in has stopped, and what he can do about it. */
@@ -50,7 +50,7 @@ export function StoppedNotice({ write }: { write: WaitingWrite<QueuedCheckIn> })
   const withoutPhoto = useMutation({ mutationFn: () => requeueWithPhoto(queued, null), onError: toastError });
   const tooLarge = refusal === PHOTO_TOO_LARGE;
   const wording =
-    state === 'offline'
+    state === 'stalled'
       ? { icon: WifiOff, title: 'Offline', message: 'Saved on this phone. It will post when you reconnect.' }
       : { icon: CircleAlert, title: 'Not posted', message: refusal };
   return (
@@ -58,9 +58,9 @@ export function StoppedNotice({ write }: { write: WaitingWrite<QueuedCheckIn> })
       {tooLarge ? (
         <Action label="Choose a smaller photo" onPress={() => shrinking.mutate(queued)} />
       ) : (
-        <Action label="Retry" onPress={() => checkInWrites.retry(checkInRecord(queued))} />
+        <Action label="Retry" onPress={() => checkInWrites.retry([checkInRecord(queued)])} />
       )}
-      {queued.photo?.kind === 'kept' && (state === 'offline' || tooLarge) && (
+      {queued.photo?.kind === 'kept' && (state === 'stalled' || tooLarge) && (
         <Action label="Post without photo" onPress={() => withoutPhoto.mutate()} />
       )}
     </Notice>

@@ -74,19 +74,21 @@ export function useCheckInForm(group: Group, todaysPost: Post | undefined, onQue
     setSent({ current, draft, outlook: ahead });
     const now = toInstant(editTime(current && Date.parse(current.updatedAt)));
     try {
-      await checkInWrites.add({
-        id: current?.id ?? newId(),
-        userId: me.id,
-        groupId: group.id,
-        groupName: group.name,
-        date,
-        habits,
-        note: input.data.note || null,
-        photo: draft.photo,
-        isEdit: current !== undefined,
-        createdAt: current?.createdAt ?? now,
-        updatedAt: now,
-      });
+      await checkInWrites.add([
+        {
+          id: current?.id ?? newId(),
+          userId: me.id,
+          groupId: group.id,
+          groupName: group.name,
+          date,
+          habits,
+          note: input.data.note || null,
+          photo: draft.photo,
+          isEdit: current !== undefined,
+          createdAt: current?.createdAt ?? now,
+          updatedAt: now,
+        },
+      ]);
     } catch (failure) {
       setSent(undefined);
       return setError(describeError(failure));

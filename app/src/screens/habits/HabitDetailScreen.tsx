@@ -72,8 +72,13 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
       {habit.refusal && (
         <Card style={styles.refusal}>
           <FormError message={`Not saved. ${habit.refusal}`} />
-          <Button label="Try again" variant="outlined" compact onPress={() => habitWrites.retry(habitId)} />
-          <Button label="Discard the change" variant="text" compact onPress={() => void habitWrites.discard(habitId)} />
+          <Button label="Try again" variant="outlined" compact onPress={() => habitWrites.retry([habitId])} />
+          <Button
+            label="Discard the change"
+            variant="text"
+            compact
+            onPress={() => void habitWrites.discard([habitId])}
+          />
         </Card>
       )}
       <StatStrip

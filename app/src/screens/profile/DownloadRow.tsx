@@ -4,11 +4,8 @@ import type { ReactElement } from 'react';
 import { accountsApi } from '../../api/accounts';
 import { Row } from '../../components/Rows';
 import { toastError } from '../../components/toast';
-import { forgetSharedFiles, shareFile } from '../../platform/share';
+import { shareFile } from '../../platform/share';
 import { today } from '../../sync/clock';
-import { onAccount } from '../../sync/session';
-
-onAccount({ wipe: forgetSharedFiles });
 
 async function download(): Promise<void> {
   const text = JSON.stringify(await accountsApi.exportData(), null, 2);

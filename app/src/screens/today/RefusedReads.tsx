@@ -13,7 +13,7 @@ export function RefusedReads(): ReactElement | null {
   const [first] = refused;
   if (!first) return null;
   const [day, { refusal }] = first;
-  const dismiss = (): void => void Promise.allSettled(refused.map(([record]) => readWrites.discard(record)));
+  const dismiss = (): void => void readWrites.discard(refused.map(([record]) => record));
   return (
     <Card role="alert" style={styles.card}>
       <Text variant="bodyStrong">

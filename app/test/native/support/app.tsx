@@ -59,6 +59,7 @@ export async function launchApp() {
   connectNetwork();
   const { App } = require('../../../App');
   const { closeAccount } = require('../../../src/store/account');
+  require('../../../src/start').startApp();
   library.render(require('react').createElement(App));
   running = {
     library,
