@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { MINUTE_MS } from './days';
+
+/** How long the app and the server both wait for a photo: time for a usual 500 KB to cross a 30 kbit/s link. */
+export const PHOTO_TRANSFER_MS = 3 * MINUTE_MS;
 
 export const photoKeySchema = z.string().regex(/^[\w-]{1,64}$/, 'That photo key is not valid.');
 

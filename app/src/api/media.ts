@@ -1,17 +1,13 @@
-import { MINUTE_MS } from '@mens-social/core/days';
-import type { UploadedPhoto } from '@mens-social/core/media';
+import { PHOTO_TRANSFER_MS, type UploadedPhoto } from '@mens-social/core/media';
 import { photoFormPart } from '../platform/photo-files';
 import { http } from './client';
-
-/** Time for a usual photo of 500 KB to cross a 30 kbit/s link. */
-const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** Uploads a JPEG from this device and gives its `photoKey`. Progress runs from 0 to 1. */
 export async function uploadPhoto(uri: string, onProgress?: (share: number) => void): Promise<string> {
   const form = new FormData();
   form.append('file', await photoFormPart(uri));
   const { data } = await http.post<UploadedPhoto>('/media', form, {
-    timeout: PHOTO_TIMEOUT_MS,
+    timeout: PHOTO_TRANSFER_MS,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });
   return data.photoKey;
@@ -20,7 +16,7 @@ export async function uploadPhoto(uri: string, onProgress?: (share: number) => v
 /** A photo's bytes, or null if the server will not give them. */
 export async function downloadPhoto(path: string): Promise<Blob | null> {
   // A refusal comes as a blob too, which the client could not tell from a broken connection.
-  const options = { responseType: 'blob', timeout: PHOTO_TIMEOUT_MS, validateStatus: null } as const;
+  const options = { responseType: 'blob', timeout: PHOTO_TRANSFER_MS, validateStatus: null } as const;
   const { status, data } = await http.get<Blob>(path, options);
   return status === 200 ? data : null;
 }

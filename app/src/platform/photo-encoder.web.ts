@@ -1,7 +1,7 @@
-import { fitWithin, JPEG_QUALITY, type LocalPhoto } from './photo';
+import { fitWithin, JPEG_QUALITY, type LocalPhoto, type OriginalPhoto } from './photo';
 
 /** The manipulator's browser version resamples pixel by pixel in JavaScript; a canvas does it without freezing the page. */
-export async function encodePhoto(uri: string, longestSide: number): Promise<LocalPhoto> {
+export async function encodePhoto({ uri }: OriginalPhoto, longestSide: number): Promise<LocalPhoto> {
   const image = new Image();
   image.src = uri;
   await image.decode();
@@ -9,6 +9,9 @@ export async function encodePhoto(uri: string, longestSide: number): Promise<Loc
   const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas to draw on.');
+  // JPEG has no see-through parts, and a bare canvas would make them black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, size.width, size.height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, size.width, size.height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });

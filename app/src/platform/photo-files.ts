@@ -26,6 +26,13 @@ export async function forgetPhoto(accountId: string, name: string): Promise<void
   if (file.exists) file.delete();
 }
 
+/** The camera and the picker leave a full copy in the cache, with the place where it was taken. */
+export function dropOriginal(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** React Native's XMLHttpRequest, which axios uses on phones, streams a form part given this way from the file. */
 export async function photoFormPart(uri: string): Promise<Blob> {
   return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;

@@ -33,6 +33,10 @@ export async function forgetPhoto(accountId: string, name: string): Promise<void
   urls.delete(key);
 }
 
+export function dropOriginal(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export async function photoFormPart(uri: string): Promise<Blob> {
   const bytes = await (await fetch(uri)).blob();
   return new File([bytes], 'photo.jpg', { type: 'image/jpeg' });

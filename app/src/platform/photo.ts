@@ -1,4 +1,10 @@
-/** A JPEG on this device, upright and ready to upload. */
+/** What the camera or the picker hands over. */
+export interface OriginalPhoto {
+  uri: string;
+  mimeType?: string;
+}
+
+/** A photo on this device, upright and ready to upload. */
 export interface LocalPhoto {
   uri: string;
   width: number;

@@ -5,6 +5,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dropOriginal } from '../../platform/photo-files';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -31,6 +32,7 @@ export function CameraModal({ onTaken, onClose }: Props): ReactElement {
       const shot = await camera.current?.takePictureAsync();
       // A shot that finishes after he has closed the camera is not wanted.
       if (shot && camera.current) onTaken(shot.uri);
+      else if (shot) dropOriginal(shot.uri);
     } catch {
       setProblem('That shot did not take. Try again.');
     } finally {

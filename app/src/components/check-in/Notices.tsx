@@ -32,8 +32,7 @@ const SMALLER_PHOTO_SIDE = 1024;
 
 async function chooseSmallerPhoto(queued: QueuedCheckIn): Promise<void> {
   const photo = await pickPhoto(SMALLER_PHOTO_SIDE).catch(() => Promise.reject(new ExplainedError(UNREADABLE_PHOTO)));
-  if (photo === 'denied') throw new ExplainedError('Photo is optional. The app has no access to your library.');
-  if (photo !== 'cancelled') await adoptPhoto(queued.userId, photo, (kept) => requeueWithPhoto(queued, kept));
+  if (photo) await adoptPhoto(queued.userId, photo, (kept) => requeueWithPhoto(queued, kept));
 }
 
 async function discard(queued: QueuedCheckIn): Promise<void> {

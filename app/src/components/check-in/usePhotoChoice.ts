@@ -1,8 +1,7 @@
-import { LIMITS } from '@mens-social/core/limits';
 import { useState } from 'react';
 import { ExplainedError } from '../../api/errors';
-import { encodePhoto } from '../../platform/photo-encoder';
-import { allowCamera, chooseFromLibrary, UNREADABLE_PHOTO } from '../../platform/photo-picker';
+import type { OriginalPhoto } from '../../platform/photo';
+import { allowCamera, chooseFromLibrary, readyPhoto, UNREADABLE_PHOTO } from '../../platform/photo-picker';
 import { useMe } from '../../store/account';
 import type { KeptPhoto } from '../../store/checkins';
 import { adoptPhoto, sweepPhotos } from '../../store/kept-photos';
@@ -22,7 +21,6 @@ export interface PhotoChoice {
 
 const HINTS = {
   noCamera: { title: 'The camera is off for this app', message: 'Choose a photo from your library instead.' },
-  noLibrary: { title: 'Your library is off for this app', message: 'Take one with the camera, or go without.' },
   neither: { title: 'Photo is optional', message: 'Your check-in counts just the same without one.' },
 };
 
@@ -41,12 +39,12 @@ export function usePhotoChoice(onChange: (photo: KeptPhoto | null) => Promise<vo
     );
   }
 
-  async function accept(uri: string): Promise<void> {
+  async function accept(original: OriginalPhoto): Promise<void> {
     setHint(undefined);
     setCameraOpen(false);
     setBusy(true);
     try {
-      await adoptPhoto(me.id, await encodePhoto(uri, LIMITS.photoSide), onChange);
+      await adoptPhoto(me.id, await readyPhoto(original), onChange);
     } finally {
       setBusy(false);
     }
@@ -54,15 +52,14 @@ export function usePhotoChoice(onChange: (photo: KeptPhoto | null) => Promise<vo
 
   async function openCamera(): Promise<void> {
     if (await allowCamera()) setCameraOpen(true);
-    else setHint(hint === 'noLibrary' || hint === 'neither' ? 'neither' : 'noCamera');
+    else setHint(hint ?? 'noCamera');
   }
 
   async function openLibrary(): Promise<void> {
     const chosen = await chooseFromLibrary();
-    if (typeof chosen === 'object') return accept(chosen.uri);
-    // With the camera off, closing the library counts as its refusal too: a browser has no other way to refuse it.
-    if (hint === 'noCamera' || hint === 'neither') setHint('neither');
-    else if (chosen === 'denied') setHint('noLibrary');
+    if (chosen) return accept(chosen);
+    // With the camera off, closing the library counts as its refusal too: the picker asks for no permission.
+    if (hint) setHint('neither');
   }
 
   return {
@@ -72,7 +69,7 @@ export function usePhotoChoice(onChange: (photo: KeptPhoto | null) => Promise<vo
     error,
     openCamera: () => run(openCamera),
     closeCamera: () => setCameraOpen(false),
-    acceptShot: (uri) => run(() => accept(uri)),
+    acceptShot: (uri) => run(() => accept({ uri })),
     openLibrary: () => run(openLibrary),
     remove: () => run(() => onChange(null).then(sweepPhotos)),
   };

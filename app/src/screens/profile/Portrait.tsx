@@ -29,8 +29,7 @@ async function changePhoto(hasPhoto: boolean): Promise<void> {
   if (choice !== 'pick') return;
 
   const photo = await pickPhoto(PHOTO_SIDE).catch(() => Promise.reject(new ExplainedError(UNREADABLE_PHOTO)));
-  if (photo === 'denied') throw new ExplainedError('Allow photos for this app in your phone’s settings to add one.');
-  if (photo !== 'cancelled') await setProfilePhoto(photo.uri);
+  if (photo) await setProfilePhoto(photo.uri);
 }
 
 export function Portrait(): ReactElement {
