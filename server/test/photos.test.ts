@@ -73,6 +73,18 @@ test('the bytes decide: PNG and WebP become JPEG unenlarged, and anything else i
   expect((await man.post('/media', { file: 'x' })).status).toBe(400);
 });
 
+test.each(['png', 'webp'] as const)('black lettering on a clear %s becomes black on white', async (format) => {
+  const [man] = await men(1);
+  const lettering = sharp({ create: { width: 32, height: 32, channels: 4, background: 'black' } });
+  const upload = await lettering.extend({ right: 32, background: '#0000' }).toFormat(format).toBuffer();
+  const { photoKey } = await ok(sendFile(man, upload));
+  const shades = await sharp(await ok(man.get(`/media/${photoKey}`)))
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([shades[0], shades[63]]).toEqual([0, 255]);
+});
+
 test('a photo over 5 MB is answered with a request for a smaller one', async () => {
   const [man] = await men(1);
   for (const bytes of [LIMITS.photoBytes + 1, 2 * LIMITS.photoBytes])

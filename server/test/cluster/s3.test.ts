@@ -105,6 +105,28 @@ test('photos are stored in the bucket, served from it, and swept out of it', asy
   expect(await server.ctx.db.selectFrom('photos').select('key').execute()).toEqual([]);
 });
 
+test('the photos of a deleted group leave the bucket, and then those of a deleted account', async () => {
+  const server = await serverWith();
+  const [admin, man] = [await server.signUp(), await server.signUp()];
+  const [doomed, lasting] = [await createGroup(admin, [man]), await createGroup(admin, [man])];
+  const photoKeys = await Promise.all([admin, admin, man, man].map(uploadPhoto));
+  const [ofGroup, untouched, inBoth, avatar] = photoKeys;
+  await ok(doomed.checkIn(admin, { photoKey: ofGroup }));
+  await ok(lasting.checkIn(admin, { photoKey: untouched }));
+  for (const group of [doomed, lasting]) await ok(group.checkIn(man, { photoKey: inBoth }));
+  await ok(man.patch('/me', { photoKey: avatar }));
+  async function leftAfter(deletion) {
+    await ok(deletion);
+    server.clock.advance(2 * HOUR_MS);
+    await server.runJobs();
+    const listed = await listing();
+    return photoKeys.filter((key) => listed.includes(key));
+  }
+
+  expect(await leftAfter(admin.delete(doomed.path))).toEqual([untouched, inBoth, avatar]);
+  expect(await leftAfter(man.delete('/me', { password: man.password }))).toEqual([untouched]);
+});
+
 test('a backup takes its photos out of the bucket, and a restore puts them back', async () => {
   const [live, backup, restored] = [await freshStorage(null), await freshStorage(null), await freshStorage(null)];
   for (const { remove } of [live, backup, restored]) onTestFinished(remove);
