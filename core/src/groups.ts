@@ -7,8 +7,6 @@ import { rankingStateSchema, standingSchema } from './ranking';
 import { foldText } from './text';
 import { daySchema, idSchema, pageSchema, textSchema } from './wire';
 
-export { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from './groups-codes';
-
 export const policySchema = z.enum(['open', 'approval'], 'Choose who can join: open or approval.');
 export type Policy = z.infer<typeof policySchema>;
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { habitNameTaken, hasHabitNamed } from '@mens-social/core/groups';
 import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups';
 import { LIMITS } from '@mens-social/core/limits';
 import { administer } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow, StoredHabit } from '../db/tables/groups';
-import { invalid, notFound, overLimit } from '../errors';
+import { invalid, notFound, overLimit, RefusalError } from '../errors';
 import { announceChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 
@@ -19,6 +20,11 @@ export const newHabit = ({ id = randomUUID(), name, points }: GroupHabitInput): 
 
 export function presentHabit(groupId: string, habit: StoredHabit): GroupHabit {
   return { id: habit.id, groupId, name: habit.name, points: habit.points, active: isActive(habit) };
+}
+
+export function refuseNameInUse(habits: StoredHabit[], name: string): void {
+  if (hasHabitNamed(habits.filter(isActive), name))
+    throw new RefusalError(409, 'habit_name_taken', habitNameTaken(name));
 }
 
 async function saveHabits(ctx: Context, trx: Trx, groupId: string, habits: StoredHabit[]): Promise<void> {
@@ -44,8 +50,10 @@ export async function appendHabit(
 ): Promise<GroupHabit> {
   const habits = storedHabits(group);
   const replayed = habits.find(({ id }) => id === input.id);
-  const habit = replayed ?? newHabit(input);
-  if (!replayed) await saveHabits(ctx, trx, group.id, [...habits, habit]);
+  if (replayed) return presentHabit(group.id, replayed);
+  refuseNameInUse(habits, input.name);
+  const habit = newHabit(input);
+  await saveHabits(ctx, trx, group.id, [...habits, habit]);
   return presentHabit(group.id, habit);
 }
 
@@ -68,8 +76,14 @@ export function editHabit(
     const habits = storedHabits(group);
     const habit = habits.find(({ id }) => id === habitId);
     if (!habit) throw notFound('That habit');
+    const claimsName = !isActive(habit) || !hasHabitNamed([habit], fields.name ?? habit.name);
     Object.assign(habit, fields);
     if (active !== undefined) habit.retiredAt = active ? undefined : (habit.retiredAt ?? ctx.now());
+    if (claimsName && isActive(habit))
+      refuseNameInUse(
+        habits.filter((other) => other !== habit),
+        habit.name,
+      );
     await saveHabits(ctx, trx, groupId, habits);
     return presentHabit(groupId, habit);
   });

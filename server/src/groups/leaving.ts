@@ -2,13 +2,12 @@ import { groupStatus } from '@mens-social/core/challenge';
 import { canRemoveMember } from '@mens-social/core/groups';
 import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
-import { withdrawActivity } from '../activity/record';
+import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
 import { announceChange, shutOut } from '../feed/rooms';
-import { isFrozen } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { findMembership } from './joining';
 import { disband } from './service';
@@ -31,23 +30,33 @@ export function lastAdmin(): RefusalError {
   return new RefusalError(409, 'last_admin', 'You are the last admin. Promote another member first.');
 }
 
+/** From the end date on, by his own calendar, his going does not alter the result. */
+async function keepsHisPlace(ctx: Context, trx: Trx, { endDate }: GroupRow, userId: string): Promise<boolean> {
+  const man = await trx.selectFrom('users').select('timezone').where('id', '=', userId).executeTakeFirstOrThrow();
+  return endDate !== null && todayOf(ctx, man) >= endDate;
+}
+
+/** A request has `lapsed` when the challenge ended before anyone answered it. */
+type Departure = 'left' | 'removed' | 'declined' | 'lapsed';
+
 /** Ends a membership or request in a locked group, which is left with an admin, or deleted if it has nobody. */
 export async function depart(
   ctx: Context,
   trx: Trx,
   group: GroupRow,
   member: MembershipRow,
-  removed = false,
+  how: Departure = 'left',
 ): Promise<void> {
   const { groupId, userId } = member;
   const successor = await successorTo(trx, member);
-  if (!successor) return disband(ctx, trx, groupId);
+  if (!successor) return disband(ctx, trx, group);
 
   const memberships = trx.updateTable('memberships').where('groupId', '=', groupId);
-  const barred = removed || member.barred === 1;
-  const ranked = (await isFrozen(ctx, trx, group)) ? member.ranked : 0;
+  const barred = how === 'removed' || member.barred === 1;
+  const ranked = (await keepsHisPlace(ctx, trx, group, userId)) ? member.ranked : 0;
   await memberships
     .set({ state: barred ? 'removed' : 'left', barred: Number(barred), role: 'member', ranked })
+    .set({ declinedAt: how === 'declined' ? ctx.now() : null })
     .where('userId', '=', userId)
     .execute();
   if (successor.role !== 'admin')
@@ -63,6 +72,10 @@ export async function depart(
 
   await withdrawActivity(trx, { groupId, userId });
   await withdrawActivity(trx, { groupId, actorId: userId, kind: 'join_request' });
+  if (how !== 'left') {
+    const kind = how === 'removed' ? 'member_removed' : 'join_declined';
+    await recordActivity(ctx, trx, { kind, to: [userId], detail: group.name });
+  }
   shutOut(ctx, trx, groupId, userId);
   await announceChange(ctx, trx, groupId);
 }
@@ -91,6 +104,6 @@ export function removeMember(ctx: Context, user: SignedInUser, target: MemberKey
       throw forbidden(
         member.userId === group.creatorId ? 'The creator cannot be removed.' : 'Only the creator can remove an admin.',
       );
-    await depart(ctx, trx, group, member, member.state === 'active');
+    await depart(ctx, trx, group, member, member.state === 'active' ? 'removed' : 'declined');
   });
 }

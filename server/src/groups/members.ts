@@ -3,13 +3,12 @@ import type { Member, MemberEdit, Role } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
 import { administer, requireRole } from '../access/membership';
 import type { JoinedGroup, MemberKey } from '../access/membership';
-import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { forbidden, invalid, notFound } from '../errors';
 import { announceChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { enrol, findMembership } from './joining';
+import { admit, findMembership } from './joining';
 import { isPresent, lastAdmin, successorTo } from './leaving';
 
 async function loadMembers(db: Db, reader: MemberKey & { role: Role }): Promise<Member[]> {
@@ -34,11 +33,6 @@ export async function listMembers(ctx: Context, user: SignedInUser, groupId: str
   return loadMembers(ctx.db, { groupId, userId: user.id, role: await requireRole(ctx.db, groupId, user.id) });
 }
 
-async function approve(ctx: Context, trx: Trx, group: JoinedGroup, userId: string): Promise<void> {
-  await enrol(ctx, trx, { groupId: group.id, userId, role: 'member', state: 'active' });
-  await recordActivity(ctx, trx, { kind: 'join_approved', to: [userId], groupId: group.id });
-}
-
 async function changeRole(ctx: Context, trx: Trx, group: JoinedGroup, target: MemberKey, role: Role): Promise<void> {
   if (target.userId === group.creatorId) throw forbidden('The creator stays an admin.');
   if (role === 'member' && (await successorTo(trx, target))?.role !== 'admin') throw lastAdmin();
@@ -55,7 +49,7 @@ export function editMember(ctx: Context, user: SignedInUser, target: MemberKey, 
   return administer(ctx, user, target.groupId, async (trx, group) => {
     const member = await findMembership(trx, target);
     if (!isPresent(member)) throw notFound('That member');
-    if (edit.state && member.state === 'pending') await approve(ctx, trx, group, target.userId);
+    if (edit.state && member.state === 'pending') await admit(ctx, trx, target);
     if (edit.role && edit.role !== member.role) {
       if (!canAppointAdmins(group, user.id)) throw forbidden('Only the creator can change who is an admin.');
       if ((edit.state ?? member.state) !== 'active') throw invalid('Approve his request first.');

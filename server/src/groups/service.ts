@@ -1,16 +1,19 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DATES_OUT_OF_ORDER, datesInOrder, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups';
+import { DATES_OUT_OF_ORDER, datesInOrder } from '@mens-social/core/groups';
 import type { GroupEdit, GroupInput } from '@mens-social/core/groups';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups-codes';
 import { administer, findRole, lockAsMember, requireAdmin } from '../access/membership';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import type { GroupRow } from '../db/tables/groups';
 import { idTaken, invalid } from '../errors';
 import { announceChange, shutOut } from '../feed/rooms';
-import { recountTotals } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
+import { followNewDates } from './dates';
 import { newHabit } from './habits';
-import { enrol, refuseTooManyGroups } from './joining';
+import { admitThoseWaiting, enrol, refuseTooManyGroups } from './joining';
 
 async function unusedCode(trx: Trx): Promise<string> {
   const letter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
@@ -19,34 +22,38 @@ async function unusedCode(trx: Trx): Promise<string> {
   return taken ? unusedCode(trx) : code;
 }
 
-/** Returns the group's id. */
-export async function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
+/** Returns the group's id. His user row must be locked. */
+export async function foundGroup(ctx: Context, trx: Trx, user: SignedInUser, input: GroupInput): Promise<string> {
   const { id = randomUUID(), name, startDate, policy } = input;
   const habits = input.habits.map(newHabit);
   if (new Set(habits.map((habit) => habit.id)).size < habits.length) throw idTaken();
 
-  await ctx.write(async (trx) => {
-    await lockUser(trx, user.id);
-    if (await findRole(trx, { groupId: id, userId: user.id })) return;
-    await refuseTooManyGroups(trx, user.id);
-    const created = await trx
-      .insertInto('groups')
-      .values({
-        ...{ id, name, startDate, policy },
-        description: input.description ?? '',
-        creatorId: user.id,
-        endDate: input.endDate ?? null,
-        inviteCode: await unusedCode(trx),
-        habits: JSON.stringify(habits),
-        createdAt: ctx.now(),
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!created) throw idTaken();
-    await enrol(ctx, trx, { groupId: id, userId: user.id, role: 'admin', state: 'active' });
-  });
+  if (await findRole(trx, { groupId: id, userId: user.id })) return id;
+  await refuseTooManyGroups(trx, user.id);
+  const created = await trx
+    .insertInto('groups')
+    .values({
+      ...{ id, name, startDate, policy },
+      description: input.description ?? '',
+      creatorId: user.id,
+      endDate: input.endDate ?? null,
+      inviteCode: await unusedCode(trx),
+      habits: JSON.stringify(habits),
+      createdAt: ctx.now(),
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw idTaken();
+  await enrol(ctx, trx, { groupId: id, userId: user.id, role: 'admin', state: 'active' });
   return id;
+}
+
+export function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
+  return ctx.write(async (trx) => {
+    await lockUser(trx, user.id);
+    return foundGroup(ctx, trx, user, input);
+  });
 }
 
 export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
@@ -58,8 +65,8 @@ export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edi
       .set({ name, description: description ?? '', startDate, endDate, policy })
       .where('id', '=', groupId)
       .execute();
-    if (startDate !== group.startDate || endDate !== group.endDate)
-      await recountTotals(trx, { id: groupId, startDate, endDate });
+    await followNewDates(trx, group, { startDate, endDate });
+    if (policy === 'open' && group.policy !== 'open') await admitThoseWaiting(ctx, trx, groupId);
     await announceChange(ctx, trx, groupId);
   });
 }
@@ -76,7 +83,7 @@ export function renewCode(ctx: Context, user: SignedInUser, groupId: string): Pr
 }
 
 /** Hides a locked group from everyone at once. Its check-ins and photos are left to the hourly purge. */
-export async function disband(ctx: Context, trx: Trx, groupId: string): Promise<void> {
+export async function disband(ctx: Context, trx: Trx, { id: groupId, name }: GroupRow): Promise<void> {
   await trx
     .updateTable('groups')
     .set({ deletedAt: ctx.now(), inviteCode: null, creatorId: null, name: '', description: '', habits: '[]' })
@@ -89,11 +96,14 @@ export async function disband(ctx: Context, trx: Trx, groupId: string): Promise<
     .execute();
   for (const { userId, state } of members)
     if (state === 'active' || state === 'pending') shutOut(ctx, trx, groupId, userId);
+  const waiting = members.filter(({ state }) => state === 'pending').map(({ userId }) => userId);
+  await recordActivity(ctx, trx, { kind: 'join_declined', to: waiting, detail: name });
 }
 
 export function deleteGroup(ctx: Context, user: SignedInUser, groupId: string): Promise<void> {
   return ctx.write(async (trx) => {
-    requireAdmin(await lockAsMember(trx, groupId, user));
-    await disband(ctx, trx, groupId);
+    const group = await lockAsMember(trx, groupId, user);
+    requireAdmin(group);
+    await disband(ctx, trx, group);
   });
 }

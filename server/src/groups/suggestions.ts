@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 import { idTaken, notFound, overLimit, RefusalError } from '../errors';
 import { announceChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { appendHabit } from './habits';
+import { appendHabit, refuseNameInUse, storedHabits } from './habits';
 
 const MAX_OPEN_PER_MEMBER = 10;
 const MAX_LISTED = 200;
@@ -52,6 +52,7 @@ export function suggestHabit(
     if (replayed) return presentSuggestion(replayed);
 
     refuseIfFinished(ctx, user, group);
+    refuseNameInUse(storedHabits(group), name);
     if ((await own.where('state', '=', 'open').execute()).length >= MAX_OPEN_PER_MEMBER)
       throw overLimit(`You have ${MAX_OPEN_PER_MEMBER} suggestions waiting. Let an admin answer those first.`);
     const stored = await trx
