@@ -1,3 +1,5 @@
+import { SIGNED_OUT_BECAUSE } from '@mens-social/core/session-end';
+import type { SessionEnd } from '@mens-social/core/session-end';
 import { INVALID_CURSOR } from '@mens-social/core/wire';
 
 /** A request that the server declines. The message is shown to the member as it stands. */
@@ -6,6 +8,8 @@ export class RefusalError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    /** Further fields of the answer. */
+    readonly details: Record<string, unknown> = {},
   ) {
     super(message);
   }
@@ -37,8 +41,8 @@ export function overLimit(message: string): RefusalError {
 }
 
 /** The app answers this by returning to Welcome. */
-export function signedOut(): RefusalError {
-  return new RefusalError(401, 'unauthorized', 'Please sign in again.');
+export function signedOut(reason: SessionEnd = 'unknown'): RefusalError {
+  return new RefusalError(401, 'unauthorized', SIGNED_OUT_BECAUSE[reason], { reason });
 }
 
 /** A mistake in a setting or command, which the command line prints as its message alone. */

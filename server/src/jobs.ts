@@ -22,6 +22,8 @@ export class Jobs {
   private readonly jobs: Job[] = [];
   private readonly running = new Set<Promise<unknown>>();
   private timer?: NodeJS.Timeout;
+  /** Long work that can be taken up again checks this between its steps. */
+  stopping = false;
 
   constructor(private readonly ctx: JobContext) {}
 
@@ -53,6 +55,7 @@ export class Jobs {
   }
 
   async stop(): Promise<void> {
+    this.stopping = true;
     clearInterval(this.timer);
     await this.settled();
   }

@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
+import { accountData } from './accounts/personal-data';
 import { pullAccount } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
 import { activityRoutes } from './activity/routes';
@@ -74,6 +75,7 @@ function healthRoutes(app: App, ctx: Context): void {
 
 /** In the order of erasure: what points at something goes before it. */
 const PERSONAL_DATA: PersonalData[] = [
+  notificationData,
   moderationData,
   checkInData,
   groupData,
@@ -82,7 +84,7 @@ const PERSONAL_DATA: PersonalData[] = [
   noteData,
   verseData,
   supportData,
-  notificationData,
+  accountData,
 ];
 
 const PULL: PullSections = { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits };

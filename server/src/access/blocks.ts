@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Db } from '../db/database';
 import { forbidden } from '../errors';
+import { isNotErased } from './erased';
 
 /** The ids of everyone whom he has blocked or who has blocked him, as a subquery. */
 export function blockedWith(userId: string): RawBuilder<string> {
@@ -12,7 +13,8 @@ export function blockedWith(userId: string): RawBuilder<string> {
 
 /** A block hides what is written in both directions, but never from an admin of that group. */
 export function isShownTo(readerId: string, role: Role | Expression<Role>, authorColumn: string): Expression<SqlBool> {
-  return sql`(${role} = 'admin' or ${sql.ref(authorColumn)} not in ${blockedWith(readerId)})`;
+  return sql`(${isNotErased(authorColumn)}
+    and (${role} = 'admin' or ${sql.ref(authorColumn)} not in ${blockedWith(readerId)}))`;
 }
 
 /** The members who are not to hear of a live event that involves these men. */

@@ -7,14 +7,17 @@ import {
   userSchema,
   userSettingsSchema,
 } from '@mens-social/core/accounts';
+import { HOUR_MS } from '@mens-social/core/days';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { editUserSettings, loadUserSettings } from '../user-settings/service';
 import type { PersonalData } from '../users/personal-data';
 import { loadUser, presentUser } from '../users/queries';
+import { deleteAccount, finishErasures } from './erase';
+import { exportAccount } from './export';
 import { changeEmail, changePassword, editProfile } from './profile';
-import { deleteAccount, exportAccount } from './whole-account';
 
 const response = { 200: userSchema };
 const settings = { 200: userSettingsSchema };
@@ -61,7 +64,8 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
   app.get(
     '/me/export',
     { schema: { summary: 'Everything stored about him', response: { 200: z.looseObject({}) } } },
-    ({ user }) => exportAccount(ctx, personalData, user.id),
+    ({ user }, reply: FastifyReply) =>
+      void reply.type('application/json; charset=utf-8').send(exportAccount(ctx, personalData, user.id)),
   );
 
   app.delete(
@@ -72,4 +76,8 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
       return {};
     },
   );
+
+  const finish = (): Promise<void> => finishErasures(ctx, personalData);
+  app.addHook('onListen', async () => ctx.jobs.inBackground('erasures', finish));
+  ctx.jobs.every('erasures', HOUR_MS, finish);
 }

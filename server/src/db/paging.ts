@@ -4,9 +4,6 @@ import type { SelectQueryBuilder } from 'kysely';
 import { invalidCursor } from '../errors';
 import type { Tables } from './tables';
 
-/** The page size of an export. */
-export const EVERY_ROW = 2 ** 30;
-
 /** One page of a table's rows, newest first by `createdAt` and then `id`. */
 export async function newestFirst<Table extends keyof Tables, Row extends { id: string; createdAt: number }, Item>(
   rows: SelectQueryBuilder<Tables, Table, Row>,

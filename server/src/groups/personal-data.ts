@@ -1,30 +1,30 @@
 import { dated, toInstant } from '@mens-social/core/wire';
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { findMembership } from './joining';
 import { depart, isPresent } from './leaving';
 
 export const groupData: PersonalData = {
-  async collect({ db }, userId) {
-    const groups = await db
+  collect({ db }, userId) {
+    const groups = db
       .selectFrom('memberships')
       .innerJoin('groups', 'groups.id', 'groupId')
       .select(['groupId', 'name', 'role', 'state', 'points', 'days', 'joinedAt'])
-      .where('userId', '=', userId)
-      .orderBy('joinedAt')
-      .execute();
-    const suggestions = await db
+      .where('userId', '=', userId);
+    const suggestions = db
       .selectFrom('suggestions')
       .select(['id', 'groupId', 'name', 'points', 'state', 'createdAt'])
-      .where('userId', '=', userId)
-      .orderBy('createdAt')
-      .execute();
+      .where('userId', '=', userId);
     return {
-      groups: groups.map((group) => ({ ...group, joinedAt: toInstant(group.joinedAt) })),
-      habitSuggestions: suggestions.map(dated),
+      groups: inSlices(groups, ['joinedAt', 'groupId'], (group) => ({ ...group, joinedAt: toInstant(group.joinedAt) })),
+      habitSuggestions: inSlices(suggestions, ['createdAt', 'id'], dated),
     };
   },
 
-  async erase(ctx, trx, userId) {
+  erase: [eraseRows('suggestions', 'userId')],
+
+  async close(ctx, trx, userId) {
     const groups = await trx
       .updateTable('groups')
       .set({ deletedAt: null })

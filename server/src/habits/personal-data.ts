@@ -1,17 +1,25 @@
 import { markedDays } from '@mens-social/core/day-marks';
 import { habitState } from '@mens-social/core/habits-merge';
+import type { Db } from '../db/database';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { loadHabits } from './queries';
 
-/** Habits and their logs cascade from the user's row, so there is nothing more to erase. */
+/** One at a time, since each lists years of days. */
+async function* habitsOf(db: Db, userId: string): AsyncGenerator<object[]> {
+  for (const { record, doneDays } of await loadHabits(db, userId))
+    yield [
+      {
+        id: record.id,
+        createdAt: record.createdAt,
+        ...habitState(record),
+        history: { weekdays: record.weekdays, archived: record.archived },
+        doneDays: markedDays(doneDays),
+      },
+    ];
+}
+
 export const habitData: PersonalData = {
-  collect: async (ctx, userId) => ({
-    habits: (await loadHabits(ctx.db, userId)).map(({ record, doneDays }) => ({
-      id: record.id,
-      createdAt: record.createdAt,
-      ...habitState(record),
-      history: { weekdays: record.weekdays, archived: record.archived },
-      doneDays: markedDays(doneDays),
-    })),
-  }),
+  collect: ({ db }, userId) => ({ habits: habitsOf(db, userId) }),
+  erase: [eraseRows('habitLogs', 'userId'), eraseRows('habits', 'userId')],
 };

@@ -32,11 +32,14 @@ export function refusalFor(error: unknown): RefusalError {
 }
 
 export function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message } = refusalFor(error);
+  const { status, code, message, details } = refusalFor(error);
   const entry = { method: request.method, route: request.routeOptions.url, status, code };
   if (status >= 500 || (code === 'gone' && !(error instanceof RefusalError)))
     request.log.error({ ...entry, err: error }, 'Request failed');
   else request.log.info(entry, 'Request refused');
   // Sent as text, so that a route's own content type and response schema do not apply.
-  void reply.status(status).type('application/json').send(JSON.stringify({ code, message }));
+  void reply
+    .status(status)
+    .type('application/json')
+    .send(JSON.stringify({ code, message, ...details }));
 }

@@ -1,19 +1,19 @@
 import { dated } from '@mens-social/core/wire';
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { listBlocked } from './blocks';
 
-/** Blocks and reports, by him or about him, go with his row. */
 export const moderationData: PersonalData = {
-  async collect({ db }, userId) {
-    const reports = await db
+  collect({ db }, userId) {
+    const reports = db
       .selectFrom('reports')
       .select(['id', 'targetType', 'targetId', 'reason', 'state', 'createdAt'])
-      .where('reporterId', '=', userId)
-      .orderBy('createdAt')
-      .execute();
+      .where('reporterId', '=', userId);
     return {
-      blocked: (await listBlocked(db, userId)).map(({ id, displayName }) => ({ id, displayName })),
-      reports: reports.map(dated),
+      blocked: listBlocked(db, userId).then((men) => men.map(({ id, displayName }) => ({ id, displayName }))),
+      reports: inSlices(reports, ['createdAt', 'id'], dated),
     };
   },
+  erase: [eraseRows('reports', 'reporterId'), eraseRows('reports', 'subjectId'), eraseRows('blocks', 'userId')],
 };

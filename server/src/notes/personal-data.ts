@@ -1,10 +1,11 @@
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { notesOf, presentRow } from './queries';
 
-/** His notes go with his account's row. */
 export const noteData: PersonalData = {
-  async collect(ctx, userId) {
-    const rows = await notesOf(ctx.db, userId).where('text', 'is not', null).orderBy('createdAt', 'desc').execute();
-    return { notes: rows.map(presentRow) };
-  },
+  collect: ({ db }, userId) => ({
+    notes: inSlices(notesOf(db, userId).where('text', 'is not', null), ['createdAt', 'id'], presentRow, 'desc'),
+  }),
+  erase: [eraseRows('notes', 'userId')],
 };

@@ -1,19 +1,23 @@
-import { toInstant } from '@mens-social/core/wire';
-import { EVERY_ROW } from '../db/paging';
+import { dated, toInstant } from '@mens-social/core/wire';
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
-import { listInbox } from './inbox';
 
 export const notificationData: PersonalData = {
-  async collect(ctx, userId) {
-    const log = await ctx.db
-      .selectFrom('notificationLog')
-      .select(['kind', 'sentAt'])
-      .where('userId', '=', userId)
-      .orderBy('sentAt')
-      .execute();
+  collect({ db }, userId) {
+    const waiting = db
+      .selectFrom('notifications')
+      .select(['id', 'kind', 'title', 'body', 'groupId', 'checkInId', 'createdAt'])
+      .where('userId', '=', userId);
+    const log = db.selectFrom('notificationLog').select(['kind', 'key', 'sentAt']).where('userId', '=', userId);
     return {
-      notifications: (await listInbox(ctx, userId, undefined, EVERY_ROW)).items,
-      notificationLog: log.map(({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
+      notifications: inSlices(waiting, ['createdAt', 'id'], dated, 'desc'),
+      notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
     };
   },
+  erase: [
+    eraseRows('notifications', 'actorId'),
+    eraseRows('notifications', 'userId'),
+    eraseRows('notificationLog', 'userId'),
+  ],
 };

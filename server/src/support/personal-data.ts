@@ -1,7 +1,12 @@
-import { EVERY_ROW } from '../db/paging';
+import { dated } from '@mens-social/core/wire';
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
-import { listOwnTickets } from './service';
 
 export const supportData: PersonalData = {
-  collect: async (ctx, userId) => ({ tickets: (await listOwnTickets(ctx, userId, undefined, EVERY_ROW)).items }),
+  collect({ db }, userId) {
+    const tickets = db.selectFrom('tickets').selectAll().where('userId', '=', userId);
+    return { tickets: inSlices(tickets, ['createdAt', 'id'], dated, 'desc') };
+  },
+  erase: [eraseRows('tickets', 'userId')],
 };

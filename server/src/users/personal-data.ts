@@ -1,10 +1,28 @@
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
+import { deleteSlice } from '../db/slices';
+import type { Tables } from '../db/tables';
+
+export interface Erasure {
+  userId: string;
+  eraseComments: boolean;
+}
+
+/** Does a slice of the work, in a write of its own, and is called again while it answers true. A crash may repeat it. */
+export type EraseStep = (ctx: Context, trx: Trx, erasure: Erasure) => Promise<boolean>;
 
 /** A feature's part in "download my data" and in deleting an account. */
 export interface PersonalData {
-  /** Named sections of the export, such as `{ notes: [...] }`. */
-  collect(ctx: Context, userId: string): Promise<Record<string, unknown>>;
-  /** Runs in the deletion's transaction, before the user's row goes and takes with it every row that cascades. */
-  erase?(ctx: Context, trx: Trx, userId: string, options: { eraseComments: boolean }): Promise<void>;
+  /** Named sections of the export. A short one is a value or a promise; a list that can grow comes `inSlices`. */
+  collect(ctx: Context, userId: string): Record<string, unknown>;
+  /** What others must see at once. It runs in the one write that closes the account, so it must be quick. */
+  close?(ctx: Context, trx: Trx, userId: string): Promise<void>;
+  /** Run in order afterwards. His row goes last, with whatever still cascades from it, which must be little. */
+  erase?: EraseStep[];
+}
+
+/** Deletes the rows of `table` that name him in `column`. */
+export function eraseRows<Table extends keyof Tables>(table: Table, column: keyof Tables[Table] & string): EraseStep {
+  return (ctx, trx, { userId }) => deleteSlice(ctx.database, trx, table, sql`${sql.ref(column)} = ${userId}`);
 }

@@ -1,5 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
+import { IDLE_DAYS } from '@mens-social/core/session-end';
+import type { SessionEnd } from '@mens-social/core/session-end';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Trx } from '../db/database';
@@ -8,19 +10,18 @@ import type { Tokens } from '../http/guard';
 import { sessionRoom } from '../realtime/realtime';
 import type { SignedInUser } from '../signed-in-user';
 
-const IDLE_LIMIT_MS = 90 * DAY_MS;
+const IDLE_LIMIT_MS = IDLE_DAYS * DAY_MS;
 const LAST_SEEN_STEP_MS = HOUR_MS;
 const HASHES_PER_QUERY = 1000;
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
-const findSession = compileOnce((db, values: { tokenHash: string; idleSince: number }) =>
+const findSession = compileOnce((db, values: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt', 'appVersion'])
     .where('tokenHash', '=', values.tokenHash)
-    .where('lastSeenAt', '>', values.idleSince)
     .where('suspendedAt', 'is', null),
 );
 
@@ -29,11 +30,21 @@ const markSeen = compileOnce(
     db.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash),
 );
 
+async function whyEnded({ db }: Context, tokenHash: string): Promise<SessionEnd> {
+  const ended = await db
+    .selectFrom('endedSessions')
+    .select('reason')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return ended?.reason ?? 'unknown';
+}
+
 async function authenticate(ctx: Context, token: string, appVersion?: string): Promise<SignedInUser> {
   const now = ctx.now();
   const tokenHash = hashToken(token);
-  const [user] = await findSession(ctx.db, { tokenHash, idleSince: now - IDLE_LIMIT_MS });
-  if (!user) throw signedOut();
+  const [user] = await findSession(ctx.db, { tokenHash });
+  if (!user) throw signedOut(await whyEnded(ctx, tokenHash));
+  if (now - user.lastSeenAt >= IDLE_LIMIT_MS) throw signedOut('idle');
   // In the background, so that a read neither waits for the disk nor fails when it is full.
   if (now - user.lastSeenAt > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
     ctx.jobs.inBackground('last seen', () =>
@@ -77,13 +88,15 @@ export async function endSessions(
   ctx: Context,
   trx: Trx,
   userId: string,
-  { only, except }: { only?: string; except?: string } = {},
+  { only, except, reason = 'revoked' }: { only?: string; except?: string; reason?: 'deleted' | 'revoked' } = {},
 ): Promise<void> {
   let sessions = trx.deleteFrom('sessions').where('userId', '=', userId);
   if (only) sessions = sessions.where('tokenHash', '=', only);
   if (except) sessions = sessions.where('tokenHash', '!=', except);
-  for (const { tokenHash } of await sessions.returning('tokenHash').execute())
+  for (const { tokenHash } of await sessions.returning('tokenHash').execute()) {
+    await trx.insertInto('endedSessions').values({ tokenHash, reason }).execute();
     trx.afterCommit(() => ctx.realtime.disconnect(sessionRoom(tokenHash)));
+  }
 }
 
 /** A suspended man is signed out everywhere and cannot sign in. His data stays. */

@@ -1,14 +1,11 @@
+import { inSlices } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { presentRead } from './queries';
 
 export const verseData: PersonalData = {
-  async collect(ctx, userId) {
-    const reads = await ctx.db
-      .selectFrom('verseReads')
-      .selectAll()
-      .where('userId', '=', userId)
-      .orderBy('date')
-      .execute();
-    return { verseReads: reads.map(presentRead) };
-  },
+  collect: ({ db }, userId) => ({
+    verseReads: inSlices(db.selectFrom('verseReads').selectAll().where('userId', '=', userId), ['date'], presentRead),
+  }),
+  erase: [eraseRows('verseReads', 'userId')],
 };

@@ -14,6 +14,10 @@ export interface AccountTables {
     createdAt: number;
   };
   sessions: { tokenHash: string; userId: string; appVersion: string | null; createdAt: number; lastSeenAt: number };
+  /** Why a token ended, for the phone that still holds it. Nothing here leads back to the account. */
+  endedSessions: { tokenHash: string; reason: 'deleted' | 'revoked' };
+  /** Deleted accounts whose rows are still being erased. */
+  erasures: { userId: string; eraseComments: number };
   /** Where he has signed in from. Strangers' guesses elsewhere do not keep him out there. */
   knownNetworks: { userId: string; networkHash: string; lastSeenAt: number };
   /** The code is made when its mail is sent, and `mailDueAt` is set until then. */

@@ -1,0 +1,79 @@
+import { setTimeout } from 'node:timers/promises';
+import type { AccountDeletion } from '@mens-social/core/accounts';
+import { DELETED_USER } from '@mens-social/core/checkins';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import type { SignedInUser } from '../signed-in-user';
+import type { EraseStep, PersonalData } from '../users/personal-data';
+import { endSessions } from '../users/sessions';
+import { withPassword } from './sign-in';
+
+/** An ordinary account is erased before the answer. A very large one is finished afterwards. */
+const ANSWER_WITHIN_MS = 2000;
+
+/** Takes him out of everyone's sight, frees his email, and records that the rest is to be erased. */
+export async function closeAccount(
+  ctx: Context,
+  trx: Trx,
+  parts: PersonalData[],
+  userId: string,
+  eraseComments = false,
+): Promise<void> {
+  await trx
+    .insertInto('erasures')
+    .values({ userId, eraseComments: Number(eraseComments) })
+    .execute();
+  await endSessions(ctx, trx, userId, { reason: 'deleted' });
+  for (const part of parts) await part.close?.(ctx, trx, userId);
+  await trx
+    .updateTable('users')
+    // An id is unique, and is no address that anyone could sign in with.
+    .set({ email: userId, passwordHash: '', displayName: DELETED_USER, photoKey: null })
+    .where('id', '=', userId)
+    .execute();
+}
+
+const eraseUser: EraseStep = async (ctx, trx, { userId }) => {
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
+  trx.afterCommit(() => ctx.database.scrub());
+  return false;
+};
+
+/** Holds the erasure's row, so that two processes that both take it up work in turn. */
+function runSlice(ctx: Context, step: EraseStep, userId: string): Promise<boolean> {
+  return ctx.write(async (trx) => {
+    const erasure = await trx
+      .updateTable('erasures')
+      .set((eb) => ({ eraseComments: eb.ref('eraseComments') }))
+      .where('userId', '=', userId)
+      .returning('eraseComments')
+      .executeTakeFirst();
+    return erasure !== undefined && step(ctx, trx, { userId, eraseComments: erasure.eraseComments === 1 });
+  });
+}
+
+async function erase(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
+  for (const step of [...parts.flatMap((part) => part.erase ?? []), eraseUser])
+    do {
+      if (ctx.jobs.stopping) return;
+    } while (await runSlice(ctx, step, userId));
+}
+
+/** Finishes what a crash or a shutdown interrupted. */
+export async function finishErasures(ctx: Context, parts: PersonalData[]): Promise<void> {
+  for (const { userId } of await ctx.db.selectFrom('erasures').select('userId').execute())
+    await erase(ctx, parts, userId);
+}
+
+export async function deleteAccount(
+  ctx: Context,
+  parts: PersonalData[],
+  user: SignedInUser,
+  { password, eraseComments }: AccountDeletion,
+): Promise<void> {
+  await withPassword(ctx, user, password, (trx) => closeAccount(ctx, trx, parts, user.id, eraseComments));
+  const erased = new Promise<void>((resolve) =>
+    ctx.jobs.inBackground('erasure', () => erase(ctx, parts, user.id).finally(resolve)),
+  );
+  await Promise.race([erased, setTimeout(ANSWER_WITHIN_MS, undefined, { ref: false })]);
+}

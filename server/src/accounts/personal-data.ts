@@ -1,0 +1,25 @@
+import { toInstant } from '@mens-social/core/wire';
+import { inSlices } from '../db/slices';
+import { removeSavedMail } from '../mail';
+import { loadUserSettings } from '../user-settings/service';
+import type { PersonalData } from '../users/personal-data';
+import { loadUser, presentUser } from '../users/queries';
+
+export const accountData: PersonalData = {
+  collect({ db }, userId) {
+    const sessions = db.selectFrom('sessions').selectAll().where('userId', '=', userId);
+    return {
+      user: loadUser(db, userId).then(presentUser),
+      settings: loadUserSettings(db, userId),
+      devices: inSlices(sessions, ['createdAt', 'tokenHash'], ({ appVersion, createdAt, lastSeenAt }) => ({
+        appVersion,
+        signedInAt: toInstant(createdAt),
+        lastSeenAt: toInstant(lastSeenAt),
+      })),
+    };
+  },
+
+  async close(ctx, trx, userId) {
+    trx.afterCommit(() => removeSavedMail(ctx, (mail) => mail.userId === userId));
+  },
+};
