@@ -20,6 +20,11 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom: string;
   operatorContact?: string;
+  /** Where new reports are announced. */
+  operatorEmail?: string;
+  minimumAge: number;
+  /** How soon the pages promise that a report is answered. */
+  reportResponseHours: number;
   starterVerses: boolean;
   trustedProxies: string[];
   photoDir: string;
@@ -32,11 +37,17 @@ export interface Settings {
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, hostname: /./, error: `must be an address such as ${example}` }).optional();
 
-const PORT_RULE = 'must be a whole number from 0 to 65535';
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const rule = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
+}
+
+const emailAddress = z.email({ pattern: z.regexes.html5Email, error: 'must be an email address' });
+
 const PROXY_RULE = 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8';
 
 const environmentSchema = z.object({
-  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   // Not parsed as a URL: the form that names a socket folder has no host.
@@ -46,8 +57,11 @@ const environmentSchema = z.object({
     .optional(),
   PUBLIC_URL: address(/^https?$/, 'https://men.example.org'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
-  MAIL_FROM: z.email({ pattern: z.regexes.html5Email, error: 'must be an email address' }).optional(),
+  MAIL_FROM: emailAddress.optional(),
   OPERATOR_CONTACT: z.string().max(200, 'must be at most 200 characters').optional(),
+  OPERATOR_EMAIL: emailAddress.optional(),
+  MINIMUM_AGE: wholeNumber(13, 99).default(16),
+  REPORT_RESPONSE_HOURS: wholeNumber(1, 720).default(24),
   STARTER_VERSES: z.stringbool('must be on or off').default(true),
   TRUST_PROXY: z
     .string()
@@ -87,7 +101,10 @@ export function readSettings(environment: Record<string, string | undefined>): S
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${new URL(env.PUBLIC_URL ?? 'http://localhost').hostname}`,
-    operatorContact: env.OPERATOR_CONTACT,
+    operatorContact: env.OPERATOR_CONTACT ?? env.OPERATOR_EMAIL,
+    operatorEmail: env.OPERATOR_EMAIL ?? emailAddress.safeParse(env.OPERATOR_CONTACT).data,
+    minimumAge: env.MINIMUM_AGE,
+    reportResponseHours: env.REPORT_RESPONSE_HOURS,
     starterVerses: env.STARTER_VERSES,
     trustedProxies: env.TRUST_PROXY,
     photoDir: resolve(env.PHOTO_DIR ?? join(dataDir, 'photos')),

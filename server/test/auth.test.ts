@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
 import { afterAll, describe, expect, test } from 'vitest';
-import { networkOf } from '../src/accounts/networks';
+import { networkOf } from '../src/http/network';
 import { sessionTokens, setSuspended } from '../src/users/sessions';
 import { dropEndedSockets } from '../src/http/sockets';
 import { clientFor } from './support/client';

@@ -5,19 +5,10 @@ import type { PersonalData } from '../users/personal-data';
 
 export const notificationData: PersonalData = {
   collect({ db }, userId) {
-    const waiting = db
-      .selectFrom('notifications')
-      .select(['id', 'kind', 'title', 'body', 'groupId', 'checkInId', 'createdAt'])
-      .where('userId', '=', userId);
     const log = db.selectFrom('notificationLog').select(['kind', 'key', 'sentAt']).where('userId', '=', userId);
     return {
-      notifications: inSlices(waiting, ['createdAt', 'id'], dated, 'desc'),
       notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
     };
   },
-  erase: [
-    eraseRows('notifications', 'actorId'),
-    eraseRows('notifications', 'userId'),
-    eraseRows('notificationLog', 'userId'),
-  ],
+  erase: [eraseRows('notificationLog', 'userId')],
 };
