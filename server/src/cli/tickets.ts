@@ -27,7 +27,7 @@ export function addTicketCommands(program: Command): void {
           ID: ({ id }) => id.slice(0, 8),
           Sent: ({ createdAt }) => createdAt.slice(0, 10),
           Status: (ticket) => ticket.status,
-          Type: ({ type }) => type,
+          Type: ({ type, log }) => (log ? `${type}, log` : type),
           From: ({ displayName }) => displayName,
           Message: ({ text }) => text,
         },
@@ -35,11 +35,11 @@ export function addTicketCommands(program: Command): void {
       ),
     );
 
-  aboutOne('show', 'show a ticket in full').action(async (id: string, options: OutputOptions) =>
+  aboutOne('show', 'show a ticket in full, with any error log').action(async (id: string, options: OutputOptions) =>
     printRecord({ ...(await withContext((ctx) => findTicket(ctx, id))) }, options),
   );
 
-  aboutOne('answer', 'answer a ticket; the member reads it in the app, under Support')
+  aboutOne('answer', 'answer a ticket; the member is told, and reads it under Support')
     .argument('<text...>', 'the answer, which replaces any earlier one')
     .action(async (id: string, words: string[], options: OutputOptions) => {
       const { data: answer, error } = answerSchema.safeParse(words.join(' '));

@@ -7,12 +7,12 @@ import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
-export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<{ displayName: string }> {
+export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<Person> {
   if (userId === otherId) throw invalid('That is your own account.');
   const other = await membershipsOf(db, userId)
     .innerJoin('memberships as other', 'other.groupId', 'memberships.groupId')
     .innerJoin('users', 'users.id', 'other.userId')
-    .select('displayName')
+    .select(['users.id', 'displayName', 'photoKey'])
     .where('other.userId', '=', otherId)
     .limit(1)
     .executeTakeFirst();

@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@mens-social/core/days';
 import { blockListSchema, reportInputSchema, reportReceiptSchema } from '@mens-social/core/moderation';
 import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { block, listBlocked, unblock } from './blocks';
+import { mailNewReports } from './report-mail';
 import { fileReport } from './reports';
 
 const params = z.object({ userId: idSchema });
@@ -44,4 +46,6 @@ export function moderationRoutes(app: App, ctx: Context): void {
       return reply.status(204).send();
     },
   );
+
+  ctx.jobs.every('report mail', MINUTE_MS, () => mailNewReports(ctx));
 }

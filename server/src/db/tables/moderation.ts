@@ -9,6 +9,11 @@ export interface ReportRow {
   targetId: string;
   /** The words as they were, which an edit cannot hide. Erased when the report is answered. */
   excerpt: string;
+  /** The photo as it was, which is kept until the report is answered or its group or owner is deleted. */
+  photoKey: string | null;
+  groupId: string | null;
+  /** When to tell the operator; null once he has been told. */
+  mailDueAt: number | null;
   reason: string | null;
   state: 'open' | 'dismissed' | 'removed';
   createdAt: number;
