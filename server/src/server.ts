@@ -7,6 +7,7 @@ import { authRoutes } from './accounts/auth-routes';
 import { accountData } from './accounts/personal-data';
 import { pullAccount } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
+import { activityData } from './activity/personal-data';
 import { activityRoutes } from './activity/routes';
 import { checkInData } from './checkins/personal-data';
 import { checkInRoutes } from './checkins/routes';
@@ -33,11 +34,10 @@ import { mediaData } from './media/personal-data';
 import { mediaRoutes } from './media/routes';
 import { moderationData } from './moderation/personal-data';
 import { moderationRoutes } from './moderation/routes';
+import { filterSharedText } from './moderation/word-filter';
 import { noteData } from './notes/personal-data';
 import { pullNotes } from './notes/pull';
 import { noteRoutes } from './notes/routes';
-import { notificationData } from './notifications/personal-data';
-import { notificationRoutes } from './notifications/routes';
 import type { Settings } from './settings';
 import { supportData } from './support/personal-data';
 import { supportRoutes } from './support/routes';
@@ -75,7 +75,7 @@ function healthRoutes(app: App, ctx: Context): void {
 
 /** In the order of erasure: what points at something goes before it. */
 const PERSONAL_DATA: PersonalData[] = [
-  notificationData,
+  activityData,
   moderationData,
   checkInData,
   groupData,
@@ -95,7 +95,6 @@ const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   authRoutes,
   (app, ctx) => accountRoutes(app, ctx, PERSONAL_DATA),
   activityRoutes,
-  notificationRoutes,
   supportRoutes,
   verseRoutes,
   noteRoutes,
@@ -140,6 +139,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   await app.register(async (api) => {
     // A page of a feed is quicker to send than to compress. A first sync or an export is not.
     await api.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
+    filterSharedText(api);
     for (const addFeature of FEATURES) await api.register(async (scope: App) => addFeature(scope, ctx));
   });
   await app.register(async (scope: App) => {

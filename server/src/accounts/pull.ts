@@ -1,6 +1,6 @@
 import type { AccountPull } from '@mens-social/core/accounts';
+import { listInbox } from '../activity/inbox';
 import type { Context } from '../context';
-import { listInbox } from '../notifications/inbox';
 import type { SignedInUser } from '../signed-in-user';
 import { loadUserSettings } from '../user-settings/service';
 import { loadUser, presentUser } from '../users/queries';

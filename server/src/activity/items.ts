@@ -4,6 +4,7 @@ import { DAY_MS } from '@mens-social/core/days';
 import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 import { blockedWith } from '../access/blocks';
+import { isNotErased } from '../access/erased';
 import { membershipsOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -20,7 +21,7 @@ export const visibleItems = (db: Db, userId: string) =>
       eb.and([
         eb('activity.groupId', 'is', null).or('activity.groupId', 'in', membershipsOf(db, userId).select('groupId')),
         eb('activity.checkInId', 'is', null).or('checkIns.id', 'is not', null),
-        eb('actorId', 'is', null).or('actorId', 'not in', blockedWith(userId)),
+        eb('actorId', 'is', null).or(eb('actorId', 'not in', blockedWith(userId)).and(isNotErased('actorId'))),
         eb('kind', '!=', sql.lit('reply' as const)).or('otherId', 'not in', blockedWith(userId)),
         eb('kind', '!=', sql.lit('prayer' as const)).or('askPrayer', '=', sql.lit(1)),
       ]),

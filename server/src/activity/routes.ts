@@ -1,8 +1,10 @@
 import { activityPageSchema, activityReadSchema, unreadCountSchema } from '@mens-social/core/activity';
 import { HOUR_MS } from '@mens-social/core/days';
-import { pageQuerySchema } from '@mens-social/core/wire';
+import { acknowledgementSchema, notificationSchema } from '@mens-social/core/notifications';
+import { pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { acknowledge, listInbox } from './inbox';
 import { listActivity, markRead } from './list';
 import { sweepActivity } from './sweep';
 
@@ -29,6 +31,30 @@ export function activityRoutes(app: App, ctx: Context): void {
       },
     },
     async ({ user, body }) => ({ unread: await markRead(ctx, user.id, body.ids) }),
+  );
+
+  app.get(
+    '/notifications',
+    {
+      schema: {
+        summary: 'The waiting inbox, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(notificationSchema) },
+      },
+    },
+    ({ user, query }) => listInbox(ctx, user.id, query.cursor),
+  );
+
+  app.post(
+    '/notifications/ack',
+    {
+      schema: {
+        summary: 'Take items out of the inbox; answers with those that were still there',
+        body: acknowledgementSchema,
+        response: { 200: acknowledgementSchema },
+      },
+    },
+    async ({ user, body }) => ({ ids: await acknowledge(ctx, user.id, body.ids) }),
   );
 
   ctx.jobs.every('activity', 6 * HOUR_MS, () => sweepActivity(ctx));

@@ -1,6 +1,7 @@
 import { blockedWith } from '../access/blocks';
 import { compileOnce } from '../db/compile-once';
 import type { Trx } from '../db/database';
+import { SLICE } from '../db/slices';
 import type { ActivityRow } from '../db/tables/notifications';
 
 // The item of a check-in's sharpens names the latest two men. When one of them falls away, it is gathered afresh.
@@ -34,7 +35,7 @@ const endPause = compileOnce((db, { userId, checkInId }: Pick<ActivityRow, 'user
     .where('key', '=', checkInId),
 );
 
-const removeItem = compileOnce((db, { userId, key }: ItemKey) =>
+export const removeItem = compileOnce((db, { userId, key }: ItemKey) =>
   db.deleteFrom('activity').where('userId', '=', userId).where('key', '=', key),
 );
 
@@ -66,12 +67,18 @@ export async function withdrawSharpen(trx: Trx, sharpenerId: string, checkInId: 
   for (const item of await itemOfCheckIn(trx, { checkInId })) await gatherWithout(trx, item, sharpenerId);
 }
 
-/** His sharpens no longer count: for one man after a block, or for all when his account goes. */
-export async function withdrawSharpener(trx: Trx, sharpenerId: string, from: { userId?: string } = {}): Promise<void> {
+/** His sharpens no longer count: for one man after a block, or for all when his account goes. True if more remain. */
+export async function withdrawSharpener(
+  trx: Trx,
+  sharpenerId: string,
+  from: { userId?: string } = {},
+): Promise<boolean> {
   const items = await trx
     .selectFrom('activity')
     .selectAll()
     .where((eb) => eb.and({ kind: 'sharpen', ...from }).and(eb.or({ actorId: sharpenerId, otherId: sharpenerId })))
+    .limit(SLICE)
     .execute();
   for (const item of items) await gatherWithout(trx, item, sharpenerId);
+  return items.length === SLICE;
 }

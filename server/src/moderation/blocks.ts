@@ -32,7 +32,7 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
 
 /** Takes what the actor did out of a man's Activity. */
 async function forget(trx: Trx, userId: string, actorId: string): Promise<void> {
-  await withdrawSharpener(trx, actorId, { userId });
+  while (await withdrawSharpener(trx, actorId, { userId }));
   await withdrawActivity(trx, { userId, actorId });
   trx.hintSync(userId);
 }

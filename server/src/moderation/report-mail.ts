@@ -25,7 +25,7 @@ Close each with "reports remove" or "reports dismiss".
 
 /** Tells the operator of the open reports that he has not been told of. A mail that fails is tried again. */
 export async function mailNewReports(ctx: Context): Promise<void> {
-  const { operatorEmail: email, reportHours } = ctx.settings;
+  const { operatorEmail: email, reportResponseHours } = ctx.settings;
   if (!email) return;
   const now = ctx.now();
   const reports = await ctx.write((trx) =>
@@ -41,7 +41,7 @@ export async function mailNewReports(ctx: Context): Promise<void> {
   const ids = reports.map(({ id }) => id);
   try {
     const subject = `${countOf(reports.length, 'new report')} to review`;
-    await sendMail(ctx, { id: `report-${ids[0]}`, email }, subject, letter(reports, reportHours));
+    await sendMail(ctx, { id: `report-${ids[0]}`, email }, subject, letter(reports, reportResponseHours));
   } catch (error) {
     return ctx.log.warn(
       { code: errorCode(error) },

@@ -69,5 +69,5 @@ export async function fileReport(ctx: Context, reporterId: string, input: Report
       .executeTakeFirst();
   });
   if (!report) throw idTaken();
-  return { id: report.id, createdAt: toInstant(report.createdAt), answerWithinHours: ctx.settings.reportHours };
+  return { id: report.id, createdAt: toInstant(report.createdAt), answerWithinHours: ctx.settings.reportResponseHours };
 }

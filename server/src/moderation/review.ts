@@ -6,7 +6,6 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { ReportRow } from '../db/tables/moderation';
 import { OperatorError } from '../errors';
-import { announceMember } from '../feed/rooms';
 import { fileName, photoStore } from '../media/store';
 import { sweepPhotos } from '../media/sweep';
 import { setAvatar } from '../media/usage';
@@ -65,7 +64,6 @@ async function takeDown(ctx: Context, trx: Trx, { targetType, targetId, photoKey
   if (targetType === 'member') {
     await lockUser(trx, targetId);
     if (!photoKey || (await loadUser(trx, targetId)).photoKey !== photoKey) return false;
-    await announceMember(ctx, trx, targetId);
     await setAvatar(ctx, trx, targetId, null);
     await recordActivity(ctx, trx, { kind: 'avatar_removed', to: [targetId] });
     return true;

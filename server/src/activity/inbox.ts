@@ -6,12 +6,12 @@ import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
-import { factsOf, itemsWithFacts } from '../activity/items';
-import type { ItemWithFacts } from '../activity/items';
-import { cutPage, positionAt } from '../activity/list';
-import type { Position } from '../activity/list';
+import { factsOf, itemsWithFacts } from './items';
+import type { ItemWithFacts } from './items';
+import { cutPage, positionAt } from './list';
+import type { Position } from './list';
 
-const waitingAfter = compileOnce((db, { userId, createdAt, id, most }: Position & { userId: string; most: number }) =>
+const waitingAfter = compileOnce((db, { userId, createdAt, id }: Position & { userId: string }) =>
   itemsWithFacts(db, userId)
     .innerJoin('announcements', (join) =>
       join.onRef('announcements.key', '=', 'activity.key').on('announcements.userId', '=', userId),
@@ -22,7 +22,7 @@ const waitingAfter = compileOnce((db, { userId, createdAt, id, most }: Position 
     .where(sql<boolean>`("announcements"."createdAt", "announcements"."id") < (${createdAt}, ${id})`)
     .orderBy('announcements.createdAt', 'desc')
     .orderBy('announcements.id', 'desc')
-    .limit(most),
+    .limit(sql.lit(INBOX_PAGE + 1)),
 );
 
 function presentNotification(row: ItemWithFacts & Position): InboxItem {
@@ -34,14 +34,9 @@ function presentNotification(row: ItemWithFacts & Position): InboxItem {
   return { id, kind, ...text, groupId, checkInId, createdAt: toInstant(row.createdAt) };
 }
 
-export async function listInbox(
-  ctx: Context,
-  userId: string,
-  cursor?: string,
-  size = INBOX_PAGE,
-): Promise<Page<InboxItem>> {
-  const rows = await waitingAfter(ctx.db, { userId, most: size + 1, ...positionAt(cursor) });
-  const nextCursor = cutPage(rows, size);
+export async function listInbox(ctx: Context, userId: string, cursor?: string): Promise<Page<InboxItem>> {
+  const rows = await waitingAfter(ctx.db, { userId, ...positionAt(cursor) });
+  const nextCursor = cutPage(rows, INBOX_PAGE);
   return { items: rows.map(presentNotification), nextCursor };
 }
 

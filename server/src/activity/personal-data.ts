@@ -1,0 +1,47 @@
+import { toInstant } from '@mens-social/core/wire';
+import type { Page } from '@mens-social/core/wire';
+import { inSlices, SLICE } from '../db/slices';
+import { eraseRows } from '../users/personal-data';
+import type { EraseStep, PersonalData } from '../users/personal-data';
+import { listInbox } from './inbox';
+import { listActivity } from './list';
+import { removeItem, withdrawSharpener } from './sharpeners';
+
+async function* everyPage<Item>(read: (cursor?: string) => Promise<Page<Item>>): AsyncGenerator<Item[]> {
+  for (let page = await read(); ; page = await read(page.nextCursor)) {
+    yield page.items;
+    if (!page.nextCursor) return;
+  }
+}
+
+/** What he did, and the replies on his check-ins, in other men's lists. */
+const eraseFromOthers: EraseStep = async (_, trx, { userId }) => {
+  const items = await trx
+    .selectFrom('activity')
+    .select(['userId', 'key'])
+    .where((eb) => eb('actorId', '=', userId).or(eb.and({ otherId: userId, kind: 'reply' })))
+    .limit(SLICE)
+    .execute();
+  for (const item of items) {
+    await removeItem(trx, item);
+    trx.hintSync(item.userId);
+  }
+  return items.length === SLICE;
+};
+
+export const activityData: PersonalData = {
+  collect(ctx, userId) {
+    const log = ctx.db.selectFrom('notificationLog').select(['kind', 'key', 'sentAt']).where('userId', '=', userId);
+    return {
+      activity: everyPage((cursor) => listActivity(ctx, userId, cursor)),
+      notifications: everyPage((cursor) => listInbox(ctx, userId, cursor)),
+      notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
+    };
+  },
+  erase: [
+    (_, trx, { userId }) => withdrawSharpener(trx, userId),
+    eraseFromOthers,
+    eraseRows('activity', 'userId'),
+    eraseRows('notificationLog', 'userId'),
+  ],
+};
