@@ -62,22 +62,3 @@ export const readingPullSchema = pullPositionSchema.extend({
   plan: readingPlanSchema.nullable(),
 });
 export type ReadingPull = z.infer<typeof readingPullSchema>;
-
-export const chapterVerseSchema = z.object({
-  number: z.int(),
-  /** Poetry has a line break between its lines. */
-  text: z.string(),
-  /** A psalm's title, or the letter over a stanza. */
-  heading: z.string().optional(),
-  opensParagraph: z.boolean(),
-});
-export type ChapterVerse = z.infer<typeof chapterVerseSchema>;
-
-export const chapterSchema = z.object({
-  title: z.string(),
-  translation: z.string(),
-  verses: z.array(chapterVerseSchema),
-  /** The numbers of the verses that the reference names. */
-  highlighted: z.array(z.int()),
-});
-export type Chapter = z.infer<typeof chapterSchema>;

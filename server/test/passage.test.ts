@@ -1,5 +1,10 @@
+import { joinVerses } from '@mens-social/core/excerpt';
 import { expect, test } from 'vitest';
-import { chapterAround, parsePassage, textOf } from '../src/verses/passage';
+import { BOOKS } from '../src/bibles/books';
+import { KJV } from '../src/bibles/kjv';
+import { chaptersAround, textOf } from '../src/bibles/look-up';
+import { parsePassage } from '../src/bibles/passage';
+import { WEB } from '../src/bibles/web';
 
 const lookUp = (written) => textOf(parsePassage(written));
 
@@ -43,9 +48,42 @@ test.each([
 });
 
 test('a chapter keeps its title and its lines of poetry, and marks the passage', () => {
-  const { title, verses, highlighted } = chapterAround(parsePassage('Ps 23:2-3'));
+  const { title, verses, highlighted } = chaptersAround(parsePassage('Ps 23:2-3'));
   expect([title, verses.length, highlighted]).toEqual(['Psalm 23', 6, [2, 3]]);
   expect(verses[0]).toMatchObject({ number: 1, heading: 'A Psalm by David.', opensParagraph: true });
   expect(verses[0].text.split('\n')).toHaveLength(2);
   expect(verses[1].heading).toBeUndefined();
+});
+
+test('a passage that crosses into the next chapter opens both', () => {
+  expect(chaptersAround(parsePassage('1 John 1:8-2:1'))).toMatchObject({
+    title: '1 John 1',
+    highlighted: [8, 9, 10],
+    following: [{ title: '1 John 2', highlighted: [1], verses: { length: 29 } }],
+  });
+});
+
+test('no verse, or three in a row, shows a lone quotation mark or loses a word or an apostrophe', () => {
+  const wordsOf = (text) => text.match(/[a-z]+(’[a-z]+)?/gi).join(' ');
+  const withoutPairs = (text) => {
+    const inner = text.replace(/“[^“”‘]*”|‘[^“”‘]*?’/g, (pair) => pair.slice(1, -1));
+    return inner === text ? text : withoutPairs(inner);
+  };
+  const hasLoneMark = (text) => /[“”‘]|[^a-z]’/i.test(withoutPairs(text.replace(/’(?=[a-z])|(?<=[a-z])‘/gi, '')));
+  const faulty = [...BOOKS]
+    .flatMap((book) => WEB.book(book))
+    .flatMap((verses) => verses.flatMap((verse, at) => [[verse], verses.slice(at, at + 3)]))
+    .map((verses) => [joinVerses(verses), verses.map(({ text }) => text).join(' ')])
+    .filter(
+      ([shown, published]) =>
+        [shown, shown.replace(/s’ (?=[a-z])/g, 's ')].every(hasLoneMark) || wordsOf(shown) !== wordsOf(published),
+    );
+  expect(faulty).toEqual([]);
+});
+
+test('the King James Version is whole, with its titles and none of its package’s marks', () => {
+  const verses = [...BOOKS].flatMap((book) => KJV.book(book).flat());
+  expect(verses).toHaveLength(31_102);
+  expect(verses.filter(({ text, heading = '' }) => !text || /[#[\]]/.test(text + heading))).toEqual([]);
+  expect(KJV.book('Psalm')[22][0]).toMatchObject({ heading: 'A Psalm of David.', opensParagraph: true });
 });

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readSheet, writeSheet } from '../src/verses/sheet';
+import { SHIPPED } from '../src/bibles/shelf';
+import { csvTable } from '../src/verses/csv';
+import { checkSheet, writeSheet } from '../src/verses/sheet';
 import { readDate } from '../src/verses/written-date';
 
+const readSheet = (csv, order?) => checkSheet([csvTable(csv)], SHIPPED, order);
 const clean = 'date,reference,reflection\n2027-03-04,Psalm 23:1,"Rest, then work."\n2027-03-25,John 11:35,He wept.\n';
 const datesOf = (csv, order?) => readSheet(csv, order).verses.map(({ date }) => date);
 const sheetWithDates = (...dates) => `date,reference,reflection\n${dates.map((d) => `${d},John 11:35,Go.`).join('\n')}`;
@@ -27,6 +30,7 @@ test.each([
 test.each([
   '2027/1/6',
   '20270106',
+  '46393',
   '06-Jan-27',
   '6th of January 2027',
   'Wed, Jan. 6, 2027',
@@ -58,7 +62,7 @@ test('every bad row is named by its line and its cause', () => {
       '2027-03-01,John 3:16,Again.',
       '2027-03-02,John 3:16,',
       '2027-03-03,John 3:16,Fine.,For God so loved',
-      '2027-03-04,John 3:16,Fine.,,KJV',
+      '2027-03-04,John 3:16,Fine.,,NIV',
       '2027-03-05,John 3:16,One,two,three,four',
     ].join('\r\n'),
   );
@@ -69,7 +73,7 @@ test('every bad row is named by its line and its cause', () => {
       /^Line 7: 2027-03-01 is already on line 3/,
       /^Line 8: The reflection cannot be empty/,
       /^Line 9: The text needs the name of its translation/,
-      /^Line 10: Only the WEB can be looked up/,
+      /^Line 10: Only the WEB and KJV can be looked up/,
       /^Line 11: The row has more cells than the header/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
@@ -82,7 +86,7 @@ test.each([
   [`${clean}2027-04-01,John 3:16,"Open\n2027-04-02,John 3:17,Next.\n`, 'Line 4: A quotation mark'],
   [`${clean}2027-04-01,John 3:16,"Open\n2027-04-02,John 3:17,"Next, please."\n`, 'Line 4: A quotation mark'],
 ])('a broken file is refused with its cause (%#)', (csv, cause) => {
-  expect(readSheet(csv).problems).toEqual([expect.stringContaining(cause)]);
+  expect(() => readSheet(csv)).toThrow(cause);
 });
 
 test('an exported text that was left behind when its reference changed is refused', () => {
@@ -115,5 +119,52 @@ test('what is exported reads back unchanged, and no cell begins a formula', () =
     { seed: 3, numRuns: 200 },
   );
   const formulas = { date: '2027-03-04', reference: 'John 3:16', reflection: '=1+1', text: '@A1', translation: '-2' };
-  expect(writeSheet([formulas])).toContain(`2027-03-04,John 3:16,'=1+1,'@A1,'-2`);
+  expect(writeSheet([formulas])).toContain(`2027-03-04,John 3:16,"'=1+1","'@A1",'-2`);
+});
+
+const FIVE = 'date,reference,reflection,text,translation';
+
+test.each([
+  [FIVE, '2027-01-17,John 3:16,Stand firm, be brave, and do it in love.'],
+  [FIVE, '2027-01-17, John 3:16, Stand firm, be brave, and do it in love.'],
+  [FIVE, '2027-01-17,John 3:16,Stand firm,be brave,and do it in love.'],
+  [FIVE, '2027-01-17,John 3:16,Think of Peter, James, John'],
+  [FIVE, '2027-01-17,John 3:16,Stand firm.,He loved, and he gave.'],
+  ['date,reference,reflection,author,notes', '2027-01-17,John 3:16,Stand firm, be brave, and do it in love.'],
+  ['date,reference,reflection,,', '2027-01-17,John 3:16,He fed 5,000 men.'],
+  ['date,reference,reflection', '2027-01-17,John 3:16,Stand firm, be brave.'],
+])('under %s, the unquoted comma of %s is refused', (header, row) => {
+  expect(readSheet(`${header}\n${row}`)).toEqual({ verses: [], problems: [expect.stringMatching(/^Line 2: .*comma/)] });
+});
+
+test.each([
+  ['Sit with him.,Jesus wept.,KJV', 'Jesus wept.'],
+  ['Sit with him., Jesus wept., KJV', 'Jesus wept.'],
+  ['Sit with him,and then he wept.,The Message', 'and then he wept.'],
+  ['"Sit, and stay",He wept,ours', 'He wept'],
+  ['Sit with him.,,kjv', 'Jesus wept.'],
+])('an editor’s own text and translation import: %s', (cells, text) => {
+  expect(readSheet(`${FIVE}\n2027-01-17,John 11:35,${cells}`)).toMatchObject({ verses: [{ text }], problems: [] });
+});
+
+test('a date that could begin with its year is ambiguous, even beside dates that end with theirs', () => {
+  for (const dates of [['27-03-06'], ['27/03/06', '27/03/07'], ['27-Mar-06'], ['13-04-27', '27-03-06'], ['27-03-28']])
+    expect(readSheet(sheetWithDates(...dates)).problems.at(-1)).toMatch(/ambiguous.* 2027-03-.*--date-order ymd/);
+  expect(datesOf(sheetWithDates('27-03-06'), 'ymd')).toEqual(['2027-03-06']);
+  expect(datesOf(sheetWithDates('04/03/27', '28/03/27'))).toEqual(['2027-03-04', '2027-03-28']);
+  expect(datesOf(sheetWithDates('28-Mar-27'))).toEqual(['2027-03-28']);
+  expect(() => readDate('31/04/27')).toThrow('not a real date');
+});
+
+test('a bare quotation mark is the writer’s own, and swallows no row', () => {
+  const reflections = ['He said "go".', '"Go," he said.', '"Left open', 'A nail of 6"'];
+  const rows = reflections.map((reflection, at) => `2027-03-0${at + 1}\tJohn 11:35\t${reflection}`);
+  const tabs = ['date\treference\treflection', ...rows, '2027-03-09\tJohn 11:35\t"Two\n""lines""."'].join('\n');
+  expect(readSheet(tabs).verses.map(({ reflection }) => reflection)).toEqual([...reflections, 'Two\n"lines".']);
+  expect(readSheet(clean.replace('He wept.', 'He said "go".')).verses[1].reflection).toBe('He said "go".');
+});
+
+test('the WEB’s text cannot be labelled as another translation’s', () => {
+  const exported = writeSheet(readSheet(clean).verses).slice(1);
+  expect(readSheet(exported.replace('WEB', 'KJV')).problems).toEqual([expect.stringContaining("not the KJV's")]);
 });

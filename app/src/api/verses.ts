@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
-import type { Chapter, DailyVerse, ReadOutcome, VerseRead } from '@mens-social/core/reading';
+import type { DailyVerse, ReadOutcome, VerseRead } from '@mens-social/core/reading';
+import type { Chapter } from '@mens-social/core/scripture';
 import { http } from './client';
 
 export const versesApi = {

@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
-import type { Chapter, DailyVerse, Streak } from '@mens-social/core/reading';
+import type { DailyVerse, Streak } from '@mens-social/core/reading';
+import type { Chapter } from '@mens-social/core/scripture';
 import { daysRead, MILESTONES, streakOf } from '@mens-social/core/streak';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';

@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
-import { chapterSchema, dailyVerseSchema, type Chapter, type DailyVerse } from '@mens-social/core/reading';
+import { dailyVerseSchema, type DailyVerse } from '@mens-social/core/reading';
+import { chaptersSchema, type Chapter } from '@mens-social/core/scripture';
 import type { z } from 'zod';
 import { versesApi } from '../api/verses';
 import type { Disk } from '../sync/disk';
@@ -44,5 +45,5 @@ export function loadVerse(date: Day, reference?: string): Promise<DailyVerse> {
 
 /** The chapter around a passage. Once opened, it needs no network. */
 export function loadChapter(reference: string): Promise<Chapter> {
-  return keptOrFetched(`chapter:${reference}`, chapterSchema, () => versesApi.chapter(reference));
+  return keptOrFetched(`chapter:${reference}`, chaptersSchema, () => versesApi.chapter(reference));
 }

@@ -2,8 +2,9 @@ import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { errorCode, OperatorError } from '../errors';
 import { addBackupCommands } from './backup';
+import { addBibleCommands } from './bibles';
 import { addDbCommands } from './db';
-import { printable } from './output';
+import { ignoreClosedPipes, printable } from './output';
 import { addReportCommands } from './reports';
 import { addServeCommand } from './serve';
 import { addStandInCommand } from './stand-in';
@@ -19,12 +20,15 @@ for (const addCommands of [
   addServeCommand,
   addStandInCommand,
   addVerseCommands,
+  addBibleCommands,
   addTicketCommands,
   addReportCommands,
   addBackupCommands,
   addDbCommands,
 ])
   addCommands(program);
+
+ignoreClosedPipes();
 
 try {
   await program.parseAsync();

@@ -1,3 +1,6 @@
+import { countOf } from '@mens-social/core/text';
+import { errorCode, OperatorError } from '../errors';
+
 /** Control characters, which drive a terminal, and the marks that reorder or break a line. */
 const UNPRINTABLE = /[\p{Cc}\p{Bidi_Control}\u2028\u2029]/gu;
 const CELL_WIDTH = 60;
@@ -19,6 +22,18 @@ export function printable(text: Cell): string {
 
 export function printLine(text: string): void {
   console.log(printable(text));
+}
+
+export function refuseImport(problems: string[]): never {
+  throw new OperatorError([...problems, `Nothing was imported: ${countOf(problems.length, 'problem')}.`].join('\n'));
+}
+
+/** A reader such as `head` may close the pipe early. The command still finishes its work. */
+export function ignoreClosedPipes(): void {
+  for (const stream of [process.stdout, process.stderr])
+    stream.on('error', (error) => {
+      if (errorCode(error) !== 'EPIPE') throw error;
+    });
 }
 
 /** The escapes are JSON's own, so a program reads back the exact text. */

@@ -1,60 +1,60 @@
-import { readFile, stat } from 'node:fs/promises';
 import { addDays, daysBetween, localDay, type Day } from '@mens-social/core/days';
 import { countOf } from '@mens-social/core/text';
 import { daySchema } from '@mens-social/core/wire';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { errorCode, OperatorError } from '../errors';
+import { openShelf, SHIPPED } from '../bibles/shelf';
+import type { Context } from '../context';
+import { NoDatabaseError } from '../db/open';
+import { OperatorError } from '../errors';
 import { checkDraft } from '../verses/draft';
 import { plannedDays } from '../verses/plan';
-import { compareWithStored, publishVerses } from '../verses/publish';
+import { compareWithStored, publishVerses, removeVerses } from '../verses/publish';
 import { editorsVerses } from '../verses/queries';
-import { readSheet, writeSheet } from '../verses/sheet';
-import type { DateOrder } from '../verses/written-date';
-import { printLine, printRecord, printTable, type OutputOptions } from './output';
+import { checkSheet, readTables, writeSheet } from '../verses/sheet';
+import type { Table } from '../verses/table';
+import { translate } from '../verses/translate';
+import { DATE_ORDERS, type DateOrder } from '../verses/written-date';
+import { printLine, printRecord, printTable, refuseImport, type OutputOptions } from './output';
 import { withContext } from './with-context';
 
-const SHEET_MEGABYTES = 10;
 const LISTED_DAYS = 30;
 const LONGEST_SPAN = 3660;
-
-const READ_FAULTS: Record<string, string> = {
-  ENOENT: 'there is no such file',
-  EISDIR: 'it is a folder',
-  EACCES: 'permission was denied',
-  ERR_ENCODING_INVALID_ENCODED_DATA: 'it is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8"',
-};
 
 interface Span {
   from?: Day;
   to?: Day;
 }
 
-async function readText(file: string): Promise<string> {
-  try {
-    if ((await stat(file)).size > SHEET_MEGABYTES * 2 ** 20) {
-      throw new OperatorError(`${file} is over the limit of ${SHEET_MEGABYTES} MB.`);
-    }
-    return new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
-  } catch (error) {
-    const fault = READ_FAULTS[errorCode(error)];
-    throw fault ? new OperatorError(`Cannot read ${file}: ${fault}.`) : error;
-  }
+interface ImportOptions {
+  dryRun?: boolean;
+  dateOrder?: DateOrder;
 }
 
-async function importSheet(file: string, options: { dryRun?: boolean; dateOrder?: DateOrder }): Promise<void> {
-  const { verses, problems } = readSheet(await readText(file), options.dateOrder);
-  if (problems.length) {
-    throw new OperatorError([...problems, `Nothing was imported: ${countOf(problems.length, 'problem')}.`].join('\n'));
-  }
+async function importTables(ctx: Context, tables: Table[], options: ImportOptions): Promise<void> {
+  const { verses, problems } = checkSheet(tables, await openShelf(ctx.db), options.dateOrder);
+  if (problems.length) refuseImport(problems);
   if (!verses.length) return printLine('The file has a header and no verses. Nothing was imported.');
-  const { added, replaced, unchanged } = await withContext((ctx) =>
-    options.dryRun ? compareWithStored(ctx.db, verses) : publishVerses(ctx, verses),
-  );
+  const { added, replaced, unchanged } = await (options.dryRun
+    ? compareWithStored(ctx.db, verses)
+    : publishVerses(ctx, verses));
   const dates = verses.map(({ date }) => date).sort();
   printLine(
     `${options.dryRun ? 'Would import' : 'Imported'} ${countOf(verses.length, 'verse')}, ${dates[0]} to ${dates.at(-1)}: ` +
       `${added.length} new, ${replaced.length} replaced, ${unchanged.length} unchanged.`,
   );
+}
+
+async function importSheet(file: string, options: ImportOptions): Promise<void> {
+  const tables = await readTables(file);
+  try {
+    await withContext((ctx) => importTables(ctx, tables, options));
+  } catch (error) {
+    // A file can be checked on a computer that has no server.
+    if (!options.dryRun || !(error instanceof NoDatabaseError)) throw error;
+    const { verses, problems } = checkSheet(tables, SHIPPED, options.dateOrder);
+    if (problems.length) refuseImport(problems);
+    printLine(`Would import ${countOf(verses.length, 'verse')}. ${error.message}`);
+  }
 }
 
 async function setVerse(
@@ -64,10 +64,20 @@ async function setVerse(
   options: { text?: string; translation?: string; dateOrder?: DateOrder },
 ): Promise<void> {
   const { text = '', translation = '', dateOrder } = options;
-  const { verse, problems } = checkDraft({ date, reference, reflection, text, translation }, dateOrder);
-  if (!verse) throw new OperatorError(problems.join('\n'));
-  await withContext((ctx) => publishVerses(ctx, [verse]));
-  printRecord(verse, {});
+  const draft = { date, reference, reflection, text, translation };
+  await withContext(async (ctx) => {
+    const { verse, problems } = checkDraft(draft, await openShelf(ctx.db), { given: dateOrder });
+    if (!verse) throw new OperatorError(problems.join('\n'));
+    await publishVerses(ctx, [verse]);
+    printRecord(verse, {});
+  });
+}
+
+async function removeDays(from: Day, { to = from }: Span): Promise<void> {
+  const removed = await withContext((ctx) => removeVerses(ctx, ...spanOf({ from, to }, 1)));
+  const days = to === from ? `on ${from}` : `from ${from} to ${to}`;
+  if (!removed.length) throw new OperatorError(`You have stored no verse ${days}.`);
+  printLine(`Removed ${countOf(removed.length, 'verse')} ${days}.`);
 }
 
 function spanOf({ from = localDay(Date.now()), to }: Span, days: number): [from: Day, to: Day] {
@@ -78,9 +88,11 @@ function spanOf({ from = localDay(Date.now()), to }: Span, days: number): [from:
 }
 
 async function listVerses(options: Span & OutputOptions): Promise<void> {
-  const days = await withContext((ctx) => plannedDays(ctx, ctx.db, ...spanOf(options, LISTED_DAYS)));
+  const [days, shelf] = await withContext((ctx) =>
+    Promise.all([plannedDays(ctx, ctx.db, ...spanOf(options, LISTED_DAYS)), openShelf(ctx.db)]),
+  );
   printTable(
-    days.map(({ date, source, verse }) => ({ date, source, ...verse })),
+    days.map(({ date, source, verse }) => ({ date, source, ...(verse && translate(verse, { shelf })) })),
     {
       Date: (day) => day.date,
       Source: (day) => day.source,
@@ -107,11 +119,11 @@ function dayArgument(written: string): Day {
 }
 
 export function addVerseCommands(program: Command): void {
-  const dateOrder = new Option('--date-order <order>', 'how to read a date such as 03/04/2027').choices(['dmy', 'mdy']);
+  const dateOrder = new Option('--date-order <order>', 'how to read a date such as 03/04/2027').choices(DATE_ORDERS);
   const verses = program.command('verses').description('load and review the daily verses');
   verses
     .command('import')
-    .description('store every row of a CSV file, or none if any is wrong')
+    .description('store every row of a CSV or .xlsx file, or none if any is wrong')
     .argument('<file>', 'with the columns date, reference, reflection, and optionally text with translation')
     .option('--dry-run', 'check the file and store nothing')
     .addOption(dateOrder)
@@ -122,10 +134,16 @@ export function addVerseCommands(program: Command): void {
     .argument('<date>', 'such as 2027-03-04')
     .argument('<reference>', 'such as "1 Cor 16:13-14"')
     .argument('<reflection>')
-    .option('--text <text>', 'the passage, in place of the World English Bible’s')
-    .option('--translation <name>', 'where --text comes from, such as KJV')
+    .option('--text <text>', 'the passage in your own wording, which every member then sees')
+    .option('--translation <name>', 'where --text comes from, or the Bible to look it up in, such as KJV')
     .addOption(dateOrder)
     .action(setVerse);
+  verses
+    .command('remove')
+    .description('take your verse off a day, which goes back to the starter year')
+    .argument('<date>', 'such as 2027-03-04', dayArgument)
+    .option('--to <date>', 'the last day, to remove several', dayArgument)
+    .action(removeDays);
   verses
     .command('list')
     .description('show what members get each day, and where it comes from')

@@ -7,7 +7,7 @@ import { readSettings } from '../settings';
 /** Runs a command on the database that `serve` would open with the same settings. The server may be running. */
 export async function withContext<Result>(command: (ctx: Context) => Promise<Result>): Promise<Result> {
   const settings = readSettings(process.env);
-  const database = await openDatabase(settings, commandLog);
+  const database = await openDatabase(settings, commandLog, { mustExist: true });
   const ctx = createContext({ database, settings, log: commandLog, now: Date.now });
   try {
     return await command(ctx);

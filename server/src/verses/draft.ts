@@ -1,9 +1,13 @@
 import { VERSE_LIMITS, referenceSchema, type DailyVerse } from '@mens-social/core/reading';
+import type { Excerpt } from '@mens-social/core/scripture';
 import { textSchema } from '@mens-social/core/wire';
 import { ZodError } from 'zod';
-import { TRANSLATION } from './bible';
-import { isLookedUpText, isPartOfVerse, parsePassage, PassageError, textOf } from './passage';
-import { DateError, readDate, type DateOrder } from './written-date';
+import type { Bible } from '../bibles/bible';
+import { findText, isWholeVerses, textOf, unquoted } from '../bibles/look-up';
+import { isPartOfVerse, parsePassage, PassageError } from '../bibles/passage';
+import { findBible, type Shelf } from '../bibles/shelf';
+import { WEB } from '../bibles/web';
+import { DateError, readDate, type DateOrders } from './written-date';
 
 export const COLUMNS = ['date', 'reference', 'reflection', 'text', 'translation'] as const;
 export type Column = (typeof COLUMNS)[number];
@@ -15,30 +19,31 @@ const reflectionSchema = textSchema('The reflection', VERSE_LIMITS.reflection);
 const verseTextSchema = textSchema('The passage', VERSE_LIMITS.text);
 const translationSchema = textSchema('The translation', VERSE_LIMITS.translation);
 
-function scriptureOf(draft: Draft): Pick<DailyVerse, 'reference' | 'text' | 'translation'> {
+function scriptureOf(draft: Draft, shelf: Shelf): Excerpt {
   const passage = parsePassage(referenceSchema.parse(draft.reference));
   const reference = referenceSchema.parse(passage.reference);
   const translation = draft.translation.trim();
-  const isWeb = /^(web|world english bible)$/i.test(translation);
-  if (draft.text.trim()) {
-    if (!translation) throw new PassageError('The text needs the name of its translation, such as KJV.');
-    const text = verseTextSchema.parse(draft.text);
-    // An export fills in the text, which then stays behind when the row is given another reference.
-    if (isWeb && !isPartOfVerse(passage) && isLookedUpText(text) && text !== textOf(passage)) {
-      throw new PassageError(
-        `The text is the ${TRANSLATION}'s, but not that of ${reference}. Clear it to have that passage looked up.`,
-      );
-    }
-    return { reference, text, translation: translationSchema.parse(translation) };
+  const bible = translation ? findBible(shelf, translation) : WEB;
+  if (!draft.text.trim()) {
+    if (bible) return { reference, text: verseTextSchema.parse(textOf(passage, bible)), translation: bible.code };
+    const codes = new Intl.ListFormat('en').format(shelf.bibles.map(({ code }) => code));
+    throw new PassageError(`Only the ${codes} can be looked up. Give the ${translation} text too.`);
   }
-  if (translation && !isWeb) {
-    throw new PassageError(`Only the ${TRANSLATION} can be looked up. Give the ${translation} text too.`);
+  if (!translation) throw new PassageError('The text needs the name of its translation, such as KJV.');
+  const text = verseTextSchema.parse(draft.text);
+  // An export fills in the text, which then stays behind when the row is given another reference or translation.
+  const isTextOf = (source: Bible): boolean => unquoted(text) === unquoted(findText(passage, source) ?? '');
+  if (bible && !isPartOfVerse(passage) && !isTextOf(bible)) {
+    const clear = 'Clear it to have that passage looked up.';
+    if (isTextOf(WEB)) throw new PassageError(`The text is the ${WEB.code}'s, not the ${bible.code}'s. ${clear}`);
+    if (isWholeVerses(text, bible))
+      throw new PassageError(`The text is the ${bible.code}'s, but not that of ${reference}. ${clear}`);
   }
-  return { reference, text: verseTextSchema.parse(textOf(passage)), translation: TRANSLATION };
+  return { reference, text, translation: translationSchema.parse(translation) };
 }
 
 /** The finished verse, or everything that is wrong with the draft. */
-export function checkDraft(draft: Draft, order?: DateOrder): { verse?: DailyVerse; problems: string[] } {
+export function checkDraft(draft: Draft, shelf: Shelf, orders: DateOrders): { verse?: DailyVerse; problems: string[] } {
   const problems: string[] = [];
   function attempt<Value>(read: () => Value): Value | undefined {
     try {
@@ -50,8 +55,8 @@ export function checkDraft(draft: Draft, order?: DateOrder): { verse?: DailyVers
       return undefined;
     }
   }
-  const date = attempt(() => readDate(draft.date, order));
-  const scripture = attempt(() => scriptureOf(draft));
+  const date = attempt(() => readDate(draft.date, orders));
+  const scripture = attempt(() => scriptureOf(draft, shelf));
   const reflection = attempt(() => reflectionSchema.parse(draft.reflection));
   return { verse: date && scripture && reflection ? { date, ...scripture, reflection } : undefined, problems };
 }

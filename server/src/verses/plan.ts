@@ -1,11 +1,12 @@
 import { addDays, daysBetween, type Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
+import { textOf } from '../bibles/look-up';
+import { parsePassage, PassageError } from '../bibles/passage';
+import { WEB } from '../bibles/web';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { TRANSLATION } from './bible';
-import { parsePassage, PassageError, textOf } from './passage';
 import { editorsVerses, publishedVerse, readOn } from './queries';
-import { starterVerse } from './starter';
+import { starterPassage, starterVerse } from './starter';
 
 export interface PlannedDay {
   date: Day;
@@ -29,18 +30,17 @@ async function plannedVerse(ctx: Context, db: Db, date: Day): Promise<DailyVerse
 
 function bareScripture(date: Day, reference: string): DailyVerse | undefined {
   try {
-    return { date, reference, text: textOf(parsePassage(reference)), reflection: '', translation: TRANSLATION };
+    return { date, reference, text: textOf(parsePassage(reference)), reflection: '', translation: WEB.code };
   } catch (error) {
     if (error instanceof PassageError) return undefined;
     throw error;
   }
 }
 
-/** A passage as it was given on a date. One that this server never gave then comes without a reflection. */
+/** A passage as it was given on a date. One that this server never gave comes without a reflection. */
 export async function verseAsGiven(db: Db, date: Day, reference: string): Promise<DailyVerse | undefined> {
   const [published] = await publishedVerse(db, { date, reference });
-  const starter = starterVerse(date);
-  return published ?? (starter?.reference === reference ? starter : bareScripture(date, reference));
+  return published ?? starterPassage(date, reference) ?? bareScripture(date, reference);
 }
 
 /** The passage that he read on a date, whatever was imported since. If he has not read, the one planned for it. */

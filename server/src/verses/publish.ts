@@ -1,8 +1,11 @@
+import { randomBytes } from 'node:crypto';
+import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { COLUMNS } from './draft';
 import { editorsVerses } from './queries';
+import { starterVerse } from './starter';
 
 /** Keeps a statement's parameters under both databases' limits. */
 const ROWS_PER_STATEMENT = 500;
@@ -25,6 +28,18 @@ export async function compareWithStored(db: Db, verses: DailyVerse[]): Promise<C
     else changes[COLUMNS.every((column) => old[column] === verse[column]) ? 'unchanged' : 'replaced'].push(verse);
   }
   return changes;
+}
+
+/** Tells the phones that hold these verses' months to fetch them again. */
+async function reissueMonths(db: Db, verses: DailyVerse[]): Promise<void> {
+  // Not a count, which a restored database would repeat.
+  const edition = randomBytes(6).toString('base64url');
+  for (const month of new Set(verses.map(({ date }) => date.slice(0, 7))))
+    await db
+      .insertInto('verseMonths')
+      .values({ month, edition })
+      .onConflict((conflict) => conflict.column('month').doUpdateSet({ edition }))
+      .execute();
 }
 
 async function store(db: Db, verses: DailyVerse[]): Promise<void> {
@@ -53,6 +68,24 @@ export function publishVerses(ctx: Context, verses: DailyVerse[]): Promise<Chang
     for (let start = 0; start < changed.length; start += ROWS_PER_STATEMENT) {
       await store(trx, changed.slice(start, start + ROWS_PER_STATEMENT));
     }
+    await reissueMonths(trx, changed);
     return changes;
+  });
+}
+
+/** Takes the editor's verses off these days, and gives those that went. A read or a note keeps its passage. */
+export function removeVerses(ctx: Context, from: Day, to: Day): Promise<DailyVerse[]> {
+  return ctx.write(async (trx) => {
+    const removed = await editorsVerses(trx, { from, to });
+    await trx.deleteFrom('dailyVerses').where('date', '>=', from).where('date', '<=', to).execute();
+    // Where the starter's own passage returns, it returns with its own reflection, for those who read it too.
+    for (const { date } of ctx.settings.starterVerses ? removed : [])
+      await trx
+        .deleteFrom('publishedVerses')
+        .where('date', '=', date)
+        .where('reference', '=', starterVerse(date)?.reference ?? '')
+        .execute();
+    await reissueMonths(trx, removed);
+    return removed;
   });
 }

@@ -1,5 +1,4 @@
 import {
-  chapterSchema,
   dailyVerseSchema,
   readBatchSchema,
   readInputSchema,
@@ -8,12 +7,15 @@ import {
   streakSchema,
   verseTodaySchema,
 } from '@mens-social/core/reading';
-import { daySchema } from '@mens-social/core/wire';
+import { parallelVerseSchema } from '@mens-social/core/scripture';
+import { daySchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { recordReads } from './reads';
-import { chapterOf, recordRead, verseOfDay, verseToday } from './service';
+import { askedTranslation, scriptureRoutes } from './scripture-routes';
+import { recordRead, verseOfDay, versesOfMonth, verseToday } from './service';
+import { readerOf } from './translate';
 
 export function verseRoutes(app: App, ctx: Context): void {
   app.get(
@@ -52,22 +54,27 @@ export function verseRoutes(app: App, ctx: Context): void {
       schema: {
         summary: 'The verse of a day as he was shown it, or as it was given under `reference`',
         params: z.object({ date: daySchema }),
-        querystring: z.object({ reference: referenceSchema.optional() }),
+        querystring: z.object({ reference: referenceSchema.optional(), translation: askedTranslation }),
         response: { 200: dailyVerseSchema },
       },
     },
-    ({ user, params, query }) => verseOfDay(ctx, user, params.date, query.reference),
+    ({ user, params, query }) => verseOfDay(ctx, user, params.date, query),
   );
 
   app.get(
-    '/verse/chapter',
+    '/verse/months/:month',
     {
       schema: {
-        summary: 'The whole chapter around a passage',
-        querystring: z.object({ reference: referenceSchema }),
-        response: { 200: chapterSchema },
+        summary: 'The verse planned for each day of a month, in every translation',
+        params: z.object({ month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Write the month as YYYY-MM.') }),
+        response: { 200: pageSchema(parallelVerseSchema) },
       },
     },
-    async ({ query }) => chapterOf(query.reference),
+    async ({ user, params }) => ({
+      items: await versesOfMonth(ctx, await readerOf(ctx.db, user.id), params.month),
+      nextCursor: null,
+    }),
   );
+
+  scriptureRoutes(app, ctx);
 }

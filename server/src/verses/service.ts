@@ -1,20 +1,25 @@
-import type { Day } from '@mens-social/core/days';
-import type { Chapter, DailyVerse, ReadInput, Streak, VerseToday } from '@mens-social/core/reading';
+import { addDays, type Day } from '@mens-social/core/days';
+import type { DailyVerse, ReadInput, Streak, VerseToday } from '@mens-social/core/reading';
+import type { ParallelVerse } from '@mens-social/core/scripture';
 import { streakOf } from '@mens-social/core/streak';
 import type { Context } from '../context';
-import { invalid, notFound, RefusalError } from '../errors';
+import { notFound, RefusalError } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import { chapterAround, parsePassage, PassageError } from './passage';
-import { verseAsGiven, verseShown } from './plan';
+import { plannedDays, verseAsGiven, verseShown } from './plan';
 import { loadRuns } from './queries';
 import { recordReads } from './reads';
+import { alternativesTo, readerOf, translate, type Reader } from './translate';
 
 export async function verseToday(ctx: Context, user: SignedInUser): Promise<VerseToday> {
   const today = dayIn(user.timezone, ctx.now());
-  const [verse, runs] = await Promise.all([verseShown(ctx, ctx.db, user.id, today), loadRuns(ctx.db, user.id)]);
+  const [verse, runs, reader] = await Promise.all([
+    verseShown(ctx, ctx.db, user.id, today),
+    loadRuns(ctx.db, user.id),
+    readerOf(ctx.db, user.id),
+  ]);
   const read = runs.some(({ first, last }) => first <= today && today <= last);
-  return { verse: verse ?? null, read, streak: streakOf(runs, today) };
+  return { verse: verse ? translate(verse, reader) : null, read, streak: streakOf(runs, today) };
 }
 
 export async function recordRead(ctx: Context, user: SignedInUser, input: ReadInput): Promise<{ streak: Streak }> {
@@ -23,16 +28,20 @@ export async function recordRead(ctx: Context, user: SignedInUser, input: ReadIn
   return { streak };
 }
 
-export async function verseOfDay(ctx: Context, user: SignedInUser, date: Day, reference?: string): Promise<DailyVerse> {
+export async function verseOfDay(
+  ctx: Context,
+  user: SignedInUser,
+  date: Day,
+  { reference, translation }: { reference?: string; translation?: string },
+): Promise<DailyVerse> {
   const verse = await (reference ? verseAsGiven(ctx.db, date, reference) : verseShown(ctx, ctx.db, user.id, date));
   if (!verse) throw notFound('That day’s verse');
-  return verse;
+  return translate(verse, await readerOf(ctx.db, user.id, translation));
 }
 
-export function chapterOf(reference: string): Chapter {
-  try {
-    return chapterAround(parsePassage(reference));
-  } catch (error) {
-    throw error instanceof PassageError ? invalid(error.message) : error;
-  }
+export async function versesOfMonth(ctx: Context, reader: Reader, month: string): Promise<ParallelVerse[]> {
+  const days = await plannedDays(ctx, ctx.db, `${month}-01`, addDays(`${month}-01`, 30));
+  return days.flatMap(({ date, verse }) =>
+    verse && date.startsWith(month) ? { ...translate(verse, reader), texts: alternativesTo(verse, reader.shelf) } : [],
+  );
 }

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 const entry = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
 
 /** Starts `mens-social ARGS` as a process of its own, with only the given settings. */
-function spawnCommand(env: Record<string, string>, args: string[]) {
+export function spawnCommand(env: Record<string, string>, args: string[]) {
   const child = spawn(process.execPath, [entry, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });

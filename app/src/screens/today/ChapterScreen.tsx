@@ -1,4 +1,4 @@
-import type { Chapter, ChapterVerse } from '@mens-social/core/reading';
+import type { Chapter, ChapterVerse } from '@mens-social/core/scripture';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { BackHeader } from '../../components/Header';

@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import type { ChapterVerse, Translation } from '@mens-social/core/scripture';
+
+/** Chapters in order, each with its verses in order. Verse numbers that have no text are left out. */
+export type Book = ChapterVerse[][];
+
+export interface Bible extends Translation {
+  /** Takes a name from `BOOKS`. A book that the translation lacks has no chapters. */
+  book(name: string): Book;
+}
+
+/** A Bible that reads each book once, when it is first needed. */
+export function lazyBible(translation: Translation, read: (name: string) => Book): Bible {
+  const opened = new Map<string, Book>();
+  return {
+    ...translation,
+    book(name) {
+      const book = opened.get(name) ?? read(name);
+      opened.set(name, book);
+      return book;
+    },
+  };
+}
+
+export const readPackaged = <Content>(path: string): Content =>
+  JSON.parse(readFileSync(createRequire(import.meta.url).resolve(path), 'utf8')) as Content;
+
+/** Each run of white space becomes one line break if it holds any, and otherwise one space. */
+export const tidy = (text: string): string => text.replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' ')).trim();

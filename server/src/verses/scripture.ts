@@ -1,0 +1,37 @@
+import { hash } from 'node:crypto';
+import { inTranslation, type Catalogue, type Chapters, type ParallelExcerpt } from '@mens-social/core/scripture';
+import { chaptersAround } from '../bibles/look-up';
+import { parsePassage, PassageError } from '../bibles/passage';
+import type { Shelf } from '../bibles/shelf';
+import type { Context } from '../context';
+import { invalid } from '../errors';
+import { starterEdition } from './starter';
+import { textsOf, type Reader } from './translate';
+
+export async function catalogueOf({ db, settings }: Context, shelf: Shelf): Promise<Catalogue> {
+  const months = await db.selectFrom('verseMonths').selectAll().orderBy('month').execute();
+  return {
+    translations: shelf.bibles.map(({ code, name, notice }) => ({ code, name, notice })),
+    defaultTranslation: shelf.byDefault.code,
+    edition: hash('sha256', [shelf.edition, settings.starterVerses, starterEdition()].join(), 'base64url').slice(0, 8),
+    monthEditions: Object.fromEntries(months.map(({ month, edition }) => [month, edition])),
+  };
+}
+
+export function chaptersOf(reference: string, { shelf, chosen = shelf.byDefault }: Reader): Chapters {
+  try {
+    return chaptersAround(parsePassage(reference), chosen);
+  } catch (error) {
+    throw error instanceof PassageError ? invalid(error.message) : error;
+  }
+}
+
+/** Each passage under the reference that asked for it. One that no translation has is left out. */
+export function passagesOf(references: string[], { shelf, chosen = shelf.byDefault }: Reader): ParallelExcerpt[] {
+  return references.flatMap((reference) => {
+    const texts = textsOf(shelf, reference);
+    const [translation, text] = Object.entries(texts)[0] ?? [];
+    if (!translation || !text) return [];
+    return inTranslation({ reference, text, translation, texts }, chosen.code, texts);
+  });
+}
