@@ -83,12 +83,10 @@ export async function addServiceWorker(folder: string): Promise<void> {
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
-    // The fonts are exported into a folder named node_modules, which is otherwise passed over.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 10e6,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(app|join)?([/?]|$)/],
-    // A release is one script, so a page that is open needs nothing more from the one before.
+    // A page loads all that it uses at its start, so an open one needs nothing more from the release before.
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -1,7 +1,7 @@
 import { textLength } from '@mens-social/core/text';
 import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, typography } from '../theme';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { caretColors, colors, fonts, typography } from '../theme';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
 import { Text } from './Text';
 
@@ -52,7 +52,7 @@ export function Field({
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         keyboardAppearance="dark"
-        selectionColor={colors.gold}
+        {...Platform.select(caretColors)}
         placeholder={focused ? placeholder : undefined}
         placeholderTextColor={colors.muted}
         {...(next && { enterKeyHint: 'next', blurOnSubmit: false })}

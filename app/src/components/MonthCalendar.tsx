@@ -77,11 +77,17 @@ export function MonthCalendar({
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
+        <IconButton icon={ChevronLeft} label="Previous month" repeats onPress={() => turn(-1)} />
         <Text variant="heading" role="heading" aria-level={2} aria-live="polite" align="center" style={styles.wide}>
           {format(localMoment(`${month}-01`), 'MMMM yyyy')}
         </Text>
-        <IconButton icon={ChevronRight} label="Next month" disabled={month >= monthOf(today)} onPress={() => turn(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          repeats
+          disabled={month >= monthOf(today)}
+          onPress={() => turn(1)}
+        />
       </View>
       <View aria-hidden style={[styles.row, styles.initials]}>
         {[...WEEKDAY_INITIALS].map((_, column) => (

@@ -1,4 +1,4 @@
-import { localDay, localMoment, type Day } from '@mens-social/core/days';
+import { addDays, DAY_MS, localDay, localMoment, type Day } from '@mens-social/core/days';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -19,8 +19,15 @@ export interface PickerInputProps {
   style: Pick<ViewStyle, 'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight'>;
 }
 
-/** No clock changes on this day, so every time of day exists on it. */
-const ANY_DAY = '2001-01-15';
+/**
+ * The day on which a time is picked. Hermes and the system's picker agree on the zone's rules only for the present,
+ * and a day on which the clocks change may lack an hour.
+ */
+function plainDay(): Day {
+  const today = localDay(new Date());
+  const tomorrow = addDays(today, 1);
+  return localMoment(tomorrow).getTime() - localMoment(today).getTime() === DAY_MS ? today : tomorrow;
+}
 
 /** Shows a day or a time, and opens the system's picker when pressed. */
 export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
@@ -28,7 +35,7 @@ export function PickerInput({ mode, label, value, min, max, onChange, style }: P
   // Android's dialog jumps back to `date` whenever it is given a new object.
   const date = useMemo(
     () =>
-      mode === 'time' ? localMoment(ANY_DAY, value ?? undefined) : localMoment(value ?? min ?? localDay(new Date())),
+      mode === 'time' ? localMoment(plainDay(), value ?? undefined) : localMoment(value ?? min ?? localDay(new Date())),
     [mode, value, min],
   );
   const is24Hour = getCalendars()[0].uses24hourClock ?? true;

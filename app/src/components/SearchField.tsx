@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radius, sizes, space, typography } from '../theme';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { caretColors, colors, fonts, radius, sizes, space, typography } from '../theme';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -22,7 +22,7 @@ export function SearchField({ label = 'Search', placeholder = label, value, onCh
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.gold}
+        {...Platform.select(caretColors)}
         keyboardAppearance="dark"
         autoCapitalize="none"
         autoCorrect={false}

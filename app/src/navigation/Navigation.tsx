@@ -4,7 +4,10 @@ import { Platform, View } from 'react-native';
 import { Backdrop } from '../components/backdrop/Backdrop';
 import { dialog, useQuestions } from '../components/dialog';
 import { DialogHost } from '../components/DialogHost';
+import { hasLayer } from '../components/layers';
 import { hideToast } from '../components/toast';
+import { watchInstalling } from '../platform/home-screen';
+import { restartWhenOutdated } from '../platform/restart';
 import { useAccount } from '../store/account';
 import { colors } from '../theme';
 import { navigationRef, runWaitingMoves } from '../routes/ref';
@@ -19,10 +22,16 @@ const THEME: Theme = {
 /** Every other screen dims the backdrop. */
 const UNDER_OPEN_SKY: (string | undefined)[] = ['Welcome', 'Today'];
 
+/** A tab with nothing over it holds no input that is not on disk. */
+const isAtRest = (): boolean => !hasLayer() && navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
+
 export function Navigation(): ReactElement {
   const [dimmed, setDimmed] = useState(false);
   const linking = useAddressBar();
   const asking = useQuestions((open) => open.length > 0);
+
+  useEffect(() => watchInstalling(), []);
+  useEffect(() => restartWhenOutdated(isAtRest), []);
 
   // Nothing that was said to one account stays on screen for the next.
   useEffect(

@@ -4,8 +4,9 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { keepStorage } from '../platform/home-screen';
 import { GroupsTab } from '../screens/groups/routes';
 import { HabitsTab } from '../screens/habits/routes';
 import { NotebookTab } from '../screens/notebook/routes';
@@ -29,6 +30,7 @@ const TABS = [
 /** The foot of a member's stack, so it is mounted for exactly as long as he is signed in. */
 export function Tabs(): ReactElement {
   useNotifications();
+  useEffect(() => keepStorage(), []);
   return (
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
