@@ -11,6 +11,7 @@ import { accountPullPart } from './store/account-pull';
 import { feedDraftsPart } from './store/checkin-drafts';
 import { checkInsPart } from './store/checkins';
 import { habitsPart } from './store/habits';
+import { installOfferPart } from './store/install-offer';
 import { watchInviteLinks } from './store/invite';
 import { keptPhotosPart } from './store/kept-photos';
 import { launch } from './store/launch';
@@ -28,6 +29,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   accountPullPart,
   deletionPart,
   { wipe: forgetSharedFiles },
+  installOfferPart,
   // His own records
   settingsPart,
   readingPart,

@@ -33,7 +33,7 @@ export interface ReminderFacts {
 
 type DailyReminder = Omit<Reminder, 'id' | 'at'> & { time: string };
 
-const CHECK_IN_TIME = '19:00';
+const CHECK_IN = { kind: 'check_in', time: '19:00', title: 'Time to check in' } as const;
 const VERSE_WAITING = { title: 'The pot is on', body: 'Today’s verse is ready for you.' };
 const VERSE_READ = { title: 'What did God tell you today?', body: 'Put a sentence in your notebook.' };
 const NUDGES: DailyReminder[] = [
@@ -62,7 +62,14 @@ function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyR
     waiting.length === 1
       ? { body: `Tell ${first.name} what you did today.`, groupId: first.id }
       : { body: `${waiting.length} groups are waiting for your check-in.` };
-  return [{ kind: 'check_in', time: CHECK_IN_TIME, title: 'Time to check in', ...about }];
+  return [{ ...CHECK_IN, ...about }];
+}
+
+/** What can repeat every day with no word of what he has done, as in a calendar. A nudge cannot. */
+export function standingReminders(settings: ReminderFacts['settings']): DailyReminder[] {
+  const verse: DailyReminder = { kind: 'verse', time: settings.verseReminderTime, ...VERSE_WAITING };
+  const checkIn: DailyReminder = { ...CHECK_IN, body: 'Tell your brothers what you did today.' };
+  return [...(settings.verseReminderOn ? [verse] : []), ...(settings.groupReminderOn ? [checkIn] : [])];
 }
 
 /** Every reminder that `day` calls for on this device's clock, whether or not its time has passed. */

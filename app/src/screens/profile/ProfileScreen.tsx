@@ -18,6 +18,7 @@ import { openPrivacyAndTerms } from '../../api/privacy-page';
 import { DownloadRow } from './DownloadRow';
 import { NotificationSettings } from './NotificationSettings';
 import { Portrait } from './Portrait';
+import { ReminderLimits } from './ReminderLimits';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function ProfileScreen(): ReactElement {
         ]}
       />
       <NotificationSettings />
+      <ReminderLimits />
       <RowGroup title="Account">
         <Row icon={UserRound} label="Change name" onPress={() => navigate('ChangeName')} />
         <Row icon={Mail} label="Change email" onPress={() => navigate('ChangeEmail')} />
