@@ -1,4 +1,4 @@
-import { LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
+import { groupStatus, LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
 import type { CheckIn, CheckInRetraction, Withdrawal } from '@mens-social/core/checkins';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
@@ -15,6 +15,7 @@ import { broadcast } from '../feed/rooms';
 import { deductCheckIn, isFrozen } from '../feed/standings';
 import { releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
+import { dayIn } from '../zones';
 import { whenMade } from './when-made';
 
 /** Timezones put a member's own date up to two days behind the newest on Earth. */
@@ -49,7 +50,7 @@ async function recordDeletion(trx: Trx, deletion: CheckInTables['deletedCheckIns
     .execute();
 }
 
-/** Removes a check-in with its thread. Its points go too, unless the ranking is frozen. */
+/** Removes a check-in with its thread. Its points go too, unless the challenge has finished. */
 export async function removeCheckIn(
   ctx: Context,
   trx: Trx,
@@ -76,10 +77,12 @@ export async function removeCheckIn(
   }
   const group = await trx
     .selectFrom('groups')
-    .select(['id', 'startDate', 'endDate'])
-    .where('id', '=', groupId)
+    .innerJoin('users', (join) => join.on('users.id', '=', userId))
+    .select(['groups.id', 'startDate', 'endDate', 'timezone'])
+    .where('groups.id', '=', groupId)
     .executeTakeFirstOrThrow();
-  if (!(await isFrozen(ctx, trx, group))) await deductCheckIn(trx, group, removed);
+  const finished = groupStatus(group, dayIn(group.timezone, deletedAt)) === 'finished';
+  if (!finished && !(await isFrozen(ctx, trx, group))) await deductCheckIn(trx, group, removed);
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawActivity(trx, { checkInId: id });
   if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CHALLENGE_FINISHED, checkInObstacle } from '@mens-social/core/challenge';
+import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/core/challenge';
 import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins';
 import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
@@ -70,8 +70,17 @@ async function bringsBackRemoved(trx: Trx, { user, groupId, date, input }: Write
 function outranking({ input, editedAt }: Write, { updatedAt, deletedAt, deletedId }: MemberDay): Unapplied | null {
   if (input.updatedAt === undefined) return input.id === deletedId ? 'deleted' : null;
   if (updatedAt !== null && editedAt < updatedAt) return 'outdated';
-  const concernsIt = updatedAt === null || input.id === deletedId;
-  return concernsIt && deletedAt !== null && editedAt <= deletedAt ? 'deleted' : null;
+  if (deletedAt === null) return null;
+  return (input.id === deletedId ? editedAt <= deletedAt : updatedAt === null && editedAt < deletedAt)
+    ? 'deleted'
+    : null;
+}
+
+function obstacleTo({ user, date, today }: Write, day: MemberDay): string | null {
+  // A check-in deleted after the end keeps its points, so another for that day would count twice.
+  const spent = day.deletedAt !== null && groupStatus(day, dayIn(user.timezone, day.deletedAt)) === 'finished';
+  if (spent || day.frozenAt !== null) return CHALLENGE_FINISHED;
+  return checkInObstacle(day, date, { today, joinedOn: dayIn(user.timezone, day.joinedAt) });
 }
 
 function erasesUnseen({ seen, note, photoKey }: CheckInInput, stored: CardRow): boolean {
@@ -125,7 +134,7 @@ async function earlierAnswer(
 }
 
 async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn> {
-  const { user, groupId, date, today } = write;
+  const { user, groupId, date } = write;
   const userId = user.id;
   await lockMembership(trx, { groupId, userId });
   const [day] = await loadMemberDay(trx, { groupId, userId, date });
@@ -135,8 +144,7 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
   const unapplied = (await bringsBackRemoved(trx, write, day)) ? 'removed' : outranking(write, day);
   if (unapplied) return saved(before, unapplied, isNew);
 
-  const joinedOn = dayIn(user.timezone, day.joinedAt);
-  const obstacle = day.frozenAt === null ? checkInObstacle(day, date, { today, joinedOn }) : CHALLENGE_FINISHED;
+  const obstacle = obstacleTo(write, day);
   // A replay succeeds however late it comes.
   if (obstacle && write.editedAt === day.updatedAt) return saved(before);
   if (obstacle) throw new RefusalError(409, 'check_in_closed', obstacle);
