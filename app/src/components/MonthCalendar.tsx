@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   today: Day;
+  initialMonth?: Month;
   isFilled: (day: Day) => boolean;
   /** What a screen reader says of a filled day. */
   filledLabel?: string;
@@ -30,6 +31,7 @@ const WEEKDAY_INITIALS = 'SMTWTFS';
 
 export function MonthCalendar({
   today,
+  initialMonth,
   isFilled,
   filledLabel = 'done',
   isDimmed,
@@ -38,7 +40,7 @@ export function MonthCalendar({
   month: given,
   onMonthChange,
 }: Props): ReactElement {
-  const [chosen, setChosen] = useState<Month>();
+  const [chosen, setChosen] = useState(initialMonth);
   const [firstWeekday] = useState(weekStart);
   const month = given ?? chosen ?? monthOf(today);
 

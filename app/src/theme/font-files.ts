@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { PlayfairDisplay_400Regular } from '@expo-google-fonts/playfair-display/400Regular';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import { PlayfairDisplay_700Bold_Italic } from '@expo-google-fonts/playfair-display/700Bold_Italic';
 import { fonts } from './typography';
@@ -12,5 +13,6 @@ export const fontFiles = {
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
   [fonts.serif]: PlayfairDisplay_700Bold,
+  [fonts.serifRegular]: PlayfairDisplay_400Regular,
   [fonts.serifItalic]: PlayfairDisplay_700Bold_Italic,
 };

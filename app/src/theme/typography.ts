@@ -7,6 +7,7 @@ export const fonts = {
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   serif: 'PlayfairDisplay-Bold',
+  serifRegular: 'PlayfairDisplay-Regular',
   serifItalic: 'PlayfairDisplay-BoldItalic',
 } as const;
 
@@ -28,6 +29,7 @@ export const typography = {
   heading: serif(fonts.serif, 19, 26),
   figure: serif(fonts.serif, 28, 34),
   scripture: serif(fonts.serifItalic, 22, 33),
+  passage: serif(fonts.serifRegular, 19, 29),
   flourish: serif(fonts.serifItalic, 18, 25),
   body: sans(fonts.regular, 16, 26),
   bodyStrong: sans(fonts.semibold, 16, 24),
