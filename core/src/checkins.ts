@@ -11,6 +11,8 @@ export const DELETED_USER = 'Deleted user';
 export const personSchema = z.object({ id: z.string(), displayName: z.string(), photoKey: z.string().nullable() });
 export type Person = z.infer<typeof personSchema>;
 
+const commenterSchema = personSchema.extend({ id: z.string().nullable() });
+
 /** A habit's name and points as they were when it was first stored on this check-in. */
 export const doneHabitSchema = z.object({ id: z.string(), name: z.string(), points: z.int() });
 export type DoneHabit = z.infer<typeof doneHabitSchema>;
@@ -29,8 +31,10 @@ export const checkInSchema = z.object({
   note: z.string().nullable(),
   /** He asks for prayer. On such a card a sharpen is called "Praying". */
   askPrayer: z.boolean(),
+  /** Both count only what the reader can see. */
   sharpenCount: z.int(),
   commentCount: z.int(),
+  latestComment: z.object({ id: z.string(), author: commenterSchema, text: z.string() }).nullable(),
   /** Whether the reader has sharpened it. */
   sharpened: z.boolean(),
   /** It reached the server after its day: "sent late". */
@@ -104,6 +108,7 @@ export type CheckInRetraction = z.infer<typeof checkInRetractionSchema>;
 
 /** Answer of `GET /checkins/:id`, enough to open a thread from a notification. `DELETE` removes the check-in. */
 export const checkInDetailSchema = checkInSchema.extend({
+  revision: z.int(),
   sharpeners: z.array(personSchema),
   group: z.object({
     id: z.string(),
@@ -134,7 +139,7 @@ export const commentSchema = z.object({
   id: z.string(),
   checkInId: z.string(),
   userId: z.string().nullable(),
-  author: personSchema.extend({ id: z.string().nullable() }),
+  author: commenterSchema,
   text: z.string(),
   createdAt: z.string(),
   /** Only ever true in the answer to a replay of a comment that has since been deleted. */
@@ -158,17 +163,4 @@ export function doneHabits(
   return groupHabits
     .filter((habit) => habitIds.includes(habit.id))
     .map(({ id, name, points }) => recorded.find((kept) => kept.id === id) ?? { id, name, points });
-}
-
-/** A check-in as it is broadcast: the same for every reader, so without `sharpened`. */
-export type SharedCheckIn = Omit<CheckIn, 'sharpened'>;
-
-/** What the socket room `group:{id}` carries about its feed. */
-export interface FeedEvents {
-  'checkin:new': SharedCheckIn;
-  'checkin:updated': SharedCheckIn;
-  'checkin:deleted': { groupId: string; checkInId: string };
-  'sharpen:changed': { groupId: string; checkInId: string; sharpenCount: number; userId: string; sharpened: boolean };
-  'comment:new': Comment & { groupId: string; commentCount: number };
-  'comment:deleted': { groupId: string; checkInId: string; commentId: string; commentCount: number };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Challenge } from './challenge';
-import { checkInSchema, personSchema, type FeedEvents } from './checkins';
+import { checkInSchema, personSchema } from './checkins';
 import { findCode } from './groups-codes';
 import { LIMITS } from './limits';
+import { presenceSchema } from './presence';
 import { rankingStateSchema, standingSchema } from './ranking';
 import { foldText } from './text';
 import { daySchema, idSchema, pageSchema, textSchema } from './wire';
@@ -120,7 +121,17 @@ export const groupSchema = z.object({
   lastCheckInDate: z.string().nullable(),
   /** The reader's check-in for the day of the fetch: compare its `date` before using a cached one. */
   todayCheckIn: checkInSchema.nullable(),
+  yesterdayCheckIn: checkInSchema.nullable(),
+  /** His own line of the ranking. */
+  standing: standingSchema.nullable(),
+  /** On his calendar. */
+  joinedOn: z.string(),
+  today: presenceSchema,
+  /** Changes whenever anything does that the group's members can see. */
+  revision: z.int(),
   rankingState: rankingStateSchema,
+  /** First place at any time, unless nobody has scored. */
+  leader: standingSchema.nullable(),
   /** First place in a finished challenge, unless nobody scored. */
   winner: standingSchema.nullable(),
   /** What awaits an admin's answer; 0 for other members. */
@@ -217,11 +228,3 @@ export const suggestionListSchema = pageSchema(suggestionSchema);
 /** Body of `PATCH /groups/:id/suggestions/:suggestionId` (admin); answers the suggestion. Accepting adds the habit. */
 export const suggestionAnswerSchema = z.object({ state: z.enum(['accepted', 'declined']) });
 export type SuggestionAnswer = z.infer<typeof suggestionAnswerSchema>;
-
-/** Every socket event about a group, by name. */
-export interface GroupEvents extends FeedEvents {
-  /** Settings, habits, members or suggestions changed. Sent to the room, and to members outside it whom it concerns. */
-  'group:changed': { groupId: string };
-  /** Sent to a man's own sockets when he has left, been removed or turned down, or the group is deleted. */
-  'group:gone': { groupId: string };
-}

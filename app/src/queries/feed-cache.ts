@@ -1,4 +1,5 @@
-import type { CheckIn, CheckInDetail, Comment, Person, SharedCheckIn } from '@mens-social/core/checkins';
+import type { CheckIn, CheckInDetail, Comment, Person } from '@mens-social/core/checkins';
+import type { SharedCheckIn } from '@mens-social/core/group-events';
 import type { Page } from '@mens-social/core/wire';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { newestFirst } from './feed-posts';
@@ -67,7 +68,9 @@ export function putCheckIn(checkIn: SharedCheckIn): void {
     nextCursor === null || items.some((item) => newestFirst(checkIn, item) <= 0);
   amendPages<CheckIn>(feedKeys.feed(checkIn.groupId), ({ items }, index, all) => {
     if (all.some((page) => page.items.some(isSame))) return items.map((it) => (isSame(it) ? newerOf(it, checkIn) : it));
-    return index === all.findIndex(reaches) ? [{ sharpened: false, ...checkIn }, ...items].sort(newestFirst) : items;
+    return index === all.findIndex(reaches)
+      ? [{ sharpened: false, latestComment: null, ...checkIn }, ...items].sort(newestFirst)
+      : items;
   });
   amend<CheckInDetail>(feedKeys.checkIn(checkIn.id), (detail) => newerOf(detail, checkIn));
 }

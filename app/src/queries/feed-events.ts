@@ -1,4 +1,5 @@
-import type { CheckIn, FeedEvents } from '@mens-social/core/checkins';
+import type { CheckIn } from '@mens-social/core/checkins';
+import type { GroupEvent } from '@mens-social/core/group-events';
 import type { Ranking } from '@mens-social/core/ranking';
 import { onSocket } from '../api/socket';
 import { useAccount } from '../store/account';
@@ -43,7 +44,10 @@ export function showCheckInGone(gone: CheckInRef): void {
   void refreshGroup(gone.groupId);
 }
 
-function on<Name extends keyof FeedEvents>(name: Name, handler: (event: FeedEvents[Name]) => void): () => void {
+function on<Name extends GroupEvent['name']>(
+  name: Name,
+  handler: (event: GroupEvent & { name: Name }) => void,
+): () => void {
   return onSocket(name, handler);
 }
 

@@ -24,7 +24,16 @@ export function storedPost(stored: CheckIn): Post {
 
 export function queuedPost(write: QueuedWrite, author: Person, stored: CheckIn | null): Post {
   const { id, groupId, userId, date, habits, note, photo, createdAt, updatedAt } = write.payload;
-  const unseen = { id, createdAt, sharpenCount: 0, commentCount: 0, sharpened: false, askPrayer: false, late: false };
+  const unseen = {
+    id,
+    createdAt,
+    sharpenCount: 0,
+    commentCount: 0,
+    latestComment: null,
+    sharpened: false,
+    askPrayer: false,
+    late: false,
+  };
   const written = { groupId, userId, author, date, habits, note, photo, updatedAt, points: totalPoints(habits) };
   return { ...(stored ?? unseen), ...written, stored, write };
 }

@@ -1,4 +1,4 @@
-import type { Group, GroupEvents } from '@mens-social/core/groups';
+import type { Group } from '@mens-social/core/groups';
 import { queryOptions } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import { fetchGroup, fetchGroups } from '../api/groups';
@@ -109,7 +109,7 @@ export const groupQuery = (groupId: string): ReturnType<typeof queryOptions<Grou
 
 export const groupsPart: AccountPart = {
   run: () => [
-    onSocket<GroupEvents['group:changed']>('group:changed', ({ groupId }) => void refreshGroup(groupId)),
-    onSocket<GroupEvents['group:gone']>('group:gone', ({ groupId }) => forgetGroup(groupId)),
+    onSocket<{ groupId: string }>('group:changed', ({ groupId }) => void refreshGroup(groupId)),
+    onSocket<{ groupId: string }>('group:gone', ({ groupId }) => forgetGroup(groupId)),
   ],
 };

@@ -4,7 +4,7 @@ import type { Day } from '@mens-social/core/days';
 import type { Role } from '@mens-social/core/groups';
 import type { AliasedExpression, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
+import type { Operand } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { GroupRow } from '../db/tables/groups';
@@ -12,7 +12,7 @@ import { forbidden, notFound, RefusalError } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 
-// Locks are taken in this order: user, group, membership, check-in, photo.
+// Locks are taken in this order: user, group, photo. A group's lock covers its memberships and check-ins.
 
 export type MemberKey = { groupId: string; userId: string };
 /** A group with the role of the active member who is acting in it. */
@@ -31,23 +31,25 @@ type Memberships = SelectQueryBuilder<Tables, 'memberships', object>;
 export const activeMemberships = (db: Db): Memberships =>
   db.selectFrom('memberships').where('memberships.state', '=', 'active');
 
-export const membershipsOf = (db: Db, userId: string): Memberships =>
+export const membershipsOf = (db: Db, userId: Operand<string>): Memberships =>
   activeMemberships(db).where('memberships.userId', '=', userId);
 
-export const membersOf = (db: Db, groupId: string): Memberships =>
+export const membersOf = (db: Db, groupId: Operand<string>): Memberships =>
   activeMemberships(db).where('memberships.groupId', '=', groupId);
 
 /** One row if he is in the group, and otherwise none. */
-export const membership = (db: Db, { groupId, userId }: MemberKey): Memberships =>
+export const membership = (db: Db, { groupId, userId }: Record<keyof MemberKey, Operand<string>>): Memberships =>
   membersOf(db, groupId).where('memberships.userId', '=', userId);
 
 /** His groups as the table `reader`: joining it on `reader.groupId` leaves only rows of groups that he is in. */
-export const asReader = (db: Db, userId: string): AliasedExpression<{ groupId: string; role: Role }, 'reader'> =>
+export const asReader = (
+  db: Db,
+  userId: Operand<string>,
+): AliasedExpression<{ groupId: string; role: Role }, 'reader'> =>
   membershipsOf(db, userId).select(['groupId', 'role']).as('reader');
 
-const activeRole = compileOnce((db, { groupId, userId }: MemberKey) =>
-  membership(db, { groupId, userId }).select('role'),
-);
+const activeRole = (db: Db, { groupId, userId }: MemberKey) =>
+  membership(db, { groupId, userId }).select('role').execute();
 
 export async function findRole(db: Db, member: MemberKey): Promise<Role | undefined> {
   return (await activeRole(db, member))[0]?.role;
@@ -95,12 +97,3 @@ export function administer<Result>(
     return change(trx, group);
   });
 }
-
-/** Held by whatever changes a member's check-ins or totals. What is read after it is current. */
-export const lockMembership = compileOnce((db, { groupId, userId }: MemberKey) =>
-  db
-    .updateTable('memberships')
-    .set((eb) => ({ days: eb.ref('days') }))
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId),
-);

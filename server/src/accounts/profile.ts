@@ -2,6 +2,7 @@ import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-socia
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { errorCode } from '../errors';
+import { announceMember } from '../feed/rooms';
 import { keepRankingsFrozen } from '../feed/standings';
 import { setAvatar } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
@@ -30,6 +31,7 @@ export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Pr
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
     if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
+    if (edit.displayName !== undefined) await announceMember(ctx, trx, userId);
     if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
     return updateUser(trx, userId, edit);
   });

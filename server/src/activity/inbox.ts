@@ -6,20 +6,21 @@ import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
+import type { Param } from '../db/compile-once';
 import { factsOf, itemsWithFacts } from './items';
 import type { ItemWithFacts } from './items';
 import { cutPage, positionAt } from './list';
 import type { Position } from './list';
 
-const waitingAfter = compileOnce((db, { userId, createdAt, id }: Position & { userId: string }) =>
-  itemsWithFacts(db, userId)
+const waitingAfter = compileOnce((db, param: Param<Position & { userId: string }>) =>
+  itemsWithFacts(db, param('userId'))
     .innerJoin('announcements', (join) =>
-      join.onRef('announcements.key', '=', 'activity.key').on('announcements.userId', '=', userId),
+      join.onRef('announcements.key', '=', 'activity.key').on('announcements.userId', '=', param('userId')),
     )
     // Said again, so that the search starts from the few that wait and not from all his items.
-    .where('activity.key', 'in', db.selectFrom('announcements').select('key').where('userId', '=', userId))
+    .where('activity.key', 'in', db.selectFrom('announcements').select('key').where('userId', '=', param('userId')))
     .select(['announcements.id', 'announcements.createdAt'])
-    .where(sql<boolean>`("announcements"."createdAt", "announcements"."id") < (${createdAt}, ${id})`)
+    .where(sql<boolean>`("announcements"."createdAt", "announcements"."id") < (${param('createdAt')}, ${param('id')})`)
     .orderBy('announcements.createdAt', 'desc')
     .orderBy('announcements.id', 'desc')
     .limit(sql.lit(INBOX_PAGE + 1)),

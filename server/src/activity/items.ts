@@ -7,12 +7,13 @@ import { blockedWith } from '../access/blocks';
 import { isNotErased } from '../access/erased';
 import { membershipsOf } from '../access/membership';
 import type { Context } from '../context';
+import type { Operand } from '../db/compile-once';
 import type { Db } from '../db/database';
 
 export const oldestKept = (ctx: Context): number => ctx.now() - ACTIVITY_DAYS * DAY_MS;
 
 /** His items whose source is still there and his to see. This holds even where nothing withdrew the others. */
-export const visibleItems = (db: Db, userId: string) =>
+export const visibleItems = (db: Db, userId: Operand<string>) =>
   db
     .selectFrom('activity')
     .leftJoin('checkIns', 'checkIns.id', 'activity.checkInId')
@@ -28,7 +29,7 @@ export const visibleItems = (db: Db, userId: string) =>
     );
 
 /** The same, with what their sources say now. */
-export const itemsWithFacts = (db: Db, userId: string) =>
+export const itemsWithFacts = (db: Db, userId: Operand<string>) =>
   visibleItems(db, userId)
     .leftJoin('users as actor', 'actor.id', 'actorId')
     .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail', 'askPrayer'])

@@ -6,6 +6,7 @@ import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
+import type { Param } from '../db/compile-once';
 import { invalidCursor } from '../errors';
 import { factsOf, itemsWithFacts, oldestKept, visibleItems } from './items';
 import type { ItemWithFacts } from './items';
@@ -26,23 +27,23 @@ export function cutPage(rows: Position[], size: number): string | null {
   return last ? `${last.createdAt}.${last.id}` : null;
 }
 
-const itemsAfter = compileOnce((db, { userId, oldest, createdAt, id }: Reader & Position) =>
-  itemsWithFacts(db, userId)
+const itemsAfter = compileOnce((db, param: Param<Reader & Position>) =>
+  itemsWithFacts(db, param('userId'))
     .select(['activity.id', 'activity.createdAt', 'unread'])
-    .where('activity.createdAt', '>', oldest)
-    .where(sql<boolean>`("activity"."createdAt", "activity"."id") < (${createdAt}, ${id})`)
+    .where('activity.createdAt', '>', param('oldest'))
+    .where(sql<boolean>`("activity"."createdAt", "activity"."id") < (${param('createdAt')}, ${param('id')})`)
     .orderBy('activity.createdAt', 'desc')
     .orderBy('activity.id', 'desc')
     .limit(sql.lit(ACTIVITY_PAGE_SIZE + 1)),
 );
 
-const unreadItems = compileOnce((db, { userId, oldest }: Reader) =>
+const unreadItems = compileOnce((db, param: Param<Reader>) =>
   db
     .selectFrom(
-      visibleItems(db, userId)
+      visibleItems(db, param('userId'))
         .select('unread')
         .where('unread', '=', sql.lit(1))
-        .where('activity.createdAt', '>', oldest)
+        .where('activity.createdAt', '>', param('oldest'))
         .limit(sql.lit(MOST_UNREAD))
         .as('items'),
     )

@@ -4,7 +4,6 @@ import type { ActivityKind, ActivitySource } from '@mens-social/core/activity-ki
 import { blockedWith } from '../access/blocks';
 import { membersOf, membership } from '../access/membership';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { ActivityRow, NotificationTables } from '../db/tables/notifications';
 import { loadUserSettings } from '../user-settings/service';
@@ -19,13 +18,14 @@ export interface ActivityEvent extends ActivitySource {
 
 type Reach = { groupId: string; actorId: string };
 
-const reachableMembers = compileOnce((db, { groupId, actorId }: Reach) =>
-  membersOf(db, groupId).select(['userId', 'role']).where('userId', 'not in', blockedWith(actorId)),
-);
+const reachableMembers = (db: Db, { groupId, actorId }: Reach) =>
+  membersOf(db, groupId).select(['userId', 'role']).where('userId', 'not in', blockedWith(actorId)).execute();
 
-const reachableMember = compileOnce((db, { groupId, actorId, userId }: Reach & { userId: string }) =>
-  membership(db, { groupId, userId }).select(['userId', 'role']).where('userId', 'not in', blockedWith(actorId)),
-);
+const reachableMember = (db: Db, { groupId, actorId, userId }: Reach & { userId: string }) =>
+  membership(db, { groupId, userId })
+    .select(['userId', 'role'])
+    .where('userId', 'not in', blockedWith(actorId))
+    .execute();
 
 async function recipients(db: Db, { to, groupId, actorId }: ActivityEvent): Promise<string[]> {
   const named = new Set(Array.isArray(to) ? to.filter((userId) => userId !== actorId) : []);
@@ -48,25 +48,27 @@ const insertItem = (db: Db, row: Omit<ActivityRow, 'unread' | 'readAt'>) => {
 };
 type NewItem = Parameters<typeof insertItem>[1];
 
-const addOrCorrect = compileOnce((db, row: NewItem) =>
-  insertItem(db, row).onConflict((conflict) =>
-    conflict.columns(['userId', 'key']).doUpdateSet({ otherId: row.otherId, detail: row.detail }),
-  ),
-);
+const addOrCorrect = (db: Db, row: NewItem) =>
+  insertItem(db, row)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'key']).doUpdateSet({ otherId: row.otherId, detail: row.detail }),
+    )
+    .execute();
 
-const addOrGather = compileOnce((db, row: NewItem) =>
-  insertItem(db, row).onConflict((conflict) =>
-    conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
-      id: row.id,
-      actorId: row.actorId,
-      otherId: ref('activity.actorId'),
-      unread: 1,
-      createdAt: row.createdAt,
-    })),
-  ),
-);
+const addOrGather = (db: Db, row: NewItem) =>
+  insertItem(db, row)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
+        id: row.id,
+        actorId: row.actorId,
+        otherId: ref('activity.actorId'),
+        unread: 1,
+        createdAt: row.createdAt,
+      })),
+    )
+    .execute();
 
-const enterInLog = compileOnce((db, { userId, kind, key, sentAt, repeatsAt }: NotificationTables['notificationLog']) =>
+const enterInLog = (db: Db, { userId, kind, key, sentAt, repeatsAt }: NotificationTables['notificationLog']) =>
   db
     .insertInto('notificationLog')
     .values({ userId, kind, key, sentAt, repeatsAt })
@@ -77,12 +79,11 @@ const enterInLog = compileOnce((db, { userId, kind, key, sentAt, repeatsAt }: No
         // An entry from the future was made by a clock that has since been put right.
         .where((eb) => eb('notificationLog.repeatsAt', '<=', sentAt).or('notificationLog.sentAt', '>', repeatsAt)),
     )
-    .returning('key'),
-);
+    .returning('key')
+    .execute();
 
-const putInInbox = compileOnce((db, { id, userId, key, createdAt }: NotificationTables['announcements']) =>
-  db.insertInto('announcements').values({ id, userId, key, createdAt }),
-);
+const putInInbox = (db: Db, { id, userId, key, createdAt }: NotificationTables['announcements']) =>
+  db.insertInto('announcements').values({ id, userId, key, createdAt }).execute();
 
 async function announce(trx: Trx, item: NewItem): Promise<void> {
   const { userId, kind, createdAt: sentAt } = item;

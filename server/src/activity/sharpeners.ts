@@ -1,6 +1,5 @@
 import { blockedWith } from '../access/blocks';
-import { compileOnce } from '../db/compile-once';
-import type { Trx } from '../db/database';
+import type { Db, Trx } from '../db/database';
 import { SLICE } from '../db/slices';
 import type { ActivityRow } from '../db/tables/notifications';
 
@@ -8,44 +7,43 @@ import type { ActivityRow } from '../db/tables/notifications';
 
 type ItemKey = Pick<ActivityRow, 'userId' | 'key'>;
 
-const latestSharpens = compileOnce((db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
+const latestSharpens = (db: Db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
   db
     .selectFrom('sharpens')
     .select(['userId', 'createdAt'])
     .where('checkInId', '=', checkInId)
     .where('userId', 'not in', blockedWith(userId))
     .orderBy('createdAt', 'desc')
-    .limit(3),
-);
+    .limit(3)
+    .execute();
 
-const unannounce = compileOnce((db, { userId, key, after }: ItemKey & { after: number }) =>
+const unannounce = (db: Db, { userId, key, after }: ItemKey & { after: number }) =>
   db
     .deleteFrom('announcements')
     .where('userId', '=', userId)
     .where('key', '=', key)
     .where('createdAt', '>', after)
-    .returning('id'),
-);
+    .returning('id')
+    .execute();
 
-const endPause = compileOnce((db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
+const endPause = (db: Db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
   db
     .deleteFrom('notificationLog')
     .where('userId', '=', userId)
     .where('kind', '=', 'sharpen')
-    .where('key', '=', checkInId),
-);
+    .where('key', '=', checkInId)
+    .execute();
 
-export const removeItem = compileOnce((db, { userId, key }: ItemKey) =>
-  db.deleteFrom('activity').where('userId', '=', userId).where('key', '=', key),
-);
+export const removeItem = (db: Db, { userId, key }: ItemKey): Promise<unknown> =>
+  db.deleteFrom('activity').where('userId', '=', userId).where('key', '=', key).execute();
 
-const rewriteItem = compileOnce((db, { userId, key, actorId, otherId, unread, createdAt }: ActivityRow) =>
+const rewriteItem = (db: Db, { userId, key, actorId, otherId, unread, createdAt }: ActivityRow) =>
   db
     .updateTable('activity')
     .set({ actorId, otherId, unread, createdAt })
     .where('userId', '=', userId)
-    .where('key', '=', key),
-);
+    .where('key', '=', key)
+    .execute();
 
 async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): Promise<void> {
   trx.hintSync(item.userId);
@@ -58,9 +56,8 @@ async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): 
   await rewriteItem(trx, { ...item, actorId, otherId: before?.userId ?? null, unread, createdAt });
 }
 
-const itemOfCheckIn = compileOnce((db, { checkInId }: { checkInId: string }) =>
-  db.selectFrom('activity').selectAll().where('checkInId', '=', checkInId).where('kind', '=', 'sharpen'),
-);
+const itemOfCheckIn = (db: Db, { checkInId }: { checkInId: string }) =>
+  db.selectFrom('activity').selectAll().where('checkInId', '=', checkInId).where('kind', '=', 'sharpen').execute();
 
 /** He took a sharpen back. */
 export async function withdrawSharpen(trx: Trx, sharpenerId: string, checkInId: string): Promise<void> {

@@ -3,20 +3,20 @@ import { COMMENT_PAGE_SIZE, DELETED_USER } from '@mens-social/core/checkins';
 import type { Comment, CommentInput } from '@mens-social/core/checkins';
 import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
-import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
+import { isCommentShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished } from '../access/membership';
 import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { CheckInRow, CommentRow } from '../db/tables/checkins';
 import { idTaken, invalidCursor, notFound } from '../errors';
+import { announceResponse } from '../feed/announce';
 import { findVisibleCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
-import { broadcast } from '../feed/rooms';
+import { reviseGroup } from '../feed/revision';
 import type { SignedInUser } from '../signed-in-user';
 import { requireRightToRemove } from './removal';
-import { changeCount } from './responses';
+import { changeCount, reviseCheckIn } from './responses';
 
 type Author = { displayName: string | null; photoKey: string | null };
 
@@ -58,17 +58,23 @@ export async function listComments(db: Db, userId: string, checkInId: string, cu
     .where('checkInId', '=', checkInId)
     .where('position', '>', Number(cursor))
     .where('deleted', '=', 0)
-    .where((eb) => eb('userId', 'is', null).or(isShownTo(userId, role, 'comments.userId')))
+    .where(isCommentShownTo(userId, role))
     .orderBy('position')
     .limit(COMMENT_PAGE_SIZE + 1)
     .execute();
   const last = rows.splice(COMMENT_PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
-  return { items: rows.map((row) => presentComment(row, row)), nextCursor: last ? String(last.position) : null };
+  const items = rows.map((row) => presentComment(row, row));
+  return { items, nextCursor: last ? String(last.position) : null };
 }
 
-const commenters = compileOnce((db, { checkInId }: { checkInId: string }) =>
-  db.selectFrom('comments').select('userId').distinct().where('checkInId', '=', checkInId).where('deleted', '=', 0),
-);
+const commenters = (db: Db, { checkInId }: { checkInId: string }) =>
+  db
+    .selectFrom('comments')
+    .select('userId')
+    .distinct()
+    .where('checkInId', '=', checkInId)
+    .where('deleted', '=', 0)
+    .execute();
 
 /** A comment reaches the check-in's author and, as a reply, the men who commented before. */
 async function tellThread(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: CommentRow): Promise<void> {
@@ -83,8 +89,7 @@ async function tellThread(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: 
 export function addComment(ctx: Context, user: SignedInUser, checkInId: string, input: CommentInput): Promise<Comment> {
   const { id = randomUUID(), text } = input;
   return ctx.write(async (trx) => {
-    const checkIn = await requireCheckIn(trx, checkInId, user.id);
-    await changeCount(trx, checkInId, 'commentCount', 0);
+    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, user.id);
     const replayed = await findComment(trx, id);
     if (replayed?.userId === user.id && replayed.checkInId === checkInId) return presentComment(replayed, user);
     if (replayed) throw idTaken();
@@ -100,13 +105,11 @@ export function addComment(ctx: Context, user: SignedInUser, checkInId: string, 
       .values({ id, checkInId, position, userId: user.id, text, deleted: 0, createdAt: ctx.now() })
       .returningAll()
       .executeTakeFirstOrThrow();
-    const commentCount = await changeCount(trx, checkInId, 'commentCount', 1);
+    await changeCount(trx, checkInId, 'commentCount', 1);
     await tellThread(ctx, trx, checkIn, row);
 
-    const { groupId } = checkIn;
     const comment = presentComment(row, user);
-    const hidden = await hiddenFrom(trx, groupId, [user.id, checkIn.userId]);
-    broadcast(ctx, trx, 'comment:new', { ...comment, groupId, commentCount }, hidden);
+    await announceResponse(ctx, trx, revision, { checkIn, responderId: user.id }, { name: 'comment:new', ...comment });
     return comment;
   });
 }
@@ -120,7 +123,7 @@ export async function removeComment(
 ): Promise<void> {
   const { id: checkInId, groupId } = checkIn;
   const commentId = comment.id;
-  await changeCount(trx, checkInId, 'commentCount', 0);
+  const revision = await reviseGroup(ctx, trx, groupId);
   const removed = await trx
     .updateTable('comments')
     .set({ deleted: 1, text: '' })
@@ -129,12 +132,12 @@ export async function removeComment(
     .returning('id')
     .executeTakeFirst();
   if (!removed) return;
-  const commentCount = await changeCount(trx, checkInId, 'commentCount', -1);
+  await changeCount(trx, checkInId, 'commentCount', -1);
   await withdrawActivity(trx, { checkInId, commentId });
   if (by !== 'author' && comment.userId)
     await recordActivity(ctx, trx, { kind: 'comment_removed', to: [comment.userId], groupId, checkInId, detail: by });
-  const hidden = await hiddenFrom(trx, groupId, [checkIn.userId, comment.userId ?? checkIn.userId]);
-  broadcast(ctx, trx, 'comment:deleted', { groupId, checkInId, commentId, commentCount }, hidden);
+  const change = { name: 'comment:deleted', checkInId, commentId } as const;
+  await announceResponse(ctx, trx, revision, { checkIn, responderId: comment.userId }, change);
 }
 
 export function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {

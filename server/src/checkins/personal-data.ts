@@ -1,6 +1,7 @@
 import { dated } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import { deleteSlice, inSlices, SLICE } from '../db/slices';
+import { announceMember } from '../feed/rooms';
 import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
 
@@ -55,6 +56,9 @@ const eraseCheckIns: EraseStep = async (ctx, trx, { userId }) => {
   return true;
 };
 
+/** His comments, hidden meanwhile, come back as a deleted user's. */
+const showWhatStays: EraseStep = (ctx, trx, { userId }) => announceMember(ctx, trx, userId).then(() => false);
+
 export const checkInData: PersonalData = {
   collect({ db }, userId) {
     const checkIns = db
@@ -75,5 +79,7 @@ export const checkInData: PersonalData = {
     };
   },
 
-  erase: [disownComments, eraseSharpens, eraseCheckIns, eraseRows('deletedCheckIns', 'userId')],
+  close: announceMember,
+
+  erase: [disownComments, showWhatStays, eraseSharpens, eraseCheckIns, eraseRows('deletedCheckIns', 'userId')],
 };

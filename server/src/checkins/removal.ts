@@ -2,20 +2,21 @@ import { groupStatus, LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
 import type { CheckIn, CheckInRetraction, Withdrawal } from '@mens-social/core/checkins';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
-import { hiddenFrom } from '../access/blocks';
-import { lockMembership, refuseIfFinished, requireAdmin, requireRole } from '../access/membership';
+import { lockAsMember, refuseIfFinished, requireAdmin } from '../access/membership';
 import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { CheckInRow, CheckInTables } from '../db/tables/checkins';
 import { forbidden } from '../errors';
+import { announceCheckIn } from '../feed/announce';
 import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
-import { broadcast } from '../feed/rooms';
+import { reviseGroup } from '../feed/revision';
 import { deductCheckIn, isFrozen } from '../feed/standings';
 import { releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
+import { reviseCheckIn } from './responses';
 import { whenMade } from './when-made';
 
 /** Timezones put a member's own date up to two days behind the newest on Earth. */
@@ -58,7 +59,7 @@ export async function removeCheckIn(
   by: 'author' | 'admin' | 'editor',
   deletedAt = ctx.now(),
 ): Promise<void> {
-  await lockMembership(trx, { groupId, userId });
+  const revision = await reviseGroup(ctx, trx, groupId);
   const removed = await trx
     .deleteFrom('checkIns')
     .where('id', '=', id)
@@ -82,11 +83,11 @@ export async function removeCheckIn(
     .where('groups.id', '=', groupId)
     .executeTakeFirstOrThrow();
   const finished = groupStatus(group, dayIn(group.timezone, deletedAt)) === 'finished';
-  if (!finished && !(await isFrozen(ctx, trx, group))) await deductCheckIn(trx, group, removed);
+  const move = finished || (await isFrozen(ctx, trx, group)) ? undefined : await deductCheckIn(trx, group, removed);
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawActivity(trx, { checkInId: id });
   if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });
-  broadcast(ctx, trx, 'checkin:deleted', { groupId, checkInId: id }, await hiddenFrom(trx, groupId, [userId]));
+  await announceCheckIn(ctx, trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
 }
 
 export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
@@ -102,8 +103,7 @@ export function withdrawCheckIn(ctx: Context, user: SignedInUser, groupId: strin
   const { date, editedAt } = whenMade(ctx, user, input);
   const checkIn = { id: input.id, groupId, userId: user.id, date };
   return ctx.write(async (trx) => {
-    await lockMembership(trx, checkIn);
-    await requireRole(trx, groupId, user.id);
+    await lockAsMember(trx, groupId, user);
     const stored = await trx
       .selectFrom('checkIns')
       .select('updatedAt')
@@ -122,10 +122,9 @@ export function retract(
   parts: CheckInRetraction,
 ): Promise<CheckIn> {
   return ctx.write(async (trx) => {
-    const { groupId, userId } = await requireCheckIn(trx, checkInId, user.id);
+    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, user.id);
+    const { userId, photoKey } = checkIn;
     if (userId !== user.id) throw forbidden('Only its author can change a check-in.');
-    await lockMembership(trx, { groupId, userId });
-    const { photoKey } = await requireCheckIn(trx, checkInId, userId);
     await trx
       .updateTable('checkIns')
       .set({ ...parts, photo: parts.photoKey, updatedAt: ctx.now() })
@@ -133,9 +132,9 @@ export function retract(
       .execute();
     if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);
 
-    const checkIn = presentCheckIn(await requireCheckIn(trx, checkInId, userId));
-    broadcast(ctx, trx, 'checkin:updated', forEveryReader(checkIn), await hiddenFrom(trx, groupId, [userId]));
-    return checkIn;
+    const after = await requireCheckIn(trx, checkInId, userId);
+    await announceCheckIn(ctx, trx, revision, user, { name: 'checkin:updated', ...forEveryReader(after) });
+    return presentCheckIn(after);
   });
 }
 

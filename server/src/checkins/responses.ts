@@ -1,16 +1,33 @@
+import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { notFound } from '../errors';
+import { requireCheckIn } from '../feed/cards';
+import type { VisibleCheckIn } from '../feed/cards';
+import { reviseGroup } from '../feed/revision';
+import type { Revision } from '../feed/revision';
 
-export type Counter = 'sharpenCount' | 'commentCount';
+/** Begins a write to a check-in that he can see. That is checked under its group's lock, and so holds until the commit. */
+export async function reviseCheckIn(
+  ctx: Context,
+  trx: Trx,
+  checkInId: string,
+  userId: string,
+): Promise<{ checkIn: VisibleCheckIn; revision: Revision }> {
+  const found = await trx.selectFrom('checkIns').select('groupId').where('id', '=', checkInId).executeTakeFirst();
+  if (!found) throw notFound('That check-in');
+  const revision = await reviseGroup(ctx, trx, found.groupId);
+  return { revision, checkIn: await requireCheckIn(trx, checkInId, userId) };
+}
 
-/** Returns the new count, and holds the check-in's lock from here on. */
-export async function changeCount(trx: Trx, checkInId: string, counter: Counter, by: number): Promise<number> {
-  const counts = await trx
+export async function changeCount(
+  trx: Trx,
+  checkInId: string,
+  counter: 'sharpenCount' | 'commentCount',
+  by: number,
+): Promise<void> {
+  await trx
     .updateTable('checkIns')
     .set(counter, (eb) => eb(counter, '+', by))
     .where('id', '=', checkInId)
-    .returning(['sharpenCount', 'commentCount'])
-    .executeTakeFirst();
-  if (!counts) throw notFound('That check-in');
-  return counts[counter];
+    .execute();
 }

@@ -16,8 +16,10 @@ import { DAY_MS } from '@mens-social/core/days';
 import { idSchema, pageQuerySchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { readFeed } from '../feed/cards';
+import { feedJson } from '../feed/pages';
+import { requireReader } from '../feed/reader';
 import type { App } from '../http/app-type';
+import { sendJson } from '../http/json';
 import { addComment, deleteComment, listComments } from './comments';
 import { deleteCheckIn, forgetOldDeletions, retract, withdrawCheckIn } from './removal';
 import { saveCheckIn } from './save';
@@ -32,7 +34,10 @@ export function checkInRoutes(app: App, ctx: Context): void {
   app.get(
     '/groups/:id/checkins',
     { schema: { summary: 'A page of the feed', ...paged, response: { 200: feedPageSchema } } },
-    ({ user, params: { id }, query }) => readFeed(ctx.db, { groupId: id, userId: user.id }, query.cursor),
+    async ({ user, params: { id }, query }, reply) => {
+      const group = await requireReader(ctx.db, { groupId: id, userId: user.id });
+      return sendJson(reply, await feedJson(ctx, group, query.cursor));
+    },
   );
 
   app.post(

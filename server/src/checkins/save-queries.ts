@@ -1,15 +1,18 @@
 import type { Day } from '@mens-social/core/days';
+import type { Score } from '@mens-social/core/presence';
 import { sql } from 'kysely';
 import { blockedWith } from '../access/blocks';
 import type { MemberKey } from '../access/membership';
 import { membership } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
+import type { Param } from '../db/compile-once';
 import type { Db } from '../db/database';
 import type { CheckInRow } from '../db/tables/checkins';
 
 /** All that a check-in's rules need, in one query. There is no row unless he is an active member. */
-export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberKey & { date: Day }) =>
-  membership(db, { groupId, userId })
+export const loadMemberDay = compileOnce((db, param: Param<MemberKey & { date: Day }>) => {
+  const [groupId, userId, date] = [param('groupId'), param('userId'), param('date')];
+  return membership(db, { groupId, userId })
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .leftJoin('checkIns', (join) =>
       join.on('checkIns.userId', '=', userId).on('checkIns.groupId', '=', groupId).on('checkIns.date', '=', date),
@@ -20,9 +23,10 @@ export const loadMemberDay = compileOnce((db, { groupId, userId, date }: MemberK
     .select(['startDate', 'endDate', 'frozenAt', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
     .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'askPrayer', 'late'])
     .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'photo'])
+    .select(['memberships.points as totalPoints', 'memberships.days as totalDays'])
     .select(['gone.id as deletedId', 'gone.deletedAt'])
-    .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks')),
-);
+    .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks'));
+});
 
 export type MemberDay = Awaited<ReturnType<typeof loadMemberDay>>[number];
 
@@ -38,55 +42,44 @@ export function removedThatDay(
     .execute();
 }
 
-/** Returns no row if the id is taken. */
-export const insertCheckIn = compileOnce((db, row: CheckInRow) => {
-  const { id, groupId, userId, date, habits, points, photoKey, photo, note, askPrayer, late, createdAt, updatedAt } =
-    row;
-  return db
-    .insertInto('checkIns')
-    .values({
-      id,
-      groupId,
-      userId,
-      date,
-      habits,
-      points,
-      photoKey,
-      photo,
-      note,
-      askPrayer,
-      late,
-      createdAt,
-      updatedAt,
-      sharpenCount: 0,
-      commentCount: 0,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('late');
+/** The columns that an edit can change. */
+const editable = (param: Param<CheckInRow>) => ({
+  habits: param('habits'),
+  points: param('points'),
+  photoKey: param('photoKey'),
+  photo: param('photo'),
+  note: param('note'),
+  askPrayer: param('askPrayer'),
+  late: param('late'),
+  updatedAt: param('updatedAt'),
 });
 
-export const updateCheckIn = compileOnce(
-  (db, { id, habits, points, photoKey, photo, note, askPrayer, late, updatedAt }: CheckInRow) =>
-    db
-      .updateTable('checkIns')
-      .set({ habits, points, photoKey, photo, note, askPrayer, late, updatedAt })
-      .where('id', '=', id),
+/** Returns no row if the id is taken. */
+export const insertCheckIn = compileOnce((db, param: Param<CheckInRow>) =>
+  db
+    .insertInto('checkIns')
+    .values({
+      id: param('id'),
+      groupId: param('groupId'),
+      userId: param('userId'),
+      date: param('date'),
+      createdAt: param('createdAt'),
+      sharpenCount: 0,
+      commentCount: 0,
+      ...editable(param),
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('late'),
 );
 
-export const addToTotals = compileOnce(
-  (
-    db,
-    {
-      groupId,
-      userId,
-      points,
-      days,
-      lastCheckInDate,
-    }: MemberKey & { points: number; days: number; lastCheckInDate: Day },
-  ) =>
-    db
-      .updateTable('memberships')
-      .set((eb) => ({ points: eb('points', '+', points), days: eb('days', '+', days), lastCheckInDate }))
-      .where('groupId', '=', groupId)
-      .where('userId', '=', userId),
+export const updateCheckIn = compileOnce((db, param: Param<CheckInRow>) =>
+  db.updateTable('checkIns').set(editable(param)).where('id', '=', param('id')),
+);
+
+export const storeTotals = compileOnce((db, param: Param<MemberKey & Score>) =>
+  db
+    .updateTable('memberships')
+    .set({ points: param('points'), days: param('days'), lastCheckInDate: param('lastCheckInDate') })
+    .where('groupId', '=', param('groupId'))
+    .where('userId', '=', param('userId')),
 );

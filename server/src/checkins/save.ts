@@ -3,20 +3,21 @@ import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/c
 import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins';
 import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
-import { hiddenFrom } from '../access/blocks';
-import { lockMembership } from '../access/membership';
+import type { ScoreMove } from '@mens-social/core/presence';
+import { toInstant } from '@mens-social/core/wire';
 import { recordActivity, refreshActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { idTaken, invalid, notFound, RefusalError } from '../errors';
-import { findVisibleCheckIn, forEveryReader, presentCheckIn } from '../feed/cards';
+import { announceCheckIn } from '../feed/announce';
+import { findVisibleCheckIn, forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { CardRow } from '../feed/cards';
-import { broadcast } from '../feed/rooms';
+import { reviseGroup } from '../feed/revision';
 import { storedHabits } from '../groups/habits';
 import { claimPhoto, releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import { addToTotals, insertCheckIn, loadMemberDay, removedThatDay, updateCheckIn } from './save-queries';
+import { insertCheckIn, loadMemberDay, removedThatDay, storeTotals, updateCheckIn } from './save-queries';
 import type { MemberDay } from './save-queries';
 import { whenMade } from './when-made';
 
@@ -31,8 +32,16 @@ interface Write {
   editedAt: number;
 }
 
-const saved = (row: CardRow, unapplied: Unapplied | null = null, deleted = false): SavedCheckIn =>
-  Object.assign(presentCheckIn(row), { deleted, unapplied });
+/** A card with responses is read again, for those that he can see. */
+async function saved(
+  trx: Trx,
+  row: CardRow,
+  unapplied: Unapplied | null = null,
+  deleted = false,
+): Promise<SavedCheckIn> {
+  const card = row.sharpenCount + row.commentCount > 0 ? await requireCheckIn(trx, row.id, row.userId) : row;
+  return Object.assign(presentCheckIn(card), { deleted, unapplied });
+}
 
 const SHOWN_FIELDS = ['habits', 'note', 'photoKey', 'askPrayer'] as const;
 
@@ -130,44 +139,65 @@ async function earlierAnswer(
   const earlier = await findVisibleCheckIn(trx, id, user.id);
   if (input.date !== undefined || earlier?.userId !== user.id || earlier.groupId !== groupId) throw idTaken();
   await releasePhotos(ctx, trx, [input.photoKey ?? null]);
-  return saved(earlier);
+  return saved(trx, earlier);
+}
+
+/** His score before and after this check-in. */
+function scoreMove({ user, date }: Write, day: MemberDay, points: number): ScoreMove {
+  const { id: userId, displayName, photoKey } = user;
+  const last = day.lastCheckInDate;
+  const joinedAt = toInstant(day.joinedAt);
+  const before = {
+    userId,
+    displayName,
+    photoKey,
+    joinedAt,
+    points: day.totalPoints,
+    days: day.totalDays,
+    lastCheckInDate: last,
+  };
+  const after = {
+    ...before,
+    points: day.totalPoints + points - (day.points ?? 0),
+    days: day.totalDays + Number(day.id === null),
+    lastCheckInDate: last && last > date ? last : date,
+  };
+  return { before, after, date, points };
 }
 
 async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn> {
   const { user, groupId, date } = write;
   const userId = user.id;
-  await lockMembership(trx, { groupId, userId });
+  const revision = await reviseGroup(ctx, trx, groupId);
   const [day] = await loadMemberDay(trx, { groupId, userId, date });
   if (!day) throw notFound('That group');
   const isNew = day.id === null;
   const before = currentCard(write, day);
   const unapplied = (await bringsBackRemoved(trx, write, day)) ? 'removed' : outranking(write, day);
-  if (unapplied) return saved(before, unapplied, isNew);
+  if (unapplied) return saved(trx, before, unapplied, isNew);
 
   const obstacle = obstacleTo(write, day);
   // A replay succeeds however late it comes.
-  if (obstacle && write.editedAt === day.updatedAt) return saved(before);
+  if (obstacle && write.editedAt === day.updatedAt) return saved(trx, before);
   if (obstacle) throw new RefusalError(409, 'check_in_closed', obstacle);
-  if (erasesUnseen(write.input, before)) return saved(before, 'unseen');
+  if (erasesUnseen(write.input, before)) return saved(trx, before, 'unseen');
 
   const after = await edited(ctx, trx, write, day, before);
   if (!isNew) await updateCheckIn(trx, after);
   else if ((await insertCheckIn(trx, after)).length === 0) return earlierAnswer(ctx, trx, write, after.id);
 
-  const points = after.points - before.points;
-  const lastCheckInDate = day.lastCheckInDate && day.lastCheckInDate > date ? day.lastCheckInDate : date;
-  if (isNew || points !== 0) await addToTotals(trx, { groupId, userId, points, days: Number(isNew), lastCheckInDate });
+  const move = isNew || after.points !== before.points ? scoreMove(write, day, after.points) : undefined;
+  if (move) await storeTotals(trx, { groupId, ...move.after });
 
   if (after.askPrayer > before.askPrayer)
     await recordActivity(ctx, trx, { kind: 'prayer', to: 'members', groupId, checkInId: after.id, actorId: userId });
   if (after.askPrayer < before.askPrayer) await refreshActivity(trx, { checkInId: after.id });
 
-  const checkIn = presentCheckIn(after);
   if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {
-    const hidden = day.hasBlocks ? await hiddenFrom(trx, groupId, [userId]) : [];
-    broadcast(ctx, trx, isNew ? 'checkin:new' : 'checkin:updated', forEveryReader(checkIn), hidden);
+    const change = { name: isNew ? 'checkin:new' : 'checkin:updated', move, ...forEveryReader(after) } as const;
+    await announceCheckIn(ctx, trx, revision, { id: userId, hasBlocks: Boolean(day.hasBlocks) }, change);
   }
-  return Object.assign(checkIn, { deleted: false, unapplied: null });
+  return saved(trx, after);
 }
 
 /** Stores his check-in for a day, or edits the one that is there. Sending the same write again changes nothing. */

@@ -1,16 +1,15 @@
 import { groupStatus } from '@mens-social/core/challenge';
 import type { CheckInDetail, SharpenResult } from '@mens-social/core/checkins';
-import { hiddenFrom, isShownTo, refuseIfBlocked } from '../access/blocks';
+import { isShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished, todayOf } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import { withdrawSharpen } from '../activity/sharpeners';
 import type { Context } from '../context';
 import { forbidden } from '../errors';
+import { announceResponse } from '../feed/announce';
 import { presentCheckIn, requireCheckIn } from '../feed/cards';
-import { broadcast } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { lockUser } from '../users/revision';
-import { changeCount } from './responses';
+import { changeCount, reviseCheckIn } from './responses';
 
 /** A check-in with its sharpeners, and what a thread opened on its own must know of the group. */
 export async function readCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<CheckInDetail> {
@@ -24,7 +23,7 @@ export async function readCheckIn(ctx: Context, user: SignedInUser, checkInId: s
     .orderBy('sharpens.createdAt')
     .execute();
   const group = { id: row.groupId, name: row.groupName, status: groupStatus(row, todayOf(ctx, user)), role: row.role };
-  return { ...presentCheckIn(row), sharpeners, group };
+  return { ...presentCheckIn(row), sharpeners, group, revision: row.revision };
 }
 
 /** Sets the wanted state, so a retry cannot undo it. */
@@ -36,15 +35,15 @@ export function setSharpened(
 ): Promise<SharpenResult> {
   const userId = user.id;
   return ctx.write(async (trx) => {
-    // His own taps, and the deletion of his account, take turns; so what is read of his sharpen next is current.
-    await lockUser(trx, userId);
-    const checkIn = await requireCheckIn(trx, checkInId, userId);
+    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, userId);
+    const { sharpenCount } = presentCheckIn(checkIn);
     if (checkIn.userId === userId) throw forbidden('You cannot sharpen your own check-in.');
-    if (Boolean(checkIn.sharpened) === sharpened) return { sharpenCount: checkIn.sharpenCount, sharpened };
+    if (Boolean(checkIn.sharpened) === sharpened) return { sharpenCount, sharpened };
     refuseIfFinished(ctx, user, checkIn);
     if (sharpened) await refuseIfBlocked(trx, userId, checkIn.userId);
 
-    const sharpenCount = await changeCount(trx, checkInId, 'sharpenCount', sharpened ? 1 : -1);
+    const by = sharpened ? 1 : -1;
+    await changeCount(trx, checkInId, 'sharpenCount', by);
     const { groupId } = checkIn;
     if (sharpened) {
       const at = ctx.now();
@@ -62,8 +61,9 @@ export function setSharpened(
       await withdrawSharpen(trx, userId, checkInId);
     }
 
-    const hidden = await hiddenFrom(trx, groupId, [userId, checkIn.userId]);
-    broadcast(ctx, trx, 'sharpen:changed', { groupId, checkInId, sharpenCount, userId, sharpened }, hidden);
-    return { sharpenCount, sharpened };
+    const person = { id: userId, displayName: user.displayName, photoKey: user.photoKey };
+    const change = { name: 'sharpen:changed', checkInId, userId, person, sharpened } as const;
+    await announceResponse(ctx, trx, revision, { checkIn, responderId: userId }, change);
+    return { sharpenCount: sharpenCount + by, sharpened };
   });
 }

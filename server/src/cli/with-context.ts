@@ -2,6 +2,7 @@ import { createContext } from '../context';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
 import { commandLog } from '../log';
+import { relayToServers } from '../realtime/relay';
 import { readSettings } from '../settings';
 
 /** Runs a command on the database that `serve` would open with the same settings. The server may be running. */
@@ -9,8 +10,9 @@ export async function withContext<Result>(command: (ctx: Context) => Promise<Res
   const settings = readSettings(process.env);
   const database = await openDatabase(settings, commandLog, { mustExist: true });
   const ctx = createContext({ database, settings, log: commandLog, now: Date.now });
+  const sendEvents = relayToServers(ctx.realtime, database);
   try {
-    return await command(ctx);
+    return await command(ctx).finally(sendEvents);
   } finally {
     await ctx.jobs.stop();
     await database.close();

@@ -1,27 +1,38 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
+import type { Compilable, CompiledQuery, Expression, RawBuilder } from 'kysely';
 import type { Db } from './database';
 
-class Slot {
-  constructor(readonly name: string) {}
+/** Gives the SQL parameter that each run fills with the value of that name. */
+export type Param<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+
+/** For a part of a query that serves both ordinary queries and those compiled once. */
+export type Operand<Value> = Value | Expression<Value>;
+
+class Blank<Values> {
+  constructor(readonly name: keyof Values) {}
 }
 
-const slots = new Proxy({}, { get: (_, name: string) => new Slot(name) });
+const placeholders = new WeakMap<Db, string>();
+
+/** `?` or `$1`, which tells the two databases apart. */
+function dialectOf(db: Db): string {
+  let placeholder = placeholders.get(db);
+  if (!placeholder) placeholders.set(db, (placeholder = sql.val(0).compile(db).sql));
+  return placeholder;
+}
 
 /**
- * Builds a hot query's SQL once instead of on every call, and returns a function that runs it for its rows.
- * `build` sees stand-ins for the values: it may hand them to Kysely, but not branch or compute on them, or use a list.
+ * Builds a query's SQL once, and returns a function that runs it for its rows. Building takes Kysely several times as
+ * long as SQLite takes to answer, which matters on the path of every request, feed page and check-in, and nowhere else.
  */
-export function compileOnce<Values extends object, Row>(
-  build: (db: Db, values: Values) => Compilable<Row>,
+export function compileOnce<Values, Row>(
+  build: (db: Db, param: Param<Values>) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  const byDialect = new WeakMap<object, CompiledQuery<Row>>();
+  const byDialect: Record<string, CompiledQuery<Row>> = {};
+  const isBlank = (parameter: unknown): parameter is Blank<Values> => parameter instanceof Blank;
   return async (db, values) => {
-    const dialect = db.getExecutor().adapter;
-    let query = byDialect.get(dialect);
-    if (!query) byDialect.set(dialect, (query = build(db, slots as Values).compile()));
-    const parameters = query.parameters.map((slot) =>
-      slot instanceof Slot ? values[slot.name as keyof Values] : slot,
-    );
+    const query = (byDialect[dialectOf(db)] ??= build(db, (name) => sql`${new Blank<Values>(name)}`).compile());
+    const parameters = query.parameters.map((parameter) => (isBlank(parameter) ? values[parameter.name] : parameter));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

@@ -22,6 +22,8 @@ export interface Tables
     GroupTables,
     CheckInTables,
     ModerationTables {
+  /** `Order[]` as JSON, on their way from a command to the servers. */
+  relayedEvents: { id: string; orders: string };
   migrations: { number: number };
   jobs: { name: string; dueAt: number };
   throttles: { key: string; count: number; endsAt: number };

@@ -1,40 +1,91 @@
-import { FEED_PAGE_SIZE } from '@mens-social/core/checkins';
-import type { CheckIn, DoneHabit, SharedCheckIn } from '@mens-social/core/checkins';
+import { DELETED_USER } from '@mens-social/core/checkins';
+import type { CheckIn, DoneHabit } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
+import type { SharedCheckIn, Tally } from '@mens-social/core/group-events';
 import type { Role } from '@mens-social/core/groups';
 import { toInstant } from '@mens-social/core/wire';
-import type { Page } from '@mens-social/core/wire';
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
-import { isShownTo } from '../access/blocks';
-import { asReader, requireRole } from '../access/membership';
-import type { MemberKey } from '../access/membership';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import { isCommentShownTo, isShownTo } from '../access/blocks';
+import { membership } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
+import type { Operand, Param } from '../db/compile-once';
 import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { CheckInRow } from '../db/tables/checkins';
-import { invalidCursor, notFound } from '../errors';
+import { notFound } from '../errors';
 
-/** A check-in with what its card shows of the author. */
+/** A check-in with what its card shows of the author, and of the responses if it has any. */
 export interface CardRow extends CheckInRow {
   displayName: string;
   avatarKey: string | null;
   /** 1 if the reader has sharpened it. */
   sharpened?: number | null;
+  /** The counts without those who are hidden from the reader. */
+  shownSharpens?: number | null;
+  shownComments?: number | null;
+  commentId?: string | null;
+  commentText?: string | null;
+  commenterId?: string | null;
+  commenterName?: string | null;
+  commenterAvatar?: string | null;
 }
 
-const cards = (db: Db, readerId: string) =>
-  db
+interface Reader {
+  userId: Operand<string>;
+  role: Operand<Role>;
+}
+
+/** With `reader`, only the check-ins and responses that are shown to him. Whether he is a member is not checked here. */
+export function cards(db: Db, reader?: Reader): SelectQueryBuilder<Tables, 'checkIns', CardRow> {
+  const shown = (column: string): Expression<SqlBool> =>
+    reader ? isShownTo(reader.userId, reader.role, column) : sql`true`;
+  const sharpens = sql`"sharpens" where "checkInId" = "checkIns"."id" and ${shown('sharpens.userId')}`;
+  const comments = sql`"comments" where "comments"."checkInId" = "checkIns"."id" and "comments"."deleted" = 0
+    and ${reader ? isCommentShownTo(reader.userId, reader.role) : sql`true`}`;
+  const latestId = sql<string>`case when "commentCount" > 0 then
+    (select "comments"."id" from ${comments} order by "comments"."position" desc limit 1) end`;
+  const recount = (stored: string, rows: Expression<unknown>) =>
+    sql<number | null>`case when ${sql.ref(stored)} > 0 then (select count(*) from ${rows}) end`;
+
+  const rows = db
     .selectFrom('checkIns')
     .innerJoin('users', 'users.id', 'checkIns.userId')
+    .leftJoin('comments as latest', (join) => join.on('latest.id', '=', latestId))
+    .leftJoin('users as commenter', 'commenter.id', 'latest.userId')
     .selectAll('checkIns')
-    .select(['displayName', 'users.photoKey as avatarKey'])
-    .select(
-      sql<number | null>`case when "sharpenCount" > 0 then
-        (select 1 from "sharpens" where "checkInId" = "checkIns"."id" and "sharpens"."userId" = ${readerId})
-      end`.as('sharpened'),
-    );
+    .select([
+      'users.displayName',
+      'users.photoKey as avatarKey',
+      'latest.id as commentId',
+      'latest.text as commentText',
+    ])
+    .select(['commenter.id as commenterId', 'commenter.displayName as commenterName'])
+    .select('commenter.photoKey as commenterAvatar')
+    .$if(reader !== undefined, (query) =>
+      query.select([
+        recount('sharpenCount', sharpens).as('shownSharpens'),
+        recount('commentCount', comments).as('shownComments'),
+      ]),
+    )
+    .where(shown('checkIns.userId'));
+  return db.selectFrom(rows.as('checkIns')).selectAll('checkIns');
+}
 
-export function presentCheckIn(row: CardRow): CheckIn {
+function latestComment(row: CardRow): CheckIn['latestComment'] {
+  const { commentId, commentText, commenterId = null, commenterName, commenterAvatar = null } = row;
+  if (!commentId || !commentText) return null;
+  const author = { id: commenterId, displayName: commenterName ?? DELETED_USER, photoKey: commenterAvatar };
+  return { id: commentId, author, text: commentText };
+}
+
+const presentTally = (row: CardRow): Tally => ({
+  sharpenCount: row.shownSharpens ?? row.sharpenCount,
+  commentCount: row.shownComments ?? row.commentCount,
+  latestComment: latestComment(row),
+});
+
+export function forEveryReader(row: CardRow): SharedCheckIn {
   const habits: DoneHabit[] = JSON.parse(row.habits);
   const createdAt = toInstant(row.createdAt);
   return {
@@ -52,69 +103,55 @@ export function presentCheckIn(row: CardRow): CheckIn {
     askPrayer: row.askPrayer === 1,
     sharpenCount: row.sharpenCount,
     commentCount: row.commentCount,
-    sharpened: row.sharpened === 1,
     late: row.late === 1,
     createdAt,
     updatedAt: row.updatedAt === row.createdAt ? createdAt : toInstant(row.updatedAt),
   };
 }
 
-export function forEveryReader(checkIn: CheckIn): SharedCheckIn {
-  const shared: SharedCheckIn & { sharpened?: boolean } = { ...checkIn };
-  delete shared.sharpened;
-  return shared;
-}
+export const presentCheckIn = (row: CardRow): CheckIn =>
+  Object.assign(forEveryReader(row), presentTally(row), { sharpened: row.sharpened === 1 });
 
-type Position = Pick<CheckInRow, 'date' | 'createdAt' | 'id'>;
-const TOP: Position = { date: '9999', createdAt: 0, id: '' };
-
-/** Hides a value from PostgreSQL's planner, which then keeps one plan: planning a page costs more than reading it. */
-const opaque = <Value extends string>(value: Value): RawBuilder<Value> => sql`(select ${value})`;
-
-const feedAfter = compileOnce(
-  (db, { groupId, userId, role, date, createdAt, id }: MemberKey & Position & { role: Role }) =>
-    cards(db, userId)
-      .where('groupId', '=', opaque(groupId))
-      .where(sql<boolean>`("date", "checkIns"."createdAt", "checkIns"."id") < (${opaque(date)}, ${createdAt}, ${id})`)
-      .where(isShownTo(userId, opaque(role), 'checkIns.userId'))
-      .orderBy('date', 'desc')
-      .orderBy('checkIns.createdAt', 'desc')
-      .orderBy('checkIns.id', 'desc')
-      .limit(sql.lit(FEED_PAGE_SIZE + 1)),
+const cardAsShown = compileOnce((db, param: Param<{ checkInId: string; userId: string; role: Role }>) =>
+  cards(db, { userId: param('userId'), role: param('role') }).where('checkIns.id', '=', param('checkInId')),
 );
 
-function readCursor(cursor: string): Position {
-  const [, date, createdAt, id] = /^([\d-]{10})~(\d{1,15})~(.+)$/.exec(cursor) ?? [];
-  if (!date || !id) throw invalidCursor();
-  return { date, createdAt: Number(createdAt), id };
+/** The responses that this member, who is no admin, can see; without one, all of them. */
+export async function tallyOf(db: Db, checkInId: string, memberId?: string): Promise<Tally> {
+  const [row] = await cardAsShown(db, { checkInId, userId: memberId ?? '', role: memberId ? 'member' : 'admin' });
+  if (!row) throw notFound('That check-in');
+  return presentTally(row);
 }
 
-export async function readFeed(db: Db, { groupId, userId }: MemberKey, cursor?: string): Promise<Page<CheckIn>> {
-  const role = await requireRole(db, groupId, userId);
-  const rows = await feedAfter(db, { groupId, userId, role, ...(cursor ? readCursor(cursor) : TOP) });
-  const last = rows.splice(FEED_PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
-  return { items: rows.map(presentCheckIn), nextCursor: last ? `${last.date}~${last.createdAt}~${last.id}` : null };
+/** The check-ins that he may see, in whichever of his groups. */
+export function cardsOfHisGroups(
+  db: Db,
+  userId: Operand<string>,
+): SelectQueryBuilder<Tables, 'checkIns', CardRow & { role: Role }> {
+  const role = membership(db, { userId, groupId: sql.ref('checkIns.groupId') })
+    .select('role')
+    .$asScalar();
+  return cards(db, { userId, role }).select(role.as('role')).where(role, 'is not', null);
 }
 
-const cardOfDay = compileOnce((db, { groupId, userId, date }: MemberKey & { date: Day }) =>
-  cards(db, userId).where('checkIns.userId', '=', userId).where('groupId', '=', groupId).where('date', '=', date),
-);
-
-export async function findOwnCheckIn(db: Db, day: MemberKey & { date: Day }): Promise<CheckIn | null> {
-  const [row] = await cardOfDay(db, day);
-  return row ? presentCheckIn(row) : null;
-}
-
-const visibleCard = compileOnce((db, { checkInId, userId }: { checkInId: string; userId: string }) =>
-  cards(db, userId)
-    .innerJoin(asReader(db, userId), 'reader.groupId', 'checkIns.groupId')
+const visibleCard = compileOnce((db, param: Param<{ checkInId: string; userId: string }>) =>
+  cardsOfHisGroups(db, param('userId'))
     .innerJoin('groups', 'groups.id', 'checkIns.groupId')
-    .select(['reader.role', 'groups.name as groupName', 'startDate', 'endDate'])
-    .where('checkIns.id', '=', checkInId)
-    .where((eb) => isShownTo(userId, eb.ref('reader.role'), 'checkIns.userId')),
+    .select(['groups.name as groupName', 'startDate', 'endDate', 'groups.revision'])
+    .select(
+      sql<number | null>`(select 1 from "sharpens"
+        where "checkInId" = "checkIns"."id" and "sharpens"."userId" = ${param('userId')})`.as('sharpened'),
+    )
+    .where('checkIns.id', '=', param('checkInId')),
 );
 
-export type VisibleCheckIn = CardRow & { role: Role; groupName: string; startDate: Day; endDate: Day | null };
+export interface VisibleCheckIn extends CardRow {
+  role: Role;
+  groupName: string;
+  startDate: Day;
+  endDate: Day | null;
+  revision: number;
+}
 
 export async function findVisibleCheckIn(
   db: Db,

@@ -1,36 +1,45 @@
-import type { GroupEvents } from '@mens-social/core/groups';
 import { idSchema } from '@mens-social/core/wire';
-import { activeMemberships, findRole, membersOf } from '../access/membership';
+import { activeMemberships, findRole, membershipsOf, membersOf } from '../access/membership';
 import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import type { Param } from '../db/compile-once';
 import type { Trx } from '../db/database';
 import type { App } from '../http/app-type';
 import { userRoom } from '../realtime/realtime';
 import type { MemberSocket } from '../realtime/realtime';
+import { groupRoom, reviseGroup, ROOM_PREFIX, takeStep } from './revision';
 
-const ROOM_PREFIX = 'group:';
 const RECHECK_MS = 15_000;
 const GROUPS_PER_QUERY = 200;
 
-const groupRoom = (groupId: string): string => ROOM_PREFIX + groupId;
-
-/** Tells the group's open screens, once the write is durable. */
-export function broadcast<Name extends keyof GroupEvents>(
-  ctx: Context,
-  trx: Trx,
-  name: Name,
-  payload: GroupEvents[Name],
-  exceptUserIds?: string[],
-): void {
-  trx.afterCommit(() => ctx.realtime.emit(groupRoom(payload.groupId), name, payload, exceptUserIds));
+/** For a change that no event describes: raises the revision, and has every active member's phone fetch the group. */
+export async function announceChange(ctx: Context, trx: Trx, groupId: string): Promise<void> {
+  const step = await takeStep(ctx, trx, groupId);
+  const rooms = (await membersOf(trx, groupId).select('userId').execute()).map(({ userId }) => userRoom(userId));
+  trx.afterCommit(() => ctx.realtime.emit(rooms, 'group:changed', step));
 }
 
-/** Reaches every active member, on whichever screen, since his list of groups shows what changed. */
-export async function announceChange(ctx: Context, trx: Trx, groupId: string): Promise<void> {
-  const members = await membersOf(trx, groupId).select('userId').execute();
-  // With no room named, Socket.IO would tell everyone.
-  if (members.length === 0) return;
-  const rooms = members.map(({ userId }) => userRoom(userId));
-  trx.afterCommit(() => ctx.realtime.io.to(rooms).emit('group:changed', { groupId }));
+/** His name, avatar or existence changes in every group that he has been in, since his posts stay when he leaves. */
+export async function announceMember(ctx: Context, trx: Trx, userId: string): Promise<void> {
+  const groups = trx.selectFrom('memberships').select('groupId').where('userId', '=', userId).orderBy('groupId');
+  for (const { groupId } of await groups.execute()) await announceChange(ctx, trx, groupId);
+}
+
+/** Call before a block begins, and when it ends. Only those two men see anything change. */
+export async function announceBlock(ctx: Context, trx: Trx, userId: string, otherId: string): Promise<void> {
+  const shared = await trx
+    .selectFrom('memberships as own')
+    .innerJoin('memberships as other', 'other.groupId', 'own.groupId')
+    .select('own.groupId')
+    .where('own.userId', '=', userId)
+    .where('other.userId', '=', otherId)
+    .orderBy('own.groupId')
+    .execute();
+  for (const { groupId } of shared) {
+    const revision = await reviseGroup(ctx, trx, groupId);
+    for (const id of [userId, otherId])
+      if (await findRole(trx, { groupId, userId: id })) revision.tellInstead([id], { name: 'group:changed' });
+  }
 }
 
 export function shutOut(ctx: Context, trx: Trx, groupId: string, userId: string): void {
@@ -50,6 +59,22 @@ async function admit(ctx: Context, socket: MemberSocket, requested: unknown): Pr
   if (await isMember()) return true;
   await socket.leave(groupRoom(groupId));
   return false;
+}
+
+const revisionsOf = compileOnce((db, param: Param<{ id: string }>) =>
+  membershipsOf(db, param('id')).innerJoin('groups', 'groups.id', 'groupId').select(['id', 'revision']),
+);
+
+/** Enters the rooms of all his groups. Answers their revisions, after which he misses no event. */
+async function admitToAll(ctx: Context, socket: MemberSocket): Promise<Record<string, number>> {
+  const groupIds = (await revisionsOf(ctx.db, socket.data.user)).map(({ id }) => id);
+  if (!socket.connected) return {};
+  await socket.join(groupIds.map(groupRoom));
+  // Read again, for a change or a removal may have come before he was in the room.
+  const groups = (await revisionsOf(ctx.db, socket.data.user)).filter(({ id }) => groupIds.includes(id));
+  const revisions = Object.fromEntries(groups.map(({ id, revision }) => [id, revision]));
+  for (const id of groupIds) if (!(id in revisions)) await socket.leave(groupRoom(id));
+  return revisions;
 }
 
 /** An eviction sent by another process is lost if the database connection is down at that moment. */
@@ -79,12 +104,18 @@ export function serveGroupRooms(app: App, ctx: Context): void {
   ctx.realtime.onConnection((socket) => {
     // In the order sent, so that a leave cannot overtake the join before it.
     let line: Promise<unknown> = Promise.resolve();
-    socket.on('group:join', (groupId: unknown, acknowledge: unknown) => {
+    const answer = (acknowledge: unknown, join: () => Promise<object>): void => {
       line = line
-        .then(() => admit(ctx, socket, groupId))
+        .then(join)
         .catch((err: unknown) => ctx.log.warn({ err }, 'A socket could not join its group'))
-        .then((admitted) => typeof acknowledge === 'function' && acknowledge({ ok: admitted === true }));
-    });
+        .then((joined) => typeof acknowledge === 'function' && acknowledge(joined ?? { ok: false }));
+    };
+    socket.on('group:join', (groupId: unknown, acknowledge: unknown) =>
+      answer(acknowledge, async () => ({ ok: await admit(ctx, socket, groupId) })),
+    );
+    socket.on('groups:join', (acknowledge: unknown) =>
+      answer(acknowledge, async () => ({ ok: true, revisions: await admitToAll(ctx, socket) })),
+    );
     socket.on('group:leave', (groupId: unknown) => {
       if (typeof groupId === 'string') line = line.then(() => socket.leave(groupRoom(groupId)));
     });

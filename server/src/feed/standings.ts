@@ -1,35 +1,26 @@
 import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/challenge';
 import type { Challenge } from '@mens-social/core/challenge';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
+import type { Score, ScoreMove } from '@mens-social/core/presence';
 import { rankMembers } from '@mens-social/core/ranking';
 import type { Ranking, Standing } from '@mens-social/core/ranking';
 import { toInstant } from '@mens-social/core/wire';
 import type { ExpressionBuilder } from 'kysely';
-import { membership, membershipsOf, membersOf, todayOf } from '../access/membership';
+import { membershipsOf, membersOf, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
-import { notFound } from '../errors';
-import type { SignedInUser } from '../signed-in-user';
 
 type ChallengeGroup = Challenge & { id: string };
 
-const rankedMembers = compileOnce((db, { groupId }: { groupId: string }) =>
+const rankedMembers = (db: Db, groupId: string) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'displayName', 'photoKey', 'points', 'days', 'joinedAt', 'lastCheckInDate'])
     .where('groupId', '=', groupId)
-    .where('ranked', '=', 1),
-);
-
-const challengeOfMember = compileOnce((db, { groupId, userId }: MemberKey) =>
-  membership(db, { groupId, userId })
-    .innerJoin('groups', 'groups.id', 'groupId')
-    .select(['id', 'startDate', 'endDate']),
-);
+    .where('ranked', '=', 1);
 
 /** True once no member, in whatever timezone, can still send a check-in that counts. */
 export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Promise<boolean> {
@@ -56,27 +47,14 @@ export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string)
       await trx.updateTable('groups').set({ frozenAt: ctx.now() }).where('id', '=', group.id).execute();
 }
 
-async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
-  const members = await rankedMembers(db, { groupId });
+export async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
+  const members = await rankedMembers(db, groupId).execute();
   return rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
 }
 
-async function rankingState(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking['state']> {
-  if (groupStatus(group, todayOf(ctx, user)) === 'active') return 'live';
+export async function rankingState(ctx: Context, today: Day, group: ChallengeGroup): Promise<Ranking['state']> {
+  if (groupStatus(group, today) === 'active') return 'live';
   return (await isFrozen(ctx, ctx.db, group)) ? 'final' : 'provisional';
-}
-
-export async function loadRanking(ctx: Context, user: SignedInUser, group: ChallengeGroup): Promise<Ranking> {
-  return { items: await standingsIn(ctx.db, group.id), nextCursor: null, state: await rankingState(ctx, user, group) };
-}
-
-export async function readRanking(ctx: Context, user: SignedInUser, groupId: string): Promise<Ranking> {
-  const [[group], items] = await Promise.all([
-    challengeOfMember(ctx.db, { groupId, userId: user.id }),
-    standingsIn(ctx.db, groupId),
-  ]);
-  if (!group) throw notFound('That group');
-  return { items, nextCursor: null, state: await rankingState(ctx, user, group) };
 }
 
 /** The totals of a membership that is being updated, as its check-ins give them. */
@@ -94,22 +72,29 @@ function summed(eb: ExpressionBuilder<Tables, 'memberships'>, { startDate, endDa
   };
 }
 
-/** Sums every member's totals afresh, after the dates have moved. */
+/** Sums every member's totals afresh, after the dates of a locked group have moved. */
 export async function recountTotals(trx: Trx, group: ChallengeGroup): Promise<void> {
-  const members = trx.updateTable('memberships').where('groupId', '=', group.id);
-  // Locked first, so that the sums see every check-in that was on its way.
-  await members.set((eb) => ({ days: eb.ref('days') })).execute();
-  await members.set((eb) => summed(eb, group)).execute();
+  await trx
+    .updateTable('memberships')
+    .set((eb) => summed(eb, group))
+    .where('groupId', '=', group.id)
+    .execute();
 }
 
-/** Takes a check-in that has just been deleted out of its author's totals. His membership must be locked. */
+async function scoreOf(db: Db, { groupId, userId }: MemberKey): Promise<Score | undefined> {
+  const member = await rankedMembers(db, groupId).where('userId', '=', userId).executeTakeFirst();
+  return member && { ...member, joinedAt: toInstant(member.joinedAt) };
+}
+
+/** Takes a check-in that has just been deleted out of its author's totals. The group must be locked. */
 export async function deductCheckIn(
   trx: Trx,
   group: ChallengeGroup,
   { userId, date, points }: { userId: string; date: Day; points: number },
-): Promise<void> {
-  if (!isWithinChallenge(group, date)) return;
-  await trx
+): Promise<ScoreMove | undefined> {
+  if (!isWithinChallenge(group, date)) return undefined;
+  const before = await scoreOf(trx, { groupId: group.id, userId });
+  const totals = await trx
     .updateTable('memberships')
     .set((eb) => ({
       points: eb('points', '-', points),
@@ -118,5 +103,7 @@ export async function deductCheckIn(
     }))
     .where('groupId', '=', group.id)
     .where('userId', '=', userId)
-    .execute();
+    .returning(['points', 'days', 'lastCheckInDate'])
+    .executeTakeFirstOrThrow();
+  return before && { before, after: { ...before, ...totals }, date, points: null };
 }

@@ -1,16 +1,18 @@
 import { groupStatus } from '@mens-social/core/challenge';
+import { addDays } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups';
-import { hasCheckedIn } from '@mens-social/core/ranking';
+import { presenceOn } from '@mens-social/core/presence';
 import { toInstant } from '@mens-social/core/wire';
-import { sql } from 'kysely';
 import { todayOf } from '../access/membership';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
 import { notFound } from '../errors';
-import { findOwnCheckIn } from '../feed/cards';
-import { loadRanking } from '../feed/standings';
+import { presentCheckIn } from '../feed/cards';
+import { rosterOf } from '../feed/roster';
+import { rankingState } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
+import { dayIn } from '../zones';
 import { presentHabit, storedHabits } from './habits';
+import { ALL_GROUPS, groupsOf, ownCheckIns, prayerRequests } from './overview-queries';
 
 /** A request for groups. `site` is the address that invite links begin with. */
 export interface Viewer {
@@ -18,36 +20,44 @@ export interface Viewer {
   site: string;
 }
 
-const countIn = (table: 'memberships' | 'suggestions', state: 'active' | 'pending' | 'open') =>
-  sql<number>`(select count(*) from ${sql.table(table)} where "groupId" = "groups"."id" and "state" = ${state})`;
+const REREADS = 2;
+/** No event follows this revision, so a phone that holds it will ask again. */
+const UNCERTAIN = 0;
 
-/** All of his groups, or with `only` that one. */
-const groupsOf = compileOnce((db, { userId, only }: { userId: string; only: string }) =>
-  db
-    .selectFrom('memberships as own')
-    .innerJoin('groups', 'groups.id', 'own.groupId')
-    .selectAll('groups')
-    .select(['own.role', 'own.state', 'own.points', 'own.lastCheckInDate'])
-    .select([
-      countIn('memberships', 'active').as('memberCount'),
-      countIn('memberships', 'pending').as('requestCount'),
-      countIn('suggestions', 'open').as('suggestionCount'),
-    ])
-    .where('own.userId', '=', userId)
-    .where('own.state', 'in', ['active', 'pending'])
-    .where((eb) => eb('own.groupId', '=', only).or(eb.val(only), '=', ''))
-    .orderBy('own.joinedAt', 'desc'),
-);
+type Rows<Query extends (...values: never[]) => unknown> = Awaited<ReturnType<Query>>;
 
-type Row = Awaited<ReturnType<typeof groupsOf>>[number];
+/** What was read for all of his groups at once. */
+interface Morning {
+  today: string;
+  yesterday: string;
+  checkIns: Rows<typeof ownCheckIns>;
+  prayers: Rows<typeof prayerRequests>;
+}
 
-async function presentGroup(ctx: Context, { user, site }: Viewer, row: Row): Promise<Group> {
-  const { id, name, description, creatorId, startDate, endDate, policy, role, memberCount } = row;
-  const today = todayOf(ctx, user);
-  const status = groupStatus(row, today);
+async function presentGroup(
+  ctx: Context,
+  viewer: Viewer,
+  row: Rows<typeof groupsOf>[number],
+  day: Morning,
+): Promise<Group> {
+  const { user, site } = viewer;
+  const { id, name, description, creatorId, startDate, endDate, policy, role, revision } = row;
+  const { standings, memberCount, requestCount, suggestionCount, exact } = await rosterOf(ctx, row);
+  const status = groupStatus(row, day.today);
   const fromOutside: Group = {
-    ...{ id, name, description, creatorId, startDate, endDate, policy, status, role, memberCount },
+    id,
+    name,
+    description,
+    creatorId,
+    startDate,
+    endDate,
+    policy,
+    status,
+    role,
+    memberCount,
+    revision,
     createdAt: toInstant(row.createdAt),
+    joinedOn: dayIn(user.timezone, row.joinedAt),
     state: 'pending',
     inviteCode: null,
     inviteUrl: null,
@@ -55,41 +65,65 @@ async function presentGroup(ctx: Context, { user, site }: Viewer, row: Row): Pro
     rank: null,
     points: 0,
     lastCheckInDate: null,
+    standing: null,
+    today: presenceOn(day.today, [], []),
     todayCheckIn: null,
+    yesterdayCheckIn: null,
     rankingState: 'live',
+    leader: null,
     winner: null,
     requestCount: 0,
     suggestionCount: 0,
   };
   if (row.state !== 'active') return fromOutside;
 
-  const { inviteCode, points, lastCheckInDate, requestCount, suggestionCount } = row;
-  const ranking = await loadRanking(ctx, user, row);
-  const [leader] = ranking.items;
-  return {
-    ...fromOutside,
-    ...{ state: 'active', inviteCode, points, lastCheckInDate },
-    ...(role === 'admin' && status === 'active' && { requestCount, suggestionCount }),
-    inviteUrl: `${site}/join/${inviteCode}`,
+  const standing = standings.find(({ userId }) => userId === user.id) ?? null;
+  const leader = standings[0]?.points ? standings[0] : null;
+  const own = day.checkIns.filter(({ groupId }) => groupId === id).map(presentCheckIn);
+  const prayers = day.prayers
+    .filter(({ groupId }) => groupId === id)
+    .map(({ checkInId, userId, displayName, photoKey }) => ({
+      checkInId,
+      author: { id: userId, displayName, photoKey },
+    }));
+  const fromInside: Partial<Group> = {
+    // The phone counts on from his rank and the number who are in, so they must be those of this very revision.
+    revision: exact ? revision : UNCERTAIN,
+    state: 'active',
+    inviteCode: row.inviteCode,
+    inviteUrl: `${site}/join/${row.inviteCode}`,
     habits: storedHabits(row).map((habit) => presentHabit(id, habit)),
-    rank: ranking.items.find(({ userId }) => userId === user.id)?.rank ?? null,
-    todayCheckIn: hasCheckedIn(row, today)
-      ? await findOwnCheckIn(ctx.db, { groupId: id, userId: user.id, date: today })
-      : null,
-    rankingState: ranking.state,
-    winner: status === 'finished' && leader?.points ? leader : null,
+    rank: standing?.rank ?? null,
+    points: row.points,
+    lastCheckInDate: row.lastCheckInDate,
+    standing,
+    today: presenceOn(day.today, standings, prayers),
+    todayCheckIn: own.find(({ date }) => date === day.today) ?? null,
+    yesterdayCheckIn: own.find(({ date }) => date === day.yesterday) ?? null,
+    rankingState: await rankingState(ctx, day.today, row),
+    leader,
+    winner: status === 'finished' ? leader : null,
+    ...(role === 'admin' && status === 'active' && { requestCount, suggestionCount }),
   };
+  return Object.assign(fromOutside, fromInside);
 }
 
-export async function listGroups(ctx: Context, viewer: Viewer): Promise<Group[]> {
-  const groups = [];
-  for (const row of await groupsOf(ctx.db, { userId: viewer.user.id, only: '' }))
-    groups.push(await presentGroup(ctx, viewer, row));
-  return groups;
+export async function listGroups(ctx: Context, viewer: Viewer, only = ALL_GROUPS, rereads = REREADS): Promise<Group[]> {
+  const today = todayOf(ctx, viewer.user);
+  const scope = { userId: viewer.user.id, only, today, yesterday: addDays(today, -1) };
+  // The revisions are read first, so that nothing is older than they are.
+  const rows = await groupsOf(ctx.db, scope);
+  const [checkIns, prayers] = await Promise.all([ownCheckIns(ctx.db, scope), prayerRequests(ctx.db, scope)]);
+  const day = { ...scope, checkIns, prayers };
+  const groups = rows.map(async (row) => {
+    const group = await presentGroup(ctx, viewer, row, day);
+    return group.revision === UNCERTAIN && rereads > 0 ? listGroups(ctx, viewer, row.id, rereads - 1) : group;
+  });
+  return (await Promise.all(groups)).flat();
 }
 
 export async function readGroup(ctx: Context, viewer: Viewer, groupId: string): Promise<Group> {
-  const [row] = await groupsOf(ctx.db, { userId: viewer.user.id, only: groupId });
-  if (row?.state !== 'active') throw notFound('That group');
-  return presentGroup(ctx, viewer, row);
+  const [group] = await listGroups(ctx, viewer, groupId);
+  if (group?.state !== 'active') throw notFound('That group');
+  return group;
 }

@@ -1,19 +1,23 @@
 import { HOUR_MS } from '@mens-social/core/days';
+import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/group-events';
 import { groupEditSchema, groupInputSchema, groupListSchema, groupSchema } from '@mens-social/core/groups';
 import { rankingSchema } from '@mens-social/core/ranking';
 import { idSchema } from '@mens-social/core/wire';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { requireReader } from '../feed/reader';
 import { serveGroupRooms } from '../feed/rooms';
-import { readRanking } from '../feed/standings';
+import { rankingJson } from '../feed/roster';
 import type { App } from '../http/app-type';
+import { sendJson } from '../http/json';
 import { groupHabitRoutes } from './habit-routes';
 import { memberRoutes } from './member-routes';
 import { listGroups, readGroup } from './overview';
 import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
 import { createGroup, deleteGroup, editGroup, renewCode } from './service';
+import { snapshotJson } from './snapshot';
 
 const params = z.object({ id: idSchema });
 const response = { 200: groupSchema };
@@ -73,6 +77,23 @@ export function groupRoutes(app: App, ctx: Context): void {
   app.get(
     '/groups/:id/ranking',
     { schema: { summary: 'The ranking of a group', params, response: { 200: rankingSchema } } },
-    ({ user, params: { id } }) => readRanking(ctx, user, id),
+    async ({ user, params: { id } }, reply) => {
+      const group = await requireReader(ctx.db, { groupId: id, userId: user.id });
+      return sendJson(reply, await rankingJson(ctx, user, group));
+    },
+  );
+
+  app.get(
+    '/groups/:id/snapshot',
+    {
+      schema: {
+        summary: 'A group with the first page of its feed and its ranking, unless they are unchanged',
+        params,
+        querystring: snapshotQuerySchema,
+        response: { 200: snapshotSchema },
+      },
+    },
+    async (request, reply) =>
+      sendJson(reply, await snapshotJson(ctx, viewer(request), request.params.id, request.query.revision)),
   );
 }

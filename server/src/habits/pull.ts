@@ -1,6 +1,6 @@
 import type { HabitsPull } from '@mens-social/core/habits';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
+import type { Db } from '../db/database';
 import type { SignedInUser } from '../signed-in-user';
 import { parseRecord } from './queries';
 
@@ -14,11 +14,10 @@ interface Span {
   upTo: number;
 }
 
-const latestRevision = compileOnce((db, { userId }: { userId: string }) =>
-  db.selectFrom('users').select('revision').where('id', '=', userId),
-);
+const latestRevision = (db: Db, { userId }: { userId: string }) =>
+  db.selectFrom('users').select('revision').where('id', '=', userId).execute();
 
-const changedHabits = compileOnce((db, { userId, after, upTo }: Span) =>
+const changedHabits = (db: Db, { userId, after, upTo }: Span) =>
   db
     .selectFrom('habits')
     .select(['id', 'record', 'revision'])
@@ -26,10 +25,10 @@ const changedHabits = compileOnce((db, { userId, after, upTo }: Span) =>
     .where('revision', '>', after)
     .where('revision', '<=', upTo)
     .orderBy('revision')
-    .limit(HABITS_PER_PAGE + 1),
-);
+    .limit(HABITS_PER_PAGE + 1)
+    .execute();
 
-const changedLogs = compileOnce((db, { userId, after, upTo }: Span) =>
+const changedLogs = (db: Db, { userId, after, upTo }: Span) =>
   db
     .selectFrom('habitLogs')
     .select(['habitId', 'date', 'done', 'revision'])
@@ -37,8 +36,8 @@ const changedLogs = compileOnce((db, { userId, after, upTo }: Span) =>
     .where('revision', '>', after)
     .where('revision', '<=', upTo)
     .orderBy('revision')
-    .limit(LOGS_PER_PAGE + 1),
-);
+    .limit(LOGS_PER_PAGE + 1)
+    .execute();
 
 /** What changed after the cursor, which is a revision. A page ends on a whole revision. */
 export async function pullHabits(

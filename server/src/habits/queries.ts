@@ -1,7 +1,6 @@
 import { NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { HabitRecord, Tick } from '@mens-social/core/habits';
 import { byAge } from '@mens-social/core/habits-merge';
-import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { HabitRow } from '../db/tables/habits';
 
@@ -24,20 +23,21 @@ const parseHabit = (row: { record: string; doneDays: string | null }): StoredHab
   doneDays: parseDoneDays(row.doneDays),
 });
 
-const habitRow = compileOnce((db, { userId, id }: HabitKey) =>
-  db.selectFrom('habits').selectAll().where('userId', '=', userId).where('id', '=', id),
-);
+const habitRow = (db: Db, { userId, id }: HabitKey) =>
+  db.selectFrom('habits').selectAll().where('userId', '=', userId).where('id', '=', id).execute();
 
 export const findHabitRow = async (db: Db, key: HabitKey): Promise<HabitRow | undefined> =>
   (await habitRow(db, key))[0];
 
-export const putHabitRow = compileOnce(
-  (db, { userId, id, record, cappedTimes, revision }: Omit<HabitRow, 'doneDays'>) =>
-    db
-      .insertInto('habits')
-      .values({ userId, id, record, cappedTimes, revision })
-      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ record, cappedTimes, revision })),
-);
+export const putHabitRow = (
+  db: Db,
+  { userId, id, record, cappedTimes, revision }: Omit<HabitRow, 'doneDays'>,
+): Promise<unknown> =>
+  db
+    .insertInto('habits')
+    .values({ userId, id, record, cappedTimes, revision })
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ record, cappedTimes, revision }))
+    .execute();
 
 export function countHabits(db: Db, userId: string): Promise<{ living: number; ever: number }> {
   return db
@@ -47,14 +47,14 @@ export function countHabits(db: Db, userId: string): Promise<{ living: number; e
     .executeTakeFirstOrThrow();
 }
 
-const livingHabits = compileOnce((db, { userId }: { userId: string }) =>
+const livingHabits = (db: Db, { userId }: { userId: string }) =>
   db
     .selectFrom('habits')
     .select(['record', 'doneDays'])
     .where('userId', '=', userId)
     .where('record', 'is not', null)
-    .$narrowType<{ record: string }>(),
-);
+    .$narrowType<{ record: string }>()
+    .execute();
 
 /** Oldest first. */
 export async function loadHabits(db: Db, userId: string): Promise<StoredHabit[]> {
@@ -67,9 +67,8 @@ export async function findHabit(db: Db, key: HabitKey): Promise<StoredHabit | un
   return row?.record ? parseHabit({ record: row.record, doneDays: row.doneDays }) : undefined;
 }
 
-const setDoneDays = compileOnce((db, { userId, id, doneDays }: HabitKey & { doneDays: string | null }) =>
-  db.updateTable('habits').set({ doneDays }).where('userId', '=', userId).where('id', '=', id),
-);
+const setDoneDays = (db: Db, { userId, id, doneDays }: HabitKey & { doneDays: string | null }) =>
+  db.updateTable('habits').set({ doneDays }).where('userId', '=', userId).where('id', '=', id).execute();
 
 /** Each day takes its latest tick. `ticks` must name no day twice. */
 export async function putTicks(

@@ -13,9 +13,6 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
   return `${field} is not valid.`;
 }
 
-/** Only the first issue is told, and listing every one of a long malformed batch would hold up other requests. */
-const FIRST_ISSUE = { error: describeIssue, abortEarly: true };
-
 function checkedJson(schema: z.ZodType, data: unknown): string {
   const json = JSON.stringify(data);
   if (json !== undefined) deepStrictEqual(JSON.parse(json), schema.parse(JSON.parse(json)));
@@ -28,7 +25,7 @@ function checkedJson(schema: z.ZodType, data: unknown): string {
  */
 export function applySchemas(app: App, checkResponses: boolean): void {
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
-    const result = schema.safeParse(input ?? {}, FIRST_ISSUE);
+    const result = schema.safeParse(input ?? {}, { error: describeIssue });
     if (result.success) return { value: result.data };
     return { error: invalid(result.error.issues[0]?.message ?? 'The request is not valid.') };
   });

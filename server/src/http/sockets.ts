@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { linkProcesses } from '../realtime/across-processes';
 import { sessionRoom, userRoom } from '../realtime/realtime';
+import { RELAY_CHECK_MS, relayFromCommands } from '../realtime/relay';
 import type { App } from './app-type';
 import type { Tokens } from './guard';
 import { refusalFor } from './refusals';
@@ -44,7 +45,10 @@ export async function attachRealtime(app: App, ctx: Context, tokens: Tokens): Pr
     () => ctx.jobs.inBackground('sockets', () => dropEndedSockets(ctx, tokens)),
     RECHECK_MS,
   ).unref();
+  const deliver = relayFromCommands(ctx.realtime, ctx.database);
+  const relay = setInterval(() => ctx.jobs.inBackground('relay', deliver), RELAY_CHECK_MS).unref();
   app.addHook('preClose', async () => {
+    clearInterval(relay);
     clearInterval(recheck);
     // Closing the transport, unlike a disconnect, makes the phones reconnect.
     io.engine.close();

@@ -5,6 +5,7 @@ import { withdrawSharpener } from '../activity/sharpeners';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
+import { announceBlock } from '../feed/rooms';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
 export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<Person> {
@@ -40,6 +41,7 @@ async function forget(trx: Trx, userId: string, actorId: string): Promise<void> 
 export function block(ctx: Context, userId: string, blockedId: string): Promise<void> {
   return ctx.write(async (trx) => {
     await requireAcquaintance(trx, userId, blockedId);
+    await announceBlock(ctx, trx, userId, blockedId);
     await trx
       .insertInto('blocks')
       .values({ userId, blockedId, createdAt: ctx.now() })
@@ -51,7 +53,8 @@ export function block(ctx: Context, userId: string, blockedId: string): Promise<
 }
 
 export async function unblock(ctx: Context, userId: string, blockedId: string): Promise<void> {
-  await ctx.write((trx) =>
-    trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId).execute(),
-  );
+  await ctx.write(async (trx) => {
+    const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
+    if (await lifted.returning('userId').executeTakeFirst()) await announceBlock(ctx, trx, userId, blockedId);
+  });
 }

@@ -1,17 +1,17 @@
 import type { NotesPull } from '@mens-social/core/notes';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
+import type { Db } from '../db/database';
 import { invalidCursor } from '../errors';
 import { notesOf, toRecord } from './queries';
 
 const PULL_SIZE = 500;
 
-const changedSince = compileOnce((db, { userId, revision }: { userId: string; revision: number }) =>
+const changedSince = (db: Db, { userId, revision }: { userId: string; revision: number }) =>
   notesOf(db, userId)
     .where('revision', '>', revision)
     .orderBy('revision')
-    .limit(PULL_SIZE + 1),
-);
+    .limit(PULL_SIZE + 1)
+    .execute();
 
 /** His notes that changed after the cursor, deleted ones too. The cursor is the revision of the last one sent. */
 export async function pullNotes(

@@ -2,7 +2,6 @@ import type { Note, NoteRecord } from '@mens-social/core/notes';
 import { lastEditOf } from '@mens-social/core/notes-merge';
 import { toInstant } from '@mens-social/core/wire';
 import type { SelectQueryBuilder } from 'kysely';
-import { compileOnce } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { NoteCounts, NoteRow } from '../db/tables/notes';
@@ -47,7 +46,7 @@ export async function findStored(db: Db, userId: string, ids: string[]): Promise
   );
 }
 
-const upsertNote = compileOnce((db, row: NoteRow) => {
+const upsertNote = (db: Db, row: NoteRow) => {
   const edited = {
     text: row.text,
     textAt: row.textAt,
@@ -64,8 +63,9 @@ const upsertNote = compileOnce((db, row: NoteRow) => {
   return db
     .insertInto('notes')
     .values({ userId: row.userId, id: row.id, createdAt: row.createdAt, ...edited })
-    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(edited));
-});
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(edited))
+    .execute();
+};
 
 export async function storeNote(trx: Trx, userId: string, revision: number, stored: StoredNote): Promise<void> {
   const { id, createdAt, text, tag, pinned, verse } = stored.note;
@@ -87,16 +87,15 @@ export async function storeNote(trx: Trx, userId: string, revision: number, stor
   });
 }
 
-const selectCounts = compileOnce((db, { userId }: { userId: string }) =>
-  db.selectFrom('notebooks').select(['noteCount', 'deletedCount']).where('userId', '=', userId),
-);
+const selectCounts = (db: Db, { userId }: { userId: string }) =>
+  db.selectFrom('notebooks').select(['noteCount', 'deletedCount']).where('userId', '=', userId).execute();
 
 export const countNotes = async (db: Db, userId: string): Promise<NoteCounts> =>
   (await selectCounts(db, { userId }))[0] ?? { noteCount: 0, deletedCount: 0 };
 
-export const storeCounts = compileOnce((db, { userId, noteCount, deletedCount }: Tables['notebooks']) =>
+export const storeCounts = (db: Db, { userId, noteCount, deletedCount }: Tables['notebooks']): Promise<unknown> =>
   db
     .insertInto('notebooks')
     .values({ userId, noteCount, deletedCount })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ noteCount, deletedCount })),
-);
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ noteCount, deletedCount }))
+    .execute();

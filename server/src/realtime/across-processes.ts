@@ -4,13 +4,14 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { connectPool } from '../db/postgres';
 import type { Log } from '../log';
-import type { Realtime } from './realtime';
+import type { Order, Realtime } from './realtime';
 
 const CHANNEL = 'mens-social';
 const PUBLISH_RETRIES = 3;
 
 /** Carries events and evictions between the processes that share a PostgreSQL database. Returns what ends that. */
-export async function linkProcesses({ io }: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
+export async function linkProcesses(realtime: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
+  const { io } = realtime;
   // A pool of its own, so that events never queue behind requests.
   const pool = connectPool(databaseUrl, log, 4);
   const link = new EventEmitter();
@@ -67,6 +68,8 @@ export async function linkProcesses({ io }: Realtime, databaseUrl: string, log: 
     }),
   );
   await once(link, 'listening');
+  realtime.passOn = (order) => io.serverSideEmit('order', order);
+  io.on('order', (order: Order) => realtime.carryOut(order));
 
   // Whatever was sent during a gap is lost, evictions too. A phone that reconnects is checked again, and refetches.
   link.on('listening', () => io.sockets.sockets.forEach((socket) => socket.conn.close()));

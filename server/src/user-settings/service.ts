@@ -1,13 +1,11 @@
 import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
 import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
 import { lockUser } from '../users/revision';
 
-const changedSettings = compileOnce((db, { userId }: { userId: string }) =>
-  db.selectFrom('userSettings').select(['name', 'json']).where('userId', '=', userId),
-);
+const changedSettings = (db: Db, { userId }: { userId: string }) =>
+  db.selectFrom('userSettings').select(['name', 'json']).where('userId', '=', userId).execute();
 
 export async function loadUserSettings(db: Db, userId: string): Promise<UserSettings> {
   const changed = await changedSettings(db, { userId });

@@ -3,7 +3,6 @@ import type { User } from '@mens-social/core/accounts';
 import { photoPath } from '@mens-social/core/media';
 import { toInstant } from '@mens-social/core/wire';
 import type { Selectable } from 'kysely';
-import { compileOnce } from '../db/compile-once';
 import type { Db } from '../db/database';
 import type { AccountTables } from '../db/tables/accounts';
 import { invalid, RefusalError, signedOut } from '../errors';
@@ -17,7 +16,7 @@ export function presentUser({ id, displayName, email, photoKey, timezone, create
   return { id, displayName, email, photoKey, photoUrl, timezone, createdAt: toInstant(createdAt) };
 }
 
-const userById = compileOnce((db, { id }: { id: string }) => db.selectFrom('users').selectAll().where('id', '=', id));
+const userById = (db: Db, { id }: { id: string }) => db.selectFrom('users').selectAll().where('id', '=', id).execute();
 
 export async function loadUser(db: Db, id: string): Promise<UserRow> {
   const [user] = await userById(db, { id });

@@ -1,14 +1,13 @@
-import { compileOnce } from '../db/compile-once';
-import type { Trx } from '../db/database';
+import type { Db, Trx } from '../db/database';
 import { signedOut } from '../errors';
 
-const raiseRevision = compileOnce((db, { userId, by }: { userId: string; by: number }) =>
+const raiseRevision = (db: Db, { userId, by }: { userId: string; by: number }) =>
   db
     .updateTable('users')
     .set((eb) => ({ revision: eb('revision', '+', by) }))
     .where('id', '=', userId)
-    .returning('revision'),
-);
+    .returning('revision')
+    .execute();
 
 async function takeRow(trx: Trx, userId: string, by: number): Promise<number> {
   const [user] = await raiseRevision(trx, { userId, by });

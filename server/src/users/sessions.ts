@@ -4,6 +4,7 @@ import { IDLE_DAYS } from '@mens-social/core/session-end';
 import type { SessionEnd } from '@mens-social/core/session-end';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
+import type { Param } from '../db/compile-once';
 import type { Trx } from '../db/database';
 import { signedOut } from '../errors';
 import type { Tokens } from '../http/guard';
@@ -16,18 +17,20 @@ const HASHES_PER_QUERY = 1000;
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
-const findSession = compileOnce((db, values: { tokenHash: string }) =>
+const findSession = compileOnce((db, param: Param<{ tokenHash: string }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt', 'appVersion'])
-    .where('tokenHash', '=', values.tokenHash)
+    .where('tokenHash', '=', param('tokenHash'))
     .where('suspendedAt', 'is', null),
 );
 
-const markSeen = compileOnce(
-  (db, { tokenHash, now, appVersion }: { tokenHash: string; now: number; appVersion: string | null }) =>
-    db.updateTable('sessions').set({ lastSeenAt: now, appVersion }).where('tokenHash', '=', tokenHash),
+const markSeen = compileOnce((db, param: Param<{ tokenHash: string; now: number; appVersion: string | null }>) =>
+  db
+    .updateTable('sessions')
+    .set({ lastSeenAt: param('now'), appVersion: param('appVersion') })
+    .where('tokenHash', '=', param('tokenHash')),
 );
 
 async function whyEnded({ db }: Context, tokenHash: string): Promise<SessionEnd> {

@@ -2,26 +2,25 @@ import { hash } from 'node:crypto';
 import { addDays, type Day } from '@mens-social/core/days';
 import { DAYS_AHEAD, type ReadingPull } from '@mens-social/core/reading';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
+import type { Db } from '../db/database';
 import type { SignedInUser } from '../signed-in-user';
 import { plannedDays } from './plan';
 import { presentRead } from './queries';
 
 const READS_PER_PAGE = 2000;
 
-const latestRead = compileOnce((db, { userId }: { userId: string }) =>
-  db.selectFrom('readingStreaks').select('revision').where('userId', '=', userId),
-);
+const latestRead = (db: Db, { userId }: { userId: string }) =>
+  db.selectFrom('readingStreaks').select('revision').where('userId', '=', userId).execute();
 
-const readsAfter = compileOnce((db, { userId, after }: { userId: string; after: number }) =>
+const readsAfter = (db: Db, { userId, after }: { userId: string; after: number }) =>
   db
     .selectFrom('verseReads')
     .select(['date', 'reference', 'readAt', 'revision'])
     .where('userId', '=', userId)
     .where('revision', '>', after)
     .orderBy('revision')
-    .limit(READS_PER_PAGE),
-);
+    .limit(READS_PER_PAGE)
+    .execute();
 
 /**
  * His new reads, and the verses from yesterday (for a flight west) to two weeks ahead. The cursor is the revision of

@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { Policy, Role, Suggestion } from '@mens-social/core/groups';
+import type { Generated } from 'kysely';
 
 export interface GroupRow {
   id: string;
@@ -50,7 +51,7 @@ export interface MembershipRow {
 }
 
 export interface GroupTables {
-  groups: GroupRow;
+  groups: GroupRow & { revision: Generated<number>; previousRevision: Generated<number> };
   memberships: MembershipRow;
   /** Men asked into a group by "Go again", who need no approval. */
   invitations: { groupId: string; userId: string };
