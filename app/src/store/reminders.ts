@@ -3,7 +3,7 @@ import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } fr
 import { z } from 'zod';
 import { deviceNow } from '../platform/device';
 import { push } from '../platform/push';
-import type { Notice } from '../platform/push-channel';
+import type { LocalNotification } from '../platform/push-channel';
 import { checkInWrites } from './checkins';
 import { groupsQuery } from '../queries/groups';
 import { createAccountStore } from '../sync/account-store';
@@ -58,7 +58,7 @@ function firedAround(today: Day, now: number): string[] {
   return [...new Set([...fired, ...due])].filter((id) => days.some((day) => id.endsWith(day)));
 }
 
-const isSame = (a: Notice, b: Notice): boolean =>
+const isSame = (a: LocalNotification, b: LocalNotification): boolean =>
   a.id === b.id && a.at === b.at && a.title === b.title && a.body === b.body && a.groupId === b.groupId;
 
 /** Makes the system's pending notifications match the plan, touching only those that differ. */
@@ -79,7 +79,7 @@ export async function reconcileReminders(allowed: boolean): Promise<void> {
   const wanted = new Set([...plan, ...late].map(({ id }) => id));
 
   await Promise.all(pending.filter(({ id }) => !wanted.has(id)).map(({ id }) => push.cancel(id)));
-  const changed = plan.filter((reminder) => !pending.some((notice) => isSame(notice, reminder)));
+  const changed = plan.filter((reminder) => !pending.some((scheduled) => isSame(scheduled, reminder)));
   // iOS refuses a time that slipped into the past meanwhile, which must not cost the others theirs.
   await Promise.allSettled(changed.map(({ kind, at, ...message }) => push.schedule(kind, new Date(at), message)));
 

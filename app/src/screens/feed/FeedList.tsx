@@ -18,7 +18,7 @@ import { refreshGroup } from '../../queries/groups';
 import { colors, space } from '../../theme';
 import { InviteCard } from '../../components/group/InviteCard';
 import { CheckInCard, type CardContext } from '../../components/post/CheckInCard';
-import { NextPage, useNextPage } from './NextPage';
+import { NextPage, useNextPage } from '../../components/NextPage';
 import { dayHeading } from '../../components/group/day-wording';
 
 interface Props {

@@ -24,7 +24,7 @@ import type { Post } from '../../../queries/feed-posts';
 import { cachedGroup } from '../../../queries/groups';
 import { space } from '../../../theme';
 import { CheckInCard } from '../../../components/post/CheckInCard';
-import { NextPage, useNextPage } from '../NextPage';
+import { NextPage, useNextPage } from '../../../components/NextPage';
 import { dayHeading } from '../../../components/group/day-wording';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';

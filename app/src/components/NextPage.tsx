@@ -1,10 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { describeError } from '../../api/errors';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { colors } from '../../theme';
+import { describeError } from '../api/errors';
+import { Button } from './Button';
+import { Text } from './Text';
+import { colors } from '../theme';
 
 type PagedQuery = UseInfiniteQueryResult<unknown[]>;
 
