@@ -87,6 +87,8 @@ export const caretColors = {
 
 export const gradients = {
   gold: [colors.gold, colors.goldLight],
+  goldStep: [alpha(GOLD, 0.34), alpha(GOLD, 0)],
+  violetStep: [alpha('#9D6FD4', 0.34), alpha('#9D6FD4', 0)],
   toGround: [alpha(GROUND, 0), alpha(GROUND, 0.85), GROUND],
 } as const;
 

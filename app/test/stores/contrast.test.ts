@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { colors } from '../../src/theme/colors';
+import { avatarColors, colors } from '../../src/theme/colors';
 import { skies } from '../../src/theme/skies';
 
 const channels = (color: string) =>
@@ -31,4 +31,8 @@ describe.each(Object.entries(skies))('under the %s sky', (_name, sky) => {
       expect(Math.min(contrast(colors.gold, ground), contrast(colors.secondary, ground))).toBeGreaterThanOrEqual(4.5);
     }
   });
+});
+
+test.each(avatarColors)('initials are legible on %s', (ground) => {
+  expect(contrast(colors.text, ground)).toBeGreaterThanOrEqual(4.5);
 });

@@ -11,8 +11,13 @@ export function dateInWords(day: Day, today: Day): string {
   return format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');
 }
 
+export const weekdayInWords = (day: Day): string => format(localMoment(day), 'EEEE');
+
+/** A friend whose calendar is already on tomorrow is in today, as the reader sees it. */
+export const feedDay = (day: Day, today: Day): Day => (day > today ? today : day);
+
 export function dayHeading(day: Day, today: Day): string {
-  return ['Today', 'Yesterday'][daysBetween(day, today)] ?? dateInWords(day, today);
+  return ['Today', 'Yesterday'][daysBetween(feedDay(day, today), today)] ?? dateInWords(day, today);
 }
 
 /** The time alone on the day that is understood, and with its date on any other. */

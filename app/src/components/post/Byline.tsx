@@ -5,12 +5,14 @@ import { Avatar } from '../Avatar';
 import { Text } from '../Text';
 import { checkInRecord, useUploadProgress } from '../../store/checkins';
 import type { Post } from '../../queries/feed-posts';
+import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, radius, space } from '../../theme';
-import { timeInWords } from '../group/day-wording';
+import { feedDay, timeInWords, weekdayInWords } from '../group/day-wording';
 
 /** Who, when and how many points. Progress takes the time's place, so nothing moves when the sending ends. */
 export const Byline = memo(function Byline({ post }: { post: Post }): ReactElement {
-  const { author, points } = post;
+  const { author, points, date } = post;
+  const today = useToday();
   return (
     <View style={styles.byline}>
       <Avatar id={author.id} name={author.displayName} photoKey={author.photoKey} />
@@ -22,16 +24,19 @@ export const Byline = memo(function Byline({ post }: { post: Post }): ReactEleme
           <Progress record={checkInRecord(post)} />
         ) : (
           <Text variant="caption" color="muted">
-            {timeInWords(post.createdAt, post.date)}
+            {timeInWords(post.createdAt, feedDay(date, today))}
+            {date > today && ` · already ${weekdayInWords(date)} for him`}
             {post.late && ' · sent late'}
           </Text>
         )}
       </View>
-      <View role="img" accessible aria-label={countOf(points, 'point')} style={styles.points}>
-        <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
-          +{points}
-        </Text>
-      </View>
+      {points > 0 && (
+        <View role="img" accessible aria-label={countOf(points, 'point')} style={styles.points}>
+          <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
+            +{points}
+          </Text>
+        </View>
+      )}
     </View>
   );
 });

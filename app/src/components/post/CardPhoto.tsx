@@ -33,13 +33,13 @@ export function CardPhoto({ photo, label, onTap, onDoubleTap, onExpand, children
     .numberOfTaps(2)
     .maxDelay(SECOND_TAP_MS)
     .maxDistance(3 * TAP_SLOP)
-    .enabled(onDoubleTap !== undefined)
     .onStart(() => onDoubleTap?.());
 
   return (
     // It takes the press from the card around it, which would open the thread on the first of two taps.
     <Pressable accessible={false} tabIndex={-1} onPress={() => undefined} style={[styles.frame, { aspectRatio }]}>
-      <GestureDetector gesture={Gesture.Exclusive(double, single)} touchAction="pan-y">
+      {/* A tap would wait for ever on a double tap that is merely disabled. */}
+      <GestureDetector gesture={onDoubleTap ? Gesture.Exclusive(double, single) : single} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <CheckInImage photo={photo} label={label} />
         </View>

@@ -1,13 +1,17 @@
+import type { Day } from '@mens-social/core/days';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sword from 'lucide-react-native/icons/sword';
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { FoldedText } from '../FoldedText';
+import type { ShortName } from '../group/names';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useMyself } from '../../queries/feed';
@@ -21,6 +25,7 @@ import { Byline } from './Byline';
 import { CardPhoto } from './CardPhoto';
 import { checkInActions } from './check-in-menu';
 import { LostPhotoNotice, StoppedNotice } from '../check-in/Notices';
+import { LatestComment } from './LatestComment';
 import { Spark } from './Spark';
 import { Tally } from './Tally';
 
@@ -28,8 +33,10 @@ import { Tally } from './Tally';
 export interface CardContext {
   isAdmin: boolean;
   finished: boolean;
-  /** Opens the sheet on today's check-in, on a screen that has one. */
-  onEdit?: () => void;
+  /** The first day whose check-in he can still edit. */
+  editableFrom?: Day;
+  /** Given where cards preview their latest comment. */
+  nameOf?: ShortName;
 }
 
 interface Props {
@@ -39,6 +46,15 @@ interface Props {
   onOpenPhoto?: () => void;
 }
 
+const SHARPEN = {
+  icon: Sword,
+  action: 'Sharpen',
+  word: undefined,
+  total: (count: number) => countOf(count, 'sharpen'),
+};
+/** On a request for prayer, the same record goes by this name. */
+const PRAYING = { icon: HandHeart, action: 'Praying', word: 'Praying', total: (count: number) => `${count} praying` };
+
 export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhoto }: Props): ReactElement {
   const navigation = useNavigation();
   const me = useMyself();
@@ -46,12 +62,13 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
   const [spark, setSpark] = useState<{ on: 'icon' | 'photo'; count: number }>();
   const sharpen = useMutation({ mutationFn: (wish: boolean) => wishSharpen(post, me, wish), onError: toastError });
   const showMenu = useMenu();
-  const { author, stored, write } = post;
+  const { author, stored, write, askPrayer, latestComment } = post;
   const mine = post.userId === me.id;
   const canSharpen = !mine && !context.finished;
   const openThread =
     stored && !onOpenPhoto ? (): void => navigation.navigate('Thread', { checkInId: stored.id }) : undefined;
 
+  const response = askPrayer ? PRAYING : SHARPEN;
   const title = `${mine ? 'Your' : `${author.displayName}’s`} check-in`;
   const actions = stored ? checkInActions(stored, { ...context, mine }) : [];
 
@@ -71,15 +88,18 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
       onPress={openThread}
       style={({ pressed }) => pressed && openThread && styles.pressed}
     >
-      <Card role="article" aria-label={title} style={styles.card}>
+      <Card feature={askPrayer} role="article" aria-label={title} style={styles.card}>
         <Byline post={post} />
         {write && write.state !== 'waiting' && <StoppedNotice write={write} />}
         {mine && <LostPhotoNotice post={post} />}
-        <View style={styles.habits}>
-          {post.habits.map((habit, index) => (
-            <Chip key={index} label={`${habit.name} · ${habit.points}`} />
-          ))}
-        </View>
+        {askPrayer && <Text variant="overline">Asks for prayer</Text>}
+        {post.habits.length > 0 && (
+          <View style={styles.habits}>
+            {post.habits.map((habit, index) => (
+              <Chip key={index} label={`${habit.name} · ${habit.points}`} />
+            ))}
+          </View>
+        )}
         {post.photo && (
           <CardPhoto
             photo={post.photo}
@@ -88,16 +108,17 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
             onDoubleTap={canSharpen ? () => toggleSharpen('photo') : undefined}
             onExpand={onOpenPhoto}
           >
-            {spark?.on === 'photo' && <Spark key={spark.count} size={220} blade />}
+            {spark?.on === 'photo' && <Spark key={spark.count} size={220} blade={!askPrayer} />}
           </CardPhoto>
         )}
-        {post.note ? <Text style={styles.note}>{post.note}</Text> : null}
+        {post.note ? <FoldedText text={post.note} /> : null}
         {stored && (
           <View style={styles.actions}>
             <Tally
-              icon={Sword}
+              icon={response.icon}
+              word={response.word}
               count={sharpenCount}
-              label={canSharpen ? `Sharpen, ${sharpenCount} so far` : countOf(sharpenCount, 'sharpen')}
+              label={canSharpen ? `${response.action}, ${sharpenCount} so far` : response.total(sharpenCount)}
               lit={canSharpen ? sharpened : undefined}
               onPress={canSharpen ? () => toggleSharpen('icon') : undefined}
             >
@@ -120,6 +141,12 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
             )}
           </View>
         )}
+        {latestComment && context.nameOf && (
+          <LatestComment
+            comment={latestComment}
+            name={context.nameOf(latestComment.author.id, latestComment.author.displayName)}
+          />
+        )}
       </Card>
     </Pressable>
   );
@@ -127,9 +154,8 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
-  card: { gap: 10 },
+  card: { gap: 10, padding: space.md },
   habits: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  note: { fontSize: 15, lineHeight: 23 },
   actions: { flexDirection: 'row', alignItems: 'center', margin: -10, marginTop: -space.sm },
   more: { marginLeft: 'auto' },
 });

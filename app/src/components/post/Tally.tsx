@@ -3,12 +3,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { Icon } from '../icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { colors, radius, sizes } from '../../theme';
+import { colors, LABEL_GROWTH, radius, sizes } from '../../theme';
 
 interface Props {
   icon: Icon;
   count: number;
   label: string;
+  /** Said before the count, in a pill. */
+  word?: string;
   /** Makes it a toggle. */
   lit?: boolean;
   /** Without it the tally is only read. */
@@ -20,25 +22,26 @@ interface Props {
 const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** An icon and its count, at the foot of a card. */
-export function Tally({ icon: Glyph, count, label, lit, onPress, children }: Props): ReactElement {
-  const ink = lit ? 'gold' : 'secondary';
+export function Tally({ icon: Glyph, count, label, word, lit, onPress, children }: Props): ReactElement {
+  const ink = word ? (lit ? 'onGold' : 'gold') : lit ? 'gold' : 'secondary';
+  const look = [styles.tally, !!word && styles.pill, !!word && lit && styles.pillLit];
   const content = (
     <>
       <View>
-        <Glyph size={sizes.icon} color={colors[ink]} fill={lit ? colors.gold : 'none'} />
+        <Glyph size={sizes.icon} color={colors[ink]} fill={lit && !word ? colors.gold : 'none'} />
         {children}
       </View>
-      <Text variant="smallStrong" color={ink}>
-        {count}
+      <Text variant="smallStrong" color={ink} maxFontSizeMultiplier={word ? 1.2 : LABEL_GROWTH}>
+        {word ? `${word} · ${count}` : count}
       </Text>
     </>
   );
   return onPress ? (
-    <Touchable aria-label={label} {...{ [TOGGLE_STATE]: lit }} pressScale={0.88} onPress={onPress} style={styles.tally}>
+    <Touchable aria-label={label} {...{ [TOGGLE_STATE]: lit }} pressScale={0.88} onPress={onPress} style={look}>
       {content}
     </Touchable>
   ) : (
-    <View role="img" accessible aria-label={label} style={styles.tally}>
+    <View role="img" accessible aria-label={label} style={look}>
       {content}
     </View>
   );
@@ -53,4 +56,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
+  pill: {
+    margin: 10,
+    marginRight: 2,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.goldEdgeStrong,
+    backgroundColor: colors.goldTint,
+  },
+  pillLit: { backgroundColor: colors.gold },
 });

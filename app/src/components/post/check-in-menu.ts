@@ -6,6 +6,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { dialog } from '../dialog';
 import { toast } from '../toast';
+import { navigationRef } from '../../routes/ref';
 import { today } from '../../sync/clock';
 import { removeCheckIn, retract } from '../../queries/feed-actions';
 import { safetyActions } from '../safety-actions';
@@ -14,7 +15,7 @@ import type { CardContext } from './CheckInCard';
 
 async function confirmDelete(checkIn: CheckIn, finished: boolean): Promise<void> {
   const message = finished
-    ? 'Its sharpens and comments go with it. Once the ranking is final, it keeps the points.'
+    ? 'Its sharpens and comments go with it. The result keeps its points.'
     : `Its ${countOf(checkIn.points, 'point')}, sharpens and comments go with it.`;
   if (!(await dialog.confirm({ title: 'Delete this check-in?', message, action: 'Delete', danger: true }))) return;
   await removeCheckIn(checkIn);
@@ -29,14 +30,16 @@ async function confirmRetract(checkIn: CheckIn, part: 'photo' | 'note'): Promise
 
 /** In a finished challenge a man can still take back what is his own, but an admin can remove nothing. */
 export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): MenuAction[] {
-  const { mine, isAdmin, finished, onEdit } = viewer;
+  const { mine, isAdmin, finished, editableFrom } = viewer;
   const actions: MenuAction[] = mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
-  if (mine && onEdit && !finished && checkIn.date === today()) {
-    actions.push({ label: 'Edit', icon: PenLine, value: onEdit });
-  } else if (mine) {
+  const { groupId, date } = checkIn;
+  const editable = mine && editableFrom !== undefined && date >= editableFrom && date <= today();
+  if (editable)
+    actions.push({ label: 'Edit', icon: PenLine, value: () => navigationRef.navigate('CheckIn', { groupId, date }) });
+  if (mine && !(editable && date === today())) {
     if (checkIn.photo)
       actions.push({ label: 'Remove photo', icon: ImageOff, value: () => confirmRetract(checkIn, 'photo') });
-    if (checkIn.note)
+    if (checkIn.note && checkIn.habits.length > 0)
       actions.push({ label: 'Remove note', icon: Eraser, value: () => confirmRetract(checkIn, 'note') });
   }
   if (mine || (isAdmin && !finished))

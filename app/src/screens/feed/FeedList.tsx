@@ -1,7 +1,7 @@
 import type { CheckIn } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
@@ -11,15 +11,16 @@ import { useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonList } from '../../components/Skeleton';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { useToday } from '../../sync/clock';
 import { keepFirstPage } from '../../queries/feed-cache';
 import type { Post } from '../../queries/feed-posts';
 import { refreshGroup } from '../../queries/groups';
-import { colors, space } from '../../theme';
+import { colors, LABEL_GROWTH, radius, space } from '../../theme';
 import { InviteCard } from '../../components/group/InviteCard';
 import { CheckInCard, type CardContext } from '../../components/post/CheckInCard';
 import { NextPage, useNextPage } from '../../components/NextPage';
-import { dayHeading } from '../../components/group/day-wording';
+import { dayHeading, feedDay } from '../../components/group/day-wording';
 
 interface Props {
   group: Group;
@@ -34,8 +35,10 @@ type FeedRow = Day | Post;
 /** Within this many points of the top, the ranking and its button are what he is looking at. */
 const TOP_ZONE = 200;
 
-const withDayHeadings = (posts: Post[]): FeedRow[] =>
-  posts.flatMap((post, index) => (post.date === posts[index - 1]?.date ? [post] : [post.date, post]));
+function withDayHeadings(posts: Post[], today: Day): FeedRow[] {
+  const days = posts.map(({ date }) => feedDay(date, today));
+  return posts.flatMap((post, index) => (days[index] === days[index - 1] ? [post] : [feedDay(post.date, today), post]));
+}
 
 /** By author and day, not by id, so a card stays mounted when the server's version replaces the queued one. */
 const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : `${row.userId}/${row.date}`);
@@ -45,7 +48,8 @@ const typeOf = (row: FeedRow): string => (typeof row === 'string' ? 'day' : row.
 export function FeedList({ group, query, posts, context, top }: Props): ReactElement {
   const today = useToday();
   const padding = useContentPadding();
-  const rows = useMemo(() => withDayHeadings(posts), [posts]);
+  const rows = useMemo(() => withDayHeadings(posts, today), [posts, today]);
+  const headings = useMemo(() => rows.flatMap((row, index) => (typeof row === 'string' ? index : [])), [rows]);
   const loadMore = useNextPage(query);
   const [refreshing, setRefreshing] = useState(false);
   const [atTop, setAtTop] = useState(true);
@@ -58,12 +62,14 @@ export function FeedList({ group, query, posts, context, top }: Props): ReactEle
   };
 
   const renderRow = useCallback(
-    ({ item }: { item: FeedRow }) => (
+    ({ item, target }: ListRenderItemInfo<FeedRow>) => (
       <View style={styles.row}>
-        {typeof item === 'string' ? (
-          <SectionHeading title={dayHeading(item, today)} />
-        ) : (
+        {typeof item !== 'string' ? (
           <CheckInCard post={item} context={context} />
+        ) : target === 'StickyHeader' ? (
+          <FloatingDay title={dayHeading(item, today)} />
+        ) : (
+          <SectionHeading title={dayHeading(item, today)} />
         )}
       </View>
     ),
@@ -77,6 +83,7 @@ export function FeedList({ group, query, posts, context, top }: Props): ReactEle
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}
+      stickyHeaderIndices={headings}
       getItemType={typeOf}
       contentContainerStyle={padding}
       indicatorStyle="white"
@@ -112,6 +119,17 @@ export function FeedList({ group, query, posts, context, top }: Props): ReactEle
   );
 }
 
+/** Repeats the heading that has scrolled away. */
+function FloatingDay({ title }: { title: string }): ReactElement {
+  return (
+    <View aria-hidden testID="floating-day" style={styles.floatingDay}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={LABEL_GROWTH}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 function NoCheckIns({ finished }: { finished: boolean }): ReactElement {
   return finished ? (
     <EmptyState icon={Sunrise} title="No check-ins" message="Nobody checked in during this challenge." />
@@ -122,5 +140,15 @@ function NoCheckIns({ finished }: { finished: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 12 },
+  floatingDay: {
+    alignSelf: 'center',
+    marginTop: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.goldEdgeStrong,
+    backgroundColor: colors.surface,
+  },
   foot: { gap: space.sm, paddingTop: space.sm },
 });

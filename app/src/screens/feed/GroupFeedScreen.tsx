@@ -11,6 +11,8 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
+import { useShortNames } from '../../components/group/names';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { useFeed } from '../../queries/feed';
 import { useGroup } from '../../queries/group-reads';
 import { isGone } from '../../queries/thread';
@@ -56,9 +58,11 @@ function GroupFeed({ group }: { group: Group }): ReactElement {
   const todaysPost =
     posts.find((post) => post.userId === me.id && post.date === today) ??
     (group.todayCheckIn?.date === today ? storedPost(group.todayCheckIn) : undefined);
+  const [editableFrom] = useOpenDays(group);
+  const nameOf = useShortNames(standings);
   const context = useMemo<CardContext>(
-    () => ({ isAdmin: group.role === 'admin', finished: phase === 'finished', onEdit: openSheet }),
-    [group.role, phase, openSheet],
+    () => ({ isAdmin: group.role === 'admin', finished: phase === 'finished', editableFrom, nameOf }),
+    [group.role, phase, editableFrom, nameOf],
   );
 
   return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { dialog } from '../../../components/dialog';
+import { FoldedText } from '../../../components/FoldedText';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../store/account';
@@ -44,9 +45,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
             {timeInWords(comment.createdAt, useToday())}
           </Text>
         </View>
-        <Text selectable style={styles.text}>
-          {comment.text}
-        </Text>
+        <FoldedText selectable text={comment.text} />
       </View>
       <IconButton
         icon={Ellipsis}
@@ -64,6 +63,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   name: { flexShrink: 1 },
-  text: { fontSize: 15, lineHeight: 23 },
   more: { marginTop: -6, marginHorizontal: -10 },
 });

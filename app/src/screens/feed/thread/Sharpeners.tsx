@@ -1,36 +1,41 @@
 import type { Person } from '@mens-social/core/checkins';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
+import { Rationed } from '../../../components/Rationed';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../store/account';
 import { colors, radius, space } from '../../../theme';
 
 const SHOWN_AT_FIRST = 8;
 
-export function Sharpeners({ people }: { people: Person[] }): ReactElement | null {
+export function Sharpeners({
+  title = 'Sharpened by',
+  people,
+}: {
+  title?: string;
+  people: Person[];
+}): ReactElement | null {
   const me = useMe();
-  const [showsAll, setShowsAll] = useState(false);
   if (people.length === 0) return null;
-  const shown = showsAll ? people : people.slice(0, SHOWN_AT_FIRST);
 
   return (
     <View style={styles.section}>
-      <Text variant="overline">Sharpened by</Text>
-      <View role="list" aria-label="Sharpened by" style={styles.people}>
-        {shown.map(({ id, displayName, photoKey }) => (
-          <View key={id} role="listitem" style={styles.person}>
-            <Avatar id={id} name={displayName} photoKey={photoKey} size={26} />
-            <Text variant="small" numberOfLines={1} style={styles.name}>
-              {id === me.id ? 'You' : displayName}
-            </Text>
+      <Text variant="overline">{title}</Text>
+      <Rationed items={people} first={SHOWN_AT_FIRST}>
+        {(shown) => (
+          <View role="list" aria-label={title} style={styles.people}>
+            {shown.map(({ id, displayName, photoKey }) => (
+              <View key={id} role="listitem" style={styles.person}>
+                <Avatar id={id} name={displayName} photoKey={photoKey} size={26} />
+                <Text variant="small" numberOfLines={1} style={styles.name}>
+                  {id === me.id ? 'You' : displayName}
+                </Text>
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-      {shown.length < people.length && (
-        <Button variant="text" label={`Show all ${people.length}`} onPress={() => setShowsAll(true)} />
-      )}
+        )}
+      </Rationed>
     </View>
   );
 }

@@ -1,0 +1,18 @@
+import { shortNames } from '@mens-social/core/short-names';
+import { useMemo } from 'react';
+import { useMe } from '../../store/account';
+
+export type ShortName = (userId: string | null, displayName: string) => string;
+
+/** "You", "Joel" or "Dan K.". The function stays the same while the names do, whatever happens to the points. */
+export function useShortNames(men: readonly { displayName: string }[] = []): ShortName {
+  const myId = useMe().id;
+  const names = men
+    .map(({ displayName }) => displayName)
+    .sort()
+    .join('\0');
+  return useMemo(() => {
+    const shorten = shortNames(names.split('\0').map((displayName) => ({ displayName })));
+    return (userId, displayName) => (userId === myId ? 'You' : shorten(displayName));
+  }, [names, myId]);
+}
