@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { runCommand } from './support/command';
-import { ok, startServer } from './support/server';
+import { nextEvent, ok, startServer } from './support/server';
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -35,7 +35,11 @@ test('retries make one ticket, and its id shows it to nobody else', async () => 
 test('the editor answers and closes a ticket while the server runs', async () => {
   const man = await server.signUp();
   const { id } = await ok(man.post('/support', problem));
+  const socket = await man.connect();
+  const told = Promise.all([nextEvent(socket, 'support:changed'), nextEvent(socket, 'sync')]);
   await tickets('answer', id.slice(0, 8), 'Hold it for a second.');
+  await told;
+  expect((await ok(man.get('/activity'))).items).toMatchObject([{ kind: 'support_answer', read: false }]);
   expect((await ok(man.get('/support'))).items).toMatchObject([
     { status: 'answered', answer: 'Hold it for a second.' },
   ]);
@@ -43,6 +47,16 @@ test('the editor answers and closes a ticket while the server runs', async () =>
   const [closed, missing] = await Promise.all([tickets('list', '--status', 'closed', '--json'), tickets('show', '%')]);
   expect(JSON.parse(closed.stdout)).toMatchObject([{ id, email: man.email, answer: 'Hold it for a second.' }]);
   expect(missing).toEqual({ code: 1, stdout: '', stderr: 'No ticket has the id %.\n' });
+});
+
+test('the editor reads an error log that was attached, and it is in the download', async () => {
+  const man = await server.signUp();
+  const log = 'saving: TypeError app.js:1:2\npulling: RangeError app.js:3:4';
+  const ticket = await ok(man.post('/support', { ...problem, log }));
+  expect(ticket.hasLog).toBe(true);
+  expect((await tickets('show', ticket.id)).stdout).toMatch(/^log +saving: TypeError.*\n +pulling: RangeError/m);
+  expect((await ok(man.get('/me/export'))).tickets).toMatchObject([{ log }]);
+  expect((await man.post('/support', { ...problem, log: 'x'.repeat(8001) })).status).toBe(400);
 });
 
 test("a member's text cannot drive the editor's terminal", async () => {

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ACTIVITY_KINDS, switchOf } from '@mens-social/core/activity-kinds';
 import type { ActivityKind, ActivitySource } from '@mens-social/core/activity-kinds';
 import { blockedWith } from '../access/blocks';
-import { membersOf, membership } from '../access/membership';
+import { membersOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
-import type { ActivityRow, NotificationTables } from '../db/tables/notifications';
+import type { NotificationTables } from '../db/tables/notifications';
 import { loadUserSettings } from '../user-settings/service';
 
 export interface ActivityEvent extends ActivitySource {
@@ -16,62 +16,24 @@ export interface ActivityEvent extends ActivitySource {
   at?: number;
 }
 
-type Reach = { groupId: string; actorId: string };
-
-const reachableMembers = (db: Db, { groupId, actorId }: Reach) =>
-  membersOf(db, groupId).select(['userId', 'role']).where('userId', 'not in', blockedWith(actorId)).execute();
-
-const reachableMember = (db: Db, { groupId, actorId, userId }: Reach & { userId: string }) =>
-  membership(db, { groupId, userId })
-    .select(['userId', 'role'])
-    .where('userId', 'not in', blockedWith(actorId))
-    .execute();
-
 async function recipients(db: Db, { to, groupId, actorId }: ActivityEvent): Promise<string[]> {
-  const named = new Set(Array.isArray(to) ? to.filter((userId) => userId !== actorId) : []);
-  if (!groupId || (Array.isArray(to) && named.size === 0)) return [...named];
-  const reach = { groupId, actorId: actorId ?? '' };
-  const [only] = named.size === 1 ? named : [];
-  const members = await (only ? reachableMember(db, { ...reach, userId: only }) : reachableMembers(db, reach));
-  return members
-    .filter(({ userId, role }) => to === 'members' || (to === 'admins' ? role === 'admin' : named.has(userId)))
-    .map(({ userId }) => userId)
-    .filter((userId) => userId !== actorId);
+  const named = Array.isArray(to) ? [...new Set(to)].filter((userId) => userId !== actorId) : undefined;
+  if (!groupId || named?.length === 0) return named ?? [];
+  let members = membersOf(db, groupId).select('userId');
+  if (named) members = members.where('userId', 'in', named);
+  if (to === 'admins') members = members.where('role', '=', 'admin');
+  if (actorId) members = members.where('userId', '!=', actorId).where('userId', 'not in', blockedWith(actorId));
+  return (await members.execute()).map(({ userId }) => userId);
 }
 
-const insertItem = (db: Db, row: Omit<ActivityRow, 'unread' | 'readAt'>) => {
-  const { userId, key, id, kind, actorId, otherId, groupId, checkInId, commentId, detail, createdAt } = row;
-  return db
-    .insertInto('activity')
-    .values({ userId, key, id, kind, actorId, otherId, groupId, checkInId, commentId, detail, createdAt, unread: 1 })
-    .returning('id');
-};
-type NewItem = Parameters<typeof insertItem>[1];
-
-const addOrCorrect = (db: Db, row: NewItem) =>
-  insertItem(db, row)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'key']).doUpdateSet({ otherId: row.otherId, detail: row.detail }),
-    )
-    .execute();
-
-const addOrGather = (db: Db, row: NewItem) =>
-  insertItem(db, row)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
-        id: row.id,
-        actorId: row.actorId,
-        otherId: ref('activity.actorId'),
-        unread: 1,
-        createdAt: row.createdAt,
-      })),
-    )
-    .execute();
-
-const enterInLog = (db: Db, { userId, kind, key, sentAt, repeatsAt }: NotificationTables['notificationLog']) =>
-  db
+/** Answers the men whom the log allows to be told now. */
+async function enterInLog(trx: Trx, event: ActivityEvent, userIds: string[], sentAt: number): Promise<string[]> {
+  const { pause } = ACTIVITY_KINDS[event.kind];
+  if (!pause || userIds.length === 0) return userIds;
+  const repeatsAt = sentAt + pause.ms;
+  const entered = await trx
     .insertInto('notificationLog')
-    .values({ userId, kind, key, sentAt, repeatsAt })
+    .values(userIds.map((userId) => ({ userId, kind: event.kind, key: pause.key(event), sentAt, repeatsAt })))
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'kind', 'key'])
@@ -79,33 +41,49 @@ const enterInLog = (db: Db, { userId, kind, key, sentAt, repeatsAt }: Notificati
         // An entry from the future was made by a clock that has since been put right.
         .where((eb) => eb('notificationLog.repeatsAt', '<=', sentAt).or('notificationLog.sentAt', '>', repeatsAt)),
     )
-    .returning('key')
+    .returning('userId')
     .execute();
+  return entered.map(({ userId }) => userId);
+}
 
-const putInInbox = (db: Db, { id, userId, key, createdAt }: NotificationTables['announcements']) =>
-  db.insertInto('announcements').values({ id, userId, key, createdAt }).execute();
+type Announcement = NotificationTables['announcements'];
 
-async function announce(trx: Trx, item: NewItem): Promise<void> {
-  const { userId, kind, createdAt: sentAt } = item;
-  if (!(await loadUserSettings(trx, userId))[switchOf(kind)]) return;
-  const { pause } = ACTIVITY_KINDS[kind];
-  const entry = pause && { userId, kind, key: pause.key(item), sentAt, repeatsAt: sentAt + pause.ms };
-  if (!entry || (await enterInLog(trx, entry)).length > 0) await putInInbox(trx, item);
+async function announce(trx: Trx, event: ActivityEvent, items: Announcement[], at: number): Promise<void> {
+  const willing = [];
+  for (const { userId } of items) if ((await loadUserSettings(trx, userId))[switchOf(event.kind)]) willing.push(userId);
+  const told = new Set(await enterInLog(trx, event, willing, at));
+  const announcements = items.filter(({ userId }) => told.has(userId));
+  if (announcements.length > 0) await trx.insertInto('announcements').values(announcements).execute();
 }
 
 /** Adds an item to each man's Activity, and announces it once if his switches and the notification log allow. */
 export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEvent): Promise<void> {
-  const { kind, actorId = null, otherId = null, groupId = null, checkInId = null, commentId = null } = event;
-  const { detail = null, at: createdAt = ctx.now() } = event;
+  const { kind, actorId, otherId = null, groupId, checkInId, commentId, detail = null, at = ctx.now() } = event;
   const rules = ACTIVITY_KINDS[kind];
-  for (const userId of await recipients(trx, event)) {
-    const id = randomUUID();
+  const items = (await recipients(trx, event)).map((userId) => {
+    const id: string = randomUUID();
     const key = rules.key ? `${kind}:${rules.key(event)}` : id;
-    const item = { userId, key, id, kind, actorId, otherId, groupId, checkInId, commentId, detail, createdAt };
-    const [stored] = await (rules.gathers ? addOrGather : addOrCorrect)(trx, item);
-    if (stored?.id === id) await announce(trx, item);
-    trx.hintSync(userId);
-  }
+    return { userId, key, id, kind, actorId, otherId, groupId, checkInId, commentId, detail, unread: 1, createdAt: at };
+  });
+  if (items.length === 0) return;
+  const stored = await trx
+    .insertInto('activity')
+    .values(items)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'key'])
+        .doUpdateSet(({ ref }) =>
+          rules.gathers
+            ? { id: ref('excluded.id'), actorId, otherId: ref('activity.actorId'), unread: 1, createdAt: at }
+            : { otherId, detail },
+        ),
+    )
+    .returning(['id', 'userId', 'key', 'createdAt'])
+    .execute();
+  const newIds = new Set(items.map(({ id }) => id));
+  const news = stored.filter(({ id }) => newIds.has(id));
+  await announce(trx, event, news, at);
+  for (const { userId } of items) trx.hintSync(userId);
 }
 
 type Subject = Partial<Record<'userId' | 'actorId' | 'groupId' | 'checkInId' | 'commentId', string>> & {

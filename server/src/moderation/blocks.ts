@@ -56,5 +56,6 @@ export async function unblock(ctx: Context, userId: string, blockedId: string): 
   await ctx.write(async (trx) => {
     const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
     if (await lifted.returning('userId').executeTakeFirst()) await announceBlock(ctx, trx, userId, blockedId);
+    trx.hintSync(userId);
   });
 }

@@ -19,7 +19,7 @@ const NAMES = ['Dyke', 'Dykes', 'Kike'];
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const SPELLED_OUT = /\b\w(?:[ .*-]\w\b){3,}/g;
 /** Inside a word such marks may stand for letters, so the matcher would read "word!" as "wordi". */
-const MARKS_AT_EDGE = /(?<!\w)[!|(_]|[!|(_](?![a-z])/gi;
+const MARKS_AT_EDGE = /_|(?<![a-z])[!|(]|[!|(](?![a-z])/gi;
 
 /** Answers a function that finds the first slur in a text. */
 export function slurFinder(): (text: string) => string | undefined {
