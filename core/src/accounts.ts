@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import { displayNameSchema } from './display-name';
 import { LIMITS } from './limits';
 import { photoKeySchema } from './media';
 import { notificationSchema } from './notifications';
-import { instantSchema, isStorable, pullPositionSchema, textSchema } from './wire';
+import { instantSchema, isStorable, pullPositionSchema } from './wire';
 
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
-
-const displayNameSchema = textSchema('Display name', LIMITS.displayName);
+export const TRIES_PER_CODE = 5;
+export const CODES_PER_HOUR = 5;
 
 const NOT_AN_EMAIL = 'Enter your email address, such as name@example.com.';
 
@@ -34,7 +35,10 @@ const newPasswordSchema = passwordSchema.refine(
 export const UNKNOWN_TIMEZONE = 'Use a timezone name such as Europe/London.';
 
 /** Only the shape: the server, which has the list of zones, checks that it exists. */
-const timezoneSchema = z.string(UNKNOWN_TIMEZONE).regex(/^[\w+:/-]{1,64}$/, UNKNOWN_TIMEZONE);
+const timezoneSchema = z.string(UNKNOWN_TIMEZONE).max(64, UNKNOWN_TIMEZONE);
+
+/** Minutes east of UTC, which stand in for a zone that the server does not know. */
+const utcOffsetSchema = z.int().min(-720).max(840);
 
 const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
 
@@ -64,6 +68,7 @@ export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   timezone: timezoneSchema.optional(),
+  utcOffset: utcOffsetSchema.optional(),
 });
 export type SignUp = z.infer<typeof signUpSchema>;
 
@@ -83,13 +88,25 @@ export type Reset = z.infer<typeof resetSchema>;
 export const profileEditSchema = z.object({
   displayName: displayNameSchema.optional(),
   timezone: timezoneSchema.optional(),
+  utcOffset: utcOffsetSchema.optional(),
   photoKey: photoKeySchema.nullish(),
 });
 export type ProfileEdit = z.infer<typeof profileEditSchema>;
 
-/** `PUT /me/email` */
+/** `POST /me/email/change`, and `PUT /me/email` on a server with no mail service. */
 export const emailChangeSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+/** With `codeSent` the address changes once he confirms. Without, there is no mail service, and it has changed. */
+export const emailChangeAnswerSchema = z.object({ codeSent: z.boolean(), user: userSchema });
+export type EmailChangeAnswer = z.infer<typeof emailChangeAnswerSchema>;
+
+/** `POST /me/email/confirm` */
+export const emailConfirmationSchema = z.object({ code: resetCodeSchema });
+export type EmailConfirmation = z.infer<typeof emailConfirmationSchema>;
+
+/** `POST /me/password/check` */
+export const passwordCheckSchema = z.object({ password: passwordSchema });
 
 /** `PUT /me/password` */
 export const passwordChangeSchema = z.object({ currentPassword: passwordSchema, password: newPasswordSchema });

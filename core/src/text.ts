@@ -1,6 +1,23 @@
-/** Text as it is stored: trimmed and composed (NFC). */
+/** What draws nothing: spaces, controls, zero-width characters, fillers and the empty Braille cell. */
+const BLANK = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffb\u{1d159}]*$/u;
+
+/** Text as it is stored: trimmed and composed (NFC), and empty if nothing in it is visible. */
 export function cleanText(text: string): string {
-  return text.trim().normalize('NFC');
+  return BLANK.test(text) ? '' : text.trim().normalize('NFC');
+}
+
+/** Embeddings, overrides and isolates, which reach beyond the text when they are left open or closed too often. */
+const TURNS = /[\u202a-\u202e\u2066-\u2069]/g;
+const PILED_MARKS = /(\p{M}{8})\p{M}+/gu;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Text that can neither turn its neighbours round nor tower over them. */
+export const contained = (text: string): string => text.replace(TURNS, '').replace(PILED_MARKS, '$1');
+
+/** A man's name or words as part of a sentence, which then keeps its own direction. Most text comes back as it was. */
+export function inline(text: string): string {
+  const line = contained(text).replace(/\s+/g, ' ');
+  return RIGHT_TO_LEFT.test(line) ? `\u2068${line}\u2069` : line;
 }
 
 /** The length that every limit and counter uses: code points of the cleaned text. */

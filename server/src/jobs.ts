@@ -1,14 +1,21 @@
+import { DAY_MS, MINUTE_MS } from '@mens-social/core/days';
 import type { Trx } from './db/database';
 import type { Log } from './log';
 
 const TICK_MS = 15_000;
+/** A start this long after the last run is more likely a wrong year than a long rest. */
+const LEAP_MS = 180 * DAY_MS;
+const DOUBT_MS = 2 * DAY_MS;
+const DOUBT_ROW = 'clock in doubt';
 
 interface Job {
   name: string;
   everyMs: number;
   run(): Promise<unknown>;
+  /** Does no harm if the date is wrong, so it runs while the clock is in doubt. */
+  anyDate: boolean;
   /** Spares the database a claim that is known to be early. */
-  notBefore: number;
+  claimedAt: number;
 }
 
 interface JobContext {
@@ -22,14 +29,15 @@ export class Jobs {
   private readonly jobs: Job[] = [];
   private readonly running = new Set<Promise<unknown>>();
   private timer?: NodeJS.Timeout;
+  private doubt?: { lastRunAt: number; until: number };
   /** Long work that can be taken up again checks this between its steps. */
   stopping = false;
 
   constructor(private readonly ctx: JobContext) {}
 
   /** Runs once per period among all the processes that share the database. A failed run waits for the next period. */
-  every(name: string, everyMs: number, run: () => Promise<unknown>): void {
-    this.jobs.push({ name, everyMs, run, notBefore: 0 });
+  every(name: string, everyMs: number, run: () => Promise<unknown>, { anyDate = false } = {}): void {
+    this.jobs.push({ name, everyMs, run, anyDate, claimedAt: -Infinity });
   }
 
   /** Starts work that nobody waits for. */
@@ -40,13 +48,46 @@ export class Jobs {
     this.running.add(task);
   }
 
+  /** Call before serving. After a leap nothing expires for two days, in which the operator can put the clock right. */
+  async checkClock(): Promise<void> {
+    const now = this.ctx.now();
+    const dated = this.jobs.filter(({ anyDate }) => !anyDate).map(({ name }) => name);
+    this.doubt = await this.ctx.write(async (trx) => {
+      const rows = await trx.selectFrom('jobs').selectAll().orderBy('dueAt', 'desc').execute();
+      const lastRunAt = rows.find(({ name }) => dated.includes(name))?.dueAt ?? now;
+      await trx.deleteFrom('jobs').where('name', '=', DOUBT_ROW).execute();
+      if (now - lastRunAt < LEAP_MS) return undefined;
+      const until = Math.min(now + DOUBT_MS, rows.find(({ name }) => name === DOUBT_ROW)?.dueAt ?? Infinity);
+      await trx
+        .insertInto('jobs')
+        .values({ name: DOUBT_ROW, dueAt: until })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      return { lastRunAt, until };
+    });
+    if (this.believedNow() < now)
+      this.ctx.log.warn(
+        {},
+        'The date is over 180 days past the last run. Check the clock: nothing expires for two days',
+      );
+  }
+
+  /** The time to go by before ending anything for its age: that of the last run, while the clock is in doubt. */
+  believedNow(): number {
+    const now = this.ctx.now();
+    return this.doubt && now < this.doubt.until && now - this.doubt.lastRunAt >= LEAP_MS ? this.doubt.lastRunAt : now;
+  }
+
   start(): void {
     this.runDue();
     this.timer = setInterval(() => this.runDue(), TICK_MS).unref();
   }
 
   runDue(): void {
-    for (const job of this.jobs.filter(({ notBefore }) => notBefore <= this.ctx.now()))
+    const now = this.ctx.now();
+    if (this.believedNow() >= now) this.doubt = undefined;
+    const due = this.jobs.filter(({ claimedAt, everyMs }) => now < claimedAt || now >= claimedAt + everyMs);
+    for (const job of due.filter(({ anyDate }) => anyDate || !this.doubt))
       this.inBackground(job.name, async () => (await this.claim(job)) && job.run());
   }
 
@@ -67,11 +108,17 @@ export class Jobs {
       trx
         .insertInto('jobs')
         .values({ name: job.name, dueAt })
-        .onConflict((conflict) => conflict.column('name').doUpdateSet({ dueAt }).where('jobs.dueAt', '<=', now))
+        .onConflict((conflict) =>
+          conflict
+            .column('name')
+            .doUpdateSet({ dueAt })
+            // A time more than a period away was set by a clock that ran ahead.
+            .where((eb) => eb('jobs.dueAt', '<=', now).or('jobs.dueAt', '>', dueAt + MINUTE_MS)),
+        )
         .returning('name')
         .executeTakeFirst(),
     );
-    if (claimed) job.notBefore = dueAt;
+    if (claimed) job.claimedAt = now;
     return claimed !== undefined;
   }
 }

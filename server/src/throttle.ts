@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
-import { createQueue } from '@mens-social/core/queue';
 import { countOf } from '@mens-social/core/text';
 import type { Context } from './context';
 import type { Trx } from './db/database';
 import { RefusalError } from './errors';
+import { createFairQueue, createLanes } from './fair-queue';
 
 /** So many uses of `key` in a window that opens with the first. Counted in the database, so processes share it. */
 export interface Allowance {
@@ -17,22 +17,32 @@ export interface Allowance {
 // Keys hold email and network addresses, which are not to be stored.
 const storedKey = ({ key }: Allowance): string => hash('sha256', key, 'base64url');
 
+export function tooMany(what: string, waitMs: number, code = 'too_many_requests'): RefusalError {
+  const wait = countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
+  return new RefusalError(429, code, `Too many ${what}. Try again in ${wait}.`, {
+    retryAfter: Math.ceil(waitMs / 1000),
+  });
+}
+
 /** Uses one of each allowance, or refuses with a 429. */
 export async function spend(ctx: Context, trx: Trx, allowances: Allowance[]): Promise<void> {
   const now = ctx.now();
   for (const allowance of allowances) {
     const key = storedKey(allowance);
-    await trx.deleteFrom('throttles').where('key', '=', key).where('endsAt', '<=', now).execute();
+    const windowEnd = now + (allowance.windowMs ?? HOUR_MS);
+    await trx
+      .deleteFrom('throttles')
+      .where('key', '=', key)
+      // A window that has not begun was opened by a clock that ran ahead.
+      .where((eb) => eb('endsAt', '<=', now).or('endsAt', '>', windowEnd + MINUTE_MS))
+      .execute();
     const { count, endsAt } = await trx
       .insertInto('throttles')
-      .values({ key, count: 1, endsAt: now + (allowance.windowMs ?? HOUR_MS) })
+      .values({ key, count: 1, endsAt: windowEnd })
       .onConflict((conflict) => conflict.column('key').doUpdateSet((eb) => ({ count: eb('throttles.count', '+', 1) })))
       .returning(['count', 'endsAt'])
       .executeTakeFirstOrThrow();
-    if (count > allowance.limit) {
-      const wait = countOf(Math.ceil((endsAt - now) / MINUTE_MS), 'minute');
-      throw new RefusalError(429, 'too_many_tries', `Too many tries. Try again in ${wait}.`);
-    }
+    if (count > allowance.limit) throw tooMany('tries', endsAt - now, 'too_many_tries');
   }
 }
 
@@ -52,13 +62,13 @@ export async function restoreAllowance(trx: Trx, allowance: Allowance): Promise<
 }
 
 /** A crowd on one network shares a counter's row. Taking turns here leaves PostgreSQL's pool to other requests. */
-const inTurn = createQueue();
+const inTurn = createFairQueue();
 
-/** Like `spend`, in a write of its own. */
-export const spendFirst = (ctx: Context, allowances: Allowance[]): Promise<void> =>
-  inTurn(() => ctx.write((trx) => spend(ctx, trx, allowances)));
+/** Like `spend`, in a write of its own. It waits behind others of its `lane` only. */
+export const spendFirst = (ctx: Context, allowances: Allowance[], lane = ''): Promise<void> =>
+  inTurn(lane, () => ctx.write((trx) => spend(ctx, trx, allowances)));
 
-const guessesInLine = new Map<string, Promise<unknown>>();
+const guessesInLine = createLanes();
 
 /**
  * Runs `guess`, which answers `undefined` when it was wrong; only wrong ones count. Call it outside any write.
@@ -69,24 +79,20 @@ export function limitGuesses<Found>(
   ctx: Context,
   allowances: [Allowance, ...Allowance[]],
   guess: () => Promise<Found | undefined>,
+  lane = '',
 ): Promise<Found | undefined> {
   const [{ key }] = allowances;
-  const outcome = Promise.resolve(guessesInLine.get(key)).then(async () => {
-    await spendFirst(ctx, allowances);
+  return guessesInLine(key, async () => {
+    await spendFirst(ctx, allowances, lane);
     let wrong = false;
     try {
       const found = await guess();
       wrong = found === undefined;
       return found;
     } finally {
-      if (!wrong) await inTurn(() => ctx.write((trx) => refund(trx, allowances)));
+      if (!wrong) await inTurn(lane, () => ctx.write((trx) => refund(trx, allowances)));
     }
   });
-  const turn: Promise<unknown> = outcome
-    .catch(() => {})
-    .then(() => guessesInLine.get(key) === turn && guessesInLine.delete(key));
-  guessesInLine.set(key, turn);
-  return outcome;
 }
 
 export async function sweepThrottles(ctx: Context): Promise<void> {

@@ -68,7 +68,8 @@ test('a code ends after 15 minutes, at a newer code, and at a change of email', 
 
   const [older, newer] = [await askForCode(man.email), await askForCode(man.email)];
   expect((await reset(man.email, older)).body.code).toBe('wrong_code');
-  await ok(man.put('/me/email', { email: 'moved@example.com', password: man.password }));
+  await ok(man.post('/me/email/change', { email: 'moved@example.com', password: man.password }));
+  await ok(man.post('/me/email/confirm', { code: codeIn(mailTo('moved@example.com')[0].text) }));
   expect((await reset('moved@example.com', newer)).body.code).toBe('wrong_code');
 });
 

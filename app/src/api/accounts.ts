@@ -25,6 +25,7 @@ export const accountsApi = {
   editProfile: async (body: ProfileEdit): Promise<User> => (await http.patch<User>('/me', body)).data,
   changeEmail: async (body: EmailChange): Promise<User> => (await http.put<User>('/me/email', body)).data,
   changePassword: (body: PasswordChange): Promise<unknown> => http.put('/me/password', body),
+  checkPassword: (password: string): Promise<unknown> => http.post('/me/password/check', { password }),
   exportData: async (): Promise<unknown> => (await http.get<unknown>('/me/export', WHOLE_ACCOUNT)).data,
   erase: (data: AccountDeletion): Promise<unknown> => http.delete('/me', { ...WHOLE_ACCOUNT, data }),
 };

@@ -10,10 +10,11 @@ import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { networkOf } from '../http/network';
-import { endSessions, sweepSessions } from '../users/sessions';
+import { endSessions } from '../users/sessions';
+import { callerOf, forgetOldNetworks, rememberDevice } from './callers';
+import { mailOldAddresses } from './old-address';
 import { requestReset, resetPassword } from './reset';
-import { retryResetMail, sweepResets } from './reset-mail';
+import { retryResetMail, sweepMail } from './reset-mail';
 import { signIn, signUp } from './sign-in';
 
 const response = { 200: sessionSchema };
@@ -22,11 +23,11 @@ export function authRoutes(app: App, ctx: Context): void {
   app.post(
     '/auth/signup',
     { schema: { summary: 'Create an account and sign in', body: signUpSchema, response } },
-    ({ body, ip }) => signUp(ctx, body, networkOf(ip)),
+    (request) => signUp(ctx, request.body, callerOf(request)),
   );
 
-  app.post('/auth/login', { schema: { summary: 'Sign in', body: signInSchema, response } }, ({ body, ip }) =>
-    signIn(ctx, body, networkOf(ip)),
+  app.post('/auth/login', { schema: { summary: 'Sign in', body: signInSchema, response } }, (request) =>
+    signIn(ctx, request.body, callerOf(request)),
   );
 
   app.post(
@@ -47,16 +48,31 @@ export function authRoutes(app: App, ctx: Context): void {
         response: { 200: forgotAnswerSchema },
       },
     },
-    ({ body, ip }) => requestReset(ctx, body.email, networkOf(ip)),
+    (request) => requestReset(ctx, request.body.email, callerOf(request)),
   );
 
   app.post(
     '/auth/reset',
     { schema: { summary: 'Set a new password with the code, and sign in', body: resetSchema, response } },
-    ({ body, ip }) => resetPassword(ctx, body, networkOf(ip)),
+    (request) => resetPassword(ctx, request.body, callerOf(request)),
   );
 
-  ctx.jobs.every('reset mail', MINUTE_MS, () => retryResetMail(ctx));
-  ctx.jobs.every('resets', HOUR_MS, () => sweepResets(ctx));
-  ctx.jobs.every('sessions', 6 * HOUR_MS, () => sweepSessions(ctx));
+  app.put(
+    '/me/device',
+    {
+      schema: {
+        summary: 'Count the phone named by X-Device-Key as one that he has used',
+        response: { 200: z.object({}) },
+      },
+    },
+    async (request) => {
+      await ctx.write((trx) => rememberDevice(ctx, trx, request.user.id, callerOf(request)));
+      return {};
+    },
+  );
+
+  ctx.jobs.every('reset mail', MINUTE_MS, () => retryResetMail(ctx), { anyDate: true });
+  ctx.jobs.every('old addresses', 10 * MINUTE_MS, () => mailOldAddresses(ctx), { anyDate: true });
+  ctx.jobs.every('resets', HOUR_MS, () => sweepMail(ctx));
+  ctx.jobs.every('networks', 6 * HOUR_MS, () => forgetOldNetworks(ctx));
 }

@@ -10,6 +10,12 @@ export const accountData: PersonalData = {
     const sessions = db.selectFrom('sessions').selectAll().where('userId', '=', userId);
     return {
       user: loadUser(db, userId).then(presentUser),
+      emailToConfirm: db
+        .selectFrom('emailChanges')
+        .select('email')
+        .where('userId', '=', userId)
+        .executeTakeFirst()
+        .then((change) => change?.email),
       settings: loadUserSettings(db, userId),
       devices: inSlices(sessions, ['createdAt', 'tokenHash'], ({ appVersion, createdAt, lastSeenAt }) => ({
         appVersion,

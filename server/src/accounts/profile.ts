@@ -1,33 +1,31 @@
-import type { EmailChange, PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts';
+import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts';
+import type { PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { errorCode } from '../errors';
 import { announceMember } from '../feed/rooms';
+import { invalid } from '../errors';
 import { keepRankingsFrozen } from '../feed/standings';
 import { setAvatar } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
-import { checkTimezone, emailTaken, loadUser, presentUser } from '../users/queries';
+import { loadUser, presentUser } from '../users/queries';
 import type { UserRow } from '../users/queries';
 import { lockUser } from '../users/revision';
 import { endSessions } from '../users/sessions';
+import { usableZone } from '../zones';
 import { hashSecret } from './passwords';
 import { withPassword } from './sign-in';
 
-const DUPLICATE = /^(SQLITE_CONSTRAINT_UNIQUE|23505)$/;
-
-async function updateUser(trx: Trx, id: string, changes: Partial<UserRow>): Promise<User> {
+export async function updateUser(trx: Trx, id: string, changes: Partial<UserRow>): Promise<User> {
   if (Object.keys(changes).length > 0) await trx.updateTable('users').set(changes).where('id', '=', id).execute();
   trx.hintSync(id);
   return presentUser(await loadUser(trx, id));
 }
 
-/** A code sent before the change must not undo it. */
-async function cancelReset(trx: Trx, userId: string): Promise<void> {
-  await trx.deleteFrom('passwordResets').where('userId', '=', userId).execute();
-}
-
-export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Promise<User> {
-  checkTimezone(edit.timezone);
+export function editProfile(ctx: Context, userId: string, { utcOffset, ...edit }: ProfileEdit): Promise<User> {
+  if (edit.timezone !== undefined) {
+    edit.timezone = usableZone({ timezone: edit.timezone, utcOffset });
+    if (!edit.timezone) throw invalid(UNKNOWN_TIMEZONE);
+  }
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
     if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
@@ -37,18 +35,28 @@ export function editProfile(ctx: Context, userId: string, edit: ProfileEdit): Pr
   });
 }
 
-export function changeEmail(ctx: Context, user: SignedInUser, { email, password }: EmailChange): Promise<User> {
-  return withPassword(ctx, user, password, async (trx) => {
-    await cancelReset(trx, user.id);
-    return updateUser(trx, user.id, { email });
-  }).catch((error: unknown) => Promise.reject(DUPLICATE.test(errorCode(error)) ? emailTaken() : error));
+/** After a new password, no token or code that was got with the old one still works. */
+export async function shutOutOthers(ctx: Context, trx: Trx, userId: string, except?: string): Promise<void> {
+  for (const table of ['passwordResets', 'emailChanges'] as const)
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  await endSessions(ctx, trx, userId, { except });
 }
 
-export async function changePassword(ctx: Context, user: SignedInUser, change: PasswordChange): Promise<User> {
-  const passwordHash = await hashSecret(change.password);
-  return withPassword(ctx, user, change.currentPassword, async (trx) => {
-    await cancelReset(trx, user.id);
-    await endSessions(ctx, trx, user.id, { except: user.tokenHash });
+/** The session that set his password may repeat the call, as it does when the answer was lost. */
+export async function changePassword(
+  ctx: Context,
+  user: SignedInUser,
+  { currentPassword, password }: PasswordChange,
+): Promise<User> {
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .select('setPassword')
+    .where('tokenHash', '=', user.tokenHash)
+    .executeTakeFirst();
+  const passwordHash = await hashSecret(password, user.id);
+  return withPassword(ctx, user, session?.setPassword ? [currentPassword, password] : currentPassword, async (trx) => {
+    await shutOutOthers(ctx, trx, user.id, user.tokenHash);
+    await trx.updateTable('sessions').set({ setPassword: 1 }).where('tokenHash', '=', user.tokenHash).execute();
     return updateUser(trx, user.id, { passwordHash });
   });
 }

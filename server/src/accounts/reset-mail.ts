@@ -1,12 +1,11 @@
-import { randomInt } from 'node:crypto';
-import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@mens-social/core/accounts';
+import { RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import type { Context } from '../context';
 import { errorCode } from '../errors';
 import { removeSavedMail, sendMail } from '../mail';
+import { newCode } from './codes';
 import { hashSecret } from './passwords';
 
-const TRIES_PER_CODE = 5;
 const RETRY_AFTER_MS = 2 * MINUTE_MS;
 const GIVE_UP_AFTER_MS = 6 * HOUR_MS;
 
@@ -20,8 +19,8 @@ If you did not ask for it, ignore this email. Your password is unchanged.
 
 /** Each attempt makes a new code, so none is stored in the clear and a delayed mail still has its full time. */
 export async function sendResetMail(ctx: Context, user: { id: string; email: string }): Promise<void> {
-  const code = String(randomInt(10 ** (RESET_CODE_DIGITS - 1), 10 ** RESET_CODE_DIGITS));
-  const codeHash = await hashSecret(code);
+  const code = newCode();
+  const codeHash = await hashSecret(code, user.id);
   const now = ctx.now();
   const claimed = await ctx.write((trx) =>
     trx
@@ -75,8 +74,13 @@ export async function retryResetMail(ctx: Context): Promise<void> {
   await Promise.all(waiting.map((user) => sendResetMail(ctx, user)));
 }
 
-export async function sweepResets(ctx: Context): Promise<void> {
+/** Nothing that was kept for an email stays longer than a day. */
+export async function sweepMail(ctx: Context): Promise<void> {
   const dayAgo = ctx.now() - DAY_MS;
-  await ctx.write((trx) => trx.deleteFrom('passwordResets').where('requestedAt', '<', dayAgo).execute());
+  await ctx.write(async (trx) => {
+    await trx.deleteFrom('passwordResets').where('requestedAt', '<', dayAgo).execute();
+    await trx.deleteFrom('emailChanges').where('expiresAt', '<', ctx.now()).execute();
+    await trx.deleteFrom('oldAddresses').where('changedAt', '<', dayAgo).execute();
+  });
   await removeSavedMail(ctx, ({ savedAt }) => savedAt < dayAgo);
 }

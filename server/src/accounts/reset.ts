@@ -1,27 +1,22 @@
-import { RESET_CODE_MINUTES } from '@mens-social/core/accounts';
+import { CODES_PER_HOUR, RESET_CODE_MINUTES } from '@mens-social/core/accounts';
 import type { ForgotAnswer, Reset, Session } from '@mens-social/core/accounts';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';
 import { limitGuesses, restoreAllowance, spend } from '../throttle';
 import { findUserByEmail } from '../users/queries';
-import { endSessions } from '../users/sessions';
-import { allowanceHere, allowancesFor } from './networks';
+import { allowancesFor, attemptAt } from './callers';
+import type { Caller } from './callers';
+import { isLiveCode, wrongCode } from './codes';
 import { hashSecret, matchesHash } from './passwords';
+import { shutOutOthers } from './profile';
 import { sendResetMail } from './reset-mail';
 import { admit, signIn } from './sign-in';
 
-const wrongCode = (): RefusalError =>
-  new RefusalError(
-    400,
-    'wrong_code',
-    'That code is wrong or has expired. Check the newest email, or ask for a new code.',
-  );
-
-async function beginReset(ctx: Context, email: string, network: string): Promise<void> {
+async function beginReset(ctx: Context, email: string, caller: Caller): Promise<void> {
   const user = await findUserByEmail(ctx.db, email);
   if (!user) return;
-  const allowances = await allowancesFor(ctx, 'resetMail', { email, network, userId: user.id });
+  const allowances = allowancesFor('resetMail', await attemptAt(ctx.db, email, user.id, caller));
   const request = { requestedAt: ctx.now(), mailDueAt: ctx.now() };
   try {
     await ctx.write(async (trx) => {
@@ -40,41 +35,44 @@ async function beginReset(ctx: Context, email: string, network: string): Promise
 }
 
 /** Answers before looking at the address, so that neither the words nor the time tell who has an account. */
-export function requestReset(ctx: Context, email: string, network: string): ForgotAnswer {
-  ctx.jobs.inBackground('reset', () => new Promise(setImmediate).then(() => beginReset(ctx, email, network)));
+export function requestReset(ctx: Context, email: string, caller: Caller): ForgotAnswer {
+  ctx.jobs.inBackground('reset', () => new Promise(setImmediate).then(() => beginReset(ctx, email, caller)));
   const sendsMail = ctx.settings.smtpUrl !== undefined;
   const message = sendsMail
-    ? `If that email has an account, a code is on its way. It works for ${RESET_CODE_MINUTES} minutes.`
+    ? `If that email has an account, and has had fewer than ${CODES_PER_HOUR} codes in the past hour, it is sent one. The newest code works for ${RESET_CODE_MINUTES} minutes.`
     : `This server does not send email, so your code has to be passed on to you. ${contactOperator(ctx.settings)}`;
   return { message, sendsMail };
 }
 
 /** Uses one of the code's tries, and returns the code's hash if this was it. */
-async function tryCode(ctx: Context, userId: string, code: string): Promise<string | undefined> {
+async function tryCode(ctx: Context, userId: string, code: string, lane: string): Promise<string | undefined> {
   const reset = await ctx.write((trx) =>
     trx
       .updateTable('passwordResets')
       .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
       .where('userId', '=', userId)
-      .where('triesLeft', '>', 0)
-      .where('expiresAt', '>', ctx.now())
+      .where(isLiveCode(ctx.now()))
       .returning('codeHash')
       .executeTakeFirst(),
   );
-  return ((await matchesHash(code, reset?.codeHash)) && reset?.codeHash) || undefined;
+  return ((await matchesHash(code, reset?.codeHash, lane)) && reset?.codeHash) || undefined;
 }
 
 /** Sets the new password, ends every session, and signs him in. */
-export async function resetPassword(ctx: Context, { email, code, password }: Reset, network: string): Promise<Session> {
-  if (ctx.settings.standIn) return signIn(ctx, { email, password }, network);
+export async function resetPassword(ctx: Context, { email, code, password }: Reset, caller: Caller): Promise<Session> {
+  if (ctx.settings.standIn) return signIn(ctx, { email, password }, caller);
   const userId = (await findUserByEmail(ctx.db, email))?.id;
-  const attempt = { email, network, userId };
-  const codeHash = await limitGuesses(ctx, await allowancesFor(ctx, 'resetCode', attempt), () =>
-    tryCode(ctx, userId ?? '', code),
+  const attempt = await attemptAt(ctx.db, email, userId, caller);
+  const { lane } = attempt;
+  const codeHash = await limitGuesses(
+    ctx,
+    allowancesFor('resetCode', attempt),
+    () => tryCode(ctx, userId ?? '', code, lane),
+    lane,
   );
   if (!userId || !codeHash) throw wrongCode();
 
-  const passwordHash = await hashSecret(password);
+  const passwordHash = await hashSecret(password, lane);
   return ctx.write(async (trx) => {
     const user = await trx
       .updateTable('users')
@@ -89,8 +87,8 @@ export async function resetPassword(ctx: Context, { email, code, password }: Res
       .returning('userId')
       .executeTakeFirst();
     if (!user || !used) throw wrongCode();
-    await endSessions(ctx, trx, userId);
-    await restoreAllowance(trx, allowanceHere('password', attempt));
-    return admit(ctx, trx, user, network);
+    await shutOutOthers(ctx, trx, userId);
+    await restoreAllowance(trx, allowancesFor('password', attempt)[0]);
+    return admit(ctx, trx, user, caller);
   });
 }

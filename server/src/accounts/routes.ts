@@ -1,7 +1,10 @@
 import {
   accountDeletionSchema,
+  emailChangeAnswerSchema,
   emailChangeSchema,
+  emailConfirmationSchema,
   passwordChangeSchema,
+  passwordCheckSchema,
   profileEditSchema,
   settingsEditSchema,
   userSchema,
@@ -15,9 +18,11 @@ import type { App } from '../http/app-type';
 import { editUserSettings, loadUserSettings } from '../user-settings/service';
 import type { PersonalData } from '../users/personal-data';
 import { loadUser, presentUser } from '../users/queries';
+import { changeEmailAtOnce, confirmEmailChange, requestEmailChange } from './email-change';
 import { deleteAccount, finishErasures } from './erase';
 import { exportAccount } from './export';
-import { changeEmail, changePassword, editProfile } from './profile';
+import { changePassword, editProfile } from './profile';
+import { checkPassword } from './sign-in';
 
 const response = { 200: userSchema };
 const settings = { 200: userSettingsSchema };
@@ -35,8 +40,38 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
 
   app.put(
     '/me/email',
-    { schema: { summary: 'Change his email', body: emailChangeSchema, response } },
-    ({ user, body }) => changeEmail(ctx, user, body),
+    {
+      schema: {
+        summary: 'Change his email at once, on a server that sends no mail',
+        body: emailChangeSchema,
+        response,
+      },
+    },
+    ({ user, body }) => changeEmailAtOnce(ctx, user, body),
+  );
+
+  app.post(
+    '/me/email/change',
+    {
+      schema: {
+        summary: 'Ask to change his email; the new address is sent a code',
+        body: emailChangeSchema,
+        response: { 200: emailChangeAnswerSchema },
+      },
+    },
+    ({ user, body }) => requestEmailChange(ctx, user, body),
+  );
+
+  app.post(
+    '/me/email/confirm',
+    { schema: { summary: 'Confirm the new email with its code', body: emailConfirmationSchema, response } },
+    ({ user, body }) => confirmEmailChange(ctx, user.id, body.code),
+  );
+
+  app.post(
+    '/me/password/check',
+    { schema: { summary: 'Check his password', body: passwordCheckSchema, response: { 200: z.object({}) } } },
+    ({ user, body }) => checkPassword(ctx, user, [body.password]).then(() => ({})),
   );
 
   app.put(
@@ -79,5 +114,5 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
 
   const finish = (): Promise<void> => finishErasures(ctx, personalData);
   app.addHook('onListen', async () => ctx.jobs.inBackground('erasures', finish));
-  ctx.jobs.every('erasures', HOUR_MS, finish);
+  ctx.jobs.every('erasures', HOUR_MS, finish, { anyDate: true });
 }

@@ -7,39 +7,48 @@ import type { Trx } from '../db/database';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';
 import type { SignedInUser } from '../signed-in-user';
-import { limitGuesses, spendFirst } from '../throttle';
-import { checkTimezone, emailTaken, findUserByEmail, loadUser, presentUser } from '../users/queries';
+import { limitGuesses, spend, spendFirst } from '../throttle';
+import { emailTaken, findUserByEmail, loadUser, presentUser } from '../users/queries';
 import type { UserRow } from '../users/queries';
 import { startSession } from '../users/sessions';
-import { allowancesFor, rememberNetwork } from './networks';
+import { usableZone } from '../zones';
+import { allowancesFor, attemptAt, rememberCaller } from './callers';
+import type { Caller } from './callers';
 import { hashSecret, matchesHash } from './passwords';
 
 /** From one network in ten minutes: far more than a church hall holds, far fewer than a script would like. */
 const SIGN_UPS_PER_NETWORK = 2000;
 const WRONG_PASSWORDS_PER_NETWORK = 2000;
 const NETWORK_WINDOW_MS = 10 * MINUTE_MS;
+const SIGN_INS_PER_HOUR = 100;
 const WRONG_CONFIRMATIONS_PER_HOUR = 10;
 
 const wrongCredentials = (): RefusalError =>
   new RefusalError(401, 'wrong_credentials', 'That email and password do not match.');
 
-const isHisPassword = async (ctx: Context, password: string, user: UserRow | undefined): Promise<boolean> =>
-  ctx.settings.standIn ?? matchesHash(password, user?.passwordHash);
+const isHisPassword = async (
+  ctx: Context,
+  password: string,
+  user: UserRow | undefined,
+  lane: string,
+): Promise<boolean> => ctx.settings.standIn ?? matchesHash(password, user?.passwordHash, lane);
 
-export async function admit(ctx: Context, trx: Trx, user: UserRow, network: string): Promise<Session> {
+export async function admit(ctx: Context, trx: Trx, user: UserRow, caller: Caller): Promise<Session> {
   if (user.suspendedAt !== null)
     throw new RefusalError(403, 'suspended', `This account is suspended. ${contactOperator(ctx.settings)}`);
-  await rememberNetwork(ctx, trx, user.id, network);
+  await spend(ctx, trx, [{ key: `sign-in ${user.id}`, limit: SIGN_INS_PER_HOUR }]);
+  await rememberCaller(ctx, trx, user.id, caller);
   return { token: await startSession(ctx, trx, user.id), user: presentUser(user) };
 }
 
-export async function signUp(ctx: Context, form: SignUp, network: string): Promise<Session> {
-  const { displayName, email, password, timezone = 'UTC' } = form;
-  checkTimezone(timezone);
-  if (ctx.settings.standIn && (await findUserByEmail(ctx.db, email))) return signIn(ctx, form, network);
+export async function signUp(ctx: Context, form: SignUp, caller: Caller): Promise<Session> {
+  const { displayName, email, password } = form;
+  const { network } = caller;
+  const timezone = usableZone(form) ?? 'UTC';
+  if (ctx.settings.standIn && (await findUserByEmail(ctx.db, email))) return signIn(ctx, form, caller);
   const allowance = { key: `sign-up ${network}`, limit: SIGN_UPS_PER_NETWORK, windowMs: NETWORK_WINDOW_MS };
-  await spendFirst(ctx, [allowance]);
-  const passwordHash = await hashSecret(password);
+  await spendFirst(ctx, [allowance], network);
+  const passwordHash = await hashSecret(password, network);
   return ctx.write(async (trx) => {
     const user = await trx
       .insertInto('users')
@@ -48,30 +57,32 @@ export async function signUp(ctx: Context, form: SignUp, network: string): Promi
       .returningAll()
       .executeTakeFirst();
     if (!user) throw emailTaken();
-    return admit(ctx, trx, user, network);
+    return admit(ctx, trx, user, caller);
   });
 }
 
-export async function signIn(ctx: Context, { email, password }: SignIn, network: string): Promise<Session> {
+export async function signIn(ctx: Context, { email, password }: SignIn, caller: Caller): Promise<Session> {
   const found = await findUserByEmail(ctx.db, email);
   if (!found && ctx.settings.standIn)
     return signUp(
       ctx,
       { email, password, displayName: email.slice(0, Math.min(email.indexOf('@'), LIMITS.displayName)) },
-      network,
+      caller,
     );
 
-  const allowances = await allowancesFor(ctx, 'password', { email, network, userId: found?.id });
-  allowances.push({ key: `passwords ${network}`, limit: WRONG_PASSWORDS_PER_NETWORK, windowMs: NETWORK_WINDOW_MS });
-  const proven = await limitGuesses(ctx, allowances, async () =>
-    (await isHisPassword(ctx, password, found)) ? found : undefined,
-  );
+  const attempt = await attemptAt(ctx.db, email, found?.id, caller);
+  const { lane } = attempt;
+  const allowances = allowancesFor('password', attempt);
+  allowances.push({ key: `passwords ${lane}`, limit: WRONG_PASSWORDS_PER_NETWORK, windowMs: NETWORK_WINDOW_MS });
+  const guess = async (): Promise<UserRow | undefined> =>
+    (await isHisPassword(ctx, password, found, lane)) ? found : undefined;
+  const proven = await limitGuesses(ctx, allowances, guess, lane);
   if (!proven) throw wrongCredentials();
 
   return ctx.write(async (trx) => {
     const user = await lockWithPassword(trx, proven);
     if (!user) throw wrongCredentials();
-    return admit(ctx, trx, user, network);
+    return admit(ctx, trx, user, caller);
   });
 }
 
@@ -86,20 +97,34 @@ function lockWithPassword(trx: Trx, { id, passwordHash }: UserRow): Promise<User
     .executeTakeFirst();
 }
 
-/** Runs a write for which a signed-in man must give his password. Tries count per session, so nobody else can use his up. */
-export async function withPassword<Result>(
+const wrongPassword = (): RefusalError => new RefusalError(403, 'wrong_password', 'That password is not right.');
+
+/** Refuses unless one of `passwords` is his. Tries count per session, so nobody else can use his up. */
+export async function checkPassword(
   ctx: Context,
   { id, tokenHash }: SignedInUser,
-  password: string,
+  passwords: string[],
+): Promise<UserRow> {
+  const user = await loadUser(ctx.db, id);
+  const guess = async (): Promise<UserRow | undefined> => {
+    for (const password of passwords) if (await isHisPassword(ctx, password, user, id)) return user;
+    return undefined;
+  };
+  const allowance = { key: `confirmation ${tokenHash}`, limit: WRONG_CONFIRMATIONS_PER_HOUR };
+  if (!(await limitGuesses(ctx, [allowance], guess, id))) throw wrongPassword();
+  return user;
+}
+
+/** Runs a write for which a signed-in man must give his password. */
+export async function withPassword<Result>(
+  ctx: Context,
+  signedIn: SignedInUser,
+  password: string | string[],
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
-  const wrongPassword = new RefusalError(403, 'wrong_password', 'That password is not right.');
-  const user = await loadUser(ctx.db, id);
-  const allowance = { key: `confirmation ${tokenHash}`, limit: WRONG_CONFIRMATIONS_PER_HOUR };
-  if (!(await limitGuesses(ctx, [allowance], async () => (await isHisPassword(ctx, password, user)) || undefined)))
-    throw wrongPassword;
+  const user = await checkPassword(ctx, signedIn, [password].flat());
   return ctx.write(async (trx) => {
-    if (!(await lockWithPassword(trx, user))) throw wrongPassword;
+    if (!(await lockWithPassword(trx, user))) throw wrongPassword();
     return work(trx);
   });
 }

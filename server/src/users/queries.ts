@@ -1,12 +1,10 @@
-import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts';
 import type { User } from '@mens-social/core/accounts';
 import { photoPath } from '@mens-social/core/media';
 import { toInstant } from '@mens-social/core/wire';
 import type { Selectable } from 'kysely';
 import type { Db } from '../db/database';
 import type { AccountTables } from '../db/tables/accounts';
-import { invalid, RefusalError, signedOut } from '../errors';
-import { isKnownZone } from '../zones';
+import { RefusalError, signedOut } from '../errors';
 
 export type UserRow = Selectable<AccountTables['users']>;
 
@@ -26,10 +24,6 @@ export async function loadUser(db: Db, id: string): Promise<UserRow> {
 
 export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-}
-
-export function checkTimezone(timezone: string | undefined): void {
-  if (timezone !== undefined && !isKnownZone(timezone)) throw invalid(UNKNOWN_TIMEZONE);
 }
 
 export function emailTaken(): RefusalError {

@@ -13,6 +13,8 @@ import type { SignedInUser } from '../signed-in-user';
 
 const IDLE_LIMIT_MS = IDLE_DAYS * DAY_MS;
 const LAST_SEEN_STEP_MS = HOUR_MS;
+/** An idle token is refused, not deleted, so that a wrong clock ends none for good. This bounds them instead. */
+export const DEVICES_PER_ACCOUNT = 100;
 const HASHES_PER_QUERY = 1000;
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
@@ -47,9 +49,9 @@ async function authenticate(ctx: Context, token: string, appVersion?: string): P
   const tokenHash = hashToken(token);
   const [user] = await findSession(ctx.db, { tokenHash });
   if (!user) throw signedOut(await whyEnded(ctx, tokenHash));
-  if (now - user.lastSeenAt >= IDLE_LIMIT_MS) throw signedOut('idle');
+  if (ctx.jobs.believedNow() - user.lastSeenAt >= IDLE_LIMIT_MS) throw signedOut('idle');
   // In the background, so that a read neither waits for the disk nor fails when it is full.
-  if (now - user.lastSeenAt > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
+  if (Math.abs(now - user.lastSeenAt) > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
     ctx.jobs.inBackground('last seen', () =>
       ctx.write((trx) => markSeen(trx, { tokenHash, now, appVersion: appVersion ?? user.appVersion })),
     );
@@ -65,7 +67,7 @@ async function liveTokenHashes(ctx: Context, tokenHashes: string[]): Promise<Set
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select('tokenHash')
       .where('tokenHash', 'in', tokenHashes.slice(start, start + HASHES_PER_QUERY))
-      .where('lastSeenAt', '>', ctx.now() - IDLE_LIMIT_MS)
+      .where('lastSeenAt', '>', ctx.jobs.believedNow() - IDLE_LIMIT_MS)
       .where('suspendedAt', 'is', null)
       .execute();
     for (const { tokenHash } of sessions) live.add(tokenHash);
@@ -79,6 +81,16 @@ export const sessionTokens: Tokens = { authenticate, liveTokenHashes };
 export async function startSession(ctx: Context, trx: Trx, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = ctx.now();
+  const newest = trx
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .orderBy('lastSeenAt', 'desc');
+  await trx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', 'not in', newest.limit(DEVICES_PER_ACCOUNT - 1))
+    .execute();
   await trx
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), userId, createdAt: now, lastSeenAt: now })
@@ -110,12 +122,4 @@ export async function setSuspended(ctx: Context, trx: Trx, userId: string, suspe
     .where('id', '=', userId)
     .execute();
   if (suspended) await endSessions(ctx, trx, userId);
-}
-
-export async function sweepSessions(ctx: Context): Promise<void> {
-  const idleSince = ctx.now() - IDLE_LIMIT_MS;
-  await ctx.write(async (trx) => {
-    await trx.deleteFrom('sessions').where('lastSeenAt', '<=', idleSince).execute();
-    await trx.deleteFrom('knownNetworks').where('lastSeenAt', '<=', idleSince).execute();
-  });
 }

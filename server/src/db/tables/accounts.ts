@@ -13,13 +13,27 @@ export interface AccountTables {
     suspendedAt: number | null;
     createdAt: number;
   };
-  sessions: { tokenHash: string; userId: string; appVersion: string | null; createdAt: number; lastSeenAt: number };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    appVersion: string | null;
+    createdAt: number;
+    lastSeenAt: number;
+    /** 1 if his present password was set with this token. */
+    setPassword: Generated<number>;
+  };
   /** Why a token ended, for the phone that still holds it. Nothing here leads back to the account. */
   endedSessions: { tokenHash: string; reason: 'deleted' | 'revoked' };
   /** Deleted accounts whose rows are still being erased. */
   erasures: { userId: string; eraseComments: number };
   /** Where he has signed in from. Strangers' guesses elsewhere do not keep him out there. */
   knownNetworks: { userId: string; networkHash: string; lastSeenAt: number };
+  /** Phones that he has signed in on. No stranger's guesses keep him out there. */
+  knownDevices: { userId: string; keyHash: string; lastSeenAt: number };
+  /** A new address that has been sent a code. */
+  emailChanges: { userId: string; email: string; codeHash: string; triesLeft: number; expiresAt: number };
+  /** An address that he has left, until it has been told. */
+  oldAddresses: { id: string; userId: string; email: string; changedAt: number; mailDueAt: number };
   /** The code is made when its mail is sent, and `mailDueAt` is set until then. */
   passwordResets: {
     userId: string;
