@@ -1,6 +1,7 @@
 import { ACTIVITY_DAYS } from '@mens-social/core/activity';
 import type { ActivityFacts } from '@mens-social/core/activity-kinds';
 import { DAY_MS } from '@mens-social/core/days';
+import { inline } from '@mens-social/core/text';
 import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 import { blockedWith } from '../access/blocks';
@@ -48,11 +49,11 @@ export const itemsWithFacts = (db: Db, userId: Operand<string>) =>
 export type ItemWithFacts = InferResult<ReturnType<typeof itemsWithFacts>>[number];
 
 export const factsOf = (row: ItemWithFacts): ActivityFacts => ({
-  actor: row.actorName ?? '',
-  other: row.otherName ?? '',
-  group: row.groupName ?? '',
+  actor: inline(row.actorName ?? ''),
+  other: inline(row.otherName ?? ''),
+  group: inline(row.groupName ?? ''),
   comment: row.comment ?? '',
-  detail: row.detail ?? '',
+  detail: inline(row.detail ?? ''),
   count: row.count,
   askPrayer: row.askPrayer === 1,
   actorIsOther: row.actorId === row.otherId,

@@ -47,5 +47,5 @@ export function moderationRoutes(app: App, ctx: Context): void {
     },
   );
 
-  ctx.jobs.every('report mail', MINUTE_MS, () => mailNewReports(ctx));
+  ctx.jobs.every('report mail', MINUTE_MS, () => mailNewReports(ctx), { anyDate: true });
 }
