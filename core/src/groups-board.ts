@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isWithinChallenge, type Challenge } from './challenge';
 import { addDays, daysBetween, type Day } from './days';
-import { photoSchema } from './media';
+import { uploadedPhotoSchema } from './media';
 import { rankMembers, type Standing } from './ranking';
 import { daySchema, idSchema, pageSchema } from './wire';
 
@@ -23,7 +23,7 @@ const checkInDaySchema = z.object({
   /** Null where a block hides the post. The day still shows, since a block changes no ranking. */
   checkInId: z.string().nullable(),
   /** Only where the days of one man were asked for. */
-  photo: photoSchema.optional(),
+  photo: uploadedPhotoSchema.optional(),
 });
 export type CheckInDay = z.infer<typeof checkInDaySchema>;
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { photoSchema } from './media';
+import { uploadedPhotoSchema } from './media';
 
 const recapPhotoSchema = z.object({
   checkInId: z.string(),
   displayName: z.string(),
   date: z.string(),
-  photo: photoSchema,
+  photo: uploadedPhotoSchema,
 });
 export type RecapPhoto = z.infer<typeof recapPhotoSchema>;
 

@@ -30,7 +30,36 @@ const habit = { name: 'Pray', points: 1 };
 type Stage = Awaited<ReturnType<typeof stage>>;
 type Least = 'member' | 'admin' | 'author';
 
+const DATES = 'from=2026-06-04&to=2026-06-10&startDate=2026-06-05';
+const later = () => ({ startDate: '2026-07-01' });
+const finish = ({ group }: Stage) => ok(admin.patch(group.path, { endDate: '2026-06-09' }));
+
+/** What must have happened before a call can succeed. */
+const PRELUDES = {
+  'POST /groups/{id}/rematch': finish,
+  async 'POST /groups/{id}/rematch/join'(staged: Stage) {
+    await finish(staged);
+    await ok(admin.post(`${staged.group.path}/rematch`, later()));
+  },
+  async 'POST /groups/{id}/members/{userId}/encouragement'({ group }: Stage) {
+    await ok(group.editMember(applicant, { state: 'active' }));
+    server.clock.advance(4 * 86_400_000);
+  },
+};
+
 const ROUTES: [string, Least, ((stage: Stage) => object)?][] = [
+  ['GET /groups/{id}/snapshot', 'member'],
+  [
+    'POST /groups/{id}/checkins/withdraw',
+    'member',
+    () => ({ id: crypto.randomUUID(), date: '2026-06-10', updatedAt: '2026-06-10T09:00:00Z' }),
+  ],
+  ['GET /groups/{id}/days', 'member'],
+  ['GET /groups/{id}/recap', 'member'],
+  ['GET /groups/{id}/uncounted', 'admin'],
+  ['POST /groups/{id}/rematch', 'admin', later],
+  ['POST /groups/{id}/rematch/join', 'member'],
+  ['POST /groups/{id}/members/{userId}/encouragement', 'member', () => ({})],
   ['GET /groups/{id}', 'member'],
   ['PATCH /groups/{id}', 'admin', () => ({ name: 'Renamed' })],
   ['DELETE /groups/{id}', 'admin'],
@@ -64,7 +93,8 @@ test.each(ROUTES)('%s needs at least: %s', async (route, least, body) => {
   const [method, pattern] = route.split(' ');
   const id = { groups: group.id, checkins: post.id, comments: comment.id }[pattern.split('/')[1]];
   const values = { id, userId: applicant.id, habitId: group.run, suggestionId: suggestion.id, photoKey };
-  const path = pattern.replace(/{(\w+)}/g, (_, name) => values[name]);
+  const path = pattern.replace(/{(\w+)}/g, (_, name) => values[name]) + (method === 'GET' ? `?${DATES}` : '');
+  await PRELUDES[route]?.(staged);
 
   const outcomes = [];
   for (const role of ROLES) {

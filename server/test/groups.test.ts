@@ -123,7 +123,7 @@ test('an edit keeps omitted fields, and refuses dates out of order and a group w
 test('the limits on habits and on groups hold when requests race', async () => {
   const [admin] = await men(1);
   const group = await createGroup(admin);
-  const add = () => admin.post(`${group.path}/habits`, { name: 'More', points: 1 });
+  const add = (_, at) => admin.post(`${group.path}/habits`, { name: `More ${at}`, points: 1 });
   await Promise.all(Array.from({ length: LIMITS.habitsPerGroup }, add));
   expect((await ok(admin.get(group.path))).habits).toHaveLength(LIMITS.habitsPerGroup);
   await Promise.allSettled(Array.from({ length: LIMITS.groupsPerUser + 3 }, () => createGroup(admin)));

@@ -105,7 +105,7 @@ test('a final ranking stays final when a member flies west, back into the last d
   await ok(provisional.checkIn(traveller, { date: '2026-06-11' }));
 });
 
-test('a finished group is read-only, and only the deletion of an account alters its frozen ranking', async () => {
+test('a finished group is read-only, and not even the deletion of an account alters its frozen ranking', async () => {
   const [admin, winner, other, stranger] = await men(4);
   const group = await createGroup(admin, [winner, other], { endDate: '2026-06-10' });
   const post = await ok(group.checkIn(winner, { note: 'Done', photoKey: await uploadPhoto(winner) }));
@@ -139,6 +139,6 @@ test('a finished group is read-only, and only the deletion of an account alters 
   expect(await group.scores(other)).toEqual(frozen);
 
   await ok(winner.delete('/me', { password: winner.password }));
-  expect(await group.scores(other)).toEqual(frozen.slice(1));
+  expect(await group.scores(other)).toEqual([[expect.not.stringMatching(winner.id), 10, 1], ...frozen.slice(1)]);
   await ok(other.delete(group.path));
 });

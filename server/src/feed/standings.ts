@@ -1,5 +1,6 @@
 import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/challenge';
 import type { Challenge } from '@mens-social/core/challenge';
+import { DELETED_USER } from '@mens-social/core/checkins';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
 import type { Score, ScoreMove } from '@mens-social/core/presence';
 import { rankMembers } from '@mens-social/core/ranking';
@@ -49,6 +50,13 @@ export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string)
 
 export async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
   const members = await rankedMembers(db, groupId).execute();
+  const former = await db
+    .selectFrom('formerPlaces')
+    .select(['id as userId', 'points', 'days', 'joinedAt'])
+    .where('groupId', '=', groupId)
+    .execute();
+  for (const place of former)
+    members.push({ ...place, displayName: DELETED_USER, photoKey: null, lastCheckInDate: null });
   return rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
 }
 

@@ -16,6 +16,11 @@ const isActive = (habit: StoredHabit): boolean => habit.retiredAt === undefined;
 
 export const storedHabits = (group: { habits: string }): StoredHabit[] => JSON.parse(group.habits);
 
+export const habitsInUse = (group: GroupRow): { name: string; points: number }[] =>
+  storedHabits(group)
+    .filter(isActive)
+    .map(({ name, points }) => ({ name, points }));
+
 export const newHabit = ({ id = randomUUID(), name, points }: GroupHabitInput): StoredHabit => ({ id, name, points });
 
 export function presentHabit(groupId: string, habit: StoredHabit): GroupHabit {

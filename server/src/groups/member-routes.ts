@@ -1,4 +1,5 @@
 import {
+  invitePreviewSchema,
   joinInputSchema,
   joinResultSchema,
   memberEditSchema,
@@ -9,14 +10,31 @@ import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { networkOf } from '../http/network';
 import { joinByCode } from './joining';
 import { leaveGroup, removeMember } from './leaving';
 import { editMember, listMembers } from './members';
+import { previewInvitation } from './preview';
 
 const groupParams = z.object({ id: idSchema });
 const params = groupParams.extend({ userId: idSchema });
 
 export function memberRoutes(app: App, ctx: Context): void {
+  app.get(
+    '/invites/:code',
+    {
+      schema: {
+        summary: 'The group behind an invite code',
+        params: joinInputSchema,
+        response: { 200: invitePreviewSchema },
+      },
+    },
+    ({ params: { code }, ip }, reply) => {
+      reply.header('cache-control', 'no-store');
+      return previewInvitation(ctx, code, networkOf(ip));
+    },
+  );
+
   app.post(
     '/groups/join',
     {

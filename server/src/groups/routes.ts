@@ -1,6 +1,12 @@
 import { HOUR_MS } from '@mens-social/core/days';
 import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/group-events';
-import { groupEditSchema, groupInputSchema, groupListSchema, groupSchema } from '@mens-social/core/groups';
+import {
+  challengeDatesSchema,
+  groupEditSchema,
+  groupInputSchema,
+  groupListSchema,
+  groupSchema,
+} from '@mens-social/core/groups';
 import { rankingSchema } from '@mens-social/core/ranking';
 import { idSchema } from '@mens-social/core/wire';
 import type { FastifyRequest } from 'fastify';
@@ -11,11 +17,13 @@ import { serveGroupRooms } from '../feed/rooms';
 import { rankingJson } from '../feed/roster';
 import type { App } from '../http/app-type';
 import { sendJson } from '../http/json';
+import { challengeRoutes } from './challenge-routes';
 import { groupHabitRoutes } from './habit-routes';
 import { memberRoutes } from './member-routes';
 import { listGroups, readGroup } from './overview';
 import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
+import { startRematch } from './rematch';
 import { createGroup, deleteGroup, editGroup, renewCode } from './service';
 import { snapshotJson } from './snapshot';
 
@@ -25,6 +33,7 @@ const response = { 200: groupSchema };
 export function groupRoutes(app: App, ctx: Context): void {
   memberRoutes(app, ctx);
   groupHabitRoutes(app, ctx);
+  challengeRoutes(app, ctx);
   serveGroupRooms(app, ctx);
   ctx.jobs.every('deleted groups', HOUR_MS, () => purgeDeletedGroups(ctx));
 
@@ -72,6 +81,20 @@ export function groupRoutes(app: App, ctx: Context): void {
       await renewCode(ctx, request.user, request.params.id);
       return readGroup(ctx, viewer(request), request.params.id);
     },
+  );
+
+  app.post(
+    '/groups/:id/rematch',
+    {
+      schema: {
+        summary: 'Go again: a new group with the habits of a finished one (admin)',
+        params,
+        body: challengeDatesSchema,
+        response,
+      },
+    },
+    async (request) =>
+      readGroup(ctx, viewer(request), await startRematch(ctx, request.user, request.params.id, request.body)),
   );
 
   app.get(

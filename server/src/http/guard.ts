@@ -14,6 +14,7 @@ const PUBLIC_ROUTES = new Set([
   '/auth/login',
   '/auth/forgot',
   '/auth/reset',
+  '/invites/:code',
   '/health',
   '/openapi.json',
   '/privacy',

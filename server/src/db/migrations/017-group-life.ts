@@ -7,7 +7,6 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     schema.alterTable('groups').addColumn('closedAt', 'bigint'),
     schema.alterTable('groups').addColumn('rematchId', 'text'),
     schema.createIndex('groupsToClose').on('groups').column('endDate').where(sql.ref('closedAt'), 'is', null),
-    schema.createIndex('groupsByRematch').on('groups').column('rematchId').where('rematchId', 'is not', null),
     schema.alterTable('memberships').addColumn('declinedAt', 'bigint'),
     schema.alterTable('memberships').addColumn('toldOfEndAt', 'bigint'),
     schema

@@ -1,0 +1,141 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { createGroup, inboxKinds, uploadPhoto } from './support/groups';
+import { ok, startServer, type TestServer } from './support/server';
+
+let server: TestServer;
+let dan, sam, joel, group;
+beforeEach(async () => {
+  server = await startServer({ now: '2026-06-01T09:00:00Z' });
+  [dan, sam, joel] = await Promise.all(['Dan', 'Sam', 'Joel'].map((displayName) => server.signUp({ displayName })));
+  group = await createGroup(dan, [sam, joel], { endDate: '2026-06-07' });
+});
+afterEach(() => server.close());
+
+const onJune = (day: number, hour = 9) => server.clock.set(Date.UTC(2026, 5, day, hour));
+const titles = async (man) => (await ok(man.get('/activity'))).items.map(({ titleParts }) => titleParts.join(''));
+const recap = (man) => ok(man.get(`${group.path}/recap`));
+const places = async () =>
+  (await ok(dan.get(`${group.path}/ranking`))).items.map((man) => `${man.displayName} ${man.points}`);
+const deleteAccount = async (man) => {
+  await ok(man.delete('/me', { password: man.password }));
+  await server.ctx.jobs.settled();
+};
+
+test('the result stands when the winner leaves the day after the end, and later deletes his account', async () => {
+  for (const man of [sam, joel]) await ok(group.checkIn(man));
+  onJune(8);
+  await ok(group.leave(sam));
+  expect(await places()).toEqual(['Sam 10', 'Joel 10', 'Dan 0']);
+
+  onJune(20);
+  await deleteAccount(sam);
+  expect(await places()).toEqual(['Deleted user 10', 'Joel 10', 'Dan 0']);
+  const { winner } = await ok(dan.get(group.path));
+  expect(winner).toMatchObject({ displayName: 'Deleted user', photoKey: null, days: 1, lastCheckInDate: null });
+  expect(winner.userId).not.toBe(sam.id);
+});
+
+test('a man who goes before the end date drops off, as does one whose last day is then moved', async () => {
+  const paul = await server.signUp({ displayName: 'Paul' });
+  await ok(group.join(paul));
+  onJune(6);
+  await deleteAccount(paul);
+  onJune(7);
+  await ok(group.leave(sam));
+  await deleteAccount(joel);
+  expect(await places()).toEqual(['Dan 0', 'Sam 0', 'Deleted user 0']);
+  await ok(dan.patch(group.path, { endDate: '2026-06-14' }));
+  expect(await places()).toEqual(['Dan 0']);
+});
+
+test('each man hears of the end once, on his own calendar, and a late check-in corrects the result', async () => {
+  const kenji = await server.signUp({ timezone: 'Asia/Tokyo' });
+  await ok(group.join(kenji));
+  await ok(group.checkIn(sam));
+  onJune(7, 16);
+  await server.runJobs();
+  expect([await titles(kenji), await titles(dan)]).toEqual([['Dawn Runners has ended. Sam leads.'], []]);
+
+  onJune(8);
+  await server.runJobs();
+  expect(await titles(dan)).toEqual(['Dawn Runners has ended. Sam leads.']);
+  await ok(group.checkIn(joel, { date: '2026-06-07', habitIds: [group.run, group.read] }));
+  onJune(10);
+  await server.runJobs();
+  expect(await titles(dan)).toEqual(['Dawn Runners has ended. Joel won.']);
+  expect(await inboxKinds(dan)).toEqual(['result']);
+});
+
+test('a request that the end overtakes is answered', async () => {
+  const paul = await server.signUp();
+  await ok(dan.patch(group.path, { policy: 'approval' }));
+  await ok(group.join(paul));
+  onJune(8);
+  await server.runJobs();
+  expect((await ok(paul.get('/groups'))).items).toEqual([]);
+  expect(await inboxKinds(paul)).toEqual(['join_declined']);
+});
+
+test('the recap counts the group and the reader, follows a late check-in, and shows only photos that he may see', async () => {
+  const posts = [];
+  for (const day of [1, 2, 3, 5, 6]) {
+    onJune(day);
+    posts.push(await ok(group.checkIn(sam, day < 4 && { photoKey: await uploadPhoto(sam), askPrayer: day === 3 })));
+  }
+  await ok(joel.put(`/checkins/${posts[0].id}/sharpen`, { sharpened: true }));
+  onJune(8);
+  expect((await recap(sam)).own).toEqual({ points: 50, days: 5, longestRun: 3, sharpensGiven: 0 });
+
+  await ok(group.checkIn(joel, { date: '2026-06-07', habitIds: [group.run, group.read] }));
+  const totals = {
+    checkIns: 6,
+    points: 65,
+    habits: [
+      { name: 'Run', count: 6 },
+      { name: 'Read', count: 1 },
+    ],
+  };
+  expect(await recap(joel)).toMatchObject({
+    totals,
+    own: { points: 15, days: 1, longestRun: 1, sharpensGiven: 1 },
+    photos: [{ checkInId: posts[0].id }, { checkInId: posts[1].id }],
+  });
+
+  onJune(12);
+  await server.runJobs();
+  await ok(sam.patch(`/checkins/${posts[0].id}`, { photoKey: null }));
+  await ok(sam.put(`/blocks/${joel.id}`));
+  expect(await recap(dan)).toMatchObject({ totals, photos: [{ checkInId: posts[1].id }] });
+  expect(await recap(joel)).toMatchObject({ totals, photos: [] });
+});
+
+test('going again makes one group with the same habits, whose old members are invited and need no approval', async () => {
+  const dates = { startDate: '2026-06-15', endDate: '2026-06-21' };
+  const again = (body = dates) => dan.post(`${group.path}/rematch`, body);
+  await ok(dan.patch(group.path, { policy: 'approval' }));
+  await ok(dan.patch(`${group.path}/habits/${group.read}`, { active: false }));
+  expect((await again()).body.code).toBe('challenge_running');
+
+  onJune(8);
+  const [next, replayed] = await Promise.all([ok(again()), ok(again())]);
+  expect(next).toMatchObject({
+    ...dates,
+    id: replayed.id,
+    policy: 'approval',
+    memberCount: 1,
+    habits: [{ name: 'Run', points: 10 }],
+  });
+  expect((await again({ ...dates, startDate: '2026-06-16' })).body.code).toBe('already_going_again');
+  expect(await titles(sam)).toEqual(['Dan invites you to go again']);
+  expect((await ok(sam.get('/groups'))).items).toHaveLength(1);
+  expect((await recap(sam)).rematch).toEqual({ ...dates, groupId: next.id, joined: false });
+
+  const byCode = async (man) => (await ok(man.post('/groups/join', { code: next.inviteCode }))).state;
+  expect(await ok(sam.post(`${group.path}/rematch/join`))).toMatchObject({ groupId: next.id, state: 'active' });
+  expect([await byCode(joel), await byCode(await server.signUp())]).toEqual(['active', 'pending']);
+
+  await ok(dan.delete(`/groups/${next.id}/members/${sam.id}`));
+  expect((await recap(sam)).rematch).toBeNull();
+  expect((await sam.post(`${group.path}/rematch/join`)).status).toBe(404);
+  expect(await byCode(sam)).toBe('pending');
+});
