@@ -1,7 +1,8 @@
 import { isWithinChallenge, type Challenge } from './challenge';
 import { addDays, type Day } from './days';
 
-const NOON = 12;
+/** Until noon he can still check in for yesterday. */
+export const isYesterdayOpen = (hour: number): boolean => hour < 12;
 
 /** A challenge as one member meets it. */
 export interface JoinedChallenge extends Challenge {
@@ -16,5 +17,5 @@ export function takesCheckIn(group: JoinedChallenge, date: Day): boolean {
 export function openDays(group: JoinedChallenge, today: Day, hour: number): Day[] {
   if (!isWithinChallenge(group, today)) return [];
   const yesterday = addDays(today, -1);
-  return hour < NOON && takesCheckIn(group, yesterday) ? [yesterday, today] : [today];
+  return isYesterdayOpen(hour) && takesCheckIn(group, yesterday) ? [yesterday, today] : [today];
 }

@@ -7,16 +7,25 @@ import type {
   CommentInput,
   SavedCheckIn,
   SharpenResult,
+  Withdrawal,
 } from '@mens-social/core/checkins';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
+import { ApiError } from './errors';
 
 export async function fetchFeedPage(groupId: string, cursor?: string): Promise<Page<CheckIn>> {
   return (await http.get<Page<CheckIn>>(`/groups/${groupId}/checkins`, { params: { cursor } })).data;
 }
 
-export async function postCheckIn(groupId: string, input: CheckInInput): Promise<SavedCheckIn> {
-  return (await http.post<SavedCheckIn>(`/groups/${groupId}/checkins`, input)).data;
+export async function postCheckIn(groupId: string, input: CheckInInput, signal: AbortSignal): Promise<SavedCheckIn> {
+  return (await http.post<SavedCheckIn>(`/groups/${groupId}/checkins`, input, { signal })).data;
+}
+
+/** A group that is no longer his has nothing that he could take back. */
+export async function withdrawCheckIn({ groupId, ...withdrawal }: Withdrawal & { groupId: string }): Promise<void> {
+  await http.post(`/groups/${groupId}/checkins/withdraw`, withdrawal).catch((error: unknown) => {
+    if (!(error instanceof ApiError) || error.status !== 404) throw error;
+  });
 }
 
 export async function fetchCheckIn(checkInId: string): Promise<CheckInDetail> {

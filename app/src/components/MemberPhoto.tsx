@@ -1,6 +1,7 @@
 import { photoPath, type PhotoSize } from '@mens-social/core/media';
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { create } from 'zustand';
 import { usePhotoSource } from '../hooks/usePhotoSource';
 import { reconnected } from '../sync/pull';
 
@@ -13,31 +14,41 @@ interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'accessibility
 
 const FADE_MS = 150;
 
+/** The paths of the photos on screen that would not load. */
+const useFailedPhotos = create<readonly string[]>(() => []);
+
+export const usePhotoFailed = (path: string): boolean => useFailedPhotos((failed) => failed.includes(path));
+
+const markFailed = (path: string): void => useFailedPhotos.setState((failed) => [...failed, path], true);
+
+export const retryPhoto = (path: string): void =>
+  useFailedPhotos.setState((failed) => failed.filter((other) => other !== path), true);
+
 /** A photo from the server, fetched as the signed-in member. One that failed is tried again on reconnecting. */
 export function MemberPhoto({ photoKey, size = 'feed', ...image }: Props): ReactElement {
   const path = photoPath(photoKey, size);
-  const [attempt, setAttempt] = useState(0);
-  const [failedPath, setFailedPath] = useState<string>();
+  const failed = usePhotoFailed(path);
   useEffect(() => {
-    if (failedPath !== path) return;
-    return reconnected.on(() => {
-      setFailedPath(undefined);
-      setAttempt((count) => count + 1);
-    });
-  }, [failedPath, path]);
-  return <PhotoAttempt key={attempt} path={path} onFailure={setFailedPath} {...image} />;
+    if (!failed) return;
+    const stop = reconnected.on(() => retryPhoto(path));
+    return () => {
+      stop();
+      retryPhoto(path);
+    };
+  }, [failed, path]);
+  if (failed) return <Image accessibilityLabel="" placeholderContentFit={image.contentFit ?? 'cover'} {...image} />;
+  return <PhotoAttempt path={path} {...image} />;
 }
 
 interface AttemptProps extends Omit<Props, 'photoKey' | 'size'> {
   path: string;
-  onFailure: (path: string) => void;
 }
 
-function PhotoAttempt({ path, onFailure, placeholder, contentFit = 'cover', ...image }: AttemptProps): ReactElement {
+function PhotoAttempt({ path, placeholder, contentFit = 'cover', ...image }: AttemptProps): ReactElement {
   const source = usePhotoSource(path);
   useEffect(() => {
-    if (source === null) onFailure(path);
-  }, [source, path, onFailure]);
+    if (source === null) markFailed(path);
+  }, [source, path]);
   return (
     <Image
       source={source}
@@ -49,7 +60,7 @@ function PhotoAttempt({ path, onFailure, placeholder, contentFit = 'cover', ...i
       transition={FADE_MS}
       draggable={false}
       accessibilityLabel=""
-      onError={() => onFailure(path)}
+      onError={() => markFailed(path)}
       {...image}
     />
   );

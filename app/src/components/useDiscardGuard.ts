@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { dialog } from './dialog';
 
-const askToDiscard = (): Promise<boolean> =>
+export const askToDiscard = (): Promise<boolean> =>
   dialog.confirm({
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

@@ -1,7 +1,12 @@
 import type { CheckIn, CheckInRetraction, Comment, CommentInput } from '@mens-social/core/checkins';
 import { deleteCheckIn, deleteComment, postComment, retractFromCheckIn } from '../api/checkins';
 import { useAccount } from '../store/account';
+import { amendCopy } from '../store/checkin-copies';
+import { discardCheckIn } from '../store/checkin-edits';
+import { contentOf } from '../store/checkin-shapes';
 import { checkInRecord, checkInWrites } from '../store/checkins';
+import { sweepPhotos } from '../store/kept-photos';
+import type { Post } from './feed-posts';
 import { dropComment, feedKeys, putComment } from './feed-cache';
 import { showCheckInGone, showOwnCheckIn } from './feed-events';
 import { queryClient } from './client';
@@ -9,11 +14,23 @@ import { queryClient } from './client';
 export async function removeCheckIn(checkIn: CheckIn): Promise<void> {
   await deleteCheckIn(checkIn.id);
   showCheckInGone({ groupId: checkIn.groupId, checkInId: checkIn.id });
-  if (checkIn.userId === useAccount.getState().user?.id) await checkInWrites.discard([checkInRecord(checkIn)]);
+  if (checkIn.userId !== useAccount.getState().user?.id) return;
+  await checkInWrites.discard([checkInRecord(checkIn)]);
+  await amendCopy(checkIn, null);
+  sweepPhotos();
+}
+
+/** Drops his waiting write. If that takes back the check-in itself, its card goes at once. */
+export async function discardPost({ write, stored }: Post): Promise<void> {
+  const withdrawn = write && (await discardCheckIn(write));
+  if (withdrawn && stored?.id === write.payload.id) showCheckInGone({ groupId: stored.groupId, checkInId: stored.id });
 }
 
 export async function retract(checkInId: string, parts: CheckInRetraction): Promise<void> {
-  showOwnCheckIn(await retractFromCheckIn(checkInId, parts));
+  const checkIn = await retractFromCheckIn(checkInId, parts);
+  showOwnCheckIn(checkIn);
+  await amendCopy(checkIn, contentOf(checkIn));
+  sweepPhotos();
 }
 
 /** The answer carries no count, and the socket that does may be down. */

@@ -1,48 +1,56 @@
-import type { Day } from '@mens-social/core/days';
 import { z } from 'zod';
+import { tolerate } from '../api/errors';
+import { newId } from '../platform/ids';
+import { createDrafts, type Draft } from '../sync/drafts';
 import { joinParts } from '../sync/session';
-import type { CheckInPhoto } from './checkins';
-import { createAccountStore } from '../sync/account-store';
+import { checkInPhotoSchema } from './checkin-shapes';
 
-/** What the check-in sheet holds before it is sent. */
-export interface CheckInDraft {
-  date: Day;
-  habitIds: string[];
-  note: string;
-  photo: CheckInPhoto | null;
+/** What the check-in sheet holds. */
+const sheetFieldsSchema = z.object({
+  /** The ids of the habits that he ticked, by group. */
+  ticks: z.record(z.string(), z.array(z.string())),
+  note: z.string(),
+  photo: checkInPhotoSchema.nullable(),
+  askPrayer: z.boolean(),
+  /** The groups that he has given, or refused, his note and photo. */
+  shareWith: z.record(z.string(), z.boolean()),
+  /** The groups that he picked for his request for prayer. */
+  prayWith: z.array(z.string()),
+});
+export type SheetFields = z.infer<typeof sheetFieldsSchema>;
+
+const sheetOriginSchema = z.object({
+  date: z.string(),
+  groupIds: z.array(z.string()),
+  /** For an edit: the check-in, with the note and photo that it had when he began. */
+  edits: z.object({ id: z.string(), note: z.string().nullable(), photo: z.string().nullable() }).optional(),
+});
+export type SheetOrigin = z.infer<typeof sheetOriginSchema>;
+
+export type CheckInDraft = Draft<SheetFields, SheetOrigin>;
+
+export const checkInDrafts = createDrafts<SheetFields, SheetOrigin>('checkin', {
+  changes: sheetFieldsSchema.partial(),
+  origin: sheetOriginSchema,
+});
+
+/** By check-in. The id stays the same while the text does, so sending again after a lost answer adds no second one. */
+export const commentDrafts = createDrafts<{ id: string; text: string }, null>('comment', {
+  changes: z.object({ id: z.string(), text: z.string() }).partial(),
+  origin: z.null(),
+});
+
+/** With storage full the draft still lives in memory. */
+export function typeComment(checkInId: string, text: string): Promise<void> {
+  const from = { origin: null, fields: { id: '', text: '' } };
+  return tolerate('keeping a comment', commentDrafts.change(checkInId, { id: text && newId(), text }, from));
 }
 
-export interface CommentDraft {
-  /** Stays the same while the text does, so sending again after a lost answer adds no second comment. */
-  id: string;
-  text: string;
-}
+export const feedDraftsPart = joinParts(checkInDrafts, commentDrafts);
 
-interface Drafts {
-  byGroup: Record<string, CheckInDraft | undefined>;
-  byCheckIn: Record<string, CommentDraft | undefined>;
-}
+const changesByKey = <Changes>(drafts: ReadonlyMap<string, { changes: Changes }>): Record<string, Changes> =>
+  Object.fromEntries([...drafts].map(([key, { changes }]) => [key, changes]));
 
-export const useFeedDrafts = createAccountStore('feed-drafts', z.custom<Drafts>(), { byGroup: {}, byCheckIn: {} });
-
-// With storage full a draft still lives in memory, and sending it reports the problem.
-async function keep(patch: Partial<Drafts>): Promise<void> {
-  await Promise.allSettled([useFeedDrafts.save(patch)]);
-}
-
-export function setCheckInDraft(groupId: string, draft: CheckInDraft | undefined): Promise<void> {
-  return keep({ byGroup: { ...useFeedDrafts.getState().byGroup, [groupId]: draft } });
-}
-
-export function setCommentDraft(checkInId: string, draft: CommentDraft | undefined): Promise<void> {
-  return keep({ byCheckIn: { ...useFeedDrafts.getState().byCheckIn, [checkInId]: draft } });
-}
-
-/** A draft from an earlier day keeps his words and unsent photo, but ticks belong to the day they were made on. */
-export function draftForDay(draft: CheckInDraft, fresh: CheckInDraft): CheckInDraft {
-  if (draft.date === fresh.date) return draft;
-  const unsent = draft.photo?.kind === 'kept' ? draft.photo : null;
-  return { ...fresh, note: fresh.note || draft.note, photo: fresh.photo ?? unsent };
-}
-
-export const feedDraftsPart = joinParts(useFeedDrafts);
+export const useFeedDrafts = {
+  getState: () => ({ byGroup: changesByKey(checkInDrafts.all()), byCheckIn: changesByKey(commentDrafts.all()) }),
+};

@@ -1,134 +1,121 @@
-import type { CheckIn, DoneHabit, SavedCheckIn } from '@mens-social/core/checkins';
+import { SEEN_VERSIONS, withdrawalSchema, type CheckInInput, type SavedCheckIn } from '@mens-social/core/checkins';
 import type { Day } from '@mens-social/core/days';
-import { UNKNOWN_PHOTO, type Photo } from '@mens-social/core/media';
-import { toInstant } from '@mens-social/core/wire';
+import { UNKNOWN_PHOTO } from '@mens-social/core/media';
 import { z } from 'zod';
-import { create } from 'zustand';
-import { postCheckIn } from '../api/checkins';
-import { ApiError } from '../api/errors';
-import { uploadPhoto } from '../api/media';
-import { keptPhotoUri } from '../platform/photo-files';
-import { createSignal } from '../utils/signal';
-import { editTime } from '../sync/clock';
-import { createWrites, type WaitingWrites } from '../sync/outbox';
+import { postCheckIn, withdrawCheckIn } from '../api/checkins';
+import { ApiError, tolerate } from '../api/errors';
 import { createAccountStore } from '../sync/account-store';
+import { createWrites, type WaitingWrites } from '../sync/outbox';
 import { joinParts } from '../sync/session';
+import { createSignal } from '../utils/signal';
+import { keepCopy, sentCopies } from './checkin-copies';
+import {
+  changesOf,
+  checkInRecord,
+  contentOf,
+  queuedCheckInSchema,
+  UNAPPLIED,
+  type QueuedCheckIn,
+} from './checkin-shapes';
+import { fileWithKey, keysOfFile, photoUploads, uploadKeptPhoto } from './photo-uploads';
 
-/** A photo in a file on this phone. */
-export interface KeptPhoto {
-  kind: 'kept';
-  name: string;
-  width: number;
-  height: number;
-}
+export { checkInRecord, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from './checkin-shapes';
+export { useUploadProgress } from './photo-uploads';
 
-/** A photo that the server already has. */
-export interface PostedPhoto extends Photo {
-  kind: 'posted';
-  photoKey: string;
-}
-
-export type CheckInPhoto = KeptPhoto | PostedPhoto;
-
-export interface QueuedCheckIn {
-  id: string;
-  userId: string;
-  groupId: string;
-  groupName: string;
-  date: Day;
-  habits: DoneHabit[];
-  note: string | null;
-  photo: CheckInPhoto | null;
-  /** Only an edit removes a photo or note, so a phone that has not seen the day's check-in cannot erase them. */
-  isEdit: boolean;
-  createdAt: string;
-  updatedAt: string;
-}
-
-export const PHOTO_TOO_LARGE = 'That photo is too large. Choose a smaller one, or post without it.';
-
-export const checkInRecord = ({ groupId, date }: { groupId: string; date: Day }): string => `${groupId}/${date}`;
-
-/** The server acknowledged a queued check-in with what it now stores. */
+/** The server answered a queued check-in with what it now stores. */
 export const checkInStored = createSignal<[SavedCheckIn]>();
-
-/** How far each upload under way has come, from 0 to 1, by record. */
-export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
 
 /** Check-ins that were posted without their photo because its file had gone, until he has read that. */
 export const useLostPhotos = createAccountStore('lost-photos', z.object({ records: z.array(z.string()) }), {
   records: [],
 });
 
-/** The keys of uploaded photos by file name, so that a retry of the check-in does not send its photo again. */
-const uploaded = new Map<string, string>();
-
-/** Undefined when there is no file left to upload. */
-async function keyFor(queued: QueuedCheckIn, photo: CheckInPhoto): Promise<string | undefined> {
-  const known = photo.kind === 'posted' ? photo.photoKey : uploaded.get(photo.name);
-  if (known || photo.kind === 'posted') return known;
-  const uri = await keptPhotoUri(queued.userId, photo.name);
-  if (!uri) return undefined;
-  const report = (share?: number): void => useUploadProgress.setState({ [checkInRecord(queued)]: share });
-  try {
-    const photoKey = await uploadPhoto(uri, report);
-    uploaded.set(photo.name, photoKey);
-    return photoKey;
-  } catch (error) {
-    throw error instanceof ApiError && error.status === 413 ? new ApiError(error.code, PHOTO_TOO_LARGE, 413) : error;
-  } finally {
-    report(undefined);
-  }
+export async function markPhotoLost(record: string, lost: boolean): Promise<void> {
+  const others = useLostPhotos.getState().records.filter((other) => other !== record);
+  await tolerate('noting a lost photo', useLostPhotos.save({ records: lost ? [...others, record] : others }));
 }
 
-async function post(queued: QueuedCheckIn, photoKey: string | undefined): Promise<void> {
-  const { id, groupId, date, habits, note, photo, isEdit, updatedAt } = queued;
-  const absent = isEdit ? null : undefined;
-  const saved = await postCheckIn(groupId, {
+/** Check-ins that he took back while they may, or may not, have been on the server. */
+export const withdrawals = createWrites({
+  kind: 'withdrawal',
+  schema: withdrawalSchema.extend({ groupId: z.string() }),
+  record: ({ id }) => id,
+  async send(payloads) {
+    for (const withdrawal of payloads) await withdrawCheckIn(withdrawal);
+  },
+});
+
+function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): CheckInInput {
+  const { id, date, updatedAt, seen } = queued;
+  const { habits, note, askPrayer } = changesOf(queued);
+  // A file's name has a dot, and a key never does.
+  const keysOf = (name: string): string[] => (name.includes('.') ? keysOfFile(name) : [name]);
+  return {
     id,
     date,
-    habitIds: habits.map((habit) => habit.id),
-    note: note ?? absent,
-    photoKey: photo ? photoKey : absent,
     updatedAt,
-  });
-  if (photo && !photoKey) await markPhotoLost(checkInRecord(queued), true);
-  checkInStored.emit(saved);
+    habitIds: habits?.map((habit) => habit.id),
+    // The server takes an empty list of habits only beside a note.
+    note: habits?.length === 0 ? queued.note : note,
+    photoKey,
+    askPrayer,
+    ...(seen && { seen: { notes: seen.notes, photoKeys: seen.photos.flatMap(keysOf).slice(-SEEN_VERSIONS) } }),
+  };
 }
 
-async function send(queued: QueuedCheckIn): Promise<void> {
-  const { photo } = queued;
-  if (!photo) return post(queued, undefined);
-  try {
-    await post(queued, await keyFor(queued, photo));
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== UNKNOWN_PHOTO) throw error;
-    if (photo.kind === 'posted') return post(queued, undefined);
-    // The server sweeps uploads that nothing has claimed, so after a long wait the file goes up again.
-    uploaded.delete(photo.name);
-    await post(queued, await keyFor(queued, photo));
+/** The server forgets a photo that nothing claimed, and a restore loses others, so the file may go up again. */
+async function postWithPhoto(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<SavedCheckIn> {
+  const post = (photoKey?: string | null): Promise<SavedCheckIn> =>
+    postCheckIn(queued.groupId, toInput(queued, photoKey), unwanted);
+  const { photo } = changesOf(queued);
+  if (!photo) return post(photo);
+
+  const name = photo.kind === 'kept' ? photo.name : fileWithKey(photo.photoKey);
+  const unknown: string[] = [];
+  const untriedKey = (): string | undefined =>
+    [photo.kind === 'posted' ? photo.photoKey : undefined, name && keysOfFile(name).at(-1)].find(
+      (photoKey) => photoKey && !unknown.includes(photoKey),
+    );
+  for (let photoKey = untriedKey(); photoKey; photoKey = untriedKey()) {
+    try {
+      return await post(photoKey);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code !== UNKNOWN_PHOTO) throw error;
+      unknown.push(photoKey);
+    }
   }
+
+  const record = checkInRecord(queued);
+  const photoKey = name && (await uploadKeptPhoto({ userId: queued.userId, name, record }, unwanted));
+  const saved = await post(photoKey);
+  if (!photoKey && !saved.unapplied) await markPhotoLost(record, true);
+  return saved;
+}
+
+async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void> {
+  // Were it still there, this write would be taken for an edit of the one that he took back.
+  for (const { payload } of withdrawals.waiting().values())
+    if (checkInRecord(payload) === checkInRecord(queued)) await withdrawCheckIn(payload);
+
+  const saved = await postWithPhoto(queued, unwanted);
+  const { id, groupId, date, updatedAt, unapplied } = saved;
+  if (unwanted.aborted) return;
+  if (!unapplied)
+    await keepCopy({ id, groupId, groupName: queued.groupName, date, updatedAt, content: contentOf(saved) });
+  checkInStored.emit(saved);
+  // What he replaced or deleted before a restore is no loss, but only this phone may have the photo.
+  const matters = !queued.resent || (unapplied === 'outdated' && queued.photo && !saved.photo);
+  if (unapplied && matters) throw new ApiError(unapplied, UNAPPLIED[unapplied], 409);
 }
 
 export const checkInWrites = createWrites<QueuedCheckIn>({
   kind: 'checkin',
-  schema: z.custom<QueuedCheckIn>(),
+  schema: queuedCheckInSchema,
   record: checkInRecord,
-  async send(payloads) {
-    for (const queued of payloads) await send(queued);
+  async send(payloads, unwanted) {
+    for (const queued of payloads) await send(queued, unwanted);
   },
 });
-
-export async function markPhotoLost(record: string, lost: boolean): Promise<void> {
-  const others = useLostPhotos.getState().records.filter((other) => other !== record);
-  await Promise.allSettled([useLostPhotos.save({ records: lost ? [...others, record] : others })]);
-}
-
-/** Sends a queued check-in again with another photo, or with none. */
-export function requeueWithPhoto(queued: QueuedCheckIn, photo: KeptPhoto | null): Promise<void> {
-  const updatedAt = toInstant(editTime(Date.parse(queued.updatedAt)));
-  return checkInWrites.add([{ ...queued, photo, isEdit: true, updatedAt }]);
-}
 
 /** Whether a check-in for that group and day is on its way. One that the server refused is not. */
 export function hasQueuedCheckIn(waiting: WaitingWrites<QueuedCheckIn>, groupId: string, date: Day): boolean {
@@ -136,8 +123,4 @@ export function hasQueuedCheckIn(waiting: WaitingWrites<QueuedCheckIn>, groupId:
   return write !== undefined && write.state !== 'refused';
 }
 
-export function postedPhoto({ photoKey, photo }: Pick<CheckIn, 'photoKey' | 'photo'>): PostedPhoto | null {
-  return photoKey && photo ? { kind: 'posted', photoKey, ...photo } : null;
-}
-
-export const checkInsPart = joinParts(checkInWrites, useLostPhotos, { close: () => uploaded.clear() });
+export const checkInsPart = joinParts(checkInWrites, withdrawals, useLostPhotos, photoUploads, sentCopies);

@@ -1,19 +1,34 @@
+import { addDays } from '@mens-social/core/days';
+import { tolerate } from '../api/errors';
 import { newId } from '../platform/ids';
 import type { LocalPhoto } from '../platform/photo';
 import { forgetPhoto, keepPhoto, keptPhotoNames } from '../platform/photo-files';
-import { useAccount } from './account';
-import { useFeedDrafts } from './checkin-drafts';
-import { checkInWrites, type KeptPhoto } from './checkins';
+import { onNewDay, today } from '../sync/clock';
 import { StorageFullError } from '../sync/disk';
 import type { AccountPart } from '../sync/session';
+import { useAccount } from './account';
+import { checkInCopies, forgetOldCopies } from './checkin-copies';
+import { checkInDrafts } from './checkin-drafts';
+import { photoName, type KeptPhoto } from './checkin-shapes';
+import { dropSpentDrafts } from './checkin-sheet';
+import { checkInWrites } from './checkins';
+import { forgetKeysUnless, keysOfFile } from './photo-uploads';
 
 /** Files that are being written, which no draft or queued check-in names yet. */
 const arriving = new Set<string>();
 
 function isNeeded(name: string): boolean {
-  const queued = [...checkInWrites.waiting().values()].map((write) => write.payload);
-  const holders = [...queued, ...Object.values(useFeedDrafts.getState().byGroup)];
-  return arriving.has(name) || holders.some((holder) => holder?.photo?.kind === 'kept' && holder.photo.name === name);
+  const queued = [...checkInWrites.waiting().values()].map(({ payload }) => payload);
+  const holders = [
+    ...queued,
+    ...[...checkInDrafts.all().values()].map(({ changes }) => changes),
+    ...checkInCopies().map(({ content }) => content),
+  ];
+  const named = [
+    ...holders.flatMap((holder) => (holder?.photo ? photoName(holder.photo) : [])),
+    ...queued.flatMap(({ seen }) => seen?.photos ?? []),
+  ];
+  return arriving.has(name) || [name, ...keysOfFile(name)].some((alias) => named.includes(alias));
 }
 
 /** A closed account's stores are empty, which says nothing about which of its files are needed. */
@@ -26,12 +41,13 @@ async function forgetUnneeded(userId: string): Promise<void> {
   for (const name of await keptPhotoNames(userId)) {
     if (openAccountId() === userId && !isNeeded(name)) await forgetPhoto(userId, name);
   }
+  if (openAccountId() === userId) await forgetKeysUnless(isNeeded);
 }
 
 /** Removes the files that nothing names any more. What it fails to remove, a later sweep will. */
 export function sweepPhotos(): void {
   const userId = openAccountId();
-  if (userId) void Promise.allSettled([forgetUnneeded(userId)]);
+  if (userId) void tolerate('clearing photos', forgetUnneeded(userId));
 }
 
 /** Puts a photo where the system will not purge it, and hands it to the draft or check-in that will name it. */
@@ -51,10 +67,18 @@ export async function adoptPhoto(
   }
 }
 
+function forgetThePast(): void {
+  const forgetting = Promise.all([forgetOldCopies(), dropSpentDrafts(addDays(today(), -1))]);
+  void tolerate('clearing old check-ins', forgetting).then(sweepPhotos);
+}
+
 export const keptPhotosPart: AccountPart = {
   run() {
-    sweepPhotos();
-    return [checkInWrites.subscribe((waiting, before) => waiting.size < before.size && sweepPhotos())];
+    forgetThePast();
+    return [
+      onNewDay(forgetThePast),
+      checkInWrites.subscribe((waiting, before) => waiting.size < before.size && sweepPhotos()),
+    ];
   },
   async wipe(userId, scope) {
     if (scope === 'all') await Promise.all((await keptPhotoNames(userId)).map((name) => forgetPhoto(userId, name)));

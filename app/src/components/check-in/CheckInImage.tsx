@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberPhoto } from '../MemberPhoto';
 import { useKeptPhotoUri } from '../../hooks/useKeptPhotoUri';
 import type { CheckInPhoto } from '../../store/checkins';
+import { colors } from '../../theme';
 
 interface Props {
   photo: CheckInPhoto;
@@ -26,6 +27,7 @@ export const CheckInImage = memo(function CheckInImage({ photo, label, contentFi
 });
 
 function KeptImage({ name, label, contentFit }: Omit<Props, 'photo'> & { name: string }): ReactElement {
+  const [shown, setShown] = useState<string>();
   return (
     <Image
       source={useKeptPhotoUri(name)}
@@ -34,7 +36,9 @@ function KeptImage({ name, label, contentFit }: Omit<Props, 'photo'> & { name: s
       accessibilityLabel={label}
       contentFit={contentFit}
       draggable={false}
-      style={StyleSheet.absoluteFill}
+      onLoad={() => setShown(name)}
+      // See-through parts will be white once it is posted.
+      style={[StyleSheet.absoluteFill, shown === name && { backgroundColor: colors.white }]}
     />
   );
 }

@@ -1,27 +1,24 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { Group } from '@mens-social/core/groups';
-import { countOf } from '@mens-social/core/text';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CheckRow } from '../CheckRow';
-import type { Post } from '../../queries/feed-posts';
+import { useToday } from '../../sync/clock';
 import { colors, radius, space } from '../../theme';
-import { PhotoField } from './PhotoField';
+import { dayHeading } from '../group/day-wording';
+import { useLayer } from '../layers';
 import { SheetContext } from './sheet-context';
+import { SheetBody } from './SheetBody';
 import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
 import { useCheckInForm } from './useCheckInForm';
+import type { SheetRequest } from './useSheetDay';
 
-interface Props {
-  group: Group;
-  /** Today's check-in, which the sheet then edits. */
-  current: Post | undefined;
+interface Props extends SheetRequest {
   onClosed: () => void;
 }
 
@@ -29,15 +26,16 @@ interface Props {
 const UNSCROLLABLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle });
 
 /** Opens when it is mounted. */
-export function CheckInSheet({ group, current, onClosed }: Props): ReactElement {
+export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
   const sheet = useRef<BottomSheet>(null);
+  const asking = useRef(false);
   const { top } = useSafeAreaInsets();
+  const today = useToday();
+  const focused = useIsFocused();
   const [closing, setClosing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const close = useCallback(() => setClosing(true), []);
-  const form = useCheckInForm(group, current, close);
-  const { habitIds, photo } = form.draft;
-  useSystemBack(form.photoChoice.cameraOpen ? form.photoChoice.closeCamera : close);
+  const slideAway = useCallback(() => setClosing(true), []);
+  const form = useCheckInForm(request, slideAway);
 
   useEffect(() => {
     if (!closing) return;
@@ -45,12 +43,26 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
     sheet.current?.forceClose();
   }, [closing]);
 
-  const tick = (id: string, done: boolean): void =>
-    void form.change({ habitIds: done ? [...habitIds, id] : habitIds.filter((other) => other !== id) });
+  async function leaveBy(exit: () => void): Promise<void> {
+    if (asking.current) return;
+    asking.current = true;
+    if (closing || (await form.leave())) exit();
+    else sheet.current?.expand();
+    asking.current = false;
+  }
+  const close = (): void => void leaveBy(slideAway);
 
   return (
-    <SheetContext value={{ form, groupName: group.name, close, setFooterHeight }}>
-      <View role="dialog" aria-modal aria-label="Today’s check-in" style={StyleSheet.absoluteFill}>
+    <SheetContext value={{ form, forOneGroup: request.groupId !== undefined, close, setFooterHeight }}>
+      {focused && !form.photoChoice.cameraOpen && <SystemBack close={close} />}
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={`${dayHeading(form.scope.date, today)}’s check-in`}
+        accessibilityViewIsModal
+        onAccessibilityEscape={close}
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           ref={sheet}
           topInset={top + space.sm}
@@ -65,37 +77,23 @@ export function CheckInSheet({ group, current, onClosed }: Props): ReactElement 
           backgroundComponent={Ground}
           handleComponent={SheetHeader}
           footerComponent={SheetFooter}
-          onClose={onClosed}
+          onClose={() => void leaveBy(onClosed)}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {/* In a browser the library's own room for the footer does not follow a footer that grows. */}
-            <View style={[styles.content, { marginBottom: footerHeight }]}>
-              {form.offered.map(({ id, name, points }) => (
-                <CheckRow
-                  key={id}
-                  label={name}
-                  aria-label={`${name}, ${countOf(points, 'point')}`}
-                  trailing={String(points)}
-                  checked={habitIds.includes(id)}
-                  onChange={(done) => tick(id, done)}
-                />
-              ))}
-              <PhotoField photo={photo} choice={form.photoChoice} />
-            </View>
-          </BottomSheetScrollView>
+          <SheetBody footerHeight={footerHeight} />
         </BottomSheet>
       </View>
     </SheetContext>
   );
 }
 
-/** Android's back button, or Escape in a browser, closes the sheet and leaves the feed. */
-function useSystemBack(close: () => void): void {
+/** Back, or Escape in a browser, closes the sheet and leaves the screen beneath. */
+function SystemBack({ close }: { close: () => void }): null {
+  useLayer(close);
   useEffect(() => {
     if (Platform.OS === 'web') {
       const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && close());
-      document.addEventListener('keyup', onKey);
-      return () => document.removeEventListener('keyup', onKey);
+      document.addEventListener('keydown', onKey);
+      return () => document.removeEventListener('keydown', onKey);
     }
     const listening = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
@@ -103,6 +101,7 @@ function useSystemBack(close: () => void): void {
     });
     return () => listening.remove();
   }, [close]);
+  return null;
 }
 
 // The library's own parts announce themselves to screen readers as sliders; the Close button serves there instead.

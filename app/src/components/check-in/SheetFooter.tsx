@@ -1,4 +1,5 @@
 import { BottomSheetFooter, BottomSheetTextInput, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { totalPoints } from '@mens-social/core/checkins';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
@@ -8,17 +9,28 @@ import { Button } from '../Button';
 import { Field } from '../Field';
 import { Text } from '../Text';
 import { colors, LABEL_GROWTH, space } from '../../theme';
+import { useRanking } from '../../queries/group-reads';
+import type { CheckInSlot } from '../../store/checkin-edits';
+import { ToastHost } from '../ToastHost';
+import { outlook } from './outlook';
 import { useSheet } from './sheet-context';
+import { destination } from './wording';
 
 /** The sheet's own input lifts it above the keyboard on phones. In a browser it throws when it loses focus. */
 const NOTE_INPUT = Platform.OS === 'web' ? undefined : BottomSheetTextInput;
 
 /** The note and the button stay pinned above the keyboard, however many habits scroll behind them. */
-export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
-  const { form, setFooterHeight } = useSheet();
+export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null {
+  const { form, forOneGroup, setFooterHeight } = useSheet();
   const { bottom } = useSafeAreaInsets();
-  const { draft, points, isEdit, error } = form;
-  const verb = isEdit ? 'Save' : 'Check in';
+  const { fields, plan, scope, error } = form;
+  const points = totalPoints(plan.posts.flatMap(({ content }) => content.habits));
+  const verb = form.onlyOwnHabits ? 'Done' : form.edits ? 'Save' : 'Check in';
+  const [group] = scope.groups;
+  if (!group) return null;
+  const outcome = forOneGroup
+    ? plan.posts.length > 0 && <Outlook slot={group.slot} points={points} />
+    : destination(plan, fields);
 
   return (
     <BottomSheetFooter {...props}>
@@ -26,12 +38,15 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}
       >
+        <View style={styles.toast}>
+          <ToastHost below={space.sm} />
+        </View>
         <Field
           label="Note (optional)"
-          value={draft.note}
+          value={fields.note}
           onChangeText={(note) => void form.change({ note })}
-          error={form.noteError}
-          limit={draft.note ? LIMITS.checkInNote : undefined}
+          error={plan.noteProblem}
+          limit={fields.note ? LIMITS.checkInNote : undefined}
           multiline
           numberOfLines={Platform.OS === 'web' ? 1 : undefined}
           input={NOTE_INPUT}
@@ -46,7 +61,7 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
           role={error ? 'alert' : 'status'}
           aria-live="polite"
         >
-          {error ?? form.outlook ?? (points > 0 ? 'Every day counts.' : 'Tick what you did today.')}
+          {error ?? (outcome || 'Tick what you did, or just leave a note.')}
         </Text>
         <Button
           label={points > 0 ? `${verb} · ${countOf(points, 'point')}` : verb}
@@ -55,6 +70,14 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
         />
       </View>
     </BottomSheetFooter>
+  );
+}
+
+function Outlook({ slot: { groupId, userId, date, stored }, points }: { slot: CheckInSlot; points: number }): string {
+  const standings = useRanking(groupId).data?.items;
+  if (points === 0) return 'No points, and the day still counts.';
+  return (
+    (standings && outlook(standings, { userId, date, points, replacedPoints: stored?.points })) ?? 'Every day counts.'
   );
 }
 
@@ -67,5 +90,6 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  toast: { marginHorizontal: -space.gutter, marginBottom: -space.sm },
   note: { minHeight: 28, maxHeight: 72 },
 });

@@ -3,22 +3,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useToday } from '../../sync/clock';
+import { dayHeading } from '../group/day-wording';
 import { colors, LABEL_GROWTH, radius, space } from '../../theme';
 import { useSheet } from './sheet-context';
 
 /** All of it is the sheet's handle, so the sheet can be pulled down even while its habits are scrolled. */
 export function SheetHeader(): ReactElement {
-  const { form, groupName, close } = useSheet();
+  const { form, forOneGroup, close } = useSheet();
+  const { groups, date } = form.scope;
+  const today = useToday();
+  const subject = [forOneGroup && groups[0]?.name, (forOneGroup || date !== today) && dayHeading(date, today)].filter(
+    Boolean,
+  );
   return (
     <View style={styles.header}>
       <View style={styles.grip} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
-            {groupName} · Today
-          </Text>
+          {subject.length > 0 && (
+            <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
+              {(date === today ? subject : subject.reverse()).join(' · ')}
+            </Text>
+          )}
           <Text variant="title" role="heading">
-            {form.isEdit ? 'Edit your check-in' : 'What did you do?'}
+            {form.edits ? 'Edit your check-in' : 'What did you do?'}
           </Text>
         </View>
         <IconButton icon={X} label="Close" onPress={close} style={styles.close} />

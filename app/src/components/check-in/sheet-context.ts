@@ -3,7 +3,8 @@ import type { CheckInForm } from './useCheckInForm';
 
 interface Sheet {
   form: CheckInForm;
-  groupName: string;
+  /** It was opened from a group, and not from Today. */
+  forOneGroup: boolean;
   setFooterHeight: (height: number) => void;
   close: () => void;
 }

@@ -1,104 +1,99 @@
-import { checkInInputSchema, doneHabits, totalPoints, type DoneHabit } from '@mens-social/core/checkins';
-import type { Group } from '@mens-social/core/groups';
-import { toInstant } from '@mens-social/core/wire';
+import type { Day } from '@mens-social/core/days';
 import { useState } from 'react';
-import { describeError } from '../../api/errors';
-import { useRanking } from '../../queries/group-reads';
+import { describeError, tolerate } from '../../api/errors';
 import { haptics } from '../../platform/haptics';
-import { newId } from '../../platform/ids';
-import { useMe } from '../../store/account';
-import { draftForDay, setCheckInDraft, useFeedDrafts, type CheckInDraft } from '../../store/checkin-drafts';
-import { checkInWrites } from '../../store/checkins';
-import { editTime, useToday } from '../../sync/clock';
-import type { Post } from '../../queries/feed-posts';
+import { checkInDrafts, type SheetFields } from '../../store/checkin-drafts';
+import { planSheet, type SheetGroup, type SheetPlan } from '../../store/checkin-plan';
+import {
+  changeSheet,
+  readSheet,
+  sendSheet,
+  tickGroupHabit,
+  type SheetScope,
+  type SheetState,
+} from '../../store/checkin-sheet';
 import { sweepPhotos } from '../../store/kept-photos';
-import { outlook } from './outlook';
+import { askToDiscard } from '../useDiscardGuard';
 import { usePhotoChoice, type PhotoChoice } from './usePhotoChoice';
+import { useSheetDay, type SheetRequest } from './useSheetDay';
 
-export interface CheckInForm {
-  draft: CheckInDraft;
-  /** The group's habits, and any retired one that today's check-in already has. */
-  offered: DoneHabit[];
-  points: number;
-  isEdit: boolean;
-  /** Where this would put him in the ranking. */
-  outlook?: string;
-  noteError?: string;
+export interface CheckInForm extends SheetState {
+  loaded: boolean;
+  scope: SheetScope;
+  days: Day[];
+  plan: SheetPlan;
+  /** He has ticked only habits of his own, which are saved as he ticks them. */
+  onlyOwnHabits: boolean;
   error?: string;
   photoChoice: PhotoChoice;
-  change(patch: Partial<CheckInDraft>): Promise<void>;
+  change(patch: Partial<SheetFields>): Promise<void>;
+  tick(group: SheetGroup, habitId: string, done: boolean): void;
+  noteOwnTick(): void;
+  chooseDay(date: Day): Promise<void>;
+  /** A new check-in stays as a draft. An edit is dropped, if he agrees. */
+  leave(): Promise<boolean>;
   submit(): Promise<void>;
 }
 
-/** Every change goes to the group's draft, so a dismissed sheet or a killed app loses nothing. */
-export function useCheckInForm(group: Group, todaysPost: Post | undefined, onQueued: () => void): CheckInForm {
-  const me = useMe();
-  const date = useToday();
-  const standings = useRanking(group.id).data?.items;
-  const kept = useFeedDrafts((drafts) => drafts.byGroup[group.id]);
+/** Every change goes to a draft, so a dismissed sheet or a killed app loses nothing. */
+export function useCheckInForm(request: SheetRequest, onQueued: () => void): CheckInForm {
+  const { loaded, date, setDate, scopeOn, ...day } = useSheetDay(request);
+  const drafts = checkInDrafts.useAll();
   const [error, setError] = useState<string>();
+  const [tickedOwn, setTickedOwn] = useState(false);
   // Once sent, the sheet slides away as it was, not as an edit of the check-in that it has just made.
-  const [sent, setSent] = useState<{ current: Post | undefined; draft: CheckInDraft; outlook?: string }>();
-  const current = sent ? sent.current : todaysPost;
+  const [sent, setSent] = useState<{ scope: SheetScope; state: SheetState; days: Day[] }>();
+  const scope = sent?.scope ?? scopeOn(date);
+  const state = sent?.state ?? readSheet(scope, drafts);
+  const { days } = sent ?? day;
+  const plan = planSheet(scope.groups, state.fields);
+  const onlyOwnHabits = tickedOwn && plan.posts.length === 0 && !plan.shares;
 
-  const fresh: CheckInDraft = {
-    date,
-    habitIds: current?.habits.map((habit) => habit.id) ?? [],
-    note: current?.note ?? '',
-    photo: current?.photo ?? null,
-  };
-  const over = (stored?: CheckInDraft): CheckInDraft => (stored ? draftForDay(stored, fresh) : fresh);
-  const draft = sent?.draft ?? over(kept);
-  const offeredIds = group.habits.filter((it) => it.active || fresh.habitIds.includes(it.id)).map((it) => it.id);
-  const offered = doneHabits(offeredIds, group.habits, current?.habits);
-  const habits = offered.filter((habit) => draft.habitIds.includes(habit.id));
-  const points = totalPoints(habits);
-  const input = checkInInputSchema.safeParse({ habitIds: habits.map((habit) => habit.id), note: draft.note });
-  const problemWith = (field: string): string | undefined =>
-    input.error?.issues.find(({ path }) => path[0] === field)?.message;
-  const checkIn = { userId: me.id, date, points, replacedPoints: current?.stored?.points };
-  const ahead = sent ? sent.outlook : standings && habits.length > 0 ? outlook(standings, checkIn) : undefined;
-
-  async function change(patch: Partial<CheckInDraft>): Promise<void> {
-    if (sent) return;
+  async function edit(save: () => Promise<void>): Promise<void> {
     setError(undefined);
-    await setCheckInDraft(group.id, { ...over(useFeedDrafts.getState().byGroup[group.id]), ...patch });
+    if (!sent) await save();
+  }
+  const change = (patch: Partial<SheetFields>): Promise<void> => edit(() => changeSheet(scope, patch));
+  const photoChoice = usePhotoChoice((photo) => change({ photo }));
+
+  async function leave(): Promise<boolean> {
+    const { edits, draft } = state;
+    if (sent || !edits || !draft) return true;
+    if (!(await askToDiscard())) return false;
+    await tolerate('dropping an edit', checkInDrafts.drop(draft.key));
+    sweepPhotos();
+    return true;
   }
 
-  const photoChoice = usePhotoChoice((photo) => change({ photo }));
+  async function chooseDay(chosen: Day): Promise<void> {
+    if (chosen === date || !(await leave())) return;
+    setDate(chosen);
+    const { ticks } = state.fields;
+    const carriesTicks = !state.edits && !readSheet(scopeOn(chosen)).edits && Object.keys(ticks).length > 0;
+    await edit(async () => (carriesTicks ? changeSheet(scopeOn(chosen), { ticks }) : undefined));
+  }
 
   async function submit(): Promise<void> {
     if (sent) return;
-    setError(problemWith('habitIds'));
-    if (!input.success) return haptics.warning();
-    setSent({ current, draft, outlook: ahead });
-    const now = toInstant(editTime(current && Date.parse(current.updatedAt)));
+    if (onlyOwnHabits) return onQueued();
+    setError(plan.problem);
+    if (plan.problem ?? plan.noteProblem) return haptics.warning();
+    setSent({ scope, state, days });
     try {
-      await checkInWrites.add([
-        {
-          id: current?.id ?? newId(),
-          userId: me.id,
-          groupId: group.id,
-          groupName: group.name,
-          date,
-          habits,
-          note: input.data.note || null,
-          photo: draft.photo,
-          isEdit: current !== undefined,
-          createdAt: current?.createdAt ?? now,
-          updatedAt: now,
-        },
-      ]);
+      await sendSheet(scope);
     } catch (failure) {
       setSent(undefined);
       return setError(describeError(failure));
     }
     haptics.success();
     onQueued();
-    await setCheckInDraft(group.id, undefined);
     sweepPhotos();
   }
 
-  const noteError = problemWith('note');
-  return { draft, offered, points, isEdit: !!current, outlook: ahead, noteError, error, photoChoice, change, submit };
+  return {
+    ...state,
+    ...{ loaded, scope, days, plan, onlyOwnHabits, error, photoChoice, change, chooseDay, leave, submit },
+    tick: (group, habitId, done) => void edit(() => tickGroupHabit(scope, group, habitId, done)),
+    noteOwnTick: () => setTickedOwn(true),
+  };
 }

@@ -3,7 +3,7 @@ import { ExplainedError } from '../../api/errors';
 import type { OriginalPhoto } from '../../platform/photo';
 import { allowCamera, chooseFromLibrary, readyPhoto, UNREADABLE_PHOTO } from '../../platform/photo-picker';
 import { useMe } from '../../store/account';
-import type { KeptPhoto } from '../../store/checkins';
+import type { KeptPhoto } from '../../store/checkin-shapes';
 import { adoptPhoto, sweepPhotos } from '../../store/kept-photos';
 
 export interface PhotoChoice {

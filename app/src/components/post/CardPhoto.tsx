@@ -6,6 +6,7 @@ import { IconButton } from '../IconButton';
 import type { CheckInPhoto } from '../../store/checkins';
 import { colors, radius, space } from '../../theme';
 import { CheckInImage } from '../check-in/CheckInImage';
+import { PhotoFailure } from '../check-in/PhotoFailure';
 
 interface Props {
   photo: CheckInPhoto;
@@ -44,6 +45,7 @@ export function CardPhoto({ photo, label, onTap, onDoubleTap, onExpand, children
           <CheckInImage photo={photo} label={label} />
         </View>
       </GestureDetector>
+      <PhotoFailure photo={photo} />
       {children}
       {onExpand && (
         <IconButton filled icon={Maximize2} label="View full screen" onPress={onExpand} style={styles.expand} />

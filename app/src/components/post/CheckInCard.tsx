@@ -24,7 +24,7 @@ import { toastError } from '../toast';
 import { Byline } from './Byline';
 import { CardPhoto } from './CardPhoto';
 import { checkInActions } from './check-in-menu';
-import { LostPhotoNotice, StoppedNotice } from '../check-in/Notices';
+import { DeliveryStatus } from '../check-in/DeliveryStatus';
 import { LatestComment } from './LatestComment';
 import { Spark } from './Spark';
 import { Tally } from './Tally';
@@ -62,7 +62,7 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
   const [spark, setSpark] = useState<{ on: 'icon' | 'photo'; count: number }>();
   const sharpen = useMutation({ mutationFn: (wish: boolean) => wishSharpen(post, me, wish), onError: toastError });
   const showMenu = useMenu();
-  const { author, stored, write, askPrayer, latestComment } = post;
+  const { author, stored, askPrayer, latestComment } = post;
   const mine = post.userId === me.id;
   const canSharpen = !mine && !context.finished;
   const openThread =
@@ -90,8 +90,7 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
     >
       <Card feature={askPrayer} role="article" aria-label={title} style={styles.card}>
         <Byline post={post} />
-        {write && write.state !== 'waiting' && <StoppedNotice write={write} />}
-        {mine && <LostPhotoNotice post={post} />}
+        {mine && <DeliveryStatus post={post} />}
         {askPrayer && <Text variant="overline">Asks for prayer</Text>}
         {post.habits.length > 0 && (
           <View style={styles.habits}>

@@ -8,8 +8,7 @@ import { describeError } from '../../../api/errors';
 import { Field } from '../../../components/Field';
 import { Touchable } from '../../../components/Touchable';
 import { haptics } from '../../../platform/haptics';
-import { newId } from '../../../platform/ids';
-import { setCommentDraft, useFeedDrafts } from '../../../store/checkin-drafts';
+import { commentDrafts, typeComment } from '../../../store/checkin-drafts';
 import { addComment } from '../../../queries/feed-actions';
 import { colors, radius, sizes } from '../../../theme';
 
@@ -20,7 +19,7 @@ interface Props {
 }
 
 export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
-  const draft = useFeedDrafts((drafts) => drafts.byCheckIn[checkInId]);
+  const draft = commentDrafts.useDraft(checkInId)?.changes;
   const [sending, setSending] = useState(false);
   const [failure, setFailure] = useState<string>();
   const text = draft?.text ?? '';
@@ -29,7 +28,7 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
 
   function write(typed: string): void {
     setFailure(undefined);
-    void setCommentDraft(checkInId, typed ? { id: newId(), text: typed } : undefined);
+    void typeComment(checkInId, typed);
   }
 
   async function send(): Promise<void> {
@@ -41,7 +40,7 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
     try {
       await addComment(checkInId, input.data);
       // Whatever he typed while it was on its way stays in the box.
-      const now = useFeedDrafts.getState().byCheckIn[checkInId]?.text ?? '';
+      const now = commentDrafts.all().get(checkInId)?.changes.text ?? '';
       write(now.startsWith(text) ? now.slice(text.length).trimStart() : now);
       haptics.success();
     } catch (error) {

@@ -18,7 +18,7 @@ import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { isGone, useComments, useThread } from '../../../queries/thread';
 import type { ScreenProps } from '../../../routes/types';
-import { useFeedDrafts } from '../../../store/checkin-drafts';
+import { commentDrafts } from '../../../store/checkin-drafts';
 import { useToday } from '../../../sync/clock';
 import type { Post } from '../../../queries/feed-posts';
 import { cachedGroup } from '../../../queries/groups';
@@ -34,7 +34,7 @@ import { Sharpeners } from './Sharpeners';
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactElement {
   const { checkInId } = route.params;
   const { query, post } = useThread(checkInId);
-  const unsent = useFeedDrafts((drafts) => drafts.byCheckIn[checkInId]?.text);
+  const unsent = commentDrafts.useDraft(checkInId)?.changes.text;
   if (post) return <Thread key={checkInId} post={post} detail={query.data} />;
   return (
     <Screen header={<BackHeader title="Check-in" />}>

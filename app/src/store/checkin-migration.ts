@@ -1,0 +1,59 @@
+import { localMoment } from '@mens-social/core/days';
+import { z } from 'zod';
+import { correctedNow } from '../sync/clock';
+import { draftKey } from '../sync/drafts';
+import { outboxKey } from '../sync/outbox';
+import type { AccountDisks } from '../sync/session';
+import { checkInPhotoSchema } from './checkin-shapes';
+
+const waitingSchema = z.looseObject({
+  payload: z.looseObject({ note: z.string().nullable(), photo: checkInPhotoSchema.nullable(), isEdit: z.boolean() }),
+});
+
+/** In format 1 an edit sent every field, and a refusal had no code: sending it again brings one. */
+export async function upgradeWaitingCheckIns({ unsent }: AccountDisks): Promise<void> {
+  const waiting = await unsent.getAll(outboxKey('checkin', ''), waitingSchema);
+  await unsent.setMany(
+    [...waiting].map(([record, { payload }]) => {
+      const changed = ['habits', ...(['note', 'photo'] as const).filter((field) => payload.isEdit || payload[field])];
+      const seen = payload.isEdit ? null : { notes: [], photos: [] };
+      return [
+        outboxKey('checkin', record),
+        { payload: { ...payload, askPrayer: false, changed, seen }, state: 'waiting' },
+      ];
+    }),
+  );
+}
+
+const feedDraftsSchema = z.object({
+  byGroup: z.record(
+    z.string(),
+    z.object({
+      date: z.string(),
+      habitIds: z.array(z.string()),
+      note: z.string(),
+      photo: checkInPhotoSchema.nullable(),
+    }),
+  ),
+  byCheckIn: z.record(z.string(), z.object({ id: z.string(), text: z.string() })),
+});
+
+export async function moveFeedDrafts({ disk, unsent }: AccountDisks): Promise<void> {
+  const drafts = await disk.get('feed-drafts', feedDraftsSchema);
+  if (!drafts) return;
+  const entries: [string, unknown][] = [];
+  for (const [groupId, { date, habitIds, note, photo }] of Object.entries(drafts.byGroup)) {
+    // A posted photo was never his unsent work, and he may have removed it since.
+    const changes = {
+      ...(habitIds.length > 0 && { ticks: { [groupId]: habitIds } }),
+      ...(note && { note }),
+      ...(photo?.kind === 'kept' && { photo }),
+    };
+    const draft = { begunAt: localMoment(date).getTime(), origin: { date, groupIds: [groupId] }, changes };
+    if (Object.keys(changes).length > 0) entries.push([draftKey('checkin', groupId), draft]);
+  }
+  for (const [checkInId, changes] of Object.entries(drafts.byCheckIn))
+    entries.push([draftKey('comment', checkInId), { begunAt: correctedNow(), origin: null, changes }]);
+  await unsent.setMany(entries);
+  await disk.removeMany(['feed-drafts']);
+}
