@@ -16,6 +16,7 @@ import { watchInviteLinks } from './store/invite';
 import { keptPhotosPart } from './store/kept-photos';
 import { launch } from './store/launch';
 import { noteDraftsPart } from './store/note-drafts';
+import { noteLockPart } from './store/note-lock';
 import { notebookPart } from './store/notebook';
 import { catchUpInBackground, followSignIn, notificationsPart } from './store/notifications';
 import { readingPart } from './store/reading';
@@ -36,6 +37,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   scripturePart,
   notebookPart,
   noteDraftsPart,
+  noteLockPart,
   habitsPart,
   // His check-ins
   checkInsPart,

@@ -84,3 +84,20 @@ export function countTags(entries: readonly Entry[]): TagCount[] {
   }
   return [...tags.values()].sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1));
 }
+
+export interface Tally {
+  total: number;
+  answered: number;
+  pinned: number;
+  tags: TagCount[];
+}
+
+export const tallyOf = (entries: readonly Entry[]): Tally => ({
+  total: entries.length,
+  answered: entries.filter((entry) => entry.answer).length,
+  pinned: entries.filter((entry) => entry.pinned).length,
+  tags: countTags(entries),
+});
+
+/** The years in which he wrote, newest first. */
+export const yearsOf = (entries: readonly Entry[]): string[] => [...new Set(entries.map(({ day }) => day.slice(0, 4)))];

@@ -41,6 +41,8 @@ interface TextRun {
 /** "12th of March 2026", "Song of Solomon 2:4". */
 const LONGEST_PHRASE = 4;
 
+const NO_SEARCH: Search = { terms: [], words: [] };
+
 export function indexPassages(references: Iterable<string>, passages: Passages): PassageIndex {
   return Array.from(references, (reference) => ({
     reference,
@@ -77,6 +79,7 @@ function wordTerm(word: string, index: PassageIndex, today: Day): Term {
 /** Words may come in any order, except those that together make a date or a reference, which are taken as one. */
 export function readSearch(query: string, index: PassageIndex, today: Day): Search {
   const typed = foldText(query).split(/\s+/).filter(Boolean);
+  if (typed.length === 0) return NO_SEARCH;
   const terms = new Map<string, Term>();
   for (let at = 0, length = 1; at < typed.length; at += length) {
     for (length = Math.min(LONGEST_PHRASE, typed.length - at); length > 1; length--) {

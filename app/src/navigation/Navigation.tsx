@@ -5,6 +5,7 @@ import { Backdrop } from '../components/backdrop/Backdrop';
 import { dialog, useQuestions } from '../components/dialog';
 import { DialogHost } from '../components/DialogHost';
 import { hasLayer } from '../components/layers';
+import { LockHost } from '../components/note/lock/LockHost';
 import { hideToast } from '../components/toast';
 import { watchInstalling } from '../platform/home-screen';
 import { restartWhenOutdated } from '../platform/restart';
@@ -63,6 +64,7 @@ export function Navigation(): ReactElement {
         <RootStack />
       </View>
       <DialogHost />
+      <LockHost />
     </NavigationContainer>
   );
 }

@@ -35,6 +35,8 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
 
   Notebook: 'notebook',
   NoteEditor: 'notebook/entry?noteId&verseDate&verseReference',
+  NotebookBook: 'notebook/book',
+  NotebookLock: 'notebook/lock',
   Tags: 'notebook/tags',
   TagEditor: { passing: 'notebook/tags/edit' },
 

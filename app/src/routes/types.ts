@@ -19,6 +19,8 @@ export type TodayRoutes = {
 
 export type NotebookRoutes = {
   NoteEditor: { noteId?: string; verseDate?: Day; verseReference?: string } | undefined;
+  NotebookBook: undefined;
+  NotebookLock: undefined;
   Tags: undefined;
   TagEditor: { tagKey: string; name: string };
 };

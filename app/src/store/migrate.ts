@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { ExplainedError } from '../api/errors';
+import { deviceNow } from '../platform/device';
 import { deviceDisk, diskAt } from '../sync/disk';
+import { draftKey } from '../sync/drafts';
 import { disksOf, type AccountDisks } from '../sync/session';
 
 /** Raise it, with steps of its own, whenever a released shape changes. */
@@ -13,8 +15,27 @@ async function moveOutbox({ disk, unsent }: AccountDisks): Promise<void> {
   await disk.removeMany(keys);
 }
 
+const firstWriting = z.object({ text: z.string(), tag: z.string(), verse: z.unknown() });
+const firstNoteDraft = z.object({ id: z.string(), writing: firstWriting, opened: firstWriting.optional() });
+
+/** Format 1 kept every field of a draft, and not when it was begun. */
+async function moveNoteDrafts({ disk, unsent }: AccountDisks): Promise<void> {
+  const stored = await disk.get('note-drafts', z.object({ drafts: z.record(z.string(), firstNoteDraft) }));
+  await unsent.setMany(
+    Object.values(stored?.drafts ?? {}).map(({ id, writing, opened }) => {
+      const start: Record<string, unknown> = opened ?? { ...writing, text: '', tag: '' };
+      const changed = Object.entries(writing).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name]),
+      );
+      const origin = { opened: start, isNew: !opened };
+      return [draftKey('note', id), { begunAt: deviceNow(), origin, changes: Object.fromEntries(changed) }];
+    }),
+  );
+  await disk.removeMany(['note-drafts']);
+}
+
 /** The app can be killed at any point, so a step writes the new before it removes the old, and can run again. */
-const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [moveOutbox];
+const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [moveOutbox, moveNoteDrafts];
 
 /** Brings every account on this phone, signed in or not, to the current format. */
 export async function migrateStorage(): Promise<void> {

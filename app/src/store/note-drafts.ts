@@ -1,65 +1,79 @@
-import type { Day } from '@mens-social/core/days';
+import type { Entry } from '@mens-social/core/notes-entries';
+import { cleanText } from '@mens-social/core/text';
 import { z } from 'zod';
+import { tolerate } from '../api/errors';
 import { newId } from '../platform/ids';
+import { createDrafts, type Draft } from '../sync/drafts';
 import { joinParts } from '../sync/session';
-import { currentNote } from './notebook';
-import type { Writing } from './notebook-edits';
-import { createAccountStore } from '../sync/account-store';
+import { loadNotebook, useNotebook } from './notebook';
+import { saveNote, type Writing } from './notebook-edits';
 
-/** Which editor: an entry's own, the one for a new entry on a day's verse, or the one for a new entry on no verse. */
-export interface EditorTarget {
-  noteId?: string;
-  verseDate?: Day;
-  verseReference?: string;
-}
-
-export interface Draft {
-  target: EditorTarget;
-  /** Chosen when the writing began, so a draft that outlives its save edits that entry instead of adding another. */
-  id: string;
-  writing: Writing;
-  /** The entry as it was when he began to edit it. */
-  opened?: Writing;
-}
-
-/** Unsaved writing, by editor. It stays on this phone. */
-export const useNoteDrafts = createAccountStore('note-drafts', z.custom<{ drafts: Record<string, Draft> }>(), {
-  drafts: {},
+const writingSchema = z.object({
+  text: z.string(),
+  tag: z.string(),
+  verse: z.object({ date: z.string(), reference: z.string().nullable() }).nullable(),
 });
 
-export const draftKey = ({ noteId, verseDate }: EditorTarget): string => noteId ?? verseDate ?? 'new';
+/** What he started from: the entry as it then read, or a blank page with its verse. */
+const originSchema = z.object({ opened: writingSchema, isNew: z.boolean() });
+export type NoteOrigin = z.infer<typeof originSchema>;
+export type NoteDraft = Draft<Writing, NoteOrigin>;
 
-export const draftFor = (target: EditorTarget): Draft | undefined => useNoteDrafts.getState().drafts[draftKey(target)];
+/** By the entry's id. A new entry has its id from the start, so a draft that outlives its save adds no second one. */
+export const noteDrafts = createDrafts<Writing, NoteOrigin>('note', {
+  changes: writingSchema.partial(),
+  origin: originSchema,
+});
 
-/** Where an editor starts: its draft, else the entry, else a blank page. Undefined if the entry is gone. */
-export function beginDraft(target: EditorTarget): Draft | undefined {
-  const kept = draftFor(target);
-  if (kept) return kept;
-  const { noteId, verseDate, verseReference = null } = target;
-  if (!noteId) {
-    const verse = verseDate ? { date: verseDate, reference: verseReference } : null;
-    return { target, id: newId(), writing: { text: '', tag: '', verse } };
-  }
-  const note = currentNote(noteId);
-  if (!note?.text.value) return undefined;
-  const opened = { text: note.text.value, tag: note.tag.value ?? '', verse: note.verse.value };
-  return { target, id: noteId, writing: opened, opened };
+export const noteDraftsPart = joinParts(noteDrafts);
+
+export const writingOf = ({ text, tag, verse }: Entry): Writing => ({ text, tag: tag ?? '', verse });
+
+/** A tag or a verse on an empty page is nothing to keep. */
+export const holdsWriting = ({ origin, changes }: NoteDraft): boolean => !origin.isNew || Boolean(changes.text?.trim());
+
+/** The unfinished new entry on a passage, which "Write in notebook" carries on with. */
+export function draftOnVerse(verse: Writing['verse']): string | undefined {
+  const isOnIt = ({ origin: { isNew, opened } }: NoteDraft): boolean =>
+    isNew && opened.verse?.date === verse?.date && opened.verse?.reference === verse?.reference;
+  return verse ? [...noteDrafts.all()].find(([, draft]) => isOnIt(draft))?.[0] : undefined;
 }
 
-/** Whether closing the editor would leave anything of his behind. */
-export function holdsChanges({ writing, opened }: Draft): boolean {
-  if (!opened) return writing.text.trim() !== '';
-  return writing.text !== opened.text || writing.tag !== opened.tag || writing.verse?.date !== opened.verse?.date;
+/** What became of an entry since its draft began. 'rewritten' means that saving would replace other words. */
+export type Drift = 'gone' | 'rewritten' | 'changed';
+
+export function driftOf(draft: NoteDraft | undefined, entry: Entry | undefined): Drift | undefined {
+  if (!draft) return undefined;
+  const { opened, isNew } = draft.origin;
+  if (!entry) return isNew ? undefined : 'gone';
+  const mine = cleanText(draft.changes.text ?? entry.text);
+  if (entry.text !== opened.text && entry.text !== mine) return 'rewritten';
+  const { text, tag, verse } = writingOf(entry);
+  const same = text === opened.text && tag === opened.tag && verse?.reference === opened.verse?.reference;
+  return same || isNew ? undefined : 'changed';
 }
 
-export async function dropDraft(target: EditorTarget): Promise<void> {
-  const { [draftKey(target)]: dropped, ...drafts } = useNoteDrafts.getState().drafts;
-  if (dropped) await useNoteDrafts.save({ drafts });
-}
+export const currentEntry = (id: string): Entry | undefined =>
+  useNotebook.getState().entries.find((entry) => entry.id === id);
 
-export function keepDraft(draft: Draft): Promise<void> {
-  if (!holdsChanges(draft)) return dropDraft(draft.target);
-  return useNoteDrafts.save({ drafts: { ...useNoteDrafts.getState().drafts, [draftKey(draft.target)]: draft } });
-}
+/** Shows him the entry as it now reads, or that it is gone. He saves over it, beside it, or not yet. */
+export type AskAboutDrift = (now: Entry | undefined) => Promise<'over' | 'beside' | undefined>;
 
-export const noteDraftsPart = joinParts(useNoteDrafts);
+/** Answers whether it was saved. Nothing that he has not been shown is replaced, even if it arrives while he is asked. */
+export async function saveDraft(id: string, ask: AskAboutDrift): Promise<boolean> {
+  if (useNotebook.getState().status !== 'ready') await loadNotebook();
+  const draft = noteDrafts.all().get(id);
+  const entry = currentEntry(id);
+  const drift = driftOf(draft, entry);
+  const place = drift === 'gone' || drift === 'rewritten' ? await ask(entry) : 'over';
+  if (!place) return false;
+  if (currentEntry(id)?.text !== entry?.text) return saveDraft(id, ask);
+
+  const opened = entry && writingOf(entry);
+  const start = opened ?? draft?.origin.opened;
+  if (!start) return false;
+  const writing = { ...start, ...draft?.changes };
+  await (place === 'over' ? saveNote(id, writing, opened) : saveNote(newId(), writing));
+  await tolerate('dropping a saved draft', noteDrafts.drop(id));
+  return true;
+}

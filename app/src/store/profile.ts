@@ -3,7 +3,7 @@ import { accountsApi } from '../api/accounts';
 import { uploadPhoto } from '../api/media';
 import { setUser } from './account';
 import { useFeedDrafts } from './checkin-drafts';
-import { useNoteDrafts } from './note-drafts';
+import { noteDrafts } from './note-drafts';
 import { unsentCount } from '../sync/outbox';
 import { refetchSharedData } from '../queries/client';
 
@@ -25,7 +25,7 @@ export async function changeEmail(change: EmailChange): Promise<void> {
 export function unsentWork(): { changes: number; drafts: number } {
   const { byGroup, byCheckIn } = useFeedDrafts.getState();
   const drafts =
-    Object.keys(useNoteDrafts.getState().drafts).length +
+    noteDrafts.all().size +
     Object.values(byGroup).filter((draft) => draft?.note || draft?.photo).length +
     Object.values(byCheckIn).filter((draft) => draft?.text).length;
   return { changes: unsentCount(), drafts };

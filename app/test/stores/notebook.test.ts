@@ -109,10 +109,10 @@ test('an open editor writes only what he changed', async () => {
   const phone = await newPhone();
   const id = await phone.write({ text: 'Call Dad' });
   await phone.settle();
-  const { writing, opened } = phone.stores.beginDraft({ noteId: id });
+  await phone.type({ tag: 'family' }, id);
   await ok(sam.patch(`/notes/${id}`, { text: 'Visit Dad' }));
   await phone.settle();
-  await phone.stores.saveNote(id, { ...writing, tag: 'family' }, opened);
+  await phone.stores.saveDraft(id, async () => undefined);
   expect(await phone.entries()).toMatchObject([{ text: 'Visit Dad', tag: 'family' }]);
 });
 
@@ -147,13 +147,12 @@ test('full storage fails a save openly, and skips nothing that is pulled meanwhi
 test('the next man on the phone sees none of his entries or drafts', async () => {
   const phone = await newPhone();
   await phone.write({ text: 'Private' });
-  const draft = phone.stores.beginDraft({});
-  await phone.stores.keepDraft({ ...draft, writing: { ...draft.writing, text: 'Private too' } });
+  await phone.type({ text: 'Private too' });
   await phone.spine.signOut();
   const dan = await server.signUp();
   await phone.signIn(dan.email, dan.password);
   await phone.settle();
-  expect([await phone.texts(), phone.stores.draftFor({})]).toEqual([[], undefined]);
+  expect([await phone.texts(), phone.stores.noteDrafts.all().size]).toEqual([[], 0]);
   expect([...phone.storage.values()].join()).not.toContain('Private');
   expect((await ok(dan.get('/notes'))).items).toEqual([]);
 });

@@ -38,7 +38,7 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
     { text: 'Call Dad' },
     { text: 'Ask Dan what he sees in me.', tag: 'prayer' },
   ]);
-  expect(stores.draftFor({}).writing.text).toBe('Half a thou');
+  expect([...stores.noteDrafts.all().values()][0].changes.text).toBe('Half a thou');
   expect(stores.useSettings.getState().verseReminderTime).toBe('06:45');
   const [[habitId, tick]] = stores.habitWrites.waiting();
   const habits = stores.useConfirmedHabits.getState();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Member, TestServer } from '../../../server/test/support/server';
 import { Phone } from './phone';
 
@@ -26,11 +27,18 @@ export class NotebookPhone extends Phone<Awaited<ReturnType<typeof loadStores>>>
     return (await this.entries()).map((entry) => entry.text);
   }
 
-  /** Opens the editor, on an entry or a blank page, changes these fields and saves. */
+  /** Opens the editor, on an entry or a blank page, and changes these fields. */
+  async type(change: { text?: string; tag?: string }, id: string = randomUUID()) {
+    const entry = (await this.entries()).find((one) => one.id === id);
+    const fields = entry ? this.stores.writingOf(entry) : { text: '', tag: '', verse: null };
+    await this.stores.noteDrafts.change(id, change, { origin: { opened: fields, isNew: !entry }, fields });
+    return id;
+  }
+
+  /** Types, and saves. */
   async write(change: { text?: string; tag?: string }, noteId?: string) {
-    await this.stores.loadNotebook();
-    const { id, writing, opened } = this.stores.beginDraft({ noteId });
-    await this.stores.saveNote(id, { ...writing, ...change }, opened);
+    const id = await this.type(change, noteId);
+    await this.stores.saveDraft(id, async () => 'over');
     return id;
   }
 }

@@ -1,49 +1,52 @@
 import type { Entry } from '@mens-social/core/notes-entries';
-import { markMatches } from '@mens-social/core/notes-search';
+import { ownWords } from '@mens-social/core/notes-search';
 import { foldText } from '@mens-social/core/text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, Text as Run, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { useToday } from '../../sync/clock';
 import { noteWrites } from '../../store/notebook';
 import { colors, LABEL_GROWTH, space } from '../../theme';
-import { dayInMonth } from './wording';
+import { AnswerLines } from './AnswerLines';
+import { highlighted } from './highlighted';
+import { dayInMonth, shortDate } from './wording';
 
 interface Props extends AccessibilityProps {
   entry: Entry;
   onPress: () => void;
   /** Search words to highlight. */
   words?: readonly string[];
+  /** The linked verse's words, which are shown if a search word is only there. */
+  verseText?: string;
+  /** It stands under no month's heading. */
+  alone?: boolean;
+  /** It is what he came for. */
+  feature?: boolean;
 }
 
 const MARK_SIZE = 14;
 
-function highlighted(text: string, words: readonly string[]): ReactNode {
-  if (words.length === 0) return text;
-  return markMatches(text, words).map((run, place) =>
-    run.matched ? (
-      <Run key={place} testID="match" style={styles.match}>
-        {run.text}
-      </Run>
-    ) : (
-      run.text
-    ),
-  );
-}
-
-export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props): ReactElement {
+export function NoteCard({ entry, onPress, words = [], verseText, alone, ...rest }: Props): ReactElement {
   const today = useToday();
   const write = noteWrites.useWrite(entry.id);
   const { tag, verse } = entry;
   const tagMatches = tag !== null && words.some((word) => foldText(tag).includes(word));
+  const foundInVerse =
+    verseText && words.some((word) => !ownWords(entry).includes(word) && foldText(verseText).includes(word));
   return (
-    <Card testID="entry" onPress={onPress} style={styles.card} {...accessibility}>
+    <Card testID="entry" onPress={onPress} style={styles.card} {...rest}>
       <Text variant="body">{highlighted(entry.text, words)}</Text>
+      <AnswerLines entry={entry} words={words} />
+      {foundInVerse ? (
+        <Text variant="small" color="secondary" style={styles.verse}>
+          {highlighted(verseText, words)}
+        </Text>
+      ) : null}
       <View style={styles.details}>
         {verse?.reference ? (
           <Text variant="smallStrong" color="gold">
@@ -64,7 +67,7 @@ export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props
               </View>
             )}
             <Text variant="caption" color="muted" maxFontSizeMultiplier={LABEL_GROWTH}>
-              {dayInMonth(entry.day, today)}
+              {(alone ? shortDate : dayInMonth)(entry.day, today)}
             </Text>
           </View>
         </View>
@@ -82,8 +85,8 @@ export function NoteCard({ entry, onPress, words = [], ...accessibility }: Props
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  match: { backgroundColor: colors.gold, color: colors.onGold, borderRadius: 3 },
+  card: { gap: space.sm, padding: space.md },
+  verse: { paddingLeft: space.sm + space.xs, borderLeftWidth: 3, borderColor: colors.violet },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
   // The tag and the day wrap together, so that the day is not left on a line of its own.
   rest: { flexGrow: 1, maxWidth: '100%' },

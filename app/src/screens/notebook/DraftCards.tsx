@@ -1,34 +1,59 @@
+import { localDay } from '@mens-social/core/days';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { shortDate } from '../../components/note/wording';
 import { Text } from '../../components/Text';
-import { useNoteDrafts } from '../../store/note-drafts';
+import { holdsWriting, noteDrafts } from '../../store/note-drafts';
+import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
 
 /** Every unfinished piece of writing, so that none is forgotten in an editor he never reopens. */
 export function DraftCards(): ReactElement {
   const navigation = useNavigation();
-  const drafts = useNoteDrafts((state) => state.drafts);
+  const drafts = [...noteDrafts.useAll()].filter(([, draft]) => holdsWriting(draft));
   return (
     <>
-      {Object.entries(drafts).map(([key, { target, writing, opened }]) => (
-        <Card key={key} onPress={() => navigation.navigate('NoteEditor', target)} style={styles.card}>
-          <PencilLine size={sizes.icon} color={colors.gold} />
-          <View style={styles.words}>
-            <Text variant="overline" maxFontSizeMultiplier={LABEL_GROWTH}>
-              {[opened ? 'Unsaved edit' : 'Draft', writing.verse?.reference?.replaceAll(' ', '\u00a0')]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-            <Text variant="small" color="secondary" numberOfLines={2}>
-              {writing.text.trim() || opened?.text}
-            </Text>
-          </View>
-        </Card>
-      ))}
+      {drafts
+        .sort(([, a], [, b]) => b.begunAt - a.begunAt)
+        .map(([noteId, { begunAt, origin, changes }]) => (
+          <DraftCard
+            key={noteId}
+            kind={origin.isNew ? 'Draft' : 'Unsaved edit'}
+            begunAt={begunAt}
+            reference={{ ...origin.opened, ...changes }.verse?.reference}
+            text={changes.text?.trim() || origin.opened.text}
+            onPress={() => navigation.navigate('NoteEditor', { noteId })}
+          />
+        ))}
     </>
+  );
+}
+
+interface Props {
+  kind: string;
+  begunAt: number;
+  reference?: string | null;
+  text: string;
+  onPress: () => void;
+}
+
+function DraftCard({ kind, begunAt, reference, text, onPress }: Props): ReactElement {
+  const begun = shortDate(localDay(begunAt), useToday());
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <PencilLine size={sizes.icon} color={colors.gold} />
+      <View style={styles.words}>
+        <Text variant="overline" maxFontSizeMultiplier={LABEL_GROWTH}>
+          {[kind, begun, reference?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={2}>
+          {text}
+        </Text>
+      </View>
+    </Card>
   );
 }
 

@@ -15,9 +15,11 @@ import { NoteCard } from '../../components/note/NoteCard';
 interface Props {
   entry: Entry;
   words: readonly string[];
+  verseText?: string;
+  feature: boolean;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, words }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, ...look }: Props) {
   const navigation = useNavigation();
   const pin = useMutation({ mutationFn: togglePin, onError: toastError });
   const deleting = useMutation({ mutationFn: confirmDelete, onError: toastError });
@@ -29,7 +31,7 @@ export const EntryRow = memo(function EntryRow({ entry, words }: Props) {
   return (
     <View style={styles.row}>
       <SwipeRow id={entry.id} actions={actions}>
-        {(accessibility) => <NoteCard entry={entry} words={words} onPress={edit} {...accessibility} />}
+        {(accessibility) => <NoteCard entry={entry} alone={entry.pinned} {...look} onPress={edit} {...accessibility} />}
       </SwipeRow>
     </View>
   );

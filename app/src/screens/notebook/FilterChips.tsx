@@ -1,39 +1,57 @@
-import Pin from 'lucide-react-native/icons/pin';
+import type { Tally } from '@mens-social/core/notes-entries';
+import type { Selection } from '@mens-social/core/notes-search';
+import { entryCount } from '@mens-social/core/notes-wording';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { space } from '../../theme';
-import type { ChipChoice, NotebookFilter } from './useNotebookFilter';
+import { sizes, space } from '../../theme';
 
-interface Choice extends ChipChoice {
+interface Choice {
   label: string;
+  count?: number;
+  selection: Selection;
 }
 
-/** "All", the pins, and a chip per tag. Tapping the chosen one again lets it go. */
-export function FilterChips({ filter }: { filter: NotebookFilter }): ReactElement | null {
-  const { tags, pinnedCount, chip, choose } = filter;
-  const choices: Choice[] = [
-    { label: 'All' },
-    ...(pinnedCount > 0 ? [{ label: `Pinned ${pinnedCount}`, pinnedOnly: true }] : []),
-    ...tags.map(({ key, name, count }) => ({ label: `${name} ${count}`, tagKey: key })),
+interface Props {
+  tally: Tally;
+  chosen: Selection;
+  onChoose: (selection: Selection) => void;
+}
+
+export const selectionKey = ({ only, year, tagKey }: Selection): string => [only, year, tagKey].join(':');
+
+/** "All", the answered, a chip per tag, and the pins. Tapping the chosen one again lets it go. */
+export function FilterChips({ tally, chosen, onChoose }: Props): ReactElement | null {
+  const maxWidth = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.gutter;
+  const every: Choice[] = [
+    { label: 'All', selection: {} },
+    { label: 'Answered', count: tally.answered, selection: { only: 'answered' } },
+    ...tally.tags.map(({ key, name, count }) => ({ label: name, count, selection: { tagKey: key } })),
+    { label: 'Pinned', count: tally.pinned, selection: { only: 'pinned' } },
   ];
+  const choices = every.filter(({ count }) => count !== 0);
   if (choices.length === 1) return null;
   return (
     <FlatList
       horizontal
       data={choices}
-      keyExtractor={({ tagKey, pinnedOnly }) => `${pinnedOnly ? 'pins' : 'tag'}:${tagKey ?? ''}`}
-      renderItem={({ item }) => {
-        const selected = item.tagKey === chip.tagKey && item.pinnedOnly === chip.pinnedOnly;
+      keyExtractor={({ selection }) => selectionKey(selection)}
+      renderItem={({ item: { label, count, selection } }) => {
+        const selected = selectionKey(selection) === selectionKey(chosen);
         return (
-          <Chip
-            label={item.label}
-            icon={item.pinnedOnly ? Pin : undefined}
-            selected={selected}
-            onPress={() => choose(selected ? {} : item)}
-          />
+          <View style={{ maxWidth }}>
+            <Chip
+              label={label}
+              count={count}
+              // Read aloud, "2026 100" would be one number.
+              aria-label={count && /\d$/.test(label) ? `${label}, ${entryCount(count)}` : undefined}
+              selected={selected}
+              onPress={() => onChoose(selected ? {} : selection)}
+            />
+          </View>
         );
       }}
+      initialNumToRender={5}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bleed}
@@ -44,5 +62,5 @@ export function FilterChips({ filter }: { filter: NotebookFilter }): ReactElemen
 
 const styles = StyleSheet.create({
   bleed: { marginHorizontal: -space.gutter, flexGrow: 0 },
-  chips: { paddingHorizontal: space.gutter, gap: space.sm },
+  chips: { paddingHorizontal: space.gutter, gap: space.sm, alignItems: 'center' },
 });

@@ -1,32 +1,37 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useState } from 'react';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { useNotes } from '../../hooks/useNotes';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useEntry, useNotes } from '../../hooks/useNotes';
+import { newId } from '../../platform/ids';
 import type { ScreenProps } from '../../routes/types';
-import { beginDraft, draftKey, type EditorTarget } from '../../store/note-drafts';
-import { NotebookUnread } from './NotebookUnread';
+import { draftOnVerse, noteDrafts, writingOf } from '../../store/note-drafts';
+import { useNoteLock } from '../../store/note-lock';
+import { LockedScreen } from './LockedScreen';
+import { NoEntryScreen } from './NoEntryScreen';
 import { NoteForm } from './NoteForm';
 
-export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
-  const target = route.params ?? {};
+export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactElement {
+  const { noteId, verseDate, verseReference = null } = route.params ?? {};
+  const verse = verseDate ? { date: verseDate, reference: verseReference } : null;
+  const { locked, lockings } = useNoteLock();
+  const [pageId] = useState(() => (noteId ? undefined : ((locked ? undefined : draftOnVerse(verse)) ?? newId())));
+  const id = noteId ?? pageId ?? '';
   const { status } = useNotes();
-  // A new entry needs nothing from disk, so he can type while the notebook loads.
-  if (!target.noteId || status === 'ready') return <Editor key={draftKey(target)} target={target} />;
-  return (
-    <Screen header={<BackHeader title="Entry" />}>
-      <NotebookUnread status={status} />
-    </Screen>
-  );
-}
+  const entry = useEntry(id);
+  const draft = noteDrafts.useDraft(id);
 
-function Editor({ target }: { target: EditorTarget }): ReactElement {
-  const [start] = useState(() => beginDraft(target));
-  if (start) return <NoteForm start={start} />;
-  return (
-    <Screen header={<BackHeader title="Entry" />}>
-      <EmptyState icon={NotebookPen} title="This entry was deleted" message="Go back to see the rest." />
-    </Screen>
-  );
+  // With the id in its address, a reloaded page finds its draft again.
+  const begun = draft !== undefined;
+  useEffect(() => {
+    if (begun && !noteId) navigation.setParams({ noteId: id });
+  }, [begun, id, noteId, navigation]);
+
+  // A blank page needs no PIN, and stays open as he fills it, until the lock next falls.
+  const [blankAt, setBlankAt] = useState(lockings);
+  if (!begun && blankAt !== lockings) setBlankAt(lockings);
+  if (locked && (id !== pageId || blankAt !== lockings)) return <LockedScreen />;
+
+  // A new entry needs nothing from disk, so he can type while the notebook loads.
+  const blank = id === pageId ? { opened: { text: '', tag: '', verse }, isNew: true } : undefined;
+  const origin = entry ? { opened: writingOf(entry), isNew: false } : (draft?.origin ?? blank);
+  if (!origin || (!entry && !origin.isNew && status !== 'ready')) return <NoEntryScreen />;
+  return <NoteForm key={id} id={id} origin={origin} entry={entry} />;
 }

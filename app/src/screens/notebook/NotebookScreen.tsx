@@ -1,3 +1,4 @@
+import { type Entry, tallyOf } from '@mens-social/core/notes-entries';
 import { type NotebookRow, underMonths } from '@mens-social/core/notes-search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -7,18 +8,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
-import { Screen, useContentPadding } from '../../components/Screen';
+import { TabHeader } from '../../components/Header';
+import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { EmptyState } from '../../components/States';
 import { useNotes } from '../../hooks/useNotes';
 import { useToday } from '../../sync/clock';
+import { useLocked } from '../../store/note-lock';
 import type { NotebookState } from '../../store/notebook';
 import { useConnection } from '../../sync/pull';
 import { space } from '../../theme';
 import { EntryRow } from './EntryRow';
+import { LockedScreen } from './LockedScreen';
 import { NotebookTop } from './NotebookTop';
 import { NotebookUnread } from './NotebookUnread';
+import { useDayJump } from './useDayJump';
 import { type NotebookFilter, useNotebookFilter } from './useNotebookFilter';
 import { monthHeading } from '../../components/note/wording';
 
@@ -27,26 +33,50 @@ const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month'
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
 
+const PINNED = 'Pinned';
+
+function pinnedFirst(entries: readonly Entry[]): NotebookRow[] {
+  const pins = entries.filter((entry) => entry.pinned);
+  if (pins.length === 0) return underMonths(entries);
+  return [PINNED, ...pins].concat(underMonths(entries.filter((entry) => !entry.pinned)));
+}
+
 export function NotebookScreen(): ReactElement {
+  const navigation = useNavigation();
+  if (!useLocked()) return <EntryList />;
+  const write = (
+    <Button variant="outlined" compact label="Write" icon={Plus} onPress={() => navigation.navigate('NoteEditor')} />
+  );
+  return <LockedScreen header={<TabHeader title="Notebook" overline="Locked" action={write} />} />;
+}
+
+function EntryList(): ReactElement {
   const navigation = useNavigation();
   const notebook = useNotes();
   const today = useToday();
-  const filter = useNotebookFilter(notebook.entries);
-  const { matches, words } = filter;
-  const rows = useMemo(() => underMonths(matches), [matches]);
+  const tally = useMemo(() => tallyOf(notebook.entries), [notebook.entries]);
+  const filter = useNotebookFilter(notebook.entries, tally);
+  const { matches, words, passages } = filter;
+  const rows = useMemo(() => pinnedFirst(matches), [matches]);
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
+  const [shownDay, jumpTo] = useDayJump(list, rows);
 
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
       typeof item === 'string' ? (
         <View style={styles.month}>
-          <SectionHeading title={monthHeading(item, today)} />
+          <SectionHeading title={item === PINNED ? item : monthHeading(item, today)} />
         </View>
       ) : (
-        <EntryRow entry={item} words={words} />
+        <EntryRow
+          entry={item}
+          words={words}
+          verseText={words.length > 0 ? passages.get(item.verse?.reference ?? '')?.text : undefined}
+          feature={item.day === shownDay}
+        />
       ),
-    [today, words],
+    [today, words, passages, shownDay],
   );
 
   function write(): void {
@@ -64,14 +94,14 @@ export function NotebookScreen(): ReactElement {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
-        ListHeaderComponent={<NotebookTop entries={notebook.entries} filter={filter} />}
+        ListHeaderComponent={<NotebookTop entries={notebook.entries} tally={tally} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>
             <NoRows notebook={notebook} filter={filter} />
           </View>
         }
         maintainVisibleContentPosition={NO_ANCHOR}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLLING}
         contentContainerStyle={useContentPadding({ floating: true })}
       />
     </Screen>

@@ -1,38 +1,54 @@
-import type { Entry } from '@mens-social/core/notes-entries';
+import type { Day } from '@mens-social/core/days';
+import type { Entry, Tally } from '@mens-social/core/notes-entries';
+import { entryCount } from '@mens-social/core/notes-wording';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import BookText from 'lucide-react-native/icons/book-text';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { type MenuAction, useMenu } from '../../components/menu';
 import { SearchField } from '../../components/SearchField';
-import { toastError } from '../../components/toast';
+import { lockNow, useNoteLock } from '../../store/note-lock';
 import { space } from '../../theme';
-import { exportNotebook } from './actions';
 import { DraftCards } from './DraftCards';
+import { EntryCalendar } from './EntryCalendar';
+import { exportNotebook } from './exports';
 import { FilterChips } from './FilterChips';
 import { OnThisDayCard } from './OnThisDayCard';
+import { UnsentNotice } from './UnsentNotice';
 import type { NotebookFilter } from './useNotebookFilter';
-import { entryCount } from '../../components/note/wording';
 
 interface Props {
   entries: readonly Entry[];
+  tally: Tally;
   filter: NotebookFilter;
+  onJump: (day: Day) => void;
 }
 
-/** Everything above the first month. It scrolls away with the list. */
-export function NotebookTop({ entries, filter }: Props): ReactElement {
-  const navigation = useNavigation();
-  const exporting = useMutation({ mutationFn: exportNotebook, onError: toastError });
-  const written = entries.length > 0;
-  const total = entryCount(entries.length);
+/** Everything above the first entry. It scrolls away with the list. */
+export function NotebookTop({ entries, tally, filter, onJump }: Props): ReactElement {
+  const [calendarOpen, setCalendarOpen] = useState(false);
+  const written = tally.total > 0;
+  const total = entryCount(tally.total);
   const tools = (
     <View style={styles.tools}>
-      <IconButton icon={Tags} label="Manage tags" onPress={() => navigation.navigate('Tags')} />
-      <IconButton icon={FileDown} label="Export notebook" onPress={() => exporting.mutate(entries)} />
+      {written && (
+        <IconButton
+          icon={CalendarDays}
+          label="Calendar"
+          aria-expanded={calendarOpen}
+          color={calendarOpen ? 'gold' : undefined}
+          onPress={() => setCalendarOpen(!calendarOpen)}
+        />
+      )}
+      <NotebookMenu written={written} />
     </View>
   );
   return (
@@ -40,14 +56,41 @@ export function NotebookTop({ entries, filter }: Props): ReactElement {
       <TabHeader
         title="Notebook"
         overline={!written ? 'For your eyes only' : filter.active ? `${filter.matches.length} of ${total}` : total}
-        action={written ? tools : undefined}
+        action={tools}
       />
-      <OfflineBanner />
-      {written && <SearchField label="Search" value={filter.query} onChangeText={filter.search} />}
-      <FilterChips filter={filter} />
-      {!filter.active && <DraftCards />}
+      <UnsentNotice />
+      {written && (
+        <SearchField
+          label="Search"
+          placeholder="Words, a verse or a date"
+          value={filter.query}
+          onChangeText={filter.search}
+        />
+      )}
+      <FilterChips tally={tally} chosen={filter.chip} onChoose={filter.choose} />
+      {written && calendarOpen && <EntryCalendar entries={filter.matches} onPick={onJump} />}
+      <DraftCards />
       {!filter.active && <OnThisDayCard entries={entries} />}
     </View>
+  );
+}
+
+function NotebookMenu({ written }: { written: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const openMenu = useMenu();
+  const hasPin = useNoteLock((lock) => lock.pin !== undefined);
+  const forEntries: MenuAction[] = [
+    { label: 'Print a book', icon: BookText, value: () => navigation.navigate('NotebookBook') },
+    { label: 'Export notebook', icon: FileDown, value: exportNotebook },
+    { label: 'Manage tags', icon: Tags, value: () => navigation.navigate('Tags') },
+  ];
+  const options: MenuAction[] = [
+    ...(written ? forEntries : []),
+    { label: 'Notebook lock', icon: KeyRound, value: () => navigation.navigate('NotebookLock') },
+    ...(hasPin ? [{ label: 'Lock now', icon: Lock, value: lockNow }] : []),
+  ];
+  return (
+    <IconButton icon={Ellipsis} label="Notebook options" onPress={() => openMenu({ title: 'Notebook', options })} />
   );
 }
 

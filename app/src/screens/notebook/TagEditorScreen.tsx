@@ -1,6 +1,7 @@
 import { LIMITS } from '@mens-social/core/limits';
 import { tagFormSchema } from '@mens-social/core/notes';
 import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
+import { entryCount } from '@mens-social/core/notes-wording';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo } from 'react';
@@ -18,7 +19,6 @@ import { useNotes } from '../../hooks/useNotes';
 import type { ScreenProps } from '../../routes/types';
 import { changeTag } from '../../store/notebook-edits';
 import { TagSuggestions } from './TagSuggestions';
-import { entryCount } from '../../components/note/wording';
 
 export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>): ReactElement {
   const { tagKey, name } = route.params;

@@ -20,7 +20,7 @@ const MOST_SHOWN = 8;
 export function TagSuggestions({ tags, typed, unfiltered, onPick }: Props): ReactElement | null {
   const key = tagKeyOf(typed);
   const wanted = unfiltered || tags.some((tag) => tag.key === key) ? '' : foldText(key);
-  const shown = tags.filter((tag) => foldText(tag.key).includes(wanted)).slice(0, MOST_SHOWN);
+  const shown = tags.filter((tag) => foldText(tag.key).includes(wanted)).slice(0, unfiltered ? undefined : MOST_SHOWN);
   if (shown.length === 0) return null;
   return (
     <View role="group" aria-label="Your tags" style={styles.chips}>

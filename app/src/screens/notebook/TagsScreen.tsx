@@ -1,4 +1,5 @@
 import { countTags } from '@mens-social/core/notes-entries';
+import { entryCount } from '@mens-social/core/notes-wording';
 import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
@@ -13,7 +14,6 @@ import { useNotes } from '../../hooks/useNotes';
 import type { ScreenProps } from '../../routes/types';
 import { colors, space } from '../../theme';
 import { NotebookUnread } from './NotebookUnread';
-import { entryCount } from '../../components/note/wording';
 
 const ICON_SIZE = 18;
 

@@ -1,10 +1,10 @@
 import type { Entry } from '@mens-social/core/notes-entries';
-import { entryAsMessage, notebookAsMarkdown } from '@mens-social/core/notes-export';
+import { entryAsMessage } from '@mens-social/core/notes-export';
+import { tolerate } from '../../api/errors';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
-import { shareFile, shareText } from '../../platform/share';
-import { today } from '../../sync/clock';
-import { dropDraft } from '../../store/note-drafts';
+import { shareText } from '../../platform/share';
+import { noteDrafts } from '../../store/note-drafts';
 import { deleteNote, pinNote } from '../../store/notebook-edits';
 
 /** Asks first, and answers whether the entry is gone. */
@@ -18,7 +18,7 @@ export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
   });
   if (!sure) return false;
   await deleteNote(id);
-  await Promise.allSettled([dropDraft({ noteId: id })]);
+  await tolerate('dropping a draft', noteDrafts.drop(id));
   toast('Entry deleted');
   return true;
 }
@@ -28,6 +28,3 @@ export const togglePin = (entry: Entry): Promise<unknown> => pinNote(entry.id, !
 export async function shareEntry(entry: Pick<Entry, 'text' | 'verse'>): Promise<void> {
   if ((await shareText(entryAsMessage(entry))) === 'copied') toast('Entry copied');
 }
-
-export const exportNotebook = (entries: readonly Entry[]): Promise<void> =>
-  shareFile({ name: `notebook-${today()}.md`, mimeType: 'text/markdown', text: notebookAsMarkdown(entries) });

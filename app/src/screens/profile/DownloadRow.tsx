@@ -5,9 +5,11 @@ import { accountsApi } from '../../api/accounts';
 import { Row } from '../../components/Rows';
 import { toastError } from '../../components/toast';
 import { shareFile } from '../../platform/share';
+import { askToUnlock } from '../../store/note-lock';
 import { today } from '../../sync/clock';
 
 async function download(): Promise<void> {
+  if (!(await askToUnlock())) return;
   const text = JSON.stringify(await accountsApi.exportData(), null, 2);
   await shareFile({ name: `mens-social-${today()}.json`, mimeType: 'application/json', text });
 }

@@ -1,0 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { BackHeader } from '../../components/Header';
+import { Unlock } from '../../components/note/lock/Unlock';
+import { Screen } from '../../components/Screen';
+import { useLocked } from '../../store/note-lock';
+
+export function LockedScreen({ header }: { header?: ReactNode }): ReactElement {
+  return (
+    <Screen header={header ?? <BackHeader title="Notebook" subtitle="Locked" />}>
+      <Unlock inFront={useIsFocused()} />
+    </Screen>
+  );
+}
+
+/** The screen is unmounted while locked, not covered, so none of his words stay in the page. */
+export function behindLock<Props extends object>(Guarded: ComponentType<Props>): ComponentType<Props> {
+  return function BehindLock(props: Props): ReactElement {
+    return useLocked() ? <LockedScreen /> : <Guarded {...props} />;
+  };
+}

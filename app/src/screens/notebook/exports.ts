@@ -1,0 +1,58 @@
+import { bookAsHtml } from '@mens-social/core/notes-book';
+import { notebookAsMarkdown } from '@mens-social/core/notes-export';
+import { findEntries, type Selection } from '@mens-social/core/notes-search';
+import { entryCount } from '@mens-social/core/notes-wording';
+import { countOf } from '@mens-social/core/text';
+import { dialog } from '../../components/dialog';
+import { hideToast, toast } from '../../components/toast';
+import { printPages } from '../../platform/print';
+import { shareFile } from '../../platform/share';
+import { askToUnlock } from '../../store/note-lock';
+import { linksOf, passagesOf } from '../../store/note-passages';
+import { loadNotebook, useNotebook } from '../../store/notebook';
+import { today } from '../../sync/clock';
+import { syncNow } from '../../sync/pull';
+import { bookStyle } from '../../theme/paper';
+
+/** Fetches what the phone lacks. If it cannot, he says whether a part will do. */
+async function gather(action: string): Promise<boolean> {
+  await loadNotebook();
+  if (useNotebook.getState().everPulled) return true;
+  toast('Fetching the rest of your notebook…', { tone: 'info' });
+  await syncNow();
+  hideToast();
+  const { everPulled, entries } = useNotebook.getState();
+  const message = `It has ${entryCount(entries.length)}, and the rest could not be fetched. The copy will say that it is partial.`;
+  return everPulled || dialog.confirm({ title: 'This phone has only part of your notebook', message, action });
+}
+
+export async function exportNotebook(): Promise<void> {
+  if (!(await gather('Export this part')) || !(await askToUnlock())) return;
+  const { entries, everPulled } = useNotebook.getState();
+  const text = notebookAsMarkdown(entries, { partial: !everPulled });
+  await shareFile({ name: `notebook-${today()}.md`, mimeType: 'text/markdown', text });
+}
+
+interface BookOrder {
+  title: string;
+  author: string;
+  selection: Selection;
+}
+
+const printsWithout = (verses: number): Promise<boolean> =>
+  dialog.confirm({
+    title: `${countOf(verses, 'verse is', 'verses are')} not on this phone`,
+    message: 'The book would give only the reference. Connect and try again to have every verse in full.',
+    action: 'Print anyway',
+  });
+
+export async function printBook({ selection, ...cover }: BookOrder): Promise<void> {
+  if (!(await gather('Print this part'))) return;
+  const notebook = useNotebook.getState();
+  const entries = findEntries(notebook.entries, selection);
+  const links = linksOf(entries);
+  const passages = await passagesOf(links);
+  if (passages.size < links.size && !(await printsWithout(links.size - passages.size))) return;
+  if (await askToUnlock())
+    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !notebook.everPulled }, bookStyle));
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+import { describeError, tolerate } from '../../api/errors';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { haptics } from '../../platform/haptics';
+import type { Draft, Drafts } from '../../sync/drafts';
+
+const AT_RISK = 'This phone’s storage is full, so your draft cannot be kept. Free some space.';
+
+interface Options<Fields, Origin> {
+  drafts: Drafts<Fields, Origin>;
+  id: string;
+  /** The record as it now stands. */
+  from: { origin: Origin; fields: Fields };
+  schema: z.ZodType;
+  isWorthKeeping: (draft: Draft<Fields, Origin>) => boolean;
+  /** Answers whether it was saved, which he may have declined. */
+  save: (values: Fields) => Promise<boolean>;
+}
+
+interface DraftForm<Fields, Origin> {
+  values: Fields;
+  draft: Draft<Fields, Origin> | undefined;
+  changed: boolean;
+  /** How often he has tapped Save. */
+  tries: number;
+  busy: boolean;
+  error?: string;
+  errorOf: (name: keyof Fields) => string | undefined;
+  set: (patch: Partial<Fields>) => void;
+  submit: () => void;
+  /** Closes the screen and forgets its draft. */
+  finish: () => void;
+}
+
+/** A form whose only state is its draft. Each change goes to disk, so leaving asks no question unless that fails. */
+export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): DraftForm<Fields, Origin> {
+  const { drafts, id, from, schema, isWorthKeeping, save } = options;
+  const navigation = useNavigation();
+  const draft = drafts.useDraft(id);
+  const [atRisk, setAtRisk] = useState(false);
+  const [tries, setTries] = useState(0);
+  const changed = draft !== undefined && isWorthKeeping(draft);
+  const release = useDiscardGuard(changed && atRisk);
+
+  function finish(): void {
+    void tolerate('dropping a draft', drafts.drop(id));
+    release();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const saving = useMutation({
+    mutationFn: save,
+    gcTime: 0,
+    onError: haptics.warning,
+    onSuccess(saved) {
+      if (!saved) return;
+      haptics.success();
+      toast('Saved');
+      finish();
+    },
+  });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const left = drafts.all().get(id);
+        if (left && !isWorthKeeping(left)) void tolerate('dropping a draft', drafts.drop(id));
+        else if (left && !atRisk) toast('Draft kept in your notebook');
+      }),
+    [navigation, drafts, id, isWorthKeeping, atRisk],
+  );
+
+  // A locked notebook does not show the saved entry, and the page must not go blank as it slides away.
+  const leaving = !draft && (saving.isPending || saving.data) ? saving.variables : undefined;
+  const values = leaving ?? { ...from.fields, ...draft?.changes };
+  const issues = schema.safeParse(values).error?.issues;
+
+  return {
+    values,
+    draft,
+    changed,
+    tries,
+    finish,
+    busy: saving.isPending,
+    error: saving.error ? describeError(saving.error) : atRisk && changed ? AT_RISK : undefined,
+    errorOf: (name) => (tries > 0 ? issues?.find(({ path }) => path[0] === name)?.message : undefined),
+    set(patch) {
+      if (saving.isError) saving.reset();
+      drafts.change(id, patch, from).then(
+        () => setAtRisk(false),
+        () => setAtRisk(true),
+      );
+    },
+    submit() {
+      Keyboard.dismiss();
+      setTries(tries + 1);
+      if (issues) haptics.warning();
+      else saving.mutate(values);
+    },
+  };
+}
