@@ -3,6 +3,7 @@ import { defineBackgroundWork } from './platform/background';
 import { logError } from './platform/log';
 import { forgetSharedFiles } from './platform/share';
 import { onUncaught } from './platform/uncaught';
+import { activityPart } from './queries/activity';
 import { queryCachePart } from './queries/client';
 import { feedEventsPart } from './queries/feed-events';
 import { groupsPart } from './queries/groups';
@@ -47,6 +48,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   queryCachePart,
   groupsPart,
   feedEventsPart,
+  activityPart,
   photoCachePart,
   // What follows from all of those
   notificationsPart,

@@ -6,6 +6,7 @@ import {
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { activityScreens } from '../screens/activity/routes';
 import { authScreens } from '../screens/auth/routes';
 import { feedScreens } from '../screens/feed/routes';
 import { groupsScreens } from '../screens/groups/routes';
@@ -28,6 +29,7 @@ const memberScreens = {
   ...habitsScreens,
   ...groupsScreens,
   ...feedScreens,
+  ...activityScreens,
   ...profileScreens,
 };
 

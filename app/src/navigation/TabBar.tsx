@@ -3,6 +3,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../components/CountBadge';
 import { SlidingMarker } from '../components/SlidingMarker';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -24,6 +25,8 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             {state.routes.map(({ key, name }, index) => {
               const focused = index === state.index;
               const ink = focused ? 'gold' : 'secondary';
+              const badge = descriptors[key]?.options.tabBarBadge;
+              const news = badge ? `${badge} new in Activity` : undefined;
               const open = (): void => {
                 const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
                 if (!focused && !event.defaultPrevented) navigation.navigate(name);
@@ -33,6 +36,8 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   key={key}
                   role="tab"
                   aria-selected={focused}
+                  accessibilityHint={news}
+                  aria-describedby={news && `${key}-new`}
                   pressScale={0.92}
                   onPress={open}
                   style={styles.tab}
@@ -47,6 +52,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   >
                     {name}
                   </Text>
+                  {badge ? <CountBadge id={`${key}-new`} aria-label={news} count={badge} style={styles.badge} /> : null}
                 </Touchable>
               );
             })}
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
   capsule: { borderWidth: 1, borderColor: colors.goldEdgeStrong, backgroundColor: colors.goldTint },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
   label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  badge: { top: 2, left: '50%', marginLeft: 6 },
   smallLabel: { fontSize: 10 },
 });

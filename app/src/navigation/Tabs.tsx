@@ -7,10 +7,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { keepStorage } from '../platform/home-screen';
+import { useUnreadLabel } from '../queries/activity';
+import { useNotifications } from '../screens/activity/useNotifications';
 import { GroupsTab } from '../screens/groups/routes';
 import { HabitsTab } from '../screens/habits/routes';
 import { NotebookTab } from '../screens/notebook/routes';
-import { useNotifications } from '../screens/notifications/useNotifications';
 import { ProfileTab } from '../screens/profile/routes';
 import { TodayTab } from '../screens/today/routes';
 import { Scene } from './Scene';
@@ -30,6 +31,7 @@ const TABS = [
 /** The foot of a member's stack, so it is mounted for exactly as long as he is signed in. */
 export function Tabs(): ReactElement {
   useNotifications();
+  const unread = useUnreadLabel();
   useEffect(() => keepStorage(), []);
   return (
     <Tab.Navigator
@@ -43,7 +45,10 @@ export function Tabs(): ReactElement {
           key={name}
           name={name}
           component={component}
-          options={{ tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} strokeWidth={1.8} /> }}
+          options={{
+            tabBarBadge: name === 'Groups' ? unread : undefined,
+            tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} strokeWidth={1.8} />,
+          }}
         />
       ))}
     </Tab.Navigator>

@@ -38,5 +38,3 @@ export interface PushChannel {
   /** Hears of notifications that a browser would not show, so that the app can. */
   onUnshown?(handler: (notification: LocalNotification) => void): () => void;
 }
-
-export type Notice = LocalNotification;

@@ -1,6 +1,7 @@
 import type { NewTicket, Ticket } from '@mens-social/core/support';
 import { infiniteQueryOptions, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { onSocket } from '../api/socket';
 import { supportApi } from '../api/support';
 import { appVersion } from '../platform/device';
 import { newId } from '../platform/ids';
@@ -15,7 +16,10 @@ const ticketsQuery = infiniteQueryOptions({
   staleTime: 0,
 });
 
+const refreshTickets = (): void => void queryClient.invalidateQueries({ queryKey: ticketsQuery.queryKey });
+
 export function useTickets(): UseInfiniteQueryResult<Ticket[]> {
+  useEffect(() => onSocket('support:changed', refreshTickets), []);
   return useInfiniteQuery(ticketsQuery);
 }
 
@@ -25,17 +29,17 @@ function showTicket(ticket: Ticket): void {
     const items = [ticket, ...first.items.filter(({ id }) => id !== ticket.id)];
     return { pages: [{ ...first, items }, ...older], pageParams: cached?.pageParams ?? [''] };
   });
-  void queryClient.invalidateQueries({ queryKey: ticketsQuery.queryKey });
+  refreshTickets();
 }
 
 /** Sending the same words again after a lost answer reuses their id, so that no second ticket is opened. */
 export function useSendTicket(): (message: NewTicket) => Promise<void> {
   const unanswered = useRef<NewTicket>(null);
-  return async ({ type, text }) => {
+  return async ({ type, text, log }) => {
     if (unanswered.current?.type !== type || unanswered.current.text !== text) {
       unanswered.current = { id: newId(), type, text, appVersion: appVersion() };
     }
-    showTicket(await supportApi.send(unanswered.current));
+    showTicket(await supportApi.send({ ...unanswered.current, log }));
     unanswered.current = null;
   };
 }

@@ -45,6 +45,7 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
   HabitForm: 'habits/edit?habitId',
 
   Groups: 'groups',
+  Activity: 'groups/activity',
   CreateGroup: 'groups/new',
   JoinGroup: 'groups/join?code',
   Thread: 'groups/check-ins/:checkInId',

@@ -51,6 +51,8 @@ export type FeedRoutes = {
   CheckIn: { groupId?: string; date?: Day } | undefined;
 };
 
+export type ActivityRoutes = { Activity: undefined };
+
 export type ProfileRoutes = {
   ChangeName: undefined;
   ChangeEmail: undefined;
@@ -67,6 +69,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   HabitsRoutes &
   GroupsRoutes &
   FeedRoutes &
+  ActivityRoutes &
   ProfileRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

@@ -1,5 +1,7 @@
+import { switchOf } from '@mens-social/core/activity-kinds';
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
 import { z } from 'zod';
+import { tolerate } from '../api/errors';
 import { push } from '../platform/push';
 import { createAccountStore } from '../sync/account-store';
 import { useSettings } from './settings';
@@ -10,10 +12,7 @@ const REMEMBERED = 4 * INBOX_PAGE;
 export const useReplayed = createAccountStore('replayed-events', z.object({ ids: z.array(z.string()) }), { ids: [] });
 
 /** The server applies his toggles too, but may not yet know of one that he has just switched off. */
-function isWanted({ kind }: InboxItem): boolean {
-  const { milestoneOn, socialOn } = useSettings.getState();
-  return kind === 'milestone' ? milestoneOn : socialOn;
-}
+const isWanted = ({ kind }: InboxItem): boolean => useSettings.getState()[switchOf(kind)];
 
 /** Shows each server event once as a local notification, if he allows it. */
 export async function replayEvents(items: InboxItem[], allowed: boolean): Promise<void> {
@@ -22,6 +21,6 @@ export async function replayEvents(items: InboxItem[], allowed: boolean): Promis
     const { ids } = useReplayed.getState();
     if (ids.includes(id)) continue;
     if (allowed && isWanted(item)) await push.schedule(kind, null, { id, title, body, groupId, checkInId });
-    await Promise.allSettled([useReplayed.save({ ids: [...ids, id].slice(-REMEMBERED) })]);
+    await tolerate('remembering a notification', useReplayed.save({ ids: [...ids, id].slice(-REMEMBERED) }));
   }
 }

@@ -1,7 +1,8 @@
 import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
 import { createQueue } from '@mens-social/core/queue';
 import { QueryObserver } from '@tanstack/react-query';
-import { notificationsApi } from '../api/notifications';
+import { activityApi } from '../api/activity';
+import { tolerate } from '../api/errors';
 import { allowBackgroundWork } from '../platform/background';
 import { onForeground } from '../platform/device';
 import { push } from '../platform/push';
@@ -25,7 +26,7 @@ const isSignedIn = (): boolean => useAccount.getState().status === 'signedIn';
 
 /** Never rejects: whatever fails is done again at the next change, pull or return to the app. */
 async function whileSignedIn(job: () => Promise<void>): Promise<void> {
-  await Promise.allSettled([withinSession(inTurn(async () => (isSignedIn() ? job() : undefined)))]);
+  await tolerate('notifying', withinSession(inTurn(async () => (isSignedIn() ? job() : undefined))));
 }
 
 /** The first fetch of his groups in this launch. Only the 19:00 reminder needs it, and no screen waits for it. */
@@ -47,8 +48,11 @@ function refreshReminders(): Promise<void> {
 let acknowledging: Promise<unknown> = Promise.resolve();
 
 function acknowledge(items: InboxItem[]): void {
-  const sent = notificationsApi.acknowledge(items.map(({ id }) => id));
-  acknowledging = Promise.allSettled([sent.then(() => (items.length === INBOX_PAGE ? syncNow() : undefined))]);
+  const sent = activityApi.acknowledge(items.map(({ id }) => id));
+  acknowledging = tolerate(
+    'acknowledging',
+    sent.then(() => (items.length === INBOX_PAGE ? syncNow() : undefined)),
+  );
 }
 
 function announce(items: InboxItem[]): void {
@@ -73,7 +77,12 @@ export function followSignIn(): void {
     if (status === before.status || status === 'loading') return;
     groupsFetch = undefined;
     const signedIn = status === 'signedIn';
-    void inTurn(() => Promise.allSettled([allowBackgroundWork(signedIn), signedIn || push.clear()]));
+    void inTurn(() =>
+      Promise.all([
+        tolerate('allowing background work', allowBackgroundWork(signedIn)),
+        signedIn || tolerate('clearing notifications', push.clear()),
+      ]),
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import { tolerate } from '../api/errors';
 import { push } from '../platform/push';
 import type { PushPermission } from '../platform/push-channel';
 import { createAccountStore } from '../sync/account-store';
@@ -28,12 +29,12 @@ export async function checkPermission(): Promise<PushPermission> {
 
 export async function askPermission(): Promise<void> {
   await push.registerToken();
-  await Promise.allSettled([useInvitation.save({ answer: 'asked' })]);
+  await tolerate('keeping his answer', useInvitation.save({ answer: 'asked' }));
   await checkPermission();
 }
 
 export async function declineInvitation(): Promise<void> {
-  await Promise.allSettled([useInvitation.save({ answer: 'declined' })]);
+  await tolerate('keeping his answer', useInvitation.save({ answer: 'declined' }));
 }
 
 export const canNotify = (permission: PushPermission): boolean => permission === 'granted' || !push.needsPermission;

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityButton } from '../../components/ActivityButton';
 import { FloatingButton } from '../../components/FloatingButton';
 import { TabHeader } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -85,7 +86,7 @@ export function GroupsScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<TabHeader overline="Iron sharpens iron" title="Groups" />}
+      header={<TabHeader overline="Iron sharpens iron" title="Groups" action={<ActivityButton />} />}
       floating={<FloatingButton label="Add" aria-label="Add a group" onPress={offerWaysIn} />}
     >
       <OfflineBanner style={styles.banner} />

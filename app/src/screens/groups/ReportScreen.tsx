@@ -1,4 +1,5 @@
 import { REPORT_REASON_LENGTH, reportInputSchema } from '@mens-social/core/moderation';
+import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
 import { postReport } from '../../api/moderation';
 import { Field } from '../../components/Field';
@@ -16,8 +17,10 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
     schema: reportInputSchema,
     initial: { targetType: type, targetId: id, reason: '' },
     async submit(report) {
-      await postReport(report);
-      toast('Report sent. Thank you.');
+      const { answerWithinHours } = await postReport(report);
+      toast('Report sent. Thank you.', {
+        detail: `It will be looked at within ${countOf(answerWithinHours, 'hour')}.`,
+      });
       release();
       if (navigation.isFocused()) navigation.goBack();
     },

@@ -14,7 +14,7 @@ const TOGGLES = [
   { name: 'nudgesOn', label: 'Nudges', detail: 'At noon and 21:00, if still unread' },
   { name: 'groupReminderOn', label: 'Check-in reminder', detail: 'At 19:00, if a group is waiting' },
   { name: 'milestoneOn', label: 'Milestones', detail: 'When your streak reaches one' },
-  { name: 'socialOn', label: 'Group activity', detail: 'Sharpens, comments and requests' },
+  { name: 'socialOn', label: 'Group activity', detail: 'Sharpens, comments, prayer and requests' },
 ] as const;
 
 function remedy({ permission, ask, openSettings }: NotificationPermissionControls): {

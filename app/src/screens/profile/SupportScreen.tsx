@@ -1,6 +1,7 @@
 import { LIMITS } from '@mens-social/core/limits';
 import { newTicketSchema, type TicketType } from '@mens-social/core/support';
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FormError } from '../../components/FormError';
@@ -14,17 +15,22 @@ import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
+import { readErrorLog } from '../../platform/log';
 import { useSendTicket, useTickets } from '../../queries/tickets';
+import { ErrorLogChoice } from './ErrorLogChoice';
 import { TICKET_TYPES, TicketCard } from './TicketCard';
 
 export function SupportScreen(): ReactElement {
   const tickets = useTickets();
   const send = useSendTicket();
+  const log = useQuery({ queryKey: ['error-log'], queryFn: readErrorLog, gcTime: 0, meta: { persist: false } }).data;
+  const [attached, setAttached] = useState(false);
   const form = useForm({
     schema: newTicketSchema,
     initial: { type: 'problem' as TicketType, text: '' },
     submit: async (message) => {
-      await send(message);
+      await send({ ...message, log: attached && message.type === 'problem' ? log : undefined });
+      setAttached(false);
       toast('Sent. Thank you.');
     },
     clearOnSuccess: true,
@@ -48,6 +54,7 @@ export function SupportScreen(): ReactElement {
         limit={LIMITS.ticketMax}
         {...form.field('text')}
       />
+      {form.values.type === 'problem' && <ErrorLogChoice log={log ?? ''} attached={attached} onChange={setAttached} />}
       <FormError message={form.error} />
       <Button label="Send" busy={form.busy} onPress={form.submit} />
 

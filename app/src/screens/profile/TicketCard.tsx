@@ -19,6 +19,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactElement {
       <View style={styles.top}>
         <Text variant="caption" color="secondary" style={styles.when}>
           {type} · {format(ticket.createdAt, 'd MMM yyyy')}
+          {ticket.hasLog ? ' · with error log' : ''}
         </Text>
         <Chip label={ticket.status} tone={ticket.status === 'answered' ? 'gold' : undefined} />
       </View>
