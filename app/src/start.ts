@@ -11,6 +11,7 @@ import { deletionPart } from './store/account-deletion';
 import { accountPullPart } from './store/account-pull';
 import { feedDraftsPart } from './store/checkin-drafts';
 import { checkInsPart } from './store/checkins';
+import { encouragementsPart } from './store/encouragements';
 import { habitsPart } from './store/habits';
 import { installOfferPart } from './store/install-offer';
 import { watchInviteLinks } from './store/invite';
@@ -49,6 +50,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   groupsPart,
   feedEventsPart,
   activityPart,
+  encouragementsPart,
   photoCachePart,
   // What follows from all of those
   notificationsPart,

@@ -36,6 +36,9 @@ export function isWithinChallenge(challenge: Challenge, day: Day): boolean {
   return challengePhase(challenge, day) === 'running';
 }
 
+/** From the end date on, a man's going does not alter the result. */
+export const keepsPlace = ({ endDate }: Challenge, today: Day): boolean => endDate !== null && today >= endDate;
+
 /** True once this member can no longer send anything that counts. */
 export function isSettled({ endDate }: Challenge, today: Day): boolean {
   return endDate !== null && endDate < today && today > addDays(endDate, SETTLING_DAYS);

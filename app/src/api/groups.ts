@@ -1,10 +1,12 @@
 import type {
+  ChallengeDates,
   Group,
   GroupEdit,
   GroupHabit,
   GroupHabitEdit,
   GroupHabitInput,
   GroupInput,
+  InvitePreview,
   JoinResult,
   Member,
   MemberEdit,
@@ -12,6 +14,8 @@ import type {
   SuggestionAnswer,
 } from '@mens-social/core/groups';
 import type { Ranking } from '@mens-social/core/ranking';
+import type { CheckInDay, DaysQuery } from '@mens-social/core/groups-board';
+import type { Recap } from '@mens-social/core/groups-recap';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
 
@@ -77,4 +81,32 @@ export async function postSuggestion(groupId: string, input: GroupHabitInput): P
 
 export async function patchSuggestion(groupId: string, id: string, answer: SuggestionAnswer): Promise<Suggestion> {
   return (await http.patch<Suggestion>(`/groups/${groupId}/suggestions/${id}`, answer)).data;
+}
+
+export async function fetchInvitePreview(code: string): Promise<InvitePreview> {
+  return (await http.get<InvitePreview>(`/invites/${code}`)).data;
+}
+
+export async function fetchDays(groupId: string, params: DaysQuery): Promise<CheckInDay[]> {
+  return (await http.get<Page<CheckInDay>>(`/groups/${groupId}/days`, { params })).data.items;
+}
+
+export async function postEncouragement(groupId: string, userId: string): Promise<void> {
+  await http.post(`/groups/${groupId}/members/${userId}/encouragement`, {});
+}
+
+export async function fetchUncounted(groupId: string, params: ChallengeDates): Promise<number> {
+  return (await http.get<{ checkIns: number }>(`/groups/${groupId}/uncounted`, { params })).data.checkIns;
+}
+
+export async function fetchRecap(groupId: string): Promise<Recap> {
+  return (await http.get<Recap>(`/groups/${groupId}/recap`)).data;
+}
+
+export async function postRematch(groupId: string, dates: ChallengeDates): Promise<Group> {
+  return (await http.post<Group>(`/groups/${groupId}/rematch`, dates)).data;
+}
+
+export async function postRematchJoin(groupId: string): Promise<JoinResult> {
+  return (await http.post<JoinResult>(`/groups/${groupId}/rematch/join`)).data;
 }

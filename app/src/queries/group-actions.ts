@@ -1,4 +1,5 @@
 import type {
+  ChallengeDates,
   Group,
   GroupEdit,
   GroupHabit,
@@ -63,6 +64,21 @@ export async function joinByCode(code: string): Promise<JoinResult> {
   const joined = await api.postJoin(code);
   await refreshGroup(joined.groupId);
   return joined;
+}
+
+/** The old group's recap shows how he stands towards the new one, whatever the outcome. */
+const refreshRecap = (groupId: string): void =>
+  void queryClient.invalidateQueries({ queryKey: [...groupKeys.all(groupId), 'recap'] });
+
+export async function goAgain(groupId: string, dates: ChallengeDates): Promise<Group> {
+  const group = await api.postRematch(groupId, dates).finally(() => refreshRecap(groupId));
+  storeGroup(group);
+  return group;
+}
+
+export async function joinRematch(groupId: string): Promise<void> {
+  const joined = await api.postRematchJoin(groupId).finally(() => refreshRecap(groupId));
+  await refreshGroup(joined.groupId);
 }
 
 /** Also withdraws a request to join. */

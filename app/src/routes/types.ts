@@ -5,7 +5,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
 export type AuthRoutes = {
-  Welcome: undefined;
+  Welcome: { mode?: 'in' | 'up' } | undefined;
   ForgotPassword: { email: string };
   /** `notice` is the server's answer to a request for a code. */
   ResetPassword: { email: string; notice?: string };
@@ -32,14 +32,17 @@ export type HabitsRoutes = {
 
 export type GroupsRoutes = {
   CreateGroup: undefined;
-  JoinGroup: { code?: string } | undefined;
+  /** `accepted`: he agreed to join before he signed up. No address can say so. */
+  JoinGroup: { code?: string; accepted?: boolean } | undefined;
   GroupInfo: { groupId: string };
   GroupSettings: { groupId: string };
   GroupDetails: { groupId: string };
   GroupHabit: { groupId: string; habitId?: string };
   SuggestHabit: { groupId: string };
   HandOver: { groupId: string };
-  Ranking: { groupId: string };
+  Ranking: { groupId: string; show?: 'whole' | 'week' | 'quiet' };
+  Member: { groupId: string; userId: string };
+  GoAgain: { groupId: string };
   Report: { type: ReportTarget; id: string; authorName: string };
   Blocked: undefined;
 };

@@ -1,4 +1,4 @@
-import { groupStatus } from '@mens-social/core/challenge';
+import { groupStatus, keepsPlace } from '@mens-social/core/challenge';
 import { canRemoveMember } from '@mens-social/core/groups';
 import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
@@ -30,10 +30,9 @@ export function lastAdmin(): RefusalError {
   return new RefusalError(409, 'last_admin', 'You are the last admin. Promote another member first.');
 }
 
-/** From the end date on, by his own calendar, his going does not alter the result. */
-async function keepsHisPlace(ctx: Context, trx: Trx, { endDate }: GroupRow, userId: string): Promise<boolean> {
+async function keepsHisPlace(ctx: Context, trx: Trx, group: GroupRow, userId: string): Promise<boolean> {
   const man = await trx.selectFrom('users').select('timezone').where('id', '=', userId).executeTakeFirstOrThrow();
-  return endDate !== null && todayOf(ctx, man) >= endDate;
+  return keepsPlace(group, todayOf(ctx, man));
 }
 
 /** A request has `lapsed` when the challenge ended before anyone answered it. */

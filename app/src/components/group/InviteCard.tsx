@@ -2,16 +2,23 @@ import type { Group } from '@mens-social/core/groups';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { toast, toastError } from '../toast';
 import { shareText } from '../../platform/share';
-import { fonts, space } from '../../theme';
+import { colors, fonts, radius, space } from '../../theme';
 import { invitationTo } from './wording';
+
+const QR_SIZE = 232;
+/** The standard asks for a clear margin of four squares. */
+const QR_LOOK = { ecc: 'M', border: 4, blackColor: colors.ground, whiteColor: colors.white } as const;
 
 async function shareInvitation(group: Group): Promise<void> {
   if ((await shareText(invitationTo(group))) === 'copied') toast('Invitation copied');
@@ -24,6 +31,7 @@ export function InviteCard({ group, children }: { group: Group; children?: React
     onError: toastError,
   });
   const share = useMutation({ mutationFn: shareInvitation, onError: toastError });
+  const [showsQr, setShowsQr] = useState(false);
   const code = group.inviteCode;
   if (!code) return null;
   return (
@@ -55,6 +63,17 @@ export function InviteCard({ group, children }: { group: Group; children?: React
           onPress={() => share.mutate(group)}
         />
       </View>
+      {showsQr && group.inviteUrl && (
+        <View accessible role="img" aria-label="QR code of the invite link" style={styles.qr}>
+          <SvgXml xml={renderSVG(group.inviteUrl, QR_LOOK)} width={QR_SIZE} height={QR_SIZE} />
+        </View>
+      )}
+      <Button
+        variant="text"
+        label={showsQr ? 'Hide QR code' : 'Show QR code'}
+        icon={QrCode}
+        onPress={() => setShowsQr(!showsQr)}
+      />
       {children}
     </Card>
   );
@@ -65,5 +84,6 @@ const styles = StyleSheet.create({
   // Six of the widest letter still fit a 320 px phone.
   code: { fontFamily: fonts.bold, fontSize: 33, lineHeight: 46, letterSpacing: 6 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+  qr: { alignSelf: 'center', marginTop: 12, borderRadius: radius.md, overflow: 'hidden' },
   button: { flexGrow: 1 },
 });

@@ -3,9 +3,7 @@ import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/
 import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
-import { progressOf } from './wording';
-
-export const firstName = (displayName: string): string => displayName.split(/\s/)[0] ?? displayName;
+import { progressOf, shortDate } from './wording';
 
 export function dateInWords(day: Day, today: Day): string {
   return format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');
@@ -30,7 +28,9 @@ export function timeInWords(instant: string, understood: Day): string {
 export function challengeLine(challenge: Challenge, standings: Standing[] | undefined, today: Day): string {
   const phase = challengePhase(challenge, today);
   if (phase === 'upcoming') return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
+  if (phase === 'finished' && challenge.endDate)
+    return `${shortDate(challenge.startDate, today)} to ${shortDate(challenge.endDate, today)} · finished`;
   const day = progressOf(challenge, today);
-  if (phase === 'finished' || !standings) return day;
+  if (!standings) return day;
   return `${day} · ${standings.filter((member) => hasCheckedIn(member, today)).length} of ${standings.length} in today`;
 }

@@ -1,14 +1,15 @@
 import { challengeDay, challengePhase, type Challenge } from '@mens-social/core/challenge';
-import { localMoment, type Day } from '@mens-social/core/days';
+import { daysBetween, localMoment, type Day } from '@mens-social/core/days';
 import type { Group, Policy } from '@mens-social/core/groups';
-import { countOf } from '@mens-social/core/text';
+import type { Standing } from '@mens-social/core/ranking';
+import { countOf, inline } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
 export const POLICY_NAMES: Record<Policy, string> = { open: 'Open by code', approval: 'Approval required' };
 
 export const longDate = (day: Day): string => format(localMoment(day), 'EEE d MMM yyyy');
 
-const shortDate = (day: Day, today: Day): string =>
+export const shortDate = (day: Day, today: Day): string =>
   format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 
 export function ordinal(rank: number): string {
@@ -25,12 +26,23 @@ export function progressOf(challenge: Challenge, today: Day): string {
     : `Starts on ${shortDate(challenge.startDate, today)}`;
 }
 
-/** How a finished challenge came out, in a line. */
-export function outcomeOf({ winner, rankingState }: Group, myId: string): string {
-  if (!winner) return 'No winner';
-  const isMe = winner.userId === myId;
-  if (rankingState === 'final') return `${isMe ? 'You' : winner.displayName} won`;
-  return `${isMe ? 'You lead' : `${winner.displayName} leads`} (provisional)`;
+/** "30 days, from 1 February". */
+export function lengthOf({ startDate, endDate }: Challenge, today: Day): string {
+  const start = format(localMoment(startDate), startDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy');
+  return endDate ? `${countOf(daysBetween(startDate, endDate) + 1, 'day')}, from ${start}` : `From ${start}`;
+}
+
+/** "You’re 2nd of 6"; empty when he is alone. */
+export function placeAmong(standings: readonly Standing[] = [], myId: string): string {
+  const mine = standings.find(({ userId }) => userId === myId);
+  return mine && standings.length > 1 ? `You’re ${ordinal(mine.rank)} of ${standings.length}` : '';
+}
+
+/** How a finished challenge came out, in a line. What was cached while it ran gives the provisional result. */
+export function outcomeOf({ leader, rankingState }: Pick<Group, 'leader' | 'rankingState'>, myId: string): string {
+  if (!leader) return 'No winner';
+  const [name, leads] = leader.userId === myId ? ['You', 'lead'] : [inline(leader.displayName), 'leads'];
+  return rankingState === 'final' ? `${name} won` : `${name} ${leads} (provisional)`;
 }
 
 /** What awaits an admin's answer; empty when nothing does. */
@@ -41,4 +53,4 @@ export function awaitedOf({ requestCount, suggestionCount }: Group): string {
 }
 
 export const invitationTo = ({ name, inviteCode, inviteUrl }: Group): string =>
-  `Join my group “${name}” on Christian Men’s Social. The invite code is ${inviteCode}.\n${inviteUrl}`;
+  `Join my group “${inline(name)}” on Christian Men’s Social. The invite code is ${inviteCode}.\n${inviteUrl}`;

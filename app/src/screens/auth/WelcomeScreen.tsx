@@ -14,7 +14,6 @@ import { openPrivacyAndTerms } from '../../api/privacy-page';
 import { useInviteCode } from '../../store/invite';
 import { signIn, signUp } from '../../store/sign-in';
 import { space } from '../../theme';
-import { OpenInApp } from '../../components/group/OpenInApp';
 import { Masthead } from './Masthead';
 
 const MODES = [
@@ -22,8 +21,8 @@ const MODES = [
   { value: 'up', label: 'Sign up' },
 ] as const;
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const [mode, setMode] = useState<'in' | 'up'>('in');
+export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const [mode, setMode] = useState(route.params?.mode ?? 'in');
   const joining = mode === 'up';
   const inviteCode = useInviteCode();
   const email = useRef<TextInput>(null);
@@ -49,10 +48,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Segmented role="tab" label="Account" options={MODES} value={mode} onChange={switchMode} />
         {inviteCode !== null && (
           <Text variant="small" color="secondary" align="center">
-            You are invited to a group. Sign in or sign up, and the invitation opens next.
+            The group that invited you comes next.
           </Text>
         )}
-        <OpenInApp code={inviteCode} />
         {joining && <NameField {...form.field('displayName')} next={email} />}
         <EmailField ref={email} {...form.field('email')} next={password} />
         <PasswordField

@@ -1,10 +1,10 @@
 import type { AuthRoutes, Screens } from '../../routes/types';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { WelcomeOrInvited } from './InvitedScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { WelcomeScreen } from './WelcomeScreen';
 
 export const authScreens: Screens<AuthRoutes> = {
-  Welcome: WelcomeScreen,
+  Welcome: WelcomeOrInvited,
   ForgotPassword: ForgotPasswordScreen,
   ResetPassword: ResetPasswordScreen,
 };

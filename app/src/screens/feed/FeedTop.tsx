@@ -14,9 +14,9 @@ import { Row, RowGroup } from '../../components/Rows';
 import { Text } from '../../components/Text';
 import { useToday } from '../../sync/clock';
 import { colors, sizes, space } from '../../theme';
-import { WinnerCard } from '../../components/group/WinnerCard';
 import { awaitedOf } from '../../components/group/wording';
 import { RankingStrip } from './RankingStrip';
+import { Recap } from './Recap';
 import { dateInWords } from '../../components/group/day-wording';
 
 interface Props {
@@ -32,8 +32,11 @@ export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): Reac
   const phase = challengePhase(group, today);
   return (
     <View style={styles.top}>
-      {phase === 'finished' && <WinnerCard group={group} />}
-      <RankingStrip groupId={group.id} standings={standings} running={phase === 'running'} />
+      {phase === 'finished' ? (
+        <Recap group={group} standings={standings} />
+      ) : (
+        <RankingStrip group={group} standings={standings} running={phase === 'running'} />
+      )}
       {phase === 'upcoming' && (
         <Card feature style={styles.start}>
           <CalendarClock size={sizes.icon} color={colors.gold} />

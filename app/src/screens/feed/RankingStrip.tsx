@@ -1,5 +1,6 @@
+import type { Group } from '@mens-social/core/groups';
 import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
-import { countOf } from '@mens-social/core/text';
+import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,27 +15,33 @@ import { useRanking } from '../../queries/group-reads';
 import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
-import { ordinal } from '../../components/group/wording';
-import { firstName } from '../../components/group/day-wording';
+import { ordinal, placeAmong } from '../../components/group/wording';
+import { useShortNames, type ShortName } from '../../components/group/names';
+import { useQuietMen, whenLastIn } from '../../components/group/quiet';
 
 interface Props {
-  groupId: string;
+  group: Group;
   standings: Standing[] | undefined;
-  /** Before the start and after the end, nobody is "in today". */
+  /** Before the start, nobody is "in today". */
   running: boolean;
 }
 
 const FACE = 48;
 const NARROWEST_PLACE = 64;
 
-export function RankingStrip({ groupId, standings = [], running }: Props): ReactElement {
+export function RankingStrip({ group, standings = [], running }: Props): ReactElement {
+  const groupId = group.id;
   const navigation = useNavigation();
   const me = useMe();
   const today = useToday();
   const failed = useRanking(groupId).isError;
   const { width, fontScale } = useWindowDimensions();
-  const openRanking = useCallback(() => navigation.navigate('Ranking', { groupId }), [navigation, groupId]);
-  const mine = standings.find((standing) => standing.userId === me.id);
+  const openMan = useCallback(
+    (userId: string) => navigation.navigate('Member', { groupId, userId }),
+    [navigation, groupId],
+  );
+  const nameOf = useShortNames(standings);
+  const quiet = useQuietMen(group, standings);
 
   // When they do not all fit, half a face at the edge shows that the row scrolls.
   const room = Math.min(width, sizes.column) - 2 * (space.gutter + space.xs + 1);
@@ -43,7 +50,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
 
   return (
     <Card style={styles.card}>
-      <Touchable pressScale={1} onPress={openRanking} style={styles.link}>
+      <Touchable pressScale={1} onPress={() => navigation.navigate('Ranking', { groupId })} style={styles.link}>
         <Text variant="overline" maxFontSizeMultiplier={LABEL_GROWTH}>
           Ranking
         </Text>
@@ -54,7 +61,7 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
           maxFontSizeMultiplier={LABEL_GROWTH}
           style={styles.summary}
         >
-          {mine && standings.length > 1 ? `You’re ${ordinal(mine.rank)} of ${standings.length}` : ''}
+          {placeAmong(standings, me.id)}
         </Text>
         <ChevronRight size={16} color={colors.secondary} />
       </Touchable>
@@ -83,29 +90,68 @@ export function RankingStrip({ groupId, standings = [], running }: Props): React
             photoKey={item.photoKey}
             rank={item.rank}
             points={item.points}
-            isMe={item === mine}
+            isMe={item.userId === me.id}
+            shortName={nameOf(item.userId, item.displayName)}
             checkedIn={running && hasCheckedIn(item, today)}
             width={placeWidth}
-            onPress={openRanking}
+            onPress={openMan}
           />
         )}
       />
+      <QuietLine groupId={groupId} quiet={quiet} nameOf={nameOf} />
     </Card>
+  );
+}
+
+function QuietLine({
+  groupId,
+  quiet,
+  nameOf,
+}: {
+  groupId: string;
+  quiet: Standing[];
+  nameOf: ShortName;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [man, ...others] = quiet;
+  if (!man) return null;
+  const alone = man.lastCheckInDate
+    ? `was last in ${whenLastIn(man.lastCheckInDate, today)}`
+    : 'has not checked in yet';
+  return (
+    <Touchable
+      pressScale={1}
+      style={styles.quiet}
+      onPress={() => navigation.navigate('Ranking', { groupId, show: 'quiet' })}
+    >
+      <Avatar id={man.userId} name={man.displayName} photoKey={man.photoKey} size={26} />
+      <Text variant="small" color="secondary" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.summary}>
+        {inline(nameOf(man.userId, man.displayName))}{' '}
+        {others.length > 0 ? `and ${others.length} more have gone quiet` : alone}
+      </Text>
+      <ChevronRight size={16} color={colors.secondary} />
+    </Touchable>
   );
 }
 
 interface PlaceProps extends Pick<Standing, 'userId' | 'displayName' | 'photoKey' | 'rank' | 'points'> {
   isMe: boolean;
+  shortName: string;
   checkedIn: boolean;
   width: number;
-  onPress: () => void;
+  onPress: (userId: string) => void;
 }
 
 const Place = memo(function Place(props: PlaceProps): ReactElement {
   const { displayName, photoKey, rank, points, isMe, checkedIn, width, onPress } = props;
   const spoken = [ordinal(rank), isMe ? 'You' : displayName, countOf(points, 'point'), checkedIn && 'in today'];
   return (
-    <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={[styles.place, { width }]}>
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onPress(props.userId)}
+      style={[styles.place, { width }]}
+    >
       <View style={styles.face}>
         <Avatar
           id={props.userId}
@@ -126,7 +172,7 @@ const Place = memo(function Place(props: PlaceProps): ReactElement {
         numberOfLines={1}
         maxFontSizeMultiplier={LABEL_GROWTH}
       >
-        {rank} · {isMe ? 'You' : firstName(displayName)}
+        {props.shortName}
       </Text>
       <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
         {points}
@@ -144,6 +190,17 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.md,
     paddingRight: 12,
+  },
+  quiet: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginLeft: space.md,
+    marginRight: 12,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
   },
   summary: { flex: 1 },
   // The row keeps its height while the ranking loads.

@@ -1,11 +1,15 @@
 import type { Person } from '@mens-social/core/checkins';
 import type { Group } from '@mens-social/core/groups';
-import { countOf } from '@mens-social/core/text';
+import { countOf, inline } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useMenu, type MenuAction } from '../../components/menu';
+import { safetyActions } from '../../components/safety-actions';
 import { QueryView } from '../../components/QueryView';
 import { Row, RowGroup } from '../../components/Rows';
 import { toast, toastError } from '../../components/toast';
@@ -25,9 +29,11 @@ interface Props {
   person: Person;
   yes: Answer;
   no: Answer;
+  more?: MenuAction[];
 }
 
-function Decision({ subject, detail, person, yes, no }: Props): ReactElement {
+function Decision({ subject, detail, person, yes, no, more }: Props): ReactElement {
+  const showMenu = useMenu();
   const answering = useMutation({
     mutationFn: ({ give }: Answer) => give(),
     onSuccess: (_, { done }) => toast(done),
@@ -49,6 +55,16 @@ function Decision({ subject, detail, person, yes, no }: Props): ReactElement {
       <Row
         label={subject}
         detail={detail}
+        trailing={
+          more && (
+            <IconButton
+              icon={Ellipsis}
+              label={`Report or block ${subject}`}
+              color="muted"
+              onPress={() => showMenu({ title: subject, options: more })}
+            />
+          )
+        }
         leading={<Avatar id={person.id} name={person.displayName} photoKey={person.photoKey} />}
       />
       <View style={styles.answers}>
@@ -68,12 +84,13 @@ export function JoinRequests({ group }: { group: Group }): ReactElement | null {
         <Decision
           key={userId}
           subject={person.displayName}
-          detail="Asks to join"
+          detail={person.blocked ? 'Asks to join · Blocked' : 'Asks to join'}
+          more={safetyActions({ type: 'member', id: userId }, { id: userId, ...person })}
           person={{ id: userId, ...person }}
           yes={{
             label: 'Approve',
             give: () => editMember(group.id, userId, { state: 'active' }),
-            done: `${person.displayName} is in`,
+            done: `${inline(person.displayName)} is in`,
           }}
           no={{ label: 'Reject', give: () => removeMember(group.id, userId), done: 'Request rejected' }}
         />

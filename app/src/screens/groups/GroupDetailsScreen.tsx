@@ -1,6 +1,8 @@
-import { groupStatus } from '@mens-social/core/challenge';
-import { groupEditSchema, type GroupEdit } from '@mens-social/core/groups';
+import { groupStatus, type Challenge } from '@mens-social/core/challenge';
+import { groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups';
+import { countOf } from '@mens-social/core/text';
 import { useState, type ReactElement } from 'react';
+import { fetchUncounted } from '../../api/groups';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -8,14 +10,23 @@ import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/types';
 import { today } from '../../sync/clock';
 import { editGroup } from '../../queries/group-actions';
-import { cachedGroup } from '../../queries/groups';
+import { useGroup } from '../../queries/group-reads';
+import { GroupPage } from './GroupPage';
 import { DetailFields } from './DetailFields';
 import { changesFrom, type DetailValues } from './form-values';
 import { FormScreen } from '../../components/FormScreen';
 
-function detailsOf(groupId: string): DetailValues {
-  const { name = '', description = '', startDate = today(), endDate = null } = cachedGroup(groupId) ?? {};
-  return { name, description, startDate, endDate };
+async function askToLeaveOut(groupId: string, { startDate, endDate }: Challenge): Promise<boolean> {
+  const count = await fetchUncounted(groupId, { startDate, endDate });
+  return (
+    count === 0 ||
+    dialog.confirm({
+      title: `Leave out ${countOf(count, 'check-in')}?`,
+      message: 'What falls outside the new dates stays in the feed, but no longer counts in the ranking.',
+      action: 'Change dates',
+      danger: true,
+    })
+  );
 }
 
 const askToFinish = (): Promise<boolean> =>
@@ -26,15 +37,24 @@ const askToFinish = (): Promise<boolean> =>
     danger: true,
   });
 
-export function GroupDetailsScreen({ route, navigation }: ScreenProps<'GroupDetails'>): ReactElement {
-  const { groupId } = route.params;
-  const [initial] = useState(() => detailsOf(groupId));
+export function GroupDetailsScreen(props: ScreenProps<'GroupDetails'>): ReactElement {
+  const { groupId } = props.route.params;
+  const group = useGroup(groupId).data;
+  return group ? <DetailsForm group={group} {...props} /> : <GroupPage groupId={groupId} title="Name and dates" />;
+}
+
+function DetailsForm({ group, navigation }: ScreenProps<'GroupDetails'> & { group: Group }): ReactElement {
+  const { id: groupId, name, description, startDate, endDate } = group;
+  const [initial] = useState({ name, description, startDate, endDate });
   const form = useForm<DetailValues, GroupEdit>({
     schema: groupEditSchema,
     initial,
     async submit(edit) {
+      const changes = changesFrom<GroupEdit>(initial, edit);
+      const redated = 'startDate' in changes || 'endDate' in changes;
+      if (redated && !(await askToLeaveOut(groupId, { ...group, ...changes }))) return;
       if (groupStatus(form.values, today()) === 'finished' && !(await askToFinish())) return;
-      await editGroup(groupId, changesFrom<GroupEdit>(initial, edit));
+      await editGroup(groupId, changes);
       toast('Saved');
       release();
       if (navigation.isFocused()) navigation.goBack();

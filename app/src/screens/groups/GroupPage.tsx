@@ -12,7 +12,8 @@ import { useToday } from '../../sync/clock';
 interface Props {
   groupId: string;
   title: string;
-  children: (group: Group, finished: boolean) => ReactNode;
+  /** Without it, the page only waits for a group that is not cached. */
+  children?: (group: Group, finished: boolean) => ReactNode;
 }
 
 /** A screen about one group, kept live while it is open. */
@@ -23,7 +24,7 @@ export function GroupPage({ groupId, title, children }: Props): ReactElement {
   return (
     <Screen header={<BackHeader title={title} subtitle={query.data?.name} />}>
       <OfflineBanner />
-      <QueryView query={query}>{(group) => children(group, groupStatus(group, today) === 'finished')}</QueryView>
+      <QueryView query={query}>{(group) => children?.(group, groupStatus(group, today) === 'finished')}</QueryView>
     </Screen>
   );
 }

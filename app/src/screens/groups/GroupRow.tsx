@@ -65,7 +65,7 @@ export function GroupRow({ group }: { group: Group }): ReactElement {
   const today = useToday();
   const status = useStatus(group, today, myId);
   const phase = challengePhase(group, today);
-  const isRanked = phase === 'running' || group.winner !== null;
+  const isRanked = phase === 'running' || (phase === 'finished' && group.leader !== null);
   const awaited = phase === 'finished' ? '' : awaitedOf(group);
 
   const exits = useExits();

@@ -11,6 +11,7 @@ import { useGroup } from '../../queries/group-reads';
 import type { ScreenProps } from '../../routes/types';
 import { newId } from '../../platform/ids';
 import { addGroupHabit, editGroupHabit, suggestHabit } from '../../queries/group-actions';
+import { GroupPage } from './GroupPage';
 import { BLANK_HABIT, changesFrom, habitFormSchema } from './form-values';
 import { FormScreen } from '../../components/FormScreen';
 
@@ -67,7 +68,12 @@ export function SuggestHabitScreen({ route }: ScreenProps<'SuggestHabit'>): Reac
 
 export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactElement {
   const { groupId, habitId } = route.params;
-  const habit = useGroup(groupId).data?.habits.find(({ id }) => id === habitId);
+  const group = useGroup(groupId).data;
+  if (!group) return <GroupPage groupId={groupId} title="Habit" />;
+  return <HabitEditor groupId={groupId} habit={group.habits.find(({ id }) => id === habitId)} />;
+}
+
+function HabitEditor({ groupId, habit }: { groupId: string; habit?: GroupHabit }): ReactElement {
   const [opened] = useState(habit);
   const switching = useMutation({
     mutationFn: (shown: GroupHabit) => editGroupHabit(shown, { active: !shown.active }),

@@ -1,24 +1,26 @@
 import { joinInputSchema } from '@mens-social/core/groups';
-import type { ReactElement } from 'react';
+import { codeInLink, findCode } from '@mens-social/core/groups-codes';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Invitation, WhatTheySee } from '../../components/group/Invitation';
+import { OpenInApp } from '../../components/group/OpenInApp';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
 import { joinByCode } from '../../queries/group-actions';
+import { useInvitePreview } from '../../queries/invites';
+import type { ScreenProps } from '../../routes/types';
 import { fonts } from '../../theme';
-import { codeInLink } from '../../utils/invite-code';
-import { FormScreen } from '../../components/FormScreen';
-import { OpenInApp } from '../../components/group/OpenInApp';
 
 export function JoinGroupScreen(props: ScreenProps<'JoinGroup'>): ReactElement {
   return <JoinForm key={props.route.params?.code} {...props} />;
 }
 
-/** A link fills in the code but never joins for him, since joining shows his name and photo to the group. */
+/** Joining shows his name and photo to the group, so a link joins for him only if he has `accepted` it. */
 function JoinForm({ route, navigation }: ScreenProps<'JoinGroup'>): ReactElement {
-  const linked = route.params?.code;
+  const { code: linked, accepted } = route.params ?? {};
   const form = useForm({
     schema: joinInputSchema,
     initial: { code: linked ?? '' },
@@ -31,14 +33,20 @@ function JoinForm({ route, navigation }: ScreenProps<'JoinGroup'>): ReactElement
       else navigation.replace('GroupFeed', { groupId });
     },
   });
+  const join = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (accepted) join();
+  }, [accepted]);
+  const code = findCode(form.values.code);
+  const invited = code !== null && code === linked;
 
   return (
     <FormScreen title="Join a group" action="Join" form={form}>
-      <Text color="secondary">
-        {linked
-          ? 'You have been invited. The group’s members will see your name, photo and check-ins.'
-          : 'Enter the six characters that a friend sent you, or paste his link.'}
-      </Text>
+      {invited ? (
+        <Invitation code={code} />
+      ) : (
+        <Text color="secondary">Enter the six characters that a friend sent you, or paste his message.</Text>
+      )}
       <Field
         label="Invite code"
         {...form.field('code')}
@@ -51,9 +59,16 @@ function JoinForm({ route, navigation }: ScreenProps<'JoinGroup'>): ReactElement
         onSubmitEditing={form.submit}
         style={styles.code}
       />
-      <OpenInApp code={linked} />
+      {code !== null && !invited && <Found code={code} />}
+      <WhatTheySee />
+      <OpenInApp code={invited ? code : null} />
     </FormScreen>
   );
+}
+
+/** A code that he is still typing is shown only once it leads somewhere. */
+function Found({ code }: { code: string }): ReactElement | null {
+  return useInvitePreview(code).data ? <Invitation code={code} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,40 +1,43 @@
+import { keepsPlace } from '@mens-social/core/challenge';
 import { canAppointAdmins, canRemoveMember, type Group, type Member } from '@mens-social/core/groups';
+import { inline } from '@mens-social/core/text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
+import { today } from '../../sync/clock';
 import { editMember, removeMember } from '../../queries/group-actions';
 import type { MenuAction } from '../../components/menu';
 import { safetyActions } from '../../components/safety-actions';
 
 async function askToRemove(group: Group, { userId, displayName }: Member): Promise<void> {
   const agreed = await dialog.confirm({
-    title: `Remove ${displayName}?`,
-    message: 'He drops off the ranking and needs an admin’s approval to return. What he posted stays.',
+    title: `Remove ${inline(displayName)}?`,
+    message: `He ${keepsPlace(group, today()) ? 'keeps his place in the result, but' : 'drops off the ranking and'} needs an admin’s approval to return. What he posted stays.`,
     action: 'Remove',
     danger: true,
   });
   if (!agreed) return;
   await removeMember(group.id, userId);
-  toast(`${displayName} was removed`);
+  toast(`${inline(displayName)} was removed`);
 }
 
 async function askToPromote(group: Group, { userId, displayName }: Member): Promise<void> {
   const agreed = await dialog.confirm({
-    title: `Make ${displayName} an admin?`,
+    title: `Make ${inline(displayName)} an admin?`,
     message: 'He will be able to change the group’s settings, remove members and delete the group.',
     action: 'Make admin',
   });
   if (!agreed) return;
   await editMember(group.id, userId, { role: 'admin' });
-  toast(`${displayName} is now an admin`);
+  toast(`${inline(displayName)} is now an admin`);
 }
 
 function roleChange(group: Group, member: Member): MenuAction {
   if (member.role === 'member')
     return { label: 'Make admin', icon: ShieldCheck, value: () => askToPromote(group, member) };
-  const done = `${member.displayName} is no longer an admin`;
+  const done = `${inline(member.displayName)} is no longer an admin`;
   return {
     label: 'Take away admin',
     icon: ShieldOff,

@@ -1,13 +1,15 @@
 import type { GroupsRoutes, Screens } from '../../routes/types';
 import { BlockedScreen } from './BlockedScreen';
 import { CreateGroupScreen } from './CreateGroupScreen';
+import { GoAgainScreen } from './GoAgainScreen';
 import { GroupDetailsScreen } from './GroupDetailsScreen';
 import { GroupInfoScreen } from './GroupInfoScreen';
 import { GroupSettingsScreen } from './GroupSettingsScreen';
 import { GroupHabitScreen, SuggestHabitScreen } from './HabitForms';
 import { HandOverScreen } from './HandOverScreen';
 import { JoinGroupScreen } from './JoinGroupScreen';
-import { RankingScreen } from './RankingScreen';
+import { MemberScreen } from './ranking/MemberScreen';
+import { RankingScreen } from './ranking/RankingScreen';
 import { ReportScreen } from './ReportScreen';
 
 export const groupsScreens: Screens<GroupsRoutes> = {
@@ -20,6 +22,8 @@ export const groupsScreens: Screens<GroupsRoutes> = {
   SuggestHabit: SuggestHabitScreen,
   HandOver: HandOverScreen,
   Ranking: RankingScreen,
+  Member: MemberScreen,
+  GoAgain: GoAgainScreen,
   Report: ReportScreen,
   Blocked: BlockedScreen,
 };

@@ -1,14 +1,17 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
+import { withoutAsking } from '../../components/useDiscardGuard';
 import { navigationRef, whenSignedIn } from '../../routes/ref';
 import { groupLost } from '../../queries/groups';
-import { clearInvite, useInviteCode } from '../../store/invite';
+import { takeInvite, useInviteCode } from '../../store/invite';
 
 function closeScreensOf(groupId: string): void {
   const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];
   if (!routes.some(({ params }) => params && 'groupId' in params && params.groupId === groupId)) return;
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Groups' }));
+  dialog.dismissAll();
+  withoutAsking(() => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Groups' })));
   toast('You are no longer in that group.', { tone: 'info' });
 }
 
@@ -18,8 +21,8 @@ export function useGroupLinks(): void {
   useEffect(() => {
     if (!code) return;
     whenSignedIn(() => {
-      clearInvite();
-      navigationRef.navigate('JoinGroup', { code });
+      const invite = takeInvite();
+      if (invite) navigationRef.navigate('JoinGroup', invite);
     });
   }, [code]);
   useEffect(() => groupLost.on(closeScreensOf), []);

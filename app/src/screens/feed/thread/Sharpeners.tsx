@@ -9,13 +9,7 @@ import { colors, radius, space } from '../../../theme';
 
 const SHOWN_AT_FIRST = 8;
 
-export function Sharpeners({
-  title = 'Sharpened by',
-  people,
-}: {
-  title?: string;
-  people: Person[];
-}): ReactElement | null {
+export function Sharpeners({ title, people }: { title: string; people: Person[] }): ReactElement | null {
   const me = useMe();
   if (people.length === 0) return null;
 

@@ -16,6 +16,8 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { SkeletonList } from '../../../components/Skeleton';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { useOpenDays } from '../../../hooks/useOpenDays';
+import { useMe } from '../../../store/account';
 import { isGone, useComments, useThread } from '../../../queries/thread';
 import type { ScreenProps } from '../../../routes/types';
 import { commentDrafts } from '../../../store/checkin-drafts';
@@ -72,7 +74,9 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
   const cached = cachedGroup(post.groupId);
   const group = detail?.group ?? cached;
   const finished = (cached ? groupStatus(cached, today) : group?.status) === 'finished';
-  const context = { isAdmin: group?.role === 'admin', finished };
+  const [editableFrom] = useOpenDays(cached ?? { startDate: post.date, endDate: null });
+  const context = { isAdmin: group?.role === 'admin', finished, editableFrom: finished ? undefined : editableFrom };
+  const prayedFor = post.userId === useMe().id ? 'Praying for you' : 'Praying for him';
   const cameFromFeed = navigation.getState()?.routes.some(({ name }) => name === 'GroupFeed');
 
   // From the moment he starts writing until he scrolls away, the newest comment stays just above the box.
@@ -128,7 +132,7 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
         ListHeaderComponent={
           <View style={styles.top}>
             <CheckInCard post={post} context={context} onOpenPhoto={() => setPhotoOpen(true)} />
-            <Sharpeners people={detail?.sharpeners ?? []} />
+            <Sharpeners title={post.askPrayer ? prayedFor : 'Sharpened by'} people={detail?.sharpeners ?? []} />
             <SectionHeading title="Comments" />
           </View>
         }

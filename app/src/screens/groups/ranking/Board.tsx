@@ -1,0 +1,138 @@
+import { isWithinChallenge } from '@mens-social/core/challenge';
+import { localMoment, type Day } from '@mens-social/core/days';
+import type { Group } from '@mens-social/core/groups';
+import type { BoardRow } from '@mens-social/core/groups-board';
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { useShortNames } from '../../../components/group/names';
+import { Rationed } from '../../../components/Rationed';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useMe } from '../../../store/account';
+import { useToday } from '../../../sync/clock';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../../../theme';
+
+interface Props {
+  group: Group;
+  dates: Day[];
+  rows: BoardRow[];
+}
+
+const FACE = 30;
+const MARK = 22;
+/** In less room than this, measured in points of the usual text size, the days go beneath the name. */
+const ONE_LINE_FROM = 355;
+
+function spoken({ displayName, points, pointsOn }: BoardRow, dates: Day[]): string {
+  const weekdays = dates.filter((day) => pointsOn.has(day)).map((day) => format(localMoment(day), 'EEEE'));
+  return `${displayName}, ${countOf(points, 'point')}, ${weekdays.length > 0 ? `in on ${weekdays.join(', ')}` : 'no check-ins'}`;
+}
+
+/** A row of days for each man: a tick for habits done, a ring for a note alone, and a dot for a day missed. */
+export function Board({ group, dates, rows }: Props): ReactElement {
+  const navigation = useNavigation();
+  const myId = useMe().id;
+  const today = useToday();
+  const nameOf = useShortNames(rows);
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = Math.min(width, sizes.column) / fontScale < ONE_LINE_FROM;
+  const pointsWidth = 10 * String(rows[0]?.points ?? 0).length * Math.min(fontScale, LABEL_GROWTH);
+
+  const week = (draw: (day: Day) => ReactNode): ReactElement => (
+    <View style={[styles.week, stacked && styles.weekBeneath]}>
+      {dates.map((day) => (
+        <View key={day} style={styles.day}>
+          {draw(day)}
+        </View>
+      ))}
+    </View>
+  );
+
+  const markOf = (points: number | undefined, day: Day): ReactNode => {
+    if (points === 0) return <View style={[styles.mark, styles.noteOnly]} />;
+    if (points !== undefined)
+      return (
+        <View style={[styles.mark, styles.done]}>
+          <Check size={13} color={colors.onGold} strokeWidth={3} />
+        </View>
+      );
+    return isWithinChallenge(group, day) && <View style={day === today ? [styles.mark, styles.open] : styles.missed} />;
+  };
+
+  const lineOf = (row: BoardRow): ReactElement => {
+    const { userId, displayName, photoKey, points, pointsOn } = row;
+    const marks = week((day) => markOf(pointsOn.get(day), day));
+    return (
+      <Touchable
+        key={userId}
+        aria-label={spoken(row, dates)}
+        pressScale={0.985}
+        style={styles.row}
+        onPress={() => navigation.navigate('Member', { groupId: group.id, userId })}
+      >
+        <Avatar id={userId} name={displayName} photoKey={photoKey} size={FACE} />
+        <View style={styles.name}>
+          <Text
+            variant="smallStrong"
+            color={userId === myId ? 'gold' : 'text'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LABEL_GROWTH}
+          >
+            {nameOf(userId, displayName)}
+          </Text>
+          {stacked && marks}
+        </View>
+        {!stacked && marks}
+        <Text
+          variant="smallStrong"
+          color="gold"
+          align="right"
+          maxFontSizeMultiplier={LABEL_GROWTH}
+          style={{ width: pointsWidth }}
+        >
+          {points}
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View
+        aria-hidden
+        style={[styles.initials, !stacked && styles.initialsBeside, { paddingRight: pointsWidth + space.sm }]}
+      >
+        {week((day) => (
+          <Text variant="caption" color={day === today ? 'gold' : 'muted'} maxFontSizeMultiplier={LABEL_GROWTH}>
+            {format(localMoment(day), 'EEEEE')}
+          </Text>
+        ))}
+      </View>
+      <Rationed items={rows} first={15} isKept={({ userId }) => userId === myId}>
+        {(shown) => shown.map(lineOf)}
+      </Rationed>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingBottom: space.sm },
+  initials: { paddingLeft: FACE + space.sm },
+  initialsBeside: { alignItems: 'flex-end' },
+  row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
+  name: { flex: 1, gap: 2 },
+  week: { flexDirection: 'row', gap: 3 },
+  weekBeneath: { justifyContent: 'space-between', gap: 0 },
+  day: { width: MARK, minHeight: MARK, alignItems: 'center', justifyContent: 'center' },
+  mark: { width: MARK, height: MARK, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  done: { backgroundColor: colors.gold },
+  noteOnly: { borderWidth: 2, borderColor: colors.gold },
+  open: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
+  missed: { width: 5, height: 5, borderRadius: radius.pill, backgroundColor: colors.muted },
+});

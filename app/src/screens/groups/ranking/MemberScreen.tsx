@@ -1,0 +1,131 @@
+import { isWithinChallenge } from '@mens-social/core/challenge';
+import type { Group } from '@mens-social/core/groups';
+import { boardDays } from '@mens-social/core/groups-board';
+import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import { useNavigation } from '@react-navigation/native';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { PhotoGrid } from '../../../components/group/PhotoGrid';
+import { lastSeenLine, useQuietMen } from '../../../components/group/quiet';
+import { ordinal } from '../../../components/group/wording';
+import { MonthCalendar } from '../../../components/MonthCalendar';
+import { QueryView } from '../../../components/QueryView';
+import { SkeletonList } from '../../../components/Skeleton';
+import { EmptyState } from '../../../components/States';
+import { StatStrip } from '../../../components/StatStrip';
+import { Text } from '../../../components/Text';
+import { useMemberMonth } from '../../../queries/board';
+import { useRanking } from '../../../queries/group-reads';
+import type { ScreenProps } from '../../../routes/types';
+import { useToday } from '../../../sync/clock';
+import { space } from '../../../theme';
+import { monthOf } from '../../../utils/month-grid';
+import { GroupPage } from '../GroupPage';
+import { ThinkingOfYou } from './QuietMen';
+
+interface Props {
+  group: Group;
+  man: Standing;
+}
+
+/** One man's calendar and photos in one group. */
+export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
+  const { groupId, userId } = route.params;
+  const ranking = useRanking(groupId);
+  const man = ranking.data?.items.find((standing) => standing.userId === userId);
+  return (
+    <GroupPage groupId={groupId} title={man?.displayName ?? 'Member'}>
+      {(group, finished) =>
+        man ? (
+          <>
+            <Summary group={group} man={man} finished={finished} />
+            <HisMonth group={group} man={man} />
+          </>
+        ) : (
+          <QueryView query={ranking}>
+            {() => (
+              <EmptyState
+                icon={UserMinus}
+                title="He is no longer in this group"
+                message="What he posted stays in the feed."
+              />
+            )}
+          </QueryView>
+        )
+      }
+    </GroupPage>
+  );
+}
+
+function Summary({ group, man, finished }: Props & { finished: boolean }): ReactElement {
+  const today = useToday();
+  const isQuiet = useQuietMen(group, [man]).length > 0;
+  return (
+    <>
+      <View style={styles.portrait}>
+        <Avatar
+          id={man.userId}
+          name={man.displayName}
+          photoKey={man.photoKey}
+          size={72}
+          ring={!finished && hasCheckedIn(man, today)}
+        />
+        {!finished && (
+          <Text variant="small" color="secondary" align="center">
+            {lastSeenLine(man, today)}
+          </Text>
+        )}
+      </View>
+      {isQuiet && <ThinkingOfYou groupId={group.id} man={man} />}
+      <StatStrip
+        stats={[
+          { label: 'Place', value: ordinal(man.rank) },
+          { label: 'Points', value: man.points },
+          { label: 'Days in', value: man.days },
+        ]}
+      />
+    </>
+  );
+}
+
+function HisMonth({ group, man: { userId, displayName } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(boardDays(group, today).to));
+  const query = useMemberMonth(group.id, userId, month);
+  const posts = new Map(query.data?.map(({ date, checkInId }) => [date, checkInId]));
+  const photos = (query.data ?? [])
+    .flatMap(({ checkInId, date, photo }) => (checkInId && photo ? { checkInId, displayName, date, photo } : []))
+    .reverse();
+  return (
+    <>
+      <MonthCalendar
+        today={today}
+        month={month}
+        onMonthChange={setMonth}
+        isFilled={(day) => posts.has(day)}
+        filledLabel="checked in"
+        isDimmed={(day) => !query.data || !isWithinChallenge(group, day)}
+        canPress={(day) => Boolean(posts.get(day))}
+        onPressDay={(day) => navigation.navigate('Thread', { checkInId: posts.get(day) ?? '' })}
+      />
+      <QueryView query={query} skeleton={<SkeletonList rows={1} height={100} />}>
+        {() =>
+          photos.length > 0 ? (
+            <PhotoGrid photos={photos} columns={3} />
+          ) : (
+            <Text variant="small" color="muted" align="center">
+              No photos this month.
+            </Text>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,90 @@
+import type { Group } from '@mens-social/core/groups';
+import type { Standing } from '@mens-social/core/ranking';
+import { inline } from '@mens-social/core/text';
+import Check from 'lucide-react-native/icons/check';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { useShortNames } from '../../../components/group/names';
+import { lastSeenLine, useQuietMen } from '../../../components/group/quiet';
+import { Rationed } from '../../../components/Rationed';
+import { Row } from '../../../components/Rows';
+import { Text } from '../../../components/Text';
+import { toastError } from '../../../components/toast';
+import { haptics } from '../../../platform/haptics';
+import { encourage, useEncouragedToday } from '../../../store/encouragements';
+import { useToday } from '../../../sync/clock';
+import { colors, sizes, space } from '../../../theme';
+
+export function QuietMen({ group, standings }: { group: Group; standings: Standing[] }): ReactElement | null {
+  const quiet = useQuietMen(group, standings);
+  const nameOf = useShortNames(standings);
+  const [first] = quiet;
+  if (!first) return null;
+  return (
+    <Card feature style={styles.card}>
+      <Text variant="overline" role="heading" aria-level={2}>
+        Gone quiet
+      </Text>
+      <Rationed items={quiet} first={3}>
+        {(shown) => shown.map((man) => <QuietMan key={man.userId} groupId={group.id} man={man} />)}
+      </Rationed>
+      <Text variant="small" color="secondary" align="center" style={styles.note}>
+        Only {quiet.length > 1 ? 'the man himself' : inline(nameOf(first.userId, first.displayName))} sees this.
+      </Text>
+    </Card>
+  );
+}
+
+function QuietMan({ groupId, man }: { groupId: string; man: Standing }): ReactElement {
+  const navigation = useNavigation();
+  const { userId, displayName, photoKey } = man;
+  return (
+    <View>
+      <Row
+        label={displayName}
+        detail={lastSeenLine(man, useToday())}
+        leading={<Avatar id={userId} name={displayName} photoKey={photoKey} />}
+        onPress={() => navigation.navigate('Member', { groupId, userId })}
+      />
+      <ThinkingOfYou groupId={groupId} man={man} />
+    </View>
+  );
+}
+
+export function ThinkingOfYou({ groupId, man }: { groupId: string; man: Standing }): ReactElement {
+  const sending = useMutation({
+    mutationFn: () => encourage(groupId, man.userId),
+    onSuccess: haptics.success,
+    onError: toastError,
+  });
+  return useEncouragedToday(man.userId) ? (
+    <View role="status" style={styles.sent}>
+      <Check size={sizes.iconSmall} color={colors.success} />
+      <Text variant="smallStrong" color="secondary">
+        Sent today
+      </Text>
+    </View>
+  ) : (
+    <Button
+      compact
+      variant="outlined"
+      icon={HeartHandshake}
+      label="Thinking of you"
+      accessibilityHint={`Tells ${man.displayName}`}
+      busy={sending.isPending}
+      onPress={() => sending.mutate()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.md },
+  note: { paddingTop: space.xs },
+  sent: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { QueryView } from '../../../components/QueryView';
+import { Segmented } from '../../../components/Segmented';
+import { useRanking } from '../../../queries/group-reads';
+import type { ScreenProps } from '../../../routes/types';
+import { GroupPage } from '../GroupPage';
+import { LastSevenDays } from './LastSevenDays';
+import { WholeChallenge } from './WholeChallenge';
+
+const TABS = [
+  { value: 'whole', label: 'Whole challenge' },
+  { value: 'week', label: 'Last 7 days' },
+] as const;
+
+export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): ReactElement {
+  const { groupId, show = 'whole' } = route.params;
+  const ranking = useRanking(groupId);
+  return (
+    <GroupPage groupId={groupId} title="Ranking">
+      {(group, finished) => (
+        <>
+          <Segmented
+            role="tab"
+            label="Period"
+            options={TABS}
+            value={show === 'whole' ? show : 'week'}
+            onChange={(tab) => navigation.setParams({ show: tab })}
+          />
+          <QueryView query={ranking}>
+            {({ items }) =>
+              show === 'whole' ? (
+                <WholeChallenge group={group} standings={items} finished={finished} />
+              ) : (
+                <LastSevenDays group={group} standings={items} quietFirst={show === 'quiet'} />
+              )
+            }
+          </QueryView>
+        </>
+      )}
+    </GroupPage>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Group } from '@mens-social/core/groups';
+import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import { countOf } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { WinnerCard } from '../../../components/group/WinnerCard';
+import { ordinal, progressOf } from '../../../components/group/wording';
+import { Rationed } from '../../../components/Rationed';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../store/account';
+import { useToday } from '../../../sync/clock';
+import { colors, LABEL_GROWTH, space } from '../../../theme';
+
+interface Props {
+  group: Group;
+  standings: Standing[];
+  finished: boolean;
+}
+
+export function WholeChallenge({ group, standings, finished }: Props): ReactElement {
+  const myId = useMe().id;
+  const today = useToday();
+  const isMe = ({ userId }: Standing): boolean => userId === myId;
+  return (
+    <>
+      {finished ? (
+        <WinnerCard group={group} standings={standings} />
+      ) : (
+        <Text variant="overline">{progressOf(group, today)}</Text>
+      )}
+      <Rationed items={standings} first={30} isKept={isMe}>
+        {(shown) => (
+          <View role="list" style={styles.list}>
+            {shown.map((man) => (
+              <Place
+                key={man.userId}
+                groupId={group.id}
+                standing={man}
+                isMe={isMe(man)}
+                isIn={!finished && hasCheckedIn(man, today)}
+              />
+            ))}
+          </View>
+        )}
+      </Rationed>
+      <Text variant="small" color="muted" align="center">
+        A tie goes to the man with more check-in days, then to whoever joined first.
+      </Text>
+    </>
+  );
+}
+
+interface PlaceProps {
+  groupId: string;
+  standing: Standing;
+  isMe: boolean;
+  isIn: boolean;
+}
+
+function Place({ groupId, standing, isMe, isIn }: PlaceProps): ReactElement {
+  const navigation = useNavigation();
+  const { userId, rank, displayName, photoKey, points, days } = standing;
+  const detail = [isMe && 'You', countOf(days, 'day'), isIn && 'in today'].filter(Boolean).join(' · ');
+  return (
+    <View role="listitem">
+      <Card
+        aria-label={`${ordinal(rank)}, ${displayName}, ${countOf(points, 'point')}, ${detail}`}
+        style={[styles.place, isMe && styles.mine]}
+        onPress={() => navigation.navigate('Member', { groupId, userId })}
+      >
+        <Text variant="heading" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
+          {rank}
+        </Text>
+        <Avatar id={userId} name={displayName} photoKey={photoKey} ring={isIn} />
+        <View style={styles.words}>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH}>
+            {displayName}
+          </Text>
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        </View>
+        <Text variant="heading" color="gold">
+          {points}
+        </Text>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  place: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 12, paddingLeft: 10 },
+  mine: { borderColor: colors.goldEdgeStrong, borderTopColor: colors.goldEdgeStrong, backgroundColor: colors.feature },
+  rank: { minWidth: 24 },
+  words: { flex: 1 },
+});

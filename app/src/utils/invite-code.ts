@@ -1,1 +1,0 @@
-export { codeInLink } from '@mens-social/core/groups-codes';
