@@ -56,7 +56,15 @@ describe('the API', () => {
         if (status !== 401) open.push(path);
         expect(methods[method].security).toEqual(status === 401 ? [{ token: [] }] : []);
       }
-    expect(open.sort()).toEqual(['/auth/forgot', '/auth/login', '/auth/reset', '/auth/signup', '/health']);
+    expect(open.sort()).toEqual([
+      '/about',
+      '/auth/forgot',
+      '/auth/login',
+      '/auth/reset',
+      '/auth/signup',
+      '/health',
+      '/invites/{code}',
+    ]);
   });
 
   test('logs are JSON, and hold no secret, address or writing', async () => {

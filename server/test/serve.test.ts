@@ -46,7 +46,7 @@ test('a busy port and an unreachable database each get one line', async () => {
   onTestFinished(() => void first.stop());
   const { port } = new URL(first.url);
   const [busy, unreachable] = await Promise.all([
-    runCommand({ ...env, PORT: port }, 'serve'),
+    runCommand({ ...(await storageForTest()).env, PORT: port }, 'serve'),
     runCommand({ ...env, DATABASE_URL: `postgres://nobody@127.0.0.1:${await freePort()}/none` }, 'serve'),
   ]);
   expect(busy).toEqual({

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { SignedInUser } from '../signed-in-user';
 import type { EraseStep, PersonalData } from '../users/personal-data';
+import { lockUser } from '../users/revision';
 import { endSessions } from '../users/sessions';
 import { withPassword } from './sign-in';
 
@@ -19,6 +20,7 @@ export async function closeAccount(
   userId: string,
   eraseComments = false,
 ): Promise<void> {
+  await lockUser(trx, userId);
   await trx
     .insertInto('erasures')
     .values({ userId, eraseComments: Number(eraseComments) })
@@ -65,6 +67,14 @@ export async function finishErasures(ctx: Context, parts: PersonalData[]): Promi
     await erase(ctx, parts, userId);
 }
 
+/** Call once the account is closed. */
+export async function eraseSoon(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
+  const erased = new Promise<void>((resolve) =>
+    ctx.jobs.inBackground('erasure', () => erase(ctx, parts, userId).finally(resolve)),
+  );
+  await Promise.race([erased, setTimeout(ANSWER_WITHIN_MS, undefined, { ref: false })]);
+}
+
 export async function deleteAccount(
   ctx: Context,
   parts: PersonalData[],
@@ -72,8 +82,5 @@ export async function deleteAccount(
   { password, eraseComments }: AccountDeletion,
 ): Promise<void> {
   await withPassword(ctx, user, password, (trx) => closeAccount(ctx, trx, parts, user.id, eraseComments));
-  const erased = new Promise<void>((resolve) =>
-    ctx.jobs.inBackground('erasure', () => erase(ctx, parts, user.id).finally(resolve)),
-  );
-  await Promise.race([erased, setTimeout(ANSWER_WITHIN_MS, undefined, { ref: false })]);
+  await eraseSoon(ctx, parts, user.id);
 }

@@ -62,14 +62,23 @@ export async function signUp(ctx: Context, form: SignUp, caller: Caller): Promis
 }
 
 export async function signIn(ctx: Context, { email, password }: SignIn, caller: Caller): Promise<Session> {
-  const found = await findUserByEmail(ctx.db, email);
-  if (!found && ctx.settings.standIn)
+  if (ctx.settings.standIn && !(await findUserByEmail(ctx.db, email)))
     return signUp(
       ctx,
       { email, password, displayName: email.slice(0, Math.min(email.indexOf('@'), LIMITS.displayName)) },
       caller,
     );
+  return withCredentials(ctx, { email, password }, caller, (trx, user) => admit(ctx, trx, user, caller));
+}
 
+/** Runs a write for the man whom an email and password prove. */
+export async function withCredentials<Result>(
+  ctx: Context,
+  { email, password }: SignIn,
+  caller: Caller,
+  work: (trx: Trx, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  const found = await findUserByEmail(ctx.db, email);
   const attempt = await attemptAt(ctx.db, email, found?.id, caller);
   const { lane } = attempt;
   const allowances = allowancesFor('password', attempt);
@@ -82,7 +91,7 @@ export async function signIn(ctx: Context, { email, password }: SignIn, caller: 
   return ctx.write(async (trx) => {
     const user = await lockWithPassword(trx, proven);
     if (!user) throw wrongCredentials();
-    return admit(ctx, trx, user, caller);
+    return work(trx, user);
   });
 }
 

@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { sqliteFile } from '../db/open';
 import { OperatorError } from '../errors';
 import { fileName, PHOTO_SIZES, photoStore } from '../media/store';
+import { createPrivateFile } from '../private-files';
 import type { Settings } from '../settings';
 import { BACKUP_FORMAT, backupPhotos, copyPhoto, flushFile, manifestFile } from './format';
 import type { BackupSummary } from './format';
@@ -21,6 +22,7 @@ async function attempt(
 ): Promise<BackupSummary | undefined> {
   const file = sqliteFile(folder);
   await rm(file, { force: true });
+  createPrivateFile(file);
   live.prepare('vacuum into ?').run(file);
   const snapshot = new Sqlite(file);
   try {
@@ -62,7 +64,7 @@ export async function backUp(settings: Settings, folder: string): Promise<Backup
     while (!summary) summary = await attempt(live, settings, folder, copied);
     await flushFile(sqliteFile(folder));
     const manifest = { format: BACKUP_FORMAT, createdAt: toInstant(Date.now()), ...summary };
-    await writeFile(manifestFile(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
+    await writeFile(manifestFile(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true, mode: 0o600 });
     return summary;
   } finally {
     live.close();

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { errorCode, OperatorError } from '../errors';
 import type { Log } from '../log';
+import { createPrivateFile, makePrivate } from '../private-files';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { migrate } from './migrate';
@@ -23,13 +24,18 @@ async function hasTables({ reader }: Database): Promise<boolean> {
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(settings: Settings, log: Log, { mustExist = false } = {}): Promise<Database> {
   const { dataDir, databaseUrl } = settings;
+  const file = sqliteFile(dataDir);
   let database: Database | undefined;
   try {
-    if (mustExist && !databaseUrl && !existsSync(sqliteFile(dataDir))) throw new NoDatabaseError(settings);
+    if (mustExist && !databaseUrl && !existsSync(file)) throw new NoDatabaseError(settings);
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    makePrivate(file, `${file}-wal`, `${file}-shm`, settings.photoDir);
     if (settings.standIn) database = openSqlite(IN_MEMORY);
     else if (databaseUrl) database = (await import('./postgres')).openPostgres(databaseUrl, log);
-    else database = openSqlite(sqliteFile(dataDir));
+    else {
+      createPrivateFile(file);
+      database = openSqlite(file);
+    }
     if (mustExist && databaseUrl && !(await hasTables(database))) throw new NoDatabaseError(settings);
     await migrate(database);
     return database;

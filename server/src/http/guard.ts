@@ -17,7 +17,11 @@ const PUBLIC_ROUTES = new Set([
   '/invites/:code',
   '/health',
   '/openapi.json',
+  '/about',
   '/privacy',
+  '/terms',
+  '/child-safety',
+  '/delete-account',
   // The browser build.
   '/',
   '/*',

@@ -37,6 +37,7 @@ export function sendRefusal(error: unknown, request: FastifyRequest, reply: Fast
   if (status >= 500 || (code === 'gone' && !(error instanceof RefusalError)))
     request.log.error({ ...entry, err: error }, 'Request failed');
   else request.log.info(entry, 'Request refused');
+  if (details.retryAfter) reply.header('retry-after', details.retryAfter);
   // Sent as text, so that a route's own content type and response schema do not apply.
   void reply
     .status(status)

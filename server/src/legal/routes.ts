@@ -1,9 +1,26 @@
+import { aboutSchema } from '@mens-social/core/about';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { childSafetyPage } from './child-safety-page';
+import { HTML } from './page';
 import { privacyPage } from './privacy-page';
+import { termsPage } from './terms-page';
 
-export function legalRoutes(app: App, ctx: Context): void {
-  app.get('/privacy', { schema: { hide: true } }, (_, reply) =>
-    reply.type('text/html; charset=utf-8').send(privacyPage(ctx.settings)),
+const PAGES = { '/privacy': privacyPage, '/terms': termsPage, '/child-safety': childSafetyPage };
+
+export function legalRoutes(app: App, { settings }: Context): void {
+  for (const [path, page] of Object.entries(PAGES))
+    app.get(path, { schema: { hide: true } }, (_, reply) => reply.type(HTML).send(page(settings)));
+
+  const { operatorContact: contact = null, minimumAge, reportResponseHours } = settings;
+  app.get(
+    '/about',
+    {
+      schema: {
+        summary: "The operator's contact, the minimum age, and how soon a report is answered",
+        response: { 200: aboutSchema },
+      },
+    },
+    () => ({ contact, minimumAge, reportResponseHours }),
   );
 }

@@ -12,9 +12,10 @@ import { fileName, photoStore } from './store';
 import { sweepPhotos } from './sweep';
 import { storeUnavailable, uploadPhoto } from './upload';
 
-/** Each upload in hand holds up to 5 MB, and no one man may take every place. */
+/** Each upload in hand holds up to 5 MB. */
 const MAX_UPLOADS_IN_HAND = 64;
-const MAX_UPLOADS_PER_USER = 32;
+/** Once half the places are taken, a man gets only this many, so that a few with stalled uploads cannot take the rest. */
+const UPLOADS_EACH_WHEN_BUSY = 2;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
 function tooLarge(): RefusalError {
@@ -47,10 +48,8 @@ export async function mediaRoutes(app: App, ctx: Context): Promise<void> {
     },
     async (request, reply) => {
       const userId = request.user.id;
-      if (
-        uploaders.length >= MAX_UPLOADS_IN_HAND ||
-        uploaders.filter((id) => id === userId).length >= MAX_UPLOADS_PER_USER
-      )
+      const hasHisShare = uploaders.filter((id) => id === userId).length >= UPLOADS_EACH_WHEN_BUSY;
+      if (uploaders.length >= MAX_UPLOADS_IN_HAND / (hasHisShare ? 2 : 1))
         throw new RefusalError(429, 'busy', 'The server is busy with other photos. Try again shortly.');
       uploaders.push(userId);
       try {

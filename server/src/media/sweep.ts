@@ -1,9 +1,14 @@
+import { DAY_MS } from '@mens-social/core/days';
 import { sql } from 'kysely';
+import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { photoStore, removeFiles } from './store';
 
 const BATCH = 200;
+
+/** No photo waits as long as a day, so a later time was set by a clock that ran ahead. */
+const isDue = (now: number): Expression<SqlBool> => sql`("sweepAt" <= ${now} or "sweepAt" > ${now + DAY_MS})`;
 
 /** An open report holds a photo while its owner and its group are there. It stays due, and goes when the hold ends. */
 const isNotHeld = sql<boolean>`("photos"."userId" is null or not exists (
@@ -12,7 +17,7 @@ const isNotHeld = sql<boolean>`("photos"."userId" is null or not exists (
 
 /** Of the photos that are due, spares those in use and returns the rest, which nothing can claim from here on. */
 async function condemnUnused(trx: Trx, due: string[], now: number): Promise<string[]> {
-  const stillDue = trx.updateTable('photos').where('key', 'in', due).where('sweepAt', '<=', now).where(isNotHeld);
+  const stillDue = trx.updateTable('photos').where('key', 'in', due).where(isDue(now)).where(isNotHeld);
   // Locked first, so that a check-in taking or dropping one of them is either seen or made to wait.
   await stillDue.set({ fresh: 0 }).execute();
   await stillDue
@@ -36,7 +41,7 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
     const due = await ctx.db
       .selectFrom('photos')
       .select('key')
-      .where('sweepAt', '<=', now)
+      .where(isDue(now))
       .where(isNotHeld)
       .limit(BATCH)
       .execute();
