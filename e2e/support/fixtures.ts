@@ -7,13 +7,13 @@ export { expect };
 export { ok } from '../../server/test/support/server';
 export type { Member, Phone, TestServer };
 
-const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
-
 interface Fixtures {
   /** Where the clocks of the server and of every phone start. Change it with `test.use({ now })`. */
   now: string;
   /** The server's settings, as environment variables. */
   serverEnv: Record<string, string>;
+  /** The folder from which the server gives out the browser build. */
+  webRoot: string;
   server: TestServer;
   phones: Phone[];
   /** Launches the app on a new phone, and signs the member in if one is given. */
@@ -25,7 +25,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   now: ['2027-01-06T07:00:00Z', { option: true }],
   serverEnv: [{}, { option: true }],
-  server: async ({ now, serverEnv }, provide) => {
+  webRoot: fileURLToPath(new URL('../../dist/web', import.meta.url)),
+  server: async ({ now, serverEnv, webRoot }, provide) => {
     const server = await startServer({ now, env: serverEnv, webRoot });
     await provide(server);
     await server.close();

@@ -152,6 +152,14 @@ export class Phone {
     await Promise.all([finger.down(point), finger.up(), finger.down(point), finger.up()]);
   }
 
+  /** A double tap slow enough for the screen to change between its halves. */
+  async tapTwice(target: Locator) {
+    const { x, y } = await this.centreOf(target);
+    await this.page.touchscreen.tap(x, y);
+    await pause(80);
+    await this.page.touchscreen.tap(x + 3, y - 3);
+  }
+
   async swipe(target: Locator, { x: across = 0, y: down = 0 }: Partial<Point>) {
     const finger = await this.finger();
     const { x, y } = await this.centreOf(target);
