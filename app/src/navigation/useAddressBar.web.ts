@@ -1,5 +1,5 @@
 import { findFocusedRoute, type InitialState, type LinkingOptions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { closeTopLayer } from '../components/layers';
 import { heldLink } from '../platform/links';
 import { navigationRef } from '../routes/ref';
@@ -23,19 +23,24 @@ const LINKING: LinkingOptions<RootRoutes> = {
   },
 };
 
-/** Back closes a dialog or a photo before it leaves a screen. The navigator's own moves end on the screen's address. */
-function closeLayerFirst(event: PopStateEvent): void {
-  if (location.pathname + location.search === pathOfState(navigationRef.getRootState()) || !closeTopLayer()) return;
-  event.stopImmediatePropagation();
-  addEventListener('popstate', (undone) => undone.stopImmediatePropagation(), { capture: true, once: true });
-  history.forward();
+/** Back closes a dialog or a photo before it leaves a screen. */
+function closeLayersFirst(): () => void {
+  let undoing = false;
+  const onMove = (event: PopStateEvent): void => {
+    // The navigator's own moves through the history end on the address of the screen that shows.
+    const leaving = location.pathname + location.search !== pathOfState(navigationRef.getRootState());
+    const closed = leaving && closeTopLayer();
+    if (closed || undoing) event.stopImmediatePropagation();
+    if (closed) history.forward();
+    undoing = closed;
+  };
+  addEventListener('popstate', onMove);
+  return () => removeEventListener('popstate', onMove);
 }
 
 /** Keeps the browser's address and history in step with the screens. */
 export function useAddressBar(): LinkingOptions<RootRoutes> {
-  useEffect(() => {
-    addEventListener('popstate', closeLayerFirst, true);
-    return () => removeEventListener('popstate', closeLayerFirst, true);
-  }, []);
+  // A layout effect, so as to listen ahead of the navigator.
+  useLayoutEffect(() => closeLayersFirst(), []);
   return LINKING;
 }

@@ -25,6 +25,8 @@ const PUBLIC_ROUTES = new Set([
   // The browser build.
   '/',
   '/*',
+  '/app',
+  '/app/*',
   '/join/:code',
 ]);
 
