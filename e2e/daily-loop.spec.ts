@@ -76,7 +76,7 @@ test('a signed-in launch shows Today with no answer from the server, and asks it
   await phone.launch();
   await expect(phone.page.getByTestId('coffee-card')).toContainText('Proverbs 27:17');
   // The socket is the third.
-  await expect.poll(() => asked.sort()).toEqual(['/groups', '/sync']);
+  await expect.poll(() => asked.sort()).toEqual(['/groups', '/sync/changes']);
 });
 
 test('a second tab takes over, so two never write to one storage', async ({ server, openPhone }) => {

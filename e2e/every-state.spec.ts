@@ -77,7 +77,7 @@ test('the notebook’s passing states are accessible and fit', async ({ phone })
 
 test('a notebook that is slow or cannot be read is accessible and fits', async ({ life, openSmall }) => {
   const phone = await openSmall();
-  await phone.page.route(/\/sync\?/, () => undefined);
+  await phone.page.route(/\/sync\/changes/, () => undefined);
   await phone.signIn(life.me);
   await inspect(phone, 'today-loading', /^Good morning/);
   await expect(phone.page.getByTestId('streak-flame')).toHaveCount(0);

@@ -3,7 +3,7 @@ import { displayNameSchema } from './display-name';
 import { LIMITS } from './limits';
 import { photoKeySchema } from './media';
 import { notificationSchema } from './notifications';
-import { instantSchema, isStorable, pullPositionSchema } from './wire';
+import { instantSchema, isStorable, pullPositionSchema, textSchema } from './wire';
 
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
@@ -124,6 +124,8 @@ export const userSettingsSchema = z.object({
   milestoneOn: z.boolean(),
   /** Sharpens, comments, join requests and approvals. */
   socialOn: z.boolean(),
+  /** The code of his Bible, such as "KJV". With none he reads the server's default. */
+  translation: textSchema('The translation', 40).nullable(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
@@ -134,6 +136,7 @@ export const DEFAULT_USER_SETTINGS: UserSettings = {
   groupReminderOn: true,
   milestoneOn: true,
   socialOn: true,
+  translation: null,
 };
 
 /** `PATCH /me/settings`. Each field keeps its own edit time, and its latest edit wins. */
@@ -143,7 +146,6 @@ export type SettingsEdit = z.infer<typeof settingsEditSchema>;
 /** Small enough to come whole in every pull. `notifications` is the waiting inbox, oldest first. */
 export const accountPullSchema = pullPositionSchema.extend({
   user: userSchema,
-  settings: userSettingsSchema,
   notifications: z.array(notificationSchema),
 });
 export type AccountPull = z.infer<typeof accountPullSchema>;

@@ -1,8 +1,8 @@
 import type { DayMarks } from './day-marks';
 import { daysBetween, weekdayOf, type Day } from './days';
-import type { Change, HabitRecord } from './habits';
+import type { Change, HabitRecord } from './records/habit';
 
-export type HabitHistory = Pick<HabitRecord, 'weekdays' | 'archived'>;
+type HabitHistory = Pick<HabitRecord, 'weekdays' | 'archived'>;
 
 export interface HabitStreak {
   current: number;
@@ -20,7 +20,7 @@ function follow<Value>(changes: Change<Value>[], origin: Day, initial: Value): (
   };
 }
 
-/** On the day of archiving a tick still counts, but its lack breaks nothing. */
+/** On the day that he archives the habit or drops that weekday, a tick still counts, but its lack breaks nothing. */
 type Duty = 'due' | 'optional' | 'free';
 
 /** What the habit asks of the nth day from `origin`, for days in order. */
@@ -29,20 +29,25 @@ function duties({ weekdays, archived }: HabitHistory, origin: Day): (nth: number
   const weekdaysOn = follow(weekdays, origin, weekdays[0]?.value ?? []);
   const isArchivedOn = follow(archived, origin, false);
   const firstWeekday = weekdayOf(origin);
+  const dueBeforeChange = new Set(
+    weekdays.flatMap(({ from }, place) =>
+      weekdays[place - 1]?.value.includes(weekdayOf(from)) ? daysBetween(origin, from) : [],
+    ),
+  );
   return (nth) => {
-    if (!weekdaysOn(nth).includes((firstWeekday + nth) % 7)) return 'free';
-    const wasArchived = isArchivedOn(nth - 1);
-    return !isArchivedOn(nth) ? 'due' : wasArchived ? 'free' : 'optional';
+    const isChosen = weekdaysOn(nth).includes((firstWeekday + nth) % 7);
+    const [wasArchived, isArchived] = [isArchivedOn(nth - 1), isArchivedOn(nth)];
+    if ((wasArchived && isArchived) || !(isChosen || dueBeforeChange.has(nth))) return 'free';
+    return isChosen && !isArchived ? 'due' : 'optional';
   };
 }
 
-/** Whether a tick on `day` adds to the streak. */
-export const isDueOn = (habit: HabitHistory, day: Day): boolean => duties(habit, day)(0) !== 'free';
+export const isDueOn = (habit: HabitHistory, day: Day): boolean => duties(habit, day)(0) === 'due';
 
 /** The days, counted from `origin` and ending with `end`, between which one week's duties repeat. */
 function turningPoints({ weekdays, archived }: HabitHistory, origin: Day, end: number): number[] {
   const nthOf = ({ from }: Change<unknown>): number => daysBetween(origin, from);
-  const turns = [...weekdays.map(nthOf), ...archived.map(nthOf).flatMap((nth) => [nth, nth + 1])];
+  const turns = [...weekdays, ...archived].map(nthOf).flatMap((nth) => [nth, nth + 1]);
   return [...turns.filter((nth) => nth > 0 && nth < end).sort((a, b) => a - b), end];
 }
 

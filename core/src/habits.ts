@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { CHANGES_PER_HABIT, habitRecordSchema, type Change } from './records/habit';
+import { habitLogSchema } from './records/tick';
 import { cursorSchema, daySchema, idSchema, instantSchema, pullPositionSchema, textSchema } from './wire';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** One request carries this many writes, each with this many ticks, at most. */
-export const WRITES_PER_BATCH = 20;
-export const TICKS_PER_WRITE = 100;
-/** A habit remembers this many days on which its weekdays changed, and as many for archiving. */
-export const CHANGES_PER_HABIT = 1000;
+const WRITES_PER_BATCH = 20;
+const TICKS_PER_WRITE = 100;
 
 const nameSchema = textSchema('The name', LIMITS.habitName);
 
@@ -35,9 +35,6 @@ export type EditHabit = z.infer<typeof editHabitSchema>;
 
 export const putHabitLogSchema = z.object({ done: z.boolean(), updatedAt: instantSchema.optional() });
 
-export const habitLogSchema = z.object({ habitId: z.string(), date: z.string(), done: z.boolean() });
-export type HabitLog = z.infer<typeof habitLogSchema>;
-
 export const habitSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -50,31 +47,22 @@ export const habitSchema = z.object({
 });
 export type Habit = z.infer<typeof habitSchema>;
 
-/** A value that was chosen at the instant `at`, and holds from the day `from` on. */
-export interface Change<Value> {
-  from: string;
-  at: string;
-  value: Value;
-}
-
 const changesSchema = <Value>(value: z.ZodType<Value, Value>): z.ZodArray<z.ZodType<Change<Value>, Change<Value>>> =>
   z.array(z.object({ from: daySchema, at: instantSchema, value })).max(CHANGES_PER_HABIT);
 
-/** A habit with the history that its streak needs. Both lists are oldest first. */
-export const habitRecordSchema = z.object({
+/** The rules for a habit's record. */
+export const habitContentSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
   name: z.object({ value: nameSchema, at: instantSchema }),
   weekdays: changesSchema(weekdaysSchema).min(1),
   archived: changesSchema(z.boolean()),
 });
-export type HabitRecord = z.infer<typeof habitRecordSchema>;
 
 const tickSchema = z.object({ date: daySchema, done: z.boolean(), at: instantSchema });
-export type Tick = z.infer<typeof tickSchema>;
 
 /** Whatever was done to one habit. With `createdAt`, a name and weekdays, it creates the habit if need be. */
-export const habitWriteSchema = habitRecordSchema.partial().extend({
+const habitWriteSchema = habitContentSchema.partial().extend({
   id: idSchema,
   ticks: z.array(tickSchema).max(TICKS_PER_WRITE).optional(),
   deletedAt: instantSchema.optional(),

@@ -1,11 +1,6 @@
 import { type Day, localDay } from './days';
-import type { NoteRecord, VerseLink } from './notes';
+import type { Answer, NoteRecord, VerseLink } from './records/note';
 import { cleanText } from './text';
-
-export interface EntryAnswer {
-  date: Day;
-  text: string | null;
-}
 
 /** A live note, as it is listed. */
 export interface Entry {
@@ -15,7 +10,7 @@ export interface Entry {
   tagKey: string | null;
   pinned: boolean;
   verse: VerseLink | null;
-  answer: EntryAnswer | null;
+  answer: Answer | null;
   /** False once he has asked never to be shown it again. */
   resurface: boolean;
   createdAt: number;
@@ -49,8 +44,8 @@ export function toEntry(note: NoteRecord): Entry | undefined {
     tagKey: tag === null ? null : tagKeyOf(tag),
     pinned: note.pinned.value,
     verse,
-    answer: null,
-    resurface: true,
+    answer: note.answer.value,
+    resurface: note.resurface.value,
     createdAt: note.createdAt,
     day,
     month: day.slice(0, 7),

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { referenceSchema } from './reading';
+import { editTimeSchema, stamped } from './records/kind';
+import { answerSchema, noteKind } from './records/note';
 import { daySchema, idSchema, instantSchema, pullPositionSchema, refusalSchema, textSchema } from './wire';
-
-/** The most notes that one batch write carries. */
-export const NOTE_BATCH_SIZE = 100;
 
 export const NOTEBOOK_FULL = 'Your notebook is full. Delete an entry to make room.';
 
@@ -20,42 +19,53 @@ export const noteFormSchema = z.object({ text: noteTextSchema, tag: typedTagSche
 /** Renaming a tag across the notebook. */
 export const tagFormSchema = z.object({ tag: tagNameSchema });
 
-/** The day whose verse a note is about, and the reference that its author was shown. */
-const verseLinkSchema = z.object({ date: daySchema, reference: referenceSchema.nullable() });
-export type VerseLink = z.infer<typeof verseLinkSchema>;
+/** Marking an entry answered: a blank sentence means none. */
+export const answerInputSchema = z.object({
+  date: daySchema,
+  text: textSchema('Your answer', LIMITS.noteText, 0)
+    .nullish()
+    .transform((text) => text || null),
+});
 
-const editTimeSchema = z.int().min(0).max(8.64e15).describe('Milliseconds since 1970');
-
-function stamped<Value extends z.ZodType>(value: Value): z.ZodObject<{ value: Value; at: typeof editTimeSchema }> {
-  return z.object({ value, at: editTimeSchema });
-}
-
-/**
- * A note as phones and server exchange it: every field with the time of its last edit.
- * A deleted note is one whose text was set to null.
- */
-export const noteRecordSchema = z.object({
+/** The rules for whatever a note is given that it did not already hold. */
+export const noteContentSchema = z.object({
   id: idSchema,
+  texts: z.array(noteTextSchema),
+  answers: z.array(answerInputSchema),
+  tags: z.array(tagNameSchema),
+  verses: z.array(z.object({ date: daySchema.nullable(), reference: referenceSchema.nullable() })),
+});
+
+/** A note whose writes name no version: in each of these fields the last write wins. Null text deletes it. */
+const plainNoteSchema = z.object({
+  id: z.string(),
   createdAt: editTimeSchema,
+  text: stamped(z.string().nullable()),
+  tag: stamped(z.string().nullable()),
+  pinned: stamped(z.boolean()),
+  verse: stamped(z.object({ date: z.string(), reference: z.string().nullable() }).nullable()),
+});
+export type PlainNote = z.infer<typeof plainNoteSchema>;
+
+const plainNoteInputSchema = plainNoteSchema.extend({
+  id: idSchema,
   text: stamped(noteTextSchema.nullable()),
   tag: stamped(tagNameSchema.nullable()),
-  pinned: stamped(z.boolean()),
-  verse: stamped(verseLinkSchema.nullable()),
+  verse: stamped(z.object({ date: daySchema, reference: referenceSchema.nullable() }).nullable()),
 });
-export type NoteRecord = z.infer<typeof noteRecordSchema>;
 
 export const noteBatchSchema = z.object({
-  notes: z.array(noteRecordSchema).max(NOTE_BATCH_SIZE, `Send at most ${NOTE_BATCH_SIZE} entries at a time.`),
+  notes: z.array(plainNoteInputSchema).max(noteKind.batchSize, `Send at most ${noteKind.batchSize} entries at a time.`),
 });
 
 /** Each note of a batch comes back merged, or is refused on its own. */
 export const noteBatchAnswerSchema = z.object({
-  notes: z.array(noteRecordSchema),
+  notes: z.array(plainNoteSchema),
   refusals: z.array(refusalSchema.extend({ id: z.string() })),
 });
 export type NoteBatchAnswer = z.infer<typeof noteBatchAnswerSchema>;
 
-export const notesPullSchema = pullPositionSchema.extend({ notes: z.array(noteRecordSchema) });
+export const notesPullSchema = pullPositionSchema.extend({ notes: z.array(plainNoteSchema) });
 export type NotesPull = z.infer<typeof notesPullSchema>;
 
 export const noteEditSchema = z.object({
@@ -64,6 +74,8 @@ export const noteEditSchema = z.object({
   pinned: z.boolean('Pinned must be true or false.').optional(),
   verseDate: daySchema.nullish(),
   verseReference: referenceSchema.nullish(),
+  answer: answerInputSchema.nullish(),
+  resurface: z.boolean('Resurface must be true or false.').optional(),
   updatedAt: instantSchema.optional(),
 });
 export type NoteEditInput = z.infer<typeof noteEditSchema>;
@@ -86,6 +98,8 @@ export const noteSchema = z.object({
   pinned: z.boolean(),
   verseDate: z.string().nullable(),
   verseReference: z.string().nullable(),
+  answer: answerSchema.nullable(),
+  resurface: z.boolean(),
   deleted: z.boolean(),
   createdAt: z.string(),
   updatedAt: z.string(),

@@ -1,26 +1,51 @@
 import { z } from 'zod';
-import { accountPullSchema } from './accounts';
+import { accountPullSchema, userSettingsSchema } from './accounts';
 import { habitsPullSchema } from './habits';
 import { notesPullSchema } from './notes';
 import { readingPullSchema } from './reading';
-import { cursorSchema, daySchema } from './wire';
+import { cursorSchema, daySchema, pullPositionSchema, refusalSchema } from './wire';
 
-/** `GET /sync`: the phone's day, and where each section's last page ended. With no cursor a section starts over. */
-export const pullQuerySchema = z.object({
-  today: daySchema.optional(),
-  account: cursorSchema.optional(),
-  reading: cursorSchema.optional(),
-  notes: cursorSchema.optional(),
-  habits: cursorSchema.optional(),
+const recordsPullSchema = pullPositionSchema.extend({
+  /** By kind, deleted ones too. Each has the shape that `POST /sync/KIND` takes. */
+  changed: z.record(z.string(), z.array(z.unknown())),
+  /** The cursor was not this database's, as after a restore, so the phone may hold what the server lacks. */
+  startedOver: z.boolean(),
 });
-export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-/** Everything of his own that changed, in one answer. Ask again while any section has `more`. */
+/** `GET /sync/changes`: everything of his own that changed. Ask again while any section has `more`. */
 export const pullSchema = z.object({
   account: accountPullSchema,
+  plan: readingPullSchema.omit({ reads: true }),
+  records: recordsPullSchema,
+});
+export type Pull = z.infer<typeof pullSchema>;
+export type SectionName = keyof Pull;
+
+/** `GET /sync`: the same data by feature, without versions or times of ticks. */
+export const plainPullSchema = z.object({
+  account: accountPullSchema.extend({ settings: userSettingsSchema }),
   reading: readingPullSchema,
   notes: notesPullSchema,
   habits: habitsPullSchema,
 });
-export type Pull = z.infer<typeof pullSchema>;
-export type SectionName = keyof Pull;
+export type PlainPull = z.infer<typeof plainPullSchema>;
+
+/** The phone's day, and by each section's name where its last page ended. With no cursor a section starts over. */
+export type PullQuery = Partial<Record<string, string>>;
+
+export const pullQuerySchema = (sections: string[]): z.ZodType<PullQuery> =>
+  z.object({
+    today: daySchema.optional(),
+    ...Object.fromEntries(sections.map((name) => [name, cursorSchema.optional()])),
+  });
+
+/** A records cursor begins with the epoch of the database that issued it. */
+export const epochOf = (cursor: string): string => cursor.split('.')[0] ?? '';
+
+export const recordRefusalsSchema = z.array(refusalSchema.extend({ id: z.string() }));
+
+/** `POST /sync/KIND`: each record comes back as it is now stored, or is refused on its own. */
+export interface RecordsAnswer<Item> {
+  records: Item[];
+  refusals: z.infer<typeof recordRefusalsSchema>;
+}

@@ -3,16 +3,16 @@ import { describe, expect, test } from 'vitest';
 import { NO_DAYS, withTicks } from '../src/day-marks';
 import { addDays, weekdayOf } from '../src/days';
 import { EVERY_WEEKDAY, habitFormSchema } from '../src/habits';
-import { applyHabitWrite, habitState, mergeHabitWrites, writeOfEdit } from '../src/habits-merge';
 import { habitStreak } from '../src/habits-streak';
+import { changesOfEdit, habitAfter, habitKind, habitState } from '../src/records/habit';
 
 const MON_WED_FRI = [1, 3, 5];
 // 1 June 2026 is a Monday.
 const june = (day) => addDays('2026-05-31', day);
-const edit = (day, fields, time = '08:00') => writeOfEdit('h', fields, `${june(day)}T${time}:00.000Z`, june(day));
+const edit = (day, fields, time = '08:00') => changesOfEdit(fields, `${june(day)}T${time}:00.000Z`, june(day));
 const habit = (weekdays, ...edits) =>
-  [{ ...edit(1, { name: 'Run', weekdays }, '06:00'), createdAt: '2026-06-01T06:00:00.000Z' }, ...edits].reduce(
-    applyHabitWrite,
+  [{ ...edit(1, { name: 'Run', weekdays }, '06:00'), id: 'h', createdAt: '2026-06-01T06:00:00.000Z' }, ...edits].reduce(
+    habitAfter,
     undefined,
   );
 const streak = (record, days, today) =>
@@ -49,11 +49,22 @@ describe('the streak of a personal habit', () => {
     expect(streak(nowDaily, [1, 3, 5, 8, 10, 12, 15], 17).current).toBe(0);
   });
 
+  test('a weekday added on the day of creation leaves the days that he filled in', () => {
+    const withSaturday = habit(MON_WED_FRI, edit(1, { weekdays: [1, 3, 5, 6] }));
+    expect(streak(withSaturday, [-9, -6, -4, -2, 1], 1).current).toBe(5);
+  });
+
+  test('dropping today’s weekday keeps today’s tick', () => {
+    const noWednesday = habit(EVERY_WEEKDAY, edit(3, { weekdays: [0, 1, 2, 4, 5, 6] }));
+    expect(streak(noWednesday, [1, 2, 3], 3).current).toBe(3);
+    expect(streak(noWednesday, [1, 2, 4], 4).current).toBe(3);
+  });
+
   test("archiving freezes it with that day's tick, and restoring carries it on", () => {
     const archived = habit(EVERY_WEEKDAY, edit(3, { archived: true }));
     expect(streak(archived, [1, 2], 300).current).toBe(2);
     expect(streak(archived, [1, 2, 3, 9], 300).current).toBe(3);
-    const restored = applyHabitWrite(archived, edit(20, { archived: false }));
+    const restored = habitAfter(archived, edit(20, { archived: false }));
     expect(streak(restored, [1, 2, 3, 20], 21).current).toBe(4);
     expect(streak(restored, [1, 2, 3], 21)).toEqual({ current: 0, best: 3 });
   });
@@ -81,11 +92,12 @@ describe('the streak of a personal habit', () => {
         const expected = { current: 0, best: 0 };
         let state = { weekdays: first, archived: false };
         for (let day = 1; day <= 40; day++) {
-          const wasArchived = state.archived;
+          const { archived: wasArchived, weekdays: before } = state;
           state = { ...state, ...new Map(edits).get(day) };
-          if (!state.weekdays.includes(weekdayOf(june(day))) || (state.archived && wasArchived)) continue;
+          const [wasDue, isDue] = [before, state.weekdays].map((days) => days.includes(weekdayOf(june(day))));
+          if (!(wasDue || isDue) || (state.archived && wasArchived)) continue;
           if (done.includes(day)) expected.best = Math.max(expected.best, ++expected.current);
-          else if (day < 40 && !state.archived) expected.current = 0;
+          else if (day < 40 && isDue && !state.archived) expected.current = 0;
         }
         expect(streak(habit(first, ...edits.map(([day, fields]) => edit(day, fields))), done, 40)).toEqual(expected);
       },
@@ -93,12 +105,35 @@ describe('the streak of a personal habit', () => {
     fc.assert(property, { seed: 11, numRuns: 300 });
   });
 
-  test('edits give the same habit in any order, replayed, or merged into one write', () => {
+  test('no change of weekdays lowers the streak that he was shown', () => {
+    const changes = fc.array(fc.tuple(fc.nat(3), someWeekdays), { maxLength: 9 });
+    const property = fc.property(
+      someWeekdays,
+      changes,
+      fc.array(fc.integer({ min: -9, max: 28 })),
+      (first, changes, missed) => {
+        let [record, today] = [habit(first), 1];
+        for (const [nth, [daysLater, weekdays]] of changes.entries()) {
+          today += daysLater;
+          const done = Array.from({ length: today + 10 }, (_, at) => at - 9).filter((day) => !missed.includes(day));
+          const shown = streak(record, done, today);
+          record = habitAfter(record, edit(today, { weekdays }, `08:0${nth}`));
+          expect(streak(record, done, today).current).toBeGreaterThanOrEqual(shown.current);
+          expect(streak(record, done, today).best).toBeGreaterThanOrEqual(shown.best);
+        }
+      },
+    );
+    fc.assert(property, { seed: 13, numRuns: 300 });
+  });
+
+  test('edits give the same habit in any order, replayed, or made on separate copies', () => {
     const property = fc.property(someEdits, (edits) => {
       const writes = edits.map(([day, fields]) => edit(day, fields));
       const expected = habit(MON_WED_FRI, ...writes);
       expect(habit(MON_WED_FRI, ...[...writes].reverse(), ...writes)).toEqual(expected);
-      expect(habit(MON_WED_FRI, writes.reduce(mergeHabitWrites, { id: 'h' }))).toEqual(expected);
+      expect(writes.map((write) => habit(MON_WED_FRI, write)).reduce(habitKind.merge, habit(MON_WED_FRI))).toEqual(
+        expected,
+      );
     });
     fc.assert(property, { seed: 12 });
   });

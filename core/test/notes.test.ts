@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { noteFormSchema } from '../src/notes';
 import { countTags, placeEntries, toEntry } from '../src/notes-entries';
 import { entryAsMessage, notebookAsMarkdown } from '../src/notes-export';
-import { blankNote, editNote, isLive, mergeNotes } from '../src/notes-merge';
+import { blankNote, editNote, isLive, noteKind } from '../src/records/note';
 import { onThisDay } from '../src/notes-recall';
 import { findEntries, indexPassages, markMatches, readSearch, underMonths } from '../src/notes-search';
 
@@ -18,12 +18,12 @@ describe('merging', () => {
   test('a tag renamed on a stale phone leaves newer writing alone', () => {
     const rewritten = editNote(first, { text: 'Visit Dad' }, 2);
     const renamed = editNote(first, { tag: 'home' }, 3);
-    expect(toEntry(mergeNotes(rewritten, renamed))).toMatchObject({ text: 'Visit Dad', tag: 'home' });
+    expect(toEntry(noteKind.merge(rewritten, renamed))).toMatchObject({ text: 'Visit Dad', tag: 'home' });
   });
 
   test('a delete erases the text, and only a later edit of the text brings the note back', () => {
     const deleted = editNote(first, { text: null }, 10);
-    const after = (edit, at) => mergeNotes(deleted, editNote(first, edit, at));
+    const after = (edit, at) => noteKind.merge(deleted, editNote(first, edit, at));
     expect(after({ text: 'Earlier' }, 9).text.value).toBeNull();
     expect(after({ text: 'Same instant' }, 10).text.value).toBeNull();
     expect(isLive(after({ tag: 'home', pinned: true }, 11))).toBe(false);
@@ -39,7 +39,7 @@ describe('merging', () => {
     const orders = fc
       .array(copy, { minLength: 1, maxLength: 6 })
       .chain((all) => fc.tuple(fc.constant(all), fc.shuffledSubarray([...all, ...all], { minLength: all.length * 2 })));
-    const merged = (copies) => copies.reduce((known, incoming) => mergeNotes(known, incoming));
+    const merged = (copies) => copies.reduce((known, incoming) => noteKind.merge(known, incoming));
     fc.assert(
       fc.property(orders, ([inOrder, shuffled]) => void expect(merged(shuffled)).toEqual(merged(inOrder))),
       SEEDED,

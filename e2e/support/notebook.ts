@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { blankNote, editNote, type NoteEdit } from '@mens-social/core/notes-merge';
+import { blankNote, editNote, type NoteEdit } from '@mens-social/core/records/note';
 import { type Member, ok } from '../../server/test/support/server';
 import type { Phone } from './phone';
 
@@ -11,7 +11,7 @@ export async function seedNotes(member: Member, notes: (NoteEdit & { at: string 
     const time = new Date(at).getTime();
     return editNote(blankNote(randomUUID(), time), edit, time);
   });
-  while (records.length > 0) await ok(member.post('/notes/batch', { notes: records.splice(0, 100) }));
+  while (records.length > 0) await ok(member.post('/sync/notes', { records: records.splice(0, 100) }));
 }
 
 export const entries = (phone: Phone) => phone.page.getByTestId('entry').filter({ visible: true });

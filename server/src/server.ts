@@ -5,7 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
 import { accountData } from './accounts/personal-data';
-import { pullAccount } from './accounts/pull';
+import { pullAccount, pullProfile } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
 import { activityData } from './activity/personal-data';
 import { activityRoutes } from './activity/routes';
@@ -20,6 +20,7 @@ import { groupRoutes } from './groups/routes';
 import { habitData } from './habits/personal-data';
 import { pullHabits } from './habits/pull';
 import { habitRoutes } from './habits/routes';
+import { habitRules, tickRules } from './habits/rules';
 import type { App } from './http/app-type';
 import { guardRoutes } from './http/guard';
 import { describeApi } from './http/openapi';
@@ -38,16 +39,20 @@ import { filterSharedText } from './moderation/word-filter';
 import { noteData } from './notes/personal-data';
 import { pullNotes } from './notes/pull';
 import { noteRoutes } from './notes/routes';
+import { noteRules } from './notes/rules';
 import type { Settings } from './settings';
 import { supportData } from './support/personal-data';
 import { supportRoutes } from './support/routes';
-import { syncRoutes } from './sync/routes';
-import type { PullSections } from './sync/routes';
+import { pullRecords } from './sync/pull';
+import { syncRoutes, tellEpoch } from './sync/routes';
+import type { SyncParts } from './sync/routes';
 import { sweepThrottles } from './throttle';
-import type { PersonalData } from './users/personal-data';
+import { settingRules } from './user-settings/service';
+import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
 import { verseData } from './verses/personal-data';
-import { pullReading } from './verses/pull';
+import { pullPlan, pullReading } from './verses/pull';
+import { readRules } from './verses/reads';
 import { verseRoutes } from './verses/routes';
 
 export interface ServerOptions {
@@ -83,11 +88,16 @@ const PERSONAL_DATA: PersonalData[] = [
   habitData,
   noteData,
   verseData,
+  { collect: () => ({}), erase: [eraseRows('records', 'userId')] },
   supportData,
   accountData,
 ];
 
-const PULL: PullSections = { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits };
+const SYNC: SyncParts = {
+  kinds: [readRules, noteRules, habitRules, tickRules, settingRules],
+  pull: { account: pullProfile, plan: pullPlan, records: pullRecords },
+  plainPull: { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits },
+};
 
 /** Each adds its routes, socket listeners and jobs. */
 const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
@@ -103,7 +113,7 @@ const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   groupRoutes,
   checkInRoutes,
   moderationRoutes,
-  (app, ctx) => syncRoutes(app, ctx, PULL),
+  (app, ctx) => syncRoutes(app, ctx, SYNC),
 ];
 
 /** Opens and migrates the database and assembles the server. `app.listen` starts it, and `app.close` ends all of it. */
@@ -134,6 +144,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   app.setNotFoundHandler((request, reply) => sendRefusal(notFound('That address'), request, reply));
   guardRoutes(app, ctx, sessionTokens);
   await attachRealtime(app, ctx, sessionTokens);
+  await tellEpoch(app, ctx);
   await describeApi(app);
 
   await app.register(async (api) => {

@@ -105,12 +105,17 @@ test('notes that the first release deleted are counted when its database is open
     )
     .close();
   const { db } = (await serverOn(env)).ctx;
-  expect(await db.selectFrom('notebooks').select(['noteCount', 'deletedCount']).orderBy('noteCount').execute()).toEqual(
-    [
-      { noteCount: 0, deletedCount: 1 },
-      { noteCount: 1, deletedCount: 1 },
-    ],
-  );
+  expect(
+    await db
+      .selectFrom('recordCounts')
+      .select(['live as noteCount', 'deleted as deletedCount'])
+      .where('kind', '=', 'notes')
+      .orderBy('noteCount')
+      .execute(),
+  ).toEqual([
+    { noteCount: 0, deletedCount: 1 },
+    { noteCount: 1, deletedCount: 1 },
+  ]);
 });
 
 test.each([

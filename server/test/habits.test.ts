@@ -114,7 +114,7 @@ describe('personal habits', () => {
     const { id } = await add();
     const deleted = () => ({ ...creation(), deletedAt: new Date(server.clock.now()).toISOString() });
     for (let round = 0; round < 101; round++) await batch(Array.from({ length: 20 }, deleted));
-    const rows = await server.ctx.db.selectFrom('habits').select('id').where('userId', '=', sam.id).execute();
+    const rows = await server.ctx.db.selectFrom('records').select('id').where('userId', '=', sam.id).execute();
     expect(rows).toHaveLength(2000);
     expect((await sam.post('/habits', { name: 'Run', weekdays: DAILY })).body.message).toContain('2,000 habits');
     expect((await ok(sam.patch(`/habits/${id}`, { name: 'Swim' }))).name).toBe('Swim');
@@ -127,7 +127,7 @@ describe('personal habits', () => {
     await ok(tick(id, 14));
     expect((await ok(sam.get('/me/export'))).habits).toMatchObject([{ id, name: 'Run', doneDays: [june(14)] }]);
     await ok(sam.delete('/me', { password: sam.password }));
-    for (const table of ['habits', 'habitLogs'])
+    for (const table of ['records', 'habitDays'])
       expect(await server.ctx.db.selectFrom(table).selectAll().where('userId', '=', sam.id).execute()).toEqual([]);
   });
 });

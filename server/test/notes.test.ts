@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
-import { blankNote, editNote } from '@mens-social/core/notes-merge';
+import { blankNote, editNote } from '@mens-social/core/records/note';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { pullNotes } from '../src/notes/pull';
-import { storeCounts } from '../src/notes/queries';
+import { setNoteCounts } from './support/notes';
 import { type Member, ok, startServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -41,7 +41,7 @@ describe('one note at a time', () => {
     await ok(sam.delete(`/notes/${id}`));
     expect(await texts()).toEqual([]);
     expect((await sam.get(`/notes/${id}`)).status).toBe(404);
-    expect(JSON.stringify(await server.ctx.db.selectFrom('notes').selectAll().execute())).not.toContain('Dad');
+    expect(JSON.stringify(await server.ctx.db.selectFrom('records').selectAll().execute())).not.toContain('Dad');
   });
 
   test.each([
@@ -130,16 +130,14 @@ describe('backlogs', () => {
   });
 
   test('a batch of notes at every limit fits, and a longer batch is refused', async () => {
-    const largest = () => record('\u0001'.repeat(280), { tag: '\u0001'.repeat(24) });
+    const largest = () => record('a'.padEnd(280, '\u0001'), { tag: 'a'.padEnd(24, '\u0001') });
     expect((await batch(Array.from({ length: 100 }, largest))).notes).toHaveLength(100);
     const refused = await sam.post('/notes/batch', { notes: Array.from({ length: 101 }, () => record('a')) });
     expect(refused).toMatchObject({ status: 400, body: { message: 'Send at most 100 entries at a time.' } });
   });
 
   test('the notebook holds its limit under racing writes, and a delete makes room', async () => {
-    await server.ctx.write((trx) =>
-      storeCounts(trx, { userId: sam.id, noteCount: LIMITS.notesPerUser - 2, deletedCount: 0 }),
-    );
+    await setNoteCounts(server, sam, LIMITS.notesPerUser - 2);
     const answers = await Promise.all([1, 2, 3, 4, 5].map((n) => sam.post('/notes', { text: `Note ${n}` })));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409, 409]);
     const { id } = answers.find(({ status }) => status === 200).body;
@@ -150,8 +148,7 @@ describe('backlogs', () => {
   });
 
   test('deleted notes cannot pile up for ever, and at that limit nothing is lost or comes back', async () => {
-    const counts = { userId: sam.id, noteCount: 0, deletedCount: LIMITS.notesEverPerUser - 3 };
-    await server.ctx.write((trx) => storeCounts(trx, counts));
+    await setNoteCounts(server, sam, 0, LIMITS.notesEverPerUser - 3);
     const [kept, deleted, unsent] = [record('Kept'), record('Deleted'), record('Deleted before it was sent')];
     const erased = (note) => editNote(note, { text: null }, note.text.at + 1);
     await batch([kept, deleted, erased(record('Takes the last row'))]);
@@ -212,7 +209,7 @@ describe('privacy', () => {
     await write('Call Dad');
     expect((await ok(sam.get('/me/export'))).notes).toMatchObject([{ text: 'Call Dad' }]);
     await ok(sam.delete('/me', { password: sam.password }));
-    for (const table of ['notes', 'notebooks'] as const)
+    for (const table of ['records', 'recordCounts'] as const)
       expect(await server.ctx.db.selectFrom(table).selectAll().where('userId', '=', sam.id).execute()).toEqual([]);
   });
 });

@@ -1,6 +1,5 @@
 import { addDays } from '@mens-social/core/days';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { verseData } from '../src/verses/personal-data';
 import { publishVerses } from '../src/verses/publish';
 import { starterVerse } from '../src/verses/starter';
 import { ok, startServer, type TestServer } from './support/server';
@@ -142,7 +141,7 @@ test('a pull brings two weeks ahead and his own reads, and afterwards only what 
   await read(man);
   const second = await pull(man, '2026-09-01', first.cursor);
   expect(second).toMatchObject({ plan: null, reads: [{ date: '2026-09-01' }] });
-  expect((await verseData.collect(server.ctx, man.id)).verseReads).toEqual(second.reads);
+  expect((await ok(man.get('/me/export'))).verseReads).toEqual(second.reads);
 
   const edited = written('2026-09-15', 'John 11:35', 'New.');
   await publishVerses(server.ctx, [edited]);

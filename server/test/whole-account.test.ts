@@ -52,9 +52,9 @@ test('deleting an account that has used every feature leaves nothing of his in a
   expect(await placesWith(his)).toEqual(
     expect.arrayContaining([
       'users',
-      'notes',
+      'records',
       'checkIns',
-      'notifications',
+      'activity',
       expect.stringMatching(/eml$/),
       expect.stringMatching(/jpg$/),
     ]),

@@ -1,11 +1,9 @@
 import type { Day } from '@mens-social/core/days';
-import type { DailyVerse, ReadOutcome, VerseRead } from '@mens-social/core/reading';
+import type { DailyVerse } from '@mens-social/core/reading';
 import type { Chapter } from '@mens-social/core/scripture';
 import { http } from './client';
 
 export const versesApi = {
-  sendReads: async (reads: VerseRead[]): Promise<ReadOutcome> =>
-    (await http.post<ReadOutcome>('/verse/reads', { reads })).data,
   shownOn: async (date: Day, reference?: string): Promise<DailyVerse> =>
     (await http.get<DailyVerse>(`/verse/days/${date}`, { params: { reference } })).data,
   chapter: async (reference: string): Promise<Chapter> =>

@@ -1,11 +1,10 @@
-import { isMarked, type DayMarks } from '@mens-social/core/day-marks';
-import type { HabitRecord } from '@mens-social/core/habits';
-import { habitState, type HabitState } from '@mens-social/core/habits-merge';
+import { isMarked, NO_DAYS, type DayMarks } from '@mens-social/core/day-marks';
+import { habitState, type HabitRecord, type HabitState } from '@mens-social/core/records/habit';
 import { habitStreak, isDueOn, type HabitStreak } from '@mens-social/core/habits-streak';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useToday } from '../sync/clock';
-import { habitWrites, shownDoneDays, shownRecord, shownRecords } from '../store/habits';
-import { useConfirmedHabits } from '../store/habits-confirmed';
+import { habitRecords, refusedTicks, tickRecords, useHabits } from '../store/habits';
+import { usePosition } from '../sync/records-pull';
 
 export interface ShownHabit extends HabitState {
   id: string;
@@ -18,16 +17,23 @@ export interface ShownHabit extends HabitState {
 
 export function useHabit(id: string | undefined = ''): ShownHabit | undefined {
   const today = useToday();
-  const confirmed = useConfirmedHabits((habits) => habits.records.get(id));
-  const confirmedDays = useConfirmedHabits((habits) => habits.doneDays.get(id));
-  const write = habitWrites.useWrite(id);
-  return useMemo(() => {
-    const record = shownRecord(confirmed, write?.payload);
-    if (!record) return undefined;
-    const doneDays = shownDoneDays(confirmedDays, write?.payload);
-    const streak = habitStreak(record, doneDays, today);
-    return { ...habitState(record), id: record.id, record, doneDays, streak, refusal: write?.refusal };
-  }, [confirmed, confirmedDays, write, today]);
+  const record = useHabits(({ habits }) => habits.find((habit) => habit.id === id));
+  const doneDays = useHabits((habits) => habits.doneDays.get(id) ?? NO_DAYS);
+  const { subscribe, waiting } = tickRecords.writes;
+  const tickRefusal = useSyncExternalStore(subscribe, () => waiting().get(refusedTicks(id)[0] ?? '')?.refusal);
+  const refusal = habitRecords.writes.useWrite(id)?.refusal ?? tickRefusal;
+  return useMemo(
+    () =>
+      record && {
+        ...habitState(record),
+        id: record.id,
+        record,
+        doneDays,
+        streak: habitStreak(record, doneDays, today),
+        refusal,
+      },
+    [record, doneDays, refusal, today],
+  );
 }
 
 export interface HabitSections {
@@ -42,15 +48,15 @@ export interface HabitSections {
 /** The ids of his habits, by what today asks of them. */
 export function useHabitSections(): HabitSections {
   const today = useToday();
-  const { records, doneDays, cursor } = useConfirmedHabits();
-  const waiting = habitWrites.useWaiting();
+  const { habits, doneDays } = useHabits();
+  const loaded = usePosition((position) => position.everComplete);
   return useMemo(() => {
-    const sections: HabitSections = { loaded: cursor !== null, due: [], resting: [], archived: [], doneCount: 0 };
-    for (const record of shownRecords(records, waiting)) {
+    const sections: HabitSections = { loaded, due: [], resting: [], archived: [], doneCount: 0 };
+    for (const record of habits) {
       const live = isDueOn(record, today) ? 'due' : 'resting';
       sections[habitState(record).archived ? 'archived' : live].push(record.id);
     }
-    const isDone = (id: string): boolean => isMarked(shownDoneDays(doneDays.get(id), waiting.get(id)?.payload), today);
+    const isDone = (id: string): boolean => isMarked(doneDays.get(id) ?? NO_DAYS, today);
     return { ...sections, doneCount: sections.due.filter(isDone).length };
-  }, [records, doneDays, cursor, waiting, today]);
+  }, [habits, doneDays, loaded, today]);
 }

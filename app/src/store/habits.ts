@@ -1,103 +1,93 @@
 import { NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
 import type { Day } from '@mens-social/core/days';
-import {
-  TICKS_PER_WRITE,
-  TOO_MANY_HABITS,
-  WRITES_PER_BATCH,
-  type EditHabit,
-  type HabitForm,
-  type HabitRecord,
-  type HabitsPull,
-  type HabitWrite,
-} from '@mens-social/core/habits';
-import { applyHabitWrite, byAge, habitState, mergeHabitWrites, writeOfEdit } from '@mens-social/core/habits-merge';
+import { TOO_MANY_HABITS, type EditHabit, type HabitForm } from '@mens-social/core/habits';
 import { LIMITS } from '@mens-social/core/limits';
-import { toInstant, type Refusal } from '@mens-social/core/wire';
-import { z } from 'zod';
-import { ExplainedError } from '../api/errors';
-import { habitsApi } from '../api/habits';
+import {
+  byAge,
+  changesOfEdit,
+  habitKind,
+  isLiveHabit,
+  withChanges,
+  type HabitRecord,
+  type SyncedHabit,
+} from '@mens-social/core/records/habit';
+import { lastEditOf } from '@mens-social/core/records/kind';
+import { logOf, logsByHabit, tickId, tickKind, type Tick } from '@mens-social/core/records/tick';
+import { toInstant } from '@mens-social/core/wire';
+import { create } from 'zustand';
+import { ExplainedError, tolerate } from '../api/errors';
 import { newId } from '../platform/ids';
 import { editTime, today } from '../sync/clock';
+import { createRecords, type Records } from '../sync/records';
 import { joinParts } from '../sync/session';
-import { confirmedHabits, confirmHabits, useConfirmedHabits } from './habits-confirmed';
-import { createWrites } from '../sync/outbox';
-import { pullSection } from '../sync/pull';
 
-const cursor = (): string | undefined => useConfirmedHabits.getState().cursor ?? undefined;
+/** His habits, oldest first, and the days on which each was done, sent or not. */
+export const useHabits = create<{ habits: HabitRecord[]; doneDays: ReadonlyMap<string, DayMarks> }>(() => ({
+  habits: [],
+  doneDays: new Map(),
+}));
 
-/** A long backlog of ticks goes as several writes. The first carries everything else. */
-function split({ ticks = [], ...rest }: HabitWrite): HabitWrite[] {
-  return Array.from({ length: Math.max(1, Math.ceil(ticks.length / TICKS_PER_WRITE)) }, (_, part) => ({
-    ...(part === 0 ? rest : { id: rest.id }),
-    ticks: ticks.slice(part * TICKS_PER_WRITE, (part + 1) * TICKS_PER_WRITE),
-  }));
-}
-
-/** Each answer holds what changed since the cursor, these writes included, so it is stored just as a pull is. */
-async function send(writes: HabitWrite[]): Promise<Map<string, Refusal>> {
-  const unsent = writes.flatMap(split);
-  const refusals = new Map<string, Refusal>();
-  for (let more = true; more || unsent.length > 0;) {
-    const answer = await habitsApi.sendBatch({ writes: unsent.splice(0, WRITES_PER_BATCH), cursor: cursor() });
-    for (const { id, ...why } of answer.refused) if (!refusals.has(id)) refusals.set(id, why);
-    await confirmHabits(answer.changes);
-    more = answer.changes.more;
-  }
-  return refusals;
-}
-
-/** A habit's edits and ticks wait as one write, so a tick can never overtake the habit's creation. */
-export const habitWrites = createWrites<HabitWrite>({
-  kind: 'habit',
-  schema: z.custom<HabitWrite>(),
-  record: (write) => write.id,
-  merge: mergeHabitWrites,
-  batchSize: WRITES_PER_BATCH,
-  send,
+export const habitRecords: Records<SyncedHabit> = createRecords(habitKind, {
+  onChange() {
+    useHabits.setState({ habits: habitRecords.all().filter(isLiveHabit).sort(byAge) });
+    forgetErasedTicks();
+  },
 });
 
-export const habitsPart = joinParts(
-  confirmedHabits,
-  habitWrites,
-  pullSection('habits', { cursor, apply: confirmHabits }),
-);
+export const tickRecords: Records<Tick> = createRecords(tickKind, {
+  lazy: true,
+  // A tick must not overtake its habit's creation.
+  isHeld: (tick) => (habitRecords.writes.waiting().get(logOf(tick).habitId)?.state ?? 'refused') !== 'refused',
+  onChange(ids) {
+    const doneDays = new Map(useHabits.getState().doneDays);
+    for (const [habitId, logs] of logsByHabit(ids.map((id) => tickRecords.get(id) ?? { id, value: false })))
+      doneDays.set(habitId, withTicks(doneDays.get(habitId) ?? NO_DAYS, logs));
+    useHabits.setState({ doneDays });
+  },
+});
 
-/** The habit that he sees: the confirmed one with its waiting write laid over it. */
-export function shownRecord(record: HabitRecord | undefined, write: HabitWrite | undefined): HabitRecord | undefined {
-  if (!write) return record;
-  return write.deletedAt ? undefined : applyHabitWrite(record, write);
+function isErased(habitId: string): boolean {
+  const habit = habitRecords.confirmed(habitId);
+  return habit !== undefined && !isLiveHabit(habit);
 }
 
-export const shownDoneDays = (doneDays: DayMarks | undefined, write: HabitWrite | undefined): DayMarks =>
-  withTicks(doneDays ?? NO_DAYS, write?.ticks);
-
-/** Every habit that he sees, oldest first. */
-export function shownRecords(
-  records = useConfirmedHabits.getState().records,
-  waiting = habitWrites.waiting(),
-): HabitRecord[] {
-  return [...new Set([...records.keys(), ...waiting.keys()])]
-    .flatMap((id) => shownRecord(records.get(id), waiting.get(id)?.payload) ?? [])
-    .sort(byAge);
+function forgetErasedTicks(): void {
+  if (![...useHabits.getState().doneDays.keys()].some(isErased)) return;
+  void tolerate(
+    'erasing ticks',
+    tickRecords.forget((tick) => isErased(logOf(tick).habitId)),
+  );
 }
 
-/** The time of a write to this habit: now, and after the version that he is looking at. */
-function writeTime(id: string): string {
-  const record = shownRecord(useConfirmedHabits.getState().records.get(id), habitWrites.waiting().get(id)?.payload);
-  if (!record) throw new ExplainedError('This habit was deleted on another device.');
-  return toInstant(editTime(Date.parse(habitState(record).updatedAt)));
+export const habitsPart = joinParts(habitRecords, tickRecords, {
+  run() {
+    void tolerate('reading ticks', tickRecords.load().then(forgetErasedTicks));
+    return [];
+  },
+  close: () => useHabits.setState({ doneDays: new Map() }),
+});
+
+function requireHabit(id: string): HabitRecord {
+  const habit = habitRecords.get(id);
+  if (!isLiveHabit(habit)) throw new ExplainedError('This habit was deleted on another device.');
+  return habit;
 }
 
-export async function addHabit(form: HabitForm): Promise<string> {
-  if (shownRecords().length >= LIMITS.habitsPerUser) throw new ExplainedError(TOO_MANY_HABITS);
-  const id = newId();
-  const createdAt = toInstant(editTime());
-  await habitWrites.add([{ ...writeOfEdit(id, form, createdAt, today()), createdAt }]);
+/** Now, and after the version that he is looking at. */
+const writeTime = (habit?: HabitRecord): string => toInstant(editTime(lastEditOf(habit)));
+
+export async function addHabit({ name, weekdays }: HabitForm): Promise<string> {
+  if (useHabits.getState().habits.length >= LIMITS.habitsPerUser) throw new ExplainedError(TOO_MANY_HABITS);
+  const [id, at] = [newId(), writeTime()];
+  await habitRecords.save([
+    { id, createdAt: at, name: { value: name, at }, weekdays: [{ from: today(), at, value: weekdays }], archived: [] },
+  ]);
   return id;
 }
 
 export async function editHabit(id: string, edit: EditHabit): Promise<void> {
-  await habitWrites.add([writeOfEdit(id, edit, writeTime(id), today())]);
+  const habit = requireHabit(id);
+  await habitRecords.save([withChanges(habit, changesOfEdit(edit, writeTime(habit), today()))]);
 }
 
 /** Saves only what he changed in the form: the rest may have newer values from another device. */
@@ -109,10 +99,28 @@ export function reviseHabit(id: string, before: HabitForm, after: HabitForm): Pr
 }
 
 export async function deleteHabit(id: string): Promise<void> {
-  await habitWrites.add([{ id, deletedAt: writeTime(id) }]);
+  await habitRecords.save([{ id, deletedAt: writeTime(requireHabit(id)) }]);
+  await tickRecords.writes.discard(refusedTicks(id));
 }
 
-export async function tickHabit(id: string, date: Day, done: boolean): Promise<void> {
+export async function tickHabit(habitId: string, date: Day, done: boolean): Promise<void> {
   if (date > today()) throw new ExplainedError('That day has not come yet.');
-  await habitWrites.add([{ id, ticks: [{ date, done, at: writeTime(id) }] }]);
+  const id = tickId(requireHabit(habitId).id, date);
+  await tickRecords.save([{ value: done, at: editTime(tickRecords.get(id)?.at), id }]);
+}
+
+/** The ids of a habit's ticks that the server would not take. */
+export const refusedTicks = (habitId: string): string[] =>
+  [...tickRecords.writes.waiting()].flatMap(([id, { state }]) =>
+    state === 'refused' && id.startsWith(habitId) ? [id] : [],
+  );
+
+export function retryHabit(id: string): void {
+  habitRecords.writes.retry([id]);
+  tickRecords.writes.retry(refusedTicks(id));
+}
+
+export async function discardRefused(id: string): Promise<void> {
+  if (habitRecords.writes.waiting().get(id)?.state === 'refused') await habitRecords.writes.discard([id]);
+  await tickRecords.writes.discard(refusedTicks(id));
 }

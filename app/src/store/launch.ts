@@ -2,19 +2,22 @@ import { describeError } from '../api/errors';
 import { claimStorage } from '../platform/sole-instance';
 import { startClock } from '../sync/clock';
 import { syncPart } from '../sync/pull';
+import { recordsPart } from '../sync/records-pull';
 import { setAccountParts, type AccountPart } from '../sync/session';
+import { nameWriter } from '../sync/writer';
 import { accountPart, closeAccount, resumeAccount, useAccount } from './account';
 import { migrateStorage } from './migrate';
 
 /** Opens the signed-in account from storage with these parts, waiting for no request. */
 export async function launch(parts: AccountPart[]): Promise<void> {
-  setAccountParts([accountPart, ...parts, syncPart]);
+  setAccountParts([accountPart, recordsPart, ...parts, syncPart]);
   claimStorage(() => {
     void closeAccount('loading');
     useAccount.setState({ problem: 'The app is open in another tab. Tap to use it here.' });
   });
   try {
     await Promise.all([migrateStorage(), startClock()]);
+    await nameWriter();
     await resumeAccount();
   } catch (error) {
     useAccount.setState({ problem: describeError(error, 'starting') });

@@ -4,6 +4,7 @@ import { deviceNow } from '../platform/device';
 import { deviceDisk, diskAt } from '../sync/disk';
 import { draftKey } from '../sync/drafts';
 import { disksOf, type AccountDisks } from '../sync/session';
+import { moveRecords } from './migrate-records';
 
 /** Raise it, with steps of its own, whenever a released shape changes. */
 const STORAGE_FORMAT = 2;
@@ -35,7 +36,7 @@ async function moveNoteDrafts({ disk, unsent }: AccountDisks): Promise<void> {
 }
 
 /** The app can be killed at any point, so a step writes the new before it removes the old, and can run again. */
-const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [moveOutbox, moveNoteDrafts];
+const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [moveOutbox, moveRecords, moveNoteDrafts];
 
 /** Brings every account on this phone, signed in or not, to the current format. */
 export async function migrateStorage(): Promise<void> {

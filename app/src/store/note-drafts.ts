@@ -11,7 +11,7 @@ import { saveNote, type Writing } from './notebook-edits';
 const writingSchema = z.object({
   text: z.string(),
   tag: z.string(),
-  verse: z.object({ date: z.string(), reference: z.string().nullable() }).nullable(),
+  verse: z.object({ date: z.string().nullable(), reference: z.string().nullable() }).nullable(),
 });
 
 /** What he started from: the entry as it then read, or a blank page with its verse. */

@@ -7,7 +7,7 @@ import { loadVerse } from './scripture';
 export function linksOf(entries: readonly Entry[]): Map<string, Day> {
   const links = new Map<string, Day>();
   for (const { verse } of entries)
-    if (verse?.reference) links.set(verse.reference, links.get(verse.reference) ?? verse.date);
+    if (verse?.reference && verse.date) links.set(verse.reference, links.get(verse.reference) ?? verse.date);
   return links;
 }
 

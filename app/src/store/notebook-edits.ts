@@ -1,10 +1,20 @@
 import { LIMITS } from '@mens-social/core/limits';
-import { NOTEBOOK_FULL, type NoteRecord, noteFormSchema, type VerseLink } from '@mens-social/core/notes';
+import { NOTEBOOK_FULL, noteFormSchema } from '@mens-social/core/notes';
 import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
-import { blankNote, editNote, isLive, NOTE_FIELDS, type NoteEdit } from '@mens-social/core/notes-merge';
+import { lastEditOf } from '@mens-social/core/records/kind';
+import {
+  blankNote,
+  editNote,
+  isLive,
+  type NoteEdit,
+  type NoteRecord,
+  type NoteVersions,
+  type VerseLink,
+} from '@mens-social/core/records/note';
 import { ExplainedError } from '../api/errors';
 import { editTime } from '../sync/clock';
-import { currentNote, loadNotebook, noteWrites, useNotebook } from './notebook';
+import { thisWriter } from '../sync/writer';
+import { loadNotebook, noteRecords, useNotebook } from './notebook';
 
 /** What the editor holds, as typed. */
 export interface Writing {
@@ -14,21 +24,31 @@ export interface Writing {
 }
 
 /** An edit always follows the version that he was looking at, whatever this phone's clock says. */
-function edited(note: NoteRecord, edit: NoteEdit): NoteRecord {
-  const seen = NOTE_FIELDS.filter((field) => edit[field] !== undefined).map((field) => note[field].at);
-  return editNote(note, edit, editTime(Math.max(0, ...seen)));
-}
-
-async function editNotes(choose: () => string[], edit: NoteEdit): Promise<void> {
-  await loadNotebook();
-  const notes = choose().flatMap((id) => currentNote(id) ?? []);
-  await noteWrites.add(notes.map((note) => edited(note, edit)));
+export function edited(note: NoteRecord, edit: NoteEdit, saw?: Partial<NoteVersions>): NoteRecord {
+  if (edit.text && !isLive(note) && useNotebook.getState().entries.length >= LIMITS.notesPerUser)
+    throw new ExplainedError(NOTEBOOK_FULL);
+  return editNote(note, edit, editTime(lastEditOf(note)), thisWriter(), saw);
 }
 
 /** A tag that he already uses keeps its spelling. */
 function usualSpelling(tag: string): string {
   const key = tagKeyOf(tag);
   return countTags(useNotebook.getState().entries).find((known) => known.key === key)?.name ?? tag;
+}
+
+interface WriteOrigin {
+  /** The versions that he was working from. Any other is set aside. Left out, they are those now shown. */
+  saw?: Partial<NoteVersions>;
+  /** When he began a new entry. */
+  createdAt?: number;
+}
+
+/** Writes checked values into a note, and resolves when they are on disk. Text makes the note, or brings it back. */
+export async function writeNote(id: string, edit: NoteEdit, { saw, createdAt }: WriteOrigin = {}): Promise<void> {
+  // With nothing to wait for, the entry is drawn together with the rest of the tap's changes.
+  if (useNotebook.getState().status !== 'ready') await loadNotebook();
+  const note = noteRecords.get(id) ?? blankNote(id, createdAt ?? editTime());
+  await noteRecords.save([edited(note, { ...edit, tag: edit.tag && usualSpelling(edit.tag) }, saw)]);
 }
 
 /**
@@ -40,28 +60,32 @@ export async function saveNote(id: string, writing: Writing, opened?: Writing): 
   if (!form.success) throw new ExplainedError(form.error.issues[0]?.message);
   // With nothing to wait for, the entry is drawn together with the rest of the tap's changes.
   if (useNotebook.getState().status !== 'ready') await loadNotebook();
-  const note = currentNote(id);
-  const base = isLive(note) ? opened : undefined;
-  if (!isLive(note) && useNotebook.getState().entries.length >= LIMITS.notesPerUser)
-    throw new ExplainedError(NOTEBOOK_FULL);
+  const base = isLive(noteRecords.get(id)) ? opened : undefined;
 
   const { text, tag } = form.data;
   const edit: NoteEdit = {};
   if (text !== base?.text) edit.text = text;
-  if ((tag ?? '') !== base?.tag) edit.tag = tag && usualSpelling(tag);
+  if ((tag ?? '') !== base?.tag) edit.tag = tag;
   if (!base || writing.verse?.date !== base.verse?.date) edit.verse = writing.verse;
-  if (Object.keys(edit).length > 0) await noteWrites.add([edited(note ?? blankNote(id, editTime()), edit)]);
-  else noteWrites.retry([id]);
+  if (Object.keys(edit).length > 0) await writeNote(id, edit);
+  else noteRecords.writes.retry([id]);
 }
 
-export const deleteNote = (id: string): Promise<void> => editNotes(() => [id], { text: null });
+export const deleteNote = (id: string): Promise<void> => writeNote(id, { text: null });
 
-export const pinNote = (id: string, pinned: boolean): Promise<void> => editNotes(() => [id], { pinned });
+export const pinNote = (id: string, pinned: boolean): Promise<void> => writeNote(id, { pinned });
 
 /** Renames a tag on every entry, or removes it with null. A name already in use merges the two tags. */
 export async function changeTag(key: string, name: string | null): Promise<void> {
   await loadNotebook();
   const tag = name === null || tagKeyOf(name) === key ? name : usualSpelling(name);
-  const tagged = (): string[] => useNotebook.getState().entries.flatMap((e) => (e.tagKey === key ? [e.id] : []));
-  await editNotes(tagged, { tag });
+  const tagged = useNotebook
+    .getState()
+    .entries.flatMap(({ id, tagKey }) => (tagKey === key && noteRecords.get(id)) || []);
+  const bulkAt = editTime();
+  const retagged = (note: NoteRecord): NoteRecord => ({
+    ...note,
+    tag: { value: tag, at: note.tag.at, bulkAt: Math.max(bulkAt, (note.tag.bulkAt ?? note.tag.at) + 1) },
+  });
+  await noteRecords.save(tagged.map(retagged));
 }

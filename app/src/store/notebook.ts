@@ -1,118 +1,58 @@
-import { NOTE_BATCH_SIZE, type NoteRecord } from '@mens-social/core/notes';
 import { type Entry, placeEntries, toEntry } from '@mens-social/core/notes-entries';
-import { mergeNotes } from '@mens-social/core/notes-merge';
-import { z } from 'zod';
+import { noteKind, setAsideOf, type NoteRecord, type SetAside } from '@mens-social/core/records/note';
 import { create } from 'zustand';
-import { ExplainedError } from '../api/errors';
-import { notesApi } from '../api/notes';
-import { NoteShelf } from './note-shelf';
-import { createWrites } from '../sync/outbox';
-import { joinParts } from '../sync/session';
-import { pullSection } from '../sync/pull';
+import { createRecords, type Records } from '../sync/records';
+import { joinParts, withinSession } from '../sync/session';
 
-export interface NotebookState {
-  status: 'loading' | 'ready' | 'failed';
-  /** Newest first: what the server confirmed, with waiting writes laid over it. Empty until `ready`. */
+interface Pages {
+  /** Newest first. */
   entries: readonly Entry[];
-  /** False on a phone that has yet to hear from the server, where no entries may not mean an empty notebook. */
-  everPulled: boolean;
+  setAside: readonly SetAside[];
 }
 
-const UNOPENED: NotebookState = { status: 'loading', entries: [], everPulled: false };
+export interface NotebookState extends Pages {
+  /** The pages are empty until `ready`. */
+  status: 'loading' | 'ready' | 'failed';
+}
 
-/** Filled by `loadNotebook`, which launch never calls: Today opens as fast over a full notebook as an empty one. */
+const UNOPENED: NotebookState = { status: 'loading', entries: [], setAside: [] };
+
+/** Filled by `loadNotebook`, which launch never waits for: Today opens as fast over a full notebook as an empty one. */
 export const useNotebook = create<NotebookState>(() => UNOPENED);
 
-let shelf: NoteShelf | undefined;
-/** The entries so far, shown only once the shelf is whole. */
-let entries: readonly Entry[] = [];
-let listed = new Set<string>();
-let overlaid: ReturnType<typeof noteWrites.waiting> = new Map();
-
-function openShelf(): NoteShelf {
-  if (!shelf) throw new ExplainedError('You were signed out. Sign in and try again.');
-  return shelf;
-}
-
-/** A waiting write is the whole note as this phone last knew it, so it stands alone wherever it arrives. */
-export const noteWrites = createWrites<NoteRecord>({
-  kind: 'note',
-  schema: z.custom<NoteRecord>(),
-  record: (note) => note.id,
-  merge: mergeNotes,
-  batchSize: NOTE_BATCH_SIZE,
-  async send(notes) {
-    const sender = openShelf();
-    const answer = await notesApi.write(notes);
-    await sender.store(answer.notes);
-    return new Map(answer.refusals.map(({ id, ...why }) => [id, why]));
-  },
-});
-
-/** The note as he sees it, deleted or not. The notebook must be loaded. */
-export function currentNote(id: string): NoteRecord | undefined {
-  const confirmed = shelf?.get(id);
-  const waiting = overlaid.get(id);
-  return waiting ? mergeNotes(confirmed, waiting.payload) : confirmed;
-}
+/** The pages so far, shown only once the whole notebook has been read. */
+let pages: Pages = UNOPENED;
+const drawn = new Set<string>();
 
 function redraw(ids: string[]): void {
-  if (ids.length === 0) return;
-  const stale = new Set(ids.filter((id) => listed.delete(id)));
-  const fresh = ids.flatMap((id) => {
-    const note = currentNote(id);
-    return (note && toEntry(note)) ?? [];
-  });
-  for (const { id } of fresh) listed.add(id);
-  entries = placeEntries(stale.size > 0 ? entries.filter(({ id }) => !stale.has(id)) : entries, fresh);
-  if (useNotebook.getState().status === 'ready') useNotebook.setState({ entries });
+  const stale = new Set(ids.filter((id) => drawn.delete(id)));
+  const notes = ids.flatMap((id) => noteRecords.get(id) ?? []);
+  for (const { id } of notes) drawn.add(id);
+  const unchanged = stale.size > 0 ? pages.entries.filter(({ id }) => !stale.has(id)) : pages.entries;
+  pages = {
+    entries: placeEntries(
+      unchanged,
+      notes.flatMap((note) => toEntry(note) ?? []),
+    ),
+    setAside: [...pages.setAside.filter(({ noteId }) => !stale.has(noteId)), ...notes.flatMap(setAsideOf)],
+  };
+  if (useNotebook.getState().status === 'ready') useNotebook.setState(pages);
 }
 
-function overlayWaiting(): void {
-  const before = overlaid;
-  overlaid = noteWrites.waiting();
-  const ids = new Set([...before.keys(), ...overlaid.keys()]);
-  redraw([...ids].filter((id) => before.get(id)?.payload !== overlaid.get(id)?.payload));
-}
+export const noteRecords: Records<NoteRecord> = createRecords(noteKind, { lazy: true, onChange: redraw });
 
 /** Reads the notebook from disk, once. It rejects, and may be called again, if storage cannot be read. */
 export async function loadNotebook(): Promise<void> {
-  const loading = openShelf();
   if (useNotebook.getState().status === 'ready') return;
-  try {
-    const [cursor] = await Promise.all([loading.cursor(), loading.load()]);
-    if (loading !== openShelf()) throw new ExplainedError('You were signed out.');
-    overlayWaiting();
-    useNotebook.setState((state) => ({
-      status: 'ready',
-      entries,
-      everPulled: state.everPulled || cursor !== undefined,
-    }));
-  } catch (error) {
-    if (loading === shelf) useNotebook.setState({ status: 'failed' });
-    throw error;
-  }
+  await withinSession(
+    noteRecords.load().then(
+      () => useNotebook.setState({ ...pages, status: 'ready' }),
+      (error: unknown) => {
+        useNotebook.setState({ status: 'failed' });
+        throw error;
+      },
+    ),
+  );
 }
 
-const pulled = pullSection('notes', {
-  cursor: () => shelf?.cursor(),
-  async apply({ notes, cursor }) {
-    await openShelf().store(notes, cursor);
-    if (!useNotebook.getState().everPulled) useNotebook.setState({ everPulled: true });
-  },
-});
-
-export const notebookPart = joinParts(noteWrites, pulled, {
-  run: () => [noteWrites.subscribe(() => useNotebook.getState().status === 'ready' && overlayWaiting())],
-  open({ disk }) {
-    const opened: NoteShelf = new NoteShelf(disk, (ids) => opened === shelf && redraw(ids));
-    shelf = opened;
-  },
-  close() {
-    shelf = undefined;
-    entries = [];
-    listed = new Set();
-    overlaid = new Map();
-    useNotebook.setState(UNOPENED);
-  },
-});
+export const notebookPart = joinParts({ close: () => useNotebook.setState(UNOPENED) }, noteRecords);

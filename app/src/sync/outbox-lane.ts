@@ -57,6 +57,19 @@ interface Progress<Payload> {
 
 export const outboxKey = (kind: string, record: string): string => `outbox:${kind}:${record}`;
 
+export function readWaiting<Payload>(
+  disk: Disk,
+  kind: string,
+  payload: z.ZodType<Payload>,
+): Promise<Map<string, WaitingWrite<Payload>>> {
+  const verdict = {
+    state: z.enum(['waiting', 'refused']),
+    refusal: z.string().optional(),
+    code: z.string().optional(),
+  };
+  return disk.getAll(outboxKey(kind, ''), z.object({ payload, ...verdict }));
+}
+
 /** The waiting writes of one kind: on disk before they count as saved, and there until the server has them. */
 export class OutboxLane<Payload> {
   readonly store = create<{ waiting: WaitingWrites<Payload> }>(() => ({ waiting: new Map() }));
@@ -74,13 +87,7 @@ export class OutboxLane<Payload> {
   }
 
   async open(disk: Disk): Promise<void> {
-    const schema = z.object({
-      payload: this.kind.schema,
-      state: z.enum(['waiting', 'refused']),
-      refusal: z.string().optional(),
-      code: z.string().optional(),
-    });
-    const durable = await disk.getAll<WaitingWrite<Payload>>(this.keyOf(''), schema);
+    const durable = await readWaiting(disk, this.kind.kind, this.kind.schema);
     this.progress = { disk, durable, sending: new Set(), sends: new Map(), failures: new Map(), resting: new Map() };
     this.store.setState({ waiting: new Map(durable) });
   }

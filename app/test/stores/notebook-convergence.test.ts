@@ -41,6 +41,12 @@ class Expectations {
     }
   }
 
+  /** A rename counts only where the tag that it found would have stood. */
+  renamed(id: string, from: string, value: string) {
+    const edits = this.fields.get(id + 'tag');
+    edits.push(...edits.filter((edit) => edit.value === from).map((edit) => ({ ...edit, value })));
+  }
+
   settled(phone: NotebookPhone) {
     this.clockChanged.delete(phone);
     for (const edit of [...this.fields.values()].flat()) if (edit.untimedOn === phone) delete edit.untimedOn;
@@ -79,7 +85,7 @@ async function act(phone: NotebookPhone, expected: Expectations, { action, pick,
     wrote(entry.id, { pinned: !entry.pinned });
   } else if (action === 'rename') {
     await phone.stores.changeTag(entry.tagKey, unique);
-    for (const { id, tagKey } of entries) if (tagKey === entry.tagKey) wrote(id, { tag: unique });
+    for (const { id, tagKey } of entries) if (tagKey === entry.tagKey) expected.renamed(id, entry.tag, unique);
   } else {
     await phone.stores.deleteNote(entry.id);
     wrote(entry.id, { text: undefined });

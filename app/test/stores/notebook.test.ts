@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@mens-social/core/limits';
 import { countTags } from '@mens-social/core/notes-entries';
-import { blankNote, editNote } from '@mens-social/core/notes-merge';
+import { blankNote, editNote } from '@mens-social/core/records/note';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { storeCounts } from '../../../server/src/notes/queries';
+import { setNoteCounts } from '../../../server/test/support/notes';
 import { type Member, ok, startServer, type TestServer } from '../../../server/test/support/server';
 import { NotebookPhone } from '../support/notebook';
 
@@ -27,7 +27,7 @@ test('an entry written and edited offline outlives a kill, even when the list ar
   phone.network = 'down';
   await phone.write({ text: 'Call Dad today' }, await phone.write({ text: 'Call Dad' }));
   await ok(sam.post('/notes', { text: 'From elsewhere', createdAt: '2020-01-01T00:00:00Z' }));
-  phone.network = (line) => (line === 'GET /sync' ? 'up' : 'down');
+  phone.network = (line) => (line === 'GET /sync/changes' ? 'up' : 'down');
   await phone.launch();
   await phone.spine.syncNow();
   expect(await phone.texts()).toEqual(['Call Dad today', 'From elsewhere']);
@@ -41,12 +41,12 @@ test('a list that was overtaken on the way does not bring a deleted entry back',
   const { id } = await ok(sam.post('/notes', { text: 'Call Dad' }));
   await phone.settle();
   await ok(sam.patch(`/notes/${id}`, { pinned: true }));
-  const stale = (await ok(sam.get('/sync'))).notes;
+  const stale = (await ok(sam.get('/sync/changes'))).records;
   await phone.stores.deleteNote(id);
   await phone.settle();
   const late = phone.spine.http.interceptors.response.use((answer) => ({
     ...answer,
-    data: { ...answer.data, notes: stale },
+    data: { ...answer.data, records: stale },
   }));
   await phone.spine.syncNow();
   phone.spine.http.interceptors.response.eject(late);
@@ -55,7 +55,7 @@ test('a list that was overtaken on the way does not bring a deleted entry back',
 });
 
 test('a large notebook arrives in pages, stays on disk at launch, and a save rewrites one chunk', async () => {
-  await fillNotebook(1200, '\u0001'.repeat(LIMITS.noteText));
+  await fillNotebook(1200, 'a'.padEnd(LIMITS.noteText, '\u0001'));
   const phone = await newPhone();
   expect(Math.max(...[...phone.storage.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(256_000);
 
@@ -97,7 +97,7 @@ test('a tag is renamed, merged and removed across the notebook, in batches', asy
   await phone.stores.changeTag('old', 'Old');
   await phone.settle();
   expect(await tags()).toEqual(['Old 300', 'Prayer 2']);
-  expect(phone.requests.filter(({ line }) => line === 'POST /notes/batch')).toHaveLength(3);
+  expect(phone.requests.filter(({ line }) => line === 'POST /sync/notes')).toHaveLength(3);
   await phone.stores.changeTag('old', 'prayer');
   expect(await tags()).toEqual(['Prayer 302']);
   await phone.stores.changeTag('prayer', null);
@@ -117,14 +117,13 @@ test('an open editor writes only what he changed', async () => {
 });
 
 test('a refused entry keeps its text and its reason, and goes through once there is room', async () => {
-  const setCount = (noteCount) =>
-    server.ctx.write((trx) => storeCounts(trx, { userId: sam.id, noteCount, deletedCount: 0 }));
+  const setCount = (count) => setNoteCounts(server, sam, count);
   await setCount(LIMITS.notesPerUser);
   const phone = await newPhone();
   const id = await phone.write({ text: 'One too many' });
   await vi.waitUntil(() => [...phone.storage.values()].join().includes('refused'), { timeout: 10_000 });
   await phone.launch();
-  expect(phone.stores.noteWrites.waiting().get(id).refusal).toContain('notebook is full');
+  expect(phone.stores.noteRecords.writes.waiting().get(id).refusal).toContain('notebook is full');
   await setCount(0);
   await phone.write({}, id);
   await phone.settle();

@@ -74,7 +74,7 @@ test('a milestone is shown once, even when its acknowledgement fails and the app
 test('a toggle silences its events before the server has heard of it', async () => {
   const sam = await server.signUp({ timezone });
   const { phone, shown } = await openPhone(sam);
-  phone.network = (line) => (line === 'PATCH /me/settings' ? 'down' : 'up');
+  phone.network = (line) => (line === 'POST /sync/settings' ? 'down' : 'up');
   await phone.stores.changeSettings({ milestoneOn: false });
   await reachMilestone(sam);
   await inboxEmptied(sam);

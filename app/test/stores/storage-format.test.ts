@@ -10,7 +10,6 @@ async function loadStores() {
     ...(await import('../../src/store/checkins')),
     ...(await import('../../src/queries/groups')),
     ...(await import('../../src/store/habits')),
-    ...(await import('../../src/store/habits-confirmed')),
     ...(await import('../../src/store/note-drafts')),
     ...(await import('../../src/store/notebook')),
     ...(await import('../../src/queries/client')),
@@ -40,12 +39,9 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
   ]);
   expect([...stores.noteDrafts.all().values()][0].changes.text).toBe('Half a thou');
   expect(stores.useSettings.getState().verseReminderTime).toBe('06:45');
-  const [[habitId, tick]] = stores.habitWrites.waiting();
-  const habits = stores.useConfirmedHabits.getState();
-  expect(markedDays(stores.shownDoneDays(habits.doneDays.get(habitId), tick.payload))).toEqual([
-    '2027-01-06',
-    '2027-01-07',
-  ]);
+  await stores.tickRecords.load();
+  const { habits, doneDays } = stores.useHabits.getState();
+  expect(markedDays(doneDays.get(habits[0].id))).toEqual(['2027-01-06', '2027-01-07']);
   expect([...stores.checkInWrites.waiting().values()]).toMatchObject([
     { payload: { date: '2027-01-07', note: 'Cold one.', photo: { name: 'run.jpg' } } },
   ]);

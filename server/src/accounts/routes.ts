@@ -93,7 +93,7 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
         response: settings,
       },
     },
-    ({ user, body }) => editUserSettings(ctx, user.id, body),
+    ({ user, body }) => editUserSettings(ctx, user, body),
   );
 
   app.get(

@@ -3,16 +3,18 @@ import { copyFile, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { createContext } from '../context';
 import type { Database } from '../db/database';
 import { openDatabase, sqliteFile } from '../db/open';
 import { OperatorError } from '../errors';
 import type { Log } from '../log';
 import { photoStore } from '../media/store';
 import type { Settings } from '../settings';
+import { announceRestore } from './announce';
 import { BACKUP_FORMAT, backupPhotos, copyPhoto, manifestFile } from './format';
 import type { BackupSummary } from './format';
 
-const manifestSchema = z.object({ format: z.int(), accounts: z.int() });
+const manifestSchema = z.object({ format: z.int(), accounts: z.int(), createdAt: z.iso.datetime() });
 type Manifest = z.infer<typeof manifestSchema>;
 
 async function readManifest(folder: string): Promise<Manifest> {
@@ -66,13 +68,7 @@ export async function restore(settings: Settings, folder: string, log: Log): Pro
     let photos;
     try {
       await checkWhole(database, manifest);
-      // Phones hold cursors from after the backup, and new writes must land beyond them. No counter outruns the clock.
-      await database.transact((db) =>
-        db
-          .updateTable('users')
-          .set({ revision: sql`max(revision, ${Date.now()})` })
-          .execute(),
-      );
+      await announceRestore(createContext({ database, settings, log, now: Date.now }), Date.parse(manifest.createdAt));
       photos = await restorePhotos(database, settings, folder);
     } finally {
       await database.close();

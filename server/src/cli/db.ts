@@ -1,16 +1,23 @@
+import { toInstant } from '@mens-social/core/wire';
 import type { Command } from 'commander';
+import { announceRestore } from '../backup/announce';
 import { copyToPostgres } from '../db/copy';
 import { OperatorError } from '../errors';
 import { commandLog } from '../log';
 import { readSettings } from '../settings';
 import { printLine, printTable } from './output';
 import type { OutputOptions } from './output';
+import { withContext } from './with-context';
 
 export function addDbCommands(program: Command): void {
-  program
-    .command('db')
-    .description('move the database')
-    .command('copy')
+  const db = program.command('db').description('move the database, or mark it as restored');
+  db.command('restored')
+    .description('after restoring with other tools, such as pg_restore: have phones send again what the backup lacks')
+    .action(async () => {
+      const wentBackTo = await withContext(announceRestore);
+      printLine(`Marked as restored to ${toInstant(wentBackTo)}. Phones will send what it lacks, and admins are told.`);
+    });
+  db.command('copy')
     .description('copy the SQLite database in DATA_DIR into an empty PostgreSQL database; stop the server first')
     .argument('[url]', 'the PostgreSQL database (default: DATABASE_URL)')
     .option('--json', 'print JSON')

@@ -17,7 +17,7 @@ export interface TableCount {
 
 const ROWS_PER_INSERT = 500;
 /** A server fills these by itself, so they neither move nor make a database count as used. */
-const BOOKKEEPING = ['migrations', 'jobs', 'throttles'];
+const BOOKKEEPING = ['migrations', 'epoch', 'jobs', 'throttles'];
 
 /** A running server would go on taking writes that the copy lacks. */
 function openAlone(file: string): Sqlite.Database {

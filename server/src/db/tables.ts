@@ -1,11 +1,10 @@
 import type { AccountTables } from './tables/accounts';
 import type { CheckInTables } from './tables/checkins';
 import type { GroupTables } from './tables/groups';
-import type { HabitTables } from './tables/habits';
 import type { MediaTables } from './tables/media';
 import type { ModerationTables } from './tables/moderation';
-import type { NoteTables } from './tables/notes';
 import type { NotificationTables } from './tables/notifications';
+import type { RecordTables } from './tables/records';
 import type { SupportTables } from './tables/support';
 import type { VerseTables } from './tables/verses';
 
@@ -16,8 +15,7 @@ export interface Tables
     NotificationTables,
     SupportTables,
     VerseTables,
-    NoteTables,
-    HabitTables,
+    RecordTables,
     MediaTables,
     GroupTables,
     CheckInTables,

@@ -1,7 +1,6 @@
 import { markedDays } from '@mens-social/core/day-marks';
-import { habitState } from '@mens-social/core/habits-merge';
+import { habitState } from '@mens-social/core/records/habit';
 import type { Db } from '../db/database';
-import { eraseRows } from '../users/personal-data';
 import type { PersonalData } from '../users/personal-data';
 import { loadHabits } from './queries';
 
@@ -21,5 +20,4 @@ async function* habitsOf(db: Db, userId: string): AsyncGenerator<object[]> {
 
 export const habitData: PersonalData = {
   collect: ({ db }, userId) => ({ habits: habitsOf(db, userId) }),
-  erase: [eraseRows('habitLogs', 'userId'), eraseRows('habits', 'userId')],
 };

@@ -3,10 +3,10 @@ import {
   editHabitSchema,
   habitBatchAnswerSchema,
   habitBatchSchema,
-  habitLogSchema,
   habitSchema,
   putHabitLogSchema,
 } from '@mens-social/core/habits';
+import { habitLogSchema } from '@mens-social/core/records/tick';
 import { daySchema, idSchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';

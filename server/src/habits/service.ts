@@ -1,25 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { isMarked } from '@mens-social/core/day-marks';
 import { DAY_MS, type Day } from '@mens-social/core/days';
-import type {
-  CreateHabit,
-  EditHabit,
-  Habit,
-  HabitBatch,
-  HabitBatchAnswer,
-  HabitLog,
-  HabitWrite,
-} from '@mens-social/core/habits';
-import { habitState, writeOfEdit } from '@mens-social/core/habits-merge';
+import type { CreateHabit, EditHabit, Habit, HabitBatch, HabitBatchAnswer, HabitWrite } from '@mens-social/core/habits';
 import { habitStreak } from '@mens-social/core/habits-streak';
+import {
+  changesOfEdit,
+  habitAfter,
+  habitKind,
+  habitState,
+  isLiveHabit,
+  type HabitRecord,
+  type SyncedHabit,
+} from '@mens-social/core/records/habit';
+import { tickId, ticksOfWrite, type HabitLog } from '@mens-social/core/records/tick';
 import { toInstant } from '@mens-social/core/wire';
 import type { Context } from '../context';
-import { notFound, RefusalError } from '../errors';
+import { notFound } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
+import type { EditClock } from '../sync/edit-times';
+import { findRecord } from '../sync/queries';
+import { asHeld, presentRefusals, writeAs, writeRecord, writeRecords, type Proposal } from '../sync/write';
 import { dayIn } from '../zones';
-import { applyWrite } from './apply-write';
 import { pullHabits } from './pull';
-import { findHabit, findHabitRow, loadHabits, type StoredHabit } from './queries';
+import { loadDoneDays, loadHabits, type StoredHabit } from './queries';
+import { habitRules, tickRules } from './rules';
 
 function present(ctx: Context, user: SignedInUser, { record, doneDays }: StoredHabit): Habit {
   const streak = habitStreak(record, doneDays, dayIn(user.timezone, ctx.now()));
@@ -30,61 +34,93 @@ export async function listHabits(ctx: Context, user: SignedInUser): Promise<Habi
   return (await loadHabits(ctx.db, user.id)).map((habit) => present(ctx, user, habit));
 }
 
-async function requireHabit(ctx: Context, user: SignedInUser, id: string): Promise<StoredHabit> {
-  const habit = await findHabit(ctx.db, { userId: user.id, id });
-  if (!habit) throw notFound('That habit');
-  return habit;
+async function requireHabit(
+  { db }: Context,
+  user: SignedInUser,
+  record: SyncedHabit | undefined,
+): Promise<StoredHabit> {
+  if (!isLiveHabit(record)) throw notFound('That habit');
+  return { record, doneDays: await loadDoneDays(db, user.id, record.id) };
 }
 
-function writeOne(ctx: Context, user: SignedInUser, write: HabitWrite): Promise<void> {
-  return ctx.write(async (trx) => {
-    const outcome = await applyWrite(trx, user.id, write, ctx.now());
-    if (outcome instanceof RefusalError) throw outcome;
-  });
+function changed(
+  known: SyncedHabit | undefined,
+  { deletedAt, ...changes }: Partial<HabitRecord> & { deletedAt?: string },
+): SyncedHabit {
+  if (known && !isLiveHabit(known)) return known;
+  const habit = habitAfter(known, changes);
+  if (!habit) throw notFound('That habit');
+  return deletedAt && deletedAt >= habitState(habit).updatedAt ? { id: habit.id, deletedAt } : habit;
 }
 
 /** An edit holds from the day on which it was made. */
-function writeOf(ctx: Context, user: SignedInUser, id: string, edit: EditHabit): HabitWrite {
-  const at = edit.updatedAt ?? toInstant(ctx.now());
-  return writeOfEdit(id, edit, at, dayIn(user.timezone, Math.min(Math.max(Date.parse(at), DAY_MS), ctx.now())));
+function changesOf(user: SignedInUser, edit: EditHabit, clock: EditClock): Partial<HabitRecord> {
+  const at = clock.timeOf(edit.updatedAt, edit);
+  return changesOfEdit(edit, toInstant(at), dayIn(user.timezone, Math.max(at, DAY_MS)));
 }
 
+const writeHabit = (
+  ctx: Context,
+  user: SignedInUser,
+  id: string,
+  propose: Proposal<SyncedHabit>['propose'],
+): Promise<SyncedHabit | undefined> => writeAs(ctx, user, (scope) => writeRecord(scope, habitRules, { id, propose }));
+
 export async function createHabit(ctx: Context, user: SignedInUser, input: CreateHabit): Promise<Habit> {
-  const { id = randomUUID(), createdAt = input.updatedAt ?? toInstant(ctx.now()), updatedAt = createdAt } = input;
-  const isReplay = input.id !== undefined && (await findHabitRow(ctx.db, { userId: user.id, id })) !== undefined;
-  if (!isReplay) await writeOne(ctx, user, { ...writeOf(ctx, user, id, { ...input, updatedAt }), createdAt });
-  return present(ctx, user, await requireHabit(ctx, user, id));
+  const { id = randomUUID(), createdAt = input.updatedAt, updatedAt = createdAt } = input;
+  const habit = await writeHabit(
+    ctx,
+    user,
+    id,
+    (known, clock) =>
+      known ??
+      changed(known, {
+        ...changesOf(user, { ...input, updatedAt }, clock),
+        id,
+        createdAt: toInstant(clock.timeOf(createdAt, id)),
+      }),
+  );
+  return present(ctx, user, await requireHabit(ctx, user, habit));
 }
 
 export async function editHabit(ctx: Context, user: SignedInUser, id: string, edit: EditHabit): Promise<Habit> {
-  await writeOne(ctx, user, writeOf(ctx, user, id, edit));
-  return present(ctx, user, await requireHabit(ctx, user, id));
+  const habit = await writeHabit(ctx, user, id, (known, clock) => changed(known, changesOf(user, edit, clock)));
+  return present(ctx, user, await requireHabit(ctx, user, habit));
 }
 
 export async function deleteHabit(ctx: Context, user: SignedInUser, id: string): Promise<void> {
-  await writeOne(ctx, user, { id, deletedAt: toInstant(ctx.now()) });
+  await writeHabit(ctx, user, id, (known, clock) => changed(known, { deletedAt: toInstant(clock.arrival) }));
 }
 
 /** Answers with the day as it now stands, which a later tick may have decided. */
 export async function putLog(
   ctx: Context,
   user: SignedInUser,
-  { id, date }: { id: string; date: Day },
-  { done, updatedAt = toInstant(ctx.now()) }: { done: boolean; updatedAt?: string },
+  { id: habitId, date }: { id: string; date: Day },
+  { done, updatedAt }: { done: boolean; updatedAt?: string },
 ): Promise<HabitLog> {
-  await writeOne(ctx, user, { id, ticks: [{ date, done, at: updatedAt }] });
-  return { habitId: id, date, done: isMarked((await requireHabit(ctx, user, id)).doneDays, date) };
+  const id = tickId(habitId, date);
+  await writeAs(ctx, user, (scope) =>
+    writeRecord(scope, tickRules, {
+      id,
+      propose: (_known, clock) => ({ value: done, at: clock.timeOf(updatedAt, done), id }),
+    }),
+  );
+  const { doneDays } = await requireHabit(ctx, user, await findRecord(ctx.db, habitKind, user.id, habitId));
+  return { habitId, date, done: isMarked(doneDays, date) };
 }
 
+const habitIn = (write: HabitWrite): Proposal<SyncedHabit> => ({
+  id: write.id,
+  propose: (known, clock) => changed(known, clock.cap({ ...write, ticks: undefined })),
+});
+
 export async function applyBatch(ctx: Context, user: SignedInUser, batch: HabitBatch): Promise<HabitBatchAnswer> {
-  const refused = await ctx.write(async (trx) => {
-    const refusals: HabitBatchAnswer['refused'] = [];
-    for (const write of batch.writes) {
-      const outcome = await applyWrite(trx, user.id, write, ctx.now());
-      if (outcome instanceof RefusalError)
-        refusals.push({ id: write.id, code: outcome.code, message: outcome.message });
-    }
-    return refusals;
+  const refused = await writeAs(ctx, user, async (scope) => {
+    const habits = await writeRecords(scope, habitRules, batch.writes.map(habitIn));
+    const ticks = await writeRecords(scope, tickRules, batch.writes.flatMap(ticksOfWrite).map(asHeld));
+    const byHabit = new Map(ticks.refusals.map(([id, refusal]) => [id.slice(0, id.indexOf('/')), refusal]));
+    return presentRefusals([...new Map([...byHabit, ...habits.refusals])]);
   });
   return { refused, changes: await pullHabits(ctx, user, batch) };
 }

@@ -10,8 +10,7 @@ import { idSchema, pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { changeNote, createNote, deleteNote, listNotes, readNote } from './service';
-import { writeNotes } from './write';
+import { changeNote, createNote, deleteNote, listNotes, mergePlainNotes, readNote } from './service';
 
 const params = z.object({ id: idSchema });
 const response = { 200: noteSchema };
@@ -33,7 +32,7 @@ export function noteRoutes(app: App, ctx: Context): void {
   );
 
   app.post('/notes', { schema: { summary: 'Write a note', body: newNoteSchema, response } }, ({ user, body }) =>
-    createNote(ctx, user.id, body),
+    createNote(ctx, user, body),
   );
 
   app.get('/notes/:id', { schema: { summary: 'One of his notes', params, response } }, ({ user, params }) =>
@@ -43,7 +42,7 @@ export function noteRoutes(app: App, ctx: Context): void {
   app.patch(
     '/notes/:id',
     { schema: { summary: 'Edit a note; in each field the later edit wins', params, body: noteEditSchema, response } },
-    ({ user, params, body }) => changeNote(ctx, user.id, params.id, body),
+    ({ user, params, body }) => changeNote(ctx, user, params.id, body),
   );
 
   app.delete(
@@ -57,7 +56,7 @@ export function noteRoutes(app: App, ctx: Context): void {
         response,
       },
     },
-    ({ user, params, query, body }) => deleteNote(ctx, user.id, params.id, body.updatedAt ?? query.updatedAt),
+    ({ user, params, query, body }) => deleteNote(ctx, user, params.id, body.updatedAt ?? query.updatedAt),
   );
 
   app.post(
@@ -65,16 +64,11 @@ export function noteRoutes(app: App, ctx: Context): void {
     {
       bodyLimit: BATCH_BYTES,
       schema: {
-        summary: 'Merge in notes as a phone holds them, each field with the time of its last edit',
+        summary: 'Merge in several notes; in each field the later edit wins',
         body: noteBatchSchema,
         response: { 200: noteBatchAnswerSchema },
       },
     },
-    ({ user, body }) =>
-      writeNotes(
-        ctx,
-        user.id,
-        body.notes.map((note) => ({ id: note.id, propose: () => note })),
-      ),
+    ({ user, body }) => mergePlainNotes(ctx, user, body.notes),
   );
 }

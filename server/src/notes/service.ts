@@ -1,94 +1,113 @@
 import { randomUUID } from 'node:crypto';
-import type { NewNoteInput, Note, NoteEditInput, NoteRecord } from '@mens-social/core/notes';
-import { blankNote, editNote, type NoteEdit } from '@mens-social/core/notes-merge';
+import type { NewNoteInput, Note, NoteBatchAnswer, NoteEditInput, PlainNote } from '@mens-social/core/notes';
+import { later, type Stamped } from '@mens-social/core/records/kind';
+import { blankNote, editNote, isLive, noteKind, type NoteEdit, type NoteRecord } from '@mens-social/core/records/note';
 import type { Page } from '@mens-social/core/wire';
 import type { Context } from '../context';
-import type { Trx } from '../db/database';
 import { newestFirst } from '../db/paging';
-import { invalid, notFound, RefusalError } from '../errors';
+import { invalid, notFound, type RefusalError } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
+import type { EditClock } from '../sync/edit-times';
+import { findRecord, listedRowsOf, recordIn } from '../sync/queries';
+import type { WriteScope } from '../sync/rules';
+import { presentRefusals, writeAs, writeRecord, writeRecords, type Proposal } from '../sync/write';
 import { referenceShown } from '../verses/plan';
-import { arrivalTime } from './edit-times';
-import { notesOf, presentNote, presentRow } from './queries';
-import { type NoteWrite, writeNotes } from './write';
+import { plainNote, presentNote } from './present';
+import { noteRules } from './rules';
 
 const PAGE_SIZE = 100;
-
-/** Zero is kept for fields that nobody has written. */
-const timeOf = (instant: string | undefined): number | undefined =>
-  instant === undefined ? undefined : Math.max(1, Date.parse(instant));
+const PLAIN_FIELDS = ['text', 'tag', 'pinned', 'verse'] as const;
 
 const missing = (): RefusalError => notFound('That entry');
 
-async function writeOne(ctx: Context, userId: string, write: NoteWrite): Promise<Note> {
-  const { notes, refusals } = await writeNotes(ctx, userId, [write]);
-  const [note] = notes;
-  const [refusal] = refusals;
-  if (refusal) throw new RefusalError(refusal.code === 'notebook_full' ? 409 : 400, refusal.code, refusal.message);
+/** A write that names no version: each field that it wins is replaced, each that it loses is left, and nothing is set aside. */
+function lastWriteWins(note: NoteRecord, edit: NoteEdit, at: number): NoteRecord {
+  const wins = ([field, value]: [string, unknown]): boolean => {
+    const held: Stamped<unknown> = note[field as keyof NoteEdit];
+    return value !== undefined && later(held, { value, at }) !== held;
+  };
+  return editNote(note, Object.fromEntries(Object.entries(edit).filter(wins)), at);
+}
+
+async function writeOne(
+  ctx: Context,
+  user: SignedInUser,
+  id: string,
+  propose: (known: NoteRecord | undefined, clock: EditClock, scope: WriteScope) => NoteRecord | Promise<NoteRecord>,
+): Promise<Note> {
+  const note = await writeAs(ctx, user, (scope) =>
+    writeRecord(scope, noteRules, { id, propose: (known, clock) => propose(known, clock, scope) }),
+  );
   if (!note) throw missing();
-  return presentNote(userId, note);
+  return presentNote(user.id, note);
 }
 
 /** A link keeps the reference that it has. A new one with none takes the reference that he was shown that day. */
-async function toEdit(
-  ctx: Context,
-  trx: Trx,
-  userId: string,
-  note: NoteRecord,
-  input: NoteEditInput,
-): Promise<NoteEdit> {
-  const { text, tag, pinned, verseDate, verseReference } = input;
-  if (verseDate === undefined && verseReference === undefined) return { text, tag, pinned };
+async function toEdit({ ctx, trx, user }: WriteScope, note: NoteRecord, input: NoteEditInput): Promise<NoteEdit> {
+  const { text, tag, pinned, answer, resurface, verseDate, verseReference } = input;
+  const edit = { text, tag, pinned, answer, resurface };
+  if (verseDate === undefined && verseReference === undefined) return edit;
   const linked = note.verse.value;
   const date = verseDate === undefined ? linked?.date : verseDate;
   if (!date && verseReference) throw invalid('A verse reference needs the date of its verse, in "verseDate".');
-  if (!date) return { text, tag, pinned, verse: null };
+  if (!date) return { ...edit, verse: null };
   const kept = date === linked?.date ? linked.reference : null;
-  const reference = verseReference ?? kept ?? (await referenceShown(ctx, trx, userId, date)) ?? null;
-  return { text, tag, pinned, verse: { date, reference } };
+  const reference = verseReference ?? kept ?? (await referenceShown(ctx, trx, user.id, date)) ?? null;
+  return { ...edit, verse: { date, reference } };
 }
 
-export function listNotes(ctx: Context, userId: string, cursor?: string): Promise<Page<Note>> {
-  return newestFirst(notesOf(ctx.db, userId).where('text', 'is not', null), { cursor, size: PAGE_SIZE }, presentRow);
+export function listNotes({ db }: Context, userId: string, cursor?: string): Promise<Page<Note>> {
+  return newestFirst(listedRowsOf(db, noteKind, userId), { cursor, size: PAGE_SIZE }, (row) =>
+    presentNote(userId, recordIn(noteKind, row)),
+  );
 }
 
-export async function readNote(ctx: Context, userId: string, id: string): Promise<Note> {
-  const row = await notesOf(ctx.db, userId).where('id', '=', id).executeTakeFirst();
-  if (!row?.text) throw missing();
-  return presentRow(row);
+export async function readNote({ db }: Context, userId: string, id: string): Promise<Note> {
+  const note = await findRecord(db, noteKind, userId, id);
+  if (!note || !isLive(note)) throw missing();
+  return presentNote(userId, note);
 }
 
-export function createNote(ctx: Context, userId: string, input: NewNoteInput): Promise<Note> {
-  const id = input.id ?? randomUUID();
-  const [createdAt, updatedAt] = [timeOf(input.createdAt), timeOf(input.updatedAt)];
-  return writeOne(ctx, userId, {
-    id,
-    async propose(known, trx, now) {
-      // With no time of its own, a second create is a replay of the first, and must not undo what came after.
-      if (known && updatedAt === undefined) return known;
-      const note = known ?? blankNote(id, createdAt ?? updatedAt ?? now);
-      return editNote(note, await toEdit(ctx, trx, userId, note, input), updatedAt ?? note.createdAt);
-    },
+export function createNote(ctx: Context, user: SignedInUser, input: NewNoteInput): Promise<Note> {
+  const { id = randomUUID(), updatedAt, createdAt = updatedAt } = input;
+  return writeOne(ctx, user, id, async (known, clock, scope) => {
+    // With no time of its own, a second create is a replay of the first, and must not undo what came after.
+    if (known && updatedAt === undefined) return known;
+    const note = known ?? blankNote(id, clock.timeOf(createdAt, id));
+    return lastWriteWins(note, await toEdit(scope, note, input), clock.timeOf(updatedAt ?? createdAt, input));
   });
 }
 
-export function changeNote(ctx: Context, userId: string, id: string, input: NoteEditInput): Promise<Note> {
-  return writeOne(ctx, userId, {
-    id,
-    async propose(known, trx, now) {
-      if (!known) throw missing();
-      const edit = await toEdit(ctx, trx, userId, known, input);
-      return editNote(known, edit, timeOf(input.updatedAt) ?? arrivalTime(known, now));
-    },
+export function changeNote(ctx: Context, user: SignedInUser, id: string, input: NoteEditInput): Promise<Note> {
+  return writeOne(ctx, user, id, async (known, clock, scope) => {
+    if (!known) throw missing();
+    return lastWriteWins(known, await toEdit(scope, known, input), clock.timeOf(input.updatedAt, input));
   });
 }
 
-export function deleteNote(ctx: Context, userId: string, id: string, updatedAt?: string): Promise<Note> {
-  return writeOne(ctx, userId, {
-    id,
-    propose(known, _trx, now) {
-      if (!known) throw missing();
-      if (known.text.value === null && updatedAt === undefined) return known;
-      return editNote(known, { text: null }, timeOf(updatedAt) ?? arrivalTime(known, now));
-    },
+export function deleteNote(ctx: Context, user: SignedInUser, id: string, updatedAt?: string): Promise<Note> {
+  return writeOne(ctx, user, id, (known, clock) => {
+    if (!known) throw missing();
+    return !isLive(known) && updatedAt === undefined
+      ? known
+      : lastWriteWins(known, { text: null }, clock.timeOf(updatedAt, null));
   });
+}
+
+const asPlain = (sent: PlainNote): Proposal<NoteRecord> => ({
+  id: sent.id,
+  propose(known, clock) {
+    const incoming = clock.cap(sent);
+    const note = known ?? blankNote(sent.id, incoming.createdAt);
+    const held = plainNote(note);
+    return PLAIN_FIELDS.filter((field) => later<Stamped<unknown>>(held[field], incoming[field]) !== held[field]).reduce(
+      (edited, field) => editNote(edited, { [field]: incoming[field].value }, incoming[field].at),
+      note,
+    );
+  },
+});
+
+export async function mergePlainNotes(ctx: Context, user: SignedInUser, notes: PlainNote[]): Promise<NoteBatchAnswer> {
+  const { records, refusals } = await writeAs(ctx, user, (scope) => writeRecords(scope, noteRules, notes.map(asPlain)));
+  return { notes: records.map(plainNote), refusals: presentRefusals(refusals) };
 }

@@ -1,37 +1,42 @@
-import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@mens-social/core/accounts';
 import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts';
+import { settingKind, withSettings, type Setting } from '@mens-social/core/records/setting';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { lockUser } from '../users/revision';
+import { invalid } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
+import { recordIn, rowsOf } from '../sync/queries';
+import { requireValid, type RecordRules } from '../sync/rules';
+import { writeAs, writeRecord } from '../sync/write';
 
-const changedSettings = (db: Db, { userId }: { userId: string }) =>
-  db.selectFrom('userSettings').select(['name', 'json']).where('userId', '=', userId).execute();
+export const settingRules: RecordRules<Setting> = {
+  kind: settingKind,
+  admit(setting) {
+    if (!Object.hasOwn(DEFAULT_USER_SETTINGS, setting.id)) throw invalid('There is no such setting.');
+    requireValid(userSettingsSchema.partial(), { [setting.id]: setting.value });
+    return setting;
+  },
+};
 
 export async function loadUserSettings(db: Db, userId: string): Promise<UserSettings> {
-  const changed = await changedSettings(db, { userId });
-  return { ...DEFAULT_USER_SETTINGS, ...Object.fromEntries(changed.map(({ name, json }) => [name, JSON.parse(json)])) };
+  const rows = await rowsOf(db, settingKind, userId).execute();
+  return withSettings(
+    DEFAULT_USER_SETTINGS,
+    rows.map((row) => recordIn(settingKind, row)),
+  );
 }
 
-/** Each setting takes the value of its latest edit, whatever order the edits arrive in. */
 export function editUserSettings(
   ctx: Context,
-  userId: string,
+  user: SignedInUser,
   { updatedAt, ...changes }: SettingsEdit,
 ): Promise<UserSettings> {
-  const editedAt = Math.min(updatedAt ? Date.parse(updatedAt) : Infinity, ctx.now());
-  return ctx.write(async (trx) => {
-    await lockUser(trx, userId);
-    for (const name of Object.keys(changes) as (keyof UserSettings)[]) {
-      const edit = { json: JSON.stringify(changes[name]), editedAt };
-      await trx
-        .insertInto('userSettings')
-        .values({ userId, name, ...edit })
-        .onConflict((conflict) =>
-          conflict.columns(['userId', 'name']).doUpdateSet(edit).where('userSettings.editedAt', '<=', editedAt),
-        )
-        .execute();
-    }
-    trx.hintSync(userId);
-    return loadUserSettings(trx, userId);
+  return writeAs(ctx, user, async (scope) => {
+    for (const [id, value] of Object.entries(changes))
+      await writeRecord(scope, settingRules, {
+        id,
+        propose: (_known, clock) => ({ value, at: clock.timeOf(updatedAt, value), id }),
+      });
+    return loadUserSettings(scope.trx, user.id);
   });
 }

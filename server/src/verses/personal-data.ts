@@ -1,11 +1,11 @@
+import { readKind } from '@mens-social/core/records/read';
 import { inSlices } from '../db/slices';
-import { eraseRows } from '../users/personal-data';
+import { recordIn, rowsOf } from '../sync/queries';
 import type { PersonalData } from '../users/personal-data';
 import { presentRead } from './queries';
 
 export const verseData: PersonalData = {
   collect: ({ db }, userId) => ({
-    verseReads: inSlices(db.selectFrom('verseReads').selectAll().where('userId', '=', userId), ['date'], presentRead),
+    verseReads: inSlices(rowsOf(db, readKind, userId), ['id'], (row) => presentRead(recordIn(readKind, row))),
   }),
-  erase: [eraseRows('verseReads', 'userId')],
 };

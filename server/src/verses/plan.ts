@@ -1,11 +1,13 @@
 import { addDays, daysBetween, type Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
+import { readKind } from '@mens-social/core/records/read';
 import { textOf } from '../bibles/look-up';
 import { parsePassage, PassageError } from '../bibles/passage';
 import { WEB } from '../bibles/web';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { editorsVerses, publishedVerse, readOn } from './queries';
+import { findRecord } from '../sync/queries';
+import { editorsVerses, publishedVerse } from './queries';
 import { starterPassage, starterVerse } from './starter';
 
 export interface PlannedDay {
@@ -45,7 +47,7 @@ export async function verseAsGiven(db: Db, date: Day, reference: string): Promis
 
 /** The passage that he read on a date, whatever was imported since. If he has not read, the one planned for it. */
 export async function verseShown(ctx: Context, db: Db, userId: string, date: Day): Promise<DailyVerse | undefined> {
-  const [read] = await readOn(db, { userId, date });
+  const read = await findRecord(db, readKind, userId, date);
   return read ? verseAsGiven(db, date, read.reference) : plannedVerse(ctx, db, date);
 }
 

@@ -1,14 +1,13 @@
 import type { Day } from '@mens-social/core/days';
 import type { VerseRead } from '@mens-social/core/reading';
+import type { Read } from '@mens-social/core/records/read';
 import type { Run } from '@mens-social/core/streak';
 import { toInstant } from '@mens-social/core/wire';
 import type { Db } from '../db/database';
 import type { VerseTables } from '../db/tables/verses';
 
-export type ReadRow = Pick<VerseTables['verseReads'], 'date' | 'reference' | 'readAt'>;
-
-export const presentRead = ({ date, reference, readAt }: ReadRow): VerseRead => ({
-  date,
+export const presentRead = ({ id, reference, readAt }: Read): VerseRead => ({
+  date: id,
   reference,
   readAt: toInstant(readAt),
 });
@@ -22,14 +21,6 @@ export const publishedVerse = (
 ): Promise<VerseTables['publishedVerses'][]> =>
   db.selectFrom('publishedVerses').selectAll().where('date', '=', date).where('reference', '=', reference).execute();
 
-export const readOn = (db: Db, { userId, date }: { userId: string; date: Day }): Promise<ReadRow[]> =>
-  db
-    .selectFrom('verseReads')
-    .select(['date', 'reference', 'readAt'])
-    .where('userId', '=', userId)
-    .where('date', '=', date)
-    .execute();
-
 const streakRow = (db: Db, { userId }: { userId: string }) =>
   db.selectFrom('readingStreaks').select('runs').where('userId', '=', userId).execute();
 
@@ -38,14 +29,9 @@ export async function loadRuns(db: Db, userId: string): Promise<Run[]> {
   return row ? (JSON.parse(row.runs) as Run[]) : [];
 }
 
-export const insertRead = (
-  db: Db,
-  { userId, date, reference, readAt, revision }: VerseTables['verseReads'],
-): Promise<unknown> => db.insertInto('verseReads').values({ userId, date, reference, readAt, revision }).execute();
-
-export const saveRuns = (db: Db, { userId, runs, revision }: VerseTables['readingStreaks']): Promise<unknown> =>
+export const saveRuns = (db: Db, userId: string, runs: Run[]): Promise<unknown> =>
   db
     .insertInto('readingStreaks')
-    .values({ userId, runs, revision })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ runs, revision }))
+    .values({ userId, runs: JSON.stringify(runs) })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ runs: JSON.stringify(runs) }))
     .execute();

@@ -19,9 +19,7 @@ export interface Reader {
 export async function readerOf(db: Db, userId: string, asked?: string): Promise<Reader> {
   const [shelf, { translation }] = await Promise.all([
     openShelf(db),
-    asked
-      ? { translation: asked }
-      : loadUserSettings(db, userId).then((settings) => ({ translation: null, ...settings })),
+    asked ? { translation: asked } : loadUserSettings(db, userId),
   ]);
   return { shelf, chosen: findBible(shelf, translation) };
 }

@@ -26,7 +26,7 @@ test('an installation moves from SQLite to PostgreSQL whole, only when stopped, 
   expect(JSON.parse((await copy()).stdout)).toEqual(
     expect.arrayContaining([
       { table: 'users', rows: 2 },
-      { table: 'notes', rows: 521 },
+      { table: 'records', rows: 525 },
     ]),
   );
   expect(await copy()).toMatchObject({ code: 1, stderr: expect.stringContaining('already holds users') });

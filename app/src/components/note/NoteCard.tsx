@@ -10,7 +10,7 @@ import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { useToday } from '../../sync/clock';
-import { noteWrites } from '../../store/notebook';
+import { noteRecords } from '../../store/notebook';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { AnswerLines } from './AnswerLines';
 import { highlighted } from './highlighted';
@@ -33,7 +33,7 @@ const MARK_SIZE = 14;
 
 export function NoteCard({ entry, onPress, words = [], verseText, alone, ...rest }: Props): ReactElement {
   const today = useToday();
-  const write = noteWrites.useWrite(entry.id);
+  const write = noteRecords.writes.useWrite(entry.id);
   const { tag, verse } = entry;
   const tagMatches = tag !== null && words.some((word) => foldText(tag).includes(word));
   const foundInVerse =

@@ -23,7 +23,7 @@ import { toastError } from '../../components/toast';
 import { useHabit } from '../../hooks/useHabits';
 import type { ScreenProps } from '../../routes/types';
 import { useToday } from '../../sync/clock';
-import { habitWrites } from '../../store/habits';
+import { discardRefused, retryHabit } from '../../store/habits';
 import { space } from '../../theme';
 import { askToDelete, toggleArchived, toggleDay } from './habit-actions';
 import { describeWeekdays } from './weekdays';
@@ -72,12 +72,12 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
       {habit.refusal && (
         <Card style={styles.refusal}>
           <FormError message={`Not saved. ${habit.refusal}`} />
-          <Button label="Try again" variant="outlined" compact onPress={() => habitWrites.retry([habitId])} />
+          <Button label="Try again" variant="outlined" compact onPress={() => retryHabit(habitId)} />
           <Button
             label="Discard the change"
             variant="text"
             compact
-            onPress={() => void habitWrites.discard([habitId])}
+            onPress={() => void discardRefused(habitId).catch(toastError)}
           />
         </Card>
       )}

@@ -1,4 +1,4 @@
-import type { VerseLink } from '@mens-social/core/notes';
+import type { VerseLink } from '@mens-social/core/records/note';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import X from 'lucide-react-native/icons/x';
@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useVerseOn } from '../../hooks/useReading';
+import { today } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { fullDate } from '../../components/note/wording';
 
@@ -22,17 +23,18 @@ const QUOTED_LINES = 3;
 
 export function LinkedVerse({ link, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
-  const { verse, error } = useVerseOn(link.date, link.reference ?? undefined);
+  const date = link.date ?? today();
+  const { verse, error } = useVerseOn(date, link.reference ?? undefined);
   return (
     <Card feature testID="linked-verse" style={styles.card}>
       <View style={styles.top}>
         <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.reference}>
-          {link.reference ?? verse?.reference ?? fullDate(link.date)}
+          {link.reference ?? verse?.reference ?? fullDate(date)}
         </Text>
         <IconButton
           icon={BookOpen}
           label="Open the verse and reflection"
-          onPress={() => navigation.navigate('ReadingDay', { date: link.date })}
+          onPress={() => navigation.navigate('ReadingDay', { date })}
         />
         <IconButton icon={X} label="Remove the verse" onPress={onRemove} />
       </View>

@@ -21,7 +21,7 @@ import { Screen } from '../../components/Screen';
 import { toastError } from '../../components/toast';
 import { useNotes } from '../../hooks/useNotes';
 import { driftOf, holdsWriting, noteDrafts, type NoteOrigin, saveDraft } from '../../store/note-drafts';
-import { noteWrites } from '../../store/notebook';
+import { noteRecords } from '../../store/notebook';
 import { useToday } from '../../sync/clock';
 import { space } from '../../theme';
 import { confirmDelete, shareEntry, togglePin } from './actions';
@@ -52,7 +52,7 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
   const { text, tag, verse } = form.values;
   const day = entry?.day ?? (form.draft ? localDay(form.draft.begunAt) : today);
   const tags = useMemo(() => countTags(entries), [entries]);
-  const refusal = noteWrites.useWrite(id)?.refusal;
+  const refusal = noteRecords.writes.useWrite(id)?.refusal;
   const pin = useMutation({ mutationFn: togglePin, onError: toastError });
   const share = useMutation({ mutationFn: shareEntry, onError: toastError });
   const remove = useMutation({

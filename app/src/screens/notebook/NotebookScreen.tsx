@@ -19,6 +19,7 @@ import { useToday } from '../../sync/clock';
 import { useLocked } from '../../store/note-lock';
 import type { NotebookState } from '../../store/notebook';
 import { useConnection } from '../../sync/pull';
+import { usePosition } from '../../sync/records-pull';
 import { space } from '../../theme';
 import { EntryRow } from './EntryRow';
 import { LockedScreen } from './LockedScreen';
@@ -110,7 +111,8 @@ function EntryList(): ReactElement {
 
 function NoRows({ notebook, filter }: { notebook: NotebookState; filter: NotebookFilter }): ReactElement {
   const online = useConnection((connection) => connection.online);
-  const { status, entries, everPulled } = notebook;
+  const { status, entries } = notebook;
+  const everPulled = usePosition((position) => position.everComplete);
   if (status !== 'ready' || (entries.length === 0 && !everPulled && online)) return <NotebookUnread status={status} />;
   if (entries.length > 0)
     return (

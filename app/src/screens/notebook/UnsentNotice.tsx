@@ -6,14 +6,14 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
-import { noteWrites } from '../../store/notebook';
+import { noteRecords } from '../../store/notebook';
 import { catchUp, useConnection } from '../../sync/pull';
 import { colors, sizes, space } from '../../theme';
 
 /** Why his writing has not reached the server, with a way to try now. Sending can fail while pulling works. */
 export function UnsentNotice(): ReactElement {
   const trouble = useConnection((connection) => connection.trouble);
-  const unsent = [...noteWrites.useWaiting().values()].filter(({ state }) => state !== 'refused');
+  const unsent = [...noteRecords.writes.useWaiting().values()].filter(({ state }) => state !== 'refused');
   const cause = unsent.length > 0 && (trouble ?? unsent.find((write) => write.cause)?.cause);
   if (!cause) return <OfflineBanner />;
   return (

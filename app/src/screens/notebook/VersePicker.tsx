@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import type { VerseLink } from '@mens-social/core/notes';
+import type { VerseLink } from '@mens-social/core/records/note';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';

@@ -12,24 +12,28 @@ import { linksOf, passagesOf } from '../../store/note-passages';
 import { loadNotebook, useNotebook } from '../../store/notebook';
 import { today } from '../../sync/clock';
 import { syncNow } from '../../sync/pull';
+import { usePosition } from '../../sync/records-pull';
 import { bookStyle } from '../../theme/paper';
 
 /** Fetches what the phone lacks. If it cannot, he says whether a part will do. */
 async function gather(action: string): Promise<boolean> {
   await loadNotebook();
-  if (useNotebook.getState().everPulled) return true;
+  if (usePosition.getState().complete) return true;
   toast('Fetching the rest of your notebook…', { tone: 'info' });
   await syncNow();
   hideToast();
-  const { everPulled, entries } = useNotebook.getState();
+  const { entries } = useNotebook.getState();
   const message = `It has ${entryCount(entries.length)}, and the rest could not be fetched. The copy will say that it is partial.`;
-  return everPulled || dialog.confirm({ title: 'This phone has only part of your notebook', message, action });
+  return (
+    usePosition.getState().complete ||
+    dialog.confirm({ title: 'This phone has only part of your notebook', message, action })
+  );
 }
 
 export async function exportNotebook(): Promise<void> {
   if (!(await gather('Export this part')) || !(await askToUnlock())) return;
-  const { entries, everPulled } = useNotebook.getState();
-  const text = notebookAsMarkdown(entries, { partial: !everPulled });
+  const { entries } = useNotebook.getState();
+  const text = notebookAsMarkdown(entries, { partial: !usePosition.getState().complete });
   await shareFile({ name: `notebook-${today()}.md`, mimeType: 'text/markdown', text });
 }
 
@@ -54,5 +58,5 @@ export async function printBook({ selection, ...cover }: BookOrder): Promise<voi
   const passages = await passagesOf(links);
   if (passages.size < links.size && !(await printsWithout(links.size - passages.size))) return;
   if (await askToUnlock())
-    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !notebook.everPulled }, bookStyle));
+    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !usePosition.getState().complete }, bookStyle));
 }

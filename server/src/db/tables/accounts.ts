@@ -1,4 +1,3 @@
-import type { UserSettings } from '@mens-social/core/accounts';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
@@ -43,6 +42,4 @@ export interface AccountTables {
     expiresAt: number;
     mailDueAt: number | null;
   };
-  /** One row for each setting that he has changed. */
-  userSettings: { userId: string; name: keyof UserSettings; json: string; editedAt: number };
 }

@@ -1,4 +1,3 @@
-import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
 import type { Translation } from '@mens-social/core/scripture';
 
@@ -15,7 +14,6 @@ export interface VerseTables {
   bibleBooks: { bibleId: string; book: string; chapters: string };
   /** One row, or none for the WEB. */
   defaultBible: { code: string };
-  verseReads: { userId: string; date: Day; reference: string; readAt: number; revision: number };
-  /** His reads as JSON runs, written with them, so that a streak costs one row. `revision` is his latest read's. */
-  readingStreaks: { userId: string; runs: string; revision: number };
+  /** His reads as JSON runs, written with them, so that a streak costs one row. */
+  readingStreaks: { userId: string; runs: string };
 }

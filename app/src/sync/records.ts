@@ -1,0 +1,148 @@
+import { mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
+import type { Refusal } from '@mens-social/core/wire';
+import { syncApi } from '../api/sync';
+import { SignedOutError } from './disk';
+import { createWrites, type WaitingWrites, type Writes } from './outbox';
+import { readWaiting } from './outbox-lane';
+import { followRecords, pullEverythingAgain } from './records-pull';
+import { disksOf, joinParts, type AccountPart } from './session';
+import { Shelf } from './shelf';
+
+/** In characters of JSON, which keeps a request under the server's limit whatever the script. */
+const REQUEST_LENGTH = 170_000;
+
+/** His records of one kind: what the server has confirmed, with waiting writes laid over it. */
+export interface Records<Item> extends AccountPart {
+  /** Reads a lazy kind from disk, once. It rejects, and may be called again, if storage cannot be read. */
+  load(): Promise<void>;
+  get(id: string): Item | undefined;
+  all(): Item[];
+  /** As the server has it. */
+  confirmed(id: string): Item | undefined;
+  /** Shows them at once, and resolves when they are on disk. If they cannot be stored, it takes them back and rejects. */
+  save(items: Item[]): Promise<void>;
+  /** Drops records that the server has erased along with another. */
+  forget(isErased: (item: Item) => boolean): Promise<void>;
+  /** A waiting write is the whole record as this phone last knew it, so it stands alone wherever it arrives. */
+  writes: Writes<Item>;
+}
+
+interface RecordsOptions<Item> {
+  /** These records now read differently. When the account closes, all of them do. */
+  onChange(ids: string[]): void;
+  /** Launch does not wait for this kind to be read from disk. */
+  lazy?: boolean;
+  /** A write that the server refused no longer counts, as where it holds none of his words. */
+  hidesRefused?: boolean;
+  isHeld?(item: Item): boolean;
+}
+
+function inRequests<Item>(items: Item[]): Item[][] {
+  if (items.length === 1 || JSON.stringify(items).length <= REQUEST_LENGTH) return [items];
+  return [items.slice(0, items.length >> 1), items.slice(items.length >> 1)].flatMap(inRequests);
+}
+
+export function createRecords<Item extends SyncedRecord>(
+  kind: RecordKind<Item>,
+  options: RecordsOptions<Item>,
+): Records<Item> {
+  let shelf: Shelf<Item> | undefined;
+  const tell = (ids: string[]): void => void (ids.length > 0 && options.onChange(ids));
+
+  function openShelf(): Shelf<Item> {
+    if (!shelf) throw new SignedOutError();
+    return shelf;
+  }
+
+  const writes = createWrites<Item>({
+    kind: kind.name,
+    schema: kind.schema,
+    record: ({ id }) => id,
+    merge: kind.merge,
+    batchSize: kind.batchSize,
+    isHeld: options.isHeld,
+    async send(items) {
+      const sender = openShelf();
+      const refused = new Map<string, Refusal>();
+      for (const request of inRequests(items)) {
+        const { records, refusals } = await syncApi.write(kind, request);
+        await sender.store(records);
+        for (const { id, ...refusal } of refusals) refused.set(id, refusal);
+      }
+      return refused;
+    },
+  });
+
+  function overlay(waiting: WaitingWrites<Item>, id: string): Item | undefined {
+    const write = waiting.get(id);
+    return options.hidesRefused && write?.state === 'refused' ? undefined : write?.payload;
+  }
+
+  function get(id: string): Item | undefined {
+    const waiting = overlay(writes.waiting(), id);
+    return waiting ? mergeRecords(kind, shelf?.get(id), waiting) : shelf?.get(id);
+  }
+
+  const everyId = (): string[] => [
+    ...new Set([...(shelf?.all() ?? []).map(({ id }) => id), ...writes.waiting().keys()]),
+  ];
+
+  const following = followRecords(kind.name, {
+    store: (pulled) => openShelf().store(pulled.map((item) => kind.schema.parse(item))),
+    async sendAgain() {
+      await openShelf().load();
+      await writes.add(openShelf().all());
+      writes.retry([...writes.waiting().keys()]);
+    },
+  });
+
+  const holding: AccountPart = {
+    async open(session) {
+      const opened: Shelf<Item> = new Shelf(kind, session.disk, {
+        onChange: (ids) => opened === shelf && tell(ids),
+        onDamage: pullEverythingAgain,
+      });
+      shelf = opened;
+      await Promise.all([writes.open?.(session), options.lazy || opened.load()]);
+      tell([...writes.waiting().keys()]);
+    },
+    run: () => [
+      writes.subscribe((waiting, before) =>
+        tell(
+          [...new Set([...waiting.keys(), ...before.keys()])].filter(
+            (id) => overlay(waiting, id) !== overlay(before, id),
+          ),
+        ),
+      ),
+    ],
+    close() {
+      const ids = everyId();
+      shelf = undefined;
+      writes.close?.();
+      tell(ids);
+    },
+  };
+
+  return {
+    ...joinParts(following, holding),
+    load: async () => openShelf().load(),
+    get,
+    all: () => everyId().flatMap((id) => get(id) ?? []),
+    confirmed: (id) => shelf?.get(id),
+    save: writes.add,
+    forget: async (isErased) => openShelf().forget(isErased),
+    writes,
+  };
+}
+
+/** What this phone holds of one kind for an account that is not open. */
+export async function readStoredRecords<Item extends SyncedRecord>(
+  kind: RecordKind<Item>,
+  userId: string,
+): Promise<Item[]> {
+  const { disk, unsent } = disksOf(userId);
+  const shelf = new Shelf(kind, disk);
+  const [waiting] = await Promise.all([readWaiting(unsent, kind.name, kind.schema), shelf.load()]);
+  const edited = [...waiting].map(([id, { payload }]) => mergeRecords(kind, shelf.get(id), payload));
+  return [...shelf.all().filter(({ id }) => !waiting.has(id)), ...edited];
+}

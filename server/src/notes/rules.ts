@@ -1,0 +1,54 @@
+import { latestDayOnEarth } from '@mens-social/core/days';
+import { LIMITS } from '@mens-social/core/limits';
+import { NOTEBOOK_FULL, noteContentSchema } from '@mens-social/core/notes';
+import { isSame, mergeRecords } from '@mens-social/core/records/kind';
+import { isLive, noteKind, type NoteRecord } from '@mens-social/core/records/note';
+import { SET_ASIDE_PER_FIELD, wordingsOf, WRITERS_PER_FIELD, type Writing } from '@mens-social/core/records/writing';
+import { overLimit, RefusalError } from '../errors';
+import { requireValid, type RecordRules } from '../sync/rules';
+
+/** Only these are judged, so that a note which an earlier release allowed can still be pinned, tagged or deleted. */
+function newValues<Value>(incoming: Writing<Value>, known: Writing<Value> | undefined): Value[] {
+  const held = known ? wordingsOf(known) : [];
+  return wordingsOf(incoming).flatMap(({ value }) =>
+    value === null || held.some((old) => isSame(old.value, value)) ? [] : [value],
+  );
+}
+
+function requireRoom({ setAside = [], met = [] }: Writing<unknown>): void {
+  if (setAside.length > SET_ASIDE_PER_FIELD)
+    throw overLimit('This entry has too many texts set aside. Use or discard some, and save it again.');
+  if (met.length > WRITERS_PER_FIELD)
+    throw overLimit('This entry has been changed on too many devices. Copy your words into a new one.');
+}
+
+export const noteRules: RecordRules<NoteRecord> = {
+  kind: noteKind,
+  limits: {
+    code: 'notebook_full',
+    live: { most: LIMITS.notesPerUser, message: NOTEBOOK_FULL },
+    ever: {
+      most: LIMITS.notesEverPerUser,
+      message: `This account has written ${LIMITS.notesEverPerUser.toLocaleString('en')} entries, deleted ones included, and can add no more.`,
+    },
+  },
+  admit(note, known, { now }) {
+    const content = {
+      id: note.id,
+      texts: newValues(note.text, known?.text),
+      answers: newValues(note.answer, known?.answer),
+      tags: newValues(note.tag, known?.tag),
+      verses: newValues(note.verse, known?.verse),
+    };
+    requireValid(noteContentSchema, content);
+    const merged = mergeRecords(noteKind, known, note);
+    [merged.text, merged.answer].forEach(requireRoom);
+    const isAhead = ({ date }: { date: string | null }): boolean =>
+      isLive(merged) && date !== null && date > latestDayOnEarth(now);
+    if (content.verses.some(isAhead))
+      throw new RefusalError(400, 'future_date', 'The linked verse is from a day that has not begun yet.');
+    if (content.answers.some(isAhead))
+      throw new RefusalError(400, 'future_date', 'The day of the answer has not begun yet.');
+    return note;
+  },
+};
