@@ -1,5 +1,7 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
 import { DAY_MS, MINUTE_MS } from '@mens-social/core/days';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { recordActivity } from '../src/activity/record';
 import { createGroup } from './support/groups';
 import { nextEvent, ok, startServer } from './support/server';
@@ -66,4 +68,19 @@ test('a long inbox pages without gaps, and empties after 30 days', async () => {
   server.clock.advance(31 * DAY_MS);
   await server.runJobs();
   expect(await inbox(man)).toEqual([]);
+});
+
+test('what waited in the inbox of the first release still waits, and is in Activity', async () => {
+  const dataDir = join(server.dataDir, 'first-release');
+  await cp(new URL('fixtures/backup-migration-011', import.meta.url), dataDir, { recursive: true });
+  const upgraded = await startServer({ now: '2026-06-11T09:00:00Z', env: { DATA_DIR: dataDir, DATABASE_URL: '' } });
+  onTestFinished(() => upgraded.close());
+  const signIn = { email: 'first@example.com', password: 'iron sharpens iron' };
+  const man = upgraded.as((await ok(upgraded.stranger.post('/auth/login', signIn))).token);
+  const byKind = (items) => items.sort((a, b) => a.kind.localeCompare(b.kind));
+  const expected = [{ kind: 'comment', body: 'Well done' }, { kind: 'sharpen' }];
+
+  expect(byKind(await inbox(man))).toMatchObject(expected);
+  const { items, unread } = await ok(man.get('/activity'));
+  expect([byKind(items), unread]).toMatchObject([expected, 2]);
 });

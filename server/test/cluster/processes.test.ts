@@ -1,7 +1,7 @@
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startPostgres } from '../../../scripts/postgres';
 import { clientFor, nextEvent, ok, signUpAt } from '../support/client';
-import { spawnServer } from '../support/command';
+import { runCommand, spawnServer } from '../support/command';
 import { createGroup, uploadPhoto, watchGroup } from '../support/groups';
 import { freshStorage } from '../support/storage';
 
@@ -49,6 +49,21 @@ test('a removal and a sign-out reach sockets on the other process', async () => 
   const ended = nextEvent(await member.connect(), 'disconnect');
   await ok(clientFor(one.url, member.token).post('/auth/logout'));
   expect(await ended).toBe('io server disconnect');
+});
+
+test('the editor’s removal reaches open feeds and cached pages on both processes, and the author', async () => {
+  const { admin, member, group } = await splitGroup();
+  const { id } = await ok(group.checkIn(member));
+  const report = await ok(admin.post('/reports', { targetType: 'checkin', targetId: id }));
+  for (const man of [admin, member]) expect(await group.feed(man)).toHaveLength(1);
+  const rooms = await Promise.all([admin, member].map((man) => watchGroup(man, group.id, /^checkin:deleted/)));
+  const told = nextEvent(await member.connect(), 'sync');
+
+  await runCommand(storage.env, 'reports', 'remove', report.id);
+  for (const room of rooms) expect(await room.heard(1)).toMatchObject([['checkin:deleted', { checkInId: id }]]);
+  for (const man of [admin, member]) expect(await group.feed(man)).toEqual([]);
+  await told;
+  expect((await ok(member.get('/notifications'))).items).toMatchObject([{ kind: 'checkin_removed' }]);
 });
 
 test('wrong guesses are counted across processes', async () => {
