@@ -7,7 +7,6 @@ import { activityPart } from './queries/activity';
 import { queryCachePart } from './queries/client';
 import { feedEventsPart } from './queries/feed-events';
 import { groupsPart } from './queries/groups';
-import { deletionPart } from './store/account-deletion';
 import { accountPullPart } from './store/account-pull';
 import { feedDraftsPart } from './store/checkin-drafts';
 import { checkInsPart } from './store/checkins';
@@ -30,7 +29,6 @@ import type { AccountPart } from './sync/session';
 const ACCOUNT_PARTS: AccountPart[] = [
   // His account
   accountPullPart,
-  deletionPart,
   { wipe: forgetSharedFiles },
   installOfferPart,
   // His own records

@@ -10,7 +10,7 @@ export type SessionEnd = z.infer<typeof sessionEndSchema>;
 export const IDLE_DAYS = 90;
 
 export const SIGNED_OUT_BECAUSE: Record<SessionEnd, string> = {
-  deleted: 'This account was deleted.',
+  deleted: 'Your account is deleted.',
   revoked: 'You were signed out, as happens when your password is changed or reset. Please sign in again.',
   idle: `You were signed out after ${IDLE_DAYS} days away. Please sign in again.`,
   unknown: 'The server does not recognise this sign-in. Please sign in again.',

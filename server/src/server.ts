@@ -1,9 +1,11 @@
 import compress from '@fastify/compress';
 import { HOUR_MS } from '@mens-social/core/days';
+import { PHOTO_TRANSFER_MS } from '@mens-social/core/media';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
+import { deletionPageRoutes } from './accounts/deletion-page';
 import { accountData } from './accounts/personal-data';
 import { pullAccount, pullProfile } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
@@ -14,6 +16,7 @@ import { checkInRoutes } from './checkins/routes';
 import { createContext } from './context';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
+import { claimDataFolder } from './db/sole-server';
 import { notFound } from './errors';
 import { groupData } from './groups/personal-data';
 import { groupRoutes } from './groups/routes';
@@ -21,6 +24,7 @@ import { habitData } from './habits/personal-data';
 import { pullHabits } from './habits/pull';
 import { habitRoutes } from './habits/routes';
 import { habitRules, tickRules } from './habits/rules';
+import { limitCalls, limitSockets } from './http/account-limits';
 import type { App } from './http/app-type';
 import { guardRoutes } from './http/guard';
 import { describeApi } from './http/openapi';
@@ -79,7 +83,7 @@ function healthRoutes(app: App, ctx: Context): void {
 }
 
 /** In the order of erasure: what points at something goes before it. */
-const PERSONAL_DATA: PersonalData[] = [
+export const PERSONAL_DATA: PersonalData[] = [
   activityData,
   moderationData,
   checkInData,
@@ -124,20 +128,26 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
-    requestTimeout: 120_000,
+    requestTimeout: PHOTO_TRANSFER_MS,
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => sendRefusal(error, request, reply.header('x-server-time', now())),
   }).withTypeProvider<ZodTypeProvider>();
 
-  const database = await openDatabase(settings, app.log);
+  const release = settings.databaseUrl || settings.standIn ? undefined : claimDataFolder(settings.dataDir);
+  const database = await openDatabase(settings, app.log).catch((error: unknown) => {
+    release?.();
+    throw error;
+  });
   const ctx = createContext({ database, settings, now, log: app.log });
+  app.addHook('onReady', () => ctx.jobs.checkClock());
   app.addHook('onListen', async () => ctx.jobs.start());
   app.addHook('onClose', async () => {
     await ctx.jobs.stop();
     await database.close();
+    release?.();
   });
-  ctx.jobs.every('throttles', HOUR_MS, () => sweepThrottles(ctx));
-  ctx.jobs.every('scrub', HOUR_MS, () => database.scrub());
+  ctx.jobs.every('throttles', HOUR_MS, () => sweepThrottles(ctx), { anyDate: true });
+  ctx.jobs.every('scrub', HOUR_MS, () => database.scrub(), { anyDate: true });
 
   applySchemas(app, options.checkResponses ?? false);
   app.setErrorHandler(sendRefusal);
@@ -145,6 +155,8 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   guardRoutes(app, ctx, sessionTokens);
   await attachRealtime(app, ctx, sessionTokens);
   await tellEpoch(app, ctx);
+  limitCalls(app, ctx);
+  limitSockets(ctx);
   await describeApi(app);
 
   await app.register(async (api) => {
@@ -156,6 +168,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   await app.register(async (scope: App) => {
     await pageRoutes(scope, ctx, options.webRoot);
     legalRoutes(scope, ctx);
+    deletionPageRoutes(scope, ctx, PERSONAL_DATA);
   });
   return { app, ctx };
 }

@@ -1,3 +1,4 @@
+import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts';
 import { LIMITS } from '@mens-social/core/limits';
 import { useState, type ReactElement } from 'react';
 import { Button } from './Button';
@@ -13,6 +14,12 @@ export function NameField(props: Props): ReactElement {
 
 export function EmailField(props: Props): ReactElement {
   return <Field label="Email" inputMode="email" autoComplete="email" {...VERBATIM} {...props} />;
+}
+
+/** For a code that came by email. */
+export function CodeField(props: Props): ReactElement {
+  const hint = `${RESET_CODE_DIGITS} digits, good for ${RESET_CODE_MINUTES} minutes and ${TRIES_PER_CODE} tries`;
+  return <Field label="Code" hint={hint} inputMode="numeric" autoComplete="one-time-code" {...props} />;
 }
 
 /** `fresh` is for a password being chosen: it states the rule, and lets a password manager suggest one. */

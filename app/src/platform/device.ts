@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 export const deviceNow = (): number => Date.now();
 
 /** The IANA name of the zone that the device's clock is in. */
-export const deviceTimezone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+export const deviceTimezone = (): string => getCalendars()[0].timeZone ?? 'Etc/Unknown';
 
 export const appVersion = (): string => Constants.expoConfig?.version ?? 'unknown';
 

@@ -1,12 +1,32 @@
 import { userSchema, type User } from '@mens-social/core/accounts';
 import { createQueue } from '@mens-social/core/queue';
+import { sessionEndSchema, type SessionEnd } from '@mens-social/core/session-end';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { currentToken, setToken, tokenRejected } from '../api/client';
+import { introduceThisPhone } from '../api/device-key';
 import { ApiError, tolerate } from '../api/errors';
 import { syncApi } from '../api/sync';
 import { readSecret, writeSecret } from '../platform/secrets';
 import { deviceDisk } from '../sync/disk';
-import { closeSession, openSession, wipeAccount, type AccountPart } from '../sync/session';
+import { draftCount } from '../sync/drafts';
+import { unsentCount } from '../sync/outbox';
+import { isNewEpoch } from '../sync/records-pull';
+import { closeSession, openSession, wipeAccount, type AccountPart, type WipeScope } from '../sync/session';
+
+/** Why he is signed out, if not by his own choice, and whether the phone holds work that the server lacks. */
+const endingSchema = z.object({
+  reason: sessionEndSchema,
+  unsent: z.boolean(),
+  /** His account, if the server has gone back to a backup, which may lack it. */
+  restoredUserId: z.string().optional(),
+});
+export type Ending = z.infer<typeof endingSchema>;
+
+const wipeSchema = z.object({ userId: z.string(), scope: z.enum(['all', 'allButUnsent']) });
+
+/** A token that is merely unknown or idle wipes nothing, since this phone may hold the last copy. */
+const WIPED_WHEN: Partial<Record<SessionEnd, WipeScope>> = { deleted: 'all', revoked: 'allButUnsent' };
 
 interface AccountState {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -14,6 +34,7 @@ interface AccountState {
   user: User | null;
   /** Why the app cannot open, while `status` stays 'loading'. */
   problem: string | null;
+  ending?: Ending;
 }
 
 export const useAccount = create<AccountState>(() => ({ status: 'loading', user: null, problem: null }));
@@ -47,6 +68,23 @@ async function forgetSignIn(): Promise<void> {
   await writeSecret('token', null);
 }
 
+async function finishLeaving(wipe: z.infer<typeof wipeSchema> | undefined): Promise<void> {
+  await forgetSignIn();
+  if (wipe) await wipeAccount(wipe.userId, wipe.scope);
+  await deviceDisk.removeMany(['wipe']);
+}
+
+async function leave(scope: WipeScope | undefined, ending?: Ending): Promise<void> {
+  const { user } = useAccount.getState();
+  const wipe = user && scope ? { userId: user.id, scope } : undefined;
+  useAccount.setState({ ending });
+  await closeAccount('signedOut');
+  // Noted first, since the app may be killed half way, or be running with no screen. A full disk stops no wipe.
+  const notes = Object.entries({ wipe, ending }).filter(([, note]) => note);
+  await tolerate('noting a sign-out', deviceDisk.setMany(notes));
+  await finishLeaving(wipe);
+}
+
 /** Ends on the server a session that was signed out of here. With no network, a later launch does. */
 async function revokeEndedToken(): Promise<void> {
   const ended = await readSecret('ended-token');
@@ -61,12 +99,16 @@ async function revokeEndedToken(): Promise<void> {
 
 export function resumeAccount(): Promise<void> {
   return inTurn(async () => {
-    const [storedToken, user] = await Promise.all([readSecret('token'), deviceDisk.get('user', userSchema)]);
-    if (storedToken && user) await open(storedToken, user);
+    const [storedToken, user, wipe] = await Promise.all([
+      readSecret('token'),
+      deviceDisk.get('user', userSchema),
+      deviceDisk.get('wipe', wipeSchema),
+    ]);
+    if (storedToken && user && !wipe) await open(storedToken, user);
     else {
       // The iOS keychain outlives a reinstall, which leaves a token with no user beside it.
-      await forgetSignIn();
-      useAccount.setState({ status: 'signedOut' });
+      await finishLeaving(wipe);
+      useAccount.setState({ status: 'signedOut', ending: await deviceDisk.get('ending', endingSchema) });
     }
     void revokeEndedToken();
   });
@@ -75,6 +117,7 @@ export function resumeAccount(): Promise<void> {
 export function enterAccount(signedIn: { token: string; user: User }): Promise<void> {
   return inTurn(async () => {
     if (currentToken()) await closeAccount('signedOut');
+    await deviceDisk.removeMany(['ending', 'wipe']);
     await writeSecret('token', signedIn.token);
     await deviceDisk.setMany([['user', signedIn.user]]);
     await open(signedIn.token, signedIn.user);
@@ -83,14 +126,11 @@ export function enterAccount(signedIn: { token: string; user: User }): Promise<v
 }
 
 /** Ends the session and wipes the account from this phone, unsent work included. */
-export function signOut(): Promise<void> {
-  const { user } = useAccount.getState();
+export function signOut(reason?: 'deleted'): Promise<void> {
   return inTurn(async () => {
     const ended = currentToken();
-    await closeAccount('signedOut');
-    await forgetSignIn();
-    if (user) await wipeAccount(user.id, 'all');
-    if (ended) await writeSecret('ended-token', ended);
+    await leave('all', reason && { reason, unsent: false });
+    if (ended && !reason) await writeSecret('ended-token', ended);
     void revokeEndedToken();
   });
 }
@@ -103,14 +143,24 @@ export async function setUser(user: User): Promise<void> {
   await tolerate('keeping his profile', deviceDisk.setMany([['user', user]]));
 }
 
-/** Everything of his stays on disk, and his unsent work is sent when he signs in again. */
-function leaveRejectedAccount(): void {
+/** Unless the account is gone, his unsent work stays, and is sent when he signs in again. */
+function leaveRejectedAccount({ details }: ApiError, epoch: string): void {
+  const reason = sessionEndSchema.parse(details.reason);
   const rejected = currentToken();
   void inTurn(async () => {
     if (currentToken() !== rejected) return;
-    await closeAccount('signedOut');
-    await forgetSignIn();
+    const userId = useAccount.getState().user?.id ?? '';
+    const ending = { reason, unsent: unsentCount() + draftCount() > 0 };
+    // After a restore, what the server once acknowledged may be on this phone alone.
+    if (reason !== 'deleted' && (await isNewEpoch(userId, epoch)))
+      await leave(undefined, { ...ending, restoredUserId: userId });
+    else await leave(WIPED_WHEN[reason], ending);
   });
 }
 
-export const accountPart: AccountPart = { run: () => [tokenRejected.on(leaveRejectedAccount)] };
+export const accountPart: AccountPart = {
+  run() {
+    void tolerate('introducing this phone', introduceThisPhone());
+    return [tokenRejected.on(leaveRejectedAccount)];
+  },
+};

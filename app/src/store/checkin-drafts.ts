@@ -47,10 +47,3 @@ export function typeComment(checkInId: string, text: string): Promise<void> {
 }
 
 export const feedDraftsPart = joinParts(checkInDrafts, commentDrafts);
-
-const changesByKey = <Changes>(drafts: ReadonlyMap<string, { changes: Changes }>): Record<string, Changes> =>
-  Object.fromEntries([...drafts].map(([key, { changes }]) => [key, changes]));
-
-export const useFeedDrafts = {
-  getState: () => ({ byGroup: changesByKey(checkInDrafts.all()), byCheckIn: changesByKey(commentDrafts.all()) }),
-};

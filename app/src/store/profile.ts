@@ -1,11 +1,14 @@
-import type { EmailChange, ProfileEdit } from '@mens-social/core/accounts';
+import type { AccountDeletion, EmailChange, EmailConfirmation, ProfileEdit } from '@mens-social/core/accounts';
 import { accountsApi } from '../api/accounts';
 import { uploadPhoto } from '../api/media';
-import { setUser } from './account';
-import { useFeedDrafts } from './checkin-drafts';
-import { noteDrafts } from './note-drafts';
-import { unsentCount } from '../sync/outbox';
 import { refetchSharedData } from '../queries/client';
+import { draftCount } from '../sync/drafts';
+import { unsentCount } from '../sync/outbox';
+import { syncNow, useConnection } from '../sync/pull';
+import { setUser, signOut } from './account';
+import { countCode } from './mailed-codes';
+
+const CHECK_WAIT_MS = 1500;
 
 export async function editProfile(edit: ProfileEdit): Promise<void> {
   await setUser(await accountsApi.editProfile(edit));
@@ -17,16 +20,32 @@ export async function setProfilePhoto(uri: string): Promise<void> {
   await editProfile({ photoKey: await uploadPhoto(uri) });
 }
 
-export async function changeEmail(change: EmailChange): Promise<void> {
-  await setUser(await accountsApi.changeEmail(change));
+/** True if the new address has been sent a code, and false if it is his already because the server sends no mail. */
+export async function changeEmail(change: EmailChange): Promise<boolean> {
+  const { codeSent, user } = await accountsApi.changeEmail(change);
+  if (codeSent) countCode(change.email);
+  await setUser(user);
+  return codeSent;
 }
 
-/** What exists only on this phone, and would be lost by signing out. */
-export function unsentWork(): { changes: number; drafts: number } {
-  const { byGroup, byCheckIn } = useFeedDrafts.getState();
-  const drafts =
-    noteDrafts.all().size +
-    Object.values(byGroup).filter((draft) => draft?.note || draft?.photo).length +
-    Object.values(byCheckIn).filter((draft) => draft?.text).length;
-  return { changes: unsentCount(), drafts };
+export async function confirmEmail(confirmation: EmailConfirmation): Promise<void> {
+  await setUser(await accountsApi.confirmEmail(confirmation));
+}
+
+/** If the answer is lost, the next request's 401 says that the account is deleted, which wipes the phone too. */
+export async function deleteAccount(deletion: AccountDeletion): Promise<void> {
+  await accountsApi.erase(deletion);
+  await signOut('deleted');
+}
+
+/**
+ * What exists only on this phone, and would be lost by signing out. It pulls first, since a server that has been
+ * restored lacks what it once acknowledged; `checked` is whether that pull got through.
+ */
+export async function unsentWork(): Promise<{ changes: number; drafts: number; checked: boolean }> {
+  const checked = await Promise.race([
+    syncNow().then(() => !useConnection.getState().trouble),
+    new Promise<boolean>((resolve) => setTimeout(() => resolve(false), CHECK_WAIT_MS)),
+  ]);
+  return { changes: unsentCount(), drafts: draftCount(), checked };
 }

@@ -1,9 +1,21 @@
 import { toInstant } from '@mens-social/core/wire';
-import { inSlices } from '../db/slices';
+import { inSlices, SLICE } from '../db/slices';
 import { removeSavedMail } from '../mail';
 import { loadUserSettings } from '../user-settings/service';
-import type { PersonalData } from '../users/personal-data';
+import type { EraseStep, PersonalData } from '../users/personal-data';
 import { loadUser, presentUser } from '../users/queries';
+
+/** A phone that was signed out earlier, and has not heard yet, must wipe everything too. */
+const markEndedSessions: EraseStep = async (_, trx, { userId }) => {
+  const some = trx.selectFrom('endedSessions').select('tokenHash').where('userId', '=', userId).limit(SLICE);
+  const marked = await trx
+    .updateTable('endedSessions')
+    .set({ userId: null, reason: 'deleted' })
+    .where('tokenHash', 'in', some)
+    .returning('tokenHash')
+    .execute();
+  return marked.length === SLICE;
+};
 
 export const accountData: PersonalData = {
   collect({ db }, userId) {
@@ -28,4 +40,6 @@ export const accountData: PersonalData = {
   async close(ctx, trx, userId) {
     trx.afterCommit(() => removeSavedMail(ctx, (mail) => mail.userId === userId));
   },
+
+  erase: [markEndedSessions],
 };

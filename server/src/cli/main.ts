@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { errorCode, OperatorError } from '../errors';
+import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backup';
 import { addBibleCommands } from './bibles';
 import { addDbCommands } from './db';
@@ -23,6 +24,7 @@ for (const addCommands of [
   addBibleCommands,
   addTicketCommands,
   addReportCommands,
+  addAccountCommands,
   addBackupCommands,
   addDbCommands,
 ])

@@ -109,7 +109,7 @@ export async function endSessions(
   if (only) sessions = sessions.where('tokenHash', '=', only);
   if (except) sessions = sessions.where('tokenHash', '!=', except);
   for (const { tokenHash } of await sessions.returning('tokenHash').execute()) {
-    await trx.insertInto('endedSessions').values({ tokenHash, reason }).execute();
+    await trx.insertInto('endedSessions').values({ tokenHash, userId, reason }).execute();
     trx.afterCommit(() => ctx.realtime.disconnect(sessionRoom(tokenHash)));
   }
 }

@@ -1,6 +1,5 @@
 import { forgotSchema } from '@mens-social/core/accounts';
 import type { ReactElement } from 'react';
-import { accountsApi } from '../../api/accounts';
 import { EmailField } from '../../components/AccountFields';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
@@ -9,14 +8,15 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/types';
+import { askForResetCode } from '../../store/mailed-codes';
 
 export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>): ReactElement {
   const form = useForm({
     schema: forgotSchema,
     initial: { email: route.params.email },
     submit: async ({ email }) => {
-      const { message } = await accountsApi.forgot(email);
-      navigation.navigate('ResetPassword', { email, notice: message });
+      const notice = await askForResetCode(email);
+      navigation.navigate('ResetPassword', { email, notice });
     },
   });
 

@@ -1,19 +1,20 @@
-import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, resetSchema } from '@mens-social/core/accounts';
+import { resetSchema } from '@mens-social/core/accounts';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { EmailField, PasswordField } from '../../components/AccountFields';
+import { CodeField, EmailField, PasswordField } from '../../components/AccountFields';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
 import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
+import { ResendButton } from '../../components/ResendButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/types';
+import { askForResetCode } from '../../store/mailed-codes';
 import { resetPassword } from '../../store/sign-in';
 
-export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
+export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email, notice } = route.params;
   const code = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
@@ -24,6 +25,11 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     fieldOfCode: { wrong_code: 'code' },
   });
 
+  const resend = async (): Promise<void> => {
+    navigation.setParams({ notice: await askForResetCode(form.values.email) });
+    form.reset({ ...form.values, code: '' });
+  };
+
   return (
     <Screen header={<BackHeader title="Reset password" />}>
       {notice ? (
@@ -32,15 +38,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         </Card>
       ) : null}
       <EmailField {...form.field('email')} next={code} />
-      <Field
-        ref={code}
-        label="Code"
-        hint={`${RESET_CODE_DIGITS} digits, good for ${RESET_CODE_MINUTES} minutes`}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        {...form.field('code')}
-        next={password}
-      />
+      <CodeField ref={code} {...form.field('code')} next={password} />
       <PasswordField
         ref={password}
         fresh
@@ -51,6 +49,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
       />
       <FormError message={form.error} />
       <Button label="Set password" busy={form.busy} onPress={form.submit} />
+      <ResendButton email={form.values.email} send={resend} />
     </Screen>
   );
 }

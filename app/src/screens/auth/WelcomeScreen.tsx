@@ -1,6 +1,7 @@
 import { signInSchema, signUpSchema, type SignIn, type SignUp } from '@mens-social/core/accounts';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
+import { openPolicy } from '../../api/about';
 import { EmailField, NameField, PasswordField } from '../../components/AccountFields';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,11 +11,13 @@ import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/types';
-import { openPrivacyAndTerms } from '../../api/privacy-page';
+import { useAccount } from '../../store/account';
 import { useInviteCode } from '../../store/invite';
 import { signIn, signUp } from '../../store/sign-in';
 import { space } from '../../theme';
+import { Consent } from './Consent';
 import { Masthead } from './Masthead';
+import { SignedOutNotice } from './SignedOutNotice';
 
 const MODES = [
   { value: 'in', label: 'Sign in' },
@@ -25,6 +28,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
   const [mode, setMode] = useState(route.params?.mode ?? 'in');
   const joining = mode === 'up';
   const inviteCode = useInviteCode();
+  const ending = useAccount((account) => account.ending);
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
 
@@ -44,6 +48,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
   return (
     <Screen>
       <Masthead />
+      {ending && !joining && <SignedOutNotice ending={ending} />}
       <Card style={styles.card}>
         <Segmented role="tab" label="Account" options={MODES} value={mode} onChange={switchMode} />
         {inviteCode !== null && (
@@ -68,15 +73,17 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
             onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
           />
         )}
+        {joining && <Consent />}
         <FormError message={form.error} />
         <Button label={joining ? 'Create account' : 'Sign in'} busy={form.busy} onPress={form.submit} />
       </Card>
-      {joining && (
-        <Text variant="small" color="secondary" align="center" style={styles.consent}>
-          By creating an account you agree to our
-        </Text>
-      )}
-      <Button variant="text" role="link" label="Privacy and Terms" style={styles.terms} onPress={openPrivacyAndTerms} />
+      <Button
+        variant="text"
+        role="link"
+        label="Privacy and Terms"
+        style={styles.terms}
+        onPress={() => openPolicy('privacy')}
+      />
     </Screen>
   );
 }
@@ -84,6 +91,5 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.gutter },
   forgot: { alignSelf: 'flex-end', marginVertical: -space.sm, marginRight: -space.sm },
-  consent: { marginBottom: -space.lg },
   terms: { alignSelf: 'center' },
 });

@@ -1,5 +1,5 @@
-import { emailChangeSchema } from '@mens-social/core/accounts';
-import { useRef, type ReactElement } from 'react';
+import { emailChangeSchema, type EmailChange } from '@mens-social/core/accounts';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { EmailField, PasswordField } from '../../components/AccountFields';
 import { Button } from '../../components/Button';
@@ -7,27 +7,45 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/types';
 import { useMe } from '../../store/account';
 import { changeEmail } from '../../store/profile';
-import { useClosingForm } from '../../components/useClosingForm';
+import { ConfirmEmail } from './ConfirmEmail';
 
-export function ChangeEmailScreen(): ReactElement {
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const { email } = useMe();
   const password = useRef<TextInput>(null);
-  const form = useClosingForm('Email changed', {
+  const [unconfirmed, setUnconfirmed] = useState<EmailChange>();
+  const form = useForm({
     schema: emailChangeSchema,
     initial: { email: '', password: '' },
-    submit: changeEmail,
+    submit: async (change): Promise<void> => ((await changeEmail(change)) ? setUnconfirmed(change) : close()),
     fieldOfCode: { email_taken: 'email', wrong_password: 'password' },
   });
+  const release = useDiscardGuard(form.dirty);
+
+  function close(): void {
+    toast('Email changed');
+    release();
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   return (
     <Screen header={<BackHeader title="Change email" />}>
-      <Text color="secondary">You sign in with {email}. No other member ever sees it.</Text>
-      <EmailField label="New email" {...form.field('email')} next={password} />
-      <PasswordField ref={password} {...form.field('password')} enterKeyHint="done" onSubmitEditing={form.submit} />
-      <FormError message={form.error} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
+      {unconfirmed ? (
+        <ConfirmEmail change={unconfirmed} onConfirmed={close} onCorrect={() => setUnconfirmed(undefined)} />
+      ) : (
+        <>
+          <Text color="secondary">You sign in with {email}. No other member ever sees it.</Text>
+          <EmailField label="New email" {...form.field('email')} next={password} />
+          <PasswordField ref={password} {...form.field('password')} enterKeyHint="done" onSubmitEditing={form.submit} />
+          <FormError message={form.error} />
+          <Button label="Save" busy={form.busy} onPress={form.submit} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -7,18 +7,14 @@ import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
 import { useForm } from '../../hooks/useForm';
-import { deleteAccount } from '../../store/account-deletion';
+import { deleteAccount } from '../../store/profile';
 
 export function DeleteAccountScreen(): ReactElement {
   const form = useForm({
     schema: accountDeletionSchema,
     initial: { password: '', eraseComments: false },
-    submit: async (deletion) => {
-      await deleteAccount(deletion);
-      toast('Your account is deleted.');
-    },
+    submit: deleteAccount,
     fieldOfCode: { wrong_password: 'password' },
   });
 
@@ -28,7 +24,8 @@ export function DeleteAccountScreen(): ReactElement {
         This erases your streak, notebook, habits, check-ins, photos and support messages. It cannot be undone.
       </Text>
       <Text color="secondary">
-        Your groups pass to another member. Your comments stay, shown as “Deleted user”, unless you erase them too.
+        Your groups pass to another member. Your comments stay, shown as “Deleted user”, unless you erase them too. Your
+        place in a finished challenge stays under that name.
       </Text>
       <CheckRow
         label="Erase my comments too"

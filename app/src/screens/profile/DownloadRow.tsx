@@ -1,17 +1,21 @@
+import { countOf } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { accountsApi } from '../../api/accounts';
 import { Row } from '../../components/Rows';
-import { toastError } from '../../components/toast';
+import { toast, toastError } from '../../components/toast';
 import { shareFile } from '../../platform/share';
 import { askToUnlock } from '../../store/note-lock';
 import { today } from '../../sync/clock';
+import { unsentCount } from '../../sync/outbox';
 
 async function download(): Promise<void> {
   if (!(await askToUnlock())) return;
+  const unsent = unsentCount();
   const text = JSON.stringify(await accountsApi.exportData(), null, 2);
   await shareFile({ name: `mens-social-${today()}.json`, mimeType: 'application/json', text });
+  if (unsent > 0) toast(`The file lacks ${countOf(unsent, 'change')} that this phone had not sent yet.`);
 }
 
 export function DownloadRow(): ReactElement {

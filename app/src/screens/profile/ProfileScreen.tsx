@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Mail from 'lucide-react-native/icons/mail';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -14,8 +12,7 @@ import { Text } from '../../components/Text';
 import { useNoteCount } from '../../hooks/useNotes';
 import { useReadingStreak } from '../../hooks/useReading';
 import { appVersion } from '../../platform/device';
-import { openPrivacyAndTerms } from '../../api/privacy-page';
-import { DownloadRow } from './DownloadRow';
+import { HelpRows } from './HelpRows';
 import { NotificationSettings } from './NotificationSettings';
 import { Portrait } from './Portrait';
 import { ReminderLimits } from './ReminderLimits';
@@ -44,11 +41,7 @@ export function ProfileScreen(): ReactElement {
         <Row icon={KeyRound} label="Change password" onPress={() => navigate('ChangePassword')} />
         <Row icon={Ban} label="Blocked members" onPress={() => navigate('Blocked')} />
       </RowGroup>
-      <RowGroup title="Help and privacy">
-        <Row icon={LifeBuoy} label="Support" onPress={() => navigate('Support')} />
-        <Row icon={ShieldCheck} role="link" label="Privacy and Terms" onPress={openPrivacyAndTerms} />
-        <DownloadRow />
-      </RowGroup>
+      <HelpRows />
       <RowGroup>
         <SignOutRow />
         <Row icon={Trash} danger label="Delete account" onPress={() => navigate('DeleteAccount')} />

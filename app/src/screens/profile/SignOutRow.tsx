@@ -8,11 +8,14 @@ import { toastError } from '../../components/toast';
 import { signOut } from '../../store/account';
 import { unsentWork } from '../../store/profile';
 
-function askToSignOut(): Promise<boolean> {
-  const { changes, drafts } = unsentWork();
+async function askToSignOut(): Promise<boolean> {
+  const { changes, drafts, checked } = await unsentWork();
   const atRisk = [changes && countOf(changes, 'unsent change'), drafts && countOf(drafts, 'draft')].filter(Boolean);
   if (atRisk.length === 0) {
-    return dialog.confirm({ title: 'Sign out?', message: 'Everything is saved to your account.', action: 'Sign out' });
+    const message = checked
+      ? 'Everything is saved to your account.'
+      : 'Nothing is waiting to be sent, but the server could not be reached to check. Signing out erases this phone’s copy.';
+    return dialog.confirm({ title: 'Sign out?', message, action: 'Sign out' });
   }
   return dialog.confirm({
     title: 'Sign out and lose unsent work?',

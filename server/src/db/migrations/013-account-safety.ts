@@ -7,7 +7,12 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .createTable('erasures')
       .addColumn('userId', 'text', (column) => owner(column).primaryKey())
       .addColumn('eraseComments', 'integer', required),
-    schema.createTable('endedSessions').addColumn('tokenHash', 'text', key).addColumn('reason', 'text', required),
+    schema
+      .createTable('endedSessions')
+      .addColumn('tokenHash', 'text', key)
+      .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+      .addColumn('reason', 'text', required),
+    schema.createIndex('endedSessionsByUser').on('endedSessions').column('userId'),
     schema.alterTable('sessions').addColumn('setPassword', 'integer', (column) => column.notNull().defaultTo(0)),
     schema
       .createTable('knownDevices')

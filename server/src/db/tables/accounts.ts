@@ -21,8 +21,8 @@ export interface AccountTables {
     /** 1 if his present password was set with this token. */
     setPassword: Generated<number>;
   };
-  /** Why a token ended, for the phone that still holds it. Nothing here leads back to the account. */
-  endedSessions: { tokenHash: string; reason: 'deleted' | 'revoked' };
+  /** Why a token ended, for the phone that still holds it. It outlasts the account, and then names nobody. */
+  endedSessions: { tokenHash: string; userId: string | null; reason: 'deleted' | 'revoked' };
   /** Deleted accounts whose rows are still being erased. */
   erasures: { userId: string; eraseComments: number };
   /** Where he has signed in from. Strangers' guesses elsewhere do not keep him out there. */

@@ -1,0 +1,31 @@
+import { countOf } from '@mens-social/core/text';
+import { useMutation } from '@tanstack/react-query';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { secondsUntilNextCode } from '../store/mailed-codes';
+import { Button } from './Button';
+import { toastError } from './toast';
+
+interface Props {
+  email: string;
+  send: () => Promise<unknown>;
+}
+
+function everySecond(tick: () => void): () => void {
+  const timer = setInterval(tick, 1000);
+  return () => clearInterval(timer);
+}
+
+export function ResendButton({ email, send }: Props): ReactElement {
+  const seconds = useSyncExternalStore(everySecond, () => secondsUntilNextCode(email));
+  const { isPending, mutate } = useMutation({ mutationFn: send, onError: toastError });
+  const wait = seconds > 60 ? countOf(Math.ceil(seconds / 60), 'minute') : countOf(seconds, 'second');
+  return (
+    <Button
+      variant="text"
+      label={seconds > 0 ? `Resend code in ${wait}` : 'Resend code'}
+      disabled={seconds > 0}
+      busy={isPending}
+      onPress={() => mutate()}
+    />
+  );
+}
