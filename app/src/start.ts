@@ -16,8 +16,11 @@ import { installOfferPart } from './store/install-offer';
 import { watchInviteLinks } from './store/invite';
 import { keptPhotosPart } from './store/kept-photos';
 import { launch } from './store/launch';
+import { answerDraftsPart } from './store/note-answers';
 import { noteDraftsPart } from './store/note-drafts';
+import { noteGlancePart } from './store/note-glance';
 import { noteLockPart } from './store/note-lock';
+import { noteRescuePart } from './store/note-rescue';
 import { notebookPart } from './store/notebook';
 import { catchUpInBackground, followSignIn, notificationsPart } from './store/notifications';
 import { readingPart } from './store/reading';
@@ -36,8 +39,11 @@ const ACCOUNT_PARTS: AccountPart[] = [
   readingPart,
   scripturePart,
   notebookPart,
+  noteGlancePart,
   noteDraftsPart,
+  answerDraftsPart,
   noteLockPart,
+  noteRescuePart,
   habitsPart,
   // His check-ins
   checkInsPart,

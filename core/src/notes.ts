@@ -27,6 +27,14 @@ export const answerInputSchema = z.object({
     .transform((text) => text || null),
 });
 
+/** What the form checks: an answer comes between the day of writing and today. */
+export const answerFormSchema = (written: string, today: string): z.ZodType =>
+  answerInputSchema.extend({
+    date: daySchema
+      .refine((date) => date >= written, 'That is before you wrote the entry.')
+      .refine((date) => date <= today, 'That day has not come yet.'),
+  });
+
 /** The rules for whatever a note is given that it did not already hold. */
 export const noteContentSchema = z.object({
   id: idSchema,

@@ -1,20 +1,67 @@
 import type { Day } from '@mens-social/core/days';
-import type { Entry } from '@mens-social/core/notes-entries';
+import { type Entry, type Tally, tallyOf } from '@mens-social/core/notes-entries';
+import { type Recall, recallFor } from '@mens-social/core/notes-recall';
 import { useEffect, useMemo } from 'react';
-import { tolerate } from '../api/errors';
+import { useGlance } from '../store/note-glance';
 import { useLocked } from '../store/note-lock';
-import { loadNotebook, type NotebookState, useNotebook } from '../store/notebook';
+import { type NotebookState, openNotebook, useNotebook } from '../store/notebook';
 
-const HIDDEN: readonly Entry[] = [];
+// Screens get his writing only from here, and get none of it while the notebook is locked.
 
-/** A failure shows as the notebook's `failed` status. */
-export const openNotebook = (): void => void tolerate('opening the notebook', loadNotebook());
+const HIDDEN = { entries: [], setAside: [] };
 
-/** His notebook, read from disk on first use. Screens get entries only from here, and get none while it is locked. */
-export function useNotes(): NotebookState {
-  useEffect(openNotebook, []);
+/** How long a screen that opened from the glance has to itself before the whole notebook is read. */
+const LIST_HEAD_START_MS = 200;
+const TODAY_HEAD_START_MS = 2000;
+
+/** His notebook, read from disk on first use. */
+export function useNotes(headStart = 0): NotebookState {
+  useEffect(() => {
+    if (headStart === 0) return openNotebook();
+    const opening = setTimeout(openNotebook, headStart);
+    return () => clearTimeout(opening);
+  }, [headStart]);
   const notebook = useNotebook();
-  return useLocked() ? { ...notebook, entries: HIDDEN } : notebook;
+  return useLocked() ? { ...notebook, ...HIDDEN } : notebook;
+}
+
+export interface Listing extends Pick<NotebookState, 'status' | 'entries'> {
+  tally: Tally;
+}
+
+/** The notebook for its list. Until a large one is `ready`, the entries are only those at the top. */
+export function useListing(): Listing {
+  const locked = useLocked();
+  const glance = useGlance((state) => (locked ? undefined : state.glance));
+  const { status, entries } = useNotes(glance ? LIST_HEAD_START_MS : 0);
+  return useMemo(() => ({ status, ...(glance ?? { entries, tally: tallyOf(entries) }) }), [status, glance, entries]);
+}
+
+/** Enough of the notebook to show beside a day's verse. */
+function useEntriesFor(date: Day, reference?: string): readonly Entry[] {
+  const locked = useLocked();
+  const early = useGlance(({ glance }) => {
+    const covered = glance?.covers[date];
+    return !locked && covered && covered === (reference ?? covered) ? glance.entries : undefined;
+  });
+  const { entries } = useNotes(early || locked ? TODAY_HEAD_START_MS : 0);
+  return early ?? entries;
+}
+
+/** What he wrote on that day or about its verse, newest first. */
+export function useNotesOnVerse(date: Day): Entry[] {
+  const entries = useEntriesFor(date);
+  return useMemo(() => entries.filter((entry) => entry.day === date || entry.verse?.date === date), [entries, date]);
+}
+
+export function useRecall(date: Day, reference: string): Recall | undefined {
+  const entries = useEntriesFor(date, reference);
+  return useMemo(() => recallFor(entries, date, reference), [entries, date, reference]);
+}
+
+export function useSetAside(): NotebookState['setAside'] {
+  const locked = useLocked();
+  return useNotebook((notebook) => (locked ? HIDDEN : notebook).setAside);
 }
 
 export function useEntry(id: string): Entry | undefined {
@@ -22,14 +69,9 @@ export function useEntry(id: string): Entry | undefined {
   return useMemo(() => entries.find((entry) => entry.id === id), [entries, id]);
 }
 
-/** Undefined until the notebook has loaded. The lock hides his words, not their number. */
+/** Undefined until it is known. The lock hides his words, not their number. */
 export function useNoteCount(): number | undefined {
   useEffect(openNotebook, []);
-  return useNotebook(({ status, entries }) => (status === 'ready' ? entries.length : undefined));
-}
-
-/** What he wrote on that day or about its verse, newest first. */
-export function useNotesOnVerse(date: Day): Entry[] {
-  const { entries } = useNotes();
-  return useMemo(() => entries.filter((entry) => entry.day === date || entry.verse?.date === date), [entries, date]);
+  const early = useGlance(({ glance }) => glance?.tally.total);
+  return useNotebook(({ status, entries }) => (status === 'ready' ? entries.length : early));
 }

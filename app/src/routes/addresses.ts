@@ -35,6 +35,7 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
 
   Notebook: 'notebook',
   NoteEditor: 'notebook/entry?noteId&verseDate&verseReference',
+  NoteAnswer: 'notebook/answer/:noteId',
   NotebookBook: 'notebook/book',
   NotebookLock: 'notebook/lock',
   Tags: 'notebook/tags',

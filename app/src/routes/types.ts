@@ -19,6 +19,7 @@ export type TodayRoutes = {
 
 export type NotebookRoutes = {
   NoteEditor: { noteId?: string; verseDate?: Day; verseReference?: string } | undefined;
+  NoteAnswer: { noteId: string };
   NotebookBook: undefined;
   NotebookLock: undefined;
   Tags: undefined;

@@ -1,3 +1,4 @@
+import { noteFormSchema } from '@mens-social/core/notes';
 import type { Entry } from '@mens-social/core/notes-entries';
 import { cleanText } from '@mens-social/core/text';
 import { z } from 'zod';
@@ -5,19 +6,21 @@ import { tolerate } from '../api/errors';
 import { newId } from '../platform/ids';
 import { createDrafts, type Draft } from '../sync/drafts';
 import { joinParts } from '../sync/session';
-import { loadNotebook, useNotebook } from './notebook';
-import { saveNote, type Writing } from './notebook-edits';
+import { loadNotebook, noteRecords, useNotebook } from './notebook';
+import { writeNote } from './notebook-edits';
 
+/** What the editor holds, as typed. */
 const writingSchema = z.object({
   text: z.string(),
   tag: z.string(),
   verse: z.object({ date: z.string().nullable(), reference: z.string().nullable() }).nullable(),
 });
+type Writing = z.infer<typeof writingSchema>;
 
 /** What he started from: the entry as it then read, or a blank page with its verse. */
 const originSchema = z.object({ opened: writingSchema, isNew: z.boolean() });
 export type NoteOrigin = z.infer<typeof originSchema>;
-export type NoteDraft = Draft<Writing, NoteOrigin>;
+type NoteDraft = Draft<Writing, NoteOrigin>;
 
 /** By the entry's id. A new entry has its id from the start, so a draft that outlives its save adds no second one. */
 export const noteDrafts = createDrafts<Writing, NoteOrigin>('note', {
@@ -69,11 +72,14 @@ export async function saveDraft(id: string, ask: AskAboutDrift): Promise<boolean
   if (!place) return false;
   if (currentEntry(id)?.text !== entry?.text) return saveDraft(id, ask);
 
-  const opened = entry && writingOf(entry);
-  const start = opened ?? draft?.origin.opened;
+  const start = entry ? writingOf(entry) : draft?.origin.opened;
   if (!start) return false;
   const writing = { ...start, ...draft?.changes };
-  await (place === 'over' ? saveNote(id, writing, opened) : saveNote(newId(), writing));
+  const whole = { ...noteFormSchema.parse(writing), verse: writing.verse };
+  const createdAt = draft?.begunAt;
+  if (!draft) noteRecords.writes.retry([id]);
+  else if (!entry || place === 'beside') await writeNote(entry ? newId() : id, whole, { createdAt });
+  else await writeNote(id, Object.fromEntries(Object.entries(whole).filter(([field]) => field in draft.changes)));
   await tolerate('dropping a saved draft', noteDrafts.drop(id));
   return true;
 }

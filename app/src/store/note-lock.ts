@@ -2,7 +2,7 @@ import { awayTooLong, waitAfter } from '@mens-social/core/notes-lock';
 import { v5 as digestOf } from 'uuid';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { http } from '../api/client';
+import { accountsApi } from '../api/accounts';
 import { tolerate } from '../api/errors';
 import { deviceNow } from '../platform/device';
 import { newId } from '../platform/ids';
@@ -112,7 +112,7 @@ export async function removeLock(): Promise<void> {
 }
 
 export async function removeLockByPassword(password: string): Promise<void> {
-  await http.post('/me/password/check', { password });
+  await accountsApi.checkPassword(password);
   await removeLock();
 }
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@mens-social/core/limits';
-import { NOTEBOOK_FULL, noteFormSchema } from '@mens-social/core/notes';
+import { NOTEBOOK_FULL } from '@mens-social/core/notes';
 import { countTags, tagKeyOf } from '@mens-social/core/notes-entries';
 import { lastEditOf } from '@mens-social/core/records/kind';
 import {
@@ -9,19 +9,11 @@ import {
   type NoteEdit,
   type NoteRecord,
   type NoteVersions,
-  type VerseLink,
 } from '@mens-social/core/records/note';
 import { ExplainedError } from '../api/errors';
 import { editTime } from '../sync/clock';
 import { thisWriter } from '../sync/writer';
 import { loadNotebook, noteRecords, useNotebook } from './notebook';
-
-/** What the editor holds, as typed. */
-export interface Writing {
-  text: string;
-  tag: string;
-  verse: VerseLink | null;
-}
 
 /** An edit always follows the version that he was looking at, whatever this phone's clock says. */
 export function edited(note: NoteRecord, edit: NoteEdit, saw?: Partial<NoteVersions>): NoteRecord {
@@ -49,26 +41,6 @@ export async function writeNote(id: string, edit: NoteEdit, { saw, createdAt }: 
   if (useNotebook.getState().status !== 'ready') await loadNotebook();
   const note = noteRecords.get(id) ?? blankNote(id, createdAt ?? editTime());
   await noteRecords.save([edited(note, { ...edit, tag: edit.tag && usualSpelling(edit.tag) }, saw)]);
-}
-
-/**
- * Saves a new or edited entry, resolving when it is on disk. Only the fields that differ from `opened` are written,
- * so what another phone changed while the editor was open stands. Saving a note deleted meanwhile brings it back.
- */
-export async function saveNote(id: string, writing: Writing, opened?: Writing): Promise<void> {
-  const form = noteFormSchema.safeParse(writing);
-  if (!form.success) throw new ExplainedError(form.error.issues[0]?.message);
-  // With nothing to wait for, the entry is drawn together with the rest of the tap's changes.
-  if (useNotebook.getState().status !== 'ready') await loadNotebook();
-  const base = isLive(noteRecords.get(id)) ? opened : undefined;
-
-  const { text, tag } = form.data;
-  const edit: NoteEdit = {};
-  if (text !== base?.text) edit.text = text;
-  if ((tag ?? '') !== base?.tag) edit.tag = tag;
-  if (!base || writing.verse?.date !== base.verse?.date) edit.verse = writing.verse;
-  if (Object.keys(edit).length > 0) await writeNote(id, edit);
-  else noteRecords.writes.retry([id]);
 }
 
 export const deleteNote = (id: string): Promise<void> => writeNote(id, { text: null });

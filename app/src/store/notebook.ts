@@ -1,6 +1,7 @@
 import { type Entry, placeEntries, toEntry } from '@mens-social/core/notes-entries';
 import { noteKind, setAsideOf, type NoteRecord, type SetAside } from '@mens-social/core/records/note';
 import { create } from 'zustand';
+import { tolerate } from '../api/errors';
 import { createRecords, type Records } from '../sync/records';
 import { joinParts, withinSession } from '../sync/session';
 
@@ -37,6 +38,8 @@ function redraw(ids: string[]): void {
     setAside: [...pages.setAside.filter(({ noteId }) => !stale.has(noteId)), ...notes.flatMap(setAsideOf)],
   };
   if (useNotebook.getState().status === 'ready') useNotebook.setState(pages);
+  // A pull or a send has set the reading going, and what it changes must not go unshown.
+  else if (ids.some(noteRecords.confirmed)) openNotebook();
 }
 
 export const noteRecords: Records<NoteRecord> = createRecords(noteKind, { lazy: true, onChange: redraw });
@@ -46,7 +49,7 @@ export async function loadNotebook(): Promise<void> {
   if (useNotebook.getState().status === 'ready') return;
   await withinSession(
     noteRecords.load().then(
-      () => useNotebook.setState({ ...pages, status: 'ready' }),
+      () => useNotebook.setState((shown) => (shown.status === 'ready' ? shown : { ...pages, status: 'ready' })),
       (error: unknown) => {
         useNotebook.setState({ status: 'failed' });
         throw error;
@@ -54,5 +57,8 @@ export async function loadNotebook(): Promise<void> {
     ),
   );
 }
+
+/** A failure shows as the notebook's `failed` status. */
+export const openNotebook = (): void => void tolerate('opening the notebook', loadNotebook());
 
 export const notebookPart = joinParts({ close: () => useNotebook.setState(UNOPENED) }, noteRecords);

@@ -5,7 +5,7 @@ import type { Disk } from './disk';
 
 const CHUNK_SIZE = 64;
 /** Read between two turns of the event loop, so a large shelf never stalls a gesture. */
-const CHUNKS_PER_READ = 16;
+const CHUNKS_PER_READ = 6;
 
 type Chunk<Item> = ReadonlyMap<string, Item>;
 

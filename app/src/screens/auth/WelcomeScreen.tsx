@@ -6,6 +6,7 @@ import { EmailField, NameField, PasswordField } from '../../components/AccountFi
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormError } from '../../components/FormError';
+import { NotebookRescue } from '../../components/note/NotebookRescue';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
@@ -49,6 +50,7 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
     <Screen>
       <Masthead />
       {ending && !joining && <SignedOutNotice ending={ending} />}
+      <NotebookRescue />
       <Card style={styles.card}>
         <Segmented role="tab" label="Account" options={MODES} value={mode} onChange={switchMode} />
         {inviteCode !== null && (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { shortDate } from '../../components/note/wording';
 import { Text } from '../../components/Text';
+import { answerDrafts } from '../../store/note-answers';
 import { holdsWriting, noteDrafts } from '../../store/note-drafts';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
@@ -14,6 +15,7 @@ import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
 export function DraftCards(): ReactElement {
   const navigation = useNavigation();
   const drafts = [...noteDrafts.useAll()].filter(([, draft]) => holdsWriting(draft));
+  const answers = answerDrafts.useAll();
   return (
     <>
       {drafts
@@ -28,6 +30,15 @@ export function DraftCards(): ReactElement {
             onPress={() => navigation.navigate('NoteEditor', { noteId })}
           />
         ))}
+      {[...answers].map(([noteId, { begunAt, origin, changes }]) => (
+        <DraftCard
+          key={noteId}
+          kind="Unsaved answer"
+          begunAt={begunAt}
+          text={changes.text?.trim() || origin.entryText}
+          onPress={() => navigation.navigate('NoteAnswer', { noteId })}
+        />
+      ))}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Entry } from '@mens-social/core/notes-entries';
+import { inline } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
 import { dialog } from '../../components/dialog';
 import { Text } from '../../components/Text';
@@ -6,7 +7,7 @@ import type { AskAboutDrift, Drift } from '../../store/note-drafts';
 import { Caution } from './Caution';
 
 const CHANGED = 'This entry changed on another phone';
-export const DELETED = 'This entry was deleted on another phone';
+const DELETED = 'This entry was deleted on another phone';
 
 export function DriftNotice({ drift, entry }: { drift?: Drift; entry?: Entry }): ReactElement | null {
   if (!drift) return null;
@@ -30,7 +31,7 @@ export const askAboutDrift: AskAboutDrift = async (now) => {
   if (now)
     return dialog.choose({
       title: CHANGED,
-      message: `It now reads: “${now.text}”`,
+      message: `It now reads: “${inline(now.text)}”`,
       options: [
         { value: 'beside', label: 'Keep both' },
         { value: 'over', label: 'Replace it with mine', danger: true },

@@ -11,7 +11,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { dialog } from '../../components/dialog';
 import { Field } from '../../components/Field';
 import { FormError } from '../../components/FormError';
 import { BackHeader } from '../../components/Header';
@@ -26,7 +25,9 @@ import { useToday } from '../../sync/clock';
 import { space } from '../../theme';
 import { confirmDelete, shareEntry, togglePin } from './actions';
 import { askAboutDrift, DriftNotice } from './DriftNotice';
+import { EntryExtras } from './EntryExtras';
 import { LinkedVerse } from './LinkedVerse';
+import { SetAsideCards } from './SetAsideCards';
 import { TagSuggestions } from './TagSuggestions';
 import { useDraftForm } from './useDraftForm';
 import { VersePicker } from './VersePicker';
@@ -71,11 +72,6 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
   useEffect(() => {
     if (refused) page.current?.scrollTo({ y: fieldTop.current - space.sm });
   }, [refused, form.tries]);
-
-  async function discard(): Promise<void> {
-    const title = origin.isNew ? 'Discard this draft?' : 'Discard your changes?';
-    if (await dialog.confirm({ title, action: 'Discard', cancel: 'Keep writing', danger: true })) form.finish();
-  }
 
   const tools = entry && (
     <View style={styles.tools}>
@@ -129,13 +125,15 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
       {!verse && (
         <VersePicker day={day} removed={origin.opened.verse} onPick={(picked) => form.set({ verse: picked })} />
       )}
+      {entry && <EntryExtras entry={entry} />}
+      {entry && <SetAsideCards noteId={id} />}
       <View style={styles.extras}>
         {form.changed && (
           <Button
             variant="text"
             compact
             label={origin.isNew ? 'Discard draft' : 'Discard changes'}
-            onPress={() => void discard()}
+            onPress={() => form.discard(origin.isNew ? 'Discard this draft?' : 'Discard your changes?')}
           />
         )}
         {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => remove.mutate(entry)} />}

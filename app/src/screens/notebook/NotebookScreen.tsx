@@ -1,4 +1,4 @@
-import { type Entry, tallyOf } from '@mens-social/core/notes-entries';
+import type { Entry } from '@mens-social/core/notes-entries';
 import { type NotebookRow, underMonths } from '@mens-social/core/notes-search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -14,10 +14,9 @@ import { TabHeader } from '../../components/Header';
 import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { EmptyState } from '../../components/States';
-import { useNotes } from '../../hooks/useNotes';
+import { type Listing, useListing } from '../../hooks/useNotes';
 import { useToday } from '../../sync/clock';
 import { useLocked } from '../../store/note-lock';
-import type { NotebookState } from '../../store/notebook';
 import { useConnection } from '../../sync/pull';
 import { usePosition } from '../../sync/records-pull';
 import { space } from '../../theme';
@@ -53,12 +52,13 @@ export function NotebookScreen(): ReactElement {
 
 function EntryList(): ReactElement {
   const navigation = useNavigation();
-  const notebook = useNotes();
+  const notebook = useListing();
   const today = useToday();
-  const tally = useMemo(() => tallyOf(notebook.entries), [notebook.entries]);
+  const { tally } = notebook;
   const filter = useNotebookFilter(notebook.entries, tally);
   const { matches, words, passages } = filter;
-  const rows = useMemo(() => pinnedFirst(matches), [matches]);
+  const waiting = filter.active && notebook.status !== 'ready';
+  const rows = useMemo(() => (waiting ? [] : pinnedFirst(matches)), [waiting, matches]);
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
   const [shownDay, jumpTo] = useDayJump(list, rows);
@@ -109,7 +109,7 @@ function EntryList(): ReactElement {
   );
 }
 
-function NoRows({ notebook, filter }: { notebook: NotebookState; filter: NotebookFilter }): ReactElement {
+function NoRows({ notebook, filter }: { notebook: Listing; filter: NotebookFilter }): ReactElement {
   const online = useConnection((connection) => connection.online);
   const { status, entries } = notebook;
   const everPulled = usePosition((position) => position.everComplete);

@@ -22,6 +22,7 @@ import { EntryCalendar } from './EntryCalendar';
 import { exportNotebook } from './exports';
 import { FilterChips } from './FilterChips';
 import { OnThisDayCard } from './OnThisDayCard';
+import { SetAsideCards } from './SetAsideCards';
 import { UnsentNotice } from './UnsentNotice';
 import type { NotebookFilter } from './useNotebookFilter';
 
@@ -69,6 +70,7 @@ export function NotebookTop({ entries, tally, filter, onJump }: Props): ReactEle
       )}
       <FilterChips tally={tally} chosen={filter.chip} onChoose={filter.choose} />
       {written && calendarOpen && <EntryCalendar entries={filter.matches} onPick={onJump} />}
+      <SetAsideCards />
       <DraftCards />
       {!filter.active && <OnThisDayCard entries={entries} />}
     </View>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { ExplainedError } from '../../api/errors';
 import { SkeletonList } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
-import { openNotebook } from '../../hooks/useNotes';
-import type { NotebookState } from '../../store/notebook';
+import { type NotebookState, openNotebook } from '../../store/notebook';
 
 const UNREADABLE = new ExplainedError('This phone’s storage could not be read.');
 

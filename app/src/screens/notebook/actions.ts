@@ -1,9 +1,11 @@
 import type { Entry } from '@mens-social/core/notes-entries';
 import { entryAsMessage } from '@mens-social/core/notes-export';
+import { inline } from '@mens-social/core/text';
 import { tolerate } from '../../api/errors';
 import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import { shareText } from '../../platform/share';
+import { answerDrafts } from '../../store/note-answers';
 import { noteDrafts } from '../../store/note-drafts';
 import { deleteNote, pinNote } from '../../store/notebook-edits';
 
@@ -12,13 +14,13 @@ export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
   const opening = text.replace(/^(.{70}).+$/su, '$1…');
   const sure = await dialog.confirm({
     title: 'Delete this entry?',
-    message: `“${opening}”\n\nIt will be erased from all your phones. This cannot be undone.`,
+    message: `“${inline(opening)}”\n\nIt will be erased from all your phones. This cannot be undone.`,
     action: 'Delete',
     danger: true,
   });
   if (!sure) return false;
   await deleteNote(id);
-  await tolerate('dropping a draft', noteDrafts.drop(id));
+  await tolerate('dropping a draft', Promise.all([noteDrafts.drop(id), answerDrafts.drop(id)]));
   toast('Entry deleted');
   return true;
 }

@@ -4,37 +4,36 @@ import { findEntries, type Selection } from '@mens-social/core/notes-search';
 import { entryCount } from '@mens-social/core/notes-wording';
 import { countOf } from '@mens-social/core/text';
 import { dialog } from '../../components/dialog';
+import { shareNotebookFile } from '../../components/note/notebook-file';
 import { hideToast, toast } from '../../components/toast';
 import { printPages } from '../../platform/print';
-import { shareFile } from '../../platform/share';
 import { askToUnlock } from '../../store/note-lock';
 import { linksOf, passagesOf } from '../../store/note-passages';
 import { loadNotebook, useNotebook } from '../../store/notebook';
-import { today } from '../../sync/clock';
 import { syncNow } from '../../sync/pull';
 import { usePosition } from '../../sync/records-pull';
 import { bookStyle } from '../../theme/paper';
 
+const isWhole = (): boolean => usePosition.getState().complete;
+
 /** Fetches what the phone lacks. If it cannot, he says whether a part will do. */
 async function gather(action: string): Promise<boolean> {
   await loadNotebook();
-  if (usePosition.getState().complete) return true;
+  if (isWhole()) return true;
   toast('Fetching the rest of your notebook…', { tone: 'info' });
   await syncNow();
   hideToast();
   const { entries } = useNotebook.getState();
   const message = `It has ${entryCount(entries.length)}, and the rest could not be fetched. The copy will say that it is partial.`;
-  return (
-    usePosition.getState().complete ||
-    dialog.confirm({ title: 'This phone has only part of your notebook', message, action })
-  );
+  return isWhole() || dialog.confirm({ title: 'This phone has only part of your notebook', message, action });
 }
 
 export async function exportNotebook(): Promise<void> {
-  if (!(await gather('Export this part')) || !(await askToUnlock())) return;
-  const { entries } = useNotebook.getState();
-  const text = notebookAsMarkdown(entries, { partial: !usePosition.getState().complete });
-  await shareFile({ name: `notebook-${today()}.md`, mimeType: 'text/markdown', text });
+  if (!(await gather('Export this part'))) return;
+  const { entries, setAside } = useNotebook.getState();
+  await shareNotebookFile(
+    notebookAsMarkdown(entries, { partial: !isWhole(), setAside: setAside.map(({ text }) => text) }),
+  );
 }
 
 interface BookOrder {
@@ -58,5 +57,5 @@ export async function printBook({ selection, ...cover }: BookOrder): Promise<voi
   const passages = await passagesOf(links);
   if (passages.size < links.size && !(await printsWithout(links.size - passages.size))) return;
   if (await askToUnlock())
-    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !usePosition.getState().complete }, bookStyle));
+    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !isWhole() }, bookStyle));
 }

@@ -1,4 +1,5 @@
 import type { NotebookRoutes, Screens } from '../../routes/types';
+import { AnswerScreen } from './AnswerScreen';
 import { BookScreen } from './BookScreen';
 import { behindLock } from './LockedScreen';
 import { LockSettingsScreen } from './LockSettingsScreen';
@@ -8,6 +9,7 @@ import { TagsScreen } from './TagsScreen';
 
 export const notebookScreens: Screens<NotebookRoutes> = {
   NoteEditor: NoteEditorScreen,
+  NoteAnswer: behindLock(AnswerScreen),
   NotebookBook: behindLock(BookScreen),
   NotebookLock: behindLock(LockSettingsScreen),
   Tags: behindLock(TagsScreen),

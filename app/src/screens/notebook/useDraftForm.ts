@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { describeError, tolerate } from '../../api/errors';
+import { dialog } from '../../components/dialog';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { haptics } from '../../platform/haptics';
@@ -17,7 +18,7 @@ interface Options<Fields, Origin> {
   /** The record as it now stands. */
   from: { origin: Origin; fields: Fields };
   schema: z.ZodType;
-  isWorthKeeping: (draft: Draft<Fields, Origin>) => boolean;
+  isWorthKeeping?: (draft: Draft<Fields, Origin>) => boolean;
   /** Answers whether it was saved, which he may have declined. */
   save: (values: Fields) => Promise<boolean>;
 }
@@ -35,11 +36,13 @@ interface DraftForm<Fields, Origin> {
   submit: () => void;
   /** Closes the screen and forgets its draft. */
   finish: () => void;
+  /** Asks, and then finishes. */
+  discard: (question: string) => void;
 }
 
 /** A form whose only state is its draft. Each change goes to disk, so leaving asks no question unless that fails. */
 export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): DraftForm<Fields, Origin> {
-  const { drafts, id, from, schema, isWorthKeeping, save } = options;
+  const { drafts, id, from, schema, isWorthKeeping = Boolean, save } = options;
   const navigation = useNavigation();
   const draft = drafts.useDraft(id);
   const [atRisk, setAtRisk] = useState(false);
@@ -95,6 +98,9 @@ export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): 
         () => setAtRisk(false),
         () => setAtRisk(true),
       );
+    },
+    async discard(title) {
+      if (await dialog.confirm({ title, action: 'Discard', cancel: 'Keep writing', danger: true })) finish();
     },
     submit() {
       Keyboard.dismiss();

@@ -1,0 +1,81 @@
+import { localDay } from '@mens-social/core/days';
+import type { SetAside } from '@mens-social/core/records/note';
+import { inline } from '@mens-social/core/text';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { dialog } from '../../components/dialog';
+import { shortDate } from '../../components/note/wording';
+import { Text } from '../../components/Text';
+import { toast, toastError } from '../../components/toast';
+import { useEntry, useSetAside } from '../../hooks/useNotes';
+import { adoptSetAside, discardSetAside, keepSetAside } from '../../store/set-aside';
+import { useToday } from '../../sync/clock';
+import { space } from '../../theme';
+import { Caution } from './Caution';
+
+const SHOWN_AT_ONCE = 3;
+
+/** Words that another phone wrote over unseen, of one entry or of all. They stay on offer until he decides. */
+export function SetAsideCards({ noteId }: { noteId?: string }): ReactElement {
+  const waiting = useSetAside().filter((aside) => !noteId || aside.noteId === noteId);
+  return (
+    <>
+      {waiting.slice(0, SHOWN_AT_ONCE).map((aside) => (
+        <SetAsideCard key={[aside.noteId, aside.field, aside.version].join()} aside={aside} />
+      ))}
+      {waiting.length > SHOWN_AT_ONCE && (
+        <Text variant="small" align="center">
+          {waiting.length - SHOWN_AT_ONCE} more will follow these.
+        </Text>
+      )}
+    </>
+  );
+}
+
+async function confirmDiscard(aside: SetAside): Promise<void> {
+  const message = 'It will be erased from all your phones. This cannot be undone.';
+  if (await dialog.confirm({ title: 'Discard this text?', message, action: 'Discard', danger: true }))
+    await discardSetAside(aside);
+}
+
+function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
+  const entry = useEntry(aside.noteId);
+  const written = shortDate(localDay(aside.writtenAt), useToday());
+  const adopt = useMutation({ mutationFn: adoptSetAside, onSuccess: () => toast('Saved'), onError: toastError });
+  const keep = useMutation({
+    mutationFn: keepSetAside,
+    onSuccess: () => toast('Kept as its own entry'),
+    onError: toastError,
+  });
+  const discard = useMutation({ mutationFn: confirmDiscard, onError: toastError });
+
+  const isAnswer = aside.field === 'answer';
+  const shown = isAnswer ? entry?.answer?.text : entry?.text;
+  const fate = !entry
+    ? 'Its entry was deleted on a phone that had not seen this.'
+    : shown
+      ? `Two phones changed this ${isAnswer ? 'answer' : 'entry'}. It now reads: “${inline(shown)}”`
+      : `Another phone left “${inline(entry.text)}” without these words.`;
+
+  return (
+    <Caution testID="set-aside" title={`${isAnswer ? 'Answer set aside' : 'Set aside'} · ${written}`}>
+      <Text>{aside.text}</Text>
+      <Text variant="small" color="secondary">
+        {fate}
+      </Text>
+      <View style={styles.choices}>
+        {(entry || !isAnswer) && (
+          <Button variant="outlined" compact label="Use this text" onPress={() => adopt.mutate(aside)} />
+        )}
+        <Button variant="outlined" compact label="Keep as its own entry" onPress={() => keep.mutate(aside)} />
+        <Button variant="text" compact label="Discard" onPress={() => discard.mutate(aside)} />
+      </View>
+    </Caution>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.xs },
+});
