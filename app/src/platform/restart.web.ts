@@ -2,6 +2,12 @@ import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 
 const IDLE_MS = 5 * MINUTE_MS;
 
+/** The worker may have been replaced before this page could listen, so its copy of the page is asked, by script name. */
+async function isSuperseded(): Promise<boolean> {
+  const running = document.querySelector('script[src^="/_expo/"]')?.getAttribute('src') ?? '';
+  return !(await (await fetch('/index.html')).text()).includes(running);
+}
+
 /**
  * In a browser this run is out of date once the service worker has fetched a new release. The page then reloads if he
  * has yet to touch it, or comes back to it after a while with nothing open. Otherwise the next launch is the new one.
@@ -12,13 +18,11 @@ export function restartWhenOutdated(isAtRest: () => boolean): () => void {
   const workers = navigator.serviceWorker;
   const listening = new AbortController();
   const options = { signal: listening.signal, capture: true };
-  let running = workers.controller;
   let touchedAt: number | undefined;
 
-  const look = (): void => {
-    running ??= workers.controller;
-    const undisturbed = touchedAt === undefined || (Date.now() - touchedAt > IDLE_MS && isAtRest());
-    if (running !== workers.controller && undisturbed) location.reload();
+  const look = async (): Promise<void> => {
+    if (!workers.controller || !(await isSuperseded())) return;
+    if (touchedAt === undefined || (Date.now() - touchedAt > IDLE_MS && isAtRest())) location.reload();
   };
   // With no connection this fails, and the next return to the app asks again.
   const fetchRelease = (): void =>
@@ -30,6 +34,7 @@ export function restartWhenOutdated(isAtRest: () => boolean): () => void {
   for (const job of [look, fetchRelease]) document.addEventListener('visibilitychange', job, options);
   const timer = setInterval(fetchRelease, HOUR_MS);
   fetchRelease();
+  void look();
   return () => {
     clearInterval(timer);
     listening.abort();
