@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from './checkins';
-import { idSchema, pageSchema, textSchema } from './wire';
+import { idSchema, pageSchema, pullPositionSchema, textSchema } from './wire';
 
 export const REPORT_REASON_LENGTH = 500;
 
@@ -22,3 +22,7 @@ export type ReportReceipt = z.infer<typeof reportReceiptSchema>;
 
 /** Answer of `GET /blocks`: everyone he has blocked, in one page. `PUT` and `DELETE /blocks/:userId` change it. */
 export const blockListSchema = pageSchema(personSchema);
+
+/** The pull's section. It always comes whole. */
+export const blockedPullSchema = pullPositionSchema.extend({ people: z.array(personSchema) });
+export type BlockedPull = z.infer<typeof blockedPullSchema>;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { accountPullSchema, userSettingsSchema } from './accounts';
+import { activityPullSchema } from './activity';
 import { habitsPullSchema } from './habits';
+import { blockedPullSchema } from './moderation';
 import { notesPullSchema } from './notes';
 import { readingPullSchema } from './reading';
 import { cursorSchema, daySchema, pullPositionSchema, refusalSchema } from './wire';
@@ -17,6 +19,8 @@ export const pullSchema = z.object({
   account: accountPullSchema,
   plan: readingPullSchema.omit({ reads: true }),
   records: recordsPullSchema,
+  activity: activityPullSchema,
+  blocked: blockedPullSchema,
 });
 export type Pull = z.infer<typeof pullSchema>;
 export type SectionName = keyof Pull;

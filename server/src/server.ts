@@ -9,6 +9,7 @@ import { deletionPageRoutes } from './accounts/deletion-page';
 import { accountData } from './accounts/personal-data';
 import { pullAccount, pullProfile } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
+import { pullActivity } from './activity/list';
 import { activityData } from './activity/personal-data';
 import { activityRoutes } from './activity/routes';
 import { checkInData } from './checkins/personal-data';
@@ -37,6 +38,7 @@ import { logOptions } from './log';
 import type { LogSink } from './log';
 import { mediaData } from './media/personal-data';
 import { mediaRoutes } from './media/routes';
+import { pullBlocked } from './moderation/blocks';
 import { moderationData } from './moderation/personal-data';
 import { moderationRoutes } from './moderation/routes';
 import { filterSharedText } from './moderation/word-filter';
@@ -99,7 +101,7 @@ export const PERSONAL_DATA: PersonalData[] = [
 
 const SYNC: SyncParts = {
   kinds: [readRules, noteRules, habitRules, tickRules, settingRules],
-  pull: { account: pullProfile, plan: pullPlan, records: pullRecords },
+  pull: { account: pullProfile, plan: pullPlan, records: pullRecords, activity: pullActivity, blocked: pullBlocked },
   plainPull: { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits },
 };
 

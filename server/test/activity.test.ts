@@ -168,6 +168,18 @@ test('Activity is his alone: nobody else lists it or marks it read', async () =>
     expect((await call).status).toBe(401);
 });
 
+test('the pull brings the first page only when it has changed, as by a read mark on another phone', async () => {
+  const { sam, joel, say } = await thread();
+  await say(joel);
+  const { page, cursor } = (await ok(sam.get('/sync/changes'))).activity;
+  const pullAgain = async () => (await ok(sam.get(`/sync/changes?activity=${cursor}`))).activity.page;
+  expect([page, await pullAgain()]).toEqual([await ok(sam.get('/activity')), null]);
+  const hinted = nextEvent(await sam.connect(), 'sync');
+  await ok(sam.post('/activity/read'));
+  await hinted;
+  expect(await pullAgain()).toMatchObject({ items: [{ read: true }], unread: 0 });
+});
+
 test('a long list pages without gaps, is exported whole, and is gone after 90 days', async () => {
   const { sam, joel, dan, say } = await thread();
   for (let count = 0; count < 45; count++) await say(count % 2 ? joel : dan, String(count));

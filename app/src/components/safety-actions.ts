@@ -3,14 +3,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { dialog } from './dialog';
 import { navigationRef } from '../routes/ref';
-import { blockMember, unblockMember } from '../queries/blocks';
+import { blockMember, isBlocked, unblockMember } from '../queries/blocks';
 import type { MenuAction } from './menu';
 import { toast } from './toast';
 
 interface Author {
   id: string;
   displayName: string;
-  blocked?: boolean;
 }
 
 export const TARGET_NAMES: Record<ReportTarget, string> = { checkin: 'check-in', comment: 'comment', member: 'member' };
@@ -25,7 +24,7 @@ async function askToBlock({ id, displayName }: Author): Promise<void> {
     danger: true,
   });
   if (!agreed) return;
-  await blockMember(id);
+  await blockMember({ id, displayName });
   toast(`${displayName} is blocked`);
 }
 
@@ -48,7 +47,7 @@ export function safetyActions(
   const author = { id, ...person };
   return [
     report,
-    author.blocked
+    isBlocked(id)
       ? { label: `Unblock ${author.displayName}`, icon: Ban, value: () => unblock(author) }
       : { label: `Block ${author.displayName}`, icon: Ban, danger: true, value: () => askToBlock(author) },
   ];

@@ -11,7 +11,7 @@ import { activityApi } from '../api/activity';
 import { tolerate } from '../api/errors';
 import { onSocket } from '../api/socket';
 import { createAccountStore } from '../sync/account-store';
-import { syncNow } from '../sync/pull';
+import { pullSection, syncNow } from '../sync/pull';
 import { joinParts, withinSession } from '../sync/session';
 import { queryClient } from './client';
 
@@ -83,4 +83,18 @@ export function markAllActivityRead(): Promise<void> {
   return allLoaded ? sendMarks() : sendRead();
 }
 
-export const activityPart = joinParts(useReadMarks, { run: () => [onSocket('group:gone', syncNow)] });
+const firstPagePull = pullSection('activity', {
+  cursor: () => cachedPages()[0]?.pulledAs,
+  async apply({ page, cursor }) {
+    const pages = cachedPages();
+    const first = page ? { ...page, pulledAs: cursor } : pages[0];
+    // The pull says nothing of older pages: they are read again while he looks at them, and otherwise let go.
+    if (pages.length > 1 && queryClient.getQueryCache().find({ queryKey, type: 'active' }))
+      void queryClient.invalidateQueries({ queryKey });
+    else if (first && (page || pages.length > 1))
+      queryClient.setQueryData(queryKey, { pages: [first], pageParams: [''] });
+    void sendMarks();
+  },
+});
+
+export const activityPart = joinParts(useReadMarks, firstPagePull, { run: () => [onSocket('group:gone', syncNow)] });

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
 import { invalidCursor } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
 import { factsOf, itemsWithFacts, oldestKept, visibleItems } from './items';
 import type { ItemWithFacts } from './items';
 
@@ -81,10 +82,14 @@ export async function listActivity(ctx: Context, userId: string, cursor?: string
   return { items: rows.map(presentItem), nextCursor, unread };
 }
 
-export async function pullActivity(ctx: Context, userId: string, known: string): Promise<ActivityPull> {
-  const page = await listActivity(ctx, userId);
+export async function pullActivity(
+  ctx: Context,
+  user: SignedInUser,
+  known: { cursor?: string },
+): Promise<ActivityPull> {
+  const page = await listActivity(ctx, user.id);
   const cursor = hash('sha1', JSON.stringify(page), 'base64url');
-  return { page: cursor === known ? null : page, cursor, more: false };
+  return { page: cursor === known.cursor ? null : page, cursor, more: false };
 }
 
 /** Answers how many are still unread. */

@@ -6,7 +6,7 @@ import { membersOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { NotificationTables } from '../db/tables/notifications';
-import { loadUserSettings } from '../user-settings/service';
+import { withSwitchOn } from '../user-settings/service';
 
 export interface ActivityEvent extends ActivitySource {
   kind: ActivityKind;
@@ -49,8 +49,8 @@ async function enterInLog(trx: Trx, event: ActivityEvent, userIds: string[], sen
 type Announcement = NotificationTables['announcements'];
 
 async function announce(trx: Trx, event: ActivityEvent, items: Announcement[], at: number): Promise<void> {
-  const willing = [];
-  for (const { userId } of items) if ((await loadUserSettings(trx, userId))[switchOf(event.kind)]) willing.push(userId);
+  const userIds = items.map(({ userId }) => userId);
+  const willing = await withSwitchOn(trx, userIds, switchOf(event.kind));
   const told = new Set(await enterInLog(trx, event, willing, at));
   const announcements = items.filter(({ userId }) => told.has(userId));
   if (announcements.length > 0) await trx.insertInto('announcements').values(announcements).execute();

@@ -1,4 +1,5 @@
 import type { Person } from '@mens-social/core/checkins';
+import type { BlockedPull } from '@mens-social/core/moderation';
 import { membershipsOf } from '../access/membership';
 import { withdrawActivity } from '../activity/record';
 import { withdrawSharpener } from '../activity/sharpeners';
@@ -6,6 +7,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
 import { announceBlock } from '../feed/rooms';
+import type { SignedInUser } from '../signed-in-user';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
 export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<Person> {
@@ -29,6 +31,10 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
     .where('userId', '=', userId)
     .orderBy('blocks.createdAt', 'desc')
     .execute();
+}
+
+export async function pullBlocked(ctx: Context, user: SignedInUser): Promise<BlockedPull> {
+  return { people: await listBlocked(ctx.db, user.id), cursor: '0', more: false };
 }
 
 /** Takes what the actor did out of a man's Activity. */

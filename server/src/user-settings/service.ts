@@ -26,6 +26,20 @@ export async function loadUserSettings(db: Db, userId: string): Promise<UserSett
   );
 }
 
+/** Those of these men who have that switch on. */
+export async function withSwitchOn(db: Db, userIds: string[], name: keyof UserSettings): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('records')
+    .select(['userId', 'json'])
+    .where('userId', 'in', userIds)
+    .where('kind', '=', settingKind.name)
+    .where('id', '=', name)
+    .execute();
+  const chosen = new Map(rows.map((row) => [row.userId, recordIn(settingKind, row).value]));
+  return userIds.filter((userId) => chosen.get(userId) ?? DEFAULT_USER_SETTINGS[name]);
+}
+
 export function editUserSettings(
   ctx: Context,
   user: SignedInUser,

@@ -47,7 +47,7 @@ function roleChange(group: Group, member: Member): MenuAction {
 
 /** What he may do about another member. A finished group's members and roles are fixed. */
 export function memberActions(group: Group, member: Member, myId: string, finished: boolean): MenuAction[] {
-  const { userId, displayName, blocked } = member;
+  const { userId, displayName } = member;
   const actions: MenuAction[] = [];
   if (!finished && canAppointAdmins(group, myId)) actions.push(roleChange(group, member));
   if (!finished && canRemoveMember(group, myId, member)) {
@@ -58,5 +58,5 @@ export function memberActions(group: Group, member: Member, myId: string, finish
       value: () => askToRemove(group, member),
     });
   }
-  return [...actions, ...safetyActions({ type: 'member', id: userId }, { id: userId, displayName, blocked })];
+  return [...actions, ...safetyActions({ type: 'member', id: userId }, { id: userId, displayName })];
 }
