@@ -4,9 +4,8 @@ import { logError } from './platform/log';
 import { forgetSharedFiles } from './platform/share';
 import { onUncaught } from './platform/uncaught';
 import { activityPart } from './queries/activity';
-import { queryCachePart } from './queries/client';
 import { feedEventsPart } from './queries/feed-events';
-import { groupsPart } from './queries/groups';
+import { queryCachePart } from './queries/persist';
 import { accountPullPart } from './store/account-pull';
 import { feedDraftsPart } from './store/checkin-drafts';
 import { checkInsPart } from './store/checkins';
@@ -51,7 +50,6 @@ const ACCOUNT_PARTS: AccountPart[] = [
   keptPhotosPart,
   // What he shares with others
   queryCachePart,
-  groupsPart,
   feedEventsPart,
   activityPart,
   encouragementsPart,

@@ -43,6 +43,20 @@ export type GroupChange = { move?: ScoreMove } & (
 
 export type GroupEvent = GroupChange & Step;
 
+export const GROUP_EVENTS = [
+  'checkin:new',
+  'checkin:updated',
+  'checkin:deleted',
+  'sharpen:changed',
+  'comment:new',
+  'comment:deleted',
+  'group:advanced',
+  'group:changed',
+] satisfies GroupEvent['name'][];
+
+/** The cursor of the page that follows this check-in. Cursors sort as the feed does. */
+export const feedCursor = ({ date, createdAt, id }: SharedCheckIn): string => `${date}~${Date.parse(createdAt)}~${id}`;
+
 /** Query of `GET /groups/:id/snapshot`: the revision of the feed and ranking that he holds. */
 export const snapshotQuerySchema = z.object({ revision: z.coerce.number().int().optional() });
 

@@ -1,3 +1,4 @@
+import type { Snapshot } from '@mens-social/core/group-events';
 import type {
   ChallengeDates,
   Group,
@@ -13,7 +14,6 @@ import type {
   Suggestion,
   SuggestionAnswer,
 } from '@mens-social/core/groups';
-import type { Ranking } from '@mens-social/core/ranking';
 import type { CheckInDay, DaysQuery } from '@mens-social/core/groups-board';
 import type { Recap } from '@mens-social/core/groups-recap';
 import type { Page } from '@mens-social/core/wire';
@@ -23,8 +23,8 @@ export async function fetchGroups(): Promise<Group[]> {
   return (await http.get<Page<Group>>('/groups')).data.items;
 }
 
-export async function fetchGroup(groupId: string): Promise<Group> {
-  return (await http.get<Group>(`/groups/${groupId}`)).data;
+export async function fetchSnapshot(groupId: string, revision?: number): Promise<Snapshot> {
+  return (await http.get<Snapshot>(`/groups/${groupId}/snapshot`, { params: { revision } })).data;
 }
 
 export async function postGroup(input: GroupInput): Promise<Group> {
@@ -45,10 +45,6 @@ export async function postNewCode(groupId: string): Promise<Group> {
 
 export async function postJoin(code: string): Promise<JoinResult> {
   return (await http.post<JoinResult>('/groups/join', { code })).data;
-}
-
-export async function fetchRanking(groupId: string): Promise<Ranking> {
-  return (await http.get<Ranking>(`/groups/${groupId}/ranking`)).data;
 }
 
 export async function postGroupHabit(groupId: string, input: GroupHabitInput): Promise<GroupHabit> {

@@ -3,16 +3,18 @@ import { serverAddress } from '../platform/address';
 import { createSignal } from '../utils/signal';
 import { currentToken } from './client';
 
+const JOIN_WAIT_MS = 8000;
+
 let socket: Socket | undefined;
 const events = createSignal<[name: string, payload: unknown]>();
-/** How many open screens want each group's room. */
-const rooms = new Map<string, number>();
 
 /** The socket connected for the first time. Nothing before this was heard. */
 export const socketOpened = createSignal();
+/** The socket connected, for the first time or again. */
+export const socketConnected = createSignal();
 /** The socket dropped. */
 export const socketLost = createSignal();
-/** The socket is back in its rooms after a gap in which events were missed. */
+/** The socket is back after a gap in which events were missed. */
 export const socketRegained = createSignal();
 
 export function openSocket(): void {
@@ -31,9 +33,8 @@ export function openSocket(): void {
   });
   opened.once('connect', socketOpened.emit);
   opened.on('connect', () => {
-    missedEvents ||= rooms.size > 0;
-    const joins = [...rooms.keys()].map((groupId) => opened.emitWithAck('group:join', groupId));
-    void Promise.allSettled(joins).then(() => missedEvents && opened.connected && socketRegained.emit());
+    socketConnected.emit();
+    if (missedEvents) socketRegained.emit();
   });
   socket = opened;
 }
@@ -57,14 +58,14 @@ export function onSocket<Payload = void>(event: string, handler: (payload: Paylo
   });
 }
 
-/** Stays in the group's room, across reconnections, until the returned function is called. */
-export function joinGroupRoom(groupId: string): () => void {
-  rooms.set(groupId, (rooms.get(groupId) ?? 0) + 1);
-  if (socket?.connected) socket.emit('group:join', groupId, () => {});
-  return () => {
-    const others = (rooms.get(groupId) ?? 1) - 1;
-    if (others > 0) return void rooms.set(groupId, others);
-    rooms.delete(groupId);
-    if (socket?.connected) socket.emit('group:leave', groupId);
-  };
-}
+export const isSocketOpen = (): boolean => socket?.connected === true;
+
+/** Enters the room of each of his groups, and answers their revisions; or nothing, if that failed. */
+export const joinGroupRooms = (): Promise<Record<string, number> | undefined> =>
+  new Promise((resolve) =>
+    socket
+      ?.timeout(JOIN_WAIT_MS)
+      .emit('groups:join', (_: Error | null, answer?: { revisions?: Record<string, number> }) =>
+        resolve(answer?.revisions),
+      ),
+  );

@@ -7,9 +7,11 @@ import { contentOf } from '../store/checkin-shapes';
 import { checkInRecord, checkInWrites } from '../store/checkins';
 import { sweepPhotos } from '../store/kept-photos';
 import type { Post } from './feed-posts';
-import { dropComment, feedKeys, putComment } from './feed-cache';
-import { showCheckInGone, showOwnCheckIn } from './feed-events';
 import { queryClient } from './client';
+import { cachedCheckIn, dropComment, putComment, showCheckInGone, showOwnCheckIn } from './feed-cache';
+import { refreshGroup } from './groups';
+import { feedKeys } from './keys';
+import { roomOf } from './revisions';
 
 export async function removeCheckIn(checkIn: CheckIn): Promise<void> {
   await deleteCheckIn(checkIn.id);
@@ -35,6 +37,9 @@ export async function retract(checkInId: string, parts: CheckInRetraction): Prom
 
 /** The answer carries no count, and the socket that does may be down. */
 function recountComments(checkInId: string): void {
+  const groupId = cachedCheckIn(checkInId)?.groupId;
+  if (!groupId || roomOf(groupId)) return;
+  void refreshGroup(groupId);
   void queryClient.invalidateQueries({ queryKey: feedKeys.checkIn(checkInId) });
 }
 

@@ -1,83 +1,124 @@
-import type { CheckIn } from '@mens-social/core/checkins';
-import type { GroupEvent } from '@mens-social/core/group-events';
-import type { Ranking } from '@mens-social/core/ranking';
-import { onSocket } from '../api/socket';
-import { useAccount } from '../store/account';
+import { GROUP_EVENTS, type GroupEvent } from '@mens-social/core/group-events';
+import type { Query } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { isSocketOpen, joinGroupRooms, onSocket, socketConnected, socketLost } from '../api/socket';
+import { onForeground } from '../platform/device';
+import { markCopyDeleted } from '../store/checkin-copies';
 import { checkInStored } from '../store/checkins';
-import { today } from '../sync/clock';
+import { onNewDay } from '../sync/clock';
+import { reconnected } from '../sync/pull';
 import type { AccountPart } from '../sync/session';
-import {
-  dropComment,
-  dropFromFeed,
-  feedKeys,
-  forgetThread,
-  forgetThreadsOf,
-  patchCheckIn,
-  putCheckIn,
-  putComment,
-  type CheckInRef,
-} from './feed-cache';
-import { standingsWith } from './feed-posts';
-import { groupKeys, groupLost, refreshGroup, updateGroup } from './groups';
-import { queryClient } from './client';
+import { backoffMs } from '../utils/backoff';
+import { applyEvents, fetchWhatLags } from './catch-up';
+import { queryClient, refetchSharedData } from './client';
+import { forgetThread, showCheckInGone, showOwnCheckIn, threadsOf } from './feed-cache';
+import { forgetGroup, groupLost, listedGroups } from './groups';
+import { groupKeys } from './keys';
+import { forgetRooms, joinedGroupIds, noteEvent, noteRooms, roomOf } from './revisions';
 
-const isMe = (userId: string): boolean => userId === useAccount.getState().user?.id;
+/** Events from several server processes can overtake one another, so a gap is given this long to close. */
+const GAP_MS = 300;
+/** How long the socket gets to connect before the phone asks without it. */
+const SOCKET_WAIT_MS = 2000;
 
-/** His own check-in, as the server has just answered it, takes the waiting write's place everywhere at once. */
-export function showOwnCheckIn(checkIn: CheckIn): void {
-  const { groupId, date } = checkIn;
-  putCheckIn(checkIn);
-  queryClient.setQueryData<Ranking>(
-    groupKeys.ranking(groupId),
-    (ranking) => ranking && { ...ranking, items: standingsWith(ranking.items, checkIn) },
+const isLive = ({ meta }: Query): boolean => meta?.live === true;
+const unlessFetching = { cancelRefetch: false };
+
+/** What the rooms' revisions do not vouch for: a failed fetch, and groups that he has gained, lost or waits to join. */
+function isInDoubt(query: Query): boolean {
+  const [kind, groupId] = query.queryKey;
+  if (!isLive(query)) return false;
+  if (query.state.status === 'error') return true;
+  if (kind === 'group') return !roomOf(String(groupId));
+  const listed = listedGroups().map(({ id }) => id);
+  return kind === groupKeys.list[0] && String(listed.sort()) !== String(joinedGroupIds().sort());
+}
+
+function followGroups(): (() => void)[] {
+  let stopped = false;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const touched = new Set<string>();
+
+  const closeGaps = debounce(
+    () => {
+      touched.forEach(fetchWhatLags);
+      touched.clear();
+    },
+    GAP_MS,
+    { maxWait: GAP_MS },
   );
-  if (date === today()) updateGroup(groupId, (group) => ({ ...group, todayCheckIn: checkIn, lastCheckInDate: date }));
-  void refreshGroup(groupId);
+
+  function catchUp(groupId: string): void {
+    applyEvents(groupId);
+    touched.add(groupId);
+    closeGaps();
+  }
+
+  const askWithoutSocket = (): void => void queryClient.invalidateQueries({ predicate: isLive }, unlessFetching);
+
+  /** The answer gives each group's revision, so a phone that has missed nothing makes no request. */
+  async function joinRooms(): Promise<void> {
+    clearTimeout(timer);
+    if (!isSocketOpen()) return void (timer = setTimeout(askWithoutSocket, SOCKET_WAIT_MS));
+    const revisions = await joinGroupRooms();
+    if (stopped) return;
+    if (!revisions) {
+      forgetRooms();
+      if (++failures === 1) askWithoutSocket();
+      clearTimeout(timer);
+      return void (timer = setTimeout(joinRooms, backoffMs(failures)));
+    }
+    failures = 0;
+    noteRooms(revisions);
+    joinedGroupIds().forEach(catchUp);
+    void queryClient.invalidateQueries({ predicate: isInDoubt }, unlessFetching);
+  }
+
+  const comeBack = debounce(() => {
+    void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.immutable && !isLive(query) });
+    void joinRooms();
+  }, 50);
+
+  function hear(event: GroupEvent): void {
+    noteEvent(event);
+    if (event.name === 'checkin:deleted') void markCopyDeleted(event.checkInId);
+    if (roomOf(event.groupId)) return catchUp(event.groupId);
+    if (event.name !== 'group:changed') return;
+    // He has just joined it, or been let in.
+    void queryClient.invalidateQueries({ queryKey: groupKeys.list });
+    void joinRooms();
+  }
+
+  return [
+    () => {
+      stopped = true;
+      clearTimeout(timer);
+      closeGaps.cancel();
+      comeBack.cancel();
+    },
+    ...GROUP_EVENTS.map((name) => onSocket<GroupEvent>(name, (event) => hear(Object.assign(event, { name })))),
+    socketConnected.on(joinRooms),
+    socketLost.on(forgetRooms),
+    reconnected.on(comeBack),
+    onForeground(comeBack),
+    queryClient.getQueryCache().subscribe((event) => {
+      const fetched = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+      if (fetched && isLive(event.query)) joinedGroupIds().forEach(catchUp);
+    }),
+  ];
 }
 
-export function showCheckInGone(gone: CheckInRef): void {
-  dropFromFeed(gone);
-  forgetThread(gone.checkInId);
-  updateGroup(gone.groupId, (group) =>
-    group.todayCheckIn?.id === gone.checkInId ? { ...group, todayCheckIn: null } : group,
-  );
-  void refreshGroup(gone.groupId);
-}
-
-function on<Name extends GroupEvent['name']>(
-  name: Name,
-  handler: (event: GroupEvent & { name: Name }) => void,
-): () => void {
-  return onSocket(name, handler);
-}
-
-/** Cached feeds, threads and rankings follow the outbox and the socket, whichever screen is open. */
+/** Cached groups, feeds, threads and rankings follow the outbox and the socket, whichever screen is open. */
 export const feedEventsPart: AccountPart = {
   run: () => [
-    checkInStored.on(({ deleted, ...checkIn }) =>
-      deleted ? showCheckInGone({ groupId: checkIn.groupId, checkInId: checkIn.id }) : showOwnCheckIn(checkIn),
+    ...followGroups(),
+    onNewDay(refetchSharedData),
+    onSocket<{ groupId: string }>('group:gone', ({ groupId }) => forgetGroup(groupId)),
+    groupLost.on((groupId) => threadsOf(groupId).forEach(({ id }) => forgetThread(id))),
+    checkInStored.on((saved) =>
+      saved.deleted ? showCheckInGone({ groupId: saved.groupId, checkInId: saved.id }) : showOwnCheckIn(saved),
     ),
-    groupLost.on(forgetThreadsOf),
-
-    ...(['checkin:new', 'checkin:updated'] as const).map((name) =>
-      on(name, (checkIn) => {
-        putCheckIn(checkIn);
-        void refreshGroup(checkIn.groupId);
-      }),
-    ),
-    on('checkin:deleted', showCheckInGone),
-    on('sharpen:changed', ({ userId, sharpened, sharpenCount, ...ref }) => {
-      patchCheckIn(ref, isMe(userId) ? { sharpenCount, sharpened } : { sharpenCount });
-      // The event does not name him, and an open thread lists the sharpeners.
-      if (!isMe(userId)) void queryClient.invalidateQueries({ queryKey: feedKeys.checkIn(ref.checkInId) });
-    }),
-    on('comment:new', ({ groupId, commentCount, ...comment }) => {
-      putComment(comment);
-      patchCheckIn({ groupId, checkInId: comment.checkInId }, { commentCount });
-    }),
-    on('comment:deleted', ({ commentId, commentCount, ...ref }) => {
-      dropComment(ref.checkInId, commentId);
-      patchCheckIn(ref, { commentCount });
-    }),
   ],
+  close: forgetRooms,
 };

@@ -1,6 +1,8 @@
 import { totalPoints, type CheckIn, type Person } from '@mens-social/core/checkins';
+import { addDays } from '@mens-social/core/days';
+import type { Group } from '@mens-social/core/groups';
 import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
-import { postedPhoto, type CheckInPhoto, type QueuedCheckIn } from '../store/checkins';
+import { contentAfter, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from '../store/checkin-shapes';
 import type { WaitingWrite, WaitingWrites } from '../sync/outbox';
 
 type QueuedWrite = WaitingWrite<QueuedCheckIn>;
@@ -23,7 +25,8 @@ export function storedPost(stored: CheckIn): Post {
 }
 
 export function queuedPost(write: QueuedWrite, author: Person, stored: CheckIn | null): Post {
-  const { id, groupId, userId, date, habits, note, photo, createdAt, updatedAt } = write.payload;
+  const { id, groupId, userId, date, createdAt, updatedAt } = write.payload;
+  const content = contentAfter(write, stored);
   const unseen = {
     id,
     createdAt,
@@ -31,10 +34,9 @@ export function queuedPost(write: QueuedWrite, author: Person, stored: CheckIn |
     commentCount: 0,
     latestComment: null,
     sharpened: false,
-    askPrayer: false,
     late: false,
   };
-  const written = { groupId, userId, author, date, habits, note, photo, updatedAt, points: totalPoints(habits) };
+  const written = { groupId, userId, author, date, updatedAt, ...content, points: totalPoints(content.habits) };
   return { ...(stored ?? unseen), ...written, stored, write };
 }
 
@@ -61,16 +63,27 @@ export function feedPosts(stored: readonly CheckIn[], writes: readonly QueuedWri
   ].sort(newestFirst);
 }
 
-/** Adds a check-in only when the standings cannot hold it yet, so one whose answer was lost never counts twice. */
-export function standingsWith(standings: Standing[], checkIn: Pick<CheckIn, 'userId' | 'date' | 'habits'>): Standing[] {
-  const { userId, date, habits } = checkIn;
-  const behind = standings.some((standing) => standing.userId === userId && !hasCheckedIn(standing, date));
-  return behind ? rankingWithCheckIn(standings, { userId, date, points: totalPoints(habits) }) : standings;
+/**
+ * The standings once his check-in is stored. `group` tells what it replaces, so an edit counts only the difference, and
+ * one whose answer was lost never counts twice.
+ */
+export function standingsWith(
+  standings: Standing[],
+  { userId, date, habits }: Pick<CheckIn, 'userId' | 'date' | 'habits'>,
+  group: Group | undefined,
+): Standing[] {
+  const checkIn = { userId, date, points: totalPoints(habits) };
+  const own = standings.find((standing) => standing.userId === userId);
+  if (own && !hasCheckedIn(own, date)) return rankingWithCheckIn(standings, checkIn);
+  if (!group || date > group.today.date || date < addDays(group.today.date, -1)) return standings;
+  const replaced = date === group.today.date ? group.todayCheckIn : group.yesterdayCheckIn;
+  return rankingWithCheckIn(standings, { ...checkIn, replacedPoints: replaced?.points });
 }
 
-export function standingsWithQueued(standings: Standing[], writes: readonly QueuedWrite[]): Standing[] {
+export function standingsWithQueued(standings: Standing[], writes: readonly QueuedWrite[], group?: Group): Standing[] {
   return writes.reduce(
-    (sum, { state, payload }) => (state === 'refused' ? sum : standingsWith(sum, payload)),
+    (sum, { state, payload }) =>
+      state === 'refused' || !payload.changed.includes('habits') ? sum : standingsWith(sum, payload, group),
     standings,
   );
 }

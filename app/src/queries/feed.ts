@@ -1,16 +1,25 @@
 import type { CheckIn, Person } from '@mens-social/core/checkins';
 import type { Standing } from '@mens-social/core/ranking';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { fetchFeedPage } from '../api/checkins';
-import { joinGroupRoom } from '../api/socket';
 import { useMe } from '../store/account';
 import { checkInWrites } from '../store/checkins';
-import { feedKeys, itemsOf, keepFirstPage } from './feed-cache';
-import { feedPosts, standingsWithQueued, writesOf, type Post } from './feed-posts';
-import { groupKeys } from './groups';
-import { queryClient } from './client';
+import { keptLive } from './client';
+import { itemsOf, keepFirstPage } from './feed-cache';
+import { feedPosts, writesOf, type Post } from './feed-posts';
+import { loadGroup } from './groups';
+import { feedKeys, type Paged } from './keys';
+import { isCurrent } from './revisions';
 import { useRanking } from './group-reads';
+
+type FeedPage = Paged<CheckIn>['pages'][number];
+type Cursor = string | undefined;
 
 /** The signed-in man as other members see him. */
 export function useMyself(): Person {
@@ -18,10 +27,14 @@ export function useMyself(): Person {
   return useMemo(() => ({ id, displayName, photoKey }), [id, displayName, photoKey]);
 }
 
-/** Hears the group's events for as long as the screen is mounted. */
-export function useGroupRoom(groupId: string | undefined): void {
-  useEffect(() => (groupId ? joinGroupRoom(groupId) : undefined), [groupId]);
-}
+export const feedQuery = (groupId: string): UseInfiniteQueryOptions<FeedPage, Error, CheckIn[], QueryKey, Cursor> => ({
+  queryKey: feedKeys.feed(groupId),
+  queryFn: async ({ pageParam }) => (pageParam ? fetchFeedPage(groupId, pageParam) : (await loadGroup(groupId)).page),
+  initialPageParam: undefined,
+  getNextPageParam: (page) => page.nextCursor,
+  select: itemsOf<CheckIn>,
+  ...keptLive<Paged<CheckIn>>(({ pages }) => isCurrent(groupId, pages[0]?.revision)),
+});
 
 interface Feed {
   query: UseInfiniteQueryResult<CheckIn[]>;
@@ -34,24 +47,11 @@ interface Feed {
 export function useFeed(groupId: string): Feed {
   const me = useMyself();
   const waiting = checkInWrites.useWaiting();
-  const ranking = useRanking(groupId).data;
-  useGroupRoom(groupId);
-  const query = useInfiniteQuery({
-    queryKey: feedKeys.feed(groupId),
-    queryFn: ({ pageParam }) => fetchFeedPage(groupId, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: itemsOf<CheckIn>,
-    // Outside the room he heard no events, so even a young cache may be behind. The same goes for the ranking.
-    refetchOnMount: 'always',
-  });
-  useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: groupKeys.ranking(groupId) }, { cancelRefetch: false });
-    return () => keepFirstPage(groupId);
-  }, [groupId]);
+  const standings = useRanking(groupId).data?.items;
+  const query = useInfiniteQuery(feedQuery(groupId));
+  useEffect(() => () => keepFirstPage(groupId), [groupId]);
 
   const writes = useMemo(() => writesOf(waiting, groupId), [waiting, groupId]);
   const posts = useMemo(() => feedPosts(query.data ?? [], writes, me), [query.data, writes, me]);
-  const standings = useMemo(() => ranking && standingsWithQueued(ranking.items, writes), [ranking, writes]);
   return { query, posts, standings };
 }

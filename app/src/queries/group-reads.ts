@@ -1,8 +1,11 @@
 import type { Group, Member, Suggestion } from '@mens-social/core/groups';
 import type { Ranking } from '@mens-social/core/ranking';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchMembers, fetchRanking, fetchSuggestions } from '../api/groups';
-import { groupKeys, groupQuery, groupsQuery } from './groups';
+import { useCallback } from 'react';
+import { fetchMembers, fetchSuggestions } from '../api/groups';
+import { checkInWrites } from '../store/checkins';
+import { standingsWithQueued, writesOf } from './feed-posts';
+import { groupKeys, groupQuery, groupsQuery, rankingQuery } from './groups';
 
 /** His groups and his waiting requests. */
 export function useGroups(): UseQueryResult<Group[]> {
@@ -14,8 +17,18 @@ export function useGroup(groupId: string): UseQueryResult<Group> {
   return useQuery(groupQuery(groupId));
 }
 
+/** With his waiting check-ins counted. */
 export function useRanking(groupId: string): UseQueryResult<Ranking> {
-  return useQuery({ queryKey: groupKeys.ranking(groupId), queryFn: () => fetchRanking(groupId) });
+  const waiting = checkInWrites.useWaiting();
+  const group = useGroup(groupId).data;
+  const select = useCallback(
+    (ranking: Ranking) => ({
+      ...ranking,
+      items: standingsWithQueued(ranking.items, writesOf(waiting, groupId), group),
+    }),
+    [waiting, groupId, group],
+  );
+  return useQuery({ ...rankingQuery(groupId), select });
 }
 
 export function useGroupMembers(groupId: string): UseQueryResult<Member[]> {

@@ -1,40 +1,20 @@
+import type { CheckIn } from '@mens-social/core/checkins';
 import type { Group } from '@mens-social/core/groups';
 import { queryOptions } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
-import { fetchGroup, fetchGroups } from '../api/groups';
-import { onSocket } from '../api/socket';
-import type { AccountPart } from '../sync/session';
+import { fetchGroups, fetchSnapshot } from '../api/groups';
+import { today } from '../sync/clock';
 import { createSignal } from '../utils/signal';
-import { queryClient } from './client';
+import { changeCached, keptLive, queryClient } from './client';
+import { feedKeys, groupKeys, type HeldRanking, type Paged } from './keys';
+import { forgetRoom, isCurrent, roomOf } from './revisions';
 
-export const groupKeys = {
-  list: ['groups'],
-  /** The prefix of everything cached about one group, all of which goes when he loses the group. */
-  all: (groupId: string) => ['group', groupId] as const,
-  detail: (groupId: string) => ['group', groupId, 'detail'] as const,
-  ranking: (groupId: string) => ['group', groupId, 'ranking'] as const,
-  members: (groupId: string) => ['group', groupId, 'members'] as const,
-  suggestions: (groupId: string) => ['group', groupId, 'suggestions'] as const,
-} as const;
+export { groupKeys };
 
 /** He is no longer in this group, by his own doing or another's. */
 export const groupLost = createSignal<[groupId: string]>();
 
-const listedGroups = (): Group[] => queryClient.getQueryData<Group[]>(groupKeys.list) ?? [];
-
-/** Changes rows in place. The list keeps its age, since its other rows are no fresher. */
-function changeList(change: (groups: Group[]) => Group[]): void {
-  const list = queryClient.getQueryState<Group[]>(groupKeys.list);
-  if (list?.data) queryClient.setQueryData(groupKeys.list, change(list.data), { updatedAt: list.dataUpdatedAt });
-}
-
-function storeRow(group: Group): void {
-  changeList((groups) =>
-    groups.some(({ id }) => id === group.id)
-      ? groups.map((row) => (row.id === group.id ? group : row))
-      : [group, ...groups],
-  );
-}
+export const listedGroups = (): Group[] => queryClient.getQueryData<Group[]>(groupKeys.list) ?? [];
 
 export function cachedGroup(groupId: string): Group | undefined {
   return (
@@ -46,17 +26,27 @@ export function cachedGroup(groupId: string): Group | undefined {
 /** Shows this version of the group on its own screens and in the list. */
 export function storeGroup(group: Group): void {
   queryClient.setQueryData(groupKeys.detail(group.id), group);
-  storeRow(group);
+  changeCached<Group[]>(groupKeys.list, (groups) =>
+    groups.some(({ id }) => id === group.id)
+      ? groups.map((row) => (row.id === group.id ? group : row))
+      : [group, ...groups],
+  );
 }
 
 export function updateGroup(groupId: string, change: (group: Group) => Group): void {
-  const group = cachedGroup(groupId);
-  if (group) storeGroup(change(group));
+  changeCached(groupKeys.detail(groupId), change);
+  changeCached<Group[]>(groupKeys.list, (groups) => {
+    const before = groups.find(({ id, state }) => id === groupId && state === 'active');
+    const after = before && change(before);
+    return after && after !== before ? groups.map((row) => (row === before ? after : row)) : groups;
+  });
 }
 
 function dropGroup(groupId: string): void {
+  forgetRoom(groupId);
+  loading.delete(groupId);
   groupLost.emit(groupId);
-  changeList((groups) => groups.filter(({ id }) => id !== groupId));
+  changeCached<Group[]>(groupKeys.list, (groups) => groups.filter(({ id }) => id !== groupId));
   queryClient.removeQueries({ queryKey: groupKeys.all(groupId) });
 }
 
@@ -70,14 +60,22 @@ export function refreshStaleGroups(): void {
   void queryClient.refetchQueries({ queryKey: groupKeys.list, stale: true }, { cancelRefetch: false });
 }
 
-/** Refetches the list, and the group's details, ranking, members and suggestions where a screen shows them. */
+/** Refetches the list, and whatever a screen shows of this group. */
 export async function refreshGroup(groupId: string): Promise<void> {
-  const { list, detail, ranking, members, suggestions } = groupKeys;
-  const keys = [list, detail(groupId), ranking(groupId), members(groupId), suggestions(groupId)];
+  const keys = [groupKeys.list, groupKeys.all(groupId)];
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-export const groupsQuery = queryOptions({
+/** After a write of his own, whose event brings the rest of what it changed: unless the socket is down. */
+export function refreshUnlessHeard(groupId: string): void {
+  if (!roomOf(groupId)) void refreshGroup(groupId);
+}
+
+/** No event says that a day has ended or that a result is final, and none reaches a man who waits to join. */
+const isGroupCurrent = (group: Group): boolean =>
+  isCurrent(group.id, group.revision) && group.today.date === today() && group.rankingState !== 'provisional';
+
+export const groupsQuery = queryOptions<Group[]>({
   queryKey: groupKeys.list,
   async queryFn({ signal }) {
     const known = listedGroups();
@@ -90,26 +88,72 @@ export const groupsQuery = queryOptions({
     }
     return groups;
   },
+  ...keptLive<Group[]>((groups) => groups.length > 0 && groups.every(isGroupCurrent)),
 });
+
+interface Loaded {
+  group: Group;
+  page: Paged<CheckIn>['pages'][number];
+  ranking: HeldRanking;
+}
+
+/** The last request for each group. Queries that ask in the same instant share it. */
+const loading = new Map<string, { answer: Promise<Loaded>; open: boolean }>();
+
+async function askFor(groupId: string): Promise<Loaded> {
+  const page = queryClient.getQueryData<Paged<CheckIn>>(feedKeys.feed(groupId))?.pages[0];
+  const held = queryClient.getQueryData<HeldRanking>(groupKeys.ranking(groupId));
+  const answer = await fetchSnapshot(groupId, page?.revision === held?.revision ? held?.revision : undefined);
+  const { group, revision } = answer;
+  const [feed, ranking] = [answer.feed ?? page, answer.ranking ?? held];
+  if (!feed || !ranking) throw new Error('The server left out a feed that this phone does not hold.');
+  return { group, page: { ...feed, revision }, ranking: { ...ranking, state: group.rankingState, revision } };
+}
+
+function store({ group, page, ranking }: Loaded): void {
+  storeGroup(group);
+  queryClient.setQueryData(groupKeys.ranking(group.id), ranking);
+  // A feed that he has scrolled is left to refetch all its pages itself.
+  queryClient.setQueryData<Paged<CheckIn>>(feedKeys.feed(group.id), (feed) =>
+    feed && feed.pages.length > 1 ? undefined : { pages: [page], pageParams: [undefined] },
+  );
+}
+
+/** Fetches a group, its ranking and the top of its feed in one request, and caches all three. */
+export function loadGroup(groupId: string): Promise<Loaded> {
+  const last = loading.get(groupId);
+  if (last?.open) return last.answer;
+  const isLast = (): boolean => loading.get(groupId) === request;
+  const answer: Promise<Loaded> = askFor(groupId)
+    .then(
+      (loaded) => {
+        if (isLast()) store(loaded);
+        return loaded;
+      },
+      (error: unknown) => {
+        if (error instanceof ApiError && error.status === 404 && cachedGroup(groupId)) forgetGroup(groupId);
+        throw error;
+      },
+    )
+    .finally(() => isLast() && loading.delete(groupId));
+  const request = { answer, open: true };
+  loading.set(groupId, request);
+  setTimeout(() => (request.open = false));
+  return answer;
+}
 
 export const groupQuery = (groupId: string): ReturnType<typeof queryOptions<Group>> =>
   queryOptions<Group>({
     queryKey: groupKeys.detail(groupId),
-    async queryFn({ signal }) {
-      const group = await fetchGroup(groupId).catch((error: unknown) => {
-        if (error instanceof ApiError && error.status === 404 && cachedGroup(groupId)) forgetGroup(groupId);
-        throw error;
-      });
-      if (!signal.aborted) storeRow(group);
-      return group;
-    },
+    queryFn: async () => (await loadGroup(groupId)).group,
     initialData: () => cachedGroup(groupId),
     initialDataUpdatedAt: () => queryClient.getQueryState(groupKeys.list)?.dataUpdatedAt,
+    ...keptLive(isGroupCurrent),
   });
 
-export const groupsPart: AccountPart = {
-  run: () => [
-    onSocket<{ groupId: string }>('group:changed', ({ groupId }) => void refreshGroup(groupId)),
-    onSocket<{ groupId: string }>('group:gone', ({ groupId }) => forgetGroup(groupId)),
-  ],
-};
+export const rankingQuery = (groupId: string): ReturnType<typeof queryOptions<HeldRanking>> =>
+  queryOptions<HeldRanking>({
+    queryKey: groupKeys.ranking(groupId),
+    queryFn: async () => (await loadGroup(groupId)).ranking,
+    ...keptLive<HeldRanking>(({ revision, state }) => isCurrent(groupId, revision) && state !== 'provisional'),
+  });

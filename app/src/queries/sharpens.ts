@@ -1,8 +1,8 @@
 import type { CheckIn, Person, SharpenResult } from '@mens-social/core/checkins';
 import { create } from 'zustand';
 import { putSharpen } from '../api/checkins';
-import { patchCheckIn, setSharpener } from './feed-cache';
 import { withinSession } from '../sync/session';
+import { showOwnSharpen } from './feed-cache';
 
 type Sharpenable = Pick<CheckIn, 'id' | 'groupId' | 'sharpened' | 'sharpenCount'>;
 
@@ -20,9 +20,7 @@ async function sendWishes({ id, groupId }: Sharpenable, me: Person): Promise<voi
     let sent: boolean;
     do {
       sent = useWishes.getState()[id] === true;
-      const result = await putSharpen(id, sent);
-      patchCheckIn({ groupId, checkInId: id }, result);
-      setSharpener(id, me, result.sharpened);
+      showOwnSharpen({ groupId, checkInId: id }, me, await putSharpen(id, sent));
     } while (useWishes.getState()[id] !== sent);
   } finally {
     useWishes.setState({ [id]: undefined });

@@ -4,20 +4,21 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryR
 import { fetchCheckIn, fetchCommentPage } from '../api/checkins';
 import { ApiError } from '../api/errors';
 import { checkInRecord, checkInWrites } from '../store/checkins';
-import { cachedCheckIn, dropFromFeed, feedKeys, itemsOf, patchFeed } from './feed-cache';
+import { keptLive } from './client';
+import { cachedCheckIn, dropFromFeed, itemsOf } from './feed-cache';
 import { queuedPost, storedPost, type Post } from './feed-posts';
-import { useGroupRoom, useMyself } from './feed';
+import { useMyself } from './feed';
+import { feedKeys } from './keys';
+import { isCurrent } from './revisions';
 
 /** Deleted, or in a group that he is not in: the server does not say which. */
 export const isGone = (error: unknown): boolean =>
   error instanceof ApiError && (error.status === 404 || error.status === 400);
 
-/** What a thread learns also corrects its card in the feed. */
+/** A check-in that turns out to be gone leaves the feed too. */
 async function fetchForThread(checkInId: string): Promise<CheckInDetail> {
   try {
-    const detail = await fetchCheckIn(checkInId);
-    patchFeed({ groupId: detail.groupId, checkInId }, { commentCount: detail.commentCount });
-    return detail;
+    return await fetchCheckIn(checkInId);
   } catch (error) {
     const known = cachedCheckIn(checkInId);
     if (known && isGone(error)) dropFromFeed({ groupId: known.groupId, checkInId });
@@ -37,10 +38,9 @@ export function useThread(checkInId: string): Thread {
   const query = useQuery({
     queryKey: feedKeys.checkIn(checkInId),
     queryFn: () => fetchForThread(checkInId),
-    refetchOnMount: 'always',
+    ...keptLive<CheckInDetail>(({ groupId, revision }) => isCurrent(groupId, revision)),
   });
   const checkIn: CheckIn | undefined = isGone(query.error) ? undefined : (query.data ?? cachedCheckIn(checkInId));
-  useGroupRoom(checkIn?.groupId);
   if (!checkIn) return { query, post: undefined };
   const write = checkIn.userId === me.id ? waiting.get(checkInRecord(checkIn)) : undefined;
   return { query, post: write ? queuedPost(write, me, checkIn) : storedPost(checkIn) };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ExplainedError } from '../api/errors';
 import { deviceNow } from '../platform/device';
+import { upgradeQueryCache } from '../queries/persist-format-1';
 import { deviceDisk, diskAt } from '../sync/disk';
 import { draftKey } from '../sync/drafts';
 import { disksOf, type AccountDisks } from '../sync/session';
@@ -36,7 +37,12 @@ async function moveNoteDrafts({ disk, unsent }: AccountDisks): Promise<void> {
 }
 
 /** The app can be killed at any point, so a step writes the new before it removes the old, and can run again. */
-const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [moveOutbox, moveRecords, moveNoteDrafts];
+const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [
+  moveOutbox,
+  moveRecords,
+  moveNoteDrafts,
+  upgradeQueryCache,
+];
 
 /** Brings every account on this phone, signed in or not, to the current format. */
 export async function migrateStorage(): Promise<void> {

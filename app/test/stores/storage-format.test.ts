@@ -1,4 +1,5 @@
 import { markedDays } from '@mens-social/core/day-marks';
+import { groupSchema } from '@mens-social/core/groups';
 import { expect, test, vi } from 'vitest';
 import format1 from '../fixtures/phone-format-1.json';
 import { Phone } from '../support/phone';
@@ -13,6 +14,7 @@ async function loadStores() {
     ...(await import('../../src/store/note-drafts')),
     ...(await import('../../src/store/notebook')),
     ...(await import('../../src/queries/client')),
+    ...(await import('../../src/queries/persist')),
     ...(await import('../../src/store/reading')),
     ...(await import('../../src/store/settings')),
   };
@@ -45,7 +47,8 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
   expect([...stores.checkInWrites.waiting().values()]).toMatchObject([
     { payload: { date: '2027-01-07', note: 'Cold one.', photo: { name: 'run.jpg' } } },
   ]);
-  expect(JSON.stringify(stores.queryClient.getQueryData(stores.groupsQuery.queryKey))).toContain('Dawn Runners');
+  const groups = stores.queryClient.getQueryData(stores.groupsQuery.queryKey);
+  expect(groupSchema.array().parse(groups)).toMatchObject([{ name: 'Dawn Runners' }]);
 });
 
 test('storage from a newer release is left untouched, and he is told to update', async () => {

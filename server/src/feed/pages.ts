@@ -1,4 +1,5 @@
 import { FEED_PAGE_SIZE } from '@mens-social/core/checkins';
+import { feedCursor } from '@mens-social/core/group-events';
 import type { Role } from '@mens-social/core/groups';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
@@ -59,7 +60,7 @@ async function writePage(db: Db, group: ReadGroup, after: Position): Promise<Wri
   const { id: groupId, userId, role, filtered } = group;
   const rows = await (filtered ? shownRowsAfter : allRowsAfter)(db, { groupId, userId, role, ...after });
   const last = rows.splice(FEED_PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
-  const nextCursor = last ? `${last.date}~${last.createdAt}~${last.id}` : null;
+  const nextCursor = last ? feedCursor(presentCheckIn(last)) : null;
 
   const sharpens: WrittenPage['sharpens'] = [];
   let text = '';

@@ -1,7 +1,6 @@
 import { groupStatus } from '@mens-social/core/challenge';
 import type { Group } from '@mens-social/core/groups';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { joinGroupRoom } from '../../api/socket';
+import type { ReactElement, ReactNode } from 'react';
 import { BackHeader } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -16,11 +15,10 @@ interface Props {
   children?: (group: Group, finished: boolean) => ReactNode;
 }
 
-/** A screen about one group, kept live while it is open. */
+/** A screen about one group. */
 export function GroupPage({ groupId, title, children }: Props): ReactElement {
   const query = useGroup(groupId);
   const today = useToday();
-  useEffect(() => joinGroupRoom(groupId), [groupId]);
   return (
     <Screen header={<BackHeader title={title} subtitle={query.data?.name} />}>
       <OfflineBanner />
