@@ -11,6 +11,7 @@ import {
   submit,
   test,
 } from './support/group-feed';
+import { inspect } from './support/inspect';
 import { photoFile } from './support/photo';
 
 async function checkInWithPhoto(phone: Phone) {
@@ -54,6 +55,44 @@ test('an upload gets three retries, then waits as "Offline" for Retry or Post wi
   await expect.poll(() => photoFiles(sam, 'count')).toBe(0);
 });
 
+test('while an upload hangs he has a way out, and saving without the photo posts at once', async ({
+  runners,
+  atFeed,
+}) => {
+  const sam = await atFeed(runners.sam);
+  await sam.context.route('**/media', () => {});
+  await checkInWithPhoto(sam);
+  await expect(sam.button('Post without photo')).toBeVisible();
+  await expect(sam.button('Discard')).toBeVisible();
+  await openSheet(sam);
+  await sam.button('Remove photo').tap();
+  await submit(sam);
+  await expect.poll(() => runners.stored()).toMatchObject([{ points: 15, note: 'Hill repeats', photoKey: null }]);
+});
+
+test('a failing photo store is named as the cause, for sending and for showing, with Retry', async ({
+  runners,
+  atFeed,
+}) => {
+  const [sam, dan] = await Promise.all([atFeed(runners.sam), atFeed(runners.dan)]);
+  const json = { code: 'photos_unavailable', message: 'Photos cannot be stored or fetched right now.' };
+  for (const { context } of [sam, dan])
+    await context.route(/\/media\b/, (route) => route.fulfill({ status: 503, json }));
+  await checkInWithPhoto(sam);
+
+  for (const [phone, shown] of [
+    [sam, card(sam)],
+    [dan, card(dan, 'Sam Carter’s')],
+  ] as const) {
+    await inspect(phone, `photo-store-down-${phone === sam ? 'sending' : 'showing'}`, json.message);
+    await expect(shown).not.toContainText('Offline');
+    await phone.context.unrouteAll();
+    await shown.getByRole('button', { name: 'Retry' }).tap();
+    await expect(shown).not.toContainText(json.message);
+    await expectPhoto(shown);
+  }
+});
+
 test('a queued check-in survives a killed app, keeps its day, and brings its photo', async ({
   runners,
   atFeed,
@@ -72,6 +111,7 @@ test('a queued check-in survives a killed app, keeps its day, and brings its pho
   await expect(card(sam)).toContainText('sent late');
   expect(await runners.stored()).toMatchObject([{ date: '2027-01-06', points: 15, photo: { width: 1200 } }]);
   await expect(sam.button('Check in')).toBeVisible();
+  await travelTo('2027-01-14T09:00:00Z');
   await expect.poll(() => photoFiles(sam, 'count')).toBe(0);
 });
 
