@@ -6,6 +6,7 @@ import {
   expect,
   expectPhoto,
   habit,
+  ok,
   openFeed,
   openSheet,
   sheet,

@@ -6,12 +6,14 @@ import { postCheckIn, withdrawCheckIn } from '../api/checkins';
 import { ApiError, tolerate } from '../api/errors';
 import { createAccountStore } from '../sync/account-store';
 import { createWrites, type WaitingWrites } from '../sync/outbox';
+import { syncNow } from '../sync/pull';
 import { joinParts } from '../sync/session';
 import { createSignal } from '../utils/signal';
 import { keepCopy, sentCopies } from './checkin-copies';
 import {
   changesOf,
   checkInRecord,
+  CONTENT_FIELDS,
   contentOf,
   queuedCheckInSchema,
   UNAPPLIED,
@@ -93,6 +95,8 @@ async function postWithPhoto(queued: QueuedCheckIn, unwanted: AbortSignal): Prom
 }
 
 async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void> {
+  // An edit counts on what the server had. A pull tells of a restore, which puts a whole write in this one's place.
+  if (queued.isEdit && queued.changed.length < CONTENT_FIELDS.length) await syncNow();
   // Were it still there, this write would be taken for an edit of the one that he took back.
   for (const { payload } of withdrawals.waiting().values())
     if (checkInRecord(payload) === checkInRecord(queued)) await withdrawCheckIn(payload);

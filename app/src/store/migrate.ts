@@ -5,6 +5,7 @@ import { upgradeQueryCache } from '../queries/persist-format-1';
 import { deviceDisk, diskAt } from '../sync/disk';
 import { draftKey } from '../sync/drafts';
 import { disksOf, type AccountDisks } from '../sync/session';
+import { moveFeedDrafts, upgradeWaitingCheckIns } from './checkin-migration';
 import { moveRecords } from './migrate-records';
 
 /** Raise it, with steps of its own, whenever a released shape changes. */
