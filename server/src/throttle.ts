@@ -72,17 +72,16 @@ const guessesInLine = createLanes();
 
 /**
  * Runs `guess`, which answers `undefined` when it was wrong; only wrong ones count. Call it outside any write.
- * A guess is paid for first, so parallel ones cannot pass the limit, and those on the same first key take turns,
+ * A guess is paid for first, so parallel ones cannot pass the limit, and those of one `lane` take turns,
  * so parallel right ones are not mistaken for too many.
  */
 export function limitGuesses<Found>(
   ctx: Context,
   allowances: [Allowance, ...Allowance[]],
   guess: () => Promise<Found | undefined>,
-  lane = '',
+  lane = allowances[0].key,
 ): Promise<Found | undefined> {
-  const [{ key }] = allowances;
-  return guessesInLine(key, async () => {
+  return guessesInLine(lane, async () => {
     await spendFirst(ctx, allowances, lane);
     let wrong = false;
     try {

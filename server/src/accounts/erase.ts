@@ -12,21 +12,14 @@ import { withPassword } from './sign-in';
 /** An ordinary account is erased before the answer. A very large one is finished afterwards. */
 const ANSWER_WITHIN_MS = 2000;
 
-/** Takes him out of everyone's sight, frees his email, and records that the rest is to be erased. */
-export async function closeAccount(
-  ctx: Context,
-  trx: Trx,
-  parts: PersonalData[],
-  userId: string,
-  eraseComments = false,
-): Promise<void> {
+/** Ends his tokens, hides his posts, drops his name and email, and records that the rest is to be erased. */
+export async function closeAccount(ctx: Context, trx: Trx, userId: string, eraseComments = false): Promise<void> {
   await lockUser(trx, userId);
   await trx
     .insertInto('erasures')
     .values({ userId, eraseComments: Number(eraseComments) })
     .execute();
   await endSessions(ctx, trx, userId, { reason: 'deleted' });
-  for (const part of parts) await part.close?.(ctx, trx, userId);
   await trx
     .updateTable('users')
     // An id is unique, and is no address that anyone could sign in with.
@@ -41,6 +34,9 @@ const eraseUser: EraseStep = async (ctx, trx, { userId }) => {
   return false;
 };
 
+const hiding = (parts: PersonalData[]): EraseStep[] => parts.flatMap((part) => part.hide ?? []);
+const erasing = (parts: PersonalData[]): EraseStep[] => [...parts.flatMap((part) => part.erase ?? []), eraseUser];
+
 /** Holds the erasure's row, so that two processes that both take it up work in turn. */
 function runSlice(ctx: Context, step: EraseStep, userId: string): Promise<boolean> {
   return ctx.write(async (trx) => {
@@ -54,8 +50,8 @@ function runSlice(ctx: Context, step: EraseStep, userId: string): Promise<boolea
   });
 }
 
-async function erase(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
-  for (const step of [...parts.flatMap((part) => part.erase ?? []), eraseUser])
+async function runSteps(ctx: Context, steps: EraseStep[], userId: string): Promise<void> {
+  for (const step of steps)
     do {
       if (ctx.jobs.stopping) return;
     } while (await runSlice(ctx, step, userId));
@@ -64,13 +60,14 @@ async function erase(ctx: Context, parts: PersonalData[], userId: string): Promi
 /** Finishes what a crash or a shutdown interrupted. */
 export async function finishErasures(ctx: Context, parts: PersonalData[]): Promise<void> {
   for (const { userId } of await ctx.db.selectFrom('erasures').select('userId').execute())
-    await erase(ctx, parts, userId);
+    await runSteps(ctx, [...hiding(parts), ...erasing(parts)], userId);
 }
 
 /** Call once the account is closed. */
 export async function eraseSoon(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
+  await runSteps(ctx, hiding(parts), userId);
   const erased = new Promise<void>((resolve) =>
-    ctx.jobs.inBackground('erasure', () => erase(ctx, parts, userId).finally(resolve)),
+    ctx.jobs.inBackground('erasure', () => runSteps(ctx, erasing(parts), userId).finally(resolve)),
   );
   await Promise.race([erased, setTimeout(ANSWER_WITHIN_MS, undefined, { ref: false })]);
 }
@@ -81,6 +78,6 @@ export async function deleteAccount(
   user: SignedInUser,
   { password, eraseComments }: AccountDeletion,
 ): Promise<void> {
-  await withPassword(ctx, user, password, (trx) => closeAccount(ctx, trx, parts, user.id, eraseComments));
+  await withPassword(ctx, user, password, (trx) => closeAccount(ctx, trx, user.id, eraseComments));
   await eraseSoon(ctx, parts, user.id);
 }

@@ -17,6 +17,11 @@ const markEndedSessions: EraseStep = async (_, trx, { userId }) => {
   return marked.length === SLICE;
 };
 
+const eraseSavedMail: EraseStep = async (ctx, trx, { userId }) => {
+  trx.afterCommit(() => removeSavedMail(ctx, (mail) => mail.userId === userId));
+  return false;
+};
+
 export const accountData: PersonalData = {
   collect({ db }, userId) {
     const sessions = db.selectFrom('sessions').selectAll().where('userId', '=', userId);
@@ -37,9 +42,6 @@ export const accountData: PersonalData = {
     };
   },
 
-  async close(ctx, trx, userId) {
-    trx.afterCommit(() => removeSavedMail(ctx, (mail) => mail.userId === userId));
-  },
-
-  erase: [markEndedSessions],
+  hide: [markEndedSessions],
+  erase: [eraseSavedMail],
 };

@@ -56,8 +56,8 @@ const eraseCheckIns: EraseStep = async (ctx, trx, { userId }) => {
   return true;
 };
 
-/** His comments, hidden meanwhile, come back as a deleted user's. */
-const showWhatStays: EraseStep = (ctx, trx, { userId }) => announceMember(ctx, trx, userId).then(() => false);
+/** Once as his posts and comments are hidden, and again as the comments come back as a deleted user's. */
+const tellHisGroups: EraseStep = (ctx, trx, { userId }) => announceMember(ctx, trx, userId).then(() => false);
 
 export const checkInData: PersonalData = {
   collect({ db }, userId) {
@@ -79,7 +79,6 @@ export const checkInData: PersonalData = {
     };
   },
 
-  close: announceMember,
-
-  erase: [disownComments, showWhatStays, eraseSharpens, eraseCheckIns, eraseRows('deletedCheckIns', 'userId')],
+  hide: [tellHisGroups],
+  erase: [disownComments, tellHisGroups, eraseSharpens, eraseCheckIns, eraseRows('deletedCheckIns', 'userId')],
 };

@@ -24,7 +24,7 @@ export function addAccountCommands(program: Command): void {
           import('../server'),
           import('../accounts/erase'),
         ]);
-        await ctx.write((trx) => closeAccount(ctx, trx, PERSONAL_DATA, user.id, options.eraseComments));
+        await ctx.write((trx) => closeAccount(ctx, trx, user.id, options.eraseComments));
         await finishErasures(ctx, PERSONAL_DATA);
         console.log(`The account of ${printable(user.displayName)} is erased.`);
       }),

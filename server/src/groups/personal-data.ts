@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { dated, toInstant } from '@mens-social/core/wire';
+import { lockGroup } from '../access/membership';
 import type { Trx } from '../db/database';
 import { inSlices } from '../db/slices';
 import type { GroupRow } from '../db/tables/groups';
+import { RefusalError } from '../errors';
 import { standingsIn } from '../feed/standings';
 import { eraseRows } from '../users/personal-data';
-import type { PersonalData } from '../users/personal-data';
+import type { EraseStep, PersonalData } from '../users/personal-data';
 import { findMembership } from './joining';
 import { depart, isPresent } from './leaving';
 
@@ -28,6 +30,26 @@ async function leaveOnlyHisPlace(trx: Trx, group: GroupRow, userId: string): Pro
     .values({ ...place, id: randomUUID(), joinedAt })
     .execute();
 }
+
+const leaveOneGroup: EraseStep = async (ctx, trx, { userId }) => {
+  const next = await trx
+    .selectFrom('memberships')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .where((eb) => eb('state', 'in', ['active', 'pending']).or('ranked', '=', 1))
+    .limit(1)
+    .executeTakeFirst();
+  if (!next) return false;
+  // A group that was deleted while this waited for its lock has taken his membership with it.
+  const group = await lockGroup(trx, next.groupId).catch((error: unknown) =>
+    error instanceof RefusalError ? undefined : Promise.reject(error),
+  );
+  if (!group) return true;
+  const member = await findMembership(trx, { groupId: group.id, userId });
+  if (isPresent(member)) await depart(ctx, trx, group, member);
+  await leaveOnlyHisPlace(trx, group, userId);
+  return true;
+};
 
 export const groupData: PersonalData = {
   collect({ db }, userId) {
@@ -57,20 +79,6 @@ export const groupData: PersonalData = {
     };
   },
 
+  hide: [leaveOneGroup],
   erase: [eraseRows('suggestions', 'userId')],
-
-  async close(ctx, trx, userId) {
-    const groups = await trx
-      .updateTable('groups')
-      .set({ deletedAt: null })
-      .where('deletedAt', 'is', null)
-      .where('id', 'in', trx.selectFrom('memberships').select('groupId').where('userId', '=', userId))
-      .returningAll()
-      .execute();
-    for (const group of groups) {
-      const member = await findMembership(trx, { groupId: group.id, userId });
-      if (isPresent(member)) await depart(ctx, trx, group, member);
-      await leaveOnlyHisPlace(trx, group, userId);
-    }
-  },
 };

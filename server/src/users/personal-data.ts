@@ -16,8 +16,8 @@ export type EraseStep = (ctx: Context, trx: Trx, erasure: Erasure) => Promise<bo
 export interface PersonalData {
   /** Named sections of the export. A short one is a value or a promise; a list that can grow comes `inSlices`. */
   collect(ctx: Context, userId: string): Record<string, unknown>;
-  /** What others must see at once. It runs in the one write that closes the account, so it must be quick. */
-  close?(ctx: Context, trx: Trx, userId: string): Promise<void>;
+  /** What takes him out of other men's sight. These run first, and his request is not answered before they have. */
+  hide?: EraseStep[];
   /** Run in order afterwards. His row goes last, with whatever still cascades from it, which must be little. */
   erase?: EraseStep[];
 }
