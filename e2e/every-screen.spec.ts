@@ -64,6 +64,7 @@ test('the verse, notebook and habit screens are accessible and fit', async ({ ph
 
   await phone.openTab('Notebook');
   await inspect(phone, 'notebook', '5 entries');
+  await phone.button('Notebook options').tap();
   await phone.button('Manage tags').tap();
   await inspect(phone, 'tags', 'Rename, merge or remove');
   await visit(phone, /^fatherhood/, 'tag-editor', /^Remove/);

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@mens-social/core/days';
 import { expect, ok } from './support/fixtures';
 import { entries, entry, ENTRY_FIELD, searchBox, seedNotes } from './support/notebook';
-import { confirm, EMPTY, save, serverTexts, swipeOpen, test } from './support/notebook-steps';
+import { confirm, downloaded, EMPTY, fromMenu, save, serverTexts, swipeOpen, test } from './support/notebook-steps';
 
 test('acceptance 4: a long entry is blocked; a short one is tagged, edited and deleted', async ({
   sam,
@@ -142,7 +141,7 @@ test('he pins, merges tags, looks back and exports, all offline', async ({ sam, 
   await phone.button('Pinned 1').tap();
   await expect(entries(phone)).toHaveText([/^Be \*patient/]);
 
-  await phone.button('Manage tags').tap();
+  await fromMenu(phone, 'Manage tags');
   await phone.button('kids 1 entry').tap();
   await phone.button('family').tap();
   await phone.button('Merge tags').tap();
@@ -151,8 +150,6 @@ test('he pins, merges tags, looks back and exports, all offline', async ({ sam, 
   await expect(phone.field('Tag name')).toHaveCount(0);
   await phone.button('Back').tap();
 
-  const download = phone.page.waitForEvent('download');
-  await phone.button('Export notebook').tap();
-  const markdown = await readFile(await (await download).path(), 'utf8');
+  const markdown = await downloaded(phone, () => fromMenu(phone, 'Export notebook'));
   expect(markdown).toMatch(/## January 2027.*Be \\\*patient\\\*.*Tag: family · Pinned.*## January 2026.*Forgive Dad/s);
 });

@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Member, ok, type Phone, test as base } from './fixtures';
 import { entry, ENTRY_FIELD } from './notebook';
 
 export const EMPTY = 'Write what God told you today';
+export const ANSWER_FIELD = 'What happened? (optional)';
 
 export const test = base.extend<{ sam: Member; openNotebook(): Promise<Phone> }>({
   sam: async ({ server }, provide) => provide(await server.signUp()),
@@ -22,6 +24,29 @@ export async function save(phone: Phone, text: string) {
   await phone.field(ENTRY_FIELD).fill(text);
   await phone.button('Save').tap();
   await expect(phone.field(ENTRY_FIELD)).toHaveCount(0);
+}
+
+export async function fromMenu(phone: Phone, choice: string) {
+  await phone.button('Notebook options').tap();
+  await confirm(phone, choice);
+}
+
+export async function downloaded(phone: Phone, start: () => Promise<unknown>) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), start()]);
+  return readFile(await download.path(), 'utf8');
+}
+
+export async function tapPin(phone: Phone, pin: string) {
+  for (const digit of pin) await phone.button(digit).tap();
+}
+
+/** From the Notebook tab, and back to it. */
+export async function setPin(phone: Phone, pin: string) {
+  await fromMenu(phone, 'Notebook lock');
+  await phone.button('Set a PIN').tap();
+  await tapPin(phone, pin + pin);
+  await expect(phone.text('The lock is on')).toBeVisible();
+  await phone.button('Back').tap();
 }
 
 export async function swipeOpen(phone: Phone, text: string) {
