@@ -15,7 +15,7 @@ export interface Postgres {
   remove(): Promise<void>;
 }
 
-function programFolder(): string {
+export function programFolder(): string {
   if (process.env.PG_BIN) return process.env.PG_BIN;
   const debian = '/usr/lib/postgresql';
   const versions = existsSync(debian) ? readdirSync(debian).map((version) => join(debian, version, 'bin')) : [];

@@ -8,9 +8,9 @@ if (!weed) throw new Error('The S3 tests need SeaweedFS. Install it, or set WEED
 await buildServer();
 const postgres = await startPostgres();
 try {
-  await run('vitest run --project server --project cluster', {
-    env: { TEST_DATABASE_URL: postgres.url, WEED_BIN: weed },
-  });
+  const env = { TEST_DATABASE_URL: postgres.url, WEED_BIN: weed };
+  await run('vitest run --project server --project cluster', { env });
+  await run('vitest run --project stores restore nothing-lost', { env });
 } finally {
   await postgres.remove();
 }

@@ -58,7 +58,8 @@ export function createRecords<Item extends SyncedRecord>(
     kind: kind.name,
     schema: kind.schema,
     record: ({ id }) => id,
-    merge: kind.merge,
+    // Always a new write, so that a verdict already on its way does not count for it.
+    merge: (older, newer) => ({ ...kind.merge(older, newer) }),
     batchSize: kind.batchSize,
     isHeld: options.isHeld,
     async send(items) {
@@ -91,8 +92,7 @@ export function createRecords<Item extends SyncedRecord>(
     store: (pulled) => openShelf().store(pulled.map((item) => kind.schema.parse(item))),
     async sendAgain() {
       await openShelf().load();
-      await writes.add(openShelf().all());
-      writes.retry([...writes.waiting().keys()]);
+      await writes.add([...openShelf().all(), ...[...writes.waiting().values()].map(({ payload }) => payload)]);
     },
   });
 

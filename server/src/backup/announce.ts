@@ -6,16 +6,16 @@ import { dayIn } from '../zones';
 
 /**
  * Makes a restored database known as one: phones send again what it lacks, and admins are told how far their groups
- * went back. Answers with that moment, which is when a member was last seen unless `backedUpAt` gives it.
+ * went back. Answers with that moment, which is when a member was last seen.
  */
-export function announceRestore(ctx: Context, backedUpAt?: number): Promise<number> {
+export function announceRestore(ctx: Context): Promise<number> {
   return ctx.write(async (trx) => {
     const now = ctx.now();
     const { lastSeenAt } = await trx
       .selectFrom('sessions')
       .select(({ fn }) => fn.max<number | null>('lastSeenAt').as('lastSeenAt'))
       .executeTakeFirstOrThrow();
-    const lostFrom = backedUpAt ?? lastSeenAt ?? now;
+    const lostFrom = lastSeenAt ?? now;
     await replaceEpoch(trx, { lostFrom, lostUntil: now });
     // Phones hold revisions from after the backup, and new writes must land beyond them. No counter outruns the clock.
     await trx.updateTable('users').set({ revision: now }).where('revision', '<', now).execute();

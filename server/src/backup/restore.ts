@@ -14,7 +14,7 @@ import { announceRestore } from './announce';
 import { BACKUP_FORMAT, backupPhotos, copyPhoto, manifestFile } from './format';
 import type { BackupSummary } from './format';
 
-const manifestSchema = z.object({ format: z.int(), accounts: z.int(), createdAt: z.iso.datetime() });
+const manifestSchema = z.object({ format: z.int(), accounts: z.int() });
 type Manifest = z.infer<typeof manifestSchema>;
 
 async function readManifest(folder: string): Promise<Manifest> {
@@ -68,7 +68,7 @@ export async function restore(settings: Settings, folder: string, log: Log): Pro
     let photos;
     try {
       await checkWhole(database, manifest);
-      await announceRestore(createContext({ database, settings, log, now: Date.now }), Date.parse(manifest.createdAt));
+      await announceRestore(createContext({ database, settings, log, now: Date.now }));
       photos = await restorePhotos(database, settings, folder);
     } finally {
       await database.close();
