@@ -16,6 +16,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'cluster', include: ['server/test/cluster/**/*.test.ts'], ...withCommand } },
+      { test: { name: 'build', include: ['app/test/build/*.test.ts'], ...patient } },
       { test: { name: 'stores', include: ['app/test/stores/**/*.test.ts'], ...patient } },
     ],
   },

@@ -1,4 +1,4 @@
-import { killApp, launchApp, signUpElsewhere, travelTo } from './support/app';
+import { killApp, launchApp, runInBackground, signUpElsewhere, travelTo } from './support/app';
 import { registeredTasks } from './support/background';
 import { hardware } from './support/hardware';
 import { notificationCentre as centre } from './support/notifications';
@@ -19,7 +19,7 @@ async function withCheckIn(sam) {
 async function setReminderTime(app, time) {
   await app.press('Profile', 'tab');
   await app.press('Verse reminder time');
-  app.fireEvent(app.screen.UNSAFE_getByType('DateTimePickerModal'), 'confirm', new Date(`2001-01-15T${time}`));
+  app.fireEvent(app.screen.UNSAFE_getByType('DateTimePickerModal'), 'confirm', new Date(`2027-01-06T${time}`));
 }
 
 async function read(app) {
@@ -132,16 +132,6 @@ test('acceptance 9: a comment is notified, and a tap shows it in the thread', as
   await app.act(async () => centre.tap(centre.presented[0]));
   await app.screen.findByText('Strong start, brother');
 });
-
-/** The system loads the bundle and runs the task, with no screen. */
-async function runInBackground() {
-  await killApp();
-  jest.resetModules();
-  require('./support/network').connectNetwork();
-  require('../../App');
-  for (const name of registeredTasks) await hardware.tasks.get(name)();
-  await require('../../src/store/account').closeAccount('loading');
-}
 
 test('a closed app hears of comments in the background, and a tap opens that thread once, or says that it is gone', async () => {
   const { app, sam, checkIn, comment } = await signedIn({ prepare: withCheckIn });

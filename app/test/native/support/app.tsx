@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { registeredTasks } from './background';
 import { hardware, wipeHardware } from './hardware';
 import { connectNetwork } from './network';
 
@@ -46,6 +47,17 @@ export async function killApp() {
   running = undefined;
   hardware.networkListeners.clear();
   hardware.appStateListeners.clear();
+  hardware.linkListeners.clear();
+}
+
+/** The system loads the bundle and runs the task, with no screen. */
+export async function runInBackground() {
+  await killApp();
+  jest.resetModules();
+  connectNetwork();
+  require('../../../src/start').startApp();
+  for (const name of registeredTasks) await hardware.tasks.get(name)();
+  await require('../../../src/store/account').closeAccount('loading');
 }
 
 /** A cold start: every module is loaded afresh. Use the returned Testing Library, which belongs to this launch. */

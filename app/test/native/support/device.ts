@@ -24,8 +24,28 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:cryp
 jest.mock('expo-file-system', () => require('./file-system'));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: process.env.TZ, firstWeekday: 2 }] }));
-jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: () => ({ remove() {} }) }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: mockHardware().timezone, firstWeekday: 2 }],
+}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: async () => void mockHardware().reloads++ }));
+jest.mock('expo-linking', () => ({
+  getInitialURL: async () => mockHardware().launchLink,
+  addEventListener: (_, listener) => mockSubscription(mockHardware().linkListeners, listener),
+}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, options) => void mockHardware().shared.push({ uri, ...options }),
+}));
+jest.mock('expo-print', () => ({ printAsync: async ({ html }) => void mockHardware().printed.push(html) }));
+jest.mock('expo-local-authentication', () => ({
+  isEnrolledAsync: async () => true,
+  authenticateAsync: async () => ({ success: mockHardware().faceMatches }),
+}));
+jest.mock('expo-screen-capture', () => {
+  const hide = (hidden) => async () => void (mockHardware().hiddenFromSwitcher = hidden);
+  return require('react-native').Platform.OS === 'ios'
+    ? { enableAppSwitcherProtectionAsync: hide(true), disableAppSwitcherProtectionAsync: hide(false) }
+    : { preventScreenCaptureAsync: hide(true), allowScreenCaptureAsync: hide(false) };
+});
 jest.mock('expo-image', () => ({
   Image: Object.assign((props) => require('react').createElement('ExpoImage', props), {
     clearDiskCache: async () => true,

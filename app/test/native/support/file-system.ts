@@ -1,6 +1,6 @@
 // Stands in for expo-file-system, over real files in a temporary folder.
 import * as fs from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { hardware } from './hardware';
 
 class Entry {
@@ -23,6 +23,13 @@ class Entry {
 }
 
 export class File extends Entry {
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  write(content: string | Uint8Array) {
+    fs.writeFileSync(this.path, content);
+  }
   async move(to: File) {
     fs.renameSync(this.path, to.path);
   }

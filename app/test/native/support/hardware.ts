@@ -9,6 +9,17 @@ const factoryFresh = () => ({
   folder: mkdtempSync(join(tmpdir(), 'mens-social-phone-')),
   /** The file that the photo library hands over next. */
   libraryPhoto: undefined as { uri: string; width: number; height: number } | undefined,
+  /** The link that the system starts the app with. */
+  launchLink: null as string | null,
+  linkListeners: new Set<(event: { url: string }) => void>(),
+  timezone: process.env.TZ,
+  reloads: 0,
+  /** What was handed to the share and print sheets. */
+  shared: [] as { uri: string; mimeType?: string }[],
+  printed: [] as string[],
+  /** Whether the face that the phone is shown is his. */
+  faceMatches: true,
+  hiddenFromSwitcher: false,
   serverUrl: '',
   online: true,
   networkListeners: new Set<(state: object) => void>(),
