@@ -11,7 +11,7 @@ import { BackHeader } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryView } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
+import { KEYBOARD_SCROLLING, Screen } from '../../../components/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SkeletonList } from '../../../components/Skeleton';
 import { EmptyState } from '../../../components/States';
@@ -122,8 +122,7 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
         renderItem={({ item }) => <CommentRow comment={item} canModerate={context.isAdmin && !finished} />}
         contentContainerStyle={styles.content}
         indicatorStyle="white"
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        {...KEYBOARD_SCROLLING}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadMore}
         onLayout={showEnd}
