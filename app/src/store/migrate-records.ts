@@ -9,7 +9,7 @@ import { tickId, tickKind, ticksOfWrite } from '@mens-social/core/records/tick';
 import { z } from 'zod';
 import type { Disk } from '../sync/disk';
 import { outboxKey, readWaiting } from '../sync/outbox-lane';
-import { POSITION_KEY, type Position } from '../sync/records-pull';
+import { POSITION_KEY, UNKNOWN_EPOCH, type Position } from '../sync/records-pull';
 import type { AccountDisks } from '../sync/session';
 import { Shelf } from '../sync/shelf';
 
@@ -94,8 +94,8 @@ async function moveSettings({ disk, unsent }: AccountDisks): Promise<void> {
 
 /** Format 1 kept each kind of his own data in its own way. The chunks of confirmed notes open as they are. */
 export async function moveRecords(account: AccountDisks): Promise<void> {
-  // The phone cannot tell whether the server was restored before now. A cursor of no epoch has it send everything once.
-  const position: Position = { cursor: 'none.0', complete: false, everComplete: true };
+  // The phone cannot tell whether the server was restored before now.
+  const position: Position = { cursor: UNKNOWN_EPOCH, complete: false, everComplete: true };
   await account.disk.setMany([[POSITION_KEY, position]]);
   await convertWrites(account.unsent, 'note', noteKind.schema, (note) => ({ [noteKind.name]: [note] }));
   await account.disk.removeMany(['notes:cursor']);

@@ -6,6 +6,9 @@ import { disksOf, joinParts, type AccountPart } from './session';
 
 export const POSITION_KEY = 'records-position';
 
+/** No server issued this cursor, so a phone that holds it sends everything once. */
+export const UNKNOWN_EPOCH = 'none.0';
+
 const positionSchema = z.object({
   cursor: z.string().optional(),
   /** The last pull reached the end, so this phone held everything of his at that moment. */
@@ -66,6 +69,6 @@ export const recordsPart = joinParts(section, {
 
 /** Whether the server that refused a token is no longer the one that this account last pulled from. */
 export async function isNewEpoch(userId: string, epoch: string): Promise<boolean> {
-  const position = await disksOf(userId).disk.get(POSITION_KEY, positionSchema);
-  return position?.cursor !== undefined && epochOf(position.cursor) !== epoch;
+  const { cursor = UNKNOWN_EPOCH } = (await disksOf(userId).disk.get(POSITION_KEY, positionSchema)) ?? {};
+  return cursor !== UNKNOWN_EPOCH && epochOf(cursor) !== epoch;
 }
