@@ -51,6 +51,11 @@ export const NOTHING_TO_POST = 'Choose at least one habit. On a hard day, a note
 /** How many earlier notes, and photos, a write can name as seen. */
 export const SEEN_VERSIONS = 20;
 
+const seenSchema = z.object({
+  notes: z.array(z.string().max(2 * LIMITS.checkInNote)).max(SEEN_VERSIONS),
+  photoKeys: z.array(photoKeySchema).max(SEEN_VERSIONS),
+});
+
 export const checkInNoteSchema = textSchema('The note', LIMITS.checkInNote, 0);
 
 /**
@@ -70,12 +75,7 @@ export const checkInInputSchema = z
     askPrayer: z.boolean('Say whether it asks for prayer: true or false.').optional(),
     updatedAt: instantSchema.optional(),
     /** The notes and photos that he has seen on it. The write erases no other; without this, the last write wins. */
-    seen: z
-      .object({
-        notes: z.array(z.string().max(2 * LIMITS.checkInNote)).max(SEEN_VERSIONS),
-        photoKeys: z.array(photoKeySchema).max(SEEN_VERSIONS),
-      })
-      .optional(),
+    seen: seenSchema.optional(),
   })
   .refine(
     ({ habitIds, note, photoKey, askPrayer }) =>
@@ -97,9 +97,14 @@ export type SavedCheckIn = z.infer<typeof savedCheckInSchema>;
 
 /**
  * Body of `POST /groups/:id/checkins/withdraw`: a deletion that can be queued. It takes back that check-in as it was
- * at `updatedAt`, whether or not it has arrived, and leaves one that was edited since.
+ * at `updatedAt`, whether or not it has arrived, and leaves one edited since or holding what he has not `seen`.
  */
-export const withdrawalSchema = z.object({ id: idSchema, date: daySchema, updatedAt: instantSchema });
+export const withdrawalSchema = z.object({
+  id: idSchema,
+  date: daySchema,
+  updatedAt: instantSchema,
+  seen: seenSchema.optional(),
+});
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
 /** Body of `PATCH /checkins/:id`: the author takes back his photo or note, on any day. Answers the check-in. */

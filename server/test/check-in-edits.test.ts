@@ -102,7 +102,7 @@ test('what an admin removed returns through no edit, also after he has checked i
   expect((await ok(man.get('/activity'))).items).toMatchObject([{ kind: 'checkin_removed' }]);
 });
 
-test('a withdrawal deletes a check-in before or after it arrives, but not one edited since or another man’s', async () => {
+test('a withdrawal deletes a check-in before or after it arrives, but not one edited unseen or another man’s', async () => {
   const { admin, man, group } = await twoMen();
   const version = (time: string) => ({ id: randomUUID(), date: '2026-06-10', updatedAt: at(time) });
   const withdraw = (write, by = man) => by.post(`${group.path}/checkins/withdraw`, write);
@@ -114,7 +114,8 @@ test('a withdrawal deletes a check-in before or after it arrives, but not one ed
   await ok(withdraw(arrived));
   expect(await group.feed(admin)).toEqual([]);
 
-  await ok(group.checkIn(man, { ...edited, updatedAt: at('08:00') }));
+  await ok(group.checkIn(man, { ...edited, note: 'Tablet', updatedAt: at('08:00') }));
+  await ok(withdraw({ ...edited, updatedAt: at('08:30'), seen: { notes: [], photoKeys: [] } }));
   await ok(withdraw(edited));
   await ok(withdraw({ ...edited, updatedAt: at('09:00') }, admin));
   expect((await withdraw(edited, await server.signUp())).status).toBe(404);

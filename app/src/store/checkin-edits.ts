@@ -16,7 +16,7 @@ import {
   type KeptPhoto,
   type QueuedCheckIn,
 } from './checkin-shapes';
-import { checkInWrites, withdrawals } from './checkins';
+import { checkInWrites, seenBy, withdrawals } from './checkins';
 
 /** One man's day in one group, with what this phone knows of it. */
 export interface CheckInSlot extends Pick<QueuedCheckIn, 'userId' | 'groupId' | 'groupName' | 'date'> {
@@ -37,6 +37,11 @@ export function ownCheckIn({ stored, write }: Pick<CheckInSlot, 'stored' | 'writ
 const including = (list: string[] = [], item: string | null): string[] =>
   (item && !list.includes(item) ? [...list, item] : list).slice(-SEEN_VERSIONS);
 
+const alsoSeen = (seen: QueuedCheckIn['seen'] | undefined, { note, photo }: CheckInContent): QueuedCheckIn['seen'] => ({
+  notes: including(seen?.notes, note),
+  photos: including(seen?.photos, photo && photoName(photo)),
+});
+
 /** The write that turns what he sees into `content`. It also carries the changes of the waiting one that it replaces. */
 export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckInContent): QueuedCheckIn {
   const shown = ownCheckIn({ stored, write });
@@ -53,10 +58,7 @@ export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckI
     id: shown?.id ?? newId(),
     isEdit: replaced?.isEdit ?? stored !== null,
     changed: CONTENT_FIELDS.filter((field) => replaced?.changed.includes(field) || differs(field)),
-    seen: {
-      notes: including(replaced?.seen?.notes, before.note),
-      photos: including(replaced?.seen?.photos, before.photo && photoName(before.photo)),
-    },
+    seen: alsoSeen(replaced?.seen, before),
     createdAt: (stored ?? replaced)?.createdAt ?? updatedAt,
     updatedAt,
   };
@@ -71,7 +73,7 @@ export function replaceWaitingPhoto({ name }: KeptPhoto, photo: KeptPhoto | null
     held.map(({ payload }) => ({
       ...payload,
       photo,
-      seen: payload.seen && { ...payload.seen, photos: including(payload.seen.photos, name) },
+      seen: payload.seen && alsoSeen(payload.seen, payload),
       updatedAt: toInstant(Date.parse(payload.updatedAt) + 1),
     })),
   );
@@ -97,7 +99,8 @@ export function insistOn(queued: QueuedCheckIn, stored: CheckIn | null): Promise
 export async function discardCheckIn(write: WaitingWrite<QueuedCheckIn>): Promise<boolean> {
   const { id, groupId, groupName, date, updatedAt, isEdit } = write.payload;
   const mayBePosted = !isEdit && !isUnapplied(write);
-  if (mayBePosted) await withdrawals.add([{ id, groupId, date, updatedAt }]);
+  const seen = seenBy({ seen: alsoSeen(write.payload.seen, write.payload) });
+  if (mayBePosted) await withdrawals.add([{ id, groupId, date, updatedAt, seen }]);
   await checkInWrites.discard([checkInRecord(write.payload)]);
   if (mayBePosted) await keepCopy({ id, groupId, groupName, date, updatedAt, content: null });
   return mayBePosted;

@@ -47,11 +47,16 @@ export const withdrawals = createWrites({
   },
 });
 
-function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): CheckInInput {
-  const { id, date, updatedAt, seen } = queued;
-  const { habits, note, askPrayer } = changesOf(queued);
+/** What he has seen on a check-in, as the server knows it. */
+export function seenBy({ seen }: Pick<QueuedCheckIn, 'seen'>): CheckInInput['seen'] {
   // A file's name has a dot, and a key never does.
   const keysOf = (name: string): string[] => (name.includes('.') ? keysOfFile(name) : [name]);
+  return seen ? { notes: seen.notes, photoKeys: seen.photos.flatMap(keysOf).slice(-SEEN_VERSIONS) } : undefined;
+}
+
+function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): CheckInInput {
+  const { id, date, updatedAt } = queued;
+  const { habits, note, askPrayer } = changesOf(queued);
   return {
     id,
     date,
@@ -61,7 +66,7 @@ function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): Ch
     note: habits?.length === 0 ? queued.note : note,
     photoKey,
     askPrayer,
-    ...(seen && { seen: { notes: seen.notes, photoKeys: seen.photos.flatMap(keysOf).slice(-SEEN_VERSIONS) } }),
+    seen: seenBy(queued),
   };
 }
 

@@ -42,6 +42,8 @@ const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [
   moveOutbox,
   moveRecords,
   moveNoteDrafts,
+  upgradeWaitingCheckIns,
+  moveFeedDrafts,
   upgradeQueryCache,
 ];
 

@@ -4,7 +4,7 @@ import { ok } from '../../../server/test/support/server';
 import { Phone } from './phone';
 
 /** Stands in for the phone's photo folder. A photo's "uri" is its width, by which tests also know it on the server. */
-export function mockPhotoFiles(files: Map<string, string>) {
+function mockPhotoFiles(files: Map<string, string>) {
   vi.doMock('../../src/platform/photo-files', () => ({
     keepPhoto: async (_, name, uri) => void files.set(name, uri),
     keptPhotoUri: async (_, name) => files.get(name) ?? null,
@@ -15,8 +15,8 @@ export function mockPhotoFiles(files: Map<string, string>) {
 }
 
 /** A signed-in phone that fills in the check-in sheet, knowing of each group only what it last saw. */
-export async function checkInPhone(server, man) {
-  const files = new Map<string, string>();
+export async function checkInPhone(server, man, holding = { storage: {}, files: {} }) {
+  const files = new Map<string, string>(Object.entries(holding.files));
   const known = new Map();
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => {
     mockPhotoFiles(files);
@@ -32,6 +32,7 @@ export async function checkInPhone(server, man) {
     stores.checkInStored.on((saved) => known.set(saved.groupId, saved.deleted ? null : saved));
     return stores;
   });
+  for (const [key, value] of Object.entries<string>(holding.storage)) phone.storage.set(key, value);
   await phone.launch();
   await phone.signIn(man.email, man.password);
 

@@ -17,6 +17,7 @@ import { releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { reviseCheckIn } from './responses';
+import { erasesUnseen } from './save';
 import { whenMade } from './when-made';
 
 /** Timezones put a member's own date up to two days behind the newest on Earth. */
@@ -106,10 +107,11 @@ export function withdrawCheckIn(ctx: Context, user: SignedInUser, groupId: strin
     await lockAsMember(trx, groupId, user);
     const stored = await trx
       .selectFrom('checkIns')
-      .select('updatedAt')
+      .select(['updatedAt', 'note', 'photoKey'])
       .where((eb) => eb.and(checkIn))
       .executeTakeFirst();
-    if (stored && stored.updatedAt <= editedAt) await removeCheckIn(ctx, trx, checkIn, 'author', editedAt);
+    if (stored && stored.updatedAt <= editedAt && !erasesUnseen({ ...input, note: null, photoKey: null }, stored))
+      await removeCheckIn(ctx, trx, checkIn, 'author', editedAt);
     if (!stored && date >= oldestRemembered(ctx)) await recordDeletion(trx, { ...checkIn, deletedAt: editedAt });
   });
 }

@@ -92,7 +92,10 @@ function obstacleTo({ user, date, today }: Write, day: MemberDay): string | null
   return checkInObstacle(day, date, { today, joinedOn: dayIn(user.timezone, day.joinedAt) });
 }
 
-function erasesUnseen({ seen, note, photoKey }: CheckInInput, stored: CardRow): boolean {
+export function erasesUnseen(
+  { seen, note, photoKey }: CheckInInput,
+  stored: Pick<CardRow, 'note' | 'photoKey'>,
+): boolean {
   const erases = (held: string | null, next: string | null | undefined, known: string[]): boolean =>
     held !== null && next !== undefined && next !== held && !known.includes(held);
   return !!seen && (erases(stored.note, note, seen.notes) || erases(stored.photoKey, photoKey, seen.photoKeys));

@@ -79,6 +79,6 @@ function Growing({ onGrown, children }: { onGrown: (top: number) => void; childr
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 12 },
+  content: { gap: 12, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.xs },
   growing: { gap: space.xs, marginBottom: -space.sm },
 });

@@ -10,7 +10,8 @@ import { Field } from '../Field';
 import { Text } from '../Text';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { useRanking } from '../../queries/group-reads';
-import type { CheckInSlot } from '../../store/checkin-edits';
+import { ownCheckIn, type CheckInSlot } from '../../store/checkin-edits';
+import { checkInRecord, checkInWrites } from '../../store/checkins';
 import { ToastHost } from '../ToastHost';
 import { outlook } from './outlook';
 import { useSheet } from './sheet-context';
@@ -52,17 +53,19 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
           input={NOTE_INPUT}
           style={styles.note}
         />
-        <Text
-          key={error}
-          variant="small"
-          color={error ? 'error' : 'secondary'}
-          align="center"
-          maxFontSizeMultiplier={LABEL_GROWTH}
-          role={error ? 'alert' : 'status'}
-          aria-live="polite"
-        >
-          {error ?? (outcome || 'Tick what you did, or just leave a note.')}
-        </Text>
+        {!plan.noteProblem && (
+          <Text
+            key={error}
+            variant="small"
+            color={error ? 'error' : 'secondary'}
+            align="center"
+            maxFontSizeMultiplier={LABEL_GROWTH}
+            role={error ? 'alert' : 'status'}
+            aria-live="polite"
+          >
+            {error ?? (outcome || 'Tick what you did, or just leave a note.')}
+          </Text>
+        )}
         <Button
           label={points > 0 ? `${verb} · ${countOf(points, 'point')}` : verb}
           disabled={form.photoChoice.busy}
@@ -73,12 +76,14 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
   );
 }
 
-function Outlook({ slot: { groupId, userId, date, stored }, points }: { slot: CheckInSlot; points: number }): string {
+function Outlook({ slot, points }: { slot: CheckInSlot; points: number }): string {
+  const { groupId, userId, date, stored } = slot;
   const standings = useRanking(groupId).data?.items;
+  const write = checkInWrites.useWrite(checkInRecord(slot));
   if (points === 0) return 'No points, and the day still counts.';
-  return (
-    (standings && outlook(standings, { userId, date, points, replacedPoints: stored?.points })) ?? 'Every day counts.'
-  );
+  const counted = ownCheckIn({ stored, write: write?.state === 'refused' ? undefined : write });
+  const replacedPoints = counted && totalPoints(counted.habits);
+  return (standings && outlook(standings, { userId, date, points, replacedPoints })) ?? 'Every day counts.';
 }
 
 const styles = StyleSheet.create({
