@@ -3,10 +3,10 @@ import type { Day } from '@mens-social/core/days';
 import { UNKNOWN_PHOTO } from '@mens-social/core/media';
 import { z } from 'zod';
 import { postCheckIn, withdrawCheckIn } from '../api/checkins';
-import { ApiError, tolerate } from '../api/errors';
+import { ApiError, ExplainedError, tolerate } from '../api/errors';
 import { createAccountStore } from '../sync/account-store';
 import { createWrites, type WaitingWrites } from '../sync/outbox';
-import { syncNow } from '../sync/pull';
+import { syncNow, useConnection } from '../sync/pull';
 import { joinParts } from '../sync/session';
 import { createSignal } from '../utils/signal';
 import { keepCopy, sentCopies } from './checkin-copies';
@@ -99,9 +99,15 @@ async function postWithPhoto(queued: QueuedCheckIn, unwanted: AbortSignal): Prom
   return saved;
 }
 
+/** An edit counts on what the server had. A pull tells of a restore, which puts a whole write in the edit's place. */
+async function learnOfRestore(): Promise<void> {
+  await syncNow();
+  const { online, trouble } = useConnection.getState();
+  if (!online) throw new ExplainedError(trouble);
+}
+
 async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void> {
-  // An edit counts on what the server had. A pull tells of a restore, which puts a whole write in this one's place.
-  if (queued.isEdit && queued.changed.length < CONTENT_FIELDS.length) await syncNow();
+  if (queued.isEdit && queued.changed.length < CONTENT_FIELDS.length) await learnOfRestore();
   // Were it still there, this write would be taken for an edit of the one that he took back.
   for (const { payload } of withdrawals.waiting().values())
     if (checkInRecord(payload) === checkInRecord(queued)) await withdrawCheckIn(payload);
