@@ -1,5 +1,6 @@
-import { addDays } from '@mens-social/core/days';
+import { addDays, DAY_MS } from '@mens-social/core/days';
 import { expect, ok, test, type Member, type Phone } from './support/fixtures';
+import { inspect } from './support/inspect';
 
 test.use({ now: '2026-06-01T07:00:00Z' });
 
@@ -102,6 +103,8 @@ test('a screen left open across midnight locks again and keeps the streak', asyn
   await expect(card(phone)).toContainText((await onServer(man)).verse.reference);
   await expect(phone.text('Thursday · 11 June')).toBeVisible();
   await expect(flame(phone)).toHaveText('5');
+  await expect(phone.text('Wednesday’s verse')).toBeInViewport();
+  await card(phone).scrollIntoViewIfNeeded();
   await phone.serveCoffee();
   await expect.poll(async () => (await onServer(man)).streak).toMatchObject({ current: 6, lastReadDate: '2026-06-11' });
 });
@@ -156,7 +159,7 @@ test('Write in notebook waits above the tab bar until he scrolls to its place, a
 }) => {
   const phone = await openPhone(await server.signUp(), { viewport: { width: 320, height: 640 } });
   await phone.serveCoffee();
-  const [write, week] = [phone.button('Write in notebook'), phone.button(/^Read on 1 of the last 7 days/)];
+  const [write, week] = [phone.button('Write in notebook'), phone.page.getByTestId('week-strip')];
   await expect(write).toBeInViewport({ ratio: 1 });
   await expect(week).not.toBeInViewport();
 
@@ -205,13 +208,74 @@ test('a past day reopens with its verse and his note, and leads to the chapter',
   await expect(phone.text('Call Dad on Sunday.')).toBeVisible();
 
   await phone.button('Share this verse').tap();
+  await phone.button('Share as text').tap();
   await expect(phone.text('Verse copied')).toBeVisible();
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(
     `${verse.text}\n\n${verse.reference} (WEB)`,
   );
 
+  await phone.button('Back').tap();
   await phone.button('Read the whole chapter').tap();
   const marked = phone.page.getByTestId('highlighted-verse').first();
   await expect(marked).toBeInViewport();
   await expect(marked).toContainText(verse.text.slice(0, 20));
+});
+
+test('midnight leaves the verse where it is until he leaves it', async ({ server, openPhone, travelTo }) => {
+  const man = await server.signUp();
+  await travelTo('2026-06-01T23:58:00Z');
+  const { verse } = await onServer(man);
+  const phone = await openPhone(man, { reducedMotion: 'reduce' });
+  await phone.serveCoffee();
+  const before = await phone.text(verse.text).boundingBox();
+  await travelTo('2026-06-02T00:01:00Z');
+  await expect(phone.text('A new day')).toBeVisible();
+  expect(await phone.text(verse.text).boundingBox()).toEqual(before);
+  await inspect(phone, 'today-midnight', 'Monday’s verse');
+
+  await phone.openTab('Habits');
+  await phone.openTab('Today');
+  await expect(card(phone)).toBeInViewport();
+  await expect(phone.text(verse.text)).toHaveCount(0);
+});
+
+test('a pour that the server refuses gives the reason and a new cup', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.signUp());
+  await expect(card(phone)).toBeVisible();
+  await phone.context.clock.fastForward(3 * DAY_MS);
+  await expect(phone.text('Thursday · 4 June')).toBeVisible();
+  await card(phone).press('Enter');
+  await expect(phone.text(/That day has not begun yet/)).toBeInViewport();
+  await expect(card(phone)).toContainText('Press and hold');
+});
+
+test('a missed day opens offline from the week and the calendar, and mends nothing', async ({
+  server,
+  openPhone,
+  travelTo,
+}) => {
+  const man = await server.signUp();
+  await travelTo('2026-06-30T07:00:00Z');
+  for (const [first, last] of [
+    [1, 9],
+    [12, 28],
+    [30, 30],
+  ])
+    await readInJune(man, first, last);
+  const phone = await openPhone(man);
+  await expect(phone.text('27 of the last 30 mornings')).toBeVisible();
+  await phone.page.waitForFunction(() => performance.getEntries().some(({ name }) => name.endsWith('months/2026-06')));
+  await inspect(phone, 'today-slipped', '27 mornings in the last 30.');
+  await phone.goOffline();
+  await phone.button('Monday’s verse (missed)').tap();
+  await expect(phone.text((await ok(man.get('/verse/days/2026-06-29'))).reflection)).toBeVisible();
+  await phone.button('Back').tap();
+
+  await flame(phone).tap();
+  await inspect(phone, 'history-year', '27 mornings');
+  await phone.button('June 2026: 27 mornings').tap();
+  await phone.button('Wednesday 10 June').tap();
+  await expect(phone.text((await ok(man.get('/verse/days/2026-06-10'))).text)).toBeVisible();
+  await phone.button('Back').tap();
+  await expect(figure(phone, 'Current streak: 1')).toBeVisible();
 });

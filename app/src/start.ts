@@ -14,6 +14,7 @@ import { habitsPart } from './store/habits';
 import { installOfferPart } from './store/install-offer';
 import { watchInviteLinks } from './store/invite';
 import { keptPhotosPart } from './store/kept-photos';
+import { keptVersesPart } from './store/kept-verses';
 import { launch } from './store/launch';
 import { answerDraftsPart } from './store/note-answers';
 import { noteDraftsPart } from './store/note-drafts';
@@ -24,7 +25,9 @@ import { notebookPart } from './store/notebook';
 import { catchUpInBackground, followSignIn, notificationsPart } from './store/notifications';
 import { readingPart } from './store/reading';
 import { scripturePart } from './store/scripture';
+import { scriptureAheadPart } from './store/scripture-ahead';
 import { settingsPart } from './store/settings';
+import { translationsPart } from './store/translations';
 import type { AccountPart } from './sync/session';
 
 /** Everything that holds an account's data or works for it. */
@@ -36,7 +39,10 @@ const ACCOUNT_PARTS: AccountPart[] = [
   // His own records
   settingsPart,
   readingPart,
+  keptVersesPart,
+  translationsPart,
   scripturePart,
+  scriptureAheadPart,
   notebookPart,
   noteGlancePart,
   noteDraftsPart,

@@ -14,19 +14,19 @@ export const MILESTONE_WORDS: Record<number, string> = {
 
 export const MILESTONES: readonly number[] = Object.keys(MILESTONE_WORDS).map(Number);
 
-/** Consecutive days read, both ends included. A list of runs is oldest first, and no two of them touch. */
-export interface Run {
+/** A run of days read in a row, both ends included. A list of runs is oldest first, and no two of them touch. */
+export interface UnbrokenDays {
   first: Day;
   last: Day;
 }
 
-const lengthOf = (run: Run): number => daysBetween(run.first, run.last) + 1;
+const lengthOf = (run: UnbrokenDays): number => daysBetween(run.first, run.last) + 1;
 
 /** The runs once `days` are read too. Neither the order of the days nor a repeat makes a difference. */
-export function withDays(runs: readonly Run[], days: readonly Day[]): Run[] {
+export function withDays(runs: readonly UnbrokenDays[], days: readonly Day[]): UnbrokenDays[] {
   const pieces = [...runs, ...days.map((day) => ({ first: day, last: day }))];
   pieces.sort((a, b) => (a.first < b.first ? -1 : 1));
-  const joined: Run[] = [];
+  const joined: UnbrokenDays[] = [];
   for (const piece of pieces) {
     const open = joined.at(-1);
     if (!open || daysBetween(open.last, piece.first) > 1) joined.push({ ...piece });
@@ -36,7 +36,7 @@ export function withDays(runs: readonly Run[], days: readonly Day[]): Run[] {
 }
 
 /** A run stays alive until a whole day has passed unread. After travel westward, its last day can be after `today`. */
-export function streakOf(runs: readonly Run[], today: Day): Streak {
+export function streakOf(runs: readonly UnbrokenDays[], today: Day): Streak {
   const latest = runs.at(-1);
   return {
     current: latest && daysBetween(latest.last, today) <= 1 ? lengthOf(latest) : 0,
@@ -45,8 +45,20 @@ export function streakOf(runs: readonly Run[], today: Day): Streak {
   };
 }
 
-export function daysRead(runs: readonly Run[]): number {
+export function daysRead(runs: readonly UnbrokenDays[]): number {
   return runs.reduce((total, run) => total + lengthOf(run), 0);
+}
+
+export const RECENT_DAYS = 30;
+
+/** How many of the last `RECENT_DAYS` he read. Today is among them only once it is read. */
+export function recentDaysRead(runs: readonly UnbrokenDays[], today: Day): number {
+  const to = (runs.at(-1)?.last ?? '') >= today ? today : addDays(today, -1);
+  const from = addDays(to, 1 - RECENT_DAYS);
+  const recent = runs.filter(({ first, last }) => last >= from && first <= to);
+  return daysRead(
+    recent.map(({ first, last }) => ({ first: first < from ? from : first, last: last > to ? to : last })),
+  );
 }
 
 export function nextMilestone(length: number): number | undefined {
@@ -58,10 +70,13 @@ export interface Reached {
   date: Day;
 }
 
-const reachedBy = (run: Run, milestone: number): Reached => ({ milestone, date: addDays(run.first, milestone - 1) });
+const reachedBy = (run: UnbrokenDays, milestone: number): Reached => ({
+  milestone,
+  date: addDays(run.first, milestone - 1),
+});
 
 /** Each milestone that he has ever reached, with the day when he first did. */
-export function milestonesEarned(runs: readonly Run[]): Reached[] {
+export function milestonesEarned(runs: readonly UnbrokenDays[]): Reached[] {
   return MILESTONES.flatMap((milestone) => {
     const run = runs.find((candidate) => lengthOf(candidate) >= milestone);
     return run ? [reachedBy(run, milestone)] : [];
@@ -69,7 +84,7 @@ export function milestonesEarned(runs: readonly Run[]): Reached[] {
 }
 
 /** The highest milestone that a run of `after` has reached and that no part of that run had reached `before`. */
-export function milestoneGained(before: readonly Run[], after: readonly Run[]): Reached | undefined {
+export function milestoneGained(before: readonly UnbrokenDays[], after: readonly UnbrokenDays[]): Reached | undefined {
   let highest: Reached | undefined;
   let next = 0;
   for (const run of after) {

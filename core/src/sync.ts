@@ -5,6 +5,7 @@ import { habitsPullSchema } from './habits';
 import { blockedPullSchema } from './moderation';
 import { notesPullSchema } from './notes';
 import { readingPullSchema } from './reading';
+import { catalogueSchema } from './scripture';
 import { cursorSchema, daySchema, pullPositionSchema, refusalSchema } from './wire';
 
 const recordsPullSchema = pullPositionSchema.extend({
@@ -18,6 +19,7 @@ const recordsPullSchema = pullPositionSchema.extend({
 export const pullSchema = z.object({
   account: accountPullSchema,
   plan: readingPullSchema.omit({ reads: true }),
+  scripture: pullPositionSchema.extend({ catalogue: catalogueSchema.nullable() }),
   records: recordsPullSchema,
   activity: activityPullSchema,
   blocked: blockedPullSchema,

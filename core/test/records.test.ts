@@ -5,6 +5,7 @@ import { changesOfEdit, habitAfter, habitKind } from '../src/records/habit';
 import { lastEditOf, mergeRecords } from '../src/records/kind';
 import { blankNote, editNote, noteKind, setAsideOf } from '../src/records/note';
 import { readKind } from '../src/records/read';
+import { keptVerseKind } from '../src/records/kept-verse';
 import { settingKind } from '../src/records/setting';
 import { tickKind } from '../src/records/tick';
 import { discard } from '../src/records/writing';
@@ -56,6 +57,12 @@ describe.each([
     readKind,
     { id: 'r', reference: 'A', readAt: 9 },
     (_, choice) => ({ id: 'r', reference: `${choice}`, readAt: choice % 3 }),
+  ],
+  [
+    keptVerseKind.name,
+    keptVerseKind,
+    { value: null, at: 1, id: 'k' },
+    (_, choice, at) => ({ value: choice > 4 ? null : { text: `${choice}`, translation: 'WEB' }, at, id: 'k' }),
   ],
 ])('%s', (_name, kind, start, change) => {
   test('every copy that three phones ever held merges to one result, in any order and any number of times', () => {

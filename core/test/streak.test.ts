@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../src/days';
-import { MILESTONES, milestoneGained, milestonesEarned, nextMilestone, streakOf, withDays } from '../src/streak';
+import {
+  MILESTONES,
+  milestoneGained,
+  milestonesEarned,
+  nextMilestone,
+  recentDaysRead,
+  streakOf,
+  withDays,
+} from '../src/streak';
 
 const day = (offset) => addDays('2026-02-20', offset);
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => day(first + index));
@@ -84,4 +92,14 @@ test('an earned milestone keeps the day when it was first reached', () => {
 test('a man who has never read has no streak, and three days to go', () => {
   expect(streakOf([], day(0))).toEqual({ current: 0, best: 0, lastReadDate: null });
   expect([0, 3, 364, 365].map(nextMilestone)).toEqual([3, 7, 365, undefined]);
+});
+
+test('the last 30 mornings survive a slip, and an unread today takes nothing from them', () => {
+  const runs = [
+    { first: '2026-05-01', last: '2026-06-09' },
+    { first: '2026-06-13', last: '2026-06-20' },
+  ];
+  expect(['2026-06-20', '2026-06-21', '2026-06-22', '2026-08-01'].map((today) => recentDaysRead(runs, today))).toEqual([
+    27, 27, 26, 0,
+  ]);
 });

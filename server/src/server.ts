@@ -56,8 +56,9 @@ import { sweepThrottles } from './throttle';
 import { settingRules } from './user-settings/service';
 import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
+import { keptVerseData, keptVerseRules } from './verses/kept';
 import { verseData } from './verses/personal-data';
-import { pullPlan, pullReading } from './verses/pull';
+import { pullCatalogue, pullPlan, pullReading } from './verses/pull';
 import { readRules } from './verses/reads';
 import { verseRoutes } from './verses/routes';
 
@@ -94,14 +95,22 @@ export const PERSONAL_DATA: PersonalData[] = [
   habitData,
   noteData,
   verseData,
+  keptVerseData,
   { collect: () => ({}), erase: [eraseRows('records', 'userId')] },
   supportData,
   accountData,
 ];
 
 const SYNC: SyncParts = {
-  kinds: [readRules, noteRules, habitRules, tickRules, settingRules],
-  pull: { account: pullProfile, plan: pullPlan, records: pullRecords, activity: pullActivity, blocked: pullBlocked },
+  kinds: [readRules, noteRules, habitRules, tickRules, settingRules, keptVerseRules],
+  pull: {
+    account: pullProfile,
+    plan: pullPlan,
+    scripture: pullCatalogue,
+    records: pullRecords,
+    activity: pullActivity,
+    blocked: pullBlocked,
+  },
   plainPull: { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits },
 };
 

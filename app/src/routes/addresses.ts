@@ -30,8 +30,12 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
 
   Today: 'today',
   History: 'today/history',
-  ReadingDay: 'today/history/:date',
+  ReadingDay: 'today/history/:date?reference',
   Chapter: 'today/chapter/:reference',
+  Translation: 'today/translation?date&reference',
+  ShareVerse: 'today/share/:reference?date',
+  KeptVerses: 'today/kept',
+  ByHeart: 'today/kept/:reference',
 
   Notebook: 'notebook',
   NoteEditor: 'notebook/entry?noteId&verseDate&verseReference',

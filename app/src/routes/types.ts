@@ -13,8 +13,13 @@ export type AuthRoutes = {
 
 export type TodayRoutes = {
   History: undefined;
-  ReadingDay: { date: Day };
+  /** `reference` opens that passage, whatever the day has been given since. */
+  ReadingDay: { date: Day; reference?: string };
   Chapter: { reference: string };
+  Translation: { date?: Day; reference?: string } | undefined;
+  ShareVerse: { reference: string; date?: Day };
+  KeptVerses: undefined;
+  ByHeart: { reference: string };
 };
 
 export type NotebookRoutes = {

@@ -5,7 +5,7 @@ import { createAccountStore } from '../sync/account-store';
 import { pullSection } from '../sync/pull';
 import { joinParts } from '../sync/session';
 
-const usePlan = createAccountStore(
+export const usePlan = createAccountStore(
   'plan',
   z.object({ plan: readingPlanSchema.nullable(), cursor: z.string().optional() }),
   { plan: null },

@@ -1,19 +1,18 @@
 import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
 import { readKind, type Read } from '@mens-social/core/records/read';
-import { withDays, type Run } from '@mens-social/core/streak';
+import { withDays, type UnbrokenDays } from '@mens-social/core/streak';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { tolerate } from '../api/errors';
+import { ExplainedError, tolerate } from '../api/errors';
 import { createAccountStore } from '../sync/account-store';
 import { correctedNow } from '../sync/clock';
 import { createRecords, type Records } from '../sync/records';
 import { usePosition } from '../sync/records-pull';
 import { joinParts } from '../sync/session';
+import { daysGone, hasDayGone } from './days-gone';
 import { heldPlan } from './plan';
-import { keepVerse } from './scripture';
-
-export { plannedVerse, usePlannedVerse } from './plan';
+import { holdVerse } from './scripture';
 
 /** The day of his last pour on this phone, until he has seen any celebration that it earned. */
 export const useLastPour = createAccountStore('last-pour', z.object({ uncelebrated: z.string().nullable() }), {
@@ -21,7 +20,7 @@ export const useLastPour = createAccountStore('last-pour', z.object({ uncelebrat
 });
 
 /** Every day that he has read, sent or not: its reference by day, and the days as runs. */
-export const useReading = create<{ reads: Readonly<Record<Day, string>>; runs: readonly Run[] }>(() => ({
+export const useReading = create<{ reads: Readonly<Record<Day, string>>; runs: readonly UnbrokenDays[] }>(() => ({
   reads: {},
   runs: [],
 }));
@@ -37,7 +36,7 @@ const readRecords: Records<Read> = createRecords(readKind, {
 
 export const readWrites = readRecords.writes;
 
-export const readingPart = joinParts(readRecords, heldPlan, useLastPour);
+export const readingPart = joinParts(readRecords, heldPlan, daysGone, useLastPour);
 
 export const isDayRead = (day: Day): boolean => day in useReading.getState().reads;
 
@@ -46,13 +45,14 @@ export const onReadsChange = (listener: () => void): (() => void) => useReading.
 /** False on a new phone, until his reads have reached it. */
 export const useHasPulledReading = (): boolean => usePosition((position) => position.everComplete);
 
-/** Counts the verse's day as read at once. It rejects, and takes the read back, only if storage is full. */
+/** Counts the verse's day as read at once. It rejects, and counts nothing, if the day is over or storage is full. */
 export async function recordRead(verse: DailyVerse): Promise<void> {
   const { date, reference } = verse;
   if (isDayRead(date)) return;
+  if (hasDayGone(date)) throw new ExplainedError('That day has passed. Check the date on your phone.');
   await Promise.all([
     readRecords.save([{ id: date, reference, readAt: correctedNow() }]),
-    keepVerse(verse),
+    holdVerse(verse),
     tolerate('noting a pour', useLastPour.save({ uncelebrated: date })),
   ]);
 }

@@ -1,49 +1,90 @@
 import type { Day } from '@mens-social/core/days';
 import { dailyVerseSchema, type DailyVerse } from '@mens-social/core/reading';
-import { chaptersSchema, type Chapter } from '@mens-social/core/scripture';
-import type { z } from 'zod';
+import {
+  chaptersSchema,
+  inTranslation,
+  parallelExcerptSchema,
+  parallelVerseSchema,
+  PASSAGES_PER_CALL,
+  type Excerpt,
+  type ParallelVerse,
+} from '@mens-social/core/scripture';
+import { z } from 'zod';
 import { versesApi } from '../api/verses';
-import type { Disk } from '../sync/disk';
-import type { AccountPart } from '../sync/session';
+import { joinParts } from '../sync/session';
+import { monthOf, type Month } from '../utils/month-grid';
+import { createCopies } from './copies';
+import { translationsNow, useCatalogue } from './translations';
 
-let accountDisk: Disk | undefined;
+const biblesEdition = (): string => useCatalogue.getState().edition;
+const monthEdition = (month: Month): string =>
+  `${biblesEdition()} ${useCatalogue.getState().monthEditions[month] ?? ''}`;
 
-export const scripturePart: AccountPart = {
-  open: ({ disk }) => void (accountDisk = disk),
-  close: () => (accountDisk = undefined),
-};
+/** Each month's planned verses, in every translation, so that a change of translation needs no network. */
+export const monthCopies = createCopies({
+  name: 'month',
+  schema: z.object({ verses: z.array(parallelVerseSchema) }),
+  editionOf: monthEdition,
+  fetch: async ([month = '']) => [{ verses: await versesApi.month(month) }],
+});
 
-const verseKey = (date: Day, reference: string): string => `verse:${date}:${reference}`;
+export const shownId = (date: Day, reference: string): string => `${date}:${reference}`;
 
-// The server has all of this, so a full disk loses nothing.
-async function keep(disk: Disk | undefined, key: string, value: DailyVerse | Chapter): Promise<void> {
-  await Promise.allSettled([disk?.setMany([[key, value]])]);
+/** Passages as he was shown them, for the days that have been given another since. */
+export const shownCopies = createCopies({
+  name: 'verse',
+  schema: dailyVerseSchema,
+  editionOf: (id) => `${monthEdition(monthOf(id))} ${translationsNow().chosen}`,
+  fetch: async ([id = '']) => [await versesApi.shownOn(id.slice(0, 10), id.slice(11), translationsNow().chosen)],
+});
+
+export const chapterCopies = createCopies({
+  name: 'chapter',
+  schema: chaptersSchema,
+  editionOf: () => `${biblesEdition()} ${translationsNow().current}`,
+  fetch: async ([reference = '']) => [await versesApi.chapter(reference, translationsNow().current)],
+});
+
+/** Passages that belong to no day. */
+export const passageCopies = createCopies({
+  name: 'passage',
+  schema: parallelExcerptSchema,
+  editionOf: biblesEdition,
+  idsPerFetch: PASSAGES_PER_CALL,
+  async fetch(references) {
+    const passages = await versesApi.passages(references);
+    return references.map((wanted) => passages.find(({ reference }) => reference === wanted));
+  },
+});
+
+export const scripturePart = joinParts(monthCopies, shownCopies, chapterCopies, passageCopies);
+
+export const holdVerse = (verse: DailyVerse): Promise<void> =>
+  shownCopies.hold(shownId(verse.date, verse.reference), verse);
+
+/** Lets verses that he picked from a chapter be opened elsewhere with no network. */
+export async function holdPassage(excerpt: Excerpt): Promise<void> {
+  const { reference, translation, text } = excerpt;
+  const [held] = await passageCopies.held([reference]);
+  if (!held) await passageCopies.hold(reference, { ...excerpt, texts: { [translation]: text } });
 }
 
-async function keptOrFetched<Value extends DailyVerse | Chapter>(
-  key: string,
-  schema: z.ZodType<Value>,
-  fetchValue: () => Promise<Value>,
-): Promise<Value> {
-  const disk = accountDisk;
-  const kept = await disk?.get(key, schema);
-  if (kept) return kept;
-  const fetched = await fetchValue();
-  await keep(disk, key, fetched);
-  return fetched;
+export const verseAmong = (verses: ParallelVerse[] = [], date: Day, reference?: string): ParallelVerse | undefined =>
+  verses.find((verse) => verse.date === date && (!reference || verse.reference === reference));
+
+/** A day that he has chosen no translation for stays as the server gave it. */
+export function asChosen(verse: ParallelVerse, chosen: string | undefined): ParallelVerse {
+  return chosen ? inTranslation(verse, chosen, verse.texts) : verse;
 }
 
-export function keepVerse(verse: DailyVerse): Promise<void> {
-  return keep(accountDisk, verseKey(verse.date, verse.reference), verse);
+/** A passage as he was shown it on a day. The server is asked only if the phone has no copy. */
+export async function loadVerse(date: Day, reference: string): Promise<DailyVerse> {
+  const [month] = await monthCopies.held([monthOf(date)]);
+  const planned = verseAmong(month?.verses, date, reference);
+  return planned ? asChosen(planned, translationsNow().chosen) : shownCopies.load(shownId(date, reference));
 }
 
-/** The verse that he was shown on a day. Once poured or opened here, it needs no network. */
-export function loadVerse(date: Day, reference?: string): Promise<DailyVerse> {
-  if (!reference) return versesApi.shownOn(date);
-  return keptOrFetched(verseKey(date, reference), dailyVerseSchema, () => versesApi.shownOn(date, reference));
-}
-
-/** The chapter around a passage. Once opened, it needs no network. */
-export function loadChapter(reference: string): Promise<Chapter> {
-  return keptOrFetched(`chapter:${reference}`, chaptersSchema, () => versesApi.chapter(reference));
+export async function loadPassage(reference: string): Promise<Excerpt> {
+  const passage = await passageCopies.load(reference);
+  return inTranslation(passage, translationsNow().current, passage.texts);
 }

@@ -15,6 +15,7 @@ async function loadStores() {
     ...(await import('../../src/store/notebook')),
     ...(await import('../../src/queries/client')),
     ...(await import('../../src/queries/persist')),
+    ...(await import('../../src/store/plan')),
     ...(await import('../../src/store/reading')),
     ...(await import('../../src/store/settings')),
   };

@@ -1,6 +1,7 @@
 import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@mens-social/core/accounts';
 import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts';
 import { settingKind, withSettings, type Setting } from '@mens-social/core/records/setting';
+import { openShelf } from '../bibles/shelf';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { invalid } from '../errors';
@@ -9,11 +10,18 @@ import { recordIn, rowsOf } from '../sync/queries';
 import { requireValid, type RecordRules } from '../sync/rules';
 import { writeAs, writeRecord } from '../sync/write';
 
+async function requireBible(db: Db, wanted: unknown): Promise<void> {
+  const codes = (await openShelf(db)).bibles.map(({ code }) => code);
+  if (!codes.includes(String(wanted).toUpperCase()))
+    throw invalid(`Choose one of these translations: ${codes.join(', ')}.`);
+}
+
 export const settingRules: RecordRules<Setting> = {
   kind: settingKind,
-  admit(setting) {
+  async admit(setting, _known, { trx }) {
     if (!Object.hasOwn(DEFAULT_USER_SETTINGS, setting.id)) throw invalid('There is no such setting.');
     requireValid(userSettingsSchema.partial(), { [setting.id]: setting.value });
+    if (setting.id === 'translation' && setting.value !== null) await requireBible(trx, setting.value);
     return setting;
   },
 };

@@ -1,7 +1,7 @@
 import type { Day } from '@mens-social/core/days';
 import type { VerseRead } from '@mens-social/core/reading';
 import type { Read } from '@mens-social/core/records/read';
-import type { Run } from '@mens-social/core/streak';
+import type { UnbrokenDays } from '@mens-social/core/streak';
 import { toInstant } from '@mens-social/core/wire';
 import type { Db } from '../db/database';
 import type { VerseTables } from '../db/tables/verses';
@@ -24,12 +24,12 @@ export const publishedVerse = (
 const streakRow = (db: Db, { userId }: { userId: string }) =>
   db.selectFrom('readingStreaks').select('runs').where('userId', '=', userId).execute();
 
-export async function loadRuns(db: Db, userId: string): Promise<Run[]> {
+export async function loadRuns(db: Db, userId: string): Promise<UnbrokenDays[]> {
   const [row] = await streakRow(db, { userId });
-  return row ? (JSON.parse(row.runs) as Run[]) : [];
+  return row ? (JSON.parse(row.runs) as UnbrokenDays[]) : [];
 }
 
-export const saveRuns = (db: Db, userId: string, runs: Run[]): Promise<unknown> =>
+export const saveRuns = (db: Db, userId: string, runs: UnbrokenDays[]): Promise<unknown> =>
   db
     .insertInto('readingStreaks')
     .values({ userId, runs: JSON.stringify(runs) })

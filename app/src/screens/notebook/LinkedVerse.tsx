@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useVerseOn } from '../../hooks/useReading';
+import { useVerseOn } from '../../hooks/useScripture';
 import { today } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { fullDate } from '../../components/note/wording';
@@ -34,7 +34,7 @@ export function LinkedVerse({ link, onRemove }: Props): ReactElement {
         <IconButton
           icon={BookOpen}
           label="Open the verse and reflection"
-          onPress={() => navigation.navigate('ReadingDay', { date })}
+          onPress={() => navigation.navigate('ReadingDay', { date, reference: link.reference ?? undefined })}
         />
         <IconButton icon={X} label="Remove the verse" onPress={onRemove} />
       </View>

@@ -15,6 +15,7 @@ import { appVersion } from '../../platform/device';
 import { HelpRows } from './HelpRows';
 import { NotificationSettings } from './NotificationSettings';
 import { Portrait } from './Portrait';
+import { ReadingSettings } from './ReadingSettings';
 import { ReminderLimits } from './ReminderLimits';
 import { SignOutRow } from './SignOutRow';
 
@@ -33,6 +34,7 @@ export function ProfileScreen(): ReactElement {
           { label: 'Entries', value: entries ?? '–' },
         ]}
       />
+      <ReadingSettings />
       <NotificationSettings />
       <ReminderLimits />
       <RowGroup title="Account">

@@ -3,14 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { colors, space, springs } from '../../theme';
 import { Arrive } from './Arrive';
 import { Medal } from './Medal';
-import { distanceToGo } from './wording';
 
-const BURST = 144;
+const BURST = 104;
 const BURST_MS = 1400;
 
 const around = (index: number, reach: number): { x: number; y: number } => ({
@@ -22,7 +20,7 @@ const RAYS = SPOKES.map((spoke) => [around(spoke, 36), around(spoke, 47)] as con
   .map(([from, to]) => `M${from.x} ${from.y}L${to.x} ${to.y}`)
   .join('');
 
-/** Takes the headline's place on the day of a milestone. It covers nothing, so the verse stays in view. */
+/** Takes the headline's place on the day of a milestone. It is about as tall, so the verse stays where it was. */
 export function Celebration({ days }: { days: number }): ReactElement {
   const struck = useSharedValue(0);
   const spread = useSharedValue(0);
@@ -36,37 +34,33 @@ export function Celebration({ days }: { days: number }): ReactElement {
     transform: [{ scale: 0.5 + 0.5 * spread.get() }, { rotate: `${(spread.get() - 1) * 40}deg` }],
   }));
   return (
-    <Arrive play>
-      <Card feature role="alert" testID="celebration" style={styles.card}>
-        <View aria-hidden style={styles.stage}>
-          <Animated.View style={[StyleSheet.absoluteFill, burst]}>
-            <Svg width={BURST} height={BURST} viewBox="0 0 100 100">
-              <Path d={RAYS} stroke={colors.gold} strokeWidth={1} strokeLinecap="round" />
-              {SPOKES.map((spoke) => {
-                const { x, y } = around(spoke + 1, 41);
-                return <Circle key={spoke} cx={x} cy={y} r={1} fill={colors.goldLight} />;
-              })}
-            </Svg>
-          </Animated.View>
-          <Animated.View style={medal}>
-            <Medal days={days} size={92} earned />
-          </Animated.View>
-        </View>
-        <Text variant="title" align="center" role="heading">
+    <Arrive play style={styles.row}>
+      <View role="alert" testID="celebration" style={styles.words}>
+        <Text variant="figure" role="heading">
           {days} days in a row
         </Text>
-        <Text variant="body" color="secondary" align="center">
-          {MILESTONE_WORDS[days]}
-        </Text>
-        <Text variant="flourish" align="center">
-          {distanceToGo(days)}
-        </Text>
-      </Card>
+        <Text variant="flourish">{MILESTONE_WORDS[days]}</Text>
+      </View>
+      <View aria-hidden style={styles.stage}>
+        <Animated.View style={[StyleSheet.absoluteFill, burst]}>
+          <Svg width={BURST} height={BURST} viewBox="0 0 100 100">
+            <Path d={RAYS} stroke={colors.gold} strokeWidth={1} strokeLinecap="round" />
+            {SPOKES.map((spoke) => {
+              const { x, y } = around(spoke + 1, 41);
+              return <Circle key={spoke} cx={x} cy={y} r={1} fill={colors.goldLight} />;
+            })}
+          </Svg>
+        </Animated.View>
+        <Animated.View style={medal}>
+          <Medal days={days} size={68} earned />
+        </Animated.View>
+      </View>
     </Arrive>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingTop: space.md },
-  stage: { width: BURST, height: BURST, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.sm },
+  words: { flex: 1, gap: space.xs },
+  stage: { width: BURST, height: BURST, alignItems: 'center', justifyContent: 'center' },
 });

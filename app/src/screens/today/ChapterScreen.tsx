@@ -1,52 +1,53 @@
-import type { Chapter, ChapterVerse } from '@mens-social/core/scripture';
-import { useRef, type ReactElement } from 'react';
+import { excerptOf } from '@mens-social/core/excerpt';
+import { VERSE_LIMITS } from '@mens-social/core/reading';
+import type { Chapter, Excerpt } from '@mens-social/core/scripture';
+import { textLength } from '@mens-social/core/text';
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import { Fragment, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useChapter } from '../../hooks/useReading';
+import { useChapters } from '../../hooks/useScripture';
 import type { ScreenProps } from '../../routes/types';
-import { colors, radius, space } from '../../theme';
+import { holdPassage } from '../../store/scripture';
+import { useTranslations } from '../../store/translations';
+import { colors, space } from '../../theme';
+import { Action, ActionBar, KeepAction } from './ActionBar';
+import { ChapterVerseRow } from './ChapterVerseRow';
 
 /** How much of what comes before the passage is left in view. */
 const LEAD_IN = 140;
 
-interface RowProps {
-  verse: ChapterVerse;
-  highlighted: readonly number[];
-  onLayout?: (event: LayoutChangeEvent) => void;
+interface Picked {
+  title: string;
+  first: number;
+  last: number;
 }
 
-function VerseRow({ verse, highlighted, onLayout }: RowProps): ReactElement {
-  const { number, text, heading, opensParagraph } = verse;
-  const marked = highlighted.includes(number);
-  const opens = !highlighted.includes(number - 1);
-  const closes = !highlighted.includes(number + 1);
-  return (
-    <View onLayout={onLayout} style={opensParagraph && (!marked || opens) && styles.paragraph}>
-      {heading && (
-        <Text variant="small" color="gold" style={styles.heading}>
-          {heading}
-        </Text>
-      )}
-      <View
-        testID={marked ? 'highlighted-verse' : undefined}
-        style={[styles.verse, marked && [styles.marked, opens && styles.opens, closes && styles.closes]]}
-      >
-        <Text variant="caption" color={marked ? 'gold' : 'muted'} style={styles.number}>
-          {number}
-        </Text>
-        <Text variant="body" color={marked ? 'text' : 'secondary'} selectable style={styles.text}>
-          {text}
-        </Text>
-      </View>
-    </View>
-  );
+/** A tap beside the picked verses adds one, a tap among them lets them go, and a tap elsewhere starts afresh. */
+function afterTap(picked: Picked | undefined, title: string, number: number): Picked | undefined {
+  if (picked?.title !== title || number < picked.first - 1 || number > picked.last + 1)
+    return { title, first: number, last: number };
+  if (number >= picked.first && number <= picked.last) return undefined;
+  return { title, first: Math.min(picked.first, number), last: Math.max(picked.last, number) };
 }
 
-function Verses({ chapter: { verses, highlighted } }: { chapter: Chapter }): ReactElement {
+interface PageProps {
+  chapters: Chapter[];
+  picked?: Picked;
+  onPick: (title: string, number: number) => void;
+  children: ReactNode;
+}
+
+function Page({ chapters, picked, onPick, children }: PageProps): ReactElement {
   const page = useRef<ScrollView>(null);
   const passageTop = useRef<number>(undefined);
   const found = useRef(false);
@@ -62,48 +63,115 @@ function Verses({ chapter: { verses, highlighted } }: { chapter: Chapter }): Rea
   return (
     <ScrollView
       ref={page}
-      tabIndex={0}
       contentContainerStyle={useContentPadding()}
       onContentSizeChange={showPassage}
       onScroll={() => (found.current = true)}
     >
-      {verses.map((verse) => (
-        <VerseRow
-          key={verse.number}
-          verse={verse}
-          highlighted={highlighted}
-          onLayout={verse.number === highlighted[0] ? placePassage : undefined}
-        />
+      {chapters.map(({ title, verses, highlighted }, index) => (
+        <Fragment key={title}>
+          {index > 0 && (
+            <Text variant="title" role="heading" aria-level={2} style={styles.nextTitle}>
+              {title}
+            </Text>
+          )}
+          {verses.map((verse) => (
+            <ChapterVerseRow
+              key={verse.number}
+              title={title}
+              verse={verse}
+              marked={highlighted.includes(verse.number)}
+              picked={picked?.title === title && verse.number >= picked.first && verse.number <= picked.last}
+              onPick={onPick}
+              onLayout={index === 0 && verse.number === highlighted[0] ? placePassage : undefined}
+            />
+          ))}
+        </Fragment>
       ))}
+      {children}
     </ScrollView>
+  );
+}
+
+function PickedCard({ excerpt, onClose }: { excerpt: Excerpt; onClose: () => void }): ReactElement {
+  const { navigate } = useNavigation();
+  const { reference, text } = excerpt;
+  const holdThen = (open: () => void) => (): void => void holdPassage(excerpt).then(open);
+  return (
+    <Card style={styles.picked}>
+      <View style={styles.pickedTop}>
+        <Text variant="smallStrong" color="gold" aria-live="polite" style={styles.wide}>
+          {reference}
+        </Text>
+        <IconButton icon={X} label="Clear the selection" onPress={onClose} />
+      </View>
+      {textLength(text) > VERSE_LIMITS.text ? (
+        <Text variant="small" color="secondary" style={styles.tooLong}>
+          That is too long to keep as one. Pick fewer verses.
+        </Text>
+      ) : (
+        <ActionBar>
+          <KeepAction excerpt={excerpt} />
+          <Action
+            icon={PenLine}
+            caption="Write"
+            label="Write in notebook"
+            onPress={holdThen(() => navigate('NoteEditor', { verseReference: reference }))}
+          />
+          <Action
+            icon={Share}
+            caption="Share"
+            label="Share this verse"
+            onPress={holdThen(() => navigate('ShareVerse', { reference }))}
+          />
+        </ActionBar>
+      )}
+    </Card>
   );
 }
 
 export function ChapterScreen({ route }: ScreenProps<'Chapter'>): ReactElement {
   const { reference } = route.params;
-  const { data: chapter, error, refetch } = useChapter(reference);
-  const header = <BackHeader title={chapter?.title ?? reference} subtitle="World English Bible" />;
+  const { value: opened, error, retry } = useChapters(reference);
+  const { translations, current } = useTranslations();
+  const [picked, setPicked] = useState<Picked>();
+  const pick = useCallback((title: string, number: number) => setPicked((was) => afterTap(was, title, number)), []);
+
+  const chapters = opened ? [opened, ...(opened.following ?? [])] : [];
+  const { name = opened?.translation, notice = '' } =
+    translations.find(({ code }) => code === opened?.translation) ?? {};
+  const awaited = error && opened && opened.translation !== current ? `, until the ${current} can be fetched` : '';
+  const source = chapters.find(({ title }) => title === picked?.title);
+  const footer = picked && source && (
+    <PickedCard excerpt={excerptOf(source, picked.first, picked.last)} onClose={() => setPicked(undefined)} />
+  );
+  const subtitle = name && `${name}${awaited || ' · Tap a verse to keep it'}`;
   return (
-    <Screen header={header} scroll={!chapter}>
-      {chapter && <Verses chapter={chapter} />}
-      {!chapter && (error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonList />)}
-    </Screen>
+    <View style={styles.ground}>
+      <Screen
+        header={<BackHeader title={opened?.title ?? reference} subtitle={subtitle} />}
+        footer={footer}
+        scroll={!opened}
+      >
+        {opened && (
+          <Page chapters={chapters} picked={picked} onPick={pick}>
+            <Text variant="caption" color="muted" align="center" style={styles.notice}>
+              {name}. {notice}
+            </Text>
+          </Page>
+        )}
+        {!opened && (error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonList />)}
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paragraph: { marginTop: space.sm },
-  heading: { marginBottom: space.sm },
-  verse: {
-    flexDirection: 'row',
-    gap: space.sm,
-    marginHorizontal: -space.sm,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
-  },
-  marked: { backgroundColor: colors.goldTint },
-  opens: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md, paddingTop: 12 },
-  closes: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md, paddingBottom: 12 },
-  number: { minWidth: 20, textAlign: 'right', lineHeight: 28 },
-  text: { flex: 1, fontSize: 17, lineHeight: 28 },
+  // A page of Scripture covers the landscape.
+  ground: { flex: 1, backgroundColor: colors.ground },
+  nextTitle: { marginTop: space.xl, marginBottom: space.sm },
+  notice: { marginTop: space.xl },
+  picked: { paddingVertical: space.xs, backgroundColor: colors.surface },
+  pickedTop: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm, paddingLeft: space.xs },
+  wide: { flex: 1 },
+  tooLong: { padding: space.xs, paddingBottom: space.md },
 });

@@ -1,10 +1,12 @@
 import type { Streak } from '@mens-social/core/reading';
+import { RECENT_DAYS } from '@mens-social/core/streak';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FullCup } from '../../components/art/FullCup';
 import { Text } from '../../components/Text';
 import { useHour } from '../../hooks/useHour';
+import type { ReadingStreak } from '../../hooks/useReading';
 import { useMe } from '../../store/account';
 import { space } from '../../theme';
 import { Arrive } from './Arrive';
@@ -26,17 +28,36 @@ export function Greeting({ streak }: { streak: Streak }): ReactElement {
   );
 }
 
-export function StreakHeadline({ streak, fresh }: { streak: Streak; fresh: boolean }): ReactElement {
+export function StreakHeadline({ streak, fresh }: { streak: ReadingStreak; fresh: boolean }): ReactElement {
+  // Just after a slip, the month behind him says more than the milestone ahead.
+  const slipped = streak.current < 7 && streak.recentDays > 2 * streak.current;
   return (
     <Arrive play={fresh} style={styles.served}>
       <View style={[styles.words, styles.beside]}>
         <Text variant="display" role="heading" aria-live="polite">
           {countOf(streak.current, 'day')}
         </Text>
-        <Text variant="flourish">{distanceToGo(streak.current)}</Text>
+        <Text variant="flourish">
+          {slipped ? `${streak.recentDays} mornings in the last ${RECENT_DAYS}.` : distanceToGo(streak.current)}
+        </Text>
       </View>
       <FullCup height={96} fresh={fresh} />
     </Arrive>
+  );
+}
+
+/** Takes the streak's place, and no more room, when midnight passes while he reads. */
+export function NewDayHeadline(): ReactElement {
+  return (
+    <View style={styles.served}>
+      <View style={[styles.words, styles.beside]}>
+        <Text variant="display" role="heading" aria-live="polite">
+          A new day
+        </Text>
+        <Text variant="flourish">Its cup is waiting below.</Text>
+      </View>
+      <FullCup height={96} fresh={false} />
+    </View>
   );
 }
 

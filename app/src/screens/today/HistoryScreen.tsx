@@ -1,6 +1,6 @@
 import { MILESTONES, milestonesEarned } from '@mens-social/core/streak';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { MonthCalendar } from '../../components/MonthCalendar';
@@ -12,8 +12,11 @@ import type { ScreenProps } from '../../routes/types';
 import { useToday } from '../../sync/clock';
 import { useReading } from '../../store/reading';
 import { LABEL_GROWTH, space } from '../../theme';
+import type { Month } from '../../utils/month-grid';
 import { Medal } from './Medal';
-import { encouragement, fullDate, twoLineDate } from './wording';
+import { useFirstDay } from './useFirstDay';
+import { encouragement, fullDate, recentMornings, twoLineDate } from './wording';
+import { YearGlance } from './YearGlance';
 
 function Milestones({ caption }: { caption: string }): ReactElement {
   const earned = milestonesEarned(useReading((reading) => reading.runs));
@@ -51,8 +54,17 @@ function Milestones({ caption }: { caption: string }): ReactElement {
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const streak = useReadingStreak();
   const reads = useReading((reading) => reading.reads);
+  const [today, firstDay] = [useToday(), useFirstDay()];
+  const page = useRef<ScrollView>(null);
+  const calendarTop = useRef(0);
+  const [turned, setTurned] = useState<{ month?: Month; times: number }>({ times: 0 });
+  const turnTo = (month: Month): void => {
+    setTurned({ month, times: turned.times + 1 });
+    page.current?.scrollTo({ y: calendarTop.current - space.xxl });
+  };
+  const subtitle = streak.recentDays ? recentMornings(streak.recentDays) : undefined;
   return (
-    <Screen header={<BackHeader title="Your reading" />}>
+    <Screen header={<BackHeader title="Your reading" subtitle={subtitle} />} scrollRef={page}>
       <StatStrip
         stats={[
           { label: 'Current streak', value: streak.current },
@@ -60,15 +72,21 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           { label: 'Days read', value: streak.totalDays },
         ]}
       />
-      <MonthCalendar
-        today={useToday()}
-        filledLabel="read"
-        isFilled={(day) => day in reads}
-        canPress={(day) => day in reads}
-        onPressDay={(date) => navigation.navigate('ReadingDay', { date })}
-      />
+      <YearGlance firstDay={firstDay} today={today} onPressMonth={turnTo} />
+      <View onLayout={({ nativeEvent }) => (calendarTop.current = nativeEvent.layout.y)}>
+        <MonthCalendar
+          key={turned.times}
+          initialMonth={turned.month}
+          today={today}
+          filledLabel="read"
+          isFilled={(day) => day in reads}
+          isDimmed={(day) => day < firstDay}
+          canPress={(day) => day in reads || (day >= firstDay && day < today)}
+          onPressDay={(date) => navigation.navigate('ReadingDay', { date })}
+        />
+      </View>
       <Text variant="small" color="secondary" align="center">
-        {streak.totalDays ? 'Tap a gold day to read it again.' : 'Each day that you read turns gold here.'}
+        {streak.totalDays ? 'Tap any past day to read its verse.' : 'Each day that you read turns gold here.'}
       </Text>
       <Milestones caption={encouragement(streak)} />
     </Screen>

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { today } from '../../sync/clock';
-import { plannedVerse } from '../../store/reading';
+import { plannedVerse } from '../../store/plan';
 import { syncNow, useConnection } from '../../sync/pull';
 import { space } from '../../theme';
 import { useSceneWidth } from './CoffeeCard';

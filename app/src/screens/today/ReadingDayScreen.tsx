@@ -1,31 +1,51 @@
+import type { Day } from '@mens-social/core/days';
+import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/Header';
+import { NotesOnVerse } from '../../components/note/NotesOnVerse';
 import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
+import { EmptyState } from '../../components/States';
 import { useNotesOnVerse } from '../../hooks/useNotes';
-import { useVerseOn } from '../../hooks/useReading';
+import { useIsUnwritten, useVerseOn } from '../../hooks/useScripture';
 import type { ScreenProps } from '../../routes/types';
-import { NoteCard } from '../../components/note/NoteCard';
+import { useReading } from '../../store/reading';
+import { useToday } from '../../sync/clock';
 import { VerseCards } from './VerseCards';
 import { fullDate, weekdayName } from './wording';
 import { WriteButton } from './WriteButton';
 
-export function ReadingDayScreen({ navigation, route }: ScreenProps<'ReadingDay'>): ReactElement {
-  const { date } = route.params;
-  const notes = useNotesOnVerse(date);
-  const shown = useVerseOn(date);
+function DayOfReading({ date, reference }: { date: Day; reference?: string }): ReactElement {
+  const shown = useVerseOn(date, reference);
+  const written = useNotesOnVerse(date).length > 0;
   return (
-    <Screen header={<BackHeader title={fullDate(date)} />}>
+    <>
       <VerseCards shown={shown} overline={`${weekdayName(date)}’s verse`} />
-      {shown.verse && <WriteButton verse={shown.verse} />}
-      {notes.length > 0 && <SectionHeading title="What you wrote" />}
-      {notes.map((entry) => (
-        <NoteCard
-          key={entry.id}
-          entry={entry}
-          onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })}
-        />
-      ))}
+      {shown.verse && (written ? <NotesOnVerse verse={shown.verse} /> : <WriteButton verse={shown.verse} />)}
+    </>
+  );
+}
+
+/** Any past day, read or missed. Opening a missed one records nothing. */
+export function ReadingDayScreen({ route }: ScreenProps<'ReadingDay'>): ReactElement {
+  const { date, reference } = route.params;
+  const seen = useReading((reading) => Boolean(reference) || date in reading.reads);
+  const toCome = date >= useToday();
+  const unwritten = useIsUnwritten(date);
+  const header = <BackHeader title={fullDate(date)} />;
+  if (seen || !(toCome || unwritten)) {
+    return (
+      <Screen header={header}>
+        <DayOfReading date={date} reference={reference} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {toCome ? (
+        <EmptyState alone icon={Coffee} title="Not poured yet" message="A verse unlocks on Today, on its own day." />
+      ) : (
+        <EmptyState alone icon={Coffee} title="No verse that day" message="None was set. Go back and try another." />
+      )}
     </Screen>
   );
 }

@@ -1,54 +1,82 @@
-import type { Day } from '@mens-social/core/days';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import { GroupsCard } from '../../components/check-in/GroupsCard';
+import { InstallOffer } from '../../components/InstallOffer';
+import { NotesOnVerse } from '../../components/note/NotesOnVerse';
+import { OlderEntry } from '../../components/note/OlderEntry';
+import { Row, RowGroup } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useReadingStreak, useVerseOn } from '../../hooks/useReading';
+import { useNotesOnVerse } from '../../hooks/useNotes';
+import { useReadingStreak } from '../../hooks/useReading';
+import { useVerseOn } from '../../hooks/useScripture';
+import { useKeptVerses } from '../../store/kept-verses';
+import { usePlannedVerse } from '../../store/plan';
+import { useHasPulledReading } from '../../store/reading';
 import { useToday } from '../../sync/clock';
-import { useHasPulledReading, usePlannedVerse, useReading } from '../../store/reading';
 import { useConnection } from '../../sync/pull';
 import { sizes, space } from '../../theme';
-import { ReminderInvitation } from './ReminderInvitation';
 import { Arrive } from './Arrive';
 import { Celebration } from './Celebration';
 import { CoffeeCard } from './CoffeeCard';
-import { Greeting, StreakHeadline } from './Headline';
+import { Greeting, NewDayHeadline, StreakHeadline } from './Headline';
 import { NoVerseCard } from './NoVerseCard';
 import { RefusedReads } from './RefusedReads';
+import { ReminderInvitation } from './ReminderInvitation';
 import { StreakFlame } from './StreakFlame';
 import { useDocking } from './useDocking';
+import { useLingeringDay } from './useLingeringDay';
 import { useServing } from './useServing';
 import { VerseCards } from './VerseCards';
 import { WeekStrip } from './WeekStrip';
-import { bestSoFar, dayHeading, encouragement } from './wording';
+import { bestSoFar, dayHeading, encouragement, weekdayName } from './wording';
 import { WriteButton, WriteDock } from './WriteButton';
 
 function NothingToPour({ known }: { known: boolean }): ReactElement {
   const online = useConnection((connection) => connection.online);
-  if (!online) return <NoVerseCard why="offline" />;
-  return known ? <NoVerseCard why="unwritten" /> : <Skeleton height={380} />;
+  if (online && !known) return <Skeleton height={380} />;
+  return (
+    <>
+      <NoVerseCard why={online ? 'unwritten' : 'offline'} />
+      <GroupsCard />
+    </>
+  );
 }
 
-function DayPage({ today }: { today: Day }): ReactElement {
-  const navigation = useNavigation();
+function KeptVersesRow(): ReactElement | null {
+  const { navigate } = useNavigation();
+  const count = useKeptVerses((verses) => verses.length);
+  if (count === 0) return null;
+  return (
+    <RowGroup>
+      <Row icon={Bookmark} label="Kept verses" value={String(count)} onPress={() => navigate('KeptVerses')} />
+    </RowGroup>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const today = useToday();
   const streak = useReadingStreak();
   const pulled = useHasPulledReading();
-  const read = useReading((reading) => today in reading.reads);
   const planned = usePlannedVerse(today);
-  const shown = useVerseOn(read ? today : undefined);
-  const { stage, attempt, serve, milestone } = useServing(planned ?? undefined);
-  const openHistory = (): void => navigation.navigate('History');
+  const { read, revealed, fresh, attempt, serve, milestone } = useServing(today, planned ?? undefined);
 
   // The words around the card hold still while the pot settles, so nothing moves under his thumb.
   const [streakBefore, setStreakBefore] = useState(streak);
   if (!read && streakBefore !== streak) setStreakBefore(streak);
 
-  const revealed = read && stage !== 'settling';
-  const fresh = stage === 'fresh';
-  const verse = revealed ? shown.verse : undefined;
+  const lingering = useLingeringDay(today);
+  const day = revealed ? today : lingering;
+  const shown = useVerseOn(day);
+  const { verse } = shown;
+  const unwritten = useNotesOnVerse(today).length === 0 && revealed && verse;
   const { docked, onLayout, onScroll } = useDocking();
+  // What lies below the reflection is drawn after the reveal, so as not to hold it up.
+  const belowDrawn = useDeferredValue(revealed) && revealed;
 
   // With large text he scrolled down to reach the cup, and the verse starts at the top.
   const page = useRef<ScrollView>(null);
@@ -59,51 +87,54 @@ function DayPage({ today }: { today: Day }): ReactElement {
   const best = streak.best > streak.current ? bestSoFar(streak.best) : undefined;
 
   return (
-    <>
-      <Screen scrollRef={page} onScroll={onScroll}>
-        <View onLayout={onLayout} style={styles.main}>
-          <View style={styles.top}>
-            <Text variant="overline" color="secondary" style={styles.date}>
-              {dayHeading(today)}
-            </Text>
-            {pulled && <StreakFlame count={streak.current} lit={read} onPress={openHistory} />}
-          </View>
-          <RefusedReads />
-          {revealed ? (
-            <>
-              {milestone ? <Celebration days={milestone} /> : <StreakHeadline streak={streak} fresh={fresh} />}
-              <VerseCards shown={shown} overline="Today’s verse" fresh={fresh} />
-              {verse && (
-                <Arrive play={fresh} order={2} style={styles.write}>
-                  {!docked && <WriteButton verse={verse} />}
-                </Arrive>
-              )}
-            </>
-          ) : (
-            <>
-              <Greeting streak={streakBefore} />
-              {planned ? (
-                <CoffeeCard key={attempt} reference={planned.reference} onServed={serve} />
-              ) : (
-                <NothingToPour known={planned === null} />
-              )}
-            </>
-          )}
+    <Screen
+      scrollRef={page}
+      onScroll={onScroll}
+      floating={unwritten && <WriteDock verse={unwritten} fresh={fresh} docked={docked} />}
+    >
+      <View onLayout={onLayout} style={styles.main}>
+        <View style={styles.top}>
+          <Text variant="overline" color="secondary" style={styles.date}>
+            {dayHeading(today)}
+          </Text>
+          {pulled && <StreakFlame count={streak.current} lit={read} onPress={() => navigate('History')} />}
         </View>
-        {pulled && (
-          <WeekStrip today={today} caption={revealed ? best : encouragement(streakBefore)} onPress={openHistory} />
+        <RefusedReads />
+        {revealed && (milestone ? <Celebration days={milestone} /> : <StreakHeadline streak={streak} fresh={fresh} />)}
+        {!revealed && (lingering ? <NewDayHeadline /> : <Greeting streak={streakBefore} />)}
+        {day && (
+          <VerseCards
+            key={day}
+            shown={shown}
+            overline={`${revealed ? 'Today' : weekdayName(day)}’s verse`}
+            fresh={fresh}
+          />
         )}
-        {revealed && <ReminderInvitation />}
-      </Screen>
-      {verse && <WriteDock verse={verse} fresh={fresh} docked={docked} />}
-    </>
+        {unwritten && (
+          <Arrive play={fresh} order={2} style={styles.write}>
+            {!docked && <WriteButton verse={unwritten} />}
+          </Arrive>
+        )}
+      </View>
+      {verse &&
+        (revealed ? (
+          <NotesOnVerse verse={verse} />
+        ) : (
+          <WriteButton verse={verse} label={`Write on ${weekdayName(verse.date)}’s verse`} variant="outlined" compact />
+        ))}
+      {!revealed && planned && <CoffeeCard key={attempt} reference={planned.reference} onServed={serve} />}
+      {!revealed && !planned && <NothingToPour known={planned === null} />}
+      {belowDrawn && <GroupsCard />}
+      {pulled && <WeekStrip today={today} caption={revealed ? best : encouragement(streakBefore)} />}
+      {belowDrawn && verse && <OlderEntry verse={verse} />}
+      <KeptVersesRow />
+      {belowDrawn && (
+        <InstallOffer>
+          <ReminderInvitation />
+        </InstallOffer>
+      )}
+    </Screen>
   );
-}
-
-/** Each day gets a page of its own, so at midnight nothing of yesterday's pour is left. */
-export function TodayScreen(): ReactElement {
-  const today = useToday();
-  return <DayPage key={today} today={today} />;
 }
 
 const styles = StyleSheet.create({

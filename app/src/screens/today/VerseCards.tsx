@@ -1,28 +1,65 @@
 import type { DailyVerse } from '@mens-social/core/reading';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Share from 'lucide-react-native/icons/share';
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { toast, toastError } from '../../components/toast';
+import { Touchable } from '../../components/Touchable';
 import { useNarrow } from '../../hooks/useNarrow';
-import type { ShownVerse } from '../../hooks/useReading';
-import { shareText } from '../../platform/share';
-import { colors, LABEL_GROWTH, space } from '../../theme';
+import type { ShownVerse } from '../../hooks/useScripture';
+import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
+import { Action, ActionBar, KeepAction } from './ActionBar';
 import { Arrive } from './Arrive';
-import { citation, verseToShare } from './wording';
+import { isShortVerse, ScriptureText } from './ScriptureText';
+import { useListening } from './useListening';
+import { citation } from './wording';
 
-/** A passage longer than this many characters is set a size smaller. */
-const LONG_PASSAGE = 90;
-
-async function share(verse: DailyVerse): Promise<void> {
-  if ((await shareText(verseToShare(verse))) === 'copied') toast('Verse copied');
+function VerseFoot({ verse }: { verse: DailyVerse }): ReactElement {
+  const { navigate } = useNavigation();
+  const { listening, toggle } = useListening(verse);
+  const { date, reference } = verse;
+  return (
+    <View>
+      <Touchable
+        aria-label={`${citation(verse)}. Change translation`}
+        onPress={() => navigate('Translation', { date, reference })}
+        style={styles.citation}
+      >
+        <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.shrinking}>
+          {citation(verse)}
+        </Text>
+        <ChevronDown size={16} color={colors.gold} />
+      </Touchable>
+      <ActionBar>
+        <Action
+          icon={listening ? Square : Volume2}
+          caption={listening ? 'Stop' : 'Listen'}
+          active={listening}
+          onPress={toggle}
+        />
+        <KeepAction excerpt={verse} />
+        <Action
+          icon={BookOpen}
+          caption="Chapter"
+          label="Read the whole chapter"
+          onPress={() => navigate('Chapter', { reference })}
+        />
+        <Action
+          icon={Share}
+          caption="Share"
+          label="Share this verse"
+          onPress={() => navigate('ShareVerse', { date, reference })}
+        />
+      </ActionBar>
+    </View>
+  );
 }
 
 interface Props {
@@ -34,32 +71,18 @@ interface Props {
 
 /** A day's verse and its reflection. */
 export function VerseCards({ shown: { verse, error, retry }, overline, fresh = false }: Props): ReactElement {
-  const navigation = useNavigation();
-  const sharing = useMutation({ mutationFn: share, onError: toastError });
   const narrow = useNarrow();
   if (!verse) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton height={220} />;
-  const { reference, text, reflection } = verse;
+  const { text, reflection } = verse;
   return (
     <>
       <Arrive play={fresh}>
         <Card feature style={[styles.verse, narrow && styles.snug]}>
           <Text variant="overline">{overline}</Text>
-          <View style={styles.quotation}>
-            <Text variant="scripture" selectable style={(narrow || text.length > LONG_PASSAGE) && styles.smaller}>
-              {text}
-            </Text>
+          <View style={[styles.quotation, isShortVerse(text) && styles.ruled]}>
+            <ScriptureText selectable>{text}</ScriptureText>
           </View>
-          <View style={styles.foot}>
-            <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.citation}>
-              {citation(verse)}
-            </Text>
-            <IconButton
-              icon={BookOpen}
-              label="Read the whole chapter"
-              onPress={() => navigation.navigate('Chapter', { reference })}
-            />
-            <IconButton icon={Share} label="Share this verse" onPress={() => sharing.mutate(verse)} />
-          </View>
+          <VerseFoot verse={verse} />
         </Card>
       </Arrive>
       {reflection !== '' && (
@@ -77,11 +100,18 @@ export function VerseCards({ shown: { verse, error, retry }, overline, fresh = f
 }
 
 const styles = StyleSheet.create({
-  verse: { gap: space.sm, padding: space.gutter, paddingBottom: space.xs },
-  quotation: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
-  smaller: { fontSize: 19, lineHeight: 28 },
-  foot: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginRight: -12 },
-  citation: { flex: 1, paddingVertical: space.sm },
+  verse: { padding: space.gutter, paddingBottom: space.xs },
+  quotation: { marginTop: space.sm },
+  ruled: { borderLeftWidth: 3, borderLeftColor: colors.gold, paddingLeft: 14 },
+  citation: {
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+  },
+  shrinking: { flexShrink: 1 },
   reflection: { gap: space.sm, padding: space.gutter },
   prose: { lineHeight: 24 },
   snug: { paddingHorizontal: space.md },

@@ -1,60 +1,113 @@
 import { addDays, type Day } from '@mens-social/core/days';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useReadingStreak } from '../../hooks/useReading';
 import { useReading } from '../../store/reading';
-import { colors, radius, space } from '../../theme';
-import { weekdayName } from './wording';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
+import { useFirstDay } from './useFirstDay';
+import { recentMornings, weekdayName } from './wording';
 
-interface Props {
-  today: Day;
-  caption?: string;
-  onPress: () => void;
+interface DayProps {
+  day: Day;
+  read: boolean;
+  isToday: boolean;
+  /** A past day since sign-up. */
+  opens: boolean;
 }
 
-/** The last seven days, ending today. */
-export function WeekStrip({ today, caption, onPress }: Props): ReactElement {
+const DayMark = memo(function DayMark({ day, read, isToday, opens }: DayProps): ReactElement {
+  const { navigate } = useNavigation();
+  const name = weekdayName(day);
+  const content = (
+    <>
+      <View style={[styles.mark, read ? styles.read : isToday && styles.due]}>
+        {read && <Check size={16} strokeWidth={2.5} color={colors.onGold} />}
+        {!read && !isToday && <View style={[styles.dot, opens && styles.missed]} />}
+      </View>
+      <Text variant="caption" color={isToday ? 'gold' : 'secondary'} maxFontSizeMultiplier={LABEL_GROWTH}>
+        {name.charAt(0)}
+      </Text>
+    </>
+  );
+  if (!opens)
+    return (
+      <View aria-hidden style={styles.day}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable
+      aria-label={`${name}’s verse (${read ? 'read' : 'missed'})`}
+      pressScale={0.88}
+      onPress={() => navigate('ReadingDay', { date: day })}
+      style={styles.day}
+    >
+      {content}
+    </Touchable>
+  );
+});
+
+/** The last seven days, ending today. Each past one opens its verse, and the line beneath them opens his history. */
+export function WeekStrip({ today, caption }: { today: Day; caption?: string }): ReactElement {
+  const { navigate } = useNavigation();
   const reads = useReading((reading) => reading.reads);
+  const firstDay = useFirstDay();
+  const { recentDays } = useReadingStreak();
   const days = Array.from({ length: 7 }, (_, index) => addDays(today, index - 6));
   const summary = `Read on ${days.filter((day) => day in reads).length} of the last 7 days.`;
+  const lately = recentDays > 0 && recentMornings(recentDays);
   return (
-    <Card onPress={onPress} aria-label={caption ? `${summary} ${caption}` : summary} style={styles.card}>
-      <View style={styles.week}>
+    <Card testID="week-strip" style={styles.card}>
+      <View style={styles.row}>
         {days.map((day) => (
-          <View key={day} style={styles.day}>
-            <View style={[styles.mark, day in reads ? styles.read : day === today && styles.due]}>
-              {day in reads && <Check size={15} strokeWidth={2.5} color={colors.onGold} />}
-            </View>
-            <Text variant="caption" color={day === today ? 'gold' : 'secondary'}>
-              {weekdayName(day).charAt(0)}
-            </Text>
-          </View>
+          <DayMark
+            key={day}
+            day={day}
+            read={day in reads}
+            isToday={day === today}
+            opens={day >= firstDay && day < today}
+          />
         ))}
       </View>
-      {caption && (
-        <Text variant="small" color="secondary" align="center">
-          {caption}
-        </Text>
-      )}
+      <Touchable
+        aria-label={[summary, lately && `${lately}.`, caption].filter(Boolean).join(' ')}
+        accessibilityHint="Opens your reading history"
+        onPress={() => navigate('History')}
+        style={styles.summary}
+      >
+        {lately && (
+          <View style={styles.row}>
+            <Text variant="small" color="secondary" align="center" style={styles.shrinking}>
+              {lately}
+            </Text>
+            <ChevronRight size={16} color={colors.muted} />
+          </View>
+        )}
+        {caption && (
+          <Text variant="small" color={lately ? 'muted' : 'secondary'} align="center">
+            {caption}
+          </Text>
+        )}
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingVertical: 14, paddingHorizontal: 12 },
-  week: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: space.xs },
-  mark: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.edge,
-  },
-  read: { backgroundColor: colors.gold, borderColor: colors.gold },
-  due: { borderColor: colors.gold, borderStyle: 'dashed' },
+  card: { paddingTop: space.md, paddingBottom: space.xs, paddingHorizontal: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  day: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.md },
+  mark: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  read: { backgroundColor: colors.gold },
+  due: { borderWidth: 1, borderColor: colors.gold, borderStyle: 'dashed' },
+  dot: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.hairline },
+  missed: { backgroundColor: colors.muted },
+  summary: { minHeight: sizes.touch, justifyContent: 'center', padding: 10, borderRadius: radius.md },
+  shrinking: { flexShrink: 1 },
 });

@@ -4,17 +4,18 @@ import { LinearGradient } from 'expo-linear-gradient';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { colors, gradients, space } from '../../theme';
 import { Arrive } from './Arrive';
 
-export function WriteButton({ verse }: { verse: DailyVerse }): ReactElement {
+export function WriteButton({ verse, ...look }: { verse: DailyVerse } & Partial<ButtonProps>): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
       label="Write in notebook"
       icon={PenLine}
+      {...look}
       onPress={() => navigation.navigate('NoteEditor', { verseDate: verse.date, verseReference: verse.reference })}
     />
   );

@@ -1,50 +1,61 @@
+import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
 import { useCallback, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { describeError } from '../../api/errors';
-import { toast } from '../../components/toast';
+import { toastError } from '../../components/toast';
 import { useMilestoneToCelebrate } from '../../hooks/useReading';
-import { endCelebration, recordRead } from '../../store/reading';
+import { endCelebration, recordRead, useReading } from '../../store/reading';
 import { SETTLE_MS } from './usePour';
 
-interface Serving {
-  /** `settling` lasts from the full cup until the pot is back on the table. */
-  stage: 'none' | 'settling' | 'fresh';
-  /** Changes when a read could not be saved, so that a new, empty cup is set out. */
+interface Cup {
+  day: Day;
+  /** Changes when a pour did not count, so that a new, empty cup is set out. */
   attempt: number;
-  serve: () => void;
-  milestone: number | undefined;
+  /** `settling` lasts from the full cup until the pot is back on the table. */
+  stage?: 'settling' | 'fresh';
+  /** Once shown, a celebration stays for this visit and is never shown again. */
+  milestone?: number;
 }
 
-/** What follows a pour on this visit. The read counts at once, and only the reveal waits for the pot. */
-export function useServing(verse: DailyVerse | undefined): Serving {
-  const [stage, setStage] = useState<Serving['stage']>('none');
-  const [attempt, setAttempt] = useState(0);
+interface Serving extends Pick<Cup, 'attempt' | 'milestone'> {
+  read: boolean;
+  revealed: boolean;
+  /** Revealed by a pour on this visit. */
+  fresh: boolean;
+  serve: () => void;
+}
+
+/** What follows a pour. The read counts at once, and only the reveal waits for the pot. */
+export function useServing(day: Day, verse: DailyVerse | undefined): Serving {
+  const read = useReading((reading) => day in reading.reads);
+  const [cup, setCup] = useState<Cup>({ day, attempt: 0 });
+  const [wasRead, setWasRead] = useState(read);
+  const due = useMilestoneToCelebrate();
   const still = useReducedMotion();
+  const { attempt, stage, milestone } = cup;
+
+  if (read !== wasRead) setWasRead(read);
+  if (cup.day !== day || (wasRead && !read)) setCup({ day, attempt: attempt + 1 });
+  else if (due && due !== milestone && stage !== 'settling') setCup({ ...cup, milestone: due });
 
   const serve = useCallback(() => {
     if (!verse) return;
-    setStage(still ? 'fresh' : 'settling');
+    setCup((poured) => ({ ...poured, stage: still ? 'fresh' : 'settling' }));
     recordRead(verse).catch((error: unknown) => {
-      setStage('none');
-      setAttempt((count) => count + 1);
-      toast(describeError(error), { tone: 'error' });
+      setCup((spilled) => ({ day: spilled.day, attempt: spilled.attempt + 1 }));
+      toastError(error);
     });
   }, [verse, still]);
 
   useEffect(() => {
     if (stage !== 'settling') return undefined;
-    const reveal = setTimeout(() => setStage('fresh'), SETTLE_MS);
+    const reveal = setTimeout(() => setCup((settled) => ({ ...settled, stage: 'fresh' })), SETTLE_MS);
     return () => clearTimeout(reveal);
   }, [stage]);
 
-  // Once shown, a celebration stays for this visit and is never shown again.
-  const due = useMilestoneToCelebrate();
-  const [milestone, setMilestone] = useState<number>();
-  if (due && due !== milestone && stage !== 'settling') setMilestone(due);
   useEffect(() => {
     if (milestone) void endCelebration();
   }, [milestone]);
 
-  return { stage, attempt, serve, milestone };
+  return { read, revealed: read && stage !== 'settling', fresh: stage === 'fresh', attempt, serve, milestone };
 }

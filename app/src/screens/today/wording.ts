@@ -1,6 +1,7 @@
 import { localMoment, type Day } from '@mens-social/core/days';
-import type { DailyVerse, Streak } from '@mens-social/core/reading';
-import { nextMilestone } from '@mens-social/core/streak';
+import type { Streak } from '@mens-social/core/reading';
+import type { Excerpt } from '@mens-social/core/scripture';
+import { nextMilestone, RECENT_DAYS } from '@mens-social/core/streak';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
@@ -29,12 +30,22 @@ export function distanceToGo(current: number): string {
 
 export const bestSoFar = (best: number): string => `Your best is ${countOf(best, 'day')}.`;
 
+export const recentMornings = (count: number): string => `${count} of the last ${RECENT_DAYS} mornings`;
+
 /** For a day that he has not read yet. */
 export function encouragement(streak: Streak): string {
   if (hasLapsed(streak)) return `Today is a new start. ${bestSoFar(streak.best)}`;
   return streak.current > 0 ? distanceToGo(streak.current) : 'Your first cup starts your streak.';
 }
 
-export const citation = ({ reference, translation }: DailyVerse): string => `${reference} ·\u00a0${translation}`;
+export const citation = ({ reference, translation }: Excerpt): string => `${reference} ·\u00a0${translation}`;
 
-export const verseToShare = (verse: DailyVerse): string => `${verse.text}\n\n${verse.reference} (${verse.translation})`;
+/** A voice would read "1 John 1:8" as a number and a time of day. */
+export const spokenReference = (reference: string): string =>
+  reference
+    .replace(/^[123]/, (number) => ['First', 'Second', 'Third'][Number(number) - 1] ?? number)
+    .replace(/:(?=\d+[-,])/g, ', verses ')
+    .replaceAll(':', ', verse ')
+    .replaceAll('-', ' to ');
+
+export const verseToShare = (verse: Excerpt): string => `${verse.text}\n\n${verse.reference} (${verse.translation})`;

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactElement } from 'react';
+import { Row, RowGroup } from '../../components/Rows';
+import { useTranslations } from '../../store/translations';
+
+export function ReadingSettings(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <RowGroup title="Reading">
+      <Row
+        icon={BookOpen}
+        label="Translation"
+        value={useTranslations().current}
+        onPress={() => navigate('Translation')}
+      />
+      <Row icon={Bookmark} label="Kept verses" onPress={() => navigate('KeptVerses')} />
+    </RowGroup>
+  );
+}
