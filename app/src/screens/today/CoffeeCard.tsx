@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, useReducedMotion } from 'r
 import { PourScene } from '../../components/art/PourScene';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { swallowLift } from '../../platform/lift';
 import { colors, radius, sizes, space } from '../../theme';
 import { usePour, type PourStage } from './usePour';
 
@@ -51,6 +52,7 @@ export function CoffeeCard({ reference, onServed }: Props): ReactElement {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={swallowLift}
         accessible
         role="button"
         aria-label="serve the coffee"
