@@ -8,6 +8,7 @@ import { feedEventsPart } from './queries/feed-events';
 import { queryCachePart } from './queries/persist';
 import { accountPullPart } from './store/account-pull';
 import { feedDraftsPart } from './store/checkin-drafts';
+import { checkInRestorePart } from './store/checkin-restore';
 import { checkInsPart } from './store/checkins';
 import { encouragementsPart } from './store/encouragements';
 import { habitsPart } from './store/habits';
@@ -52,6 +53,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   habitsPart,
   // His check-ins
   checkInsPart,
+  checkInRestorePart,
   feedDraftsPart,
   keptPhotosPart,
   // What he shares with others
