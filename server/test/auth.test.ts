@@ -92,6 +92,21 @@ describe('tokens', () => {
     expect(await ended).toBe('io server disconnect');
   });
 
+  test('a 401 says why the token ended', async () => {
+    const why = async (phone) => (await phone.get('/me')).body.reason;
+    const idle = await server.signUp();
+    server.clock.advance(90 * DAY_MS);
+    await server.runJobs();
+    expect([await why(idle), await why(server.as('never issued'))]).toEqual(['idle', 'unknown']);
+
+    const phone = server.as((await ok(signIn(idle.email, idle.password))).token);
+    await ok(phone.put('/me/password', { currentPassword: idle.password, password: 'something better' }));
+    expect(await why(idle)).toBe('revoked');
+    await ok(phone.delete('/me', { password: 'something better' }));
+    await server.ctx.jobs.settled();
+    expect([await why(idle), await why(phone)]).toEqual(['deleted', 'deleted']);
+  });
+
   test('a suspended man is signed out and told whom to ask, until he is restored', async () => {
     const man = await server.signUp();
     await server.ctx.write((trx) => setSuspended(server.ctx, trx, man.id, true));

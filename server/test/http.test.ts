@@ -15,7 +15,7 @@ await writeFile(join(webRoot, `${script}.br`), brotliCompressSync('run()'));
 const server = await startServer({
   webRoot,
   now: '2026-06-10T08:00:00Z',
-  env: { OPERATOR_CONTACT: 'Office <office@example.org>' },
+  env: { OPERATOR_CONTACT: 'Office <office@example.org>', MINIMUM_AGE: '18' },
 });
 afterAll(() => server.close().then(() => rm(webRoot, { recursive: true })));
 
@@ -104,6 +104,18 @@ describe('the pages', () => {
       expect((await server.stranger.get(path)).body.code).toMatch(/not_found|invalid/);
     },
   );
+
+  test.each(['/privacy', '/terms', '/child-safety'])("%s states the operator's age and response time", async (path) => {
+    expect(await ok(server.stranger.get(path))).toMatch(/18 or older.*within 24 hours/s);
+  });
+
+  test('the app is told what the operator has set', async () => {
+    expect(await ok(server.stranger.get('/about'))).toEqual({
+      contact: 'Office <office@example.org>',
+      minimumAge: 18,
+      reportResponseHours: 24,
+    });
+  });
 
   test("Privacy and Terms is public, and shows the operator's contact as text", async () => {
     const page = await ok(server.stranger.get('/privacy'));

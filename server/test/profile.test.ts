@@ -77,3 +77,41 @@ test('his other phones are told to pull a change', async () => {
   const account = await pullAccount(server.ctx, man);
   expect(account).toMatchObject({ user: man.user, settings: { milestoneOn: false }, notifications: [] });
 });
+
+test('a change of password can be repeated by the phone that made it, and by no other', async () => {
+  const man = await server.signUp();
+  const change = { currentPassword: man.password, password: 'something better' };
+  await ok(man.put('/me/password', change));
+  await ok(man.put('/me/password', change));
+  expect((await man.put('/me/password', { ...change, password: 'a third one' })).status).toBe(403);
+  const otherPhone = server.as((await ok(signIn(man.email, change.password))).token);
+  expect((await otherPhone.put('/me/password', change)).status).toBe(403);
+});
+
+test('checking his password changes nothing, and a wrong one does not sign him out', async () => {
+  const man = await server.signUp();
+  expect((await man.post('/me/password/check', { password: 'a wrong guess' })).body.code).toBe('wrong_password');
+  await ok(man.post('/me/password/check', { password: man.password }));
+});
+
+test('blank text and the app’s own labels are refused', async () => {
+  const man = await server.signUp({ displayName: '\u202eSam' });
+  expect(man.user.displayName).toBe('Sam');
+  for (const displayName of ['\u3164', 'You', 'Deleted user'])
+    expect((await man.patch('/me', { displayName })).status).toBe(400);
+  expect((await man.post('/notes', { text: '\u200b' })).body.message).toContain('empty');
+});
+
+test.each([
+  [{ timezone: 'GMT+05:30' }, '2027-03-01T18:30:00Z'],
+  [{ timezone: '-03:30' }, '2027-03-02T03:30:00Z'],
+  [{ timezone: 'Middle/Earth', utcOffset: -570 }, '2027-03-02T09:30:00Z'],
+  [{ timezone: 'Middle Earth Time' }, '2027-03-02T00:00:00Z'],
+])('with the zone %j he signs up, and his day turns at %s', async (zone, midnight) => {
+  server.clock.set(Date.parse(midnight) - 60_000);
+  const man = await server.signUp(zone);
+  const readDate = async () => (await ok(man.post('/verse/read'))).streak.lastReadDate;
+  expect(await readDate()).toBe('2027-03-01');
+  server.clock.set(midnight);
+  expect(await readDate()).toBe('2027-03-02');
+});
