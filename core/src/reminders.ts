@@ -1,3 +1,4 @@
+import { inline } from './text';
 import type { UserSettings } from './accounts';
 import { isWithinChallenge, type Challenge } from './challenge';
 import { addDays, localDay, localMoment, type Day } from './days';
@@ -60,7 +61,7 @@ function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyR
   if (!settings.groupReminderOn || !first) return [];
   const about =
     waiting.length === 1
-      ? { body: `Tell ${first.name} what you did today.`, groupId: first.id }
+      ? { body: `Tell ${inline(first.name)} what you did today.`, groupId: first.id }
       : { body: `${waiting.length} groups are waiting for your check-in.` };
   return [{ ...CHECK_IN, ...about }];
 }

@@ -1,9 +1,10 @@
-import { DELETED_USER } from './checkins';
+import { isAppLabel } from './display-name';
 
 /** "Caleb Ward" as "Caleb", "Caleb W." and whole. */
 function formsOf(displayName: string): string[] {
-  if (displayName === DELETED_USER) return [displayName];
   const [first = displayName, ...rest] = displayName.split(/\s+/);
+  // "You Min" must not pass for the reader.
+  if (isAppLabel(displayName) || isAppLabel(first)) return [displayName];
   const initial = rest.at(-1)?.match(/\p{L}\p{M}*/u)?.[0];
   return [...new Set([first, initial ? `${first} ${initial}.` : displayName, displayName])];
 }

@@ -6,13 +6,13 @@ export function cleanText(text: string): string {
   return BLANK.test(text) ? '' : text.trim().normalize('NFC');
 }
 
-/** Embeddings, overrides and isolates, which reach beyond the text when they are left open or closed too often. */
-const TURNS = /[\u202a-\u202e\u2066-\u2069]/g;
+/** Embeddings, overrides and isolates, which can reach beyond the text. A closed isolate, captured here, cannot. */
+const TURNS = /(\u2068[^\n\u202a-\u202e\u2066-\u2069]*\u2069)|[\u202a-\u202e\u2066-\u2069]/g;
 const PILED_MARKS = /(\p{M}{8})\p{M}+/gu;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
 /** Text that can neither turn its neighbours round nor tower over them. */
-export const contained = (text: string): string => text.replace(TURNS, '').replace(PILED_MARKS, '$1');
+export const contained = (text: string): string => text.replace(TURNS, '$1').replace(PILED_MARKS, '$1');
 
 /** A man's name or words as part of a sentence, which then keeps its own direction. Most text comes back as it was. */
 export function inline(text: string): string {

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { contained } from '@mens-social/core/text';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { colors, LABEL_GROWTH, typography, type ColorName, type TextVariant } from '../theme';
 
@@ -22,7 +23,9 @@ const GROWTH: Partial<Record<TextVariant, number>> = {
   button: LABEL_GROWTH,
 };
 
-export function Text({ variant = 'body', color, align, style, ...rest }: Props): ReactElement {
+const contain = (child: ReactNode): ReactNode => (typeof child === 'string' ? contained(child) : child);
+
+export function Text({ variant = 'body', color, align, style, children, ...rest }: Props): ReactElement {
   const ink = colors[color ?? (GOLDEN.includes(variant) ? 'gold' : 'text')];
   return (
     <NativeText
@@ -30,6 +33,8 @@ export function Text({ variant = 'body', color, align, style, ...rest }: Props):
       maxFontSizeMultiplier={GROWTH[variant]}
       {...rest}
       style={[typography[variant], { color: ink, textAlign: align }, style]}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, contain) : contain(children)}
+    </NativeText>
   );
 }

@@ -1,3 +1,4 @@
+import { inline } from '@mens-social/core/text';
 import type { ReportTarget } from '@mens-social/core/moderation';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
@@ -16,7 +17,7 @@ export const TARGET_NAMES: Record<ReportTarget, string> = { checkin: 'check-in',
 
 async function askToBlock({ id, displayName }: Author): Promise<void> {
   const agreed = await dialog.confirm({
-    title: `Block ${displayName}?`,
+    title: `Block ${inline(displayName)}?`,
     message:
       'You will not see each other’s check-ins or comments, and neither of you can sharpen or comment on the other. ' +
       'A group’s admins still see every post in it, and rankings do not change. He is not told.',
@@ -25,12 +26,12 @@ async function askToBlock({ id, displayName }: Author): Promise<void> {
   });
   if (!agreed) return;
   await blockMember({ id, displayName });
-  toast(`${displayName} is blocked`);
+  toast(`${inline(displayName)} is blocked`);
 }
 
 export async function unblock({ id, displayName }: Author): Promise<void> {
   await unblockMember(id);
-  toast(`${displayName} is unblocked`);
+  toast(`${inline(displayName)} is unblocked`);
 }
 
 /** Report and Block, for the menu of another man or of something that he posted. A deleted user has no id to block. */
@@ -48,7 +49,7 @@ export function safetyActions(
   return [
     report,
     isBlocked(id)
-      ? { label: `Unblock ${author.displayName}`, icon: Ban, value: () => unblock(author) }
-      : { label: `Block ${author.displayName}`, icon: Ban, danger: true, value: () => askToBlock(author) },
+      ? { label: `Unblock ${inline(author.displayName)}`, icon: Ban, value: () => unblock(author) }
+      : { label: `Block ${inline(author.displayName)}`, icon: Ban, danger: true, value: () => askToBlock(author) },
   ];
 }

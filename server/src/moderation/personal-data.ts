@@ -15,5 +15,6 @@ export const moderationData: PersonalData = {
       reports: inSlices(reports, ['createdAt', 'id'], dated),
     };
   },
+  hide: [eraseRows('blocks', 'blockedId')],
   erase: [eraseRows('reports', 'reporterId'), eraseRows('reports', 'subjectId'), eraseRows('blocks', 'userId')],
 };

@@ -1,6 +1,6 @@
 import { rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
 import { shortNames } from '@mens-social/core/short-names';
-import { countOf } from '@mens-social/core/text';
+import { countOf, inline } from '@mens-social/core/text';
 import { ordinal } from '../group/wording';
 
 /** Where a check-in would put its author, measured against the man nearest to him. */
@@ -11,10 +11,10 @@ export function outlook(standings: Standing[], checkIn: Parameters<typeof rankin
   if (!was || !mine) return undefined;
   const short = shortNames(standings);
   const level = after.find((other) => other !== mine && other.points === mine.points);
-  if (level) return `This brings you level with ${short(level.displayName)} at ${mine.points}.`;
+  if (level) return `This brings you level with ${inline(short(level.displayName))} at ${mine.points}.`;
   const rival = after[mine.rank === 1 ? 1 : mine.rank - 2];
   if (!rival) return `This brings you to ${countOf(mine.points, 'point')}.`;
   const verb = was.rank === mine.rank && was.points > 0 ? 'keeps' : 'puts';
   const gap = `${Math.abs(mine.points - rival.points)} ${mine.rank === 1 ? 'ahead of' : 'behind'}`;
-  return `This ${verb} you ${ordinal(mine.rank)}, ${gap} ${short(rival.displayName)}.`;
+  return `This ${verb} you ${ordinal(mine.rank)}, ${gap} ${inline(short(rival.displayName))}.`;
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import { countOf } from '@mens-social/core/text';
+import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -69,7 +69,7 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
     stored && !onOpenPhoto ? (): void => navigation.navigate('Thread', { checkInId: stored.id }) : undefined;
 
   const response = askPrayer ? PRAYING : SHARPEN;
-  const title = `${mine ? 'Your' : `${author.displayName}’s`} check-in`;
+  const title = `${mine ? 'Your' : `${inline(author.displayName)}’s`} check-in`;
   const actions = stored ? checkInActions(stored, { ...context, mine }) : [];
 
   const toggleSharpen = (on: 'icon' | 'photo'): void => {
@@ -95,7 +95,7 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
         {post.habits.length > 0 && (
           <View style={styles.habits}>
             {post.habits.map((habit, index) => (
-              <Chip key={index} label={`${habit.name} · ${habit.points}`} />
+              <Chip key={index} label={`${inline(habit.name)} · ${habit.points}`} />
             ))}
           </View>
         )}

@@ -1,3 +1,4 @@
+import { inline } from '@mens-social/core/text';
 import type { Comment } from '@mens-social/core/checkins';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -24,7 +25,7 @@ async function confirmDelete(comment: Comment): Promise<void> {
 export function CommentRow({ comment, canModerate }: { comment: Comment; canModerate: boolean }): ReactElement {
   const { author } = comment;
   const mine = comment.userId === useMe().id;
-  const title = mine ? 'Your comment' : `${author.displayName}’s comment`;
+  const title = mine ? 'Your comment' : `${inline(author.displayName)}’s comment`;
   const showMenu = useMenu();
   const options = [
     ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
