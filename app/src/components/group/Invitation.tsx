@@ -42,14 +42,14 @@ export function Invitation({ code }: { code: string }): ReactElement {
   return (
     <View style={styles.invitation}>
       <View style={styles.titles}>
-        <Text variant="overline" align="center">
+        <Text variant="overline" color="text" align="center">
           You are invited to
         </Text>
         <Text variant={name.length > 24 ? 'title' : 'display'} role="heading" align="center">
           {name}
         </Text>
         {group?.policy === 'open' && (
-          <Text variant="flourish" align="center">
+          <Text variant="flourish" color="text" align="center">
             {lengthOf(group, today)}
           </Text>
         )}
