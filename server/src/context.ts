@@ -1,4 +1,4 @@
-import type { Database, Db, Trx } from './db/database';
+import type { Database, Db, Sharing, Trx } from './db/database';
 import { Jobs } from './jobs';
 import type { Log } from './log';
 import { Realtime } from './realtime/realtime';
@@ -12,7 +12,7 @@ export interface Context {
    * The only way to change data: atomic, and on disk when it resolves. Other writes wait for `work`, so it awaits
    * nothing but `trx` and starts no other write. It may run twice, so its side effects go in `trx.afterCommit`.
    */
-  write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (trx: Trx) => Promise<Result>, sharing?: Sharing): Promise<Result>;
   now(): number;
   settings: Settings;
   log: Log;
@@ -25,7 +25,7 @@ export function createContext(parts: Pick<Context, 'database' | 'settings' | 'lo
   const { database, log, now } = parts;
   const realtime = new Realtime();
 
-  async function write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  async function write<Result>(work: (trx: Trx) => Promise<Result>, sharing?: Sharing): Promise<Result> {
     const effects: (() => unknown)[] = [];
     const hinted = new Set<string>();
     const result = await database.transact((db) => {
@@ -37,7 +37,7 @@ export function createContext(parts: Pick<Context, 'database' | 'settings' | 'lo
           hintSync: (userId: string) => void hinted.add(userId),
         }),
       );
-    });
+    }, sharing);
     for (const userId of hinted) realtime.emitToUser(userId, 'sync');
     for (const effect of effects) {
       try {

@@ -15,21 +15,24 @@ const insert = (trx, name: string) =>
 const stored = (start: string) =>
   server.ctx.db.selectFrom('jobs').selectAll().where('name', 'like', `${start}%`).orderBy('name').execute();
 
-test('of writes made together, one that fails is undone alone and has no effects', async () => {
+test.each(['batch', 'lane'])('of writes in one %s, one that fails is undone alone and has no effects', async (way) => {
   const effects: string[] = [];
   const write = (name: string) =>
-    server.ctx.write(async (trx) => {
-      await insert(trx, name);
-      trx.afterCommit(() => effects.push(name));
-      if (name.endsWith('2')) await insert(trx, name);
-    });
-  const outcomes = await Promise.allSettled(['batch1', 'batch2', 'batch3'].map(write));
+    server.ctx.write(
+      async (trx) => {
+        await insert(trx, name);
+        trx.afterCommit(() => effects.push(name));
+        if (name.endsWith('2')) await insert(trx, name);
+      },
+      way === 'lane' ? { lane: way, actor: name } : undefined,
+    );
+  const outcomes = await Promise.allSettled([`${way}1`, `${way}2`, `${way}3`].map(write));
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
-  expect(await stored('batch')).toEqual([
-    { name: 'batch1', dueAt: 2 ** 50 },
-    { name: 'batch3', dueAt: 2 ** 50 },
+  expect(await stored(way)).toEqual([
+    { name: `${way}1`, dueAt: 2 ** 50 },
+    { name: `${way}3`, dueAt: 2 ** 50 },
   ]);
-  expect(effects.sort()).toEqual(['batch1', 'batch3']);
+  expect(effects.sort()).toEqual([`${way}1`, `${way}3`]);
 });
 
 test('a read sees nothing of a write in progress, and all of one that was acknowledged', async () => {

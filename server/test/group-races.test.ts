@@ -83,3 +83,40 @@ test('when 49 admins leave at once, exactly one is kept', async () => {
     'member',
   ]);
 });
+
+type Man = (typeof crowd)[number];
+
+test.each<[string, (owner: Man, friend: Man, group) => Promise<unknown>]>([
+  [
+    'his friend erases his account',
+    (_, friend) => ok(friend.delete('/me', { password: friend.password, eraseComments: true })),
+  ],
+  ['he blocks his friend', (owner, friend) => ok(owner.put(`/blocks/${friend.id}`))],
+  ['he leaves', (owner, _, group) => ok(group.leave(owner))],
+])('no comment or sharpen outlives the moment when %s', async (name, end) => {
+  const [owner, friend] = await Promise.all([server.signUp(), server.signUp()]);
+  const group = await createGroup(creator, [owner, friend]);
+  const { id } = await ok(group.checkIn(owner));
+  let ended = false;
+  const responding = Array.from({ length: 6 }, async (_, lane) => {
+    for (let turn = 0; !ended; turn++) {
+      const { status } = await (lane
+        ? friend.post(`/checkins/${id}/comments`, { text: 'Amen' })
+        : friend.put(`/checkins/${id}/sharpen`, { sharpened: turn % 2 === 0 }));
+      expect(status).toBeLessThan(500);
+    }
+  });
+  await ok(friend.post(`/checkins/${id}/comments`, { text: 'First' }));
+  await end(owner, friend, group).finally(() => (ended = true));
+  await Promise.all(responding);
+  await server.ctx.jobs.settled();
+
+  const { db } = server.ctx;
+  for (const table of ['activity', 'announcements'] as const)
+    expect(await db.selectFrom(table).select('key').where('userId', '=', owner.id).execute()).toEqual([]);
+  if (!name.includes('erases')) return;
+  expect(
+    await db.selectFrom('comments').select('id').where('checkInId', '=', id).where('text', '!=', '').execute(),
+  ).toEqual([]);
+  expect(await group.feed(creator)).toMatchObject([{ commentCount: 0, sharpenCount: 0 }]);
+});

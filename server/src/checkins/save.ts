@@ -171,8 +171,11 @@ function scoreMove({ user, date }: Write, day: MemberDay, points: number): Score
 async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn> {
   const { user, groupId, date } = write;
   const userId = user.id;
-  const revision = await reviseGroup(ctx, trx, groupId);
-  const [day] = await loadMemberDay(trx, { groupId, userId, date });
+  // Sent together, and run in this order.
+  const [revision, [day]] = await Promise.all([
+    reviseGroup(ctx, trx, groupId),
+    loadMemberDay(trx, { groupId, userId, date }),
+  ]);
   if (!day) throw notFound('That group');
   const isNew = day.id === null;
   const before = currentCard(write, day);
@@ -211,5 +214,8 @@ export function saveCheckIn(
   input: CheckInInput,
 ): Promise<SavedCheckIn> {
   const { date, today, editedAt } = whenMade(ctx, user, input);
-  return ctx.write((trx) => store(ctx, trx, { user, groupId, input, date, today, editedAt }));
+  return ctx.write((trx) => store(ctx, trx, { user, groupId, input, date, today, editedAt }), {
+    lane: groupId,
+    actor: user.id,
+  });
 }

@@ -11,13 +11,22 @@ export type Trx = Db & {
   hintSync(userId: string): void;
 };
 
+/**
+ * Writes in one lane may run side by side in one transaction. Those of different actors must not depend on each other,
+ * and each must be harmless to repeat.
+ */
+export interface Sharing {
+  lane: string;
+  actor: string;
+}
+
 /** What differs between SQLite and PostgreSQL. */
 export interface Database {
   kind: 'sqlite' | 'postgres';
   /** Sees committed data only. */
   reader: Db;
-  /** Runs `work` atomically, and resolves when it is on disk. `work` may be run again after a deadlock. */
-  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs `work` atomically, and resolves when it is on disk. `work` may be undone and run again. */
+  transact<Result>(work: (db: Db) => Promise<Result>, sharing?: Sharing): Promise<Result>;
   /** Overwrites what the files still hold of deleted rows, where the database allows it. */
   scrub(): Promise<void>;
   close(): Promise<void>;

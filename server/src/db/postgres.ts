@@ -1,11 +1,17 @@
-import { Kysely, PostgresDialect } from 'kysely';
-import type { PostgresPoolClient } from 'kysely';
+import { Socket } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
+import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
+import type { CompiledQuery, QueryResult } from 'kysely';
 import pg from 'pg';
 import { errorCode } from '../errors';
 import type { Log } from '../log';
 import type { Database, Db } from './database';
+import { driverOver } from './driver';
+import type { Execute } from './driver';
+import { SharedTransactions } from './shared-transactions';
 
 const MAX_PREPARED = 400;
+const READS_PER_BATCH = 16;
 const DEADLOCK = '40P01';
 
 const types = new pg.TypeOverrides();
@@ -21,42 +27,95 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function preparing(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    new Promise((resolve, reject) => {
-      // Long parameter lists are bulk writes, whose text changes with their size.
-      const name = values.length > 0 && values.length <= 40 ? statementName(text) : undefined;
-      // Named afterwards, because the driver is slow to copy an options object.
-      const statement = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-      client.query(Object.assign(statement, { name }));
-    });
-  return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
+async function run<Row>(client: pg.PoolClient, { sql: text, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+  // Long parameter lists are bulk writes, whose text changes with their size.
+  const name = parameters.length > 0 && parameters.length <= 40 ? statementName(text) : undefined;
+  const { rows, rowCount } = await client.query({ name, text }, [...parameters]);
+  return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
 }
 
-export function connectPool(connectionString: string, log: Log, max: number): pg.Pool {
-  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 10_000, keepAlive: true });
+/** Sends the queries of one tick in one packet. A system call for each would be the server's largest cost. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
+export function connectPool(connectionString: string, log: Log, options: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true, ...options });
   // An unheard error event would end the process when PostgreSQL restarts. Queries report their own failures.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'));
   return pool;
 }
 
-export function openPostgres(connectionString: string, log: Log): Database {
-  const pool = connectPool(connectionString, log, 10);
-  const reader: Db = new Kysely({
-    dialect: new PostgresDialect({
-      pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
-    }),
+/** Reads that are asked for in the same turn of the event loop share a connection and a round trip. */
+function batchedReads(pool: pg.Pool): Execute {
+  let gathering: { client: Promise<pg.PoolClient>; readers: number } | undefined;
+  async function connect(): Promise<pg.PoolClient> {
+    await setImmediate();
+    gathering = undefined;
+    return pool.connect();
+  }
+  return async (query) => {
+    if (!gathering || gathering.readers === READS_PER_BATCH) gathering = { client: connect(), readers: 0 };
+    const batch = gathering;
+    batch.readers += 1;
+    const client = await batch.client;
+    try {
+      return await run(client, query);
+    } finally {
+      if (--batch.readers === 0) client.release();
+    }
+  };
+}
+
+const queryBuilder = (execute: Execute): Db =>
+  new Kysely({
+    dialect: {
+      createDriver: () => driverOver(execute),
+      createAdapter: () => new PostgresAdapter(),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+    },
   });
 
-  async function transact<Result>(work: (db: Db) => Promise<Result>, triesLeft = 3): Promise<Result> {
-    try {
-      return await reader.transaction().execute(work);
-    } catch (error) {
-      if (errorCode(error) !== DEADLOCK || triesLeft === 0) throw error;
-      return transact(work, triesLeft - 1);
-    }
+async function transactAll<Result>(
+  pool: pg.Pool,
+  works: ((db: Db) => Promise<Result>)[],
+  retries = 3,
+): Promise<Result[]> {
+  const client = await pool.connect();
+  let state: 'open' | 'ended' | 'broken' = 'open';
+  const execute: Execute = (query) =>
+    state === 'open' ? run(client, query) : Promise.reject(new Error('The transaction has ended.'));
+  // The connection keeps their order, so the first queries need not wait for the answer to BEGIN.
+  const begun = client.query({ name: 'begin', text: 'begin' });
+  const running = works.map(async (work) => work(queryBuilder(execute)));
+  try {
+    const [, ...results] = await Promise.all([begun, ...running]);
+    state = 'ended';
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error('PostgreSQL undid the transaction, since a statement in it had failed.');
+    return results;
+  } catch (error) {
+    state = 'ended';
+    await Promise.allSettled([client.query('rollback').catch(() => (state = 'broken')), ...running]);
+    if (errorCode(error) !== DEADLOCK || retries === 0) throw error;
+  } finally {
+    client.release(state !== 'ended');
   }
+  return transactAll(pool, works, retries - 1);
+}
 
-  return { kind: 'postgres', reader, transact, scrub: async () => {}, close: () => pool.end() };
+export function openPostgres(connectionString: string, log: Log): Database {
+  const pool = connectPool(connectionString, log, { max: 10, pipeline: true, stream: () => new GatheringSocket() });
+  const transactions = new SharedTransactions((works) => transactAll(pool, works));
+  return {
+    kind: 'postgres',
+    reader: queryBuilder(batchedReads(pool)),
+    transact: (work, sharing) => transactions.run(work, sharing),
+    scrub: async () => {},
+    close: () => pool.end(),
+  };
 }

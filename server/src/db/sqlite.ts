@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Db } from './database';
+import { driverOver } from './driver';
 import { GroupCommit } from './group-commit';
 
 export const IN_MEMORY = ':memory:';
@@ -43,29 +44,12 @@ function prepare(connection: Sqlite.Database, sql: string): Run {
   return (parameters) => ({ rows: statement.all(parameters).map(named) });
 }
 
-/** Kysely's own SQLite driver prepares every statement anew and queues every query behind a lock. */
 function queryBuilder(connection: Sqlite.Database, beforeQuery?: () => void): Db {
   const statements = new LRUCache<string, Run>({ max: 500, memoMethod: (sql) => prepare(connection, sql) });
-  const unsupported = (): never => {
-    throw new Error('Transactions go through ctx.write, and results are not streamed.');
-  };
-  const session: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      beforeQuery?.();
-      return statements.memo(sql)(parameters) as QueryResult<Row>;
-    },
-    streamQuery: unsupported,
-  };
-  const nothing = async (): Promise<void> => {};
-  const driver: Driver = {
-    init: nothing,
-    acquireConnection: async () => session,
-    releaseConnection: nothing,
-    beginTransaction: unsupported,
-    commitTransaction: unsupported,
-    rollbackTransaction: unsupported,
-    destroy: nothing,
-  };
+  const driver = driverOver(async <Row>({ sql, parameters }: CompiledQuery) => {
+    beforeQuery?.();
+    return statements.memo(sql)(parameters) as QueryResult<Row>;
+  });
   return new Kysely({
     dialect: {
       createDriver: () => driver,

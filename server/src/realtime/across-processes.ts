@@ -13,7 +13,7 @@ const PUBLISH_RETRIES = 3;
 export async function linkProcesses(realtime: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
   const { io } = realtime;
   // A pool of its own, so that events never queue behind requests.
-  const pool = connectPool(databaseUrl, log, 4);
+  const pool = connectPool(databaseUrl, log, { max: 4 });
   const link = new EventEmitter();
 
   /** The adapter calls this for its listening connection, and again whenever it loses it. */

@@ -53,7 +53,10 @@ async function authenticate(ctx: Context, token: string, appVersion?: string): P
   // In the background, so that a read neither waits for the disk nor fails when it is full.
   if (Math.abs(now - user.lastSeenAt) > LAST_SEEN_STEP_MS || (appVersion && !user.appVersion))
     ctx.jobs.inBackground('last seen', () =>
-      ctx.write((trx) => markSeen(trx, { tokenHash, now, appVersion: appVersion ?? user.appVersion })),
+      ctx.write((trx) => markSeen(trx, { tokenHash, now, appVersion: appVersion ?? user.appVersion }), {
+        lane: 'last seen',
+        actor: tokenHash,
+      }),
     );
   return user;
 }
