@@ -1,7 +1,6 @@
 import type { AccountDeletion, EmailChange, EmailConfirmation, ProfileEdit } from '@mens-social/core/accounts';
 import { accountsApi } from '../api/accounts';
 import { uploadPhoto } from '../api/media';
-import { refetchSharedData } from '../queries/client';
 import { draftCount } from '../sync/drafts';
 import { unsentCount } from '../sync/outbox';
 import { syncNow, useConnection } from '../sync/pull';
@@ -12,8 +11,6 @@ const CHECK_WAIT_MS = 1500;
 
 export async function editProfile(edit: ProfileEdit): Promise<void> {
   await setUser(await accountsApi.editProfile(edit));
-  // Feeds and rankings show his name and photo too.
-  refetchSharedData();
 }
 
 export async function setProfilePhoto(uri: string): Promise<void> {
