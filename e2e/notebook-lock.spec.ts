@@ -1,9 +1,10 @@
-import { ADDRESSES } from '../app/src/routes/addresses';
+import { createRequire } from 'node:module';
 import { expect, ok, type Phone } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { entries, entry, ENTRY_FIELD, seedNotes } from './support/notebook';
 import { downloaded, fromMenu, relaunch, save, serverTexts, setPin, tapPin, test } from './support/notebook-steps';
 
+const { ADDRESSES } = createRequire(import.meta.url)('../app/src/routes/addresses.ts');
 const PIN = '2580';
 
 /** Everything in the page, hidden screens, labels and fields included. */

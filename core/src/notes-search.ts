@@ -115,6 +115,15 @@ export function underMonths(entries: readonly Entry[]): NotebookRow[] {
   return rows;
 }
 
+/** The heading of the pinned entries, among those of the months. */
+export const PINNED = 'Pinned';
+
+export function pinnedFirst(entries: readonly Entry[]): NotebookRow[] {
+  const pins = entries.filter((entry) => entry.pinned);
+  if (pins.length === 0) return underMonths(entries);
+  return [PINNED, ...pins].concat(underMonths(entries.filter((entry) => !entry.pinned)));
+}
+
 /** Cuts `text` into the runs that match a word and those between. The runs always join back into `text`. */
 export function markMatches(text: string, words: readonly string[]): TextRun[] {
   const folded = foldText(text);

@@ -15,3 +15,5 @@ export const fullDate = (day: Day): string => format(localMoment(day), 'EEE d MM
 /** A day that stands under no month's heading. */
 export const shortDate = (day: Day, today: Day): string =>
   nearDay(day, today) ?? format(localMoment(day), today.startsWith(day.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
+
+export const openingOf = (text: string): string => text.replace(/^(.{70}).+$/su, '$1…');

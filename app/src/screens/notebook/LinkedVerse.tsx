@@ -8,8 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useVerseOn } from '../../hooks/useScripture';
-import { today } from '../../sync/clock';
+import { useExcerpt } from '../../hooks/useScripture';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { fullDate } from '../../components/note/wording';
 
@@ -23,19 +22,29 @@ const QUOTED_LINES = 3;
 
 export function LinkedVerse({ link, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
-  const date = link.date ?? today();
-  const { verse, error } = useVerseOn(date, link.reference ?? undefined);
+  const [date, reference] = [link.date ?? undefined, link.reference ?? undefined];
+  const { value: verse, error } = useExcerpt({ reference, date });
   return (
     <Card feature testID="linked-verse" style={styles.card}>
       <View style={styles.top}>
         <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH} style={styles.reference}>
-          {link.reference ?? verse?.reference ?? fullDate(date)}
+          {reference ?? verse?.reference ?? (date && fullDate(date))}
         </Text>
-        <IconButton
-          icon={BookOpen}
-          label="Open the verse and reflection"
-          onPress={() => navigation.navigate('ReadingDay', { date, reference: link.reference ?? undefined })}
-        />
+        {date ? (
+          <IconButton
+            icon={BookOpen}
+            label="Open the verse and reflection"
+            onPress={() => navigation.navigate('ReadingDay', { date, reference })}
+          />
+        ) : (
+          reference && (
+            <IconButton
+              icon={BookOpen}
+              label="Read the whole chapter"
+              onPress={() => navigation.navigate('Chapter', { reference })}
+            />
+          )
+        )}
         <IconButton icon={X} label="Remove the verse" onPress={onRemove} />
       </View>
       <View style={styles.quote}>

@@ -1,5 +1,4 @@
-import type { Entry } from '@mens-social/core/notes-entries';
-import { type NotebookRow, underMonths } from '@mens-social/core/notes-search';
+import { type NotebookRow, PINNED, pinnedFirst } from '@mens-social/core/notes-search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -32,14 +31,6 @@ const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : ro
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
-
-const PINNED = 'Pinned';
-
-function pinnedFirst(entries: readonly Entry[]): NotebookRow[] {
-  const pins = entries.filter((entry) => entry.pinned);
-  if (pins.length === 0) return underMonths(entries);
-  return [PINNED, ...pins].concat(underMonths(entries.filter((entry) => !entry.pinned)));
-}
 
 export function NotebookScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,19 +1,28 @@
 import type { Day } from '@mens-social/core/days';
 import type { VerseLink } from '@mens-social/core/records/note';
+import { foldText } from '@mens-social/core/text';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { MonthCalendar } from '../../components/MonthCalendar';
-import { shortDate } from '../../components/note/wording';
+import { openingOf, shortDate } from '../../components/note/wording';
 import { Row, RowGroup } from '../../components/Rows';
+import { SearchField } from '../../components/SearchField';
+import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
+import { useKeptVerses } from '../../store/kept-verses';
 import { useReading } from '../../store/reading';
 import { useToday } from '../../sync/clock';
 import { space } from '../../theme';
 
 const RECENT_DAYS = 3;
+const KEPT_SHOWN = 8;
+const SOURCES = [
+  { value: 'read', label: 'Days read' },
+  { value: 'kept', label: 'Kept' },
+] as const;
 
 interface Choosing {
   onPick: (verse: VerseLink) => void;
@@ -29,6 +38,7 @@ interface Props extends Choosing {
 export function VersePicker({ day, removed, onPick }: Props): ReactElement {
   const served = useReading((reading) => reading.reads[day]);
   const [open, setOpen] = useState(false);
+  const [source, setSource] = useState<'read' | 'kept'>('read');
   const nearest = removed ?? (served ? { date: day, reference: served } : null);
 
   function toggle(): void {
@@ -50,7 +60,8 @@ export function VersePicker({ day, removed, onPick }: Props): ReactElement {
         )}
         <Button variant="text" compact icon={BookOpen} label="Attach a verse" aria-expanded={open} onPress={toggle} />
       </View>
-      {open && <DaysRead onPick={onPick} />}
+      {open && <Segmented role="tab" label="Verses" options={SOURCES} value={source} onChange={setSource} />}
+      {open && (source === 'read' ? <DaysRead onPick={onPick} /> : <KeptVerses onPick={onPick} />)}
     </>
   );
 }
@@ -76,6 +87,32 @@ function DaysRead({ onPick }: Choosing): ReactElement {
         ))}
       </RowGroup>
       <MonthCalendar today={today} isFilled={isRead} filledLabel="read" canPress={isRead} onPressDay={pick} />
+    </>
+  );
+}
+
+function KeptVerses({ onPick }: Choosing): ReactElement {
+  const kept = useKeptVerses();
+  const [query, setQuery] = useState('');
+  if (kept.length === 0) return <Text color="secondary">Verses that you keep as you read will be here.</Text>;
+  const found = kept.filter(({ reference, text }) => foldText(`${reference} ${text}`).includes(foldText(query.trim())));
+  return (
+    <>
+      {kept.length > KEPT_SHOWN && (
+        <SearchField label={`Search all ${kept.length}`} value={query} onChangeText={setQuery} />
+      )}
+      <RowGroup>
+        {found.length === 0 && <Row label="No kept verse matches" />}
+        {found.slice(0, KEPT_SHOWN).map(({ reference, text }) => (
+          <Row
+            key={reference}
+            label={reference}
+            detail={openingOf(text)}
+            trailing={false}
+            onPress={() => onPick({ date: null, reference })}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

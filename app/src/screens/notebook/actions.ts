@@ -3,6 +3,7 @@ import { entryAsMessage } from '@mens-social/core/notes-export';
 import { inline } from '@mens-social/core/text';
 import { tolerate } from '../../api/errors';
 import { dialog } from '../../components/dialog';
+import { openingOf } from '../../components/note/wording';
 import { toast } from '../../components/toast';
 import { shareText } from '../../platform/share';
 import { answerDrafts } from '../../store/note-answers';
@@ -11,10 +12,9 @@ import { deleteNote, pinNote } from '../../store/notebook-edits';
 
 /** Asks first, and answers whether the entry is gone. */
 export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
-  const opening = text.replace(/^(.{70}).+$/su, '$1…');
   const sure = await dialog.confirm({
     title: 'Delete this entry?',
-    message: `“${inline(opening)}”\n\nIt will be erased from all your phones. This cannot be undone.`,
+    message: `“${inline(openingOf(text))}”\n\nIt will be erased from all your phones. This cannot be undone.`,
     action: 'Delete',
     danger: true,
   });

@@ -8,7 +8,7 @@ import { shareNotebookFile } from '../../components/note/notebook-file';
 import { hideToast, toast } from '../../components/toast';
 import { printPages } from '../../platform/print';
 import { askToUnlock } from '../../store/note-lock';
-import { linksOf, passagesOf } from '../../store/note-passages';
+import { fetchPassages, linksOf } from '../../store/note-passages';
 import { loadNotebook, useNotebook } from '../../store/notebook';
 import { syncNow } from '../../sync/pull';
 import { usePosition } from '../../sync/records-pull';
@@ -54,8 +54,8 @@ export async function printBook({ selection, ...cover }: BookOrder): Promise<voi
   const notebook = useNotebook.getState();
   const entries = findEntries(notebook.entries, selection);
   const links = linksOf(entries);
-  const passages = await passagesOf(links);
-  if (passages.size < links.size && !(await printsWithout(links.size - passages.size))) return;
+  const passages = await fetchPassages(links);
+  if (passages.size < links.length && !(await printsWithout(links.length - passages.size))) return;
   if (await askToUnlock())
     await printPages(bookAsHtml({ ...cover, entries, passages, partial: !isWhole() }, bookStyle));
 }

@@ -1,8 +1,16 @@
 import type { Entry } from '@mens-social/core/notes-entries';
 import type { Passages } from '@mens-social/core/notes-passages';
 import { indexPassages, ownWords, type PassageIndex } from '@mens-social/core/notes-search';
-import { useEffect, useMemo, useState } from 'react';
-import { linksOf, passagesOf } from '../../store/note-passages';
+import { useEffect, useState } from 'react';
+import { tolerate } from '../../api/errors';
+import { fetchPassages, heldPassages, linksOf, referencesOf } from '../../store/note-passages';
+import { useTranslations } from '../../store/translations';
+import { useConnection } from '../../sync/pull';
+
+interface SearchIndex {
+  index: PassageIndex;
+  passages: Passages;
+}
 
 /** The list is drawn before any of this work begins. */
 const SETTLE_MS = 200;
@@ -18,13 +26,29 @@ function foldAhead(entries: readonly Entry[]): () => void {
 }
 
 /** Readies the entries and their verses for searching, while he is still looking at the list. */
-export function useSearchIndex(entries: readonly Entry[]): { index: PassageIndex; passages: Passages } {
-  const links = useMemo(() => linksOf(entries), [entries]);
-  const [passages, setPassages] = useState<Passages>(new Map());
+export function useSearchIndex(entries: readonly Entry[]): SearchIndex {
+  const online = useConnection((connection) => connection.online);
+  const translation = useTranslations().current;
+  const [verses, setVerses] = useState<SearchIndex>({ index: [], passages: new Map() });
   useEffect(() => foldAhead(entries), [entries]);
+
   useEffect(() => {
-    const loading = setTimeout(() => void passagesOf(links).then(setPassages), SETTLE_MS);
-    return () => clearTimeout(loading);
-  }, [links]);
-  return useMemo(() => ({ index: indexPassages(links.keys(), passages), passages }), [links, passages]);
+    let wanted = true;
+    async function gather(): Promise<void> {
+      const links = linksOf(entries);
+      for (const load of online ? [heldPassages, fetchPassages] : [heldPassages]) {
+        const passages = await load(links);
+        if (!wanted) return;
+        setVerses({ index: indexPassages(referencesOf(links), passages), passages });
+        if (passages.size === links.length) return;
+      }
+    }
+    const gathering = setTimeout(() => void tolerate('gathering linked verses', gather()), SETTLE_MS);
+    return () => {
+      wanted = false;
+      clearTimeout(gathering);
+    };
+  }, [entries, online, translation]);
+
+  return verses;
 }
