@@ -1,4 +1,4 @@
-// The directions that docs/architecture.md describes. Run: npx depcruise core/src server/src app/src
+// The directions that docs/architecture.md describes.
 
 /** `layers` goes from the bottom up. Nothing imports from a layer above its own. */
 function upwardImports(root, layers) {
@@ -40,12 +40,14 @@ const rules = [
     ['platform'],
     ['api'],
     ['sync'],
-    ['store', 'queries'],
+    ['store'],
+    ['queries'],
+    ['notifications', 'migrations'],
     ['hooks'],
     ['components'],
     ['screens'],
     ['navigation'],
-    ['start'],
+    ['launch', 'start'],
   ]),
   {
     name: 'screen-area-imports-another',

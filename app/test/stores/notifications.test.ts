@@ -29,7 +29,7 @@ async function openPhone(man) {
     vi.doMock('../../src/platform/push', () => ({ push }));
     vi.doMock('../../src/platform/background', () => ({ allowBackgroundWork() {} }));
     vi.doMock('../../src/platform/photo-files', () => ({ keptPhotoNames: async () => [] }));
-    const notifications = await import('../../src/store/notifications');
+    const notifications = await import('../../src/notifications/notifications');
     notifications.followSignIn();
     return {
       ...notifications,

@@ -117,7 +117,7 @@ async function loadSpine() {
     ...(await import('../../src/store/account')),
     ...(await import('../../src/sync/clock')),
     ...(await import('../../src/sync/outbox')),
-    ...(await import('../../src/store/launch')),
+    ...(await import('../../src/launch')),
     ...(await import('../../src/sync/pull')),
   };
 }

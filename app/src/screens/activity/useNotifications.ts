@@ -3,7 +3,7 @@ import { toast } from '../../components/toast';
 import { push } from '../../platform/push';
 import type { LocalNotification } from '../../platform/push-channel';
 import { whenSignedIn } from '../../routes/ref';
-import { watchNotifications } from '../../store/notifications';
+import { watchNotifications } from '../../notifications/notifications';
 import { openPlace, watchPlacesSeen } from './places';
 
 function showAsToast(notification: LocalNotification): void {

@@ -6,18 +6,18 @@ import { tolerate } from '../api/errors';
 import { allowBackgroundWork } from '../platform/background';
 import { onForeground } from '../platform/device';
 import { push } from '../platform/push';
-import { useAccount } from './account';
-import { eventsPulled } from './account-pull';
-import { checkInWrites } from './checkins';
+import { useAccount } from '../store/account';
+import { eventsPulled } from '../store/account-pull';
+import { checkInWrites } from '../store/checkins';
 import { onNewDay } from '../sync/clock';
 import { groupsQuery } from '../queries/groups';
 import { replayEvents, useReplayed } from './inbox';
-import { canNotify, checkPermission, useInvitation, usePushPermission } from './push-permission';
+import { canNotify, checkPermission, useInvitation, usePushPermission } from '../store/push-permission';
 import { queryClient } from '../queries/client';
-import { onReadsChange } from './reading';
+import { onReadsChange } from '../store/reading';
 import { reconcileReminders, useReminderLog } from './reminders';
 import { joinParts, withinSession } from '../sync/session';
-import { useSettings } from './settings';
+import { useSettings } from '../store/settings';
 import { syncNow } from '../sync/pull';
 
 // All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.

@@ -4,7 +4,7 @@ import { correctedNow } from '../sync/clock';
 import { draftKey } from '../sync/drafts';
 import { outboxKey } from '../sync/outbox';
 import type { AccountDisks } from '../sync/session';
-import { checkInPhotoSchema } from './checkin-shapes';
+import { checkInPhotoSchema } from '../store/checkin-shapes';
 
 const waitingSchema = z.looseObject({
   payload: z.looseObject({ note: z.string().nullable(), photo: checkInPhotoSchema.nullable(), isEdit: z.boolean() }),

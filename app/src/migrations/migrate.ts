@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { ExplainedError } from '../api/errors';
 import { deviceNow } from '../platform/device';
-import { upgradeQueryCache } from '../queries/persist-format-1';
+import { upgradeQueryCache } from './query-cache';
 import { deviceDisk, diskAt } from '../sync/disk';
 import { draftKey } from '../sync/drafts';
 import { disksOf, type AccountDisks } from '../sync/session';
-import { moveFeedDrafts, upgradeWaitingCheckIns } from './checkin-migration';
-import { moveRecords } from './migrate-records';
+import { moveFeedDrafts, upgradeWaitingCheckIns } from './check-ins';
+import { moveRecords } from './records';
 
 /** Raise it, with steps of its own, whenever a released shape changes. */
 const STORAGE_FORMAT = 2;

@@ -4,12 +4,12 @@ import { z } from 'zod';
 import { deviceNow } from '../platform/device';
 import { push } from '../platform/push';
 import type { LocalNotification } from '../platform/push-channel';
-import { checkInWrites } from './checkins';
+import { checkInWrites } from '../store/checkins';
 import { groupsQuery } from '../queries/groups';
 import { createAccountStore } from '../sync/account-store';
 import { queryClient } from '../queries/client';
-import { isDayRead } from './reading';
-import { useSettings } from './settings';
+import { isDayRead } from '../store/reading';
+import { useSettings } from '../store/settings';
 
 const reminderLogSchema = z.object({
   /** When each pending reminder is due, by id. The system does not say what went off while the app was closed. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { tolerate } from '../api/errors';
 import { push } from '../platform/push';
 import { createAccountStore } from '../sync/account-store';
-import { useSettings } from './settings';
+import { useSettings } from '../store/settings';
 
 const REMEMBERED = 4 * INBOX_PAGE;
 

@@ -4,7 +4,7 @@ import type { Group } from '@mens-social/core/groups';
 import { presenceOn } from '@mens-social/core/presence';
 import { z } from 'zod';
 import type { AccountDisks } from '../sync/session';
-import { CACHE_KEY } from './keys';
+import { CACHE_KEY } from '../queries/keys';
 
 const OLD_KEY = 'queries';
 /** No event follows it, so whatever holds it is fetched again. */

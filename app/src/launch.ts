@@ -1,12 +1,12 @@
-import { describeError } from '../api/errors';
-import { claimStorage } from '../platform/sole-instance';
-import { startClock } from '../sync/clock';
-import { syncPart } from '../sync/pull';
-import { recordsPart } from '../sync/records-pull';
-import { setAccountParts, type AccountPart } from '../sync/session';
-import { nameWriter } from '../sync/writer';
-import { accountPart, closeAccount, resumeAccount, useAccount } from './account';
-import { migrateStorage } from './migrate';
+import { describeError } from './api/errors';
+import { claimStorage } from './platform/sole-instance';
+import { startClock } from './sync/clock';
+import { syncPart } from './sync/pull';
+import { recordsPart } from './sync/records-pull';
+import { setAccountParts, type AccountPart } from './sync/session';
+import { nameWriter } from './sync/writer';
+import { accountPart, closeAccount, resumeAccount, useAccount } from './store/account';
+import { migrateStorage } from './migrations/migrate';
 
 /** Opens the signed-in account from storage with these parts, waiting for no request. */
 export async function launch(parts: AccountPart[]): Promise<void> {
