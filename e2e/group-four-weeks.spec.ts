@@ -153,6 +153,7 @@ test('a leader takes twelve men through four weeks, from the invitation to going
     await expect(joel.button('1st, Sam Carter, 405 points, in today')).toBeVisible();
     await joel.goOffline();
     await travelTo('2027-02-03T07:00:00Z');
+    await joel.launch(`/app/groups/${group.id}`);
     for (const phone of [dan, joel]) await expect(phone.text('Sam Carter leads (provisional)')).toBeVisible();
     await joel.goOnline();
     await ok(sam.delete(`/groups/${group.id}/members/${sam.id}`));

@@ -1,6 +1,7 @@
 import { answer } from './support/dialogs';
 import type { Phone } from './support/fixtures';
 import { expect, ok, openSheet, Runners, submit, test } from './support/group-feed';
+import { inspect } from './support/inspect';
 
 const row = (phone: Phone) => phone.button(/^Dawn Runners/);
 const shownCode = (phone: Phone) => phone.page.getByTestId('invite-code').filter({ visible: true });
@@ -132,8 +133,12 @@ test('a shared invite link carries its code across sign-up', async ({ runners, a
   const joel = await openPhone(undefined, { path: new URL(invitation.split('\n').pop()).pathname });
   const intoTheApp = joel.page.getByRole('link', { name: 'Open in the app' });
   await expect(intoTheApp).toHaveAttribute('href', `menssocial://join/${inviteCode}`);
+  await joel.button('Sign up and join').tap();
+  await joel.page.goBack();
+  await joel.button('I have an account').tap();
   await joel.signUp({ displayName: 'Joel Tan', email: 'joel@example.com', password: 'iron sharpens iron' });
   await expect(joel.field('Invite code')).toHaveValue(inviteCode);
+  await inspect(joel, 'join-invited', '30 days, from 1 January');
   await joel.button('Join').tap();
   await expect(joel.button('Check in')).toBeVisible();
   await expect(sam.text('Members · 3')).toBeVisible();

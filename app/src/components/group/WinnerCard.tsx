@@ -9,7 +9,7 @@ import { gradients, LABEL_GROWTH, radius, space } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { useShortNames } from './names';
+import { linesFor, useShortNames } from './names';
 import { ordinal, outcomeOf } from './wording';
 
 /** The result of a finished challenge, with the first three where the ranking is at hand. */
@@ -50,7 +50,7 @@ function Step({ man, name }: { man: Standing; name: string }): ReactElement {
       style={styles.step}
     >
       <Avatar id={userId} name={displayName} photoKey={photoKey} size={won ? 66 : 46} ring={won} />
-      <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={LABEL_GROWTH}>
+      <Text variant="smallStrong" numberOfLines={linesFor(name)} maxFontSizeMultiplier={LABEL_GROWTH}>
         {name}
       </Text>
       <LinearGradient

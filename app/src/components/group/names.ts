@@ -16,3 +16,6 @@ export function useShortNames(men: readonly { displayName: string }[] = []): Sho
     return (userId, displayName) => (userId === myId ? 'You' : shorten(displayName));
   }, [names, myId]);
 }
+
+/** The initial that tells two men apart goes to a second line rather than being cut off. */
+export const linesFor = (shortName: string): number => (shortName.includes(' ') ? 2 : 1);

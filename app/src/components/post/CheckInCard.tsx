@@ -1,4 +1,3 @@
-import type { Day } from '@mens-social/core/days';
 import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -11,7 +10,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { FoldedText } from '../FoldedText';
-import type { ShortName } from '../group/names';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useMyself } from '../../queries/feed';
@@ -22,22 +20,13 @@ import { space } from '../../theme';
 import { useMenu } from '../menu';
 import { toastError } from '../toast';
 import { Byline } from './Byline';
+import type { CardContext } from './card-context';
 import { CardPhoto } from './CardPhoto';
 import { checkInActions } from './check-in-menu';
 import { DeliveryStatus } from '../check-in/DeliveryStatus';
 import { LatestComment } from './LatestComment';
 import { Spark } from './Spark';
 import { Tally } from './Tally';
-
-/** What a card needs to know of its group and screen. */
-export interface CardContext {
-  isAdmin: boolean;
-  finished: boolean;
-  /** The first day whose check-in he can still edit. */
-  editableFrom?: Day;
-  /** Given where cards preview their latest comment. */
-  nameOf?: ShortName;
-}
 
 interface Props {
   post: Post;

@@ -11,7 +11,7 @@ import { today } from '../../sync/clock';
 import { removeCheckIn, retract } from '../../queries/feed-actions';
 import { safetyActions } from '../safety-actions';
 import type { MenuAction } from '../menu';
-import type { CardContext } from './CheckInCard';
+import type { CardContext } from './card-context';
 
 async function confirmDelete(checkIn: CheckIn, finished: boolean): Promise<void> {
   const message = finished

@@ -18,7 +18,8 @@ import type { Post } from '../../queries/feed-posts';
 import { refreshGroup } from '../../queries/groups';
 import { colors, LABEL_GROWTH, radius, space } from '../../theme';
 import { InviteCard } from '../../components/group/InviteCard';
-import { CheckInCard, type CardContext } from '../../components/post/CheckInCard';
+import type { CardContext } from '../../components/post/card-context';
+import { CheckInCard } from '../../components/post/CheckInCard';
 import { NextPage, useNextPage } from '../../components/NextPage';
 import { dayHeading, feedDay } from '../../components/group/day-wording';
 

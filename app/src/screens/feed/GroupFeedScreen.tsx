@@ -21,7 +21,7 @@ import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { storedPost } from '../../queries/feed-posts';
 import { space } from '../../theme';
-import type { CardContext } from '../../components/post/CheckInCard';
+import type { CardContext } from '../../components/post/card-context';
 import { FeedList } from './FeedList';
 import { FeedTop } from './FeedTop';
 import { challengeLine } from '../../components/group/day-wording';

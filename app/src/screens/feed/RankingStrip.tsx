@@ -16,7 +16,7 @@ import { useMe } from '../../store/account';
 import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
 import { ordinal, placeAmong } from '../../components/group/wording';
-import { useShortNames, type ShortName } from '../../components/group/names';
+import { linesFor, useShortNames, type ShortName } from '../../components/group/names';
 import { useQuietMen, whenLastIn } from '../../components/group/quiet';
 
 interface Props {
@@ -169,7 +169,7 @@ const Place = memo(function Place(props: PlaceProps): ReactElement {
       <Text
         variant="caption"
         color={isMe ? 'text' : 'secondary'}
-        numberOfLines={1}
+        numberOfLines={linesFor(props.shortName)}
         maxFontSizeMultiplier={LABEL_GROWTH}
       >
         {props.shortName}

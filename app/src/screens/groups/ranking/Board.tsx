@@ -10,7 +10,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import { useShortNames } from '../../../components/group/names';
+import { linesFor, useShortNames } from '../../../components/group/names';
 import { Rationed } from '../../../components/Rationed';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -67,6 +67,7 @@ export function Board({ group, dates, rows }: Props): ReactElement {
 
   const lineOf = (row: BoardRow): ReactElement => {
     const { userId, displayName, photoKey, points, pointsOn } = row;
+    const name = nameOf(userId, displayName);
     const marks = week((day) => markOf(pointsOn.get(day), day));
     return (
       <Touchable
@@ -81,10 +82,10 @@ export function Board({ group, dates, rows }: Props): ReactElement {
           <Text
             variant="smallStrong"
             color={userId === myId ? 'gold' : 'text'}
-            numberOfLines={1}
+            numberOfLines={linesFor(name)}
             maxFontSizeMultiplier={LABEL_GROWTH}
           >
-            {nameOf(userId, displayName)}
+            {name}
           </Text>
           {stacked && marks}
         </View>
