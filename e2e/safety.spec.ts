@@ -59,8 +59,6 @@ test('a block hides posts both ways and leaves the ranking, until it is lifted',
   await answer(sam, 'Block Joel Tan', 'Block');
   await expect(card(sam, 'Joel Tan’s')).toBeHidden();
   await expect(sam.button(/^1st, Joel Tan, 15 points/)).toBeVisible();
-  await joel.launch();
-  await openFeed(joel);
   await expect(card(joel)).toBeVisible();
   await expect(card(joel, 'Sam Carter’s')).toBeHidden();
 
@@ -72,4 +70,41 @@ test('a block hides posts both ways and leaves the ranking, until it is lifted',
   await sam.button('Back').tap();
   await openFeed(sam);
   await expect(card(sam, 'Joel Tan’s')).toBeVisible();
+});
+
+test('an admin still sees the man whom he blocked, and each of his phones offers Unblock', async ({
+  runners,
+  atFeed,
+}) => {
+  await runners.checkIn(runners.sam);
+  const [first, second] = await Promise.all([atFeed(runners.dan), atFeed(runners.dan)]);
+  await first.button('Check-in options').tap();
+  await answer(first, 'Block Sam Carter', 'Block');
+  await expect(first.text('Sam Carter is blocked')).toBeVisible();
+  for (const phone of [first, second]) {
+    await phone.button('Check-in options').tap();
+    await expect(phone.button('Unblock Sam Carter')).toBeVisible();
+  }
+});
+
+test('a slur is named and his comment kept; what the editor removes leaves an open feed', async ({
+  runners,
+  atFeed,
+  server,
+}) => {
+  const { id } = await runners.checkIn(runners.dan, ['Run'], { note: 'Buy my course' });
+  const sam = await atFeed(runners.sam);
+  await sam.text('Buy my course').tap();
+  const box = sam.page.getByRole('textbox');
+  await box.fill('You retard!');
+  await sam.button(/^Send/).tap();
+  await expect(sam.text('The word “retard” cannot be used where others will see it.')).toBeVisible();
+  await expect(box).toHaveValue('You retard!');
+  await box.fill('');
+  await sam.button('Back').tap();
+
+  await expect(card(sam, 'Dan Keller’s')).toBeVisible();
+  const report = await ok(runners.sam.post('/reports', { targetType: 'checkin', targetId: id }));
+  await runCommand(server.env, 'reports', 'remove', report.id);
+  await expect(card(sam, 'Dan Keller’s')).toBeHidden();
 });
