@@ -79,8 +79,10 @@ test('an admin still sees the man whom he blocked, and each of his phones offers
   await runners.checkIn(runners.sam);
   const [first, second] = await Promise.all([atFeed(runners.dan), atFeed(runners.dan)]);
   await first.button('Check-in options').tap();
+  const pulled = second.page.waitForResponse(/sync\/changes/);
   await answer(first, 'Block Sam Carter', 'Block');
   await expect(first.text('Sam Carter is blocked')).toBeVisible();
+  await pulled;
   for (const phone of [first, second]) {
     await phone.button('Check-in options').tap();
     await expect(phone.button('Unblock Sam Carter')).toBeVisible();

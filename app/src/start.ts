@@ -4,6 +4,7 @@ import { logError } from './platform/log';
 import { forgetSharedFiles } from './platform/share';
 import { onUncaught } from './platform/uncaught';
 import { activityPart } from './queries/activity';
+import { blockedPart } from './queries/blocks';
 import { feedEventsPart } from './queries/feed-events';
 import { queryCachePart } from './queries/persist';
 import { accountPullPart } from './store/account-pull';
@@ -60,6 +61,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   queryCachePart,
   feedEventsPart,
   activityPart,
+  blockedPart,
   encouragementsPart,
   photoCachePart,
   // What follows from all of those

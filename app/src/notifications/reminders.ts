@@ -1,6 +1,7 @@
 import { addDays, localDay, type Day } from '@mens-social/core/days';
 import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders';
 import { z } from 'zod';
+import { tolerate } from '../api/errors';
 import { deviceNow } from '../platform/device';
 import { push } from '../platform/push';
 import type { LocalNotification } from '../platform/push-channel';
@@ -81,7 +82,11 @@ export async function reconcileReminders(allowed: boolean): Promise<void> {
   await Promise.all(pending.filter(({ id }) => !wanted.has(id)).map(({ id }) => push.cancel(id)));
   const changed = plan.filter((reminder) => !pending.some((scheduled) => isSame(scheduled, reminder)));
   // iOS refuses a time that slipped into the past meanwhile, which must not cost the others theirs.
-  await Promise.allSettled(changed.map(({ kind, at, ...message }) => push.schedule(kind, new Date(at), message)));
+  await Promise.all(
+    changed.map(({ kind, at, ...message }) =>
+      tolerate('setting a reminder', push.schedule(kind, new Date(at), message)),
+    ),
+  );
 
   const log: ReminderLog = { scheduled: Object.fromEntries(plan.map(({ id, at }) => [id, at])), fired, groups };
   if (JSON.stringify(log) !== JSON.stringify(useReminderLog.getState())) await useReminderLog.save(log);

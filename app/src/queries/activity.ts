@@ -14,12 +14,13 @@ import { createAccountStore } from '../sync/account-store';
 import { pullSection, syncNow } from '../sync/pull';
 import { joinParts, withinSession } from '../sync/session';
 import { queryClient } from './client';
+import { activityKey } from './keys';
 
 /** `pulledAs` is the pull's cursor, for as long as the page is just as the pull brought it. */
 type CachedPage = ActivityPage & { pulledAs?: string };
 
 const activityQuery = infiniteQueryOptions({
-  queryKey: ['activity'],
+  queryKey: activityKey,
   queryFn: ({ pageParam }): Promise<CachedPage> => activityApi.list(pageParam || undefined),
   initialPageParam: '',
   getNextPageParam: (page) => page.nextCursor,

@@ -5,6 +5,8 @@ import type { InfiniteData } from '@tanstack/react-query';
 /** The cache's entry in the phone's storage. */
 export const CACHE_KEY = 'shared';
 
+export const activityKey = ['activity'];
+
 export const groupKeys = {
   list: ['groups'],
   /** The prefix of everything cached about one group, all of which goes when he loses the group. */

@@ -13,7 +13,7 @@ import type { Disk } from '../sync/disk';
 import type { AccountPart } from '../sync/session';
 import { queryClient } from './client';
 import { firstPageOf } from './group-changes';
-import { CACHE_KEY, groupKeys, type Paged } from './keys';
+import { activityKey, CACHE_KEY, groupKeys, type Paged } from './keys';
 
 /** In UTF-16 units, which keeps the one storage entry under 256 KB. */
 const CACHE_LENGTH = 110_000;
@@ -28,6 +28,8 @@ const isPaged = (data: unknown): data is Paged<unknown> =>
 
 const isList = ({ queryKey }: StoredQuery): boolean => queryKey[0] === groupKeys.list[0];
 
+const worth = (query: StoredQuery): number => (isList(query) ? 2 : Number(query.queryKey[0] === activityKey[0]));
+
 function firstPage({ queryKey, state: { data } }: StoredQuery): unknown {
   if (!isPaged(data)) return data;
   if (queryKey.at(-1) === 'feed') return firstPageOf(data as Paged<CheckIn>);
@@ -41,10 +43,10 @@ function forStorage(query: StoredQuery): StoredQuery {
   return { ...query, promise: undefined, state };
 }
 
-/** His list of groups, and then the most recently refreshed queries that fit. */
+/** His list of groups, his Activity, and then the most recently refreshed queries that fit. */
 function serialize(client: PersistedClient): string {
   const byWorth = [...client.clientState.queries].sort(
-    (a, b) => Number(isList(b)) - Number(isList(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    (a, b) => worth(b) - worth(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   const queries: StoredQuery[] = [];
   let room = CACHE_LENGTH;

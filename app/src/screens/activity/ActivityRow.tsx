@@ -7,12 +7,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import type { Icon } from '../../components/icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
+import { colors, fonts, LABEL_GROWTH, radius, sizes, space } from '../../theme';
 import { openPlace } from './places';
 
 /** A day's rows join into one card, which its first row opens and its last closes. */
@@ -21,6 +21,8 @@ export interface ActivityLine {
   first: boolean;
   last: boolean;
 }
+
+const FACE = 40;
 
 /** For items that no man caused. */
 const GLYPHS: Record<string, Icon> = {
@@ -54,11 +56,11 @@ export const ActivityRow = memo(function ActivityRow({ item, first, last }: Acti
       >
         <Face item={item} />
         <View style={styles.words}>
-          <Text variant="small" maxFontSizeMultiplier={LABEL_GROWTH}>
+          <Text variant="small">
             {titleParts.map((part, at) => (
-              <Text key={at} variant={at % 2 ? 'smallStrong' : 'small'} maxFontSizeMultiplier={LABEL_GROWTH}>
+              <NativeText key={at} style={at % 2 === 1 && styles.name}>
                 {part}
-              </Text>
+              </NativeText>
             ))}
           </Text>
           {body ? (
@@ -75,8 +77,6 @@ export const ActivityRow = memo(function ActivityRow({ item, first, last }: Acti
     </View>
   );
 });
-
-const FACE = 40;
 
 const styles = StyleSheet.create({
   card: {
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: 12 },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   words: { flex: 1, gap: 1, marginLeft: 12, marginRight: space.sm },
+  name: { fontFamily: fonts.semibold },
   disc: {
     width: FACE,
     height: FACE,

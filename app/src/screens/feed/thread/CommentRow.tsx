@@ -14,7 +14,7 @@ import { useToday } from '../../../sync/clock';
 import { removeComment } from '../../../queries/feed-actions';
 import { space } from '../../../theme';
 import { safetyActions } from '../../../components/safety-actions';
-import { useMenu } from '../../../components/menu';
+import { useMenu, type MenuAction } from '../../../components/menu';
 import { timeInWords } from '../../../components/group/day-wording';
 
 async function confirmDelete(comment: Comment): Promise<void> {
@@ -27,7 +27,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
   const mine = comment.userId === useMe().id;
   const title = mine ? 'Your comment' : `${inline(author.displayName)}’s comment`;
   const showMenu = useMenu();
-  const options = [
+  const actions = (): MenuAction[] => [
     ...(mine ? [] : safetyActions({ type: 'comment', id: comment.id }, author)),
     ...(mine || canModerate
       ? [{ label: 'Delete comment', icon: Trash2, danger: true, value: () => confirmDelete(comment) }]
@@ -53,7 +53,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
         label="Comment options"
         color="muted"
         style={styles.more}
-        onPress={() => showMenu({ title, options })}
+        onPress={() => showMenu({ title, options: actions() })}
       />
     </View>
   );
