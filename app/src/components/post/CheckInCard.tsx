@@ -59,7 +59,6 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
 
   const response = askPrayer ? PRAYING : SHARPEN;
   const title = `${mine ? 'Your' : `${inline(author.displayName)}’s`} check-in`;
-  const actions = stored ? checkInActions(stored, { ...context, mine }) : [];
 
   const toggleSharpen = (on: 'icon' | 'photo'): void => {
     if (!sharpened) {
@@ -118,13 +117,13 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
               label={countOf(post.commentCount, 'comment')}
               onPress={openThread}
             />
-            {actions.length > 0 && (
+            {stored && (
               <IconButton
                 icon={Ellipsis}
                 label="Check-in options"
                 color="muted"
                 style={styles.more}
-                onPress={() => showMenu({ title, options: actions })}
+                onPress={() => showMenu({ title, options: checkInActions(stored, { ...context, mine }) })}
               />
             )}
           </View>
