@@ -21,6 +21,9 @@ const STARS = Array.from({ length: 44 }, (_, index) => ({
   opacity: 0.2 + ((index * Math.LN10) % 1) * 0.4,
 }));
 
+/** Among words, a star would pass for a full stop. */
+const OUTER_STARS = STARS.filter(({ cx, depth }) => depth < 0.16 || depth > 0.93 || Math.abs(cx / WIDTH - 0.5) > 0.42);
+
 interface Props {
   sky: Sky;
   /** Frames the scene at this ratio of width to height, with the ridges at its foot and sky in all the rest. */
@@ -55,7 +58,7 @@ export const Scene = memo(function Scene({ sky, portrait }: Props): ReactElement
       <Rect y={top} width={WIDTH} height={270 - top} fill={`url(#${id}sky)`} />
       <Circle cx={sky.light.x} cy={sky.light.y} r={230} fill={`url(#${id}light)`} />
       <G fill={colors.text} opacity={sky.starlight}>
-        {STARS.map(({ depth, ...star }, index) => (
+        {(portrait ? OUTER_STARS : STARS).map(({ depth, ...star }, index) => (
           <Circle key={index} cy={top + depth * (LOWEST_STAR - top)} {...star} />
         ))}
       </G>
