@@ -117,3 +117,14 @@ test('Listen uses a voice on the device, and never one online', async ({ server,
     .poll(() => phone.page.evaluate('said'))
     .toEqual(['Own: John 11, verse 35', 'Own: Jesus wept.', 'Own: Say it plainly.', 'silence']);
 });
+
+test('a note opens the passage that he saw, after its day was given another', async ({ server, openPhone }) => {
+  const man = await server.signUp();
+  await ok(man.post('/notes', { text: 'Call Dan.', verseDate: TODAY }));
+  await publish(server, 'John 11:35');
+  const phone = await openPhone(man);
+  await phone.serveCoffee();
+  await phone.text('Call Dan.').tap();
+  await phone.button('Open the verse and reflection').tap();
+  await expect(phone.text(starterVerse(TODAY).reflection)).toBeVisible();
+});

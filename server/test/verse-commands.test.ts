@@ -1,6 +1,8 @@
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import iconv from 'iconv-lite';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { starterVerse } from '../src/verses/starter';
@@ -119,4 +121,16 @@ test('the starter year exports for review, and imports whole', async () => {
   expect((await importing(stdout)).stdout).toContain('731 new');
   const rows = await stored();
   expect(rows).toEqual(rows.map(({ date }) => starterVerse(date)));
+});
+
+test('through npm, a relative path starts where the editor stands', async () => {
+  await writeFile(join(server.dataDir, 'here.csv'), 'date,reference,reflection\n2027-03-04,John 3:16,Good.\n');
+  // As npm runs a script: in the project's root, with the folder that it was called from in INIT_CWD.
+  const asNpm = { cwd: join(import.meta.dirname, '../..'), env: { ...server.env, INIT_CWD: server.dataDir } };
+  await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/cli.ts', 'verses', 'import', 'here.csv'],
+    asNpm,
+  );
+  expect(await stored()).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { wordsAtStep, type LearnedWord } from '@mens-social/core/by-heart';
 import type { Excerpt } from '@mens-social/core/scripture';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { ErrorState } from '../../components/States';
 import { Text } from '../../components/Text';
+import { hideToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { useExcerpt } from '../../hooks/useScripture';
 import type { ScreenProps } from '../../routes/types';
@@ -35,7 +36,7 @@ function Word({ before, word, after, hidden, peeking }: LearnedWord & { peeking:
         </Text>
         {hidden && <View style={styles.blank} />}
       </View>
-      {after !== '' && set(after)}
+      {set(`${after}\u00a0`)}
     </View>
   );
 }
@@ -43,6 +44,8 @@ function Word({ before, word, after, hidden, peeking }: LearnedWord & { peeking:
 function Learning({ excerpt }: { excerpt: Excerpt }): ReactElement {
   const [step, setStep] = useState(0);
   const [peeking, setPeeking] = useState(false);
+  // The offer to learn it has been taken.
+  useEffect(hideToast, []);
   const pieces = wordsAtStep(excerpt.text, step);
   const words = pieces.filter(({ word }) => word);
   const gone = words.filter(({ hidden }) => hidden).length;
@@ -106,7 +109,7 @@ export function ByHeartScreen({ route }: ScreenProps<'ByHeart'>): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  words: { flexDirection: 'row', flexWrap: 'wrap' },
   word: { maxWidth: '100%', flexDirection: 'row' },
   type: { fontSize: 22, lineHeight: 36 },
   unseen: { opacity: 0 },

@@ -24,7 +24,7 @@ import { Celebration } from './Celebration';
 import { CoffeeCard } from './CoffeeCard';
 import { Greeting, NewDayHeadline, StreakHeadline } from './Headline';
 import { NoVerseCard } from './NoVerseCard';
-import { RefusedReads } from './RefusedReads';
+import { Refusals } from './Refusals';
 import { ReminderInvitation } from './ReminderInvitation';
 import { StreakFlame } from './StreakFlame';
 import { useDocking } from './useDocking';
@@ -69,7 +69,7 @@ export function TodayScreen(): ReactElement {
   const [streakBefore, setStreakBefore] = useState(streak);
   if (!read && streakBefore !== streak) setStreakBefore(streak);
 
-  const lingering = useLingeringDay(today);
+  const lingering = useLingeringDay(today, revealed);
   const day = revealed ? today : lingering;
   const shown = useVerseOn(day);
   const { verse } = shown;
@@ -99,7 +99,7 @@ export function TodayScreen(): ReactElement {
           </Text>
           {pulled && <StreakFlame count={streak.current} lit={read} onPress={() => navigate('History')} />}
         </View>
-        <RefusedReads />
+        <Refusals />
         {revealed && (milestone ? <Celebration days={milestone} /> : <StreakHeadline streak={streak} fresh={fresh} />)}
         {!revealed && (lingering ? <NewDayHeadline /> : <Greeting streak={streakBefore} />)}
         {day && (
