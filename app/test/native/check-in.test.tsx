@@ -1,40 +1,45 @@
-import { mkdirSync, readdirSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
-import sharp from 'sharp';
-import { launchApp, signUpElsewhere, startWorld } from './support/app';
+import { killApp, launchApp, runInBackground, signUpElsewhere } from './support/app';
+import { Directory, Paths } from './support/file-system';
+import { createGroup, openFeed } from './support/group';
 import { hardware } from './support/hardware';
+import { notificationCentre as centre } from './support/notifications';
+import { signedIn } from './support/reminders';
 
-jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) } }));
+const SENT_SIZE = { width: 1600, height: 1200 };
 
-async function openFeed(app) {
-  await app.press(/^Groups/, 'tab');
-  await app.press(/^Dawn Runners/);
-}
-
-async function openSheetWithRunTicked() {
-  await startWorld();
-  const sam = await signUpElsewhere('Sam');
-  const habits = [{ name: 'Run', points: 10 }];
-  const group = await sam.api.post('/groups', {
-    name: 'Dawn Runners',
-    startDate: '2027-01-01',
-    policy: 'open',
-    habits,
-  });
-  const stored = async () => (await sam.api.get(`/groups/${group.data.id}/checkins`)).data.items;
-  const app = await launchApp();
-  await app.signIn(sam);
+async function openSheetWithRunTicked(fields = {}) {
+  const { app, sam, group } = await signedIn({ prepare: async (sam) => ({ group: await createGroup(sam, fields) }) });
+  const stored = async () => (await sam.api.get(`/groups/${group.id}/checkins`)).data.items;
+  const waitingFiles = () => new Directory(Paths.document, 'waiting-photos', sam.id).list();
   await openFeed(app);
   await app.press('Check in');
   await app.press(/^Run/, 'checkbox');
-  return { app, sam, stored };
+  return { app, group, stored, waitingFiles };
 }
 
-test('with the camera and the library both denied, the photo is optional', async () => {
+async function queueWithPhoto(app) {
+  await app.setOnline(false);
+  await app.press('Library');
+  await app.screen.findByRole('button', { name: 'Remove photo' });
+  await app.press('Check in · 10 points');
+  await app.waitFor(() => expect([...hardware.storage.keys()].join()).toContain('outbox:checkin'));
+}
+
+test('the camera is asked for when he taps it, and its original does not stay in the cache', async () => {
   const { app, stored } = await openSheetWithRunTicked();
-  jest
-    .spyOn(jest.requireMock('expo-image-picker'), 'requestMediaLibraryPermissionsAsync')
-    .mockResolvedValue({ granted: false });
+  expect(hardware.cameraPrompts).toBe(0);
+  await app.press('Camera');
+  await app.screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await app.press('Take photo');
+  await app.screen.findByRole('button', { name: 'Remove photo' });
+  expect([hardware.cameraPrompts, Paths.cache.list()]).toEqual([1, []]);
+  await app.press('Check in · 10 points');
+  await app.waitFor(async () => expect(await stored()).toMatchObject([{ photo: SENT_SIZE }]));
+});
+
+test('with the camera refused and the library closed, the photo is optional', async () => {
+  const { app, stored } = await openSheetWithRunTicked();
+  Object.assign(hardware, { allowsCamera: false, choosesPhoto: false });
   await app.press('Camera');
   await app.screen.findByText('Choose a photo from your library instead.');
   await app.press('Library');
@@ -44,25 +49,26 @@ test('with the camera and the library both denied, the photo is optional', async
   await app.waitFor(async () => expect(await stored()).toMatchObject([{ points: 10, photoKey: null }]));
 });
 
-test('a queued photo outlives the cache folder and a killed app, and is removed once posted', async () => {
-  const { app, sam, stored } = await openSheetWithRunTicked();
-  const cache = join(hardware.folder, 'cache');
-  const size = { width: 800, height: 600 };
-  const waitingFiles = () => readdirSync(join(hardware.folder, 'documents', 'waiting-photos', sam.id));
-  mkdirSync(cache);
-  await sharp({ create: { ...size, channels: 3, background: '#47633f' } }).toFile(join(cache, 'run.jpg'));
-  hardware.libraryPhoto = { uri: `file://${join(cache, 'run.jpg')}`, ...size };
-
-  await app.setOnline(false);
-  await app.press('Library');
-  await app.screen.findByRole('button', { name: 'Remove photo' });
-  await app.press('Check in · 10 points');
-  await app.waitFor(() => expect([...hardware.storage.keys()].join()).toContain('outbox:checkin'));
-  rmSync(cache, { recursive: true });
+test('a queued photo outlives the cache folder and a killed app', async () => {
+  const { app, stored, waitingFiles } = await openSheetWithRunTicked();
+  await queueWithPhoto(app);
+  Paths.cache.delete();
 
   const relaunched = await launchApp();
   expect(waitingFiles()).toHaveLength(1);
   await relaunched.setOnline(true);
-  await relaunched.waitFor(() => expect(waitingFiles()).toEqual([]));
-  expect(await stored()).toMatchObject([{ points: 10, photo: size }]);
+  await relaunched.waitFor(async () => expect(await stored()).toMatchObject([{ points: 10, photo: SENT_SIZE }]));
+});
+
+test('with the app closed, the background task sends a queued check-in and brings a request to join', async () => {
+  const { app, group, stored } = await openSheetWithRunTicked({ policy: 'approval' });
+  await queueWithPhoto(app);
+  await killApp();
+  await (await signUpElsewhere('Dan')).api.post('/groups/join', { code: group.inviteCode });
+  expect([await stored(), centre.presented]).toEqual([[], []]);
+
+  hardware.online = true;
+  await runInBackground();
+  expect(await stored()).toMatchObject([{ points: 10, photo: SENT_SIZE }]);
+  expect(centre.presented).toMatchObject([{ content: { title: 'Dawn Runners', body: 'Dan asked to join.' } }]);
 });

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { launchApp, restartServer, signUpElsewhere, startWorld } from './support/app';
 import { hardware } from './support/hardware';
@@ -9,12 +8,6 @@ async function holdCoffeeCard(app) {
   const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
   await app.screen.findByTestId('coffee-card');
   await app.act(async () => fireGestureHandler(getByGestureTestId('coffee-hold')));
-}
-
-async function putPhotoInLibrary() {
-  const [path, size] = [join(hardware.folder, 'run.jpg'), { width: 800, height: 600 }];
-  await sharp({ create: { ...size, channels: 3, background: '#47633f' } }).toFile(path);
-  hardware.libraryPhoto = { uri: `file://${path}`, ...size };
 }
 
 test('a new man reads, writes and checks in, a friend sees it, and a restart loses nothing', async () => {
@@ -43,7 +36,6 @@ test('a new man reads, writes and checks in, a friend sees it, and a restart los
   await app.press('Create group');
   const code = (await app.screen.findByTestId('invite-code')).props.children;
 
-  await putPhotoInLibrary();
   await app.press('Check in');
   await app.press(/^Run/, 'checkbox');
   await app.press('Library');
@@ -57,7 +49,7 @@ test('a new man reads, writes and checks in, a friend sees it, and a restart los
 
   await restartServer();
   const photo = await dan.api.get(`/media/${(await feed())[0].photoKey}`, { responseType: 'arraybuffer' });
-  expect(await sharp(photo.data).metadata()).toMatchObject({ format: 'jpeg', width: 800 });
+  expect(await sharp(photo.data).metadata()).toMatchObject({ format: 'jpeg', width: 1600 });
 
   hardware.storage.clear();
   const reinstalled = await launchApp();

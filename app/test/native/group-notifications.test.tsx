@@ -1,10 +1,11 @@
+import { ACTIVITY_KINDS } from '@mens-social/core/activity-kinds';
 import { signUpElsewhere } from './support/app';
+import { createGroup } from './support/group';
 import { notificationCentre as centre } from './support/notifications';
 import { passTime, signedIn, timesOn } from './support/reminders';
 
 async function withApprovalGroup(admin) {
-  const form = { name: 'Dawn Runners', startDate: '2027-01-01', policy: 'approval' };
-  const { data: group } = await admin.api.post('/groups', { ...form, habits: [{ name: 'Run', points: 10 }] });
+  const group = await createGroup(admin, { policy: 'approval' });
   return { group, ask: (man) => man.api.post('/groups/join', { code: group.inviteCode }) };
 }
 
@@ -62,4 +63,32 @@ test('a tap on the 19:00 reminder opens the one group that waits, or else the li
   await tapWhenShown(app, 'Time to check in');
   await app.waitFor(() => expect(app.screen.getAllByText('Dawn Runners')).toHaveLength(2));
   expect(app.screen.queryByRole('button', { name: 'Group info' })).toBeNull();
+});
+
+const KINDS_BY_SCREEN = {
+  Thread: ['sharpen', 'comment', 'reply', 'prayer', 'comment_removed'],
+  GroupFeed: ['check_in', 'encouragement', 'join_approved', 'result', 'rematch', 'checkin_removed'],
+  GroupSettings: ['join_request', 'restored'],
+  Groups: ['join_declined', 'member_removed'],
+  Today: ['verse', 'noon_nudge', 'evening_nudge', 'milestone'],
+  Profile: ['avatar_removed'],
+  Support: ['support_answer'],
+};
+
+test('a tap on each kind of notification opens its screen', async () => {
+  const { app, sam, group } = await signedIn({ prepare: withApprovalGroup });
+  const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
+  const { push } = require('../../src/platform/push');
+  const { navigationRef } = require('../../src/routes/ref');
+  const shown = () => navigationRef.getCurrentRoute().name;
+  expect(Object.values(KINDS_BY_SCREEN).flat()).toEqual(expect.arrayContaining(Object.keys(ACTIVITY_KINDS)));
+
+  for (const [screen, kinds] of Object.entries(KINDS_BY_SCREEN)) {
+    for (const kind of kinds) {
+      await app.act(async () => navigationRef.navigate('Tabs', { screen: 'Habits' }, { pop: true }));
+      await push.schedule(kind, null, { id: kind, title: kind, body: '', groupId: group.id, checkInId: checkIn.id });
+      await tapWhenShown(app, kind);
+      await app.waitFor(() => expect([kind, shown()]).toEqual([kind, screen]));
+    }
+  }
 });

@@ -1,6 +1,6 @@
 import { killApp, launchApp, runInBackground, signUpElsewhere, travelTo } from './support/app';
 import { registeredTasks } from './support/background';
-import { hardware } from './support/hardware';
+import { createGroup } from './support/group';
 import { notificationCentre as centre } from './support/notifications';
 import { berlin, passTime, signedIn, timesOn } from './support/reminders';
 
@@ -9,8 +9,7 @@ const presentedIds = () => centre.presented.map(({ identifier }) => identifier);
 
 async function withCheckIn(sam) {
   const dan = await signUpElsewhere('Dan');
-  const form = { name: 'Dawn Runners', description: '', startDate: '2027-01-01', policy: 'open' };
-  const { data: group } = await sam.api.post('/groups', { ...form, habits: [{ name: 'Run', points: 10 }] });
+  const group = await createGroup(sam);
   await dan.api.post('/groups/join', { code: group.inviteCode });
   const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
   return { dan, checkIn, comment: (text) => dan.api.post(`/checkins/${checkIn.id}/comments`, { text }) };
@@ -79,8 +78,7 @@ test('moving the time and relaunching never doubles a reminder, and sign-out lea
   await app.press('Nudges', 'switch');
   await app.waitFor(() => expect(timesOn('07')).toEqual(['06:45', '19:00']));
   expect([centre.tray.length, registeredTasks.size]).toEqual([1, 1]);
-  await app.press('Sign out');
-  app.fireEvent.press((await app.screen.findAllByRole('button', { name: /^Sign out/ })).at(-1));
+  await app.signOut();
   await app.waitFor(() => expect([centre.pending.size, centre.tray.length, registeredTasks.size]).toEqual([0, 0, 0]));
 });
 

@@ -94,6 +94,11 @@ export async function launchApp() {
       await press('Sign in');
       await screen.findByText('Notebook');
     },
+    async signOut() {
+      await press('Sign out');
+      await screen.findByRole('heading', { name: /^Sign out/ });
+      await press(/^Sign out/);
+    },
     foreground: () => act(async () => hardware.appStateListeners.forEach((listener) => listener('active'))),
     setOnline: (online: boolean) =>
       act(async () => {

@@ -67,19 +67,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
 jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => mockHardware().tasks.set(name, task) }));
 jest.mock('expo-background-task', () => require('./background'));
 
-jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
-  launchImageLibraryAsync: async () => ({ canceled: false, assets: [mockHardware().libraryPhoto] }),
-}));
-jest.mock('expo-image-manipulator', () => {
-  const image = () => ({
-    ...mockHardware().libraryPhoto,
-    saveAsync: async () => mockHardware().libraryPhoto,
-    release() {},
-  });
-  const context = { resize: () => context, renderAsync: async () => image(), release() {} };
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
-});
+jest.mock('expo-camera', () => require('./photos').camera);
+jest.mock('expo-image-picker', () => require('./photos').picker);
+jest.mock('expo-image-manipulator', () => require('./photos').manipulator);
 
 jest.mock('react-native-modal-datetime-picker', () => 'DateTimePickerModal');
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

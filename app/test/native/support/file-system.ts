@@ -52,6 +52,6 @@ export const Paths = {
     return new Directory(hardware.folder, 'documents');
   },
   get cache() {
-    return new Directory(hardware.folder);
+    return new Directory(hardware.folder, 'cache');
   },
 };

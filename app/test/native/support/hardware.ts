@@ -7,8 +7,10 @@ const factoryFresh = () => ({
   storage: new Map<string, string>(),
   keychain: new Map<string, string>(),
   folder: mkdtempSync(join(tmpdir(), 'mens-social-phone-')),
-  /** The file that the photo library hands over next. */
-  libraryPhoto: undefined as { uri: string; width: number; height: number } | undefined,
+  allowsCamera: true,
+  cameraPrompts: 0,
+  /** Whether he picks something in the photo library, or closes it. */
+  choosesPhoto: true,
   /** The link that the system starts the app with. */
   launchLink: null as string | null,
   linkListeners: new Set<(event: { url: string }) => void>(),
