@@ -18,6 +18,7 @@ import { onReadsChange } from '../store/reading';
 import { reconcileReminders, useReminderLog } from './reminders';
 import { joinParts, withinSession } from '../sync/session';
 import { useSettings } from '../store/settings';
+import { flushOutbox } from '../sync/outbox';
 import { syncNow } from '../sync/pull';
 
 // All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.
@@ -88,7 +89,8 @@ export function followSignIn(): void {
 
 export async function catchUpInBackground(): Promise<void> {
   if (!isSignedIn()) return;
-  await syncNow();
+  // The system may stop the app as soon as this returns.
+  await Promise.all([flushOutbox(), syncNow()]);
   groupsFetch = undefined;
   await refreshReminders();
   await Promise.all([groupsFetch, acknowledging]);

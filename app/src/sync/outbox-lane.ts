@@ -73,6 +73,8 @@ export function readWaiting<Payload>(
 /** The waiting writes of one kind: on disk before they count as saved, and there until the server has them. */
 export class OutboxLane<Payload> {
   readonly store = create<{ waiting: WaitingWrites<Payload> }>(() => ({ waiting: new Map() }));
+  /** The sends under way. */
+  readonly deliveries = new Set<Promise<void>>();
   private progress: Progress<Payload> | undefined;
   private started = false;
 
@@ -190,7 +192,8 @@ export class OutboxLane<Payload> {
         if (ready && batch.push([record, write]) === size) break;
       }
       if (batch.length === 0) return;
-      void withinSession(this.deliver(progress, batch));
+      const delivery = withinSession(this.deliver(progress, batch)).finally(() => this.deliveries.delete(delivery));
+      this.deliveries.add(delivery);
     }
   }
 

@@ -16,7 +16,7 @@ export interface Writes<Payload> extends AccountPart {
   discard(records: string[]): Promise<void>;
 }
 
-const lanes = new Set<Pick<OutboxLane<unknown>, 'waiting' | 'wake' | 'pump'>>();
+const lanes = new Set<Pick<OutboxLane<unknown>, 'waiting' | 'wake' | 'pump' | 'deliveries'>>();
 
 /** A kind of write in the one outbox. Kinds are sent independently of each other. */
 export function createWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload> {
@@ -40,6 +40,13 @@ export function createWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload>
 
 /** Starts a round of sending for everything that waits. */
 export const wakeOutbox = (): void => lanes.forEach((lane) => lane.wake());
+
+/** Sends what waits, and resolves once no send is under way. */
+export async function flushOutbox(): Promise<void> {
+  const underWay = (): Promise<void>[] => [...lanes].flatMap((lane) => [...lane.deliveries]);
+  wakeOutbox();
+  while (underWay().length > 0) await Promise.all(underWay());
+}
 
 /** How many writes exist only on this phone. */
 export const unsentCount = (): number => [...lanes].reduce((count, lane) => count + lane.waiting.size, 0);

@@ -6,7 +6,7 @@ import { signedIn } from './support/reminders';
 
 test('the token is in the keychain alone, and outlasts a kill but not a reinstall', async () => {
   await signedIn();
-  const [token] = hardware.keychain.values();
+  const token = hardware.keychain.get('token');
   expect(token.length).toBeGreaterThan(20);
   expect([...hardware.storage.values()].join()).not.toContain(token);
 

@@ -86,7 +86,12 @@ test('a tap on each kind of notification opens its screen', async () => {
   for (const [screen, kinds] of Object.entries(KINDS_BY_SCREEN)) {
     for (const kind of kinds) {
       await app.act(async () => navigationRef.navigate('Tabs', { screen: 'Habits' }, { pop: true }));
-      await push.schedule(kind, null, { id: kind, title: kind, body: '', groupId: group.id, checkInId: checkIn.id });
+      await push.schedule(kind, null, {
+        id: kind,
+        title: kind,
+        body: '',
+        ...(screen !== 'Today' && { groupId: group.id, checkInId: checkIn.id }),
+      });
       await tapWhenShown(app, kind);
       await app.waitFor(() => expect([kind, shown()]).toEqual([kind, screen]));
     }

@@ -23,6 +23,7 @@ test('an invitation goes to the share sheet with its code and link', async () =>
 test('his notebook and his data are shared as files, which sign-out deletes', async () => {
   const { app } = await signedIn({ prepare: withEntry });
   await app.press('Notebook', 'tab');
+  await app.screen.findByText('Call Dad');
   await app.press('Notebook options');
   await app.press('Export notebook');
   const notebook = await nextSharedFile(app);
@@ -38,6 +39,7 @@ test('his notebook and his data are shared as files, which sign-out deletes', as
 test('a book goes to the print sheet', async () => {
   const { app } = await signedIn({ prepare: withEntry });
   await app.press('Notebook', 'tab');
+  await app.screen.findByText('Call Dad');
   await app.press('Notebook options');
   await app.press('Print a book');
   await app.press('Print or save as PDF');
