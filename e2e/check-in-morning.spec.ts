@@ -28,10 +28,7 @@ async function countTaps({ page }: Phone) {
   return () => taps.evaluate(({ count }) => count);
 }
 
-async function tickThree(phone: Phone) {
-  await phone.button('Check in').tap();
-  for (const name of ['Run', 'Pray with my wife', 'Lift']) await habit(phone, name).tap();
-}
+const tickThree = (phone: Phone) => openSheet(phone, 'Run', 'Pray with my wife', 'Lift');
 
 test('three groups take five taps from Today, which shows who is in and who asked for prayer', async ({
   runners,
@@ -101,6 +98,11 @@ test('he ticks a habit of his own, and asks one group for prayer while another g
   await addPhoto(sam);
   await sam.field('Note (optional)').fill('A hard week at home.');
   await inspect(sam, 'check-in-groups', 'Goes to Dawn Runners');
+
+  await sam.page.setViewportSize({ width: 360, height: 340 });
+  for (const aboveKeyboard of [sam.field('Note (optional)'), sam.button('Check in · 10 points')])
+    await expect(aboveKeyboard).toBeInViewport({ ratio: 1 });
+  await sam.page.setViewportSize({ width: 390, height: 844 });
 
   await sam.page.getByRole('switch', { name: 'Ask for prayer' }).tap();
   await sam.button('Check in · 10 points').tap();

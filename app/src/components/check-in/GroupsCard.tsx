@@ -1,8 +1,8 @@
 import { addDays } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHour } from '../../hooks/useHour';
 import { useCheckInDays } from '../../queries/check-in-days';
@@ -20,12 +20,25 @@ import { KeptDraft } from './KeptDraft';
 
 const MOST_ROWS = 5;
 
+/** Beneath the open sheet the card does not follow every letter that he types. */
+function useDraftsInView(): ReturnType<typeof checkInDrafts.all> {
+  const [drafts, setDrafts] = useState(checkInDrafts.all);
+  useFocusEffect(
+    useCallback(() => {
+      const look = (): void => setDrafts(checkInDrafts.all());
+      look();
+      return checkInDrafts.subscribe(look);
+    }, []),
+  );
+  return drafts;
+}
+
 /** His running groups on Today: who is in, who asked for prayer, and one button for all that wait for him. */
 export function GroupsCard(): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const { groups = [], slotOf, isOpen, awaitsHim } = useCheckInDays(useHour());
-  const drafts = listDrafts(checkInDrafts.useAll()).filter(hasWriting);
+  const drafts = listDrafts(useDraftsInView()).filter(hasWriting);
   const writes = [...checkInWrites.useWaiting().values()];
   const running = groups.filter((group) => isOpen(group, today));
   if (running.length === 0 && drafts.length === 0) return null;
@@ -41,8 +54,10 @@ export function GroupsCard(): ReactElement | null {
   /** The Check in button reaches a draft for a group that still waits. Any other needs its own way in. */
   function wayInto({ origin }: KeyedDraft): CalloutAction | undefined {
     const its = running.filter(({ id }) => origin.groupIds.includes(id));
-    const groupId = its.some((group) => awaitsHim(group, today)) ? undefined : its[0]?.id;
-    return groupId ? { label: 'Open', onPress: () => navigation.navigate('CheckIn', { groupId }) } : undefined;
+    const groupId = !origin.edits && its.some((group) => awaitsHim(group, today)) ? undefined : its[0]?.id;
+    return groupId
+      ? { label: 'Open', onPress: () => navigation.navigate('CheckIn', { groupId, date: origin.date }) }
+      : undefined;
   }
 
   return (

@@ -15,8 +15,12 @@ export function Sharing(): ReactElement {
   const { askPrayer, prayWith, shareWith } = fields;
   const hasChoice = groups.length > 1 || plan.audience.length === 0;
 
-  const ask = (asked: boolean): Promise<void> =>
-    change({ askPrayer: asked, prayWith: asked && groups.length === 1 ? groups.map(({ id }) => id) : [] });
+  function ask(asked: boolean): Promise<void> {
+    if (asked) return change({ askPrayer: true, prayWith: groups.length === 1 ? groups.map(({ id }) => id) : [] });
+    // Words that he meant for the groups he picked reach no others just because he no longer asks for prayer.
+    const picked = Object.fromEntries(groups.map(({ id }) => [id, prayWith.includes(id)]));
+    return change({ askPrayer: false, prayWith: [], ...(hasChoice && prayWith.length > 0 && { shareWith: picked }) });
+  }
   const choose = (id: string, chosen: boolean): Promise<void> =>
     change(
       askPrayer

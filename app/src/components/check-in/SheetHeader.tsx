@@ -37,7 +37,7 @@ export function SheetHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 14, paddingHorizontal: space.gutter, paddingTop: 10, paddingBottom: space.sm },
+  header: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: 10, paddingBottom: space.sm },
   grip: { width: 40, height: 4, alignSelf: 'center', borderRadius: radius.pill, backgroundColor: colors.muted },
   row: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },

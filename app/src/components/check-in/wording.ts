@@ -25,5 +25,5 @@ export function destination({ posts, shares, audience }: SheetPlan, fields: Shee
   if (!shares || told.length === groups.length) return `Goes to ${groupsInWords(groups)}`;
   const shared = fields.askPrayer ? 'request' : writingInWords(fields);
   if (told.length === 0) return `Choose who sees your ${shared}.`;
-  return `Only ${groupsInWords(told)} will see your ${shared}. Your other ticks still count.`;
+  return `Only ${groupsInWords(told)} will see your ${shared}.`;
 }
