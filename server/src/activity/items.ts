@@ -3,18 +3,31 @@ import type { ActivityFacts } from '@mens-social/core/activity-kinds';
 import { DAY_MS } from '@mens-social/core/days';
 import { inline } from '@mens-social/core/text';
 import { sql } from 'kysely';
-import type { InferResult } from 'kysely';
+import type { Nullable, SelectQueryBuilder, SelectQueryBuilderWithLeftJoin } from 'kysely';
 import { blockedWith } from '../access/blocks';
 import { isNotErased } from '../access/erased';
 import { membershipsOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Operand } from '../db/compile-once';
 import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { ActivityRow } from '../db/tables/notifications';
+
+type WithCheckIn = { [Name in keyof Tables]: Name extends 'checkIns' ? Nullable<Tables[Name]> : Tables[Name] };
+
+export type ItemWithFacts = Pick<ActivityRow, 'kind' | 'actorId' | 'otherId' | 'groupId' | 'checkInId' | 'detail'> &
+  Record<'actorName' | 'actorPhotoKey' | 'otherName' | 'groupName' | 'comment', string | null> & {
+    askPrayer: number | null;
+    count: number;
+  };
 
 export const oldestKept = (ctx: Context): number => ctx.now() - ACTIVITY_DAYS * DAY_MS;
 
 /** His items whose source is still there and his to see. This holds even where nothing withdrew the others. */
-export const visibleItems = (db: Db, userId: Operand<string>) =>
+export const visibleItems = (
+  db: Db,
+  userId: Operand<string>,
+): SelectQueryBuilder<WithCheckIn, 'activity' | 'checkIns', object> =>
   db
     .selectFrom('activity')
     .leftJoin('checkIns', 'checkIns.id', 'activity.checkInId')
@@ -30,7 +43,10 @@ export const visibleItems = (db: Db, userId: Operand<string>) =>
     );
 
 /** The same, with what their sources say now. */
-export const itemsWithFacts = (db: Db, userId: Operand<string>) =>
+export const itemsWithFacts = (
+  db: Db,
+  userId: Operand<string>,
+): SelectQueryBuilderWithLeftJoin<WithCheckIn, 'activity' | 'checkIns', ItemWithFacts, 'users as actor'> =>
   visibleItems(db, userId)
     .leftJoin('users as actor', 'actor.id', 'actorId')
     .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail', 'askPrayer'])
@@ -45,8 +61,6 @@ export const itemsWithFacts = (db: Db, userId: Operand<string>) =>
           where "sharpens"."checkInId" = "checkIns"."id" and "sharpens"."userId" not in ${blockedWith(userId)})
       end`.as('count'),
     ]);
-
-export type ItemWithFacts = InferResult<ReturnType<typeof itemsWithFacts>>[number];
 
 export const factsOf = (row: ItemWithFacts): ActivityFacts => ({
   actor: inline(row.actorName ?? ''),

@@ -14,6 +14,8 @@ async function* everyPage<Item>(read: (cursor?: string) => Promise<Page<Item>>):
   }
 }
 
+const eraseFromSharpens: EraseStep = (_, trx, { userId }) => withdrawSharpener(trx, userId);
+
 /** What he did, and the replies on his check-ins, in other men's lists. */
 const eraseFromOthers: EraseStep = async (_, trx, { userId }) => {
   const items = await trx
@@ -38,10 +40,5 @@ export const activityData: PersonalData = {
       notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
     };
   },
-  erase: [
-    (_, trx, { userId }) => withdrawSharpener(trx, userId),
-    eraseFromOthers,
-    eraseRows('activity', 'userId'),
-    eraseRows('notificationLog', 'userId'),
-  ],
+  erase: [eraseFromSharpens, eraseFromOthers, eraseRows('activity', 'userId'), eraseRows('notificationLog', 'userId')],
 };

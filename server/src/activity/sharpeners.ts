@@ -5,63 +5,51 @@ import type { ActivityRow } from '../db/tables/notifications';
 
 // The item of a check-in's sharpens names the latest two men. When one of them falls away, it is gathered afresh.
 
-type ItemKey = Pick<ActivityRow, 'userId' | 'key'>;
-
-const latestSharpens = (db: Db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
-  db
-    .selectFrom('sharpens')
-    .select(['userId', 'createdAt'])
-    .where('checkInId', '=', checkInId)
-    .where('userId', 'not in', blockedWith(userId))
-    .orderBy('createdAt', 'desc')
-    .limit(3)
-    .execute();
-
-const unannounce = (db: Db, { userId, key, after }: ItemKey & { after: number }) =>
-  db
-    .deleteFrom('announcements')
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .where('createdAt', '>', after)
-    .returning('id')
-    .execute();
-
-const endPause = (db: Db, { userId, checkInId }: Pick<ActivityRow, 'userId' | 'checkInId'>) =>
-  db
-    .deleteFrom('notificationLog')
-    .where('userId', '=', userId)
-    .where('kind', '=', 'sharpen')
-    .where('key', '=', checkInId)
-    .execute();
-
-export const removeItem = (db: Db, { userId, key }: ItemKey): Promise<unknown> =>
+export const removeItem = (db: Db, { userId, key }: Pick<ActivityRow, 'userId' | 'key'>): Promise<unknown> =>
   db.deleteFrom('activity').where('userId', '=', userId).where('key', '=', key).execute();
 
-const rewriteItem = (db: Db, { userId, key, actorId, otherId, unread, createdAt }: ActivityRow) =>
-  db
-    .updateTable('activity')
-    .set({ actorId, otherId, unread, createdAt })
-    .where('userId', '=', userId)
-    .where('key', '=', key)
+/** Takes back a notification that still waits. One that he never got must not keep the next one from him. */
+async function unannounce(trx: Trx, { userId, key, checkInId }: ActivityRow, after: number): Promise<void> {
+  const { numDeletedRows } = await trx
+    .deleteFrom('announcements')
+    .where((eb) => eb.and({ userId, key }).and('createdAt', '>', after))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return;
+  await trx
+    .deleteFrom('notificationLog')
+    .where((eb) => eb.and({ userId, kind: 'sharpen' }).and('key', '=', checkInId))
     .execute();
-
-async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): Promise<void> {
-  trx.hintSync(item.userId);
-  const [latest, before] = (await latestSharpens(trx, item)).filter(({ userId }) => userId !== sharpenerId);
-  // A notification that he never got must not keep the next one from him.
-  if ((await unannounce(trx, { ...item, after: latest?.createdAt ?? 0 })).length > 0) await endPause(trx, item);
-  if (!latest) return void (await removeItem(trx, item));
-  const { userId: actorId, createdAt } = latest;
-  const unread = Number(createdAt > (item.readAt ?? 0));
-  await rewriteItem(trx, { ...item, actorId, otherId: before?.userId ?? null, unread, createdAt });
 }
 
-const itemOfCheckIn = (db: Db, { checkInId }: { checkInId: string }) =>
-  db.selectFrom('activity').selectAll().where('checkInId', '=', checkInId).where('kind', '=', 'sharpen').execute();
+async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): Promise<void> {
+  const { userId, key, checkInId, readAt } = item;
+  trx.hintSync(userId);
+  const [latest, before] = await trx
+    .selectFrom('sharpens')
+    .select(['userId as actorId', 'createdAt'])
+    .where('checkInId', '=', checkInId)
+    .where('userId', '!=', sharpenerId)
+    .where('userId', 'not in', blockedWith(userId))
+    .orderBy('createdAt', 'desc')
+    .limit(2)
+    .execute();
+  await unannounce(trx, item, latest?.createdAt ?? 0);
+  if (!latest) return void (await removeItem(trx, item));
+  await trx
+    .updateTable('activity')
+    .set({ ...latest, otherId: before?.actorId ?? null, unread: Number(latest.createdAt > (readAt ?? 0)) })
+    .where((eb) => eb.and({ userId, key }))
+    .execute();
+}
 
 /** He took a sharpen back. */
 export async function withdrawSharpen(trx: Trx, sharpenerId: string, checkInId: string): Promise<void> {
-  for (const item of await itemOfCheckIn(trx, { checkInId })) await gatherWithout(trx, item, sharpenerId);
+  const item = await trx
+    .selectFrom('activity')
+    .selectAll()
+    .where((eb) => eb.and({ checkInId, kind: 'sharpen' }))
+    .executeTakeFirst();
+  if (item) await gatherWithout(trx, item, sharpenerId);
 }
 
 /** His sharpens no longer count: for one man after a block, or for all when his account goes. True if more remain. */
