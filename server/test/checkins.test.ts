@@ -50,7 +50,7 @@ test('a write from before a deletion does not revive the check-in, and a later o
   await ok(group.checkIn(man, write));
   await ok(admin.post(`/checkins/${write.id}/comments`, { text: 'Hm' }));
   await ok(admin.delete(`/checkins/${write.id}`));
-  expect(await inboxKinds(man)).toEqual([]);
+  expect(await inboxKinds(man)).toEqual(['checkin_removed']);
 
   await server.runJobs();
   for (const replay of [write, { id: write.id }]) expect((await ok(group.checkIn(man, replay))).deleted).toBe(true);
