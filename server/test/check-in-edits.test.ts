@@ -40,6 +40,7 @@ test('the group is told of a request for prayer once, without his words', async 
     expect(await ok(group.checkIn(man, { note: 'Dad is ill', askPrayer }))).toMatchObject({ askPrayer });
   expect(await inboxKinds(admin)).toEqual(['prayer']);
   expect(JSON.stringify(await ok(admin.get('/notifications')))).not.toContain('Dad');
+  expect((await ok(man.get('/me/export'))).checkIns).toMatchObject([{ askPrayer: true }]);
 });
 
 test('the next morning he checks in for yesterday, and for today besides', async () => {
@@ -100,6 +101,7 @@ test('what an admin removed returns through no edit, also after he has checked i
   await expectEditsTurnedAway('12:00');
   expect(await group.feed(admin)).toEqual([]);
   expect((await ok(man.get('/activity'))).items).toMatchObject([{ kind: 'checkin_removed' }]);
+  expect((await ok(man.get('/me/export'))).removedCheckIns).toMatchObject([{ id }]);
 });
 
 test('a withdrawal deletes a check-in before or after it arrives, but not one edited unseen or another man’s', async () => {

@@ -63,7 +63,7 @@ export const checkInData: PersonalData = {
   collect({ db }, userId) {
     const checkIns = db
       .selectFrom('checkIns')
-      .select(['id', 'groupId', 'date', 'habits', 'points', 'photoKey', 'note'])
+      .select(['id', 'groupId', 'date', 'habits', 'points', 'photoKey', 'note', 'askPrayer'])
       .select(['sharpenCount', 'commentCount', 'createdAt'])
       .where('userId', '=', userId);
     const comments = db
@@ -72,13 +72,26 @@ export const checkInData: PersonalData = {
       .where('userId', '=', userId)
       .where('deleted', '=', 0);
     const sharpens = db.selectFrom('sharpens').select(['checkInId', 'createdAt']).where('userId', '=', userId);
+    const removed = db.selectFrom('removedCheckIns').select(['id', 'groupId', 'date']).where('userId', '=', userId);
     return {
-      checkIns: inSlices(checkIns, ['groupId', 'date'], (row) => ({ ...dated(row), habits: JSON.parse(row.habits) })),
+      checkIns: inSlices(checkIns, ['groupId', 'date'], (row) => ({
+        ...dated(row),
+        habits: JSON.parse(row.habits),
+        askPrayer: row.askPrayer === 1,
+      })),
+      removedCheckIns: inSlices(removed, ['id'], (row) => row),
       comments: inSlices(comments, ['createdAt', 'id'], dated),
       sharpens: inSlices(sharpens, ['createdAt', 'checkInId'], dated),
     };
   },
 
   hide: [tellHisGroups],
-  erase: [disownComments, tellHisGroups, eraseSharpens, eraseCheckIns, eraseRows('deletedCheckIns', 'userId')],
+  erase: [
+    disownComments,
+    tellHisGroups,
+    eraseSharpens,
+    eraseCheckIns,
+    eraseRows('deletedCheckIns', 'userId'),
+    eraseRows('removedCheckIns', 'userId'),
+  ],
 };

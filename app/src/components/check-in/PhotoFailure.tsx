@@ -1,4 +1,4 @@
-import { photoPath, type PhotoSize } from '@mens-social/core/media';
+import { photoPath } from '@mens-social/core/media';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,8 +13,8 @@ import { Text } from '../Text';
 const NOT_LOADED = 'The photo did not load.';
 
 /** Lies over a photo that would not load, with the cause and a way to try again. */
-export function PhotoFailure({ photo, size = 'feed' }: { photo: CheckInPhoto; size?: PhotoSize }): ReactElement | null {
-  const path = photo.kind === 'posted' ? photoPath(photo.photoKey, size) : '';
+export function PhotoFailure({ photo }: { photo: CheckInPhoto }): ReactElement | null {
+  const path = photo.kind === 'posted' ? photoPath(photo.photoKey, 'feed') : '';
   return usePhotoFailed(path) ? <Cause path={path} /> : null;
 }
 

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MemberPhoto } from '../../../components/MemberPhoto';
 import type { CheckInPhoto } from '../../../store/checkins';
 import { CheckInImage } from '../../../components/check-in/CheckInImage';
+import { PhotoFailure } from '../../../components/check-in/PhotoFailure';
 import { FullScreen } from '../../../components/FullScreen';
 
 interface Props {
@@ -73,6 +74,7 @@ export function PhotoViewer({ photo, label, onClose }: Props): ReactElement {
           </Animated.View>
         </View>
       </GestureDetector>
+      <PhotoFailure photo={photo} />
     </FullScreen>
   );
 }
