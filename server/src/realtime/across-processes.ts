@@ -8,6 +8,7 @@ import type { Order, Realtime } from './realtime';
 
 const CHANNEL = 'mens-social';
 const PUBLISH_RETRIES = 3;
+const BETWEEN_BATCHES_MS = 10;
 
 /** Carries events and evictions between the processes that share a PostgreSQL database. Returns what ends that. */
 export async function linkProcesses(realtime: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
@@ -51,7 +52,7 @@ export async function linkProcesses(realtime: Realtime, databaseUrl: string, log
       nextBatch = undefined;
       return persevere('select pg_notify($1, payload) from unnest($2::text[]) as payload', [`${CHANNEL}#/`, payloads]);
     });
-    lastBatch = nextBatch.catch(() => {});
+    lastBatch = Promise.allSettled([nextBatch]).then(() => setTimeout(BETWEEN_BATCHES_MS));
     return nextBatch;
   }
 
