@@ -10,6 +10,8 @@ import type { Settings } from '../settings';
 
 /** How long requests in flight get to finish at a shutdown. */
 const DRAIN_MS = 10_000;
+/** Every app reconnects after a restart, and one that the system turns away waits seconds to try again. */
+const WAITING_CONNECTIONS = 16_384;
 
 function explainListenError(error: unknown, { host, port }: Settings): unknown {
   const code = errorCode(error);
@@ -45,7 +47,7 @@ export async function listen(options: ServerOptions): Promise<string> {
     const { level } = app.log;
     await app.ready();
     app.log.level = 'silent';
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
     app.log.level = level;
   } catch (error) {
     await app.close();
