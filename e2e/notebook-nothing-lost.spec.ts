@@ -39,7 +39,8 @@ for (const signedOutBetween of [false, true])
     }
     await expect(entries(phone)).toHaveText([/^Call Dad tonight/]);
     await expect(unsent(phone)).toHaveCount(0);
-    expect(await server.ctx.db.selectFrom('notes').select('text').execute()).toEqual([{ text: 'Call Dad tonight' }]);
+    const { token } = await ok(sam.post('/auth/login', { email: sam.email, password: sam.password }));
+    expect(await serverTexts(server.as(token))).toEqual(['Call Dad tonight']);
   });
 
 test('a draft outlives going back, a killed app and a 401', async ({ server, sam, openNotebook }) => {
@@ -172,7 +173,7 @@ test('an export of a half-synced notebook says so, or fetches the rest', async (
   await phone.context.route(isPull, (route) => (++pulls > 1 ? route.abort() : route.fallback()));
   await phone.signIn(sam);
   await phone.openTab('Notebook');
-  await expect(phone.text(/^\d{3} entries$/)).toBeVisible();
+  await expect(phone.text('1000 entries')).toBeVisible();
   await fromMenu(phone, 'Export notebook');
   await expect(phone.text('This phone has only part of your notebook')).toBeVisible();
   expect(await downloaded(phone, () => confirm(phone, 'Export this part'))).toMatch(/^# Notebook \(partial\)/);

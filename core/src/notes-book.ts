@@ -29,7 +29,7 @@ function verseOf({ verse }: Entry, passages: Passages): string {
 
 function entryOf(entry: Entry, passages: Passages): string {
   const { createdAt, day, text, tag, answer } = entry;
-  const margin = block('p', 'day', format(createdAt, 'd')) + block('p', 'weekday', format(createdAt, 'EEE · MMM'));
+  const margin = block('p', 'day', format(createdAt, 'd')) + block('p', 'weekday', format(createdAt, 'MMM · EEE'));
   const answered = answer && block('p', 'answered', answeredOn(day, answer.date)) + block('p', 'words', answer.text);
   return `<article><header>${margin}${block('p', 'tag', tag)}</header><div>${verseOf(entry, passages)}${block('p', 'words', text)}${answered ? `<aside>${answered}</aside>` : ''}</div></article>`;
 }

@@ -7,7 +7,7 @@ import { useToday } from '../../sync/clock';
 import { colors, LABEL_GROWTH, space } from '../../theme';
 import { Text } from '../Text';
 import { highlighted } from './highlighted';
-import { shortDate } from './wording';
+import { dayAndMonth } from './wording';
 
 interface Props {
   entry: Pick<Entry, 'day' | 'answer'>;
@@ -33,7 +33,7 @@ export function AnswerLines({ entry: { day, answer }, words }: Props): ReactElem
           </Text>
         ) : null}
         <Text variant="caption" color="muted" maxFontSizeMultiplier={LABEL_GROWTH}>
-          {shortDate(answer.date, today)}
+          {dayAndMonth(answer.date, today)}
         </Text>
       </View>
     </View>

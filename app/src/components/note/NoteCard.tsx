@@ -85,7 +85,7 @@ export function NoteCard({ entry, onPress, words = [], verseText, alone, ...rest
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md },
+  card: { gap: space.sm },
   verse: { paddingLeft: space.sm + space.xs, borderLeftWidth: 3, borderColor: colors.violet },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
   // The tag and the day wrap together, so that the day is not left on a line of its own.

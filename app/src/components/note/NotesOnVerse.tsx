@@ -41,7 +41,7 @@ export function NotesOnVerse({ verse }: { verse: Pick<DailyVerse, 'date' | 'refe
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs },
+  card: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginRight: -space.sm },
   entry: { minHeight: sizes.touch, gap: space.sm, paddingBottom: space.sm + space.xs },
   later: { paddingTop: space.sm + space.xs, borderTopWidth: 1, borderColor: colors.hairline },

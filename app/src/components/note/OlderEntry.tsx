@@ -74,7 +74,7 @@ export function OlderEntry({ verse }: { verse: Pick<DailyVerse, 'date' | 'refere
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm + space.xs },
+  card: { gap: space.sm + space.xs, padding: space.gutter },
   lines: { gap: space.sm },
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
 });

@@ -12,8 +12,10 @@ export const dayInMonth = (day: Day, today: Day): string => nearDay(day, today) 
 
 export const fullDate = (day: Day): string => format(localMoment(day), 'EEE d MMM yyyy');
 
+export const dayAndMonth = (day: Day, today: Day): string =>
+  format(localMoment(day), today.startsWith(day.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
+
 /** A day that stands under no month's heading. */
-export const shortDate = (day: Day, today: Day): string =>
-  nearDay(day, today) ?? format(localMoment(day), today.startsWith(day.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
+export const shortDate = (day: Day, today: Day): string => nearDay(day, today) ?? dayAndMonth(day, today);
 
 export const openingOf = (text: string): string => text.replace(/^(.{70}).+$/su, '$1…');

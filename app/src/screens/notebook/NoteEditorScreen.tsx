@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useEntry, useNotes } from '../../hooks/useNotes';
 import { newId } from '../../platform/ids';
 import type { ScreenProps } from '../../routes/types';
-import { draftOnVerse, noteDrafts, writingOf } from '../../store/note-drafts';
+import { currentEntry, draftOnVerse, noteDrafts, writingOf } from '../../store/note-drafts';
 import { useNoteLock } from '../../store/note-lock';
 import { LockedScreen } from './LockedScreen';
 import { NoEntryScreen } from './NoEntryScreen';
@@ -19,10 +19,10 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   const draft = noteDrafts.useDraft(id);
 
   // With the id in its address, a reloaded page finds its draft again.
-  const begun = draft !== undefined;
+  const begun = draft !== undefined || currentEntry(id) !== undefined;
   useEffect(() => {
-    if (begun && !noteId) navigation.setParams({ noteId: id });
-  }, [begun, id, noteId, navigation]);
+    if (id === pageId && begun !== Boolean(noteId)) navigation.setParams({ noteId: begun ? id : undefined });
+  }, [begun, id, pageId, noteId, navigation]);
 
   // A blank page needs no PIN, and stays open as he fills it, until the lock next falls.
   const [blankAt, setBlankAt] = useState(lockings);

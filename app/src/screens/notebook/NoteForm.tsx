@@ -113,6 +113,8 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
           onChangeText={(typed) => form.set({ text: typed })}
         />
       </View>
+      {entry && <SetAsideCards noteId={id} />}
+      {entry && <EntryExtras entry={entry} />}
       <Field
         label="Tag (optional)"
         autoCapitalize="none"
@@ -125,8 +127,6 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
       {!verse && (
         <VersePicker day={day} removed={origin.opened.verse} onPick={(picked) => form.set({ verse: picked })} />
       )}
-      {entry && <EntryExtras entry={entry} />}
-      {entry && <SetAsideCards noteId={id} />}
       <View style={styles.extras}>
         {form.changed && (
           <Button

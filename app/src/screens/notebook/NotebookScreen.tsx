@@ -11,8 +11,8 @@ import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
 import { TabHeader } from '../../components/Header';
 import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { type Listing, useListing } from '../../hooks/useNotes';
 import { useToday } from '../../sync/clock';
 import { useLocked } from '../../store/note-lock';
@@ -57,9 +57,9 @@ function EntryList(): ReactElement {
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
       typeof item === 'string' ? (
-        <View style={styles.month}>
-          <SectionHeading title={item === PINNED ? item : monthHeading(item, today)} />
-        </View>
+        <Text variant="heading" role="heading" aria-level={2} style={styles.month}>
+          {item === PINNED ? item : monthHeading(item, today)}
+        </Text>
       ) : (
         <EntryRow
           entry={item}

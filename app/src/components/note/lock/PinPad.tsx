@@ -54,7 +54,7 @@ export function PinPad({ prompt, error, disabled, corner, onComplete }: Props): 
         {Array.from({ length: PIN_LENGTH }, (_, place) => (
           <View key={place} style={[styles.dot, place < typed.length && styles.filled]} />
         ))}
-        {/* For a real keyboard, or a screen reader's own. */}
+        {/* For a real keyboard. */}
         <TextInput
           aria-label="PIN"
           secureTextEntry
@@ -92,8 +92,7 @@ const styles = StyleSheet.create({
   dots: { height: sizes.touch, paddingHorizontal: space.md },
   dot: { width: 14, height: 14, borderRadius: radius.pill, borderWidth: 1.5, borderColor: colors.gold },
   filled: { backgroundColor: colors.gold },
-  // Not quite clear, since iOS gives no touch to a view that is.
-  input: { ...StyleSheet.absoluteFill, width: '100%', opacity: 0.02, fontSize: 16 },
+  input: { ...StyleSheet.absoluteFill, width: '100%', opacity: 0, fontSize: 16 },
   place: { width: 76, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
   key: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.goldEdge, backgroundColor: colors.card },
 });
