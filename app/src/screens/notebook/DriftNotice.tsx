@@ -15,7 +15,7 @@ export function DriftNotice({ drift, entry }: { drift?: Drift; entry?: Entry }):
   return (
     <Caution role="alert" title={entry ? CHANGED : DELETED}>
       <Text variant="small" color="secondary">
-        {entry ? 'Your own changes are kept below. It now reads:' : 'What you wrote is kept below, to save or discard.'}
+        {entry ? 'It now reads:' : 'What you wrote is kept below, to save or discard.'}
       </Text>
       {entry && <Text>{entry.text}</Text>}
       {filing ? (

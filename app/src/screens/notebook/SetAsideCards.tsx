@@ -40,10 +40,19 @@ async function confirmDiscard(aside: SetAside): Promise<void> {
     await discardSetAside(aside);
 }
 
+async function confirmAdopt(aside: SetAside, replaced: string | null | undefined): Promise<void> {
+  const message = `“${inline(replaced ?? '')}” will be erased.`;
+  if (replaced && !(await dialog.confirm({ title: 'Use this text instead?', message, action: 'Replace' }))) return;
+  await adoptSetAside(aside);
+  toast('Saved');
+}
+
 function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
   const entry = useEntry(aside.noteId);
   const written = shortDate(localDay(aside.writtenAt), useToday());
-  const adopt = useMutation({ mutationFn: adoptSetAside, onSuccess: () => toast('Saved'), onError: toastError });
+  const isAnswer = aside.field === 'answer';
+  const shown = isAnswer ? entry?.answer?.text : entry?.text;
+  const adopt = useMutation({ mutationFn: () => confirmAdopt(aside, shown), onError: toastError });
   const keep = useMutation({
     mutationFn: keepSetAside,
     onSuccess: () => toast('Kept as its own entry'),
@@ -51,8 +60,6 @@ function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
   });
   const discard = useMutation({ mutationFn: confirmDiscard, onError: toastError });
 
-  const isAnswer = aside.field === 'answer';
-  const shown = isAnswer ? entry?.answer?.text : entry?.text;
   const fate = !entry
     ? 'Its entry was deleted on a phone that had not seen this.'
     : shown
@@ -67,15 +74,28 @@ function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
       </Text>
       <View style={styles.choices}>
         {(entry || !isAnswer) && (
-          <Button variant="outlined" compact label="Use this text" onPress={() => adopt.mutate(aside)} />
+          <Button
+            variant="outlined"
+            compact
+            label="Use this text"
+            onPress={() => adopt.mutate()}
+            style={styles.choice}
+          />
         )}
-        <Button variant="outlined" compact label="Keep as its own entry" onPress={() => keep.mutate(aside)} />
-        <Button variant="text" compact label="Discard" onPress={() => discard.mutate(aside)} />
+        <Button
+          variant="outlined"
+          compact
+          label="Keep as its own entry"
+          onPress={() => keep.mutate(aside)}
+          style={styles.choice}
+        />
+        <Button variant="text" compact label="Discard" onPress={() => discard.mutate(aside)} style={styles.choice} />
       </View>
     </Caution>
   );
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.xs, marginBottom: -space.sm },
+  choice: { flexGrow: 1 },
 });

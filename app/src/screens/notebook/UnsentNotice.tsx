@@ -24,7 +24,7 @@ export function UnsentNotice(): ReactElement {
           {cause}
         </Text>
         <Text variant="small" color="secondary">
-          {countOf(unsent.length, 'change')} safe on this phone, not sent yet
+          {countOf(unsent.length, 'change')} not sent yet
         </Text>
       </View>
       <Button variant="outlined" compact label="Retry" onPress={catchUp} />
