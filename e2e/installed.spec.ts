@@ -113,7 +113,7 @@ test('a new release arrives by itself, and keeps a queued check-in and a draft',
   await phone.page.waitForTimeout(1000);
 
   await release(webRoot);
-  await phone.launch('/app/notebook/entry');
+  await phone.page.reload();
   await expect.poll(() => runsNextRelease(phone)).toBe(true);
   await expect(phone.field(ENTRY_FIELD)).toHaveValue('Half a thought');
   expect(await runners.stored()).toEqual([]);
@@ -157,6 +157,8 @@ test('an iPhone is shown how to install once, after the first pour', async ({ ru
   await phone.serveCoffee();
   await step.scrollIntoViewIfNeeded();
   await inspect(phone, 'install-offer', step);
+  await phone.button('Got it').tap();
+  await expect(step).toBeHidden();
 
   await phone.page.reload();
   await expect(phone.text('Reflection')).toBeVisible();

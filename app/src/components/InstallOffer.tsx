@@ -1,8 +1,8 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWayToInstall, type WayToInstall } from '../platform/home-screen';
-import { closeInstallOffer, noteInstallOffered, useInstallOffer } from '../store/install-offer';
+import { closeInstallOffer, useInstallOffer } from '../store/install-offer';
 import { space } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -18,11 +18,8 @@ export function install(way: WayToInstall): Promise<unknown> {
 /** Follows his first pour in a browser. `children` show in its place, so that he is asked one thing at a time. */
 export function InstallOffer({ children }: { children: ReactNode }): ReactNode {
   const way = useWayToInstall();
-  const shown = useInstallOffer((offer) => offer.due) && way !== undefined;
-  useEffect(() => {
-    if (shown) noteInstallOffered();
-  }, [shown]);
-  if (!shown) return children;
+  const due = useInstallOffer((offer) => offer.due);
+  if (!due || !way) return children;
 
   return (
     <Card style={styles.card}>
@@ -31,7 +28,13 @@ export function InstallOffer({ children }: { children: ReactNode }): ReactNode {
         Install the app, and tomorrow’s verse is one tap away, even with no connection.
       </Text>
       {'ask' in way ? (
-        <Button label="Install" variant="outlined" icon={Smartphone} compact onPress={() => void way.ask()} />
+        <Button
+          label="Install"
+          variant="outlined"
+          icon={Smartphone}
+          compact
+          onPress={() => void way.ask().then(closeInstallOffer)}
+        />
       ) : (
         way.steps.map((step, index) => (
           <View key={step} style={styles.step}>

@@ -55,7 +55,9 @@ function Words({ label, detail, icon: Glyph, leading, danger }: Wording): ReactE
       {leading}
       {Glyph && <Glyph size={20} color={danger ? colors.error : colors.gold} />}
       <View style={styles.words}>
-        <Text color={danger ? 'error' : 'text'}>{label}</Text>
+        <Text maxFontSizeMultiplier={leading ? LABEL_GROWTH : undefined} color={danger ? 'error' : 'text'}>
+          {label}
+        </Text>
         {detail ? (
           <Text variant="small" color="muted">
             {detail}

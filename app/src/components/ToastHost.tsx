@@ -17,8 +17,6 @@ const TONES = {
   info: { Glyph: Info, color: colors.gold },
 };
 
-const BRIEF_MS = 3000;
-const LONG_MS = 6000;
 /** A toast takes room from the screen, so it grows less than the text there. */
 const GROWTH = 1.4;
 
@@ -44,12 +42,6 @@ export function ToastHost({ below = 0, onLayout }: { below?: number } & Pick<Vie
   const { message, detail, action, tone = 'success' } = shown ?? {};
   const { Glyph, color } = TONES[tone];
 
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(hideToast, shown.action || tone !== 'success' ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [shown, tone]);
-
   return (
     <View
       role="status"
@@ -65,7 +57,7 @@ export function ToastHost({ below = 0, onLayout }: { below?: number } & Pick<Vie
                 {message}
               </Text>
               {detail ? (
-                <Text variant="small" color="secondary" numberOfLines={3} maxFontSizeMultiplier={GROWTH}>
+                <Text variant="small" color="secondary" numberOfLines={2} maxFontSizeMultiplier={GROWTH}>
                   {detail}
                 </Text>
               ) : null}
@@ -88,7 +80,7 @@ export function ToastHost({ below = 0, onLayout }: { below?: number } & Pick<Vie
 }
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: sizes.tabBarInset },
+  place: { zIndex: 1, paddingHorizontal: sizes.tabBarInset },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,11 +9,18 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+const BRIEF_MS = 3000;
+const LONG_MS = 6000;
+
+let ending: ReturnType<typeof setTimeout> | undefined;
+
 export const useToast = create<{ shown?: ToastOptions & { message: string } }>(() => ({}));
 
 /** Says something in passing, in place of whatever was being said. */
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
+  clearTimeout(ending);
+  ending = setTimeout(hideToast, options.action || (options.tone ?? 'success') !== 'success' ? LONG_MS : BRIEF_MS);
   AccessibilityInfo.announceForAccessibility(options.detail ? `${message}. ${options.detail}` : message);
 }
 

@@ -6,14 +6,14 @@ import type { AccountPart } from '../sync/session';
 
 const KEY = 'install-offered';
 
-/** Installing is offered during one visit in each browser, whoever is signed in. */
+/** The offer stands until it is answered, once in each browser, whoever is signed in. */
 export const useInstallOffer = create(() => ({ due: false }));
 
 export const installOfferPart: AccountPart = {
   open: async () => useInstallOffer.setState({ due: !(await deviceDisk.get(KEY, z.boolean())) }),
 };
 
-export const noteInstallOffered = (): void =>
+export function closeInstallOffer(): void {
+  useInstallOffer.setState({ due: false });
   void tolerate('noting the offer to install', deviceDisk.setMany([[KEY, true]]));
-
-export const closeInstallOffer = (): void => useInstallOffer.setState({ due: false });
+}
