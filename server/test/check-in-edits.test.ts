@@ -29,9 +29,14 @@ test('a note alone scores nothing and counts as a day; with neither there is no 
 test('an edit changes only the fields that it names', async () => {
   const { man, group } = await twoMen();
   const photoKey = await uploadPhoto(man);
-  await ok(group.checkIn(man, { note: 'Cold', photoKey, askPrayer: true }));
+  const { id } = await ok(group.checkIn(man, { note: 'Cold', photoKey, askPrayer: true }));
   await ok(man.post(`${group.path}/checkins`, { note: 'Warm' }));
   expect(await group.feed(man)).toMatchObject([{ points: 10, note: 'Warm', photoKey, askPrayer: true }]);
+
+  await ok(man.delete(`/checkins/${id}`));
+  server.clock.set(at('10:00'));
+  const edit = { id, note: 'Warmer', updatedAt: at('10:00') };
+  expect(await ok(man.post(`${group.path}/checkins`, edit))).toMatchObject({ deleted: true, unapplied: 'deleted' });
 });
 
 test('the group is told of a request for prayer once, without his words', async () => {

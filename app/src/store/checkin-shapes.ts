@@ -68,7 +68,7 @@ export function changesOf(queued: QueuedCheckIn): Partial<CheckInContent> {
 export const UNAPPLIED: Record<Unapplied, string> = {
   outdated: 'You checked in from another phone after you wrote this.',
   unseen: 'You checked in from another phone too, and this would replace its note or photo.',
-  deleted: 'You deleted that day’s check-in on another phone after you wrote this.',
+  deleted: 'You deleted that day’s check-in on another phone.',
   removed: 'An admin or the editor removed this check-in, so it stays deleted.',
 };
 

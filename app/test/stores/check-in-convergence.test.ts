@@ -37,14 +37,17 @@ test('across three phones every note and photo is posted, still offered, or was 
       async function write(phone, group, step) {
         const own = (one) => phone.stores.ownCheckIn(phone.slot(one));
         const shown = own(group) ? [group] : groups.filter((one) => !own(one));
+        const inSheet = () => writingIn(phone.sheet(shown).fields);
+        const drafted = writingIn(phone.sheet(shown).draft?.changes);
         serial += 1;
         await phone.fill(shown, {
           ticks: Object.fromEntries(shown.map((one) => [one.id, [one[step.habit]]])),
           ...{ new: { note: `Note ${serial}` }, none: { note: '' } }[step.note],
           ...{ new: { photo: serial }, none: { photo: null } }[step.photo],
         });
+        for (const item of drafted) if (!inSheet().includes(item)) owed.forEach((items) => items.delete(item));
         if (step.act === 'draft') return;
-        const [before, after] = [own(group), phone.sheet(shown).fields].map(writingIn);
+        const [before, after] = [writingIn(own(group)), inSheet()];
         for (const one of shown) {
           const earlier = phone.slot(one).write;
           if (earlier?.code === 'removed') release(one, earlier.payload);

@@ -80,6 +80,8 @@ function outranking({ input, editedAt }: Write, { updatedAt, deletedAt, deletedI
   if (input.updatedAt === undefined) return input.id === deletedId ? 'deleted' : null;
   if (updatedAt !== null && editedAt < updatedAt) return 'outdated';
   if (deletedAt === null) return null;
+  // However new, an edit that leaves the habits as they were has nothing left to edit.
+  if (input.id === deletedId && updatedAt === null && !input.habitIds) return 'deleted';
   return (input.id === deletedId ? editedAt <= deletedAt : updatedAt === null && editedAt < deletedAt)
     ? 'deleted'
     : null;
