@@ -77,12 +77,13 @@ async function finishLeaving(wipe: z.infer<typeof wipeSchema> | undefined): Prom
 async function leave(scope: WipeScope | undefined, ending?: Ending): Promise<void> {
   const { user } = useAccount.getState();
   const wipe = user && scope ? { userId: user.id, scope } : undefined;
-  useAccount.setState({ ending });
+  useAccount.setState({ ending: undefined });
   await closeAccount('signedOut');
   // Noted first, since the app may be killed half way, or be running with no screen. A full disk stops no wipe.
   const notes = Object.entries({ wipe, ending }).filter(([, note]) => note);
   await tolerate('noting a sign-out', deviceDisk.setMany(notes));
   await finishLeaving(wipe);
+  useAccount.setState({ ending });
 }
 
 /** Ends on the server a session that was signed out of here. With no network, a later launch does. */

@@ -39,7 +39,7 @@ export function requestReset(ctx: Context, email: string, caller: Caller): Forgo
   ctx.jobs.inBackground('reset', () => new Promise(setImmediate).then(() => beginReset(ctx, email, caller)));
   const sendsMail = ctx.settings.smtpUrl !== undefined;
   const message = sendsMail
-    ? `If that email has an account, and has had fewer than ${CODES_PER_HOUR} codes in the past hour, it is sent one. The newest code works for ${RESET_CODE_MINUTES} minutes.`
+    ? `If that email has an account, we send it a code, but no more than ${CODES_PER_HOUR} in an hour. The newest one works for ${RESET_CODE_MINUTES} minutes.`
     : `This server does not send email, so your code has to be passed on to you. ${contactOperator(ctx.settings)}`;
   return { message, sendsMail };
 }
