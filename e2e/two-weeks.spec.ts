@@ -94,8 +94,8 @@ test('three friends in three timezones live two weeks', async ({ server, openPho
   await openFeed(dan);
   await expect(dan.text(/^(You|Dan Keller) won/).last()).toBeVisible();
   await expect(dan.button('Check in')).toBeHidden();
-  for (const place of ['1st, You, 75 points', '2nd, Sam Carter, 60 points', '3rd, Joel Tan, 50 points'])
-    await expect(dan.button(place)).toBeVisible();
+  for (const place of ['1st, Dan Keller, 75 points', '2nd, Sam Carter, 60 points', '3rd, Joel Tan, 50 points'])
+    await expect(dan.page.getByRole('img', { name: place })).toBeVisible();
 
   await test.step('Joel deletes his account, and only his comment stays', async () => {
     await joel.openTab('Profile');
@@ -103,7 +103,7 @@ test('three friends in three timezones live two weeks', async ({ server, openPho
     await joel.field('Password').fill(men[2].password);
     await joel.button('Delete my account').tap();
     await expect(joel.button('Sign in')).toBeVisible();
-    await expect(dan.button(/^3rd/)).toBeHidden();
+    await expect(dan.page.getByRole('img', { name: '3rd, Deleted user, 50 points' })).toBeVisible();
     expect(await feed()).toHaveLength(11);
     await dan.page.getByRole('article').first().hover();
     await expect(async () => {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { photoCachePart } from './hooks/usePhotoSource';
 import { defineBackgroundWork } from './platform/background';
 import { logError } from './platform/log';
@@ -70,6 +71,8 @@ const ACCOUNT_PARTS: AccountPart[] = [
 
 /** Puts the app together. It runs as the bundle loads, since the system may start the app with no screen. */
 export function startApp(): void {
+  // The page's content policy forbids the code that zod would generate, and zod's own test of that can be misled.
+  z.config({ jitless: true });
   onUncaught((error) => logError('uncaught', error));
   watchInviteLinks();
   followSignIn();

@@ -7,10 +7,13 @@ import type { Db } from '../db/database';
 import { notFound } from '../errors';
 import type { Role } from '@mens-social/core/groups';
 import type { SignedInUser } from '../signed-in-user';
+import { spendFirst } from '../throttle';
 import { countRecap } from './recap-count';
 import { rematchFor } from './rematch';
 
 const PHOTOS_SHOWN = 8;
+/** A count holds up other writes, so one man cannot ask for it without end by changing the group in between. */
+const RECOUNTS_PER_HOUR = 100;
 
 async function loadCount(db: Db, reader: MemberKey) {
   const row = await membership(db, reader)
@@ -48,6 +51,7 @@ export async function readRecap(ctx: Context, user: SignedInUser, groupId: strin
   const reader = { groupId, userId: user.id };
   let count = await loadCount(ctx.db, reader);
   if (count.totals === null || (count.countedAt ?? count.revision) !== count.revision) {
+    await spendFirst(ctx, [{ key: `recount ${user.id}`, limit: RECOUNTS_PER_HOUR }]);
     count = await ctx.write((trx) => countRecap(trx, groupId).then(() => loadCount(trx, reader)));
   }
   const { points, days, longestRun, sharpensGiven } = count;

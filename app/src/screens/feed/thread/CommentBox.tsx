@@ -1,8 +1,9 @@
-import { commentInputSchema } from '@mens-social/core/checkins';
+import { commentInputSchema, type CommentInput } from '@mens-social/core/checkins';
 import { LIMITS } from '@mens-social/core/limits';
 import { textLength } from '@mens-social/core/text';
+import { useMutation } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { describeError } from '../../../api/errors';
 import { Field } from '../../../components/Field';
@@ -20,34 +21,32 @@ interface Props {
 
 export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
   const draft = commentDrafts.useDraft(checkInId)?.changes;
-  const [sending, setSending] = useState(false);
-  const [failure, setFailure] = useState<string>();
   const text = draft?.text ?? '';
   const blank = textLength(text) === 0;
   const input = commentInputSchema.safeParse(draft);
 
+  const posting = useMutation({
+    mutationFn: ({ comment }: { comment: CommentInput; typed: string }) => addComment(checkInId, comment),
+    onSuccess(_, { typed }) {
+      // Whatever he typed while it was on its way stays in the box.
+      const now = commentDrafts.all().get(checkInId)?.changes.text ?? '';
+      void typeComment(checkInId, now.startsWith(typed) ? now.slice(typed.length).trimStart() : now);
+      haptics.success();
+    },
+  });
+  const sending = posting.isPending;
+  const failure = posting.error ? describeError(posting.error) : undefined;
+
   function write(typed: string): void {
-    setFailure(undefined);
+    if (posting.isError) posting.reset();
     void typeComment(checkInId, typed);
   }
 
-  async function send(): Promise<void> {
+  function send(): void {
     if (sending) return;
     if (!input.success) return haptics.warning();
-    setSending(true);
-    setFailure(undefined);
     onWriting();
-    try {
-      await addComment(checkInId, input.data);
-      // Whatever he typed while it was on its way stays in the box.
-      const now = commentDrafts.all().get(checkInId)?.changes.text ?? '';
-      write(now.startsWith(text) ? now.slice(text.length).trimStart() : now);
-      haptics.success();
-    } catch (error) {
-      setFailure(describeError(error));
-    } finally {
-      setSending(false);
-    }
+    posting.mutate({ comment: input.data, typed: text });
   }
 
   return (
@@ -67,7 +66,7 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
           aria-busy={sending}
           disabled={blank}
           pressScale={0.88}
-          onPress={() => void send()}
+          onPress={send}
           style={styles.send}
         >
           {sending ? (
