@@ -3,7 +3,7 @@ import { serverAddress } from '../platform/address';
 import { createSignal } from '../utils/signal';
 import { currentToken } from './client';
 
-const JOIN_WAIT_MS = 8000;
+const JOIN_WAIT_MS = 15_000;
 
 let socket: Socket | undefined;
 const events = createSignal<[name: string, payload: unknown]>();

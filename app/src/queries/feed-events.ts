@@ -18,7 +18,7 @@ import { forgetRooms, joinedGroupIds, noteEvent, noteRooms, roomOf } from './rev
 
 /** Events from several server processes can overtake one another, so a gap is given this long to close. */
 const GAP_MS = 300;
-/** How long the socket gets to connect before the phone asks without it. */
+/** How long the socket gets to answer, after a pause, before the phone asks without it. */
 const SOCKET_WAIT_MS = 2000;
 
 const isLive = ({ meta }: Query): boolean => meta?.live === true;
@@ -36,6 +36,7 @@ function isInDoubt(query: Query): boolean {
 
 function followGroups(): (() => void)[] {
   let stopped = false;
+  let joining = 0;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const touched = new Set<string>();
@@ -59,14 +60,16 @@ function followGroups(): (() => void)[] {
 
   /** The answer gives each group's revision, so a phone that has missed nothing makes no request. */
   async function joinRooms(): Promise<void> {
+    if (!isSocketOpen()) return;
     clearTimeout(timer);
-    if (!isSocketOpen()) return void (timer = setTimeout(askWithoutSocket, SOCKET_WAIT_MS));
+    joining += 1;
     const revisions = await joinGroupRooms();
+    joining -= 1;
     if (stopped) return;
+    clearTimeout(timer);
     if (!revisions) {
       forgetRooms();
       if (++failures === 1) askWithoutSocket();
-      clearTimeout(timer);
       return void (timer = setTimeout(joinRooms, backoffMs(failures)));
     }
     failures = 0;
@@ -77,7 +80,10 @@ function followGroups(): (() => void)[] {
 
   const comeBack = debounce(() => {
     void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.immutable && !isLive(query) });
+    if (joining > 0) return;
+    clearTimeout(timer);
     void joinRooms();
+    timer = setTimeout(askWithoutSocket, SOCKET_WAIT_MS);
   }, 50);
 
   function hear(event: GroupEvent): void {
