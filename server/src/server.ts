@@ -172,7 +172,12 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
 
   await app.register(async (api) => {
     // A page of a feed is quicker to send than to compress. A first sync or an export is not.
-    await api.register(compress, { encodings: ['gzip'], threshold: 32 * 1024, globalDecompression: false });
+    await api.register(compress, {
+      encodings: ['gzip'],
+      threshold: 32 * 1024,
+      zlibOptions: { level: 1 },
+      globalDecompression: false,
+    });
     filterSharedText(api);
     for (const addFeature of FEATURES) await api.register(async (scope: App) => addFeature(scope, ctx));
   });
