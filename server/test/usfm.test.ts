@@ -18,7 +18,7 @@ eight. \qs Selah\qs*
 \p
 \v 2-3 \zaln-s |x-strong="G1"\*\w Nine|x-occurrence="1"\w*\zaln-e\*,~ten\fig A map|src="a.png"\fig*:
 \li1 eleven.
-\v 4a Twelve \v 4b thirteen.
+\v 4a Twelve \v 4b thirteen.\f + \ft Note.\f*Fourteen.
 \v 5 \f + \ft Not in the oldest copies.\f*`;
   expect(readUsfm(book.replaceAll('\n', '\r\n'))).toEqual([
     [
@@ -29,7 +29,7 @@ eight. \qs Selah\qs*
         opensParagraph: true,
       },
       { number: 2, through: 3, heading: 'Second', text: 'Nine, ten:\neleven.', opensParagraph: true },
-      { number: 4, text: 'Twelve thirteen.', opensParagraph: false },
+      { number: 4, text: 'Twelve thirteen. Fourteen.', opensParagraph: false },
     ],
   ]);
 });

@@ -53,8 +53,10 @@ export function* markersOf(usfm: string): Generator<Marked> {
     if (aside) {
       if (family === 'chapter' || family === 'verse' || (name === aside.name && !closes)) break;
       if (name !== aside.name && name !== 'esbe') continue;
+      // In print, a note's mark can be all that parts two sentences.
+      const gap = /[.,;:!?”]/.test(usfm.charAt(aside.at - 1)) && /^\p{L}/u.test(text) ? ' ' : '';
       aside = undefined;
-      yield { name, family: 'style', text, at };
+      yield { name, family: 'style', text: gap + text, at };
     } else if (!family) throw new UsfmError(`\\${name} is not a USFM marker that can stand here.`, at);
     else if (family === 'aside') aside = { name, at };
     else yield { name, family, text: family === 'style' && !closes ? text.replace(/\|[^]*/, '') : text, at };
