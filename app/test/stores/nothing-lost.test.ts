@@ -15,6 +15,7 @@ const loadStores = async () => ({
   ...(await import('../../src/store/note-drafts')),
   ...(await import('../../src/store/notebook')),
   ...(await import('../../src/store/notebook-edits')),
+  ...(await import('../../src/store/kept-verses')),
   ...(await import('../../src/store/plan')),
   ...(await import('../../src/store/reading')),
   ...(await import('../../src/store/set-aside')),
@@ -29,6 +30,7 @@ class Ledger {
   readonly drafts = new Map<NotebookPhone, Map<string, string>>();
   readonly reads = new Set<string>();
   readonly habits = new Map<string, { name: string; days: Set<string>; deleted?: true }>();
+  readonly kept = new Set<string>();
   readonly settings = {};
   backup?: [table: string, rows: object[]][];
 }
@@ -88,6 +90,11 @@ const ACTIONS = {
   async read({ phone, stores, ledger }) {
     await stores.recordRead(stores.plannedVerse(phone.spine.today()));
     ledger.reads.add(phone.spine.today());
+  },
+  async keep({ stores, ledger, pick }) {
+    const reference = `Psalm 23:${1 + (pick % 3)}`;
+    await stores.setKept({ reference, text: 'Words.', translation: 'WEB' }, pick > 2);
+    ledger.kept[pick > 2 ? 'add' : 'delete'](reference);
   },
   async setting({ stores, ledger, pick }) {
     const patch = pick % 2 ? { nudgesOn: pick > 3 } : { verseReminderTime: `0${pick}:30` };
@@ -180,17 +187,22 @@ async function holdings(phone) {
       .sort(),
     habits: habits.map(({ id, name }) => ({ id, name: name.value, doneDays: markedDays(doneDays.get(id) ?? NO_DAYS) })),
     reads: Object.keys(stores.useReading.getState().reads).sort(),
+    kept: stores.useKeptVerses
+      .getState()
+      .map(({ reference }) => reference)
+      .sort(),
     settings: stores.useSettings.getState(),
   };
 }
 
 async function onServer(sam) {
-  const { notes, setAside, habits, verseReads, settings } = await ok(sam.get('/me/export'));
+  const { notes, setAside, habits, verseReads, keptVerses, settings } = await ok(sam.get('/me/export'));
   return {
     notes: notes.map(({ id, text, tag, answer }) => ({ id, text, tag, answer })),
     setAside: setAside.map(({ text }) => text).sort(),
     habits: habits.map(({ id, name, doneDays }) => ({ id, name, doneDays })),
     reads: verseReads.map(({ date }) => date),
+    kept: keptVerses.map(({ reference }) => reference),
     settings,
   };
 }
@@ -250,6 +262,7 @@ test('three phones lose nothing of any kind, through drafts, bad networks, resta
       const kept = [...stored.notes.flatMap(({ text, answer }) => [text, answer?.text]), ...stored.setAside];
       expect([...ledger.saved].filter((text) => !kept.includes(text) && !ledger.released.has(text))).toEqual([]);
       expect(stored.reads).toEqual([...ledger.reads].sort());
+      expect(stored.kept).toEqual([...ledger.kept].sort());
       expect(stored.settings).toMatchObject(ledger.settings);
       for (const [id, { name, days, deleted }] of ledger.habits)
         if (!deleted) expect(stored.habits).toContainEqual({ id, name, doneDays: [...days].sort() });
