@@ -71,7 +71,7 @@ test('a mistyped new email changes nothing, and the right one takes its code', a
   await phone.button('Use another address').tap();
   await phone.field('New email').fill('samuel@example.com');
   await phone.button('Save').tap();
-  await expect(phone.button(/Resend code in/)).toBeDisabled();
+  await expect(phone.button('Resend code')).toBeDisabled();
   await phone.field('Code').fill(codeIn(smtp.received[1].text));
   await phone.button('Confirm').tap();
   await expect(phone.text('samuel@example.com')).toBeVisible();
@@ -84,11 +84,11 @@ test('a reset code can be sent again after its wait', async ({ server, smtp, ope
   await phone.field('Email').fill(sam.email);
   await phone.button('Forgot password').tap();
   await phone.button('Send code').tap();
-  await expect(phone.button(/Resend code in \d+ seconds/)).toBeDisabled();
+  await expect(phone.text(/You can ask again in \d+ seconds/)).toBeVisible();
   await travelTo('2027-01-06T07:05:00Z');
   await phone.button('Resend code').tap();
   await expect.poll(() => smtp.received).toHaveLength(2);
-  await expect(phone.button(/Resend code in/)).toBeDisabled();
+  await expect(phone.button('Resend code')).toBeDisabled();
 
   await phone.field('Code').fill(codeIn(smtp.received[1].text));
   await phone.field('New password').fill('a new beginning');

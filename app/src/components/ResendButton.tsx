@@ -1,8 +1,10 @@
 import { countOf } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { secondsUntilNextCode } from '../store/mailed-codes';
 import { Button } from './Button';
+import { Text } from './Text';
 import { toastError } from './toast';
 
 interface Props {
@@ -20,12 +22,13 @@ export function ResendButton({ email, send }: Props): ReactElement {
   const { isPending, mutate } = useMutation({ mutationFn: send, onError: toastError });
   const wait = seconds > 60 ? countOf(Math.ceil(seconds / 60), 'minute') : countOf(seconds, 'second');
   return (
-    <Button
-      variant="text"
-      label={seconds > 0 ? `Resend code in ${wait}` : 'Resend code'}
-      disabled={seconds > 0}
-      busy={isPending}
-      onPress={() => mutate()}
-    />
+    <View>
+      <Button variant="text" label="Resend code" disabled={seconds > 0} busy={isPending} onPress={() => mutate()} />
+      {seconds > 0 && (
+        <Text variant="small" color="secondary" align="center">
+          You can ask again in {wait}.
+        </Text>
+      )}
+    </View>
   );
 }

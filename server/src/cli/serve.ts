@@ -67,6 +67,8 @@ export function addServeCommand(program: Command): void {
       const settings = readSettings(process.env);
       console.log(`Christian Men's Social is running at ${await listen({ settings })}`);
       console.log(settings.databaseUrl ? 'Data is kept in PostgreSQL.' : `Data is kept in ${settings.dataDir}`);
+      if (!settings.operatorEmail)
+        console.log('OPERATOR_EMAIL is not set, so no email tells you when a member sends a report.');
       if (!settings.smtpUrl)
         console.log(
           `SMTP_URL is not set, so password-reset emails are saved in ${mailFolder(settings)} for you to pass on.`,
