@@ -1,5 +1,5 @@
 import { replaceEpoch } from '../server/src/sync/epoch';
-import { expect } from './support/fixtures';
+import { expect, ok } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { entries, entry, ENTRY_FIELD, seedNotes } from './support/notebook';
 import {

@@ -49,6 +49,7 @@ export function toEntry(note: NoteRecord): Entry | undefined {
     createdAt: note.createdAt,
     day,
     month: day.slice(0, 7),
+    folded: undefined,
   };
 }
 

@@ -95,14 +95,16 @@ export function readSearch(query: string, index: PassageIndex, today: Day): Sear
   return { terms: [...terms.values()], words: [...terms.keys()] };
 }
 
-export function findEntries(entries: readonly Entry[], { tagKey, only, year }: Selection, search?: Search): Entry[] {
-  const selected = entries.filter(
-    (entry) =>
-      (tagKey === undefined || entry.tagKey === tagKey) &&
-      (only === undefined || (only === 'pinned' ? entry.pinned : entry.answer !== null)) &&
-      (year === undefined || entry.day.startsWith(year)),
-  );
-  return (search?.terms ?? []).reduce((left, term) => left.filter(term), selected);
+export function findEntries(
+  entries: readonly Entry[],
+  { tagKey, only, year }: Selection,
+  search = NO_SEARCH,
+): readonly Entry[] {
+  const terms: Term[] = [];
+  if (tagKey !== undefined) terms.push((entry) => entry.tagKey === tagKey);
+  if (only) terms.push((entry) => (only === 'pinned' ? entry.pinned : entry.answer !== null));
+  if (year) terms.push((entry) => entry.day.startsWith(year));
+  return [...terms, ...search.terms].reduce((left, term) => left.filter(term), entries);
 }
 
 export function underMonths(entries: readonly Entry[]): NotebookRow[] {
@@ -119,9 +121,10 @@ export function underMonths(entries: readonly Entry[]): NotebookRow[] {
 export const PINNED = 'Pinned';
 
 export function pinnedFirst(entries: readonly Entry[]): NotebookRow[] {
-  const pins = entries.filter((entry) => entry.pinned);
-  if (pins.length === 0) return underMonths(entries);
-  return [PINNED, ...pins].concat(underMonths(entries.filter((entry) => !entry.pinned)));
+  const pins: Entry[] = [];
+  const others: Entry[] = [];
+  for (const entry of entries) (entry.pinned ? pins : others).push(entry);
+  return pins.length === 0 ? underMonths(others) : [PINNED, ...pins].concat(underMonths(others));
 }
 
 /** Cuts `text` into the runs that match a word and those between. The runs always join back into `text`. */

@@ -12,14 +12,14 @@ test('a large notebook’s glance shows what the whole would, and keeps no delet
   const sam = await server.signUp();
   const { verse } = await ok(sam.get('/verse/today'));
   const notes = Array.from({ length: 600 }, (_, n) => {
-    const at = server.clock.now() - (3 * n + 1) * DAY_MS;
+    const at = server.clock.now() - (n + 48) * (DAY_MS / 24);
     const link = n === 500 ? { date: null, reference: verse.reference } : null;
     return editNote(blankNote(randomUUID(), at), { text: `Entry ${n}.`, pinned: n % 200 === 50, verse: link }, at);
   });
   for (let n = 0; n < 600; n += 100) await ok(sam.post('/sync/notes', { records: notes.slice(n, n + 100) }));
 
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => ({
-    ...(await import('../../src/store/plan')),
+    ...(await import('../../src/store/reading')),
     ...(await import('../../src/store/notebook')),
     ...(await import('../../src/store/note-glance')),
   }));

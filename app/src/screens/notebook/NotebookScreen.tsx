@@ -31,6 +31,7 @@ const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : ro
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
+const DRAW_AHEAD = 400;
 
 export function NotebookScreen(): ReactElement {
   const navigation = useNavigation();
@@ -86,6 +87,8 @@ function EntryList(): ReactElement {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
+        // Rows out of sight would hold up the first screen.
+        drawDistance={notebook.status === 'ready' ? DRAW_AHEAD : 0}
         ListHeaderComponent={<NotebookTop entries={notebook.entries} tally={tally} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>

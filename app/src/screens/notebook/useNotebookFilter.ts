@@ -13,7 +13,7 @@ export interface NotebookFilter {
   words: readonly string[];
   passages: Passages;
   chip: Selection;
-  matches: Entry[];
+  matches: readonly Entry[];
   /** Whether anything narrows the list. */
   active: boolean;
   search: (query: string) => void;
