@@ -4,7 +4,7 @@ import { createGroup } from '../../../server/test/support/groups';
 import { ok, startServer } from '../../../server/test/support/server';
 import { checkInPhone } from '../support/check-ins';
 
-const server = await startServer({ now: '2026-06-10T01:00:00Z' });
+const server = await startServer();
 afterAll(() => server.close());
 
 const anyStep = fc.record({
@@ -25,6 +25,7 @@ const writingIn = (content) => [content?.note, content?.photo?.width].filter(Boo
 test('across three phones every note and photo is posted, still offered, or was seen by whoever took it away', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(anyStep, { minLength: 30, maxLength: 40 }), async (steps) => {
+      server.clock.set('2026-06-10T01:00:00Z');
       const [admin, man] = [await server.signUp(), await server.signUp()];
       const groups = [await createGroup(admin, [man]), await createGroup(admin, [man])];
       const phones = [];
