@@ -57,7 +57,9 @@ export function buildServer(): Promise<void> {
 export async function exportApp(platform: 'web' | 'ios' | 'android'): Promise<string> {
   // Hermes ships no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-  await run(`expo export --platform ${platform} --output-dir dist/${platform} ${bytecode}`, {
+  // As in a store build, Hermes then writes its debugging tables to the map and not into the bundle.
+  const maps = platform === 'web' ? '' : '--source-maps';
+  await run(`expo export --platform ${platform} --output-dir dist/${platform} ${bytecode} ${maps}`, {
     cwd: join(root, 'app'),
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     quiet: true,

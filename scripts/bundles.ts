@@ -18,4 +18,4 @@ for (const platform of ['ios', 'android'] as const)
   check(platform, await exportApp(platform), /\.(hbc|js)$/, PHONE_LIMIT_MB);
 
 await buildWeb();
-check('browser, with gzip', join(root, 'dist/web'), /\.js\.gz$/, BROWSER_LIMIT_MB);
+check('browser, with Brotli', join(root, 'dist/web'), /\.js\.br$/, BROWSER_LIMIT_MB);

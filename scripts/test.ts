@@ -8,7 +8,7 @@ for (const command of [
   'prettier --check --log-level warn .',
   'eslint --max-warnings 0 .',
   ...['core', 'server', 'app', '.'].map((project) => `tsc -p ${project}`),
-  'vitest run --project core --project server --project stores',
+  'vitest run --project core --project server --project stores --project build',
   'jest --config app/jest.config.js',
   'playwright test',
 ]) {

@@ -110,6 +110,8 @@ export async function launchApp() {
 
 afterEach(async () => {
   await killApp();
+  // The query cache's last save waits by the clock, and would spin for ever once that was set back.
+  await new Promise((resolve) => setTimeout(resolve, 500));
   server?.disconnect();
   server = undefined;
   jest.useRealTimers();
