@@ -1,10 +1,12 @@
 import type { Challenge } from '@mens-social/core/challenge';
 import type { Day } from '@mens-social/core/days';
 import type { ChallengeDates } from '@mens-social/core/groups';
+import type { SelectQueryBuilder } from 'kysely';
 import { requireAdmin } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import { withdrawActivity } from '../activity/record';
 import type { Db, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { GroupRow } from '../db/tables/groups';
 import { recountTotals } from '../feed/standings';
 import { requireGroup } from './queries';
@@ -12,7 +14,10 @@ import { requireGroup } from './queries';
 const lastDayOf = ({ endDate }: ChallengeDates): Day => endDate ?? '9999';
 
 /** The check-ins that fall within the group's dates. */
-export const countedCheckIns = (db: Db, group: Challenge & { id: string }) =>
+export const countedCheckIns = (
+  db: Db,
+  group: Challenge & { id: string },
+): SelectQueryBuilder<Tables, 'checkIns', object> =>
   db
     .selectFrom('checkIns')
     .where('checkIns.groupId', '=', group.id)
