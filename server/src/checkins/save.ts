@@ -191,11 +191,15 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
   if (erasesUnseen(write.input, before)) return saved(trx, before, 'unseen');
 
   const after = await edited(ctx, trx, write, day, before);
-  if (!isNew) await updateCheckIn(trx, after);
-  else if ((await insertCheckIn(trx, after)).length === 0) return earlierAnswer(ctx, trx, write, after.id);
-
   const move = isNew || after.points !== before.points ? scoreMove(write, day, after.points) : undefined;
-  if (move) await storeTotals(trx, { groupId, ...move.after });
+  const [written] = await Promise.all([
+    (isNew ? insertCheckIn : updateCheckIn)(trx, after),
+    move && storeTotals(trx, { groupId, ...move.after }),
+  ]);
+  if (isNew && written.length === 0) {
+    if (move) await storeTotals(trx, { groupId, ...move.before });
+    return earlierAnswer(ctx, trx, write, after.id);
+  }
 
   if (after.askPrayer > before.askPrayer)
     await recordActivity(ctx, trx, { kind: 'prayer', to: 'members', groupId, checkInId: after.id, actorId: userId });
