@@ -1,4 +1,3 @@
-import type { Day } from '@mens-social/core/days';
 import type { Streak } from '@mens-social/core/reading';
 import { daysRead, MILESTONES, recentDaysRead, streakOf } from '@mens-social/core/streak';
 import { useMemo } from 'react';
