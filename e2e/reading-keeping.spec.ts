@@ -19,8 +19,7 @@ test('offline, he changes his Bible, keeps verses and learns one, and his accoun
   const reference = '1 John 1:8-2:1';
   await publish(server, reference);
   const man = await server.signUp();
-  const phone = await openPhone();
-  await Promise.all([phone.page.waitForResponse(/verse\/chapter/), phone.signIn(man)]);
+  const phone = await openPhone(man);
   await phone.serveCoffee();
   await inspect(phone, 'today-long', 'Reflection');
   await phone.goOffline();

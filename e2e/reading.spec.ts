@@ -262,8 +262,7 @@ test('a missed day opens offline from the week and the calendar, and mends nothi
     [30, 30],
   ])
     await readInJune(man, first, last);
-  const phone = await openPhone();
-  await Promise.all([phone.page.waitForResponse(/months\/2026-06/), phone.signIn(man)]);
+  const phone = await openPhone(man);
   await expect(phone.text('27 of the last 30 mornings')).toBeVisible();
   await inspect(phone, 'today-slipped', '27 mornings in the last 30.');
   await phone.goOffline();

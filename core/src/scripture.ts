@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pullPositionSchema } from './wire';
 
 export const PASSAGES_PER_CALL = 50;
 
@@ -71,3 +72,13 @@ export type Chapter = z.infer<typeof chapterSchema>;
 /** The chapter in which a passage begins, and those that it runs on into. */
 export const chaptersSchema = chapterSchema.extend({ following: z.array(chapterSchema).optional() });
 export type Chapters = z.infer<typeof chaptersSchema>;
+
+/** With the plan come its months and chapters, each of them once. */
+export const scripturePullSchema = pullPositionSchema.extend({
+  /** Null when nothing here has changed. */
+  catalogue: catalogueSchema.nullable(),
+  months: z.record(z.string(), z.object({ verses: z.array(parallelVerseSchema) })),
+  /** By reference, for a reader of `translation`. */
+  chapters: z.record(z.string(), chaptersSchema),
+  translation: z.string(),
+});

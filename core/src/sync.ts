@@ -5,7 +5,7 @@ import { habitsPullSchema } from './habits';
 import { blockedPullSchema } from './moderation';
 import { notesPullSchema } from './notes';
 import { readingPullSchema } from './reading';
-import { catalogueSchema } from './scripture';
+import { scripturePullSchema } from './scripture';
 import { cursorSchema, daySchema, pullPositionSchema, refusalSchema } from './wire';
 
 const recordsPullSchema = pullPositionSchema.extend({
@@ -19,7 +19,7 @@ const recordsPullSchema = pullPositionSchema.extend({
 export const pullSchema = z.object({
   account: accountPullSchema,
   plan: readingPullSchema.omit({ reads: true }),
-  scripture: pullPositionSchema.extend({ catalogue: catalogueSchema.nullable() }),
+  scripture: scripturePullSchema,
   records: recordsPullSchema,
   activity: activityPullSchema,
   blocked: blockedPullSchema,

@@ -58,7 +58,7 @@ import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
 import { keptVerseData, keptVerseRules } from './verses/kept';
 import { verseData } from './verses/personal-data';
-import { pullCatalogue, pullPlan, pullReading } from './verses/pull';
+import { pullPlan, pullReading, pullScripture } from './verses/pull';
 import { readRules } from './verses/reads';
 import { verseRoutes } from './verses/routes';
 
@@ -106,7 +106,7 @@ const SYNC: SyncParts = {
   pull: {
     account: pullProfile,
     plan: pullPlan,
-    scripture: pullCatalogue,
+    scripture: pullScripture,
     records: pullRecords,
     activity: pullActivity,
     blocked: pullBlocked,

@@ -33,6 +33,8 @@ export interface Copies<Value> extends AccountPart {
   load(id: string): Promise<Value>;
   /** Holds a value that came another way, until it is next refreshed. */
   hold(id: string, value: Value): Promise<void>;
+  /** Stores values, by id, that the server has just sent. */
+  receive(values: Record<string, Value>): Promise<void>;
   /** What is held at once, then what is up to date. Its caller must render again when the edition changes. */
   useCopy(id: string | undefined): Shown<Value>;
 }
@@ -126,6 +128,7 @@ export function createCopies<Value extends object>(source: Source<Value>): Copie
     refresh,
     load: async (id) => (await held([id]))[0] ?? refreshed(id),
     hold: (id, value) => keep([[id, { ...value, edition: undefined }]]),
+    receive: (values) => keep(Object.entries(values).map(([id, value]) => [id, { ...value, edition: editionOf(id) }])),
     useCopy,
   };
 }

@@ -20,16 +20,15 @@ function monthsBack(last: Month, first: Month): Month[] {
   return last < first ? [] : [last, ...monthsBack(stepMonth(last, -1), first)];
 }
 
-/** Brings what he may open next onto the phone, and corrects what is there. The likeliest comes first. */
+/** Fetches whatever he may open that no pull has brought, and corrects what is out of date. */
 export async function fetchScriptureAhead(): Promise<void> {
   const [{ plan }, { user }] = [usePlan.getState(), useAccount.getState()];
   if (!plan || !user || !useCatalogue.getState().edition) return;
   const coming = plan.verses.filter(({ date }) => date >= today()).map(({ reference }) => reference);
-  await chapterCopies.refresh(coming.slice(0, 1));
+  await chapterCopies.refresh(coming);
 
   const months = monthsBack(monthOf(plan.to), monthOf(localDay(Date.parse(user.createdAt))));
   await monthCopies.refresh(months);
-  await chapterCopies.refresh(coming);
   await passageCopies.refresh(useKeptVerses.getState().map(({ reference }) => reference));
 
   const held = await monthCopies.held(months);

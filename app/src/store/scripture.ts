@@ -11,6 +11,7 @@ import {
 } from '@mens-social/core/scripture';
 import { z } from 'zod';
 import { versesApi } from '../api/verses';
+import { pullSection } from '../sync/pull';
 import { joinParts } from '../sync/session';
 import { monthOf, type Month } from '../utils/month-grid';
 import { createCopies } from './copies';
@@ -57,7 +58,19 @@ export const passageCopies = createCopies({
   },
 });
 
-export const scripturePart = joinParts(monthCopies, shownCopies, chapterCopies, passageCopies);
+const pulled = pullSection('scripture', {
+  cursor: () => useCatalogue.getState().cursor,
+  async apply({ catalogue, months, chapters, translation, cursor }) {
+    if (!catalogue) return;
+    useCatalogue.setState(catalogue);
+    // The server may not have heard yet that he changed his translation.
+    const wanted = translation === translationsNow().current ? chapters : {};
+    await Promise.all([monthCopies.receive(months), chapterCopies.receive(wanted)]);
+    await useCatalogue.save({ cursor });
+  },
+});
+
+export const scripturePart = joinParts(pulled, monthCopies, shownCopies, chapterCopies, passageCopies);
 
 export const holdVerse = (verse: DailyVerse): Promise<void> =>
   shownCopies.hold(shownId(verse.date, verse.reference), verse);

@@ -1,8 +1,7 @@
 import { catalogueSchema, FALLBACK_TRANSLATION, type Catalogue, type Translation } from '@mens-social/core/scripture';
 import { z } from 'zod';
 import { createAccountStore } from '../sync/account-store';
-import { pullSection } from '../sync/pull';
-import { joinParts } from '../sync/session';
+import type { AccountPart } from '../sync/session';
 import { useSettings } from './settings';
 
 export const useCatalogue = createAccountStore('catalogue', catalogueSchema.extend({ cursor: z.string().optional() }), {
@@ -12,15 +11,7 @@ export const useCatalogue = createAccountStore('catalogue', catalogueSchema.exte
   monthEditions: {},
 });
 
-export const translationsPart = joinParts(
-  useCatalogue,
-  pullSection('scripture', {
-    cursor: () => useCatalogue.getState().cursor,
-    async apply({ catalogue, cursor }) {
-      if (catalogue) await useCatalogue.save({ ...catalogue, cursor });
-    },
-  }),
-);
+export const translationsPart: AccountPart = useCatalogue;
 
 interface Translations {
   translations: Translation[];

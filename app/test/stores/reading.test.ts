@@ -142,3 +142,16 @@ test.each(['up', 'down'])('with the network %s, setting the date back to yesterd
   await expect(pour(phone)).rejects.toThrow('That day has passed');
   expect(phone.stores.isDayRead('2026-06-07')).toBe(false);
 });
+
+test('a new day’s chapter and month come with the pull, and cost no request of their own', async () => {
+  const phone = await signedInPhone();
+  server.clock.set('2026-06-18T12:00:00Z');
+  await phone.launch();
+  await catchUp(phone);
+  expect(phone.requests.filter(({ line }) => line.includes('/verse'))).toEqual([]);
+
+  await relaunchOffline(phone);
+  const { date, reference, text } = phone.stores.plannedVerse('2026-07-02');
+  expect(await phone.stores.loadVerse(date, reference)).toMatchObject({ text });
+  expect((await phone.stores.chapterCopies.load(reference)).highlighted).not.toEqual([]);
+});

@@ -10,17 +10,42 @@ import { changesSince } from '../sync/pull';
 import { recordIn } from '../sync/queries';
 import { plannedDays } from './plan';
 import { presentRead } from './queries';
-import { catalogueOf } from './scripture';
+import { catalogueOf, chaptersOf } from './scripture';
+import { versesOfMonth } from './service';
 import { readerOf, translate } from './translate';
 
 type From = { cursor?: string; today: Day };
 
 const fingerprintOf = (content: object): string => hash('sha256', JSON.stringify(content), 'base64url').slice(0, 16);
 
-export async function pullCatalogue(ctx: Context, _user: SignedInUser, { cursor }: From): Promise<Pull['scripture']> {
-  const catalogue = await catalogueOf(ctx, await openShelf(ctx.db));
-  const fingerprint = fingerprintOf(catalogue);
-  return { catalogue: cursor === fingerprint ? null : catalogue, cursor: fingerprint, more: false };
+/** The cursor holds a mark for the catalogue, and one for each month and chapter that the phone was sent. */
+export async function pullScripture(
+  ctx: Context,
+  user: SignedInUser,
+  { cursor = '', today }: From,
+): Promise<Pull['scripture']> {
+  const [days, reader] = await Promise.all([
+    plannedDays(ctx, ctx.db, today, addDays(today, DAYS_AHEAD)),
+    readerOf(ctx.db, user.id),
+  ]);
+  const catalogue = await catalogueOf(ctx, reader.shelf);
+  const translation = reader.chosen?.code ?? catalogue.defaultTranslation;
+  const marks = [fingerprintOf(catalogue)];
+  function isUnsent(name: string, version = ''): boolean {
+    const mark = fingerprintOf([catalogue.edition, name, version]).slice(0, 8);
+    marks.push(mark);
+    return !cursor.includes(mark);
+  }
+
+  const { months, chapters }: Pick<Pull['scripture'], 'months' | 'chapters'> = { months: {}, chapters: {} };
+  for (const month of new Set(days.map(({ date }) => date.slice(0, 7))))
+    if (isUnsent(month, catalogue.monthEditions[month]))
+      months[month] = { verses: await versesOfMonth(ctx, reader, month) };
+  for (const reference of new Set(days.flatMap(({ verse }) => verse?.reference ?? [])))
+    if (isUnsent(reference, translation)) chapters[reference] = chaptersOf(reference, reader);
+
+  const next = marks.join('.');
+  return { catalogue: next === cursor ? null : catalogue, months, chapters, translation, cursor: next, more: false };
 }
 
 /** The verses from yesterday (for a flight west) to two weeks ahead, sent only if the cursor is not their fingerprint. */
