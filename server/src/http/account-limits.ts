@@ -18,21 +18,21 @@ const HOURLY: Record<string, [limit: number, name: string]> = {
 
 const SOCKETS_PER_ACCOUNT = 50;
 
-/** Counted in memory, for each process, so that a refusal costs no write and comes before the body is read. */
+/** Counted in memory, for each process, so that a refusal costs no write. A malformed request does not count. */
 export function limitCalls(app: App, ctx: Context): void {
   const windows = new LRUCache<string, { openedAt: number; count: number }>({ max: 100_000 });
   app.addHook('onRoute', (route) => {
     const hourly = HOURLY[`${route.method} ${route.url}`];
     if (!hourly) return;
     const [limit, name] = hourly;
-    route.onRequest = [
+    route.preHandler = [
       async ({ user }) => {
         const [key, now] = [`${name} ${user.id}`, ctx.now()];
         let hour = windows.get(key);
         if (!hour || Math.abs(now - hour.openedAt) >= HOUR_MS) windows.set(key, (hour = { openedAt: now, count: 0 }));
         if (++hour.count > limit) throw tooMany(`${name} in one hour`, hour.openedAt + HOUR_MS - now);
       },
-      ...[route.onRequest ?? []].flat(),
+      ...[route.preHandler ?? []].flat(),
     ];
   });
 }

@@ -37,10 +37,11 @@ export function sendRefusal(error: unknown, request: FastifyRequest, reply: Fast
   if (status >= 500 || (code === 'gone' && !(error instanceof RefusalError)))
     request.log.error({ ...entry, err: error }, 'Request failed');
   else request.log.info(entry, 'Request refused');
-  if (details.retryAfter) reply.header('retry-after', details.retryAfter);
+  const { retryAfter, ...fields } = details;
+  if (retryAfter) reply.header('retry-after', retryAfter);
   // Sent as text, so that a route's own content type and response schema do not apply.
   void reply
     .status(status)
     .type('application/json')
-    .send(JSON.stringify({ code, message, ...details }));
+    .send(JSON.stringify({ code, message, ...fields }));
 }

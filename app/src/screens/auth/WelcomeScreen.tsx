@@ -1,7 +1,7 @@
 import { signInSchema, signUpSchema, type SignIn, type SignUp } from '@mens-social/core/accounts';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { openPolicy } from '../../api/about';
+import { openPolicy } from '../../components/policies';
 import { EmailField, NameField, PasswordField } from '../../components/AccountFields';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

@@ -5,7 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { openPolicy } from '../../api/about';
+import { openPolicy } from '../../components/policies';
 import { Row, RowGroup } from '../../components/Rows';
 import { toast } from '../../components/toast';
 import { useAbout } from '../../queries/about';
