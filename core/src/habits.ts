@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { CHANGES_PER_HABIT, habitRecordSchema, type Change } from './records/habit';
 import { habitLogSchema } from './records/tick';
-import { cursorSchema, daySchema, idSchema, instantSchema, pullPositionSchema, textSchema } from './wire';
+import {
+  cursorSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  untilFirstFault,
+  pullPositionSchema,
+  textSchema,
+} from './wire';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -55,8 +63,8 @@ export const habitContentSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
   name: z.object({ value: nameSchema, at: instantSchema }),
-  weekdays: changesSchema(weekdaysSchema).min(1),
-  archived: changesSchema(z.boolean()),
+  weekdays: untilFirstFault(changesSchema(weekdaysSchema).min(1)),
+  archived: untilFirstFault(changesSchema(z.boolean())),
 });
 
 const tickSchema = z.object({ date: daySchema, done: z.boolean(), at: instantSchema });
@@ -64,7 +72,7 @@ const tickSchema = z.object({ date: daySchema, done: z.boolean(), at: instantSch
 /** Whatever was done to one habit. With `createdAt`, a name and weekdays, it creates the habit if need be. */
 const habitWriteSchema = habitContentSchema.partial().extend({
   id: idSchema,
-  ticks: z.array(tickSchema).max(TICKS_PER_WRITE).optional(),
+  ticks: untilFirstFault(z.array(tickSchema).max(TICKS_PER_WRITE)).optional(),
   deletedAt: instantSchema.optional(),
 });
 export type HabitWrite = z.infer<typeof habitWriteSchema>;

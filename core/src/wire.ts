@@ -45,6 +45,15 @@ export function textSchema(label: string, max: number, min = 1): z.ZodString {
     });
 }
 
+/** A long list inside a batch is read only up to its first bad item: describing them all would hold up the server. */
+export function untilFirstFault<Item>(schema: z.ZodArray<z.ZodType<Item>>): z.ZodType<Item[]> {
+  return z.preprocess((list) => {
+    if (!Array.isArray(list)) return list;
+    const bad = list.findIndex((item) => !z.validate(schema.element, item));
+    return bad < 0 ? list : list.slice(0, bad + 1);
+  }, schema);
+}
+
 export const INVALID_CURSOR = 'That cursor is not valid.';
 
 export const cursorSchema = z.string().regex(/^[\w.:~-]{1,200}$/, INVALID_CURSOR);

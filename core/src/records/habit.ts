@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Day } from '../days';
-import { instantSchema } from '../wire';
+import { instantSchema, untilFirstFault } from '../wire';
 import { byEditTime, isSame, later, type RecordKind } from './kind';
 
 /** A habit remembers this many changes of its weekdays, and as many of archiving. */
@@ -13,7 +13,7 @@ export interface Change<Value> {
   value: Value;
 }
 
-const changesSchema = <Value>(value: z.ZodType<Value>): z.ZodType<Change<Value>[]> =>
+const changesSchema = <Value>(value: z.ZodType<Value>): z.ZodArray<z.ZodType<Change<Value>>> =>
   z.array(z.object({ from: z.string(), at: instantSchema, value })).max(2 * CHANGES_PER_HABIT);
 
 /** A habit with the history that its streak needs, oldest first. Instants are in UTC, so they compare as strings. */
@@ -21,8 +21,8 @@ export const habitRecordSchema = z.object({
   id: z.string(),
   createdAt: instantSchema,
   name: z.object({ value: z.string(), at: instantSchema }),
-  weekdays: changesSchema(z.array(z.number()).max(7)),
-  archived: changesSchema(z.boolean()),
+  weekdays: untilFirstFault(changesSchema(z.array(z.number()).max(7))),
+  archived: untilFirstFault(changesSchema(z.boolean())),
 });
 export type HabitRecord = z.infer<typeof habitRecordSchema>;
 
