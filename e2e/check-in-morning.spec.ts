@@ -1,5 +1,5 @@
 import type { Phone } from './support/fixtures';
-import { addPhoto, card, expect, habit, ok, openSheet, sheet, submit, test, type Runners } from './support/group-feed';
+import { addPhoto, card, expect, habit, ok, openSheet, submit, test, type Runners } from './support/group-feed';
 import { inspect } from './support/inspect';
 
 /** Puts Sam in two more of Dan's groups, and gives the function that reads his check-ins in all three. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { createGroup } from '../../../server/test/support/groups';
 import { ok, startServer } from '../../../server/test/support/server';

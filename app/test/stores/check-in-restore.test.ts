@@ -34,7 +34,7 @@ test('a restored server gets back his check-ins with their photo, a waiting edit
   }
   const man = await server.signUp();
   const groups = await Promise.all([1, 2, 3, 4].map(() => createGroup(man)));
-  const [regretted, plain, edited, rewritten] = groups;
+  const [regretted, , edited, rewritten] = groups;
   const phone = await checkInPhone(server, man);
   const tablet = await checkInPhone(server, man);
   phone.network = (line) => (line.endsWith('/checkins') ? 'loses-answers' : 'up');
