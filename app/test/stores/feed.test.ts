@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import fc from 'fast-check';
+import { nat, sample, tuple } from 'fast-check';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createGroup } from '../../../server/test/support/groups';
 import { ok, startServer } from '../../../server/test/support/server';
@@ -67,7 +67,7 @@ test.each([1, 2, 3])('events alone keep an open feed as a fresh fetch would give
   await ok(sam.put(`/blocks/${others[0].id}`));
   const screen = await look(phone, group.id);
 
-  const dice = fc.sample(fc.tuple(fc.nat(5), fc.nat(9), fc.nat(999)), { seed, numRuns: 80, unbiased: true });
+  const dice = sample(tuple(nat(5), nat(9), nat(999)), { seed, numRuns: 80, unbiased: true });
   for (const [who, what, which] of dice) {
     const man = men[who];
     const cards = await group.feed(admin);
