@@ -1,7 +1,17 @@
 import { DAY_MS } from '@mens-social/core/days';
 import { expect, ok } from './support/fixtures';
 import { entries, entry, ENTRY_FIELD, searchBox, seedNotes } from './support/notebook';
-import { confirm, downloaded, EMPTY, fromMenu, save, serverTexts, swipeOpen, test } from './support/notebook-steps';
+import {
+  confirm,
+  downloaded,
+  EMPTY,
+  fromMenu,
+  relaunch,
+  save,
+  serverTexts,
+  swipeOpen,
+  test,
+} from './support/notebook-steps';
 
 test('acceptance 4: a long entry is blocked; a short one is tagged, edited and deleted', async ({
   sam,
@@ -89,9 +99,13 @@ test('deleting an open row of a long list leaves no other row open', async ({ se
   const at = (age: number) => server.clock.now() - (age * DAY_MS) / 50;
   await seedNotes(
     sam,
-    Array.from({ length: 200 }, (_, age) => ({ text: `Entry ${age}.`, at: at(age) })),
+    Array.from({ length: 600 }, (_, age) => ({ text: `Entry ${age}.`, at: at(age) })),
   );
   const phone = await openNotebook();
+  await expect(phone.text('600 entries')).toBeVisible();
+  await phone.page.waitForTimeout(600);
+  await relaunch(phone);
+  await expect(entry(phone, 'Entry 9.')).toBeAttached();
   const leftEdges = () =>
     entries(phone).evaluateAll((cards) => [
       ...new Set(cards.map((card) => Math.round(card.getBoundingClientRect().x))),

@@ -57,7 +57,7 @@ export function readCitation(written: string): Citation | undefined {
 
 /** "cor" names both letters to Corinth, but "john" is a book of its own. */
 export const namesBook = (typed: Citation, { book }: Citation): boolean =>
-  book.startsWith(typed.book) || (typed.book !== 'john' && /^\d/.test(book) && book.startsWith(typed.book, 1));
+  book.startsWith(typed.book) || (book.startsWith(typed.book, 1) && /^\d/.test(book) && typed.book !== 'john');
 
 /** Whether their chapters and verses overlap, whatever their books. */
 export const sharesVerses = (one: Citation, other: Citation): boolean =>

@@ -11,7 +11,13 @@ export interface Selection {
   year?: string;
 }
 
-type Term = (entry: Entry) => boolean;
+/** An entry satisfies a term by any one of these. */
+interface Term {
+  /** Found in his own words. */
+  phrase: string;
+  isDay: ((day: Day) => boolean) | undefined;
+  references: ReadonlySet<string | null | undefined>;
+}
 
 export interface Search {
   /** An entry must satisfy them all. */
@@ -55,25 +61,27 @@ export function indexPassages(references: Iterable<string>, passages: Passages):
 export const ownWords = (entry: Entry): string =>
   (entry.folded ??= foldText(`${entry.text}\n${entry.answer?.text ?? ''}\n${entry.tag ?? ''}`));
 
-function linkingAny(passages: PassageIndex): Term {
-  const references = new Set<string | null | undefined>(passages.map(({ reference }) => reference));
-  return references.size === 0 ? () => false : (entry) => references.has(entry.verse?.reference);
+/** Undefined for several words that make neither a date nor a reference. */
+function termOf(phrase: string, index: PassageIndex, today: Day): Term | undefined {
+  const isWord = !phrase.includes(' ');
+  const isDay = daysMeant(phrase, today);
+  const typed = isDay ? undefined : readCitation(phrase);
+  const references = new Set<string>();
+  let isBook = false;
+  for (const { reference, citation, folded } of index) {
+    const inBook = typed !== undefined && citation !== undefined && namesBook(typed, citation);
+    isBook ||= inBook;
+    if ((inBook && sharesVerses(typed, citation)) || (isWord && folded.includes(phrase))) references.add(reference);
+  }
+  return isWord || isDay || isBook ? { phrase, isDay, references } : undefined;
 }
 
-/** The entries that a phrase names by their date or their passage. Undefined if it names neither. */
-function namedBy(phrase: string, index: PassageIndex, today: Day): Term | undefined {
-  const isMeant = daysMeant(phrase, today);
-  if (isMeant) return (entry) => isMeant(entry.day);
-  const typed = readCitation(phrase);
-  const inBook = typed ? index.filter(({ citation }) => citation && namesBook(typed, citation)) : [];
-  if (!typed || inBook.length === 0) return undefined;
-  return linkingAny(inBook.filter(({ citation }) => citation && sharesVerses(typed, citation)));
-}
-
-function wordTerm(word: string, index: PassageIndex, today: Day): Term {
-  const inVerse = linkingAny(index.filter(({ folded }) => folded.includes(word)));
-  const named = namedBy(word, index, today);
-  return (entry) => named?.(entry) || ownWords(entry).includes(word) || inVerse(entry);
+function satisfies(entry: Entry, terms: readonly Term[]): boolean {
+  for (const { phrase, isDay, references } of terms) {
+    if (isDay?.(entry.day) || ownWords(entry).includes(phrase)) continue;
+    if (references.size === 0 || !references.has(entry.verse?.reference)) return false;
+  }
+  return true;
 }
 
 /** Words may come in any order, except those that together make a date or a reference, which are taken as one. */
@@ -82,15 +90,12 @@ export function readSearch(query: string, index: PassageIndex, today: Day): Sear
   if (typed.length === 0) return NO_SEARCH;
   const terms = new Map<string, Term>();
   for (let at = 0, length = 1; at < typed.length; at += length) {
-    for (length = Math.min(LONGEST_PHRASE, typed.length - at); length > 1; length--) {
-      const phrase = typed.slice(at, at + length).join(' ');
-      const named = namedBy(phrase, index, today);
-      if (!named) continue;
-      terms.set(phrase, (entry) => named(entry) || ownWords(entry).includes(phrase));
+    for (length = Math.min(LONGEST_PHRASE, typed.length - at); ; length--) {
+      const term = termOf(typed.slice(at, at + length).join(' '), index, today);
+      if (!term) continue;
+      terms.set(term.phrase, term);
       break;
     }
-    const word = typed[at];
-    if (length === 1 && word && !terms.has(word)) terms.set(word, wordTerm(word, index, today));
   }
   return { terms: [...terms.values()], words: [...terms.keys()] };
 }
@@ -100,11 +105,13 @@ export function findEntries(
   { tagKey, only, year }: Selection,
   search = NO_SEARCH,
 ): readonly Entry[] {
-  const terms: Term[] = [];
-  if (tagKey !== undefined) terms.push((entry) => entry.tagKey === tagKey);
-  if (only) terms.push((entry) => (only === 'pinned' ? entry.pinned : entry.answer !== null));
-  if (year) terms.push((entry) => entry.day.startsWith(year));
-  return [...terms, ...search.terms].reduce((left, term) => left.filter(term), entries);
+  return entries.filter(
+    (entry) =>
+      (tagKey === undefined || entry.tagKey === tagKey) &&
+      (only === undefined || (only === 'pinned' ? entry.pinned : entry.answer !== null)) &&
+      (year === undefined || entry.day.startsWith(year)) &&
+      satisfies(entry, search.terms),
+  );
 }
 
 export function underMonths(entries: readonly Entry[]): NotebookRow[] {

@@ -14,7 +14,7 @@ import { plannedVerse } from './plan';
 
 const KEY = 'notebook-glance';
 /** A smaller notebook is read whole as quickly. */
-const LARGE_NOTEBOOK = 500;
+export const LARGE_NOTEBOOK = 500;
 const NEWEST = 15;
 const TAGS = 10;
 const DAYS = 7;

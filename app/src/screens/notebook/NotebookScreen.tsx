@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -15,6 +15,7 @@ import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { type Listing, useListing } from '../../hooks/useNotes';
 import { useToday } from '../../sync/clock';
+import { LARGE_NOTEBOOK } from '../../store/note-glance';
 import { useLocked } from '../../store/note-lock';
 import { useConnection } from '../../sync/pull';
 import { usePosition } from '../../sync/records-pull';
@@ -32,6 +33,7 @@ const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month'
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
 const DRAW_AHEAD = 400;
+const FIRST_PAINT_MS = 50;
 
 export function NotebookScreen(): ReactElement {
   const navigation = useNavigation();
@@ -54,6 +56,8 @@ function EntryList(): ReactElement {
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
   const [shownDay, jumpTo] = useDayJump(list, rows);
+  // A large notebook's first screen waits for neither its gestures nor the rows out of sight.
+  const [drawn, setDrawn] = useState(tally.total < LARGE_NOTEBOOK);
 
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
@@ -67,9 +71,10 @@ function EntryList(): ReactElement {
           words={words}
           verseText={words.length > 0 ? passages.get(item.verse?.reference ?? '')?.text : undefined}
           feature={item.day === shownDay}
+          swipes={drawn}
         />
       ),
-    [today, words, passages, shownDay],
+    [today, words, passages, shownDay, drawn],
   );
 
   function write(): void {
@@ -87,8 +92,8 @@ function EntryList(): ReactElement {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
-        // Rows out of sight would hold up the first screen.
-        drawDistance={notebook.status === 'ready' ? DRAW_AHEAD : 0}
+        onLoad={() => setTimeout(() => startTransition(() => setDrawn(true)), FIRST_PAINT_MS)}
+        drawDistance={drawn ? DRAW_AHEAD : 0}
         ListHeaderComponent={<NotebookTop entries={notebook.entries} tally={tally} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>
