@@ -7,6 +7,8 @@ await Promise.all([buildServer(), buildWeb(), ensureBrowser()]);
 for (const command of [
   'prettier --check --log-level warn .',
   'eslint --max-warnings 0 .',
+  'depcruise core/src server/src app/src',
+  'knip',
   ...['core', 'server', 'app', '.'].map((project) => `tsc -p ${project}`),
   'vitest run --project core --project server --project stores --project build',
   'jest --config app/jest.config.js',

@@ -5,7 +5,7 @@ import { daySchema, instantSchema, pullPositionSchema, refusalSchema, textSchema
 export const DAYS_AHEAD = 14;
 /** How late a read made offline may arrive. */
 export const LATE_READ_DAYS = 30;
-export const READS_PER_BATCH = 100;
+const READS_PER_BATCH = 100;
 export const VERSE_LIMITS = { reference: 80, text: 1500, reflection: 1500, translation: 40 } as const;
 
 export const referenceSchema = textSchema('The reference', VERSE_LIMITS.reference);

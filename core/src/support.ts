@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { idSchema, textSchema } from './wire';
 
-export const TICKET_LOG_LENGTH = 8000;
+const TICKET_LOG_LENGTH = 8000;
 
 export const ticketTypeSchema = z.enum(['problem', 'suggestion'], 'Choose problem or suggestion.');
 export type TicketType = z.infer<typeof ticketTypeSchema>;

@@ -66,6 +66,7 @@ test('a morning', async ({ server, openPhone }) => {
       tag: 'family',
       verse: await verseOn('2027-01-04'),
       text: 'Be as patient with my son as God has been with me.',
+      answer: { date: '2027-01-05', text: 'We talked for an hour.' },
     },
     {
       at: '2027-01-02T06:40:00Z',

@@ -10,7 +10,7 @@ export const LONG_HABIT = 'Read a chapter aloud to the boys at bed';
 const LONG_TAG = 'fatherhood-and-patience';
 
 /** Twelve days, from 26 December to 6 January, of a man with a long name who uses everything. */
-export async function livedIn(server: TestServer) {
+async function livedIn(server: TestServer) {
   server.clock.set('2026-12-26T06:00:00Z');
   const runners = await new Runners(server).create({
     name: LONG_GROUP,

@@ -1,7 +1,7 @@
 import { catalogueSchema, FALLBACK_TRANSLATION, type Catalogue, type Translation } from '@mens-social/core/scripture';
 import { z } from 'zod';
 import { createAccountStore } from '../sync/account-store';
-import type { AccountPart } from '../sync/session';
+import { joinParts } from '../sync/session';
 import { useSettings } from './settings';
 
 export const useCatalogue = createAccountStore('catalogue', catalogueSchema.extend({ cursor: z.string().optional() }), {
@@ -11,7 +11,7 @@ export const useCatalogue = createAccountStore('catalogue', catalogueSchema.exte
   monthEditions: {},
 });
 
-export const translationsPart: AccountPart = useCatalogue;
+export const translationsPart = joinParts(useCatalogue);
 
 interface Translations {
   translations: Translation[];

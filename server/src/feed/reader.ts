@@ -20,7 +20,7 @@ export interface ReadGroup extends GroupAt, Challenge {
 }
 
 /** False only where `isShownTo` would show him everybody. */
-export const mayMissSomeone = (userId: Operand<string>): RawBuilder<SqlBool> =>
+const mayMissSomeone = (userId: Operand<string>): RawBuilder<SqlBool> =>
   sql`(exists ${blockedWith(userId)} or exists (select 1 from "erasures"))`;
 
 const groupOfMember = compileOnce((db, param: Param<MemberKey>) =>
