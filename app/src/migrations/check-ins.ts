@@ -2,7 +2,7 @@ import { localMoment } from '@mens-social/core/days';
 import { z } from 'zod';
 import { correctedNow } from '../sync/clock';
 import { draftKey } from '../sync/drafts';
-import { outboxKey } from '../sync/outbox';
+import { outboxKey } from '../sync/waiting-write';
 import type { AccountDisks } from '../sync/session';
 import { checkInPhotoSchema } from '../store/checkin-shapes';
 

@@ -8,7 +8,7 @@ import { settingKind } from '@mens-social/core/records/setting';
 import { tickId, tickKind, ticksOfWrite } from '@mens-social/core/records/tick';
 import { z } from 'zod';
 import type { Disk } from '../sync/disk';
-import { outboxKey, readWaiting } from '../sync/outbox-lane';
+import { outboxKey, readWaiting } from '../sync/waiting-write';
 import { POSITION_KEY, UNKNOWN_EPOCH, type Position } from '../sync/records-pull';
 import type { AccountDisks } from '../sync/session';
 import { Shelf } from '../sync/shelf';

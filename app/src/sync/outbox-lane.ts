@@ -1,10 +1,11 @@
 import type { Refusal } from '@mens-social/core/wire';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { create } from 'zustand';
 import { ApiError, causeOf, tolerate } from '../api/errors';
 import { backoffMs } from '../utils/backoff';
 import { SignedOutError, type Disk } from './disk';
 import { withinSession } from './session';
+import { outboxKey, readWaiting, type WaitingWrite, type WaitingWrites } from './waiting-write';
 
 const RETRIES = 3;
 /** Unbatched writes go side by side, so one stuck photo holds up no other. */
@@ -28,18 +29,6 @@ export interface WriteKind<Payload> {
   send(payloads: Payload[], unwanted: AbortSignal): Promise<void | Refusals>;
 }
 
-export interface WaitingWrite<Payload> {
-  payload: Payload;
-  /** `stalled` has used up its quick retries, and is now tried about once a minute. */
-  state: 'waiting' | 'stalled' | 'refused';
-  /** Why it is stalled: "Offline", or a sentence. */
-  cause?: string;
-  refusal?: string;
-  /** The code that the server gave with the refusal. */
-  code?: string;
-}
-
-export type WaitingWrites<Payload> = ReadonlyMap<string, WaitingWrite<Payload>>;
 type Refusals = ReadonlyMap<string, Refusal>;
 type Batch<Payload> = [record: string, write: WaitingWrite<Payload>][];
 type Changes<Payload> = (readonly [record: string, write: WaitingWrite<Payload> | undefined])[];
@@ -53,21 +42,6 @@ interface Progress<Payload> {
   sends: Map<Batch<Payload>, AbortController>;
   failures: Map<string, number>;
   resting: Map<string, ReturnType<typeof setTimeout>>;
-}
-
-export const outboxKey = (kind: string, record: string): string => `outbox:${kind}:${record}`;
-
-export function readWaiting<Payload>(
-  disk: Disk,
-  kind: string,
-  payload: z.ZodType<Payload>,
-): Promise<Map<string, WaitingWrite<Payload>>> {
-  const verdict = {
-    state: z.enum(['waiting', 'refused']),
-    refusal: z.string().optional(),
-    code: z.string().optional(),
-  };
-  return disk.getAll(outboxKey(kind, ''), z.object({ payload, ...verdict }));
 }
 
 /** The waiting writes of one kind: on disk before they count as saved, and there until the server has them. */

@@ -1,7 +1,8 @@
-import { OutboxLane, type WaitingWrite, type WaitingWrites, type WriteKind } from './outbox-lane';
+import { OutboxLane, type WriteKind } from './outbox-lane';
 import type { AccountPart } from './session';
+import type { WaitingWrite, WaitingWrites } from './waiting-write';
 
-export { outboxKey, type WaitingWrite, type WaitingWrites } from './outbox-lane';
+export type { WaitingWrite, WaitingWrites };
 
 export interface Writes<Payload> extends AccountPart {
   /** Shows the writes at once and resolves when they are on disk. If they cannot be stored, it takes them back and rejects. */

@@ -3,10 +3,10 @@ import type { Refusal } from '@mens-social/core/wire';
 import { syncApi } from '../api/sync';
 import { SignedOutError } from './disk';
 import { createWrites, type WaitingWrites, type Writes } from './outbox';
-import { readWaiting } from './outbox-lane';
 import { followRecords, pullEverythingAgain } from './records-pull';
 import { disksOf, joinParts, type AccountPart } from './session';
 import { Shelf } from './shelf';
+import { readWaiting } from './waiting-write';
 
 /** In characters of JSON, which keeps a request under the server's limit whatever the script. */
 const REQUEST_LENGTH = 170_000;

@@ -6,7 +6,7 @@ import { openShelf, SHIPPED } from '../bibles/shelf';
 import type { Context } from '../context';
 import { NoDatabaseError } from '../db/open';
 import { OperatorError } from '../errors';
-import { checkDraft } from '../verses/draft';
+import { checkVerse } from '../verses/typed-verse';
 import { plannedDays } from '../verses/plan';
 import { compareWithStored, publishVerses, removeVerses } from '../verses/publish';
 import { editorsVerses } from '../verses/queries';
@@ -64,9 +64,9 @@ async function setVerse(
   options: { text?: string; translation?: string; dateOrder?: DateOrder },
 ): Promise<void> {
   const { text = '', translation = '', dateOrder } = options;
-  const draft = { date, reference, reflection, text, translation };
+  const typed = { date, reference, reflection, text, translation };
   await withContext(async (ctx) => {
-    const { verse, problems } = checkDraft(draft, await openShelf(ctx.db), { given: dateOrder });
+    const { verse, problems } = checkVerse(typed, await openShelf(ctx.db), { given: dateOrder });
     if (!verse) throw new OperatorError(problems.join('\n'));
     await publishVerses(ctx, [verse]);
     printRecord(verse, {});

@@ -24,10 +24,10 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
-type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
+type PreparedQuery = (parameters: readonly unknown[]) => QueryResult<unknown>;
 
 /** Rows are fetched as arrays and given their names here, which takes half as long as having the driver do it. */
-function prepare(connection: Sqlite.Database, sql: string): Run {
+function prepare(connection: Sqlite.Database, sql: string): PreparedQuery {
   const statement = connection.prepare<unknown[], unknown[]>(sql);
   if (!statement.reader)
     return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
@@ -45,7 +45,7 @@ function prepare(connection: Sqlite.Database, sql: string): Run {
 }
 
 function queryBuilder(connection: Sqlite.Database, beforeQuery?: () => void): Db {
-  const statements = new LRUCache<string, Run>({ max: 500, memoMethod: (sql) => prepare(connection, sql) });
+  const statements = new LRUCache<string, PreparedQuery>({ max: 500, memoMethod: (sql) => prepare(connection, sql) });
   const driver = driverOver(async <Row>({ sql, parameters }: CompiledQuery) => {
     beforeQuery?.();
     return statements.memo(sql)(parameters) as QueryResult<Row>;

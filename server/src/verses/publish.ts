@@ -3,7 +3,7 @@ import type { Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { COLUMNS } from './draft';
+import { COLUMNS } from './typed-verse';
 import { editorsVerses } from './queries';
 import { starterVerse } from './starter';
 

@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import type { Shelf } from '../bibles/shelf';
 import { readBytes, readTextFile } from '../input-files';
 import { csvTable } from './csv';
-import { checkDraft, COLUMNS, type Draft } from './draft';
+import { checkVerse, COLUMNS, type TypedVerse } from './typed-verse';
 import { nameOf, type Table } from './table';
 import { workbookTables } from './workbook';
 import { orderShownBy, type DateOrder } from './written-date';
@@ -26,8 +26,10 @@ export async function readTables(file: string): Promise<Table[]> {
   return [csvTable(await readTextFile(file, SHEET_MEGABYTES))];
 }
 
-function draftOf(cells: string[], names: string[]): Draft {
-  return Object.fromEntries(COLUMNS.map((column) => [column, unguard(cells[names.indexOf(column)] ?? '')])) as Draft;
+function typedVerseOf(cells: string[], names: string[]): TypedVerse {
+  return Object.fromEntries(
+    COLUMNS.map((column) => [column, unguard(cells[names.indexOf(column)] ?? '')]),
+  ) as TypedVerse;
 }
 
 /** The verses of the editor's file, which are fit to store only when it has no problems. */
@@ -35,14 +37,14 @@ export function checkSheet(tables: Table[], shelf: Shelf, given?: DateOrder): Sh
   const rows = tables.flatMap(({ names, rows: all }) =>
     all
       .filter(({ cells }) => names.some((name, index) => name !== nameOf(cells[index] ?? '')))
-      .map((row) => ({ ...row, draft: draftOf(row.cells, names) })),
+      .map((row) => ({ ...row, typed: typedVerseOf(row.cells, names) })),
   );
-  const orders = { given, shown: orderShownBy(rows.map(({ draft }) => draft.date)) };
+  const orders = { given, shown: orderShownBy(rows.map(({ typed }) => typed.date)) };
   const sheet: Sheet = { verses: [], problems: [] };
   const placeOfDate = new Map<string, string>();
-  for (const { place, draft, fault } of rows) {
-    const { verse, problems } = fault ? { verse: undefined, problems: [fault] } : checkDraft(draft, shelf, orders);
-    if (Object.values(draft).join().includes('\ufffd')) problems.push('A character is damaged. Type it again.');
+  for (const { place, typed, fault } of rows) {
+    const { verse, problems } = fault ? { verse: undefined, problems: [fault] } : checkVerse(typed, shelf, orders);
+    if (Object.values(typed).join().includes('\ufffd')) problems.push('A character is damaged. Type it again.');
     if (verse) {
       const earlier = placeOfDate.get(verse.date);
       if (earlier) problems.push(`${verse.date} is already on ${earlier.replace(/^Line/, 'line')}.`);

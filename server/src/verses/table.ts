@@ -1,5 +1,5 @@
 import { OperatorError } from '../errors';
-import { COLUMNS, type Column } from './draft';
+import { COLUMNS, type Column } from './typed-verse';
 
 const REQUIRED: Column[] = ['date', 'reference', 'reflection'];
 /** How far down a file its header may be. */

@@ -13,24 +13,24 @@ export const COLUMNS = ['date', 'reference', 'reflection', 'text', 'translation'
 export type Column = (typeof COLUMNS)[number];
 
 /** A day's verse as the editor wrote it. What he left out is empty. */
-export type Draft = Record<Column, string>;
+export type TypedVerse = Record<Column, string>;
 
 const reflectionSchema = textSchema('The reflection', VERSE_LIMITS.reflection);
 const verseTextSchema = textSchema('The passage', VERSE_LIMITS.text);
 const translationSchema = textSchema('The translation', VERSE_LIMITS.translation);
 
-function scriptureOf(draft: Draft, shelf: Shelf): Excerpt {
-  const passage = parsePassage(referenceSchema.parse(draft.reference));
+function scriptureOf(typed: TypedVerse, shelf: Shelf): Excerpt {
+  const passage = parsePassage(referenceSchema.parse(typed.reference));
   const reference = referenceSchema.parse(passage.reference);
-  const translation = draft.translation.trim();
+  const translation = typed.translation.trim();
   const bible = translation ? findBible(shelf, translation) : WEB;
-  if (!draft.text.trim()) {
+  if (!typed.text.trim()) {
     if (bible) return { reference, text: verseTextSchema.parse(textOf(passage, bible)), translation: bible.code };
     const codes = new Intl.ListFormat('en').format(shelf.bibles.map(({ code }) => code));
     throw new PassageError(`Only the ${codes} can be looked up. Give the ${translation} text too.`);
   }
   if (!translation) throw new PassageError('The text needs the name of its translation, such as KJV.');
-  const text = verseTextSchema.parse(draft.text);
+  const text = verseTextSchema.parse(typed.text);
   // An export fills in the text, which then stays behind when the row is given another reference or translation.
   const isTextOf = (source: Bible): boolean => unquoted(text) === unquoted(findText(passage, source) ?? '');
   if (bible && !isPartOfVerse(passage) && !isTextOf(bible)) {
@@ -42,8 +42,12 @@ function scriptureOf(draft: Draft, shelf: Shelf): Excerpt {
   return { reference, text, translation: translationSchema.parse(translation) };
 }
 
-/** The finished verse, or everything that is wrong with the draft. */
-export function checkDraft(draft: Draft, shelf: Shelf, orders: DateOrders): { verse?: DailyVerse; problems: string[] } {
+/** The finished verse, or everything that is wrong with what the editor typed. */
+export function checkVerse(
+  typed: TypedVerse,
+  shelf: Shelf,
+  orders: DateOrders,
+): { verse?: DailyVerse; problems: string[] } {
   const problems: string[] = [];
   function attempt<Value>(read: () => Value): Value | undefined {
     try {
@@ -55,8 +59,8 @@ export function checkDraft(draft: Draft, shelf: Shelf, orders: DateOrders): { ve
       return undefined;
     }
   }
-  const date = attempt(() => readDate(draft.date, orders));
-  const scripture = attempt(() => scriptureOf(draft, shelf));
-  const reflection = attempt(() => reflectionSchema.parse(draft.reflection));
+  const date = attempt(() => readDate(typed.date, orders));
+  const scripture = attempt(() => scriptureOf(typed, shelf));
+  const reflection = attempt(() => reflectionSchema.parse(typed.reflection));
   return { verse: date && scripture && reflection ? { date, ...scripture, reflection } : undefined, problems };
 }
