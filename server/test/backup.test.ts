@@ -95,6 +95,21 @@ test.each(['backup-format-1', 'backup-migration-010', 'backup-migration-011'])(
   },
 );
 
+test('the stored backup of release 1.1 opens with its answers, kept verses and texts set aside', async () => {
+  const { env } = await emptyFolder();
+  await restore(readSettings(env), fixture('backup-release-1.1'), commandLog);
+  const server = await serverOn(env);
+  const { token } = await ok(
+    server.stranger.post('/auth/login', { email: 'first@example.com', password: 'iron sharpens iron' }),
+  );
+  expect(await ok(server.as(token).get('/me/export'))).toMatchObject({
+    notes: { length: 5, 3: { text: 'Visit Dad', answer: { text: 'He rang first' } } },
+    setAside: [{ text: 'Write to Dad' }],
+    keptVerses: [{ reference: '1 Timothy 1:15' }],
+    habits: { length: 3 },
+  });
+});
+
 test('notes that the first release deleted are counted when its database is opened', async () => {
   const { env, dataDir } = await emptyFolder();
   await cp(join(formatOne, 'social.db'), join(dataDir, 'social.db'));

@@ -2,15 +2,17 @@ import { markedDays } from '@mens-social/core/day-marks';
 import { groupSchema } from '@mens-social/core/groups';
 import { expect, test, vi } from 'vitest';
 import format1 from '../fixtures/phone-format-1.json';
+import format2 from '../fixtures/phone-format-2.json';
 import { Phone } from '../support/phone';
 
 async function loadStores() {
-  vi.doMock('../../src/platform/photo-files', () => ({}));
+  vi.doMock('../../src/platform/photo-files', () => ({ keptPhotoUri: async () => null }));
   return {
     ...(await import('../../src/store/checkin-drafts')),
     ...(await import('../../src/store/checkins')),
     ...(await import('../../src/queries/groups')),
     ...(await import('../../src/store/habits')),
+    ...(await import('../../src/store/kept-verses')),
     ...(await import('../../src/store/note-drafts')),
     ...(await import('../../src/store/notebook')),
     ...(await import('../../src/queries/client')),
@@ -50,6 +52,21 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
   ]);
   const groups = stores.queryClient.getQueryData(stores.groupsQuery.queryKey);
   expect(groupSchema.array().parse(groups)).toMatchObject([{ name: 'Dawn Runners' }]);
+});
+
+test('what a phone stored in format 2 opens whole', async () => {
+  const { stores, spine, storage } = await offlinePhoneHolding(format2);
+  await Promise.all([stores.loadNotebook(), stores.tickRecords.load()]);
+  const { entries, setAside } = stores.useNotebook.getState();
+  expect(entries).toHaveLength(6);
+  expect(entries[4]).toMatchObject({ text: 'Visit Dad', answer: { text: 'He rang first' } });
+  expect(setAside).toMatchObject([{ text: 'Write to Dad' }]);
+  expect(stores.useKeptVerses.getState()).toMatchObject([{ reference: '1 Timothy 1:15' }]);
+  const { habits, doneDays } = stores.useHabits.getState();
+  expect(habits.map(({ id }) => markedDays(doneDays.get(id)).length)).toEqual([1, 4, 1]);
+  expect(Object.keys(stores.useReading.getState().reads)).toHaveLength(2);
+  const drafts = [stores.noteDrafts, stores.checkInDrafts, stores.commentDrafts].map((kind) => kind.all().size);
+  expect([drafts, spine.unsentCount(), storage.get('device:error-log')]).toEqual([[3, 1, 1], 2, undefined]);
 });
 
 test('storage from a newer release is left untouched, and he is told to update', async () => {
