@@ -13,6 +13,7 @@ import { draftCount } from '../sync/drafts';
 import { unsentCount } from '../sync/outbox';
 import { isNewEpoch } from '../sync/records-pull';
 import { closeSession, openSession, wipeAccount, type AccountPart, type WipeScope } from '../sync/session';
+import { offerRescue } from './note-rescue';
 
 /** Why he is signed out, if not by his own choice, and whether the phone holds work that the server lacks. */
 const endingSchema = z.object({
@@ -153,9 +154,10 @@ function leaveRejectedAccount({ details }: ApiError, epoch: string): void {
     const userId = useAccount.getState().user?.id ?? '';
     const ending = { reason, unsent: unsentCount() + draftCount() > 0 };
     // After a restore, what the server once acknowledged may be on this phone alone.
-    if (reason !== 'deleted' && (await isNewEpoch(userId, epoch)))
+    if (reason !== 'deleted' && (await isNewEpoch(userId, epoch))) {
+      await tolerate('noting a restored server', offerRescue(userId, useAccount.getState().user?.displayName ?? ''));
       await leave(undefined, { ...ending, restoredUserId: userId });
-    else await leave(WIPED_WHEN[reason], ending);
+    } else await leave(WIPED_WHEN[reason], ending);
   });
 }
 

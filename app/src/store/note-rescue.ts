@@ -9,7 +9,6 @@ import { draftKey } from '../sync/drafts';
 import { readStoredRecords } from '../sync/records';
 import { POSITION_KEY } from '../sync/records-pull';
 import { type AccountPart, disksOf } from '../sync/session';
-import { useAccount } from './account';
 
 const PREFIX = 'stranded-notebook:';
 
@@ -20,7 +19,8 @@ export async function findStrandedNotebooks(): Promise<void> {
   useStrandedNotebooks.setState({ owners: await deviceDisk.getAll(PREFIX, z.string()) });
 }
 
-async function offer(userId: string, name: string): Promise<void> {
+/** The offer outlasts other sign-ins, since he may make a new account in place of the lost one. */
+export async function offerRescue(userId: string, name: string): Promise<void> {
   await deviceDisk.setMany([[PREFIX + userId, name]]);
   await findStrandedNotebooks();
 }
@@ -49,13 +49,7 @@ export async function strandedAsMarkdown(userId: string): Promise<string> {
 export const noteRescuePart: AccountPart = {
   run({ userId }) {
     void tolerate('withdrawing a rescue', withdrawOffer(userId));
-    return [
-      // `ending` is forgotten at the next sign-in, which may be to the new account that he made in place of this one.
-      useAccount.subscribe(({ ending, user }, before) => {
-        if (ending !== before.ending && ending?.restoredUserId === userId)
-          void tolerate('noting a restored server', offer(userId, user?.displayName ?? ''));
-      }),
-    ];
+    return [];
   },
   wipe: withdrawOffer,
 };
