@@ -84,6 +84,8 @@ test('a notebook that is slow or cannot be read is accessible and fits', async (
   await phone.openTab('Notebook');
   await inspect(phone, 'notebook-loading', skeleton(phone));
 
+  await phone.launch('/app/notebook');
+  await expect(phone.text('4 entries')).toBeVisible();
   await phone.context.addInitScript(() => {
     const { get } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.get = function (key) {
