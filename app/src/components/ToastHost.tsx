@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useCallback, useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
-import { colors, radius, shadows, sizes, space } from '../theme';
+import { colors, radius, sizes, space } from '../theme';
 import { Appear } from './Appear';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.goldEdgeStrong,
     backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
   },
   notice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flexShrink: 1, paddingVertical: 12 },

@@ -9,6 +9,6 @@ export function admitTap(event?: GestureResponderEvent): boolean {
   const patch = document.body.appendChild(document.createElement('div'));
   patch.style.cssText = `position: fixed; z-index: 99999; left: ${pageX - radius}px; top: ${pageY - radius}px; padding: ${radius}px`;
   patch.onmousedown = (press) => press.preventDefault();
-  patch.animate([], ms).onfinish = () => patch.remove();
+  setTimeout(() => patch.remove(), ms);
   return true;
 }
