@@ -19,8 +19,6 @@ import { offerRescue } from './note-rescue';
 const endingSchema = z.object({
   reason: sessionEndSchema,
   unsent: z.boolean(),
-  /** His account, if the server has gone back to a backup, which may lack it. */
-  restoredUserId: z.string().optional(),
 });
 export type Ending = z.infer<typeof endingSchema>;
 
@@ -156,7 +154,7 @@ function leaveRejectedAccount({ details }: ApiError, epoch: string): void {
     // After a restore, what the server once acknowledged may be on this phone alone.
     if (reason !== 'deleted' && (await isNewEpoch(userId, epoch))) {
       await tolerate('noting a restored server', offerRescue(userId, useAccount.getState().user?.displayName ?? ''));
-      await leave(undefined, { ...ending, restoredUserId: userId });
+      await leave(undefined, ending);
     } else await leave(WIPED_WHEN[reason], ending);
   });
 }

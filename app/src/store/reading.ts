@@ -5,8 +5,8 @@ import { withDays, type UnbrokenDays } from '@mens-social/core/streak';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { ExplainedError, tolerate } from '../api/errors';
+import { deviceNow } from '../platform/device';
 import { createAccountStore } from '../sync/account-store';
-import { correctedNow } from '../sync/clock';
 import { createRecords, type Records } from '../sync/records';
 import { usePosition } from '../sync/records-pull';
 import { joinParts } from '../sync/session';
@@ -51,7 +51,8 @@ export async function recordRead(verse: DailyVerse): Promise<void> {
   if (isDayRead(date)) return;
   if (hasDayGone(date)) throw new ExplainedError('That day has passed. Check the date on your phone.');
   await Promise.all([
-    readRecords.save([{ id: date, reference, readAt: correctedNow() }]),
+    // By the clock that chose the day: a correction learnt before he put that clock right would lie on another.
+    readRecords.save([{ id: date, reference, readAt: deviceNow() }]),
     holdVerse(verse),
     tolerate('noting a pour', useLastPour.save({ uncelebrated: date })),
   ]);

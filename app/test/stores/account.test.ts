@@ -73,7 +73,7 @@ test('a restored server that revokes the token wipes nothing', async () => {
   await runCommand(server.env, 'db', 'restored');
   await server.restart();
   await meetRefusal(phone);
-  expect([keptOn(phone).length, accountOn(phone).ending.restoredUserId]).toEqual([2, sam.id]);
+  expect([keptOn(phone).length, phone.storage.has(`device:stranded-notebook:${sam.id}`)]).toEqual([2, true]);
 });
 
 test('a sign-out that is killed half way is finished at the next launch', async () => {

@@ -65,6 +65,19 @@ test('two phones that each read a day come to the same streak', async () => {
   expect([streakOn(first).current, streakOn(second).current]).toEqual([2, 2]);
 });
 
+test('a read made offline, after he put a wrong date right, counts', async () => {
+  const phone = await signedInPhone();
+  phone.clockErrorMs = 3 * 86_400_000;
+  await phone.spine.syncNow();
+  phone.clockErrorMs = 0;
+  const { verse } = await ok(man.get('/verse/today'));
+  phone.network = 'down';
+  await phone.stores.recordRead({ ...verse, texts: {} });
+  phone.network = 'up';
+  await phone.settle();
+  expect((await ok(man.get('/verse/today'))).read).toBe(true);
+});
+
 test('a read shows at once, and is taken back with a reason if storage is full', async () => {
   const phone = await signedInPhone();
   phone.storageFull = true;
