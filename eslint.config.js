@@ -27,7 +27,7 @@ export default defineConfig(
   },
   {
     files: ['core/src/**/*.ts'],
-    rules: forbidImports({ regex: '^(?!zod$|date-fns/|\\./)', message: 'Core is free of I/O and of both sides.' }),
+    rules: forbidImports({ regex: '^(?!zod$|date-fns/|\\.\\.?/)', message: 'Core is free of I/O and of both sides.' }),
   },
   {
     files: ['server/src/**/*.ts'],

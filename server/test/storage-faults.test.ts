@@ -15,7 +15,10 @@ test('a database with no room refuses writes clearly, still reads, and recovers 
   const write = () => man.post('/notes', { text: '✝'.repeat(280) });
 
   await allowPages(1);
-  const answers = [await write(), ...(await Promise.all(Array.from({ length: 20 }, write)))];
+  // The pages that the migrations left free fill first.
+  const answers = [await write()];
+  while (answers.length < 1000 && answers.every(({ status }) => status < 300))
+    answers.push(...(await Promise.all(Array.from({ length: 20 }, write))));
   const saved = answers.filter(({ status }) => status < 300).map(({ body }) => body.id);
   const refused = answers.filter(({ status }) => status >= 300).map(({ status, body }) => `${status} ${body.code}`);
   expect(new Set(refused)).toEqual(new Set(['503 storage_full']));

@@ -3,7 +3,6 @@ import { addDays, type Day } from '@mens-social/core/days';
 import { DAYS_AHEAD, type ReadingPull } from '@mens-social/core/reading';
 import { readKind } from '@mens-social/core/records/read';
 import type { Pull } from '@mens-social/core/sync';
-import { openShelf } from '../bibles/shelf';
 import type { Context } from '../context';
 import type { SignedInUser } from '../signed-in-user';
 import { changesSince } from '../sync/pull';
