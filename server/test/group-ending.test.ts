@@ -109,6 +109,31 @@ test('the recap counts the group and the reader, follows a late check-in, and sh
   expect(await recap(joel)).toMatchObject({ totals, photos: [] });
 });
 
+test('a recap of many weeks carries runs across them, and counts nothing outside the dates', async () => {
+  group = await createGroup(dan, [sam], { endDate: '2026-08-31' });
+  const days = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 40, 41, 43];
+  for (const day of days) {
+    onJune(day);
+    await ok(dan.put(`/checkins/${(await ok(group.checkIn(sam))).id}/sharpen`, { sharpened: true }));
+  }
+  await ok(dan.patch(group.path, { startDate: '2026-06-02', endDate: '2026-07-11' }));
+
+  const [dans, sams] = await Promise.all([dan, sam].map(recap));
+  expect(sams).toMatchObject({ totals: { checkIns: 13, points: 130 }, own: { days: 13, longestRun: 11 } });
+  expect(dans).toMatchObject({ totals: sams.totals, own: { longestRun: 0, sharpensGiven: 13 } });
+});
+
+test('one man can have a recap counted anew 100 times an hour, and can always read a current one', async () => {
+  const changeAndRead = async (nth: number) => {
+    await ok(group.checkIn(sam, { note: `Edit ${nth}` }));
+    return sam.get(`${group.path}/recap`);
+  };
+  for (let nth = 0; nth < 100; nth++) await ok(changeAndRead(nth));
+  expect(await changeAndRead(100)).toMatchObject({ status: 429 });
+  await recap(dan);
+  expect((await recap(sam)).totals.checkIns).toBe(1);
+});
+
 test('going again makes one group with the same habits, whose old members are invited and need no approval', async () => {
   const dates = { startDate: '2026-06-15', endDate: '2026-06-21' };
   const again = (body = dates) => dan.post(`${group.path}/rematch`, body);

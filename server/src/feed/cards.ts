@@ -112,6 +112,11 @@ export function forEveryReader(row: CardRow): SharedCheckIn {
 export const presentCheckIn = (row: CardRow): CheckIn =>
   Object.assign(forEveryReader(row), presentTally(row), { sharpened: row.sharpened === 1 });
 
+/** The men who sharpened a check-in, with a space between them. */
+export const SHARPENER_IDS = sql<string | null>`case when "sharpenCount" > 0 then
+  (select string_agg("sharpens"."userId", ' ') from "sharpens" where "checkInId" = "checkIns"."id")
+end`.as('sharpenerIds');
+
 const cardAsShown = compileOnce((db, param: Param<{ checkInId: string; userId: string; role: Role }>) =>
   cards(db, { userId: param('userId'), role: param('role') }).where('checkIns.id', '=', param('checkInId')),
 );

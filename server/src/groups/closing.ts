@@ -71,7 +71,6 @@ async function wrapUp(ctx: Context, trx: Trx, groupId: string): Promise<void> {
     .set({ closedAt: ctx.now(), frozenAt: group.frozenAt ?? ctx.now() })
     .where('id', '=', groupId)
     .execute();
-  await countRecap(trx, groupId);
   await announceChange(ctx, trx, groupId);
 }
 
@@ -86,6 +85,8 @@ export async function closeChallenges(ctx: Context): Promise<void> {
     .execute();
   for (const group of ending) {
     const { lapsed, untold, final } = await dueIn(ctx, ctx.db, group);
-    if (final || lapsed.length > 0 || untold.length > 0) await ctx.write((trx) => wrapUp(ctx, trx, group.id));
+    if (!final && lapsed.length === 0 && untold.length === 0) continue;
+    await ctx.write((trx) => wrapUp(ctx, trx, group.id));
+    await countRecap(ctx, group.id);
   }
 }

@@ -12,7 +12,7 @@ import { countRecap } from './recap-count';
 import { rematchFor } from './rematch';
 
 const PHOTOS_SHOWN = 8;
-/** A count holds up other writes, so one man cannot ask for it without end by changing the group in between. */
+/** A count reads the whole challenge, so one man cannot ask for it without end by changing the group in between. */
 const RECOUNTS_PER_HOUR = 100;
 
 async function loadCount(db: Db, reader: MemberKey) {
@@ -52,7 +52,8 @@ export async function readRecap(ctx: Context, user: SignedInUser, groupId: strin
   let count = await loadCount(ctx.db, reader);
   if (count.totals === null || (count.countedAt ?? count.revision) !== count.revision) {
     await spendFirst(ctx, [{ key: `recount ${user.id}`, limit: RECOUNTS_PER_HOUR }]);
-    count = await ctx.write((trx) => countRecap(trx, groupId).then(() => loadCount(trx, reader)));
+    await countRecap(ctx, groupId);
+    count = await loadCount(ctx.db, reader);
   }
   const { points, days, longestRun, sharpensGiven } = count;
   return {
