@@ -39,7 +39,7 @@ interface Props {
   entry: Entry | undefined;
 }
 
-export function NoteForm({ id, origin, entry }: Props): ReactElement {
+export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
   const { entries } = useNotes();
   const today = useToday();
   const form = useDraftForm({
@@ -50,6 +50,11 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
     isWorthKeeping: holdsWriting,
     save: () => saveDraft(id, askAboutDrift),
   });
+  // A new page closes as it was, and does not first turn into the editor of the entry that it has become.
+  const [beganNew] = useState(origin.isNew);
+  const closingNew = beganNew && form.busy;
+  const entry = closingNew ? undefined : stored;
+  const isNew = closingNew || origin.isNew;
   const { text, tag, verse } = form.values;
   const day = entry?.day ?? (form.draft ? localDay(form.draft.begunAt) : today);
   const tags = useMemo(() => countTags(entries), [entries]);
@@ -88,7 +93,7 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
   return (
     <Screen
       scrollRef={page}
-      header={<BackHeader title={origin.isNew ? 'New entry' : 'Entry'} subtitle={fullDate(day)} action={tools} />}
+      header={<BackHeader title={isNew ? 'New entry' : 'Entry'} subtitle={fullDate(day)} action={tools} />}
       footer={
         <>
           <FormError message={form.error} />
@@ -103,7 +108,7 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
         <Field
           label="What did God tell you?"
           multiline
-          autoFocus={origin.isNew || form.changed}
+          autoFocus={isNew || form.changed}
           limit={LIMITS.noteText}
           style={[styles.page, { maxHeight: height / 3 }]}
           selection={openingCaret}
@@ -132,8 +137,8 @@ export function NoteForm({ id, origin, entry }: Props): ReactElement {
           <Button
             variant="text"
             compact
-            label={origin.isNew ? 'Discard draft' : 'Discard changes'}
-            onPress={() => form.discard(origin.isNew ? 'Discard this draft?' : 'Discard your changes?')}
+            label={isNew ? 'Discard draft' : 'Discard changes'}
+            onPress={() => form.discard(isNew ? 'Discard this draft?' : 'Discard your changes?')}
           />
         )}
         {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => remove.mutate(entry)} />}

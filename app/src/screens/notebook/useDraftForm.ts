@@ -27,8 +27,9 @@ interface DraftForm<Fields, Origin> {
   values: Fields;
   draft: Draft<Fields, Origin> | undefined;
   changed: boolean;
-  /** How often he has tapped Save. */
+  /** How often he has tapped Save with a field at fault. */
   tries: number;
+  /** It is being saved, or has been and its screen is closing. */
   busy: boolean;
   error?: string;
   errorOf: (name: keyof Fields) => string | undefined;
@@ -78,8 +79,9 @@ export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): 
     [navigation, drafts, id, isWorthKeeping, atRisk],
   );
 
+  const busy = saving.isPending || saving.data === true;
   // A locked notebook does not show the saved entry, and the page must not go blank as it slides away.
-  const leaving = !draft && (saving.isPending || saving.data) ? saving.variables : undefined;
+  const leaving = !draft && busy ? saving.variables : undefined;
   const values = leaving ?? { ...from.fields, ...draft?.changes };
   const issues = schema.safeParse(values).error?.issues;
 
@@ -89,11 +91,11 @@ export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): 
     changed,
     tries,
     finish,
-    busy: saving.isPending,
+    busy,
     error: saving.error ? describeError(saving.error) : atRisk && changed ? AT_RISK : undefined,
     errorOf: (name) => (tries > 0 ? issues?.find(({ path }) => path[0] === name)?.message : undefined),
     set(patch) {
-      if (saving.isError) saving.reset();
+      if (saving.isError || saving.isSuccess) saving.reset();
       drafts.change(id, patch, from).then(
         () => setAtRisk(false),
         () => setAtRisk(true),
@@ -104,9 +106,9 @@ export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): 
     },
     submit() {
       Keyboard.dismiss();
+      if (!issues) return saving.mutate(values);
       setTries(tries + 1);
-      if (issues) haptics.warning();
-      else saving.mutate(values);
+      haptics.warning();
     },
   };
 }
