@@ -24,7 +24,10 @@ async function splitGroup(settings = {}) {
 }
 
 test('events, long ones too, and photos cross processes', async () => {
-  const habits = Array.from({ length: 20 }, () => ({ name: '\u0001'.repeat(39) + '🏃', points: 1 }));
+  const habits = Array.from({ length: 20 }, (_, nth) => ({
+    name: '\u0001'.repeat(39) + String.fromCodePoint(0x1f3c3 + nth),
+    points: 1,
+  }));
   const { admin, member, group } = await splitGroup({ habits });
   const socket = await member.connect();
   await socket.emitWithAck('group:join', group.id);
