@@ -1,5 +1,9 @@
+import type { Day } from '@mens-social/core/days';
 import type { Excerpt } from '@mens-social/core/scripture';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from '../../components/icon';
@@ -33,6 +37,29 @@ export function KeepAction({ excerpt }: { excerpt: Excerpt }): ReactElement {
   const { kept, toggle } = useKeeping(excerpt);
   const [caption, label] = kept ? ['Kept', 'Kept. Remove from your verses'] : ['Keep', 'Keep this verse'];
   return <Action icon={Bookmark} caption={caption} label={label} active={kept} onPress={toggle} />;
+}
+
+/** `date` is given for a day's verse. */
+export function VerseActions({ excerpt, date }: { excerpt: Excerpt; date?: Day }): ReactElement {
+  const { navigate } = useNavigation();
+  const { reference } = excerpt;
+  return (
+    <>
+      <KeepAction excerpt={excerpt} />
+      <Action
+        icon={BookOpen}
+        caption="Chapter"
+        label="Read the whole chapter"
+        onPress={() => navigate('Chapter', { reference })}
+      />
+      <Action
+        icon={Share}
+        caption="Share"
+        label="Share this verse"
+        onPress={() => navigate('ShareVerse', date ? { date, reference } : { reference })}
+      />
+    </>
+  );
 }
 
 /** What he can do with a verse, along the foot of its card. */

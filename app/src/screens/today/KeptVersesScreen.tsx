@@ -2,10 +2,8 @@ import type { Excerpt } from '@mens-social/core/scripture';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Heart from 'lucide-react-native/icons/heart';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -16,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useExcerpt } from '../../hooks/useScripture';
 import { useKeptVerses } from '../../store/kept-verses';
 import { space } from '../../theme';
-import { Action, ActionBar, KeepAction } from './ActionBar';
+import { Action, ActionBar, VerseActions } from './ActionBar';
 import { citation } from './wording';
 
 function KeptCard({ kept }: { kept: Excerpt }): ReactElement {
@@ -38,19 +36,7 @@ function KeptCard({ kept }: { kept: Excerpt }): ReactElement {
           label={`Learn ${reference} by heart`}
           onPress={() => navigate('ByHeart', { reference })}
         />
-        <KeepAction excerpt={excerpt} />
-        <Action
-          icon={BookOpen}
-          caption="Chapter"
-          label="Read the whole chapter"
-          onPress={() => navigate('Chapter', { reference })}
-        />
-        <Action
-          icon={Share}
-          caption="Share"
-          label="Share this verse"
-          onPress={() => navigate('ShareVerse', { reference })}
-        />
+        <VerseActions excerpt={excerpt} />
       </ActionBar>
     </Card>
   );

@@ -1,8 +1,6 @@
 import type { DailyVerse } from '@mens-social/core/reading';
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Share from 'lucide-react-native/icons/share';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
@@ -15,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { useNarrow } from '../../hooks/useNarrow';
 import type { ShownVerse } from '../../hooks/useScripture';
 import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
-import { Action, ActionBar, KeepAction } from './ActionBar';
+import { Action, ActionBar, VerseActions } from './ActionBar';
 import { Arrive } from './Arrive';
 import { isShortVerse, ScriptureText } from './ScriptureText';
 import { useListening } from './useListening';
@@ -44,19 +42,7 @@ function VerseFoot({ verse }: { verse: DailyVerse }): ReactElement {
           active={listening}
           onPress={toggle}
         />
-        <KeepAction excerpt={verse} />
-        <Action
-          icon={BookOpen}
-          caption="Chapter"
-          label="Read the whole chapter"
-          onPress={() => navigate('Chapter', { reference })}
-        />
-        <Action
-          icon={Share}
-          caption="Share"
-          label="Share this verse"
-          onPress={() => navigate('ShareVerse', { date, reference })}
-        />
+        <VerseActions excerpt={verse} date={date} />
       </ActionBar>
     </View>
   );
