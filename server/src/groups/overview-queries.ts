@@ -29,7 +29,8 @@ export const groupsOf = compileOnce((db, param: Param<Scope>) =>
 export const ownCheckIns = compileOnce((db, param: Param<Scope>) =>
   cardsOfHisGroups(db, param('userId'))
     .where('checkIns.userId', '=', param('userId'))
-    .where('date', 'in', [param('yesterday'), param('today')])
+    // For a list of the two days, PostgreSQL would read his whole history.
+    .where('date', '>=', param('yesterday'))
     .where('checkIns.groupId', 'in', (eb) =>
       eb
         .selectFrom('memberships')
