@@ -13,7 +13,7 @@ function upwardImports(root, layers) {
 const rules = [
   { name: 'file-cycle', from: {}, to: { circular: true } },
   { name: 'folder-cycle', scope: 'folder', from: {}, to: { circular: true } },
-  { name: 'unresolved', from: {}, to: { couldNotResolve: true, path: '^(\\.|@mens-social/)' } },
+  { name: 'unresolved', from: {}, to: { couldNotResolve: true, path: '^(\\.|@/|@mens-social/)' } },
 
   { name: 'core-stands-alone', from: { path: '^core/' }, to: { path: '^(app|server)/' } },
   { name: 'node-only-on-the-server', from: { path: '^(core|app)/' }, to: { dependencyTypes: ['core'] } },
@@ -60,6 +60,7 @@ module.exports = {
   forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
   options: {
     exclude: 'node_modules',
+    tsConfig: { fileName: 'tsconfig.json' },
     // An import of types counts too.
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },

@@ -6,6 +6,7 @@ const source = ['core/src/**', 'server/src/**', 'app/src/**', 'app/*.{ts,tsx}'];
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const server = { regex: '(^|/)server/(src|test)/', message: 'The app shares code with the server only through core.' };
+const parentFolder = { regex: '^\\.\\./', message: "Import from another folder by '@/'." };
 const heavyRoots = { regex: '^(lucide-react-native|date-fns)$', message: 'Import the one icon or function.' };
 const userInterface = { regex: '/(screens|components|navigation)/', message: 'Imports run from screens downwards.' };
 const device = { regex: '^(react-native|expo)(-|$)', message: 'Reach the device through platform/.' };
@@ -33,14 +34,14 @@ export default defineConfig(
     files: ['server/src/**/*.ts'],
     rules: forbidImports({ regex: '(^|/)app/src/', message: 'The server shares code with the app only through core.' }),
   },
-  { files: ['app/src/**/*.{ts,tsx}'], rules: forbidImports(server, heavyRoots) },
+  { files: ['app/src/**/*.{ts,tsx}'], rules: forbidImports(server, parentFolder, heavyRoots) },
   {
     files: ['app/src/platform/**/*.{ts,tsx}'],
-    rules: forbidImports(server, heavyRoots, { ...userInterface, regex: '/(screens|navigation)/' }),
+    rules: forbidImports(server, parentFolder, heavyRoots, { ...userInterface, regex: '/(screens|navigation)/' }),
   },
   {
     files: ['app/src/{api,sync,store,queries}/**/*.ts'],
-    rules: forbidImports(server, heavyRoots, userInterface, device),
+    rules: forbidImports(server, parentFolder, heavyRoots, userInterface, device),
   },
   {
     files: ['core/src/**/*.ts', 'app/src/**/*.{ts,tsx}'],

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const patient = { testTimeout: 60_000, hookTimeout: 60_000 };
@@ -17,7 +18,10 @@ export default defineConfig({
       },
       { test: { name: 'cluster', include: ['server/test/cluster/**/*.test.ts'], ...withCommand } },
       { test: { name: 'build', include: ['app/test/build/*.test.ts'], ...patient } },
-      { test: { name: 'stores', include: ['app/test/stores/**/*.test.ts'], ...patient } },
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
+        test: { name: 'stores', include: ['app/test/stores/**/*.test.ts'], ...patient },
+      },
     ],
   },
 });

@@ -6,14 +6,14 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { Standstill } from './src/components/States';
-import { Navigation } from './src/navigation/Navigation';
-import { useAccount } from './src/store/account';
-import { queryClient } from './src/queries/client';
-import { colors, sizes } from './src/theme';
-import { fontFiles } from './src/theme/font-files';
-import { PageStyle } from './src/theme/PageStyle';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { Standstill } from '@/components/common/States';
+import { Navigation } from '@/navigation/Navigation';
+import { useAccount } from '@/store/accounts/account';
+import { queryClient } from '@/queries/client';
+import { colors, sizes } from '@/theme';
+import { fontFiles } from '@/theme/font-files';
+import { PageStyle } from '@/theme/PageStyle';
 
 export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(fontFiles);

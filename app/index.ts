@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
-import { startApp } from './src/start';
+import { startApp } from '@/start';
 
 void preventAutoHideAsync();
 startApp();

@@ -21,6 +21,7 @@ function underPreset(platform) {
     // The network libraries run their Node builds, so that requests reach a real server.
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
       '^axios$': `${modules}/axios/dist/node/axios.cjs`,
       '^ws$': `${modules}/ws/index.js`,
       // Their source, which is what Metro bundles for phones.

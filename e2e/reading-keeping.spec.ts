@@ -1,9 +1,9 @@
 import { addDays } from '@mens-social/core/days';
 import sharp from 'sharp';
-import { SHIPPED } from '../server/src/bibles/shelf';
-import { publishVerses } from '../server/src/verses/publish';
-import { starterVerse } from '../server/src/verses/starter';
-import { textsOf } from '../server/src/verses/translate';
+import { SHIPPED } from '../server/src/bibles/catalogue';
+import { publishVerses } from '../server/src/reading/publish';
+import { starterVerse } from '../server/src/reading/starter';
+import { textsOf } from '../server/src/reading/translate';
 import { expect, ok, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { colors } from '../src/theme/colors';
+import { colors } from '@/theme/colors';
 
 const mark = readFileSync(join(__dirname, 'mark.svg'), 'utf8');
 

@@ -3,9 +3,9 @@ import { claimStorage } from './platform/sole-instance';
 import { startClock } from './sync/clock';
 import { syncPart } from './sync/pull';
 import { recordsPart } from './sync/records-pull';
-import { setAccountParts, type AccountPart } from './sync/session';
+import { setAccountParts, type AccountPart } from './sync/account-parts';
 import { nameWriter } from './sync/writer';
-import { accountPart, closeAccount, resumeAccount, useAccount } from './store/account';
+import { accountPart, closeAccount, resumeAccount, useAccount } from './store/accounts/account';
 import { migrateStorage } from './migrations/migrate';
 
 /** Opens the signed-in account from storage with these parts, waiting for no request. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LEARNING_STEPS, wordsAtStep } from '../src/by-heart';
+import { LEARNING_STEPS, wordsAtStep } from '../src/scripture/by-heart';
 
 const hiddenAt = (text, step) => wordsAtStep(text, step).flatMap(({ hidden }, at) => (hidden ? at : []));
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { challengeDay, challengePhase, checkInObstacle } from '../src/challenge';
-import { doneHabits } from '../src/checkins';
-import { rankingWithCheckIn, rankMembers } from '../src/ranking';
+import { challengeDay, challengePhase, checkInObstacle } from '../src/groups/challenge';
+import { doneHabits } from '../src/checkins/schemas';
+import { rankingWithCheckIn, rankMembers } from '../src/groups/ranking';
 
 const june = { startDate: '2026-06-01', endDate: '2026-06-30' };
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { displayNameSchema } from '../src/display-name';
+import { displayNameSchema } from '../src/accounts/display-name';
 import { contained, inline, textLength } from '../src/text';
 import { textSchema } from '../src/wire';
 

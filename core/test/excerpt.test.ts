@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { excerptOf, pairQuotationMarks } from '../src/excerpt';
+import { excerptOf, pairQuotationMarks } from '../src/scripture/excerpt';
 
 test.each([
   ['“Go home.', 'Go home.'],

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { boardDays, boardOf, hasGoneQuiet } from '../src/groups-board';
-import { findCode } from '../src/groups-codes';
+import { boardDays, boardOf, hasGoneQuiet } from '../src/groups/board';
+import { findCode } from '../src/groups/codes';
 
 test.each([
   'K7M 2QX.',

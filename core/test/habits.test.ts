@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { NO_DAYS, withTicks } from '../src/day-marks';
+import { NO_DAYS, withTicks } from '../src/habits/ticked-days';
 import { addDays, weekdayOf } from '../src/days';
-import { EVERY_WEEKDAY, habitFormSchema } from '../src/habits';
-import { habitStreak } from '../src/habits-streak';
+import { EVERY_WEEKDAY, habitFormSchema } from '../src/habits/schemas';
+import { habitStreak } from '../src/habits/streak';
 import { changesOfEdit, habitAfter, habitKind, habitState } from '../src/records/habit';
 
 const MON_WED_FRI = [1, 3, 5];

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { bookAsHtml } from '../src/notes-book';
-import { notebookAsMarkdown } from '../src/notes-export';
-import { recallFor } from '../src/notes-recall';
-import { findEntries, indexPassages, readSearch } from '../src/notes-search';
-import { waitFor } from '../src/notes-wording';
+import { bookAsHtml } from '../src/notes/book';
+import { notebookAsMarkdown } from '../src/notes/export';
+import { recallFor } from '../src/notes/recall';
+import { findEntries, indexPassages, readSearch } from '../src/notes/search';
+import { waitFor } from '../src/notes/wording';
 
 const entry = (id, day, { reference = undefined, ...more } = {}) => ({
   id,

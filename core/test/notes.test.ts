@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { noteFormSchema } from '../src/notes';
-import { countTags, placeEntries, toEntry } from '../src/notes-entries';
-import { entryAsMessage, notebookAsMarkdown } from '../src/notes-export';
+import { noteFormSchema } from '../src/notes/schemas';
+import { countTags, placeEntries, toEntry } from '../src/notes/entries';
+import { entryAsMessage, notebookAsMarkdown } from '../src/notes/export';
 import { blankNote, editNote, isLive, noteKind } from '../src/records/note';
-import { onThisDay } from '../src/notes-recall';
-import { findEntries, indexPassages, markMatches, readSearch, underMonths } from '../src/notes-search';
+import { onThisDay } from '../src/notes/recall';
+import { findEntries, indexPassages, markMatches, readSearch, underMonths } from '../src/notes/search';
 
 const SEEDED = { seed: 4, numRuns: 300 };
 const first = editNote(blankNote('n', 1), { text: 'Call Dad', tag: 'family' }, 1);

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { planReminders } from '../src/reminders';
+import { planReminders } from '../src/reminders/plan';
 
 afterEach(() => vi.unstubAllEnvs());
 

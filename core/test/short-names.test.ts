@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { shortNames } from '../src/short-names';
+import { shortNames } from '../src/accounts/short-names';
 
 const shorten = (...names: string[]) => names.map(shortNames(names.map((displayName) => ({ displayName }))));
 

@@ -9,7 +9,7 @@ import {
   recentDaysRead,
   streakOf,
   withDays,
-} from '../src/streak';
+} from '../src/reading/streak';
 
 const day = (offset) => addDays('2026-02-20', offset);
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => day(first + index));

@@ -1,5 +1,5 @@
-import { SIGNED_OUT_BECAUSE } from '@mens-social/core/session-end';
-import type { SessionEnd } from '@mens-social/core/session-end';
+import { SIGNED_OUT_BECAUSE } from '@mens-social/core/accounts/session-end';
+import type { SessionEnd } from '@mens-social/core/accounts/session-end';
 import { INVALID_CURSOR } from '@mens-social/core/wire';
 
 /** A request that the server declines. The message is shown to the member as it stands. */

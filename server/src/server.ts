@@ -56,11 +56,11 @@ import { sweepThrottles } from './throttle';
 import { settingRules } from './user-settings/service';
 import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
-import { keptVerseData, keptVerseRules } from './verses/kept';
-import { verseData } from './verses/personal-data';
-import { pullPlan, pullReading, pullScripture } from './verses/pull';
-import { readRules } from './verses/reads';
-import { verseRoutes } from './verses/routes';
+import { keptVerseData, keptVerseRules } from './reading/kept';
+import { verseData } from './reading/personal-data';
+import { pullPlan, pullReading, pullScripture } from './reading/pull';
+import { readRules } from './reading/reads';
+import { verseRoutes } from './reading/routes';
 
 export interface ServerOptions {
   settings: Settings;

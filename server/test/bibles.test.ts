@@ -5,7 +5,7 @@ import { KJV } from '../src/bibles/kjv';
 import { textOf } from '../src/bibles/look-up';
 import { parsePassage } from '../src/bibles/passage';
 import { WEB } from '../src/bibles/web';
-import { publishVerses } from '../src/verses/publish';
+import { publishVerses } from '../src/reading/publish';
 import { runCommand } from './support/command';
 import { ok, startServer, type TestServer } from './support/server';
 
@@ -20,7 +20,7 @@ const bibles = (...args) => runCommand(server.env, 'bibles', ...args);
 const publish = (reference, text = lookUp(reference, WEB), translation = 'WEB') =>
   publishVerses(server.ctx, [{ date: TODAY, reference, reflection: 'Go.', text, translation }]);
 
-async function readerOf(translation) {
+async function bibleChoiceOf(translation) {
   const man = await server.signUp();
   await ok(man.patch('/me/settings', { translation }));
   return man;
@@ -35,7 +35,7 @@ async function importing(files) {
 const JOHN = ['\\id JHN', '\\c 3', '\\p', '\\v 16 Sixteen.', '\\v 17-18 Joined.'];
 
 test('every call that gives Scripture follows his translation', async () => {
-  const man = await readerOf('KJV');
+  const man = await bibleChoiceOf('KJV');
   const { reference } = await verseOf(man);
   const inKjv = { reference, text: lookUp(reference, KJV), translation: 'KJV' };
   expect(await verseOf(man)).toMatchObject(inKjv);
@@ -56,11 +56,11 @@ test('a translation that the server lacks cannot be chosen', async () => {
 test('the editor’s default serves the men who have not chosen', async () => {
   await bibles('default', 'kjv');
   expect((await verseOf(await server.signUp())).translation).toBe('KJV');
-  expect((await verseOf(await readerOf('WEB'))).translation).toBe('WEB');
+  expect((await verseOf(await bibleChoiceOf('WEB'))).translation).toBe('WEB');
 });
 
 test('the editor’s own wording is shown as given, unless it only repeats the look-up', async () => {
-  const [king, undecided] = [await readerOf('KJV'), await server.signUp()];
+  const [king, undecided] = [await bibleChoiceOf('KJV'), await server.signUp()];
   await publish('John 3:16', 'In our “own words.', 'Ours');
   expect(await verseOf(king)).toMatchObject({ text: 'In our “own words.', translation: 'Ours' });
 
@@ -76,7 +76,7 @@ test('the editor’s own wording is shown as given, unless it only repeats the l
 
 test('an imported Bible reaches a running server, and the WEB gives what it lacks', async () => {
   expect((await importing({ 'john.SFM': JOHN, 'glossary.usfm': ['\\id GLO'] })).stdout).toMatch(/1 book, 2 verses/);
-  const man = await readerOf('TST');
+  const man = await bibleChoiceOf('TST');
   expect((await ok(man.get('/bibles'))).translations[2]).toEqual({
     code: 'TST',
     name: 'Test Version',

@@ -1,4 +1,4 @@
-import { joinVerses } from '@mens-social/core/excerpt';
+import { joinVerses } from '@mens-social/core/scripture/excerpt';
 import { expect, test } from 'vitest';
 import { BOOKS } from '../src/bibles/books';
 import { KJV } from '../src/bibles/kjv';

@@ -1,4 +1,4 @@
-import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts/schemas';
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
 import { toInstant } from '@mens-social/core/wire';
 import { afterAll, expect, test } from 'vitest';

@@ -1,7 +1,7 @@
 import { addDays } from '@mens-social/core/days';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { publishVerses } from '../src/verses/publish';
-import { starterVerse } from '../src/verses/starter';
+import { publishVerses } from '../src/reading/publish';
+import { starterVerse } from '../src/reading/starter';
 import { ok, startServer, type TestServer } from './support/server';
 
 let server: TestServer;

@@ -1,6 +1,6 @@
-import { feedPageSchema } from '@mens-social/core/checkins';
-import { snapshotSchema } from '@mens-social/core/group-events';
-import { rankingSchema } from '@mens-social/core/ranking';
+import { feedPageSchema } from '@mens-social/core/checkins/schemas';
+import { snapshotSchema } from '@mens-social/core/groups/events';
+import { rankingSchema } from '@mens-social/core/groups/ranking';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { snapshotJson } from '../src/groups/snapshot';
 import { sessionTokens } from '../src/users/sessions';

@@ -4,7 +4,7 @@ import entries from '../content/starter-year.json';
 import { KJV } from '../src/bibles/kjv';
 import { chaptersAround, textOf } from '../src/bibles/look-up';
 import { parsePassage } from '../src/bibles/passage';
-import { starterVerse } from '../src/verses/starter';
+import { starterVerse } from '../src/reading/starter';
 
 const leapYear = Array.from({ length: 366 }, (_, index) => addDays('2028-01-01', index));
 const wordsOf = (text) => text.toLowerCase().match(/[\p{L}\d’'-]+/gu);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import iconv from 'iconv-lite';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { starterVerse } from '../src/verses/starter';
+import { starterVerse } from '../src/reading/starter';
 import { runCommand, spawnCommand } from './support/command';
 import { ok, startServer, type TestServer } from './support/server';
 

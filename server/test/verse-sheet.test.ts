@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SHIPPED } from '../src/bibles/shelf';
-import { csvTable } from '../src/verses/csv';
-import { checkSheet, writeSheet } from '../src/verses/sheet';
-import { readDate } from '../src/verses/written-date';
+import { SHIPPED } from '../src/bibles/library';
+import { csvTable } from '../src/reading/csv';
+import { checkSheet, writeSheet } from '../src/reading/sheet';
+import { readDate } from '../src/reading/written-date';
 
 const readSheet = (csv, order?) => checkSheet([csvTable(csv)], SHIPPED, order);
 const clean = 'date,reference,reflection\n2027-03-04,Psalm 23:1,"Rest, then work."\n2027-03-25,John 11:35,He wept.\n';

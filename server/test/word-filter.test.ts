@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { BOOKS } from '../src/bibles/books';
-import { SHIPPED } from '../src/bibles/shelf';
+import { SHIPPED } from '../src/bibles/library';
 import { slurFinder } from '../src/moderation/word-filter';
 import { createGroup } from './support/groups';
 import { ok, startServer } from './support/server';

@@ -11,7 +11,7 @@ import type {
   SignIn,
   SignUp,
   User,
-} from '@mens-social/core/accounts';
+} from '@mens-social/core/accounts/schemas';
 import { MINUTE_MS } from '@mens-social/core/days';
 import { http } from './client';
 import { fromThisPhone } from './device-key';

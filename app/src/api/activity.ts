@@ -1,4 +1,4 @@
-import type { ActivityPage } from '@mens-social/core/activity';
+import type { ActivityPage } from '@mens-social/core/activity/schemas';
 import { http } from './client';
 
 export const activityApi = {

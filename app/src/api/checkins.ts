@@ -8,7 +8,7 @@ import type {
   SavedCheckIn,
   SharpenResult,
   Withdrawal,
-} from '@mens-social/core/checkins';
+} from '@mens-social/core/checkins/schemas';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
 import { ApiError } from './errors';

@@ -1,7 +1,7 @@
 import { create, isAxiosError, type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import { serverAddress } from '../platform/address';
-import { appVersion, deviceNow } from '../platform/device';
-import { createSignal } from '../utils/signal';
+import { serverAddress } from '@/platform/address';
+import { appVersion, deviceNow } from '@/platform/device';
+import { createSignal } from '@/utils/signal';
 import { ApiError, toApiError } from './errors';
 
 const TIMEOUT_MS = 15_000;

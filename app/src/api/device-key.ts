@@ -1,5 +1,5 @@
-import { newId } from '../platform/ids';
-import { readSecret, writeSecret } from '../platform/secrets';
+import { newId } from '@/platform/ids';
+import { readSecret, writeSecret } from '@/platform/secrets';
 import { http } from './client';
 
 const SECRET = 'device-key';

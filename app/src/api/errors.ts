@@ -1,6 +1,6 @@
 import { refusalSchema } from '@mens-social/core/wire';
 import { isAxiosError } from 'axios';
-import { logError } from '../platform/log';
+import { logError } from '@/platform/log';
 
 /** A failure with a sentence that is fit to show. */
 export class ExplainedError extends Error {}

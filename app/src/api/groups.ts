@@ -1,4 +1,4 @@
-import type { Snapshot } from '@mens-social/core/group-events';
+import type { Snapshot } from '@mens-social/core/groups/events';
 import type {
   ChallengeDates,
   Group,
@@ -13,9 +13,9 @@ import type {
   MemberEdit,
   Suggestion,
   SuggestionAnswer,
-} from '@mens-social/core/groups';
-import type { CheckInDay, DaysQuery } from '@mens-social/core/groups-board';
-import type { Recap } from '@mens-social/core/groups-recap';
+} from '@mens-social/core/groups/schemas';
+import type { CheckInDay, DaysQuery } from '@mens-social/core/groups/board';
+import type { Recap } from '@mens-social/core/groups/recap';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
 

@@ -1,5 +1,5 @@
 import { PHOTO_TRANSFER_MS, type UploadedPhoto } from '@mens-social/core/media';
-import { photoFormPart } from '../platform/photo-files';
+import { photoFormPart } from '@/platform/photo-files';
 import { http } from './client';
 
 /** Uploads a JPEG from this device and gives its `photoKey`. Progress runs from 0 to 1. */

@@ -1,5 +1,5 @@
-import type { Person } from '@mens-social/core/checkins';
-import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation';
+import type { Person } from '@mens-social/core/checkins/schemas';
+import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation/schemas';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
 

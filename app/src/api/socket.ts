@@ -1,6 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
-import { serverAddress } from '../platform/address';
-import { createSignal } from '../utils/signal';
+import { serverAddress } from '@/platform/address';
+import { createSignal } from '@/utils/signal';
 import { currentToken } from './client';
 
 const JOIN_WAIT_MS = 15_000;

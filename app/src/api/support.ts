@@ -1,4 +1,4 @@
-import type { NewTicket, Ticket } from '@mens-social/core/support';
+import type { NewTicket, Ticket } from '@mens-social/core/support/schemas';
 import type { Page } from '@mens-social/core/wire';
 import { http } from './client';
 

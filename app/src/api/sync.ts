@@ -1,6 +1,6 @@
 import type { RecordKind, SyncedRecord } from '@mens-social/core/records/kind';
-import type { Pull, PullQuery, RecordsAnswer } from '@mens-social/core/sync';
-import { deviceOffset } from '../platform/zone';
+import type { Pull, PullQuery, RecordsAnswer } from '@mens-social/core/sync/schemas';
+import { deviceOffset } from '@/platform/zone';
 import { http } from './client';
 
 export const syncApi = {

@@ -1,6 +1,6 @@
 import type { Day } from '@mens-social/core/days';
-import type { DailyVerse } from '@mens-social/core/reading';
-import type { Chapters, ParallelExcerpt, ParallelVerse } from '@mens-social/core/scripture';
+import type { DailyVerse } from '@mens-social/core/reading/schemas';
+import type { Chapters, ParallelExcerpt, ParallelVerse } from '@mens-social/core/scripture/schemas';
 import type { Page } from '@mens-social/core/wire';
 import { http } from './client';
 

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes } from '../theme';
+import { sizes } from '@/theme';
 
 /** How far above the screen's foot the tab bar floats. */
 export function useTabBarLift(): number {

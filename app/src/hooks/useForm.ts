@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
-import { ApiError, describeError } from '../api/errors';
-import { haptics } from '../platform/haptics';
+import { ApiError, describeError } from '@/api/errors';
+import { haptics } from '@/platform/haptics';
 
 export interface FormOptions<Values, Parsed> {
   /** The same core schema that the server applies. */

@@ -1,15 +1,15 @@
-import { isMarked, NO_DAYS, type DayMarks } from '@mens-social/core/day-marks';
+import { isTicked, NO_DAYS, type TickedDays } from '@mens-social/core/habits/ticked-days';
 import { habitState, type HabitRecord, type HabitState } from '@mens-social/core/records/habit';
-import { habitStreak, isDueOn, type HabitStreak } from '@mens-social/core/habits-streak';
+import { habitStreak, isDueOn, type HabitStreak } from '@mens-social/core/habits/streak';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useToday } from '../sync/clock';
-import { habitRecords, refusedTicks, tickRecords, useHabits } from '../store/habits';
-import { usePosition } from '../sync/records-pull';
+import { useToday } from '@/sync/clock';
+import { habitRecords, refusedTicks, tickRecords, useHabits } from '@/store/habits';
+import { usePosition } from '@/sync/records-pull';
 
 export interface ShownHabit extends HabitState {
   id: string;
   record: HabitRecord;
-  doneDays: DayMarks;
+  doneDays: TickedDays;
   streak: HabitStreak;
   /** Why the server would not take his last change. */
   refusal?: string;
@@ -56,7 +56,7 @@ export function useHabitSections(): HabitSections {
       const live = isDueOn(record, today) ? 'due' : 'resting';
       sections[habitState(record).archived ? 'archived' : live].push(record.id);
     }
-    const isDone = (id: string): boolean => isMarked(doneDays.get(id) ?? NO_DAYS, today);
+    const isDone = (id: string): boolean => isTicked(doneDays.get(id) ?? NO_DAYS, today);
     return { ...sections, doneCount: sections.due.filter(isDone).length };
   }, [habits, doneDays, loaded, today]);
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { keptPhotoUri } from '../platform/photo-files';
-import { useMe } from '../store/account';
+import { keptPhotoUri } from '@/platform/photo-files';
+import { useMe } from '@/store/accounts/account';
 
 /** Where a photo that waits on this phone can be shown from. Null if its file is gone. */
 export function useKeptPhotoUri(name: string): string | null | undefined {

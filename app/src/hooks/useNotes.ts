@@ -1,10 +1,10 @@
 import type { Day } from '@mens-social/core/days';
-import { type Entry, type Tally, tallyOf } from '@mens-social/core/notes-entries';
-import { type Recall, recallFor } from '@mens-social/core/notes-recall';
+import { type Entry, type NotebookCounts, countNotebook } from '@mens-social/core/notes/entries';
+import { type Recall, recallFor } from '@mens-social/core/notes/recall';
 import { useEffect, useMemo } from 'react';
-import { useGlance } from '../store/note-glance';
-import { useLocked } from '../store/note-lock';
-import { type NotebookState, openNotebook, useNotebook } from '../store/notebook';
+import { useGlance } from '@/store/notes/glance';
+import { useLocked } from '@/store/notes/lock';
+import { type NotebookState, openNotebook, useNotebook } from '@/store/notes/notebook';
 
 // Screens get his writing only from here, and get none of it while the notebook is locked.
 
@@ -26,7 +26,7 @@ export function useNotes(headStart = 0): NotebookState {
 }
 
 export interface Listing extends Pick<NotebookState, 'status' | 'entries'> {
-  tally: Tally;
+  counts: NotebookCounts;
 }
 
 /** The notebook for its list. Until a large one is `ready`, the entries are only those at the top. */
@@ -34,7 +34,10 @@ export function useListing(): Listing {
   const locked = useLocked();
   const glance = useGlance((state) => (locked ? undefined : state.glance));
   const { status, entries } = useNotes(glance ? LIST_HEAD_START_MS : 0);
-  return useMemo(() => ({ status, ...(glance ?? { entries, tally: tallyOf(entries) }) }), [status, glance, entries]);
+  return useMemo(
+    () => ({ status, ...(glance ?? { entries, counts: countNotebook(entries) }) }),
+    [status, glance, entries],
+  );
 }
 
 /** Enough of the notebook to show beside a day's verse. */
@@ -72,6 +75,6 @@ export function useEntry(id: string): Entry | undefined {
 /** Undefined until it is known. The lock hides his words, not their number. */
 export function useNoteCount(): number | undefined {
   useEffect(openNotebook, []);
-  const early = useGlance(({ glance }) => glance?.tally.total);
+  const early = useGlance(({ glance }) => glance?.counts.total);
   return useNotebook(({ status, entries }) => (status === 'ready' ? entries.length : early));
 }

@@ -1,6 +1,6 @@
-import { push } from '../platform/push';
-import type { PushPermission } from '../platform/push-channel';
-import { askPermission, usePushPermission } from '../store/push-permission';
+import { push } from '@/platform/push';
+import type { PushPermission } from '@/platform/push-channel';
+import { askPermission, usePushPermission } from '@/store/accounts/push-permission';
 
 export interface NotificationPermissionControls {
   permission: PushPermission | undefined;

@@ -1,8 +1,8 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useMemo } from 'react';
-import { apiUrl, authHeaders } from '../api/client';
-import { useAccount } from '../store/account';
-import type { AccountPart } from '../sync/session';
+import { apiUrl, authHeaders } from '@/api/client';
+import { useAccount } from '@/store/accounts/account';
+import type { AccountPart } from '@/sync/account-parts';
 
 export const photoCachePart: AccountPart = {
   close: () => void Image.clearMemoryCache(),

@@ -1,7 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { downloadPhoto } from '../api/media';
-import type { AccountPart } from '../sync/session';
+import { downloadPhoto } from '@/api/media';
+import type { AccountPart } from '@/sync/account-parts';
 
 /** How many photos stay in memory after they have left the screen. */
 const SPARE_PHOTOS = 30;

@@ -1,8 +1,8 @@
-import type { Streak } from '@mens-social/core/reading';
-import { daysRead, MILESTONES, recentDaysRead, streakOf } from '@mens-social/core/streak';
+import type { Streak } from '@mens-social/core/reading/schemas';
+import { daysRead, MILESTONES, recentDaysRead, streakOf } from '@mens-social/core/reading/streak';
 import { useMemo } from 'react';
-import { useToday } from '../sync/clock';
-import { useLastPour, useReading } from '../store/reading';
+import { useToday } from '@/sync/clock';
+import { useLastPour, useReading } from '@/store/reading/reads';
 
 export interface ReadingStreak extends Streak {
   totalDays: number;

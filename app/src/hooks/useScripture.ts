@@ -5,12 +5,12 @@ import {
   type Excerpt,
   type ParallelExcerpt,
   type ParallelVerse,
-} from '@mens-social/core/scripture';
+} from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
-import type { Shown } from '../store/copies';
-import { useKeptVerse } from '../store/kept-verses';
-import { usePlannedVerse } from '../store/plan';
-import { useReading } from '../store/reading';
+import type { Shown } from '@/store/reading/copies';
+import { useKeptVerse } from '@/store/reading/kept-verses';
+import { usePlannedVerse } from '@/store/reading/plan';
+import { useReading } from '@/store/reading/reads';
 import {
   asChosen,
   chapterCopies,
@@ -19,9 +19,9 @@ import {
   shownCopies,
   shownId,
   verseAmong,
-} from '../store/scripture';
-import { useTranslations } from '../store/translations';
-import { monthOf } from '../utils/month-grid';
+} from '@/store/reading/scripture';
+import { useTranslations } from '@/store/reading/translations';
+import { monthOf } from '@/utils/month-grid';
 
 export interface ShownVerse extends Omit<Shown<ParallelVerse>, 'value'> {
   verse: ParallelVerse | undefined;

@@ -1,10 +1,10 @@
 import { localMoment } from '@mens-social/core/days';
 import { z } from 'zod';
-import { correctedNow } from '../sync/clock';
-import { draftKey } from '../sync/drafts';
-import { outboxKey } from '../sync/waiting-write';
-import type { AccountDisks } from '../sync/session';
-import { checkInPhotoSchema } from '../store/checkin-shapes';
+import { correctedNow } from '@/sync/clock';
+import { draftKey } from '@/sync/drafts';
+import { outboxKey } from '@/sync/waiting-write';
+import type { AccountDisks } from '@/sync/account-parts';
+import { checkInPhotoSchema } from '@/store/checkins/shapes';
 
 const waitingSchema = z.looseObject({
   payload: z.looseObject({ note: z.string().nullable(), photo: checkInPhotoSchema.nullable(), isEdit: z.boolean() }),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { ExplainedError } from '../api/errors';
-import { deviceNow } from '../platform/device';
+import { ExplainedError } from '@/api/errors';
+import { deviceNow } from '@/platform/device';
 import { upgradeQueryCache } from './query-cache';
-import { deviceDisk, diskAt } from '../sync/disk';
-import { draftKey } from '../sync/drafts';
-import { disksOf, type AccountDisks } from '../sync/session';
+import { deviceDisk, diskAt } from '@/sync/disk';
+import { draftKey } from '@/sync/drafts';
+import { disksOf, type AccountDisks } from '@/sync/account-parts';
 import { moveFeedDrafts, upgradeWaitingCheckIns } from './check-ins';
 import { moveRecords } from './records';
 

@@ -1,10 +1,10 @@
-import type { CheckIn } from '@mens-social/core/checkins';
+import type { CheckIn } from '@mens-social/core/checkins/schemas';
 import { localDay } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import { presenceOn } from '@mens-social/core/presence';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { presenceOn } from '@mens-social/core/groups/presence';
 import { z } from 'zod';
-import type { AccountDisks } from '../sync/session';
-import { CACHE_KEY } from '../queries/keys';
+import type { AccountDisks } from '@/sync/account-parts';
+import { CACHE_KEY } from '@/queries/keys';
 
 const OLD_KEY = 'queries';
 /** No event follows it, so whatever holds it is fetched again. */

@@ -1,4 +1,4 @@
-import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts/schemas';
 import { HOUR_MS } from '@mens-social/core/days';
 import { habitAfter, habitKind, habitRecordSchema } from '@mens-social/core/records/habit';
 import type { SyncedRecord } from '@mens-social/core/records/kind';
@@ -7,11 +7,11 @@ import { readKind } from '@mens-social/core/records/read';
 import { settingKind } from '@mens-social/core/records/setting';
 import { tickId, tickKind, ticksOfWrite } from '@mens-social/core/records/tick';
 import { z } from 'zod';
-import type { Disk } from '../sync/disk';
-import { outboxKey, readWaiting } from '../sync/waiting-write';
-import { POSITION_KEY, UNKNOWN_EPOCH, type Position } from '../sync/records-pull';
-import type { AccountDisks } from '../sync/session';
-import { Shelf } from '../sync/shelf';
+import type { Disk } from '@/sync/disk';
+import { outboxKey, readWaiting } from '@/sync/waiting-write';
+import { POSITION_KEY, UNKNOWN_EPOCH, type Position } from '@/sync/records-pull';
+import type { AccountDisks } from '@/sync/account-parts';
+import { RecordChunks } from '@/sync/record-chunks';
 
 // Format 1 kept no times for confirmed ticks, settings and reads. These lose to the true ones, which the next pull brings.
 const LONG_AGO = 0;
@@ -49,8 +49,8 @@ async function moveHabits({ disk, unsent }: AccountDisks): Promise<void> {
     'habit-year:',
     z.object({ habitId: z.string(), year: z.string(), days: z.array(z.string()) }),
   );
-  await new Shelf(habitKind, disk).store([...habits.values()]);
-  await new Shelf(tickKind, disk).store(
+  await new RecordChunks(habitKind, disk).store([...habits.values()]);
+  await new RecordChunks(tickKind, disk).store(
     [...years.values()].flatMap(({ habitId, year, days }) =>
       days.map((day) => ({ value: true, at: LONG_AGO, id: tickId(habitId, `${year}-${day}`) })),
     ),
@@ -70,7 +70,7 @@ async function moveReads({ disk, unsent }: AccountDisks): Promise<void> {
     reference,
     readAt: lastMomentOf(id),
   }));
-  await new Shelf(readKind, disk).store(reads);
+  await new RecordChunks(readKind, disk).store(reads);
   if (reading) await disk.setMany([['plan', { plan: reading.plan }]]);
   const waitingRead = z.object({ date: z.string(), reference: z.string(), readAt: z.string() });
   await convertWrites(unsent, 'read', waitingRead, ({ date, reference, readAt }) => ({
@@ -82,7 +82,7 @@ async function moveReads({ disk, unsent }: AccountDisks): Promise<void> {
 async function moveSettings({ disk, unsent }: AccountDisks): Promise<void> {
   const defaults: Record<string, unknown> = DEFAULT_USER_SETTINGS;
   const settings = Object.entries((await disk.get('settings', z.record(z.string(), settingValue))) ?? {});
-  await new Shelf(settingKind, disk).store(
+  await new RecordChunks(settingKind, disk).store(
     settings.flatMap(([id, value]) => (value === defaults[id] ? [] : { value, at: LONG_AGO, id })),
   );
   const waitingSetting = z.object({ name: z.string(), value: settingValue, updatedAt: z.string() });

@@ -1,17 +1,17 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { Backdrop } from '../components/backdrop/Backdrop';
-import { dialog, useQuestions } from '../components/dialog';
-import { DialogHost } from '../components/DialogHost';
-import { hasLayer } from '../components/layers';
-import { LockHost } from '../components/note/lock/LockHost';
-import { hideToast } from '../components/toast';
-import { watchInstalling } from '../platform/home-screen';
-import { restartWhenOutdated } from '../platform/restart';
-import { useAccount } from '../store/account';
-import { colors } from '../theme';
-import { navigationRef, runWaitingMoves } from '../routes/ref';
+import { Backdrop } from '@/components/art/Backdrop';
+import { dialog, useQuestions } from '@/components/common/dialog';
+import { DialogHost } from '@/components/common/DialogHost';
+import { hasLayer } from '@/components/common/layers';
+import { LockHost } from '@/components/notes/lock/LockHost';
+import { hideToast } from '@/components/common/toast';
+import { watchInstalling } from '@/platform/home-screen';
+import { restartWhenOutdated } from '@/platform/restart';
+import { useAccount } from '@/store/accounts/account';
+import { colors } from '@/theme';
+import { navigationRef, runWaitingMoves } from '@/routes/ref';
 import { RootStack } from './RootStack';
 import { useAddressBar } from './useAddressBar';
 

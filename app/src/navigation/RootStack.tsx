@@ -6,25 +6,25 @@ import {
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { activityScreens } from '../screens/activity/routes';
-import { authScreens } from '../screens/auth/routes';
-import { feedScreens } from '../screens/feed/routes';
-import { groupsScreens } from '../screens/groups/routes';
-import { useGroupLinks } from '../screens/groups/useGroupLinks';
-import { habitsScreens } from '../screens/habits/routes';
-import { notebookScreens } from '../screens/notebook/routes';
-import { profileScreens } from '../screens/profile/routes';
-import { todayScreens } from '../screens/today/routes';
-import { useAccount } from '../store/account';
+import { activityScreens } from '@/screens/activity/routes';
+import { authScreens } from '@/screens/auth/routes';
+import { feedScreens } from '@/screens/feed/routes';
+import { groupsScreens } from '@/screens/groups/routes';
+import { useGroupLinks } from '@/screens/groups/useGroupLinks';
+import { habitsScreens } from '@/screens/habits/routes';
+import { notebookScreens } from '@/screens/notebook/routes';
+import { profileScreens } from '@/screens/profile/routes';
+import { readingScreens } from '@/screens/reading/routes';
+import { useAccount } from '@/store/accounts/account';
 import { isSheet, Scene } from './Scene';
 import { Tabs } from './Tabs';
-import type { RootRoutes } from '../routes/types';
+import type { RootRoutes } from '@/routes/types';
 
 const Stack = createStackNavigator<RootRoutes>();
 
 const memberScreens = {
   Tabs,
-  ...todayScreens,
+  ...readingScreens,
   ...notebookScreens,
   ...habitsScreens,
   ...groupsScreens,

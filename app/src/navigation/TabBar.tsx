@@ -3,13 +3,13 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge } from '../components/CountBadge';
-import { SlidingMarker } from '../components/SlidingMarker';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
-import { useTabBarLift } from '../hooks/useBottomClearance';
-import { useNarrow } from '../hooks/useNarrow';
-import { colors, fonts, gradients, radius, sizes, space } from '../theme';
+import { CountBadge } from '@/components/common/CountBadge';
+import { SlidingMarker } from '@/components/common/SlidingMarker';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useTabBarLift } from '@/hooks/useBottomClearance';
+import { useNarrow } from '@/hooks/useNarrow';
+import { colors, fonts, gradients, radius, sizes, space } from '@/theme';
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const lift = useTabBarLift();

@@ -6,17 +6,17 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { keepStorage } from '../platform/home-screen';
-import { useUnreadLabel } from '../queries/activity';
-import { useNotifications } from '../screens/activity/useNotifications';
-import { GroupsTab } from '../screens/groups/routes';
-import { HabitsTab } from '../screens/habits/routes';
-import { NotebookTab } from '../screens/notebook/routes';
-import { ProfileTab } from '../screens/profile/routes';
-import { TodayTab } from '../screens/today/routes';
+import { keepStorage } from '@/platform/home-screen';
+import { useUnreadLabel } from '@/queries/activity';
+import { useNotifications } from '@/screens/activity/useNotifications';
+import { GroupsTab } from '@/screens/groups/routes';
+import { HabitsTab } from '@/screens/habits/routes';
+import { NotebookTab } from '@/screens/notebook/routes';
+import { ProfileTab } from '@/screens/profile/routes';
+import { TodayTab } from '@/screens/today/routes';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
-import type { TabRoutes } from '../routes/types';
+import type { TabRoutes } from '@/routes/types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,10 +1,10 @@
 import { findFocusedRoute, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { closeTopLayer } from '../components/layers';
-import { heldLink } from '../platform/links';
-import { navigationRef } from '../routes/ref';
-import { pathOf, placesAt } from '../routes/paths';
-import type { RootRoutes } from '../routes/types';
+import { closeTopLayer } from '@/components/common/layers';
+import { heldLink } from '@/platform/links';
+import { navigationRef } from '@/routes/ref';
+import { pathOf, placesAt } from '@/routes/paths';
+import type { RootRoutes } from '@/routes/types';
 
 function pathOfState(state: InitialState = { routes: [] }): string {
   const route = findFocusedRoute(state);

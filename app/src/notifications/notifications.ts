@@ -1,25 +1,25 @@
-import { INBOX_PAGE, type InboxItem } from '@mens-social/core/notifications';
+import { NOTIFICATION_PAGE, type NotificationItem } from '@mens-social/core/activity/notifications';
 import { createQueue } from '@mens-social/core/queue';
 import { QueryObserver } from '@tanstack/react-query';
-import { activityApi } from '../api/activity';
-import { tolerate } from '../api/errors';
-import { allowBackgroundWork } from '../platform/background';
-import { onForeground } from '../platform/device';
-import { push } from '../platform/push';
-import { useAccount } from '../store/account';
-import { eventsPulled } from '../store/account-pull';
-import { checkInWrites } from '../store/checkins';
-import { onNewDay } from '../sync/clock';
-import { groupsQuery } from '../queries/groups';
-import { replayEvents, useReplayed } from './inbox';
-import { canNotify, checkPermission, useInvitation, usePushPermission } from '../store/push-permission';
-import { queryClient } from '../queries/client';
-import { onReadsChange } from '../store/reading';
+import { activityApi } from '@/api/activity';
+import { tolerate } from '@/api/errors';
+import { allowBackgroundWork } from '@/platform/background';
+import { onForeground } from '@/platform/device';
+import { push } from '@/platform/push';
+import { useAccount } from '@/store/accounts/account';
+import { eventsPulled } from '@/store/accounts/pull';
+import { checkInWrites } from '@/store/checkins/writes';
+import { onNewDay } from '@/sync/clock';
+import { groupsQuery } from '@/queries/groups';
+import { replayEvents, useReplayed } from './replay';
+import { canNotify, checkPermission, useInvitation, usePushPermission } from '@/store/accounts/push-permission';
+import { queryClient } from '@/queries/client';
+import { onReadsChange } from '@/store/reading/reads';
 import { reconcileReminders, useReminderLog } from './reminders';
-import { joinParts, withinSession } from '../sync/session';
-import { useSettings } from '../store/settings';
-import { flushOutbox } from '../sync/outbox';
-import { syncNow } from '../sync/pull';
+import { joinParts, whileAccountOpen } from '@/sync/account-parts';
+import { useSettings } from '@/store/settings';
+import { flushOutbox } from '@/sync/outbox';
+import { syncNow } from '@/sync/pull';
 
 // All work on the system's notifications takes turns, so that sign-out's clearing comes after whatever was under way.
 const inTurn = createQueue();
@@ -27,7 +27,7 @@ const isSignedIn = (): boolean => useAccount.getState().status === 'signedIn';
 
 /** Never rejects: whatever fails is done again at the next change, pull or return to the app. */
 async function whileSignedIn(job: () => Promise<void>): Promise<void> {
-  await tolerate('notifying', withinSession(inTurn(async () => (isSignedIn() ? job() : undefined))));
+  await tolerate('notifying', whileAccountOpen(inTurn(async () => (isSignedIn() ? job() : undefined))));
 }
 
 /** The first fetch of his groups in this launch. Only the 19:00 reminder needs it, and no screen waits for it. */
@@ -48,15 +48,15 @@ function refreshReminders(): Promise<void> {
 
 let acknowledging: Promise<unknown> = Promise.resolve();
 
-function acknowledge(items: InboxItem[]): void {
+function acknowledge(items: NotificationItem[]): void {
   const sent = activityApi.acknowledge(items.map(({ id }) => id));
   acknowledging = tolerate(
     'acknowledging',
-    sent.then(() => (items.length === INBOX_PAGE ? syncNow() : undefined)),
+    sent.then(() => (items.length === NOTIFICATION_PAGE ? syncNow() : undefined)),
   );
 }
 
-function announce(items: InboxItem[]): void {
+function showNotifications(items: NotificationItem[]): void {
   void whileSignedIn(async () => {
     const permission = await checkPermission();
     // Until he has been asked, events wait on the server.
@@ -69,7 +69,7 @@ function announce(items: InboxItem[]): void {
 }
 
 export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, {
-  run: () => [eventsPulled.on(announce)],
+  run: () => [eventsPulled.on(showNotifications)],
 });
 
 /** Background work and notifications last only while someone is signed in. */

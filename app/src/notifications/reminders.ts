@@ -1,16 +1,16 @@
 import { addDays, localDay, type Day } from '@mens-social/core/days';
-import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders';
+import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders/plan';
 import { z } from 'zod';
-import { tolerate } from '../api/errors';
-import { deviceNow } from '../platform/device';
-import { push } from '../platform/push';
-import type { LocalNotification } from '../platform/push-channel';
-import { checkInWrites } from '../store/checkins';
-import { groupsQuery } from '../queries/groups';
-import { createAccountStore } from '../sync/account-store';
-import { queryClient } from '../queries/client';
-import { isDayRead } from '../store/reading';
-import { useSettings } from '../store/settings';
+import { tolerate } from '@/api/errors';
+import { deviceNow } from '@/platform/device';
+import { push } from '@/platform/push';
+import type { LocalNotification } from '@/platform/push-channel';
+import { checkInWrites } from '@/store/checkins/writes';
+import { groupsQuery } from '@/queries/groups';
+import { createAccountStore } from '@/sync/account-store';
+import { queryClient } from '@/queries/client';
+import { isDayRead } from '@/store/reading/reads';
+import { useSettings } from '@/store/settings';
 
 const reminderLogSchema = z.object({
   /** When each pending reminder is due, by id. The system does not say what went off while the app was closed. */

@@ -1,4 +1,4 @@
-import { createSignal } from '../utils/signal';
+import { createSignal } from '@/utils/signal';
 import type { LocalNotification, PushChannel, PushPermission } from './push-channel';
 
 /** A timer stands still while the computer sleeps, so the clock is read at least this often. */

@@ -1,4 +1,4 @@
-import { MOST_READ_IDS, MOST_UNREAD, type ActivityItem, type ActivityPage } from '@mens-social/core/activity';
+import { MOST_READ_IDS, MOST_UNREAD, type ActivityItem, type ActivityPage } from '@mens-social/core/activity/schemas';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -7,12 +7,12 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { z } from 'zod';
-import { activityApi } from '../api/activity';
-import { tolerate } from '../api/errors';
-import { onSocket } from '../api/socket';
-import { createAccountStore } from '../sync/account-store';
-import { pullSection, syncNow } from '../sync/pull';
-import { joinParts, withinSession } from '../sync/session';
+import { activityApi } from '@/api/activity';
+import { tolerate } from '@/api/errors';
+import { onSocket } from '@/api/socket';
+import { createAccountStore } from '@/sync/account-store';
+import { pullSection, syncNow } from '@/sync/pull';
+import { joinParts, whileAccountOpen } from '@/sync/account-parts';
 import { queryClient } from './client';
 import { activityKey } from './keys';
 
@@ -62,7 +62,7 @@ async function sendRead(ids?: string[]): Promise<void> {
 /** Marks that do not get through are sent after the next pull. */
 async function sendMarks(): Promise<void> {
   const ids = useReadMarks.getState().ids.slice(0, MOST_READ_IDS);
-  if (ids.length > 0) await tolerate('marking activity read', withinSession(sendRead(ids)));
+  if (ids.length > 0) await tolerate('marking activity read', whileAccountOpen(sendRead(ids)));
 }
 
 function mark(wasSeen: (item: ActivityItem) => boolean): boolean {

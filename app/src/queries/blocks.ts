@@ -1,7 +1,7 @@
-import type { Person } from '@mens-social/core/checkins';
+import type { Person } from '@mens-social/core/checkins/schemas';
 import { queryOptions } from '@tanstack/react-query';
-import { deleteBlock, fetchBlocked, putBlock } from '../api/moderation';
-import { pullSection } from '../sync/pull';
+import { deleteBlock, fetchBlocked, putBlock } from '@/api/moderation';
+import { pullSection } from '@/sync/pull';
 import { queryClient, refetchSharedData } from './client';
 
 export const blockedQuery = queryOptions({ queryKey: ['blocked'], queryFn: fetchBlocked });

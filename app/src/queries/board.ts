@@ -1,11 +1,11 @@
-import { totalPoints } from '@mens-social/core/checkins';
+import { totalPoints } from '@mens-social/core/checkins/schemas';
 import { addDays, type Day } from '@mens-social/core/days';
-import type { CheckInDay } from '@mens-social/core/groups-board';
-import type { Recap } from '@mens-social/core/groups-recap';
+import type { CheckInDay } from '@mens-social/core/groups/board';
+import type { Recap } from '@mens-social/core/groups/recap';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { fetchDays, fetchRecap } from '../api/groups';
-import { checkInWrites } from '../store/checkins';
-import { stepMonth, type Month } from '../utils/month-grid';
+import { fetchDays, fetchRecap } from '@/api/groups';
+import { checkInWrites } from '@/store/checkins/writes';
+import { stepMonth, type Month } from '@/utils/month-grid';
 import { queryClient } from './client';
 import { writesOf } from './feed-posts';
 import { groupKeys } from './groups';

@@ -1,10 +1,10 @@
 // Each cached feed, ranking, group and thread holds its revision, and takes the events that follow it. So it does not
 // matter in what order events and answers arrive, and only what still lags afterwards is fetched.
-import { commentSchema, type CheckIn, type CheckInDetail } from '@mens-social/core/checkins';
-import type { GroupEvent } from '@mens-social/core/group-events';
-import type { Group } from '@mens-social/core/groups';
-import type { CheckInDay } from '@mens-social/core/groups-board';
-import { rankingWithScore } from '@mens-social/core/presence';
+import { commentSchema, type CheckIn, type CheckInDetail } from '@mens-social/core/checkins/schemas';
+import type { GroupEvent } from '@mens-social/core/groups/events';
+import type { Group } from '@mens-social/core/groups/schemas';
+import type { CheckInDay } from '@mens-social/core/groups/board';
+import { rankingWithScore } from '@mens-social/core/groups/presence';
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { amend, changeCached, queryClient } from './client';
 import { dropComment, forgetThread, putComment, threadsOf } from './feed-cache';

@@ -1,10 +1,10 @@
-import { openDays } from '@mens-social/core/check-in-days';
+import { openDays } from '@mens-social/core/groups/check-in-days';
 import type { Day } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import { useMe } from '../store/account';
-import { ownCheckIn, type CheckInSlot } from '../store/checkin-edits';
-import { checkInRecord, checkInWrites } from '../store/checkins';
-import { useToday } from '../sync/clock';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { useMe } from '@/store/accounts/account';
+import { ownCheckIn, type CheckInSlot } from '@/store/checkins/edits';
+import { checkInRecord, checkInWrites } from '@/store/checkins/writes';
+import { useToday } from '@/sync/clock';
 import { useGroups } from './group-reads';
 
 interface CheckInDays {

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@mens-social/core/days';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { ApiError } from '../api/errors';
-import { useConnection } from '../sync/pull';
+import { ApiError } from '@/api/errors';
+import { useConnection } from '@/sync/pull';
 
 const FRESH_MS = 10_000;
 

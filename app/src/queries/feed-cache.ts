@@ -1,8 +1,8 @@
-import type { CheckIn, CheckInDetail, Comment, Person, SharpenResult } from '@mens-social/core/checkins';
-import type { GroupChange } from '@mens-social/core/group-events';
-import { hasCheckedIn } from '@mens-social/core/ranking';
+import type { CheckIn, CheckInDetail, Comment, Person, SharpenResult } from '@mens-social/core/checkins/schemas';
+import type { GroupChange } from '@mens-social/core/groups/events';
+import { hasCheckedIn } from '@mens-social/core/groups/ranking';
 import type { Page } from '@mens-social/core/wire';
-import { markCopyDeleted } from '../store/checkin-copies';
+import { markCopyDeleted } from '@/store/checkins/copies';
 import { amend, changeCached, queryClient } from './client';
 import { standingsWith } from './feed-posts';
 import { detailAfter, feedAfter, firstPageOf, groupAfter, withItems, withSharpener } from './group-changes';

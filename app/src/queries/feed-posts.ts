@@ -1,9 +1,9 @@
-import { totalPoints, type CheckIn, type Person } from '@mens-social/core/checkins';
+import { totalPoints, type CheckIn, type Person } from '@mens-social/core/checkins/schemas';
 import { addDays } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/ranking';
-import { contentAfter, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from '../store/checkin-shapes';
-import type { WaitingWrite, WaitingWrites } from '../sync/outbox';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { hasCheckedIn, rankingWithCheckIn, type Standing } from '@mens-social/core/groups/ranking';
+import { contentAfter, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from '@/store/checkins/shapes';
+import type { WaitingWrite, WaitingWrites } from '@/sync/outbox';
 
 type QueuedWrite = WaitingWrite<QueuedCheckIn>;
 

@@ -1,5 +1,5 @@
-import type { CheckIn, Person } from '@mens-social/core/checkins';
-import type { Standing } from '@mens-social/core/ranking';
+import type { CheckIn, Person } from '@mens-social/core/checkins/schemas';
+import type { Standing } from '@mens-social/core/groups/ranking';
 import {
   useInfiniteQuery,
   type QueryKey,
@@ -7,9 +7,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { fetchFeedPage } from '../api/checkins';
-import { useMe } from '../store/account';
-import { checkInWrites } from '../store/checkins';
+import { fetchFeedPage } from '@/api/checkins';
+import { useMe } from '@/store/accounts/account';
+import { checkInWrites } from '@/store/checkins/writes';
 import { keptLive } from './client';
 import { itemsOf, keepFirstPage } from './feed-cache';
 import { feedPosts, writesOf, type Post } from './feed-posts';

@@ -11,9 +11,9 @@ import type {
   MemberEdit,
   Suggestion,
   SuggestionAnswer,
-} from '@mens-social/core/groups';
-import * as api from '../api/groups';
-import { newId } from '../platform/ids';
+} from '@mens-social/core/groups/schemas';
+import * as api from '@/api/groups';
+import { newId } from '@/platform/ids';
 import { forgetGroup, groupKeys, refreshGroup, storeGroup, updateGroup } from './groups';
 import { queryClient } from './client';
 

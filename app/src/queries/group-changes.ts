@@ -5,14 +5,14 @@ import {
   type CheckIn,
   type CheckInDetail,
   type Person,
-} from '@mens-social/core/checkins';
+} from '@mens-social/core/checkins/schemas';
 import { addDays, type Day } from '@mens-social/core/days';
-import { feedCursor, type GroupChange } from '@mens-social/core/group-events';
-import type { Group } from '@mens-social/core/groups';
-import type { CheckInDay } from '@mens-social/core/groups-board';
-import { presenceAfter, presenceOn, rankAfter, type Presence, type ScoreMove } from '@mens-social/core/presence';
-import { rankMembers, type Standing } from '@mens-social/core/ranking';
-import { useAccount } from '../store/account';
+import { feedCursor, type GroupChange } from '@mens-social/core/groups/events';
+import type { Group } from '@mens-social/core/groups/schemas';
+import type { CheckInDay } from '@mens-social/core/groups/board';
+import { presenceAfter, presenceOn, rankAfter, type Presence, type ScoreMove } from '@mens-social/core/groups/presence';
+import { rankMembers, type Standing } from '@mens-social/core/groups/ranking';
+import { useAccount } from '@/store/accounts/account';
 import { newestFirst } from './feed-posts';
 import type { Paged } from './keys';
 

@@ -1,9 +1,9 @@
-import type { Group, Member, Suggestion } from '@mens-social/core/groups';
-import type { Ranking } from '@mens-social/core/ranking';
+import type { Group, Member, Suggestion } from '@mens-social/core/groups/schemas';
+import type { Ranking } from '@mens-social/core/groups/ranking';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { fetchMembers, fetchSuggestions } from '../api/groups';
-import { checkInWrites } from '../store/checkins';
+import { fetchMembers, fetchSuggestions } from '@/api/groups';
+import { checkInWrites } from '@/store/checkins/writes';
 import { standingsWithQueued, writesOf } from './feed-posts';
 import { groupKeys, groupQuery, groupsQuery, rankingQuery } from './groups';
 

@@ -1,10 +1,10 @@
-import type { CheckIn } from '@mens-social/core/checkins';
-import type { Group } from '@mens-social/core/groups';
+import type { CheckIn } from '@mens-social/core/checkins/schemas';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { queryOptions } from '@tanstack/react-query';
-import { ApiError } from '../api/errors';
-import { fetchGroups, fetchSnapshot } from '../api/groups';
-import { today } from '../sync/clock';
-import { createSignal } from '../utils/signal';
+import { ApiError } from '@/api/errors';
+import { fetchGroups, fetchSnapshot } from '@/api/groups';
+import { today } from '@/sync/clock';
+import { createSignal } from '@/utils/signal';
 import { changeCached, keptLive, queryClient } from './client';
 import { feedKeys, groupKeys, type HeldRanking, type Paged } from './keys';
 import { forgetRoom, isCurrent, roomOf } from './revisions';

@@ -1,6 +1,6 @@
-import type { InvitePreview } from '@mens-social/core/groups';
+import type { InvitePreview } from '@mens-social/core/groups/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchInvitePreview } from '../api/groups';
+import { fetchInvitePreview } from '@/api/groups';
 
 export function useInvitePreview(code: string): UseQueryResult<InvitePreview> {
   return useQuery({

@@ -1,4 +1,4 @@
-import type { Ranking } from '@mens-social/core/ranking';
+import type { Ranking } from '@mens-social/core/groups/ranking';
 import type { Page } from '@mens-social/core/wire';
 import type { InfiniteData } from '@tanstack/react-query';
 

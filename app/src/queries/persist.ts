@@ -1,4 +1,4 @@
-import type { CheckIn } from '@mens-social/core/checkins';
+import type { CheckIn } from '@mens-social/core/checkins/schemas';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
@@ -8,9 +8,9 @@ import {
 } from '@tanstack/query-persist-client-core';
 import type { DehydratedState, DehydrateOptions } from '@tanstack/react-query';
 import { z } from 'zod';
-import { tolerate } from '../api/errors';
-import type { Disk } from '../sync/disk';
-import type { AccountPart } from '../sync/session';
+import { tolerate } from '@/api/errors';
+import type { Disk } from '@/sync/disk';
+import type { AccountPart } from '@/sync/account-parts';
 import { queryClient } from './client';
 import { firstPageOf } from './group-changes';
 import { activityKey, CACHE_KEY, groupKeys, type Paged } from './keys';

@@ -1,4 +1,4 @@
-import type { GroupEvent } from '@mens-social/core/group-events';
+import type { GroupEvent } from '@mens-social/core/groups/events';
 
 /** Enough to bring up to date an answer that was slow to come. One that is further behind is fetched again. */
 const EVENTS_KEPT = 50;

@@ -1,7 +1,7 @@
-import type { CheckIn, Person, SharpenResult } from '@mens-social/core/checkins';
+import type { CheckIn, Person, SharpenResult } from '@mens-social/core/checkins/schemas';
 import { create } from 'zustand';
-import { putSharpen } from '../api/checkins';
-import { withinSession } from '../sync/session';
+import { putSharpen } from '@/api/checkins';
+import { whileAccountOpen } from '@/sync/account-parts';
 import { showOwnSharpen } from './feed-cache';
 
 type Sharpenable = Pick<CheckIn, 'id' | 'groupId' | 'sharpened' | 'sharpenCount'>;
@@ -31,5 +31,5 @@ async function sendWishes({ id, groupId }: Sharpenable, me: Person): Promise<voi
 export async function wishSharpen(checkIn: Sharpenable, me: Person, sharpened: boolean): Promise<void> {
   const underWay = useWishes.getState()[checkIn.id] !== undefined;
   useWishes.setState({ [checkIn.id]: sharpened });
-  if (!underWay) await withinSession(sendWishes(checkIn, me));
+  if (!underWay) await whileAccountOpen(sendWishes(checkIn, me));
 }

@@ -1,9 +1,9 @@
-import type { CheckIn, CheckInDetail, Comment } from '@mens-social/core/checkins';
+import type { CheckIn, CheckInDetail, Comment } from '@mens-social/core/checkins/schemas';
 import type { Page } from '@mens-social/core/wire';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
-import { fetchCheckIn, fetchCommentPage } from '../api/checkins';
-import { ApiError } from '../api/errors';
-import { checkInRecord, checkInWrites } from '../store/checkins';
+import { fetchCheckIn, fetchCommentPage } from '@/api/checkins';
+import { ApiError } from '@/api/errors';
+import { checkInRecord, checkInWrites } from '@/store/checkins/writes';
 import { keptLive } from './client';
 import { cachedCheckIn, dropFromFeed, itemsOf } from './feed-cache';
 import { queuedPost, storedPost, type Post } from './feed-posts';

@@ -1,10 +1,10 @@
-import type { NewTicket, Ticket } from '@mens-social/core/support';
+import type { NewTicket, Ticket } from '@mens-social/core/support/schemas';
 import { infiniteQueryOptions, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { onSocket } from '../api/socket';
-import { supportApi } from '../api/support';
-import { appVersion } from '../platform/device';
-import { newId } from '../platform/ids';
+import { onSocket } from '@/api/socket';
+import { supportApi } from '@/api/support';
+import { appVersion } from '@/platform/device';
+import { newId } from '@/platform/ids';
 import { queryClient } from './client';
 
 const ticketsQuery = infiniteQueryOptions({

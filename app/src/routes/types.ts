@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import type { ReportTarget } from '@mens-social/core/moderation';
+import type { ReportTarget } from '@mens-social/core/moderation/schemas';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
@@ -11,7 +11,7 @@ export type AuthRoutes = {
   ResetPassword: { email: string; notice?: string };
 };
 
-export type TodayRoutes = {
+export type ReadingRoutes = {
   History: undefined;
   /** `reference` opens that passage, whatever the day has been given since. */
   ReadingDay: { date: Day; reference?: string };
@@ -73,7 +73,7 @@ export type ProfileRoutes = {
 export type TabRoutes = Record<'Today' | 'Notebook' | 'Habits' | 'Groups' | 'Profile', undefined>;
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
-  TodayRoutes &
+  ReadingRoutes &
   NotebookRoutes &
   HabitsRoutes &
   GroupsRoutes &

@@ -1,6 +1,6 @@
-import { NO_DAYS, withTicks, type DayMarks } from '@mens-social/core/day-marks';
+import { NO_DAYS, withTicks, type TickedDays } from '@mens-social/core/habits/ticked-days';
 import type { Day } from '@mens-social/core/days';
-import { TOO_MANY_HABITS, type EditHabit, type HabitForm } from '@mens-social/core/habits';
+import { TOO_MANY_HABITS, type EditHabit, type HabitForm } from '@mens-social/core/habits/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import {
   byAge,
@@ -12,17 +12,17 @@ import {
   type SyncedHabit,
 } from '@mens-social/core/records/habit';
 import { lastEditOf } from '@mens-social/core/records/kind';
-import { logOf, logsByHabit, tickId, tickKind, type Tick } from '@mens-social/core/records/tick';
+import { dayTickOf, ticksByHabit, tickId, tickKind, type Tick } from '@mens-social/core/records/tick';
 import { toInstant } from '@mens-social/core/wire';
 import { create } from 'zustand';
-import { ExplainedError, tolerate } from '../api/errors';
-import { newId } from '../platform/ids';
-import { editTime, today } from '../sync/clock';
-import { createRecords, type Records } from '../sync/records';
-import { joinParts } from '../sync/session';
+import { ExplainedError, tolerate } from '@/api/errors';
+import { newId } from '@/platform/ids';
+import { editTime, today } from '@/sync/clock';
+import { createRecords, type Records } from '@/sync/records';
+import { joinParts } from '@/sync/account-parts';
 
 /** His habits, oldest first, and the days on which each was done, sent or not. */
-export const useHabits = create<{ habits: HabitRecord[]; doneDays: ReadonlyMap<string, DayMarks> }>(() => ({
+export const useHabits = create<{ habits: HabitRecord[]; doneDays: ReadonlyMap<string, TickedDays> }>(() => ({
   habits: [],
   doneDays: new Map(),
 }));
@@ -37,10 +37,10 @@ export const habitRecords: Records<SyncedHabit> = createRecords(habitKind, {
 export const tickRecords: Records<Tick> = createRecords(tickKind, {
   lazy: true,
   // A tick must not overtake its habit's creation.
-  isHeld: (tick) => (habitRecords.writes.waiting().get(logOf(tick).habitId)?.state ?? 'refused') !== 'refused',
+  isHeld: (tick) => (habitRecords.writes.waiting().get(dayTickOf(tick).habitId)?.state ?? 'refused') !== 'refused',
   onChange(ids) {
     const doneDays = new Map(useHabits.getState().doneDays);
-    for (const [habitId, logs] of logsByHabit(ids.map((id) => tickRecords.get(id) ?? { id, value: false })))
+    for (const [habitId, logs] of ticksByHabit(ids.map((id) => tickRecords.get(id) ?? { id, value: false })))
       doneDays.set(habitId, withTicks(doneDays.get(habitId) ?? NO_DAYS, logs));
     useHabits.setState({ doneDays });
   },
@@ -55,7 +55,7 @@ function forgetErasedTicks(): void {
   if (![...useHabits.getState().doneDays.keys()].some(isErased)) return;
   void tolerate(
     'erasing ticks',
-    tickRecords.forget((tick) => isErased(logOf(tick).habitId)),
+    tickRecords.forget((tick) => isErased(dayTickOf(tick).habitId)),
   );
 }
 

@@ -1,8 +1,8 @@
-import { DEFAULT_USER_SETTINGS, type UserSettings } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS, type UserSettings } from '@mens-social/core/accounts/schemas';
 import { settingKind, withSettings, type Setting } from '@mens-social/core/records/setting';
 import { create } from 'zustand';
-import { editTime } from '../sync/clock';
-import { createRecords, type Records } from '../sync/records';
+import { editTime } from '@/sync/clock';
+import { createRecords, type Records } from '@/sync/records';
 
 /** His settings, sent or not. */
 export const useSettings = create<UserSettings>(() => DEFAULT_USER_SETTINGS);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { Disk } from './disk';
-import type { AccountPart, Session } from './session';
+import type { AccountPart, OpenAccount } from './account-parts';
 
 export type AccountStore<State> = UseBoundStore<StoreApi<State>> &
   AccountPart & {
@@ -18,7 +18,7 @@ export function createAccountStore<State extends object>(
   const store = create<State>(() => initial);
   let accountDisk: Disk | undefined;
   return Object.assign(store, {
-    async open({ disk }: Session): Promise<void> {
+    async open({ disk }: OpenAccount): Promise<void> {
       store.setState((await disk.get(name, schema)) ?? initial, true);
       accountDisk = disk;
     },

@@ -1,8 +1,8 @@
 import { addDays, localDay, localMoment, MINUTE_MS, type Day } from '@mens-social/core/days';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { serverTimeSeen } from '../api/client';
-import { deviceNow, onForeground } from '../platform/device';
+import { serverTimeSeen } from '@/api/client';
+import { deviceNow, onForeground } from '@/platform/device';
 import { deviceDisk } from './disk';
 
 /** A correction smaller than this is not worth a write to storage. */

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import { ExplainedError } from '../api/errors';
-import { logError } from '../platform/log';
-import { storage } from '../platform/storage';
+import { ExplainedError } from '@/api/errors';
+import { logError } from '@/platform/log';
+import { storage } from '@/platform/storage';
 
 /** JSON values by key, in one corner of the phone's storage. A value that fails its schema is logged, and left there. */
 export interface Disk {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { correctedNow } from './clock';
 import { SignedOutError, type Disk } from './disk';
-import type { AccountPart } from './session';
+import type { AccountPart } from './account-parts';
 
 /** Unsaved writing. It stays on this phone. */
 export interface Draft<Fields, Origin> {

@@ -1,10 +1,10 @@
 import type { Refusal } from '@mens-social/core/wire';
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { ApiError, causeOf, tolerate } from '../api/errors';
-import { backoffMs } from '../utils/backoff';
+import { ApiError, causeOf, tolerate } from '@/api/errors';
+import { backoffMs } from '@/utils/backoff';
 import { SignedOutError, type Disk } from './disk';
-import { withinSession } from './session';
+import { whileAccountOpen } from './account-parts';
 import { outboxKey, readWaiting, type WaitingWrite, type WaitingWrites } from './waiting-write';
 
 const RETRIES = 3;
@@ -166,7 +166,7 @@ export class OutboxLane<Payload> {
         if (ready && batch.push([record, write]) === size) break;
       }
       if (batch.length === 0) return;
-      const delivery = withinSession(this.deliver(progress, batch)).finally(() => this.deliveries.delete(delivery));
+      const delivery = whileAccountOpen(this.deliver(progress, batch)).finally(() => this.deliveries.delete(delivery));
       this.deliveries.add(delivery);
     }
   }

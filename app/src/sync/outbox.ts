@@ -1,5 +1,5 @@
 import { OutboxLane, type WriteKind } from './outbox-lane';
-import type { AccountPart } from './session';
+import type { AccountPart } from './account-parts';
 import type { WaitingWrite, WaitingWrites } from './waiting-write';
 
 export type { WaitingWrite, WaitingWrites };

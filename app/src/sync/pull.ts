@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@mens-social/core/days';
-import type { Pull, SectionName } from '@mens-social/core/sync';
+import type { Pull, SectionName } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { requestEnded } from '../api/client';
-import { ApiError, causeOf, tolerate } from '../api/errors';
+import { requestEnded } from '@/api/client';
+import { ApiError, causeOf, tolerate } from '@/api/errors';
 import {
   closeSocket,
   onSocket,
@@ -13,15 +13,15 @@ import {
   socketLost,
   socketOpened,
   socketRegained,
-} from '../api/socket';
-import { syncApi } from '../api/sync';
-import { deviceTimezone, onForeground, onNetworkChange } from '../platform/device';
-import { backoffMs } from '../utils/backoff';
-import { createSignal } from '../utils/signal';
+} from '@/api/socket';
+import { syncApi } from '@/api/sync';
+import { deviceTimezone, onForeground, onNetworkChange } from '@/platform/device';
+import { backoffMs } from '@/utils/backoff';
+import { createSignal } from '@/utils/signal';
 import { onNewDay, today } from './clock';
 import { wakeOutbox } from './outbox';
 import { createAccountStore } from './account-store';
-import { joinParts, withinSession, type AccountPart } from './session';
+import { joinParts, whileAccountOpen, type AccountPart } from './account-parts';
 
 /** Socket hints can be lost. */
 const HEARTBEAT_MS = 5 * MINUTE_MS;
@@ -99,7 +99,7 @@ export function syncNow(): Promise<void> {
   if (!started) return Promise.resolve();
   started.pullAgain = true;
   clearTimeout(started.retry);
-  started.pulling ??= withinSession(pullPages(started)).then(
+  started.pulling ??= whileAccountOpen(pullPages(started)).then(
     () => {
       started.pulling = undefined;
       started.failures = 0;

@@ -1,8 +1,8 @@
-import { epochOf } from '@mens-social/core/sync';
+import { epochOf } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import { createAccountStore } from './account-store';
 import { pullSection, serverRestored, syncNow } from './pull';
-import { disksOf, joinParts, type AccountPart } from './session';
+import { disksOf, joinParts, type AccountPart } from './account-parts';
 
 export const POSITION_KEY = 'records-position';
 
@@ -63,7 +63,7 @@ const section = pullSection('records', {
 });
 
 export const recordsPart = joinParts(section, {
-  open: (session) => (positionRead = usePosition.open?.(session)),
+  open: (account) => (positionRead = usePosition.open?.(account)),
   close: usePosition.close,
 });
 

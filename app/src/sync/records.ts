@@ -1,11 +1,11 @@
 import { mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
 import type { Refusal } from '@mens-social/core/wire';
-import { syncApi } from '../api/sync';
+import { syncApi } from '@/api/sync';
 import { SignedOutError } from './disk';
 import { createWrites, type WaitingWrites, type Writes } from './outbox';
 import { followRecords, pullEverythingAgain } from './records-pull';
-import { disksOf, joinParts, type AccountPart } from './session';
-import { Shelf } from './shelf';
+import { disksOf, joinParts, type AccountPart } from './account-parts';
+import { RecordChunks } from './record-chunks';
 import { readWaiting } from './waiting-write';
 
 /** In characters of JSON, which keeps a request under the server's limit whatever the script. */
@@ -46,12 +46,12 @@ export function createRecords<Item extends SyncedRecord>(
   kind: RecordKind<Item>,
   options: RecordsOptions<Item>,
 ): Records<Item> {
-  let shelf: Shelf<Item> | undefined;
+  let chunks: RecordChunks<Item> | undefined;
   const tell = (ids: string[]): void => void (ids.length > 0 && options.onChange(ids));
 
-  function openShelf(): Shelf<Item> {
-    if (!shelf) throw new SignedOutError();
-    return shelf;
+  function openChunks(): RecordChunks<Item> {
+    if (!chunks) throw new SignedOutError();
+    return chunks;
   }
 
   const writes = createWrites<Item>({
@@ -63,7 +63,7 @@ export function createRecords<Item extends SyncedRecord>(
     batchSize: kind.batchSize,
     isHeld: options.isHeld,
     async send(items) {
-      const sender = openShelf();
+      const sender = openChunks();
       const refused = new Map<string, Refusal>();
       for (const request of inRequests(items)) {
         const { records, refusals } = await syncApi.write(kind, request);
@@ -81,29 +81,29 @@ export function createRecords<Item extends SyncedRecord>(
 
   function get(id: string): Item | undefined {
     const waiting = overlay(writes.waiting(), id);
-    return waiting ? mergeRecords(kind, shelf?.get(id), waiting) : shelf?.get(id);
+    return waiting ? mergeRecords(kind, chunks?.get(id), waiting) : chunks?.get(id);
   }
 
   const everyId = (): string[] => [
-    ...new Set([...(shelf?.all() ?? []).map(({ id }) => id), ...writes.waiting().keys()]),
+    ...new Set([...(chunks?.all() ?? []).map(({ id }) => id), ...writes.waiting().keys()]),
   ];
 
   const following = followRecords(kind.name, {
-    store: (pulled) => openShelf().store(pulled.map((item) => kind.schema.parse(item))),
+    store: (pulled) => openChunks().store(pulled.map((item) => kind.schema.parse(item))),
     async sendAgain() {
-      await openShelf().load();
-      await writes.add([...openShelf().all(), ...[...writes.waiting().values()].map(({ payload }) => payload)]);
+      await openChunks().load();
+      await writes.add([...openChunks().all(), ...[...writes.waiting().values()].map(({ payload }) => payload)]);
     },
   });
 
   const holding: AccountPart = {
-    async open(session) {
-      const opened: Shelf<Item> = new Shelf(kind, session.disk, {
-        onChange: (ids) => opened === shelf && tell(ids),
+    async open(account) {
+      const opened: RecordChunks<Item> = new RecordChunks(kind, account.disk, {
+        onChange: (ids) => opened === chunks && tell(ids),
         onDamage: pullEverythingAgain,
       });
-      shelf = opened;
-      await Promise.all([writes.open?.(session), options.lazy || opened.load()]);
+      chunks = opened;
+      await Promise.all([writes.open?.(account), options.lazy || opened.load()]);
       tell([...writes.waiting().keys()]);
     },
     run: () => [
@@ -117,7 +117,7 @@ export function createRecords<Item extends SyncedRecord>(
     ],
     close() {
       const ids = everyId();
-      shelf = undefined;
+      chunks = undefined;
       writes.close?.();
       tell(ids);
     },
@@ -125,12 +125,12 @@ export function createRecords<Item extends SyncedRecord>(
 
   return {
     ...joinParts(following, holding),
-    load: async () => openShelf().load(),
+    load: async () => openChunks().load(),
     get,
     all: () => everyId().flatMap((id) => get(id) ?? []),
-    confirmed: (id) => shelf?.get(id),
+    confirmed: (id) => chunks?.get(id),
     save: writes.add,
-    forget: async (isErased) => openShelf().forget(isErased),
+    forget: async (isErased) => openChunks().forget(isErased),
     writes,
   };
 }
@@ -141,8 +141,8 @@ export async function readStoredRecords<Item extends SyncedRecord>(
   userId: string,
 ): Promise<Item[]> {
   const { disk, unsent } = disksOf(userId);
-  const shelf = new Shelf(kind, disk);
-  const [waiting] = await Promise.all([readWaiting(unsent, kind.name, kind.schema), shelf.load()]);
-  const edited = [...waiting].map(([id, { payload }]) => mergeRecords(kind, shelf.get(id), payload));
-  return [...shelf.all().filter(({ id }) => !waiting.has(id)), ...edited];
+  const chunks = new RecordChunks(kind, disk);
+  const [waiting] = await Promise.all([readWaiting(unsent, kind.name, kind.schema), chunks.load()]);
+  const edited = [...waiting].map(([id, { payload }]) => mergeRecords(kind, chunks.get(id), payload));
+  return [...chunks.all().filter(({ id }) => !waiting.has(id)), ...edited];
 }

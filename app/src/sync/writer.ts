@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { tolerate } from '../api/errors';
-import { newId } from '../platform/ids';
+import { tolerate } from '@/api/errors';
+import { newId } from '@/platform/ids';
 import { deviceDisk } from './disk';
 
 let writer = '';

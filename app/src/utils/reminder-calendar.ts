@@ -1,5 +1,5 @@
 import { MINUTE_MS, localDay } from '@mens-social/core/days';
-import { standingReminders, type ReminderFacts } from '@mens-social/core/reminders';
+import { standingReminders, type ReminderFacts } from '@mens-social/core/reminders/plan';
 import ical, { ICalAlarmType, ICalEventRepeatingFreq, ICalEventTransparency } from 'ical-generator';
 
 const EVENT_MS = 5 * MINUTE_MS;

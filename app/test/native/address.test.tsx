@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { TurboModuleRegistry } from 'react-native';
 
-const { serverAddress } = jest.requireActual('../../src/platform/address');
+const { serverAddress } = jest.requireActual('@/platform/address');
 
 function launch(scriptURL: string, hostUri?: string) {
   Constants.expoConfig = { hostUri };

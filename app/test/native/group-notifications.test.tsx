@@ -1,4 +1,4 @@
-import { ACTIVITY_KINDS } from '@mens-social/core/activity-kinds';
+import { ACTIVITY_KINDS } from '@mens-social/core/activity/kinds';
 import { signUpElsewhere } from './support/app';
 import { createGroup } from './support/group';
 import { notificationCentre as centre } from './support/notifications';
@@ -78,8 +78,8 @@ const KINDS_BY_SCREEN = {
 test('a tap on each kind of notification opens its screen', async () => {
   const { app, sam, group } = await signedIn({ prepare: withApprovalGroup });
   const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
-  const { push } = require('../../src/platform/push');
-  const { navigationRef } = require('../../src/routes/ref');
+  const { push } = require('@/platform/push');
+  const { navigationRef } = require('@/routes/ref');
   const shown = () => navigationRef.getCurrentRoute().name;
   expect(Object.values(KINDS_BY_SCREEN).flat()).toEqual(expect.arrayContaining(Object.keys(ACTIVITY_KINDS)));
 

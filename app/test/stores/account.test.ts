@@ -16,13 +16,13 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 async function load() {
-  vi.doMock('../../src/api/media', () => ({}));
-  const { createDrafts } = await import('../../src/sync/drafts');
+  vi.doMock('@/api/media', () => ({}));
+  const { createDrafts } = await import('@/sync/drafts');
   return {
-    ...(await import('../../src/store/notebook')),
-    ...(await import('../../src/store/sign-in')),
-    ...(await import('../../src/store/profile')),
-    ...(await import('../../src/store/mailed-codes')),
+    ...(await import('@/store/notes/notebook')),
+    ...(await import('@/store/accounts/sign-in')),
+    ...(await import('@/store/accounts/profile')),
+    ...(await import('@/store/accounts/mailed-codes')),
     draftsPart: createDrafts('letter', { changes: z.object({ text: z.string() }), origin: z.null() }),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { ADDRESSES } from '../../src/routes/addresses';
-import { pathOf, placesAt } from '../../src/routes/paths';
+import { ADDRESSES } from '@/routes/addresses';
+import { pathOf, placesAt } from '@/routes/paths';
 
 const sample = (key) => (/id$/i.test(key) ? randomUUID() : /date$/i.test(key) ? '2027-01-06' : '1 John 3:16-18');
 const lasting = Object.entries(ADDRESSES).filter(([, address]) => typeof address === 'string');

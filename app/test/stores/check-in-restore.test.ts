@@ -1,7 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
-import { announceRestore } from '../../../server/src/backup/announce';
+import { tellOfRestore } from '../../../server/src/backup/tell-of-restore';
 import { restore } from '../../../server/src/backup/restore';
 import { commandLog } from '../../../server/src/log';
 import { readSettings } from '../../../server/src/settings';
@@ -51,7 +51,7 @@ test('a restored server gets back his check-ins with their photo, a waiting edit
   phone.network = tablet.network = 'down';
   await phone.send([edited], { note: 'Warm one' });
   await copyData(backup.dataDir, server.dataDir);
-  await announceRestore(server.ctx);
+  await tellOfRestore(server.ctx);
   server.clock.set('2026-06-16T09:00:00Z');
   for (const each of [tablet, phone]) await (await each.launch()).deliver();
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { avatarColors, colors } from '../../src/theme/colors';
-import { skies } from '../../src/theme/skies';
+import { avatarColors, colors } from '@/theme/colors';
+import { skies } from '@/theme/skies';
 
 const channels = (color: string) =>
   color.startsWith('#') ? color.match(/\w\w/g).map((pair) => parseInt(pair, 16)) : color.match(/[\d.]+/g).map(Number);

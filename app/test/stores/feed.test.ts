@@ -6,7 +6,7 @@ import { createGroup } from '../../../server/test/support/groups';
 import { ok, startServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
 
-vi.mock('../../src/platform/photo-files', () => ({}));
+vi.mock('@/platform/photo-files', () => ({}));
 
 const server = await startServer({ now: '2026-06-09T09:00:00Z' });
 afterAll(() => server.close());
@@ -17,15 +17,15 @@ const pause = () => setTimeout(700);
 const eventually = (check) => vi.waitFor(check, { timeout: 15_000, interval: 50 });
 
 const loadStores = async () => ({
-  ...(await import('../../src/api/socket')),
-  ...(await import('../../src/queries/client')),
-  ...(await import('../../src/queries/feed')),
-  ...(await import('../../src/queries/feed-actions')),
-  ...(await import('../../src/queries/feed-events')),
-  ...(await import('../../src/queries/feed-posts')),
-  ...(await import('../../src/queries/groups')),
-  ...(await import('../../src/queries/persist')),
-  ...(await import('../../src/queries/revisions')),
+  ...(await import('@/api/socket')),
+  ...(await import('@/queries/client')),
+  ...(await import('@/queries/feed')),
+  ...(await import('@/queries/feed-actions')),
+  ...(await import('@/queries/feed-events')),
+  ...(await import('@/queries/feed-posts')),
+  ...(await import('@/queries/groups')),
+  ...(await import('@/queries/persist')),
+  ...(await import('@/queries/revisions')),
 });
 
 /** A group that began yesterday. Sam, who is no admin, has the phone. */

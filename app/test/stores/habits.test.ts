@@ -1,4 +1,4 @@
-import { markedDays, NO_DAYS } from '@mens-social/core/day-marks';
+import { listTicked, NO_DAYS } from '@mens-social/core/habits/ticked-days';
 import { addDays, localDay, MINUTE_MS } from '@mens-social/core/days';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { ok, startServer } from '../../../server/test/support/server';
@@ -20,9 +20,9 @@ const onServer = async () => (await ok(sam.get('/habits'))).items;
 
 async function openPhone() {
   const phone = await new Phone({ url: server.url, now: server.clock.now }, async () => ({
-    ...(await import('../../src/store/account-pull')),
-    ...(await import('../../src/store/habits')),
-    ...(await import('../../src/store/settings')),
+    ...(await import('@/store/accounts/pull')),
+    ...(await import('@/store/habits')),
+    ...(await import('@/store/settings')),
   })).launch();
   await phone.signIn(sam.email, sam.password);
   return phone;
@@ -30,7 +30,7 @@ async function openPhone() {
 
 function shown({ stores }) {
   const { habits, doneDays } = stores.useHabits.getState();
-  return habits.map(({ id, name }) => ({ name: name.value, days: markedDays(doneDays.get(id) ?? NO_DAYS) }));
+  return habits.map(({ id, name }) => ({ name: name.value, days: listTicked(doneDays.get(id) ?? NO_DAYS) }));
 }
 
 test('offline work survives a kill and lost answers, and arrives once', async () => {

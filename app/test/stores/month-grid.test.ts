@@ -1,7 +1,7 @@
 import { addDays, weekdayOf } from '@mens-social/core/days';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { monthGrid, monthOf, stepMonth } from '../../src/utils/month-grid';
+import { monthGrid, monthOf, stepMonth } from '@/utils/month-grid';
 
 test('a month that opens on Sunday has no leading blanks in a Sunday week, and six in a Monday week', () => {
   expect(monthGrid('2026-03', 0)[0].indexOf('2026-03-01')).toBe(0);

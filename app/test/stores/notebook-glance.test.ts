@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS } from '@mens-social/core/days';
-import { recallFor } from '@mens-social/core/notes-recall';
+import { recallFor } from '@mens-social/core/notes/recall';
 import { blankNote, editNote } from '@mens-social/core/records/note';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ok, startServer } from '../../../server/test/support/server';
@@ -19,9 +19,9 @@ test('a large notebook’s glance shows what the whole would, and keeps no delet
   for (let n = 0; n < 600; n += 100) await ok(sam.post('/sync/notes', { records: notes.slice(n, n + 100) }));
 
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => ({
-    ...(await import('../../src/store/reading')),
-    ...(await import('../../src/store/notebook')),
-    ...(await import('../../src/store/note-glance')),
+    ...(await import('@/store/reading/reads')),
+    ...(await import('@/store/notes/notebook')),
+    ...(await import('@/store/notes/glance')),
   }));
   const stored = () => [...phone.storage].find(([key]) => key.endsWith('notebook-glance'))?.[1] ?? '';
   await phone.launch();
@@ -29,8 +29,8 @@ test('a large notebook’s glance shows what the whole would, and keeps no delet
   await vi.waitUntil(() => stored().includes('Entry 500.'), { timeout: 10_000 });
 
   await phone.launch();
-  const { entries, tally, covers } = phone.stores.useGlance.getState().glance;
-  expect([phone.stores.useNotebook.getState().status, tally.total]).toEqual(['loading', 600]);
+  const { entries, counts, covers } = phone.stores.useGlance.getState().glance;
+  expect([phone.stores.useNotebook.getState().status, counts.total]).toEqual(['loading', 600]);
   await phone.stores.loadNotebook();
   const whole = phone.stores.useNotebook.getState().entries;
   expect(entries.slice(0, 10)).toEqual(whole.slice(0, 10));

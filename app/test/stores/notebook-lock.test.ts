@@ -8,7 +8,7 @@ async function lockedPhone() {
   onTestFinished(() => server.close());
   const sam = await server.signUp();
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => ({
-    ...(await import('../../src/store/note-lock')),
+    ...(await import('@/store/notes/lock')),
   }));
   await phone.launch();
   await phone.signIn(sam.email, sam.password);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@mens-social/core/limits';
-import { countTags } from '@mens-social/core/notes-entries';
+import { countTags } from '@mens-social/core/notes/entries';
 import { blankNote, editNote } from '@mens-social/core/records/note';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { setNoteCounts } from '../../../server/test/support/notes';

@@ -1,8 +1,8 @@
-import { markedDays, NO_DAYS } from '@mens-social/core/day-marks';
+import { listTicked, NO_DAYS } from '@mens-social/core/habits/ticked-days';
 import { addDays, HOUR_MS } from '@mens-social/core/days';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { announceRestore } from '../../../server/src/backup/announce';
+import { tellOfRestore } from '../../../server/src/backup/tell-of-restore';
 import { ok, startServer, type TestServer } from '../../../server/test/support/server';
 import { NotebookPhone } from '../support/notebook';
 
@@ -11,15 +11,15 @@ beforeAll(async () => void (server = await startServer({ now: '2026-06-10T06:00:
 afterAll(() => server.close());
 
 const loadStores = async () => ({
-  ...(await import('../../src/store/habits')),
-  ...(await import('../../src/store/note-drafts')),
-  ...(await import('../../src/store/notebook')),
-  ...(await import('../../src/store/notebook-edits')),
-  ...(await import('../../src/store/kept-verses')),
-  ...(await import('../../src/store/plan')),
-  ...(await import('../../src/store/reading')),
-  ...(await import('../../src/store/set-aside')),
-  ...(await import('../../src/store/settings')),
+  ...(await import('@/store/habits')),
+  ...(await import('@/store/notes/drafts')),
+  ...(await import('@/store/notes/notebook')),
+  ...(await import('@/store/notes/edits')),
+  ...(await import('@/store/reading/kept-verses')),
+  ...(await import('@/store/reading/plan')),
+  ...(await import('@/store/reading/reads')),
+  ...(await import('@/store/notes/set-aside')),
+  ...(await import('@/store/settings')),
 });
 
 /** What he was shown as saved, worked out from his actions alone. */
@@ -155,7 +155,7 @@ const ACTIONS = {
         if (rows.length > 0) await trx.insertInto(table).values(rows).execute();
       }
     });
-    await announceRestore(server.ctx);
+    await tellOfRestore(server.ctx);
   },
 };
 
@@ -185,7 +185,7 @@ async function holdings(phone) {
       .getState()
       .setAside.map(({ text }) => text)
       .sort(),
-    habits: habits.map(({ id, name }) => ({ id, name: name.value, doneDays: markedDays(doneDays.get(id) ?? NO_DAYS) })),
+    habits: habits.map(({ id, name }) => ({ id, name: name.value, doneDays: listTicked(doneDays.get(id) ?? NO_DAYS) })),
     reads: Object.keys(stores.useReading.getState().reads).sort(),
     kept: stores.useKeptVerses
       .getState()

@@ -26,19 +26,19 @@ async function openPhone(man) {
     onReceive: () => () => {},
   };
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => {
-    vi.doMock('../../src/platform/push', () => ({ push }));
-    vi.doMock('../../src/platform/background', () => ({ allowBackgroundWork() {} }));
-    vi.doMock('../../src/platform/photo-files', () => ({ keptPhotoNames: async () => [] }));
-    const notifications = await import('../../src/notifications/notifications');
+    vi.doMock('@/platform/push', () => ({ push }));
+    vi.doMock('@/platform/background', () => ({ allowBackgroundWork() {} }));
+    vi.doMock('@/platform/photo-files', () => ({ keptPhotoNames: async () => [] }));
+    const notifications = await import('@/notifications/notifications');
     notifications.followSignIn();
     return {
       ...notifications,
-      ...(await import('../../src/queries/client')),
-      ...(await import('../../src/queries/groups')),
-      ...(await import('../../src/store/account-pull')),
-      ...(await import('../../src/store/reading')),
-      ...(await import('../../src/store/checkins')),
-      ...(await import('../../src/store/settings')),
+      ...(await import('@/queries/client')),
+      ...(await import('@/queries/groups')),
+      ...(await import('@/store/accounts/pull')),
+      ...(await import('@/store/reading/reads')),
+      ...(await import('@/store/checkins/writes')),
+      ...(await import('@/store/settings')),
     };
   });
   phone.timezone = timezone;

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { RefusalError } from '../../../server/src/errors';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
-import { backoffMs } from '../../src/utils/backoff';
+import { backoffMs } from '@/utils/backoff';
 import { Phone } from '../support/phone';
 
 let server: TestServer;
@@ -17,8 +17,8 @@ afterEach(() => server.close());
 
 /** A kind of write with nothing of its own but a real route, so that these tests are about the outbox alone. */
 async function loadTickets() {
-  const { createWrites } = await import('../../src/sync/outbox');
-  const { http } = await import('../../src/api/client');
+  const { createWrites } = await import('@/sync/outbox');
+  const { http } = await import('@/api/client');
   const writes = createWrites<{ id: string; text: string }>({
     kind: 'ticket',
     schema: z.object({ id: z.string(), text: z.string() }),

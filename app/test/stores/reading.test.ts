@@ -1,7 +1,7 @@
 import { DAY_MS } from '@mens-social/core/days';
-import { streakOf } from '@mens-social/core/streak';
+import { streakOf } from '@mens-social/core/reading/streak';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { publishVerses } from '../../../server/src/verses/publish';
+import { publishVerses } from '../../../server/src/reading/publish';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
 
@@ -15,13 +15,13 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const load = async () => ({
-  ...(await import('../../src/store/reading')),
-  ...(await import('../../src/store/plan')),
-  ...(await import('../../src/store/scripture')),
-  ...(await import('../../src/store/scripture-ahead')),
-  ...(await import('../../src/store/translations')),
-  ...(await import('../../src/store/settings')),
-  ...(await import('../../src/store/kept-verses')),
+  ...(await import('@/store/reading/reads')),
+  ...(await import('@/store/reading/plan')),
+  ...(await import('@/store/reading/scripture')),
+  ...(await import('@/store/reading/scripture-ahead')),
+  ...(await import('@/store/reading/translations')),
+  ...(await import('@/store/settings')),
+  ...(await import('@/store/reading/kept-verses')),
 });
 
 async function signedInPhone() {

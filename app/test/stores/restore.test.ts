@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { markedDays } from '@mens-social/core/day-marks';
+import { listTicked } from '@mens-social/core/habits/ticked-days';
 import { DAY_MS } from '@mens-social/core/days';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { buildServer } from '../../../scripts/builds';
@@ -18,14 +18,14 @@ import { NotebookPhone } from '../support/notebook';
 await buildServer();
 
 const loadStores = async () => ({
-  ...(await import('../../src/store/habits')),
-  ...(await import('../../src/store/note-drafts')),
-  ...(await import('../../src/store/notebook')),
-  ...(await import('../../src/store/notebook-edits')),
-  ...(await import('../../src/store/plan')),
-  ...(await import('../../src/store/reading')),
-  ...(await import('../../src/store/settings')),
-  isNewEpoch: (await import('../../src/sync/records-pull')).isNewEpoch,
+  ...(await import('@/store/habits')),
+  ...(await import('@/store/notes/drafts')),
+  ...(await import('@/store/notes/notebook')),
+  ...(await import('@/store/notes/edits')),
+  ...(await import('@/store/reading/plan')),
+  ...(await import('@/store/reading/reads')),
+  ...(await import('@/store/settings')),
+  isNewEpoch: (await import('@/sync/records-pull')).isNewEpoch,
 });
 
 async function serverAndPhone(options = {}) {
@@ -151,7 +151,7 @@ test('a phone and a backup written by release 1.0 open whole, and come into step
     const { habits, doneDays } = stores.useHabits.getState();
     expect({
       texts: await phone.texts(),
-      habits: habits.map(({ id, name }) => [name.value, markedDays(doneDays.get(id))]),
+      habits: habits.map(({ id, name }) => [name.value, listTicked(doneDays.get(id))]),
       reads: Object.keys(stores.useReading.getState().reads).sort(),
       settings: stores.useSettings.getState(),
       setAside: stores.useNotebook.getState().setAside,

@@ -1,25 +1,25 @@
-import { markedDays } from '@mens-social/core/day-marks';
-import { groupSchema } from '@mens-social/core/groups';
+import { listTicked } from '@mens-social/core/habits/ticked-days';
+import { groupSchema } from '@mens-social/core/groups/schemas';
 import { expect, test, vi } from 'vitest';
 import format1 from '../fixtures/phone-format-1.json';
 import format2 from '../fixtures/phone-format-2.json';
 import { Phone } from '../support/phone';
 
 async function loadStores() {
-  vi.doMock('../../src/platform/photo-files', () => ({ keptPhotoUri: async () => null }));
+  vi.doMock('@/platform/photo-files', () => ({ keptPhotoUri: async () => null }));
   return {
-    ...(await import('../../src/store/checkin-drafts')),
-    ...(await import('../../src/store/checkins')),
-    ...(await import('../../src/queries/groups')),
-    ...(await import('../../src/store/habits')),
-    ...(await import('../../src/store/kept-verses')),
-    ...(await import('../../src/store/note-drafts')),
-    ...(await import('../../src/store/notebook')),
-    ...(await import('../../src/queries/client')),
-    ...(await import('../../src/queries/persist')),
-    ...(await import('../../src/store/plan')),
-    ...(await import('../../src/store/reading')),
-    ...(await import('../../src/store/settings')),
+    ...(await import('@/store/checkins/drafts')),
+    ...(await import('@/store/checkins/writes')),
+    ...(await import('@/queries/groups')),
+    ...(await import('@/store/habits')),
+    ...(await import('@/store/reading/kept-verses')),
+    ...(await import('@/store/notes/drafts')),
+    ...(await import('@/store/notes/notebook')),
+    ...(await import('@/queries/client')),
+    ...(await import('@/queries/persist')),
+    ...(await import('@/store/reading/plan')),
+    ...(await import('@/store/reading/reads')),
+    ...(await import('@/store/settings')),
   };
 }
 
@@ -46,7 +46,7 @@ test('what a phone stored in format 1 opens whole, sent and unsent alike', async
   expect(stores.useSettings.getState().verseReminderTime).toBe('06:45');
   await stores.tickRecords.load();
   const { habits, doneDays } = stores.useHabits.getState();
-  expect(markedDays(doneDays.get(habits[0].id))).toEqual(['2027-01-06', '2027-01-07']);
+  expect(listTicked(doneDays.get(habits[0].id))).toEqual(['2027-01-06', '2027-01-07']);
   expect([...stores.checkInWrites.waiting().values()]).toMatchObject([
     { payload: { date: '2027-01-07', note: 'Cold one.', photo: { name: 'run.jpg' } } },
   ]);
@@ -63,7 +63,7 @@ test('what a phone stored in format 2 opens whole', async () => {
   expect(setAside).toMatchObject([{ text: 'Write to Dad' }]);
   expect(stores.useKeptVerses.getState()).toMatchObject([{ reference: '1 Timothy 1:15' }]);
   const { habits, doneDays } = stores.useHabits.getState();
-  expect(habits.map(({ id }) => markedDays(doneDays.get(id)).length)).toEqual([1, 4, 1]);
+  expect(habits.map(({ id }) => listTicked(doneDays.get(id)).length)).toEqual([1, 4, 1]);
   expect(Object.keys(stores.useReading.getState().reads)).toHaveLength(2);
   const drafts = [stores.noteDrafts, stores.checkInDrafts, stores.commentDrafts].map((kind) => kind.all().size);
   expect([drafts, spine.unsentCount(), storage.get('device:error-log')]).toEqual([[3, 1, 1], 2, undefined]);

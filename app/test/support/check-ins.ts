@@ -5,7 +5,7 @@ import { Phone } from './phone';
 
 /** Stands in for the phone's photo folder. A photo's "uri" is its width, by which tests also know it on the server. */
 function mockPhotoFiles(files: Map<string, string>) {
-  vi.doMock('../../src/platform/photo-files', () => ({
+  vi.doMock('@/platform/photo-files', () => ({
     keepPhoto: async (_, name, uri) => void files.set(name, uri),
     keptPhotoUri: async (_, name) => files.get(name) ?? null,
     keptPhotoNames: async () => [...files.keys()],
@@ -21,13 +21,13 @@ export async function checkInPhone(server, man, holding = { storage: {}, files: 
   const phone = new Phone({ url: server.url, now: server.clock.now }, async () => {
     mockPhotoFiles(files);
     const stores = {
-      ...(await import('../../src/store/checkin-drafts')),
-      ...(await import('../../src/store/checkin-edits')),
-      ...(await import('../../src/store/checkin-plan')),
-      ...(await import('../../src/store/checkin-restore')),
-      ...(await import('../../src/store/checkin-sheet')),
-      ...(await import('../../src/store/checkins')),
-      ...(await import('../../src/store/kept-photos')),
+      ...(await import('@/store/checkins/drafts')),
+      ...(await import('@/store/checkins/edits')),
+      ...(await import('@/store/checkins/plan')),
+      ...(await import('@/store/checkins/restore')),
+      ...(await import('@/store/checkins/sheet')),
+      ...(await import('@/store/checkins/writes')),
+      ...(await import('@/store/checkins/kept-photos')),
     };
     stores.checkInStored.on((saved) => known.set(saved.groupId, saved.deleted ? null : saved));
     return stores;

@@ -3,9 +3,9 @@ import type { Member, TestServer } from '../../../server/test/support/server';
 import { Phone } from './phone';
 
 const loadStores = async () => ({
-  ...(await import('../../src/store/notebook')),
-  ...(await import('../../src/store/notebook-edits')),
-  ...(await import('../../src/store/note-drafts')),
+  ...(await import('@/store/notes/notebook')),
+  ...(await import('@/store/notes/edits')),
+  ...(await import('@/store/notes/drafts')),
 });
 
 /** A phone with only the notebook on it. */

@@ -83,7 +83,7 @@ export class Phone<Stores = unknown> {
     const write = async (change: () => void) => {
       if (life.alive) change();
     };
-    vi.doMock('../../src/platform/storage', () => ({
+    vi.doMock('@/platform/storage', () => ({
       storage: {
         keys: async () => [...this.storage.keys()],
         getMany: async (keys) => keys.map((key) => this.storage.get(key)),
@@ -95,13 +95,13 @@ export class Phone<Stores = unknown> {
         removeMany: (keys) => write(() => keys.forEach((key) => this.storage.delete(key))),
       },
     }));
-    vi.doMock('../../src/platform/secrets', () => ({
+    vi.doMock('@/platform/secrets', () => ({
       readSecret: async (name) => this.secrets.get(name) ?? null,
       writeSecret: (name, value) => write(() => (value ? this.secrets.set(name, value) : this.secrets.delete(name))),
     }));
-    vi.doMock('../../src/platform/ids', () => ({ newId: randomUUID }));
-    vi.doMock('../../src/platform/address', () => ({ serverAddress: () => this.server.url }));
-    vi.doMock('../../src/platform/device', () => ({
+    vi.doMock('@/platform/ids', () => ({ newId: randomUUID }));
+    vi.doMock('@/platform/address', () => ({ serverAddress: () => this.server.url }));
+    vi.doMock('@/platform/device', () => ({
       deviceNow: () => this.server.now() + this.clockErrorMs,
       deviceTimezone: () => this.timezone,
       appVersion: () => '1.0.0',
@@ -113,11 +113,11 @@ export class Phone<Stores = unknown> {
 
 async function loadSpine() {
   return {
-    ...(await import('../../src/api/client')),
-    ...(await import('../../src/store/account')),
-    ...(await import('../../src/sync/clock')),
-    ...(await import('../../src/sync/outbox')),
-    ...(await import('../../src/launch')),
-    ...(await import('../../src/sync/pull')),
+    ...(await import('@/api/client')),
+    ...(await import('@/store/accounts/account')),
+    ...(await import('@/sync/clock')),
+    ...(await import('@/sync/outbox')),
+    ...(await import('@/launch')),
+    ...(await import('@/sync/pull')),
   };
 }

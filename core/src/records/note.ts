@@ -110,14 +110,14 @@ export type SetAside = { noteId: string; version: string; writtenAt: number; tex
 export function setAsideOf(note: NoteRecord): SetAside[] {
   const { id: noteId, text, answer } = note;
   if (isLive(note) && !text.setAside && !answer.setAside) return [];
-  const texts = offered(text).flatMap((wording): SetAside[] =>
-    wording.value
-      ? [{ noteId, field: 'text', version: versionOf(wording), writtenAt: wording.at, text: wording.value }]
+  const texts = offered(text).flatMap((written): SetAside[] =>
+    written.value
+      ? [{ noteId, field: 'text', version: versionOf(written), writtenAt: written.at, text: written.value }]
       : [],
   );
-  const answers = [...(isLive(note) ? [] : [answer]), ...offered(answer)].flatMap((wording): SetAside[] => {
-    const { date = '', text } = wording.value ?? {};
-    return text ? [{ noteId, field: 'answer', version: versionOf(wording), writtenAt: wording.at, text, date }] : [];
+  const answers = [...(isLive(note) ? [] : [answer]), ...offered(answer)].flatMap((written): SetAside[] => {
+    const { date = '', text } = written.value ?? {};
+    return text ? [{ noteId, field: 'answer', version: versionOf(written), writtenAt: written.at, text, date }] : [];
   });
   return [...texts, ...answers];
 }

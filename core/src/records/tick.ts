@@ -8,19 +8,19 @@ export type Tick = z.infer<typeof tickSchema>;
 
 export const tickKind: RecordKind<Tick> = { name: 'ticks', schema: tickSchema, merge: later, batchSize: 2000 };
 
-export const habitLogSchema = z.object({ habitId: z.string(), date: z.string(), done: z.boolean() });
-export type HabitLog = z.infer<typeof habitLogSchema>;
+export const dayTickSchema = z.object({ habitId: z.string(), date: z.string(), done: z.boolean() });
+export type DayTick = z.infer<typeof dayTickSchema>;
 
 export const tickId = (habitId: string, date: Day): string => `${habitId}/${date}`;
 
-export function logOf({ id, value }: Omit<Tick, 'at'>): HabitLog {
+export function dayTickOf({ id, value }: Omit<Tick, 'at'>): DayTick {
   const cut = id.indexOf('/');
   return { habitId: id.slice(0, cut), date: id.slice(cut + 1), done: value };
 }
 
-export function logsByHabit(ticks: Omit<Tick, 'at'>[]): Map<string, HabitLog[]> {
-  const logs = ticks.map(logOf);
-  const byHabit = new Map(logs.map(({ habitId }): [string, HabitLog[]] => [habitId, []]));
+export function ticksByHabit(ticks: Omit<Tick, 'at'>[]): Map<string, DayTick[]> {
+  const logs = ticks.map(dayTickOf);
+  const byHabit = new Map(logs.map(({ habitId }): [string, DayTick[]] => [habitId, []]));
   for (const log of logs) byHabit.get(log.habitId)?.push(log);
   return byHabit;
 }

@@ -9,20 +9,20 @@ export const WRITERS_PER_FIELD = 200;
 const PLAIN = '';
 
 /** One thing that he wrote. Its version is `WRITER.COUNT`; with none given, the plain writer's, counted by `at`. */
-export interface Wording<Value> {
+export interface TextVersion<Value> {
   value: Value | null;
   at: number;
   version?: string;
 }
 
 /**
- * A field whose words are never lost unseen. It shows its latest wording and sets the others aside.
+ * A field whose words are never lost unseen. It shows its latest text and sets the others aside.
  * A writer's counts only rise, so one version stands for all of that writer's earlier ones. A copy that has met a
  * version and does not hold it has replaced or discarded it.
  */
-export interface Writing<Value> extends Wording<Value> {
-  setAside?: Wording<Value>[];
-  /** Each writer's latest version, where no wording here already tells it. */
+export interface Writing<Value> extends TextVersion<Value> {
+  setAside?: TextVersion<Value>[];
+  /** Each writer's latest version, where no text here already tells it. */
   met?: string[];
 }
 
@@ -31,10 +31,10 @@ export const UNWRITTEN = { value: null, at: 0 };
 const versionSchema = z.string().regex(/^[0-9a-f]{0,12}\.\d{1,15}$/);
 
 export function writingSchema<Value>(value: z.ZodType<Value>): z.ZodType<Writing<Value>> {
-  const wording = stamped(value.nullable()).extend({ version: versionSchema.optional() });
-  return wording.extend({
+  const text = stamped(value.nullable()).extend({ version: versionSchema.optional() });
+  return text.extend({
     setAside: z
-      .array(wording)
+      .array(text)
       .max(5 * SET_ASIDE_PER_FIELD)
       .optional(),
     met: z
@@ -44,12 +44,12 @@ export function writingSchema<Value>(value: z.ZodType<Value>): z.ZodType<Writing
   });
 }
 
-export const versionOf = ({ version, at }: Wording<unknown>): string => version ?? `${PLAIN}.${at}`;
+export const versionOf = ({ version, at }: TextVersion<unknown>): string => version ?? `${PLAIN}.${at}`;
 
 const writerOf = (version: string): string => version.slice(0, version.indexOf('.'));
 const countOf = (version: string): number => Number(version.slice(version.indexOf('.') + 1));
 
-export const wordingsOf = <Value>({ value, at, version, setAside = [] }: Writing<Value>): Wording<Value>[] => [
+export const versionsOf = <Value>({ value, at, version, setAside = [] }: Writing<Value>): TextVersion<Value>[] => [
   { value, at, version },
   ...setAside,
 ];
@@ -58,13 +58,13 @@ type Counts = Map<string, number>;
 
 function countsMet(...writings: Writing<unknown>[]): Counts {
   const counts: Counts = new Map();
-  for (const version of writings.flatMap((writing) => [...wordingsOf(writing).map(versionOf), ...(writing.met ?? [])]))
+  for (const version of writings.flatMap((writing) => [...versionsOf(writing).map(versionOf), ...(writing.met ?? [])]))
     counts.set(writerOf(version), Math.max(counts.get(writerOf(version)) ?? 0, countOf(version)));
   return counts;
 }
 
-function assemble<Value>(wordings: Wording<Value>[], counts: Counts): Writing<Value> {
-  const newestFirst = [...wordings].sort((a, b) => byEditTime(b, a) || (versionOf(a) < versionOf(b) ? 1 : -1));
+function assemble<Value>(texts: TextVersion<Value>[], counts: Counts): Writing<Value> {
+  const newestFirst = [...texts].sort((a, b) => byEditTime(b, a) || (versionOf(a) < versionOf(b) ? 1 : -1));
   const [shown = UNWRITTEN, ...others] = newestFirst;
   const setAside = others.filter(({ value }) => value !== null);
   const held = [shown, ...setAside].map(versionOf);
@@ -74,31 +74,31 @@ function assemble<Value>(wordings: Wording<Value>[], counts: Counts): Writing<Va
   return { ...shown, ...(setAside.length > 0 && { setAside }), ...(met.length > 0 && { met: met.sort() }) };
 }
 
-/** Those of `own` wordings that `other` holds too, or has never met. */
-function survivors<Value>(own: Writing<Value>, other: Writing<Value>): [string, Wording<Value>][] {
+/** Those of `own` texts that `other` holds too, or has never met. */
+function survivors<Value>(own: Writing<Value>, other: Writing<Value>): [string, TextVersion<Value>][] {
   const met = countsMet(other);
-  const held = new Map(wordingsOf(other).map((wording) => [versionOf(wording), wording]));
-  return wordingsOf(own).flatMap((wording): [string, Wording<Value>][] => {
-    const version = versionOf(wording);
+  const held = new Map(versionsOf(other).map((text) => [versionOf(text), text]));
+  return versionsOf(own).flatMap((text): [string, TextVersion<Value>][] => {
+    const version = versionOf(text);
     const twin = held.get(version);
     // Of two times for one version, the earlier is the one that the server capped.
-    if (twin) return [[version, twin.at === wording.at ? later(wording, twin) : twin.at < wording.at ? twin : wording]];
-    return countOf(version) > (met.get(writerOf(version)) ?? 0) ? [[version, wording]] : [];
+    if (twin) return [[version, twin.at === text.at ? later(text, twin) : twin.at < text.at ? twin : text]];
+    return countOf(version) > (met.get(writerOf(version)) ?? 0) ? [[version, text]] : [];
   });
 }
 
 export function mergeWritings<Value>(known: Writing<Value>, incoming: Writing<Value>): Writing<Value> {
   if (isSame(known, incoming)) return known;
-  const wordings = new Map([...survivors(known, incoming), ...survivors(incoming, known)]);
+  const texts = new Map([...survivors(known, incoming), ...survivors(incoming, known)]);
   // Two phones that each discarded what the other showed must still be left with a text.
-  if (wordings.size === 0) return later(known, incoming);
-  return assemble([...wordings.values()], countsMet(known, incoming));
+  if (texts.size === 0) return later(known, incoming);
+  return assemble([...texts.values()], countsMet(known, incoming));
 }
 
-function otherThan<Value>(writing: Writing<Value>, version: string): Wording<Value>[] {
-  const wordings = wordingsOf(writing);
-  const named = wordings.find((wording) => versionOf(wording) === version);
-  return wordings.filter(({ value }) => !named || !isSame(value, named.value));
+function otherThan<Value>(writing: Writing<Value>, version: string): TextVersion<Value>[] {
+  const texts = versionsOf(writing);
+  const named = texts.find((text) => versionOf(text) === version);
+  return texts.filter(({ value }) => !named || !isSame(value, named.value));
 }
 
 /** Puts `value` in place of the version that he saw, which is the one shown unless he names another. */
@@ -115,13 +115,13 @@ export function rewrite<Value>(
   return assemble([{ value, at, version }, ...otherThan(writing, saw)], counts.set(writer, count));
 }
 
-/** What is set aside and says something that no newer wording does, newest first. */
-export const offered = <Value>(writing: Writing<Value>): Wording<Value>[] =>
-  wordingsOf(writing).filter(
+/** What is set aside and says something that no newer text does, newest first. */
+export const offered = <Value>(writing: Writing<Value>): TextVersion<Value>[] =>
+  versionsOf(writing).filter(
     ({ value }, place, all) => place > 0 && all.findIndex((other) => isSame(other.value, value)) === place,
   );
 
 export function discard<Value>(writing: Writing<Value>, version: string): Writing<Value> {
-  const isOffered = offered(writing).some((wording) => versionOf(wording) === version);
+  const isOffered = offered(writing).some((text) => versionOf(text) === version);
   return isOffered ? assemble(otherThan(writing, version), countsMet(writing)) : writing;
 }

@@ -1,4 +1,4 @@
-import type { Role } from '@mens-social/core/groups';
+import type { Role } from '@mens-social/core/groups/schemas';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Operand } from '../db/compile-once';

@@ -1,7 +1,7 @@
-import { CHALLENGE_FINISHED, groupStatus } from '@mens-social/core/challenge';
-import type { Challenge } from '@mens-social/core/challenge';
+import { CHALLENGE_FINISHED, groupStatus } from '@mens-social/core/groups/challenge';
+import type { Challenge } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
-import type { Role } from '@mens-social/core/groups';
+import type { Role } from '@mens-social/core/groups/schemas';
 import type { AliasedExpression, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Operand } from '../db/compile-once';

@@ -5,7 +5,7 @@ import {
   sessionSchema,
   signInSchema,
   signUpSchema,
-} from '@mens-social/core/accounts';
+} from '@mens-social/core/accounts/schemas';
 import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import { z } from 'zod';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { CODES_PER_HOUR } from '@mens-social/core/accounts';
+import { CODES_PER_HOUR } from '@mens-social/core/accounts/schemas';
 import { DAY_MS } from '@mens-social/core/days';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';

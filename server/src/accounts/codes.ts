@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@mens-social/core/accounts';
+import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@mens-social/core/accounts/schemas';
 import { MINUTE_MS } from '@mens-social/core/days';
 import { sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';

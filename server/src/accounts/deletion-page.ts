@@ -1,4 +1,4 @@
-import { signInSchema } from '@mens-social/core/accounts';
+import { signInSchema } from '@mens-social/core/accounts/schemas';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';

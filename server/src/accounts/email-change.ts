@@ -1,5 +1,5 @@
-import { CODES_PER_HOUR, RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts';
-import type { EmailChange, EmailChangeAnswer, User } from '@mens-social/core/accounts';
+import { CODES_PER_HOUR, RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts/schemas';
+import type { EmailChange, EmailChangeAnswer, User } from '@mens-social/core/accounts/schemas';
 import { MINUTE_MS } from '@mens-social/core/days';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
-import type { AccountDeletion } from '@mens-social/core/accounts';
-import { DELETED_USER } from '@mens-social/core/checkins';
+import type { AccountDeletion } from '@mens-social/core/accounts/schemas';
+import { DELETED_USER } from '@mens-social/core/checkins/schemas';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { SignedInUser } from '../signed-in-user';

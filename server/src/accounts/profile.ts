@@ -1,8 +1,8 @@
-import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts';
-import type { PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts';
+import { UNKNOWN_TIMEZONE } from '@mens-social/core/accounts/schemas';
+import type { PasswordChange, ProfileEdit, User } from '@mens-social/core/accounts/schemas';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
-import { announceMember } from '../feed/rooms';
+import { broadcastMember } from '../feed/rooms';
 import { invalid } from '../errors';
 import { keepRankingsFrozen } from '../feed/standings';
 import { setAvatar } from '../media/usage';
@@ -29,7 +29,7 @@ export function editProfile(ctx: Context, userId: string, { utcOffset, ...edit }
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
     if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
-    if (edit.displayName !== undefined) await announceMember(ctx, trx, userId);
+    if (edit.displayName !== undefined) await broadcastMember(ctx, trx, userId);
     if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
     return updateUser(trx, userId, edit);
   });

@@ -1,6 +1,6 @@
-import type { AccountPull } from '@mens-social/core/accounts';
-import type { PlainPull } from '@mens-social/core/sync';
-import { listInbox } from '../activity/inbox';
+import type { AccountPull } from '@mens-social/core/accounts/schemas';
+import type { PlainPull } from '@mens-social/core/sync/schemas';
+import { listNotifications } from '../activity/notifications';
 import type { Context } from '../context';
 import type { SignedInUser } from '../signed-in-user';
 import { loadUserSettings } from '../user-settings/service';
@@ -8,8 +8,8 @@ import { loadUser, presentUser } from '../users/queries';
 
 /** Always the whole section, so its cursor never moves. */
 export async function pullProfile(ctx: Context, { id }: SignedInUser): Promise<AccountPull> {
-  const [user, inbox] = await Promise.all([loadUser(ctx.db, id), listInbox(ctx, id)]);
-  return { user: presentUser(user), notifications: inbox.items.reverse(), cursor: '0', more: false };
+  const [user, waiting] = await Promise.all([loadUser(ctx.db, id), listNotifications(ctx, id)]);
+  return { user: presentUser(user), notifications: waiting.items.reverse(), cursor: '0', more: false };
 }
 
 export async function pullAccount(ctx: Context, user: SignedInUser): Promise<PlainPull['account']> {

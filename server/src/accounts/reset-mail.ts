@@ -1,4 +1,4 @@
-import { RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts';
+import { RESET_CODE_MINUTES, TRIES_PER_CODE } from '@mens-social/core/accounts/schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import type { Context } from '../context';
 import { errorCode } from '../errors';

@@ -1,5 +1,5 @@
-import { CODES_PER_HOUR, RESET_CODE_MINUTES } from '@mens-social/core/accounts';
-import type { ForgotAnswer, Reset, Session } from '@mens-social/core/accounts';
+import { CODES_PER_HOUR, RESET_CODE_MINUTES } from '@mens-social/core/accounts/schemas';
+import type { ForgotAnswer, Reset, Session } from '@mens-social/core/accounts/schemas';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';
 import { contactOperator } from '../legal/contact';

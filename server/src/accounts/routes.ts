@@ -9,7 +9,7 @@ import {
   settingsEditSchema,
   userSchema,
   userSettingsSchema,
-} from '@mens-social/core/accounts';
+} from '@mens-social/core/accounts/schemas';
 import { HOUR_MS } from '@mens-social/core/days';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';

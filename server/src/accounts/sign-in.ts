@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Session, SignIn, SignUp } from '@mens-social/core/accounts';
+import type { Session, SignIn, SignUp } from '@mens-social/core/accounts/schemas';
 import { MINUTE_MS } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
 import type { Context } from '../context';

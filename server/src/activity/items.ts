@@ -1,5 +1,5 @@
-import { ACTIVITY_DAYS } from '@mens-social/core/activity';
-import type { ActivityFacts } from '@mens-social/core/activity-kinds';
+import { ACTIVITY_DAYS } from '@mens-social/core/activity/schemas';
+import type { ActivityFacts } from '@mens-social/core/activity/kinds';
 import { DAY_MS } from '@mens-social/core/days';
 import { inline } from '@mens-social/core/text';
 import { sql } from 'kysely';

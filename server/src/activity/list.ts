@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { ACTIVITY_PAGE_SIZE, MOST_UNREAD } from '@mens-social/core/activity';
-import type { ActivityItem, ActivityPage, ActivityPull } from '@mens-social/core/activity';
-import { ACTIVITY_KINDS } from '@mens-social/core/activity-kinds';
+import { ACTIVITY_PAGE_SIZE, MOST_UNREAD } from '@mens-social/core/activity/schemas';
+import type { ActivityItem, ActivityPage, ActivityPull } from '@mens-social/core/activity/schemas';
+import { ACTIVITY_KINDS } from '@mens-social/core/activity/kinds';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -13,7 +13,7 @@ import { factsOf, itemsWithFacts, oldestKept, visibleItems } from './items';
 import type { ItemWithFacts } from './items';
 
 export type Position = { createdAt: number; id: string };
-type Reader = { userId: string; oldest: number };
+type ActivityOwner = { userId: string; oldest: number };
 
 export function positionAt(cursor: string | undefined): Position {
   if (cursor === undefined) return { createdAt: Number.MAX_SAFE_INTEGER, id: '' };
@@ -28,7 +28,7 @@ export function cutPage(rows: Position[], size: number): string | null {
   return last ? `${last.createdAt}.${last.id}` : null;
 }
 
-const itemsAfter = compileOnce((db, param: Param<Reader & Position>) =>
+const itemsAfter = compileOnce((db, param: Param<ActivityOwner & Position>) =>
   itemsWithFacts(db, param('userId'))
     .select(['activity.id', 'activity.createdAt', 'unread'])
     .where('activity.createdAt', '>', param('oldest'))
@@ -38,7 +38,7 @@ const itemsAfter = compileOnce((db, param: Param<Reader & Position>) =>
     .limit(sql.lit(ACTIVITY_PAGE_SIZE + 1)),
 );
 
-const unreadItems = compileOnce((db, param: Param<Reader>) =>
+const unreadItems = compileOnce((db, param: Param<ActivityOwner>) =>
   db
     .selectFrom(
       visibleItems(db, param('userId'))

@@ -3,7 +3,7 @@ import type { Page } from '@mens-social/core/wire';
 import { inSlices, SLICE } from '../db/slices';
 import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
-import { listInbox } from './inbox';
+import { listNotifications } from './notifications';
 import { listActivity } from './list';
 import { removeItem, withdrawSharpener } from './sharpeners';
 
@@ -36,7 +36,7 @@ export const activityData: PersonalData = {
     const log = ctx.db.selectFrom('notificationLog').select(['kind', 'key', 'sentAt']).where('userId', '=', userId);
     return {
       activity: everyPage((cursor) => listActivity(ctx, userId, cursor)),
-      notifications: everyPage((cursor) => listInbox(ctx, userId, cursor)),
+      notifications: everyPage((cursor) => listNotifications(ctx, userId, cursor)),
       notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
     };
   },

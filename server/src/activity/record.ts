@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { ACTIVITY_KINDS, switchOf } from '@mens-social/core/activity-kinds';
-import type { ActivityKind, ActivitySource } from '@mens-social/core/activity-kinds';
+import { ACTIVITY_KINDS, switchOf } from '@mens-social/core/activity/kinds';
+import type { ActivityKind, ActivitySource } from '@mens-social/core/activity/kinds';
 import { blockedWith } from '../access/blocks';
 import { membersOf } from '../access/membership';
 import type { Context } from '../context';
@@ -46,17 +46,17 @@ async function enterInLog(trx: Trx, event: ActivityEvent, userIds: string[], sen
   return entered.map(({ userId }) => userId);
 }
 
-type Announcement = NotificationTables['announcements'];
+type NotificationRow = NotificationTables['announcements'];
 
-async function announce(trx: Trx, event: ActivityEvent, items: Announcement[], at: number): Promise<void> {
+async function notify(trx: Trx, event: ActivityEvent, items: NotificationRow[], at: number): Promise<void> {
   const userIds = items.map(({ userId }) => userId);
   const willing = await withSwitchOn(trx, userIds, switchOf(event.kind));
   const told = new Set(await enterInLog(trx, event, willing, at));
-  const announcements = items.filter(({ userId }) => told.has(userId));
-  if (announcements.length > 0) await trx.insertInto('announcements').values(announcements).execute();
+  const rows = items.filter(({ userId }) => told.has(userId));
+  if (rows.length > 0) await trx.insertInto('announcements').values(rows).execute();
 }
 
-/** Adds an item to each man's Activity, and announces it once if his switches and the notification log allow. */
+/** Adds an item to each man's Activity, and notifies him once if his switches and the notification log allow. */
 export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEvent): Promise<void> {
   const { kind, actorId, otherId = null, groupId, checkInId, commentId, detail = null, at = ctx.now() } = event;
   const rules = ACTIVITY_KINDS[kind];
@@ -82,7 +82,7 @@ export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEven
     .execute();
   const newIds = new Set(items.map(({ id }) => id));
   const news = stored.filter(({ id }) => newIds.has(id));
-  await announce(trx, event, news, at);
+  await notify(trx, event, news, at);
   for (const { userId } of items) trx.hintSync(userId);
 }
 

@@ -1,10 +1,10 @@
-import { activityPageSchema, activityReadSchema, unreadCountSchema } from '@mens-social/core/activity';
+import { activityPageSchema, activityReadSchema, unreadCountSchema } from '@mens-social/core/activity/schemas';
 import { HOUR_MS } from '@mens-social/core/days';
-import { acknowledgementSchema, notificationSchema } from '@mens-social/core/notifications';
+import { acknowledgementSchema, notificationSchema } from '@mens-social/core/activity/notifications';
 import { pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { acknowledge, listInbox } from './inbox';
+import { acknowledge, listNotifications } from './notifications';
 import { listActivity, markRead } from './list';
 import { sweepActivity } from './sweep';
 
@@ -37,19 +37,19 @@ export function activityRoutes(app: App, ctx: Context): void {
     '/notifications',
     {
       schema: {
-        summary: 'The waiting inbox, newest first',
+        summary: 'Notifications that no phone has acknowledged, newest first',
         querystring: pageQuerySchema,
         response: { 200: pageSchema(notificationSchema) },
       },
     },
-    ({ user, query }) => listInbox(ctx, user.id, query.cursor),
+    ({ user, query }) => listNotifications(ctx, user.id, query.cursor),
   );
 
   app.post(
     '/notifications/ack',
     {
       schema: {
-        summary: 'Take items out of the inbox; answers with those that were still there',
+        summary: 'Acknowledge notifications; answers with those that were still waiting',
         body: acknowledgementSchema,
         response: { 200: acknowledgementSchema },
       },

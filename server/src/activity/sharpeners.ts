@@ -9,7 +9,7 @@ export const removeItem = (db: Db, { userId, key }: Pick<ActivityRow, 'userId' |
   db.deleteFrom('activity').where('userId', '=', userId).where('key', '=', key).execute();
 
 /** Takes back a notification that still waits. One that he never got must not keep the next one from him. */
-async function unannounce(trx: Trx, { userId, key, checkInId }: ActivityRow, after: number): Promise<void> {
+async function withdrawNotification(trx: Trx, { userId, key, checkInId }: ActivityRow, after: number): Promise<void> {
   const { numDeletedRows } = await trx
     .deleteFrom('announcements')
     .where((eb) => eb.and({ userId, key }).and('createdAt', '>', after))
@@ -33,7 +33,7 @@ async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): 
     .orderBy('createdAt', 'desc')
     .limit(2)
     .execute();
-  await unannounce(trx, item, latest?.createdAt ?? 0);
+  await withdrawNotification(trx, item, latest?.createdAt ?? 0);
   if (!latest) return void (await removeItem(trx, item));
   await trx
     .updateTable('activity')

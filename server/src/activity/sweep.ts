@@ -2,7 +2,7 @@ import { DAY_MS } from '@mens-social/core/days';
 import type { Context } from '../context';
 import { oldestKept } from './items';
 
-const ANNOUNCED_FOR_MS = 30 * DAY_MS;
+const NOTIFICATION_KEPT_MS = 30 * DAY_MS;
 /** Few enough that other writes never wait long. */
 const MEN_PER_WRITE = 500;
 
@@ -11,7 +11,7 @@ export async function sweepActivity(ctx: Context): Promise<void> {
   await ctx.write(async (trx) => {
     await trx
       .deleteFrom('announcements')
-      .where('createdAt', '<', now - ANNOUNCED_FOR_MS)
+      .where('createdAt', '<', now - NOTIFICATION_KEPT_MS)
       .execute();
     await trx.deleteFrom('notificationLog').where('repeatsAt', '<=', now).execute();
   });

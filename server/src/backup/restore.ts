@@ -10,7 +10,7 @@ import { OperatorError } from '../errors';
 import type { Log } from '../log';
 import { photoStore } from '../media/store';
 import type { Settings } from '../settings';
-import { announceRestore } from './announce';
+import { tellOfRestore } from './tell-of-restore';
 import { BACKUP_FORMAT, backupPhotos, copyPhoto, manifestFile } from './format';
 import type { BackupSummary } from './format';
 
@@ -68,7 +68,7 @@ export async function restore(settings: Settings, folder: string, log: Log): Pro
     let photos;
     try {
       await checkWhole(database, manifest);
-      await announceRestore(createContext({ database, settings, log, now: Date.now }));
+      await tellOfRestore(createContext({ database, settings, log, now: Date.now }));
       photos = await restorePhotos(database, settings, folder);
     } finally {
       await database.close();

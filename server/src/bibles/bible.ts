@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import type { ChapterVerse, Translation } from '@mens-social/core/scripture';
+import type { ChapterVerse, Translation } from '@mens-social/core/scripture/schemas';
 
 /** Chapters in order, each with its verses in order. Verse numbers that have no text are left out. */
 export type Book = ChapterVerse[][];

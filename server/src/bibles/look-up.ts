@@ -1,5 +1,5 @@
-import { joinVerses } from '@mens-social/core/excerpt';
-import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture';
+import { joinVerses } from '@mens-social/core/scripture/excerpt';
+import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Bible } from './bible';
 import { BOOKS } from './books';
 import { chaptersTouched, covers, isPartOfVerse, PassageError, type Passage } from './passage';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Translation } from '@mens-social/core/scripture';
+import type { Translation } from '@mens-social/core/scripture/schemas';
 import type { Context } from '../context';
 import { OperatorError } from '../errors';
 import type { Bible, Book } from './bible';
-import { findBible, openShelf, SHIPPED } from './shelf';
+import { findBible, loadLibrary, SHIPPED } from './library';
 
 /** A phone holds the daily verses in every translation, so their number is bounded. */
 const MOST_IMPORTED = 10;
@@ -28,10 +28,10 @@ export async function storeBible(ctx: Context, translation: Translation, books: 
 }
 
 async function shelved(ctx: Context, written: string): Promise<Bible> {
-  const shelf = await openShelf(ctx.db);
-  const bible = findBible(shelf, written);
+  const library = await loadLibrary(ctx.db);
+  const bible = findBible(library, written);
   if (bible) return bible;
-  throw new OperatorError(`There is no Bible "${written}", only ${shelf.bibles.map(({ code }) => code).join(', ')}.`);
+  throw new OperatorError(`There is no Bible "${written}", only ${library.bibles.map(({ code }) => code).join(', ')}.`);
 }
 
 export async function setDefaultBible(ctx: Context, written: string): Promise<Bible> {

@@ -1,4 +1,4 @@
-import type { ChapterVerse } from '@mens-social/core/scripture';
+import type { ChapterVerse } from '@mens-social/core/scripture/schemas';
 import { tidy, type Book } from './bible';
 import { bookCoded, bookNamed } from './books';
 import { markersOf, UsfmError, type Marked } from './usfm-markers';

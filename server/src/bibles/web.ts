@@ -1,4 +1,4 @@
-import { FALLBACK_TRANSLATION } from '@mens-social/core/scripture';
+import { FALLBACK_TRANSLATION } from '@mens-social/core/scripture/schemas';
 import { lazyBible, readPackaged, tidy, type Book } from './bible';
 
 /** One entry of the Scripture package: a piece of a verse, a heading, or a mark of layout. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { COMMENT_PAGE_SIZE, DELETED_USER } from '@mens-social/core/checkins';
-import type { Comment, CommentInput } from '@mens-social/core/checkins';
+import { COMMENT_PAGE_SIZE, DELETED_USER } from '@mens-social/core/checkins/schemas';
+import type { Comment, CommentInput } from '@mens-social/core/checkins/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import { isCommentShownTo, refuseIfBlocked } from '../access/blocks';
@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { CheckInRow, CommentRow } from '../db/tables/checkins';
 import { idTaken, invalidCursor, notFound } from '../errors';
-import { announceResponse } from '../feed/announce';
+import { broadcastResponse } from '../feed/broadcast';
 import { findVisibleCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
 import { reviseGroup } from '../feed/revision';
@@ -109,7 +109,7 @@ export function addComment(ctx: Context, user: SignedInUser, checkInId: string, 
     await tellThread(ctx, trx, checkIn, row);
 
     const comment = presentComment(row, user);
-    await announceResponse(ctx, trx, revision, { checkIn, responderId: user.id }, { name: 'comment:new', ...comment });
+    await broadcastResponse(ctx, trx, revision, { checkIn, responderId: user.id }, { name: 'comment:new', ...comment });
     return comment;
   });
 }
@@ -137,7 +137,7 @@ export async function removeComment(
   if (by !== 'author' && comment.userId)
     await recordActivity(ctx, trx, { kind: 'comment_removed', to: [comment.userId], groupId, checkInId, detail: by });
   const change = { name: 'comment:deleted', checkInId, commentId } as const;
-  await announceResponse(ctx, trx, revision, { checkIn, responderId: comment.userId }, change);
+  await broadcastResponse(ctx, trx, revision, { checkIn, responderId: comment.userId }, change);
 }
 
 export function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {

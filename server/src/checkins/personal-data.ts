@@ -1,7 +1,7 @@
 import { dated } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import { deleteSlice, inSlices, SLICE } from '../db/slices';
-import { announceMember } from '../feed/rooms';
+import { broadcastMember } from '../feed/rooms';
 import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
 
@@ -57,7 +57,7 @@ const eraseCheckIns: EraseStep = async (ctx, trx, { userId }) => {
 };
 
 /** Once as his posts and comments are hidden, and again as the comments come back as a deleted user's. */
-const tellHisGroups: EraseStep = (ctx, trx, { userId }) => announceMember(ctx, trx, userId).then(() => false);
+const tellHisGroups: EraseStep = (ctx, trx, { userId }) => broadcastMember(ctx, trx, userId).then(() => false);
 
 export const checkInData: PersonalData = {
   collect({ db }, userId) {

@@ -1,5 +1,5 @@
-import { groupStatus, LATE_CHECK_IN_DAYS } from '@mens-social/core/challenge';
-import type { CheckIn, CheckInRetraction, Withdrawal } from '@mens-social/core/checkins';
+import { groupStatus, LATE_CHECK_IN_DAYS } from '@mens-social/core/groups/challenge';
+import type { CheckIn, CheckInRetraction, Withdrawal } from '@mens-social/core/checkins/schemas';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
 import { lockAsMember, refuseIfFinished, requireAdmin } from '../access/membership';
@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { CheckInRow, CheckInTables } from '../db/tables/checkins';
 import { forbidden } from '../errors';
-import { announceCheckIn } from '../feed/announce';
+import { broadcastCheckIn } from '../feed/broadcast';
 import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
 import { reviseGroup } from '../feed/revision';
@@ -88,7 +88,7 @@ export async function removeCheckIn(
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawActivity(trx, { checkInId: id });
   if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });
-  await announceCheckIn(ctx, trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
+  await broadcastCheckIn(ctx, trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
 }
 
 export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
@@ -135,7 +135,7 @@ export function retract(
     if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);
 
     const after = await requireCheckIn(trx, checkInId, userId);
-    await announceCheckIn(ctx, trx, revision, user, { name: 'checkin:updated', ...forEveryReader(after) });
+    await broadcastCheckIn(ctx, trx, revision, user, { name: 'checkin:updated', ...forEveryReader(after) });
     return presentCheckIn(after);
   });
 }

@@ -11,7 +11,7 @@ import {
   sharpenInputSchema,
   sharpenResultSchema,
   withdrawalSchema,
-} from '@mens-social/core/checkins';
+} from '@mens-social/core/checkins/schemas';
 import { DAY_MS } from '@mens-social/core/days';
 import { idSchema, pageQuerySchema } from '@mens-social/core/wire';
 import { z } from 'zod';

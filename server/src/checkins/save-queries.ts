@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import type { Score } from '@mens-social/core/presence';
+import type { Score } from '@mens-social/core/groups/presence';
 import { sql } from 'kysely';
 import { blockedWith } from '../access/blocks';
 import type { MemberKey } from '../access/membership';

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/core/challenge';
-import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins';
-import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins';
+import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/core/groups/challenge';
+import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins/schemas';
+import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins/schemas';
 import type { Day } from '@mens-social/core/days';
-import type { ScoreMove } from '@mens-social/core/presence';
+import type { ScoreMove } from '@mens-social/core/groups/presence';
 import { toInstant } from '@mens-social/core/wire';
 import { recordActivity, refreshActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { idTaken, invalid, notFound, RefusalError } from '../errors';
-import { announceCheckIn } from '../feed/announce';
+import { broadcastCheckIn } from '../feed/broadcast';
 import { findVisibleCheckIn, forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { CardRow } from '../feed/cards';
 import { reviseGroup } from '../feed/revision';
@@ -207,7 +207,7 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
 
   if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {
     const change = { name: isNew ? 'checkin:new' : 'checkin:updated', move, ...forEveryReader(after) } as const;
-    await announceCheckIn(ctx, trx, revision, { id: userId, hasBlocks: Boolean(day.hasBlocks) }, change);
+    await broadcastCheckIn(ctx, trx, revision, { id: userId, hasBlocks: Boolean(day.hasBlocks) }, change);
   }
   return saved(trx, after);
 }

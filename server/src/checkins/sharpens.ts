@@ -1,12 +1,12 @@
-import { groupStatus } from '@mens-social/core/challenge';
-import type { CheckInDetail, SharpenResult } from '@mens-social/core/checkins';
+import { groupStatus } from '@mens-social/core/groups/challenge';
+import type { CheckInDetail, SharpenResult } from '@mens-social/core/checkins/schemas';
 import { isShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished, todayOf } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import { withdrawSharpen } from '../activity/sharpeners';
 import type { Context } from '../context';
 import { forbidden } from '../errors';
-import { announceResponse } from '../feed/announce';
+import { broadcastResponse } from '../feed/broadcast';
 import { presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { SignedInUser } from '../signed-in-user';
 import { changeCount, reviseCheckIn } from './responses';
@@ -63,7 +63,7 @@ export function setSharpened(
 
     const person = { id: userId, displayName: user.displayName, photoKey: user.photoKey };
     const change = { name: 'sharpen:changed', checkInId, userId, person, sharpened } as const;
-    await announceResponse(ctx, trx, revision, { checkIn, responderId: userId }, change);
+    await broadcastResponse(ctx, trx, revision, { checkIn, responderId: userId }, change);
     return { sharpenCount: sharpenCount + by, sharpened };
   });
 }

@@ -3,7 +3,7 @@ import { textSchema } from '@mens-social/core/wire';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { BOOKS } from '../bibles/books';
-import { openShelf, SHIPPED } from '../bibles/shelf';
+import { loadLibrary, SHIPPED } from '../bibles/library';
 import { removeBible, setDefaultBible, storeBible } from '../bibles/store';
 import { readUsfmFolder } from '../bibles/usfm-folder';
 import { printLine, printTable, refuseImport, type OutputOptions } from './output';
@@ -34,7 +34,7 @@ async function importBible(folder: string, options: unknown): Promise<void> {
 }
 
 async function listBibles(options: OutputOptions): Promise<void> {
-  const { bibles, byDefault } = await withContext((ctx) => openShelf(ctx.db));
+  const { bibles, byDefault } = await withContext((ctx) => loadLibrary(ctx.db));
   const rows = bibles.map((bible) => {
     const { code, name, notice } = bible;
     const shipped = SHIPPED.bibles.includes(bible);

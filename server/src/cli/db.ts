@@ -1,6 +1,6 @@
 import { toInstant } from '@mens-social/core/wire';
 import type { Command } from 'commander';
-import { announceRestore } from '../backup/announce';
+import { tellOfRestore } from '../backup/tell-of-restore';
 import { copyToPostgres } from '../db/copy';
 import { OperatorError } from '../errors';
 import { commandLog } from '../log';
@@ -14,7 +14,7 @@ export function addDbCommands(program: Command): void {
   db.command('restored')
     .description('after restoring with other tools, such as pg_restore: have phones send again what the backup lacks')
     .action(async () => {
-      const wentBackTo = await withContext(announceRestore);
+      const wentBackTo = await withContext(tellOfRestore);
       printLine(`Marked as restored to ${toInstant(wentBackTo)}. Phones will send what it lacks, and admins are told.`);
     });
   db.command('copy')

@@ -1,5 +1,5 @@
-import { ticketStatusSchema } from '@mens-social/core/support';
-import type { TicketStatus } from '@mens-social/core/support';
+import { ticketStatusSchema } from '@mens-social/core/support/schemas';
+import type { TicketStatus } from '@mens-social/core/support/schemas';
 import { textSchema } from '@mens-social/core/wire';
 import { Option } from 'commander';
 import type { Command } from 'commander';

@@ -2,18 +2,18 @@ import { addDays, daysBetween, localDay, type Day } from '@mens-social/core/days
 import { countOf } from '@mens-social/core/text';
 import { daySchema } from '@mens-social/core/wire';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { openShelf, SHIPPED } from '../bibles/shelf';
+import { loadLibrary, SHIPPED } from '../bibles/library';
 import type { Context } from '../context';
 import { NoDatabaseError } from '../db/open';
 import { OperatorError } from '../errors';
-import { checkVerse } from '../verses/typed-verse';
-import { plannedDays } from '../verses/plan';
-import { compareWithStored, publishVerses, removeVerses } from '../verses/publish';
-import { editorsVerses } from '../verses/queries';
-import { checkSheet, readTables, writeSheet } from '../verses/sheet';
-import type { Table } from '../verses/table';
-import { translate } from '../verses/translate';
-import { DATE_ORDERS, type DateOrder } from '../verses/written-date';
+import { checkVerse } from '../reading/typed-verse';
+import { plannedDays } from '../reading/plan';
+import { compareWithStored, publishVerses, removeVerses } from '../reading/publish';
+import { editorsVerses } from '../reading/queries';
+import { checkSheet, readTables, writeSheet } from '../reading/sheet';
+import type { Table } from '../reading/table';
+import { translate } from '../reading/translate';
+import { DATE_ORDERS, type DateOrder } from '../reading/written-date';
 import { printLine, printRecord, printTable, refuseImport, type OutputOptions } from './output';
 import { withContext } from './with-context';
 
@@ -31,7 +31,7 @@ interface ImportOptions {
 }
 
 async function importTables(ctx: Context, tables: Table[], options: ImportOptions): Promise<void> {
-  const { verses, problems } = checkSheet(tables, await openShelf(ctx.db), options.dateOrder);
+  const { verses, problems } = checkSheet(tables, await loadLibrary(ctx.db), options.dateOrder);
   if (problems.length) refuseImport(problems);
   if (!verses.length) return printLine('The file has a header and no verses. Nothing was imported.');
   const { added, replaced, unchanged } = await (options.dryRun
@@ -66,7 +66,7 @@ async function setVerse(
   const { text = '', translation = '', dateOrder } = options;
   const typed = { date, reference, reflection, text, translation };
   await withContext(async (ctx) => {
-    const { verse, problems } = checkVerse(typed, await openShelf(ctx.db), { given: dateOrder });
+    const { verse, problems } = checkVerse(typed, await loadLibrary(ctx.db), { given: dateOrder });
     if (!verse) throw new OperatorError(problems.join('\n'));
     await publishVerses(ctx, [verse]);
     printRecord(verse, {});
@@ -88,11 +88,11 @@ function spanOf({ from = localDay(Date.now()), to }: Span, days: number): [from:
 }
 
 async function listVerses(options: Span & OutputOptions): Promise<void> {
-  const [days, shelf] = await withContext((ctx) =>
-    Promise.all([plannedDays(ctx, ctx.db, ...spanOf(options, LISTED_DAYS)), openShelf(ctx.db)]),
+  const [days, library] = await withContext((ctx) =>
+    Promise.all([plannedDays(ctx, ctx.db, ...spanOf(options, LISTED_DAYS)), loadLibrary(ctx.db)]),
   );
   printTable(
-    days.map(({ date, source, verse }) => ({ date, source, ...(verse && translate(verse, { shelf })) })),
+    days.map(({ date, source, verse }) => ({ date, source, ...(verse && translate(verse, { library })) })),
     {
       Date: (day) => day.date,
       Source: (day) => day.source,

@@ -1,4 +1,4 @@
-import type { Step } from '@mens-social/core/group-events';
+import type { Step } from '@mens-social/core/groups/events';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { Database } from '../db/database';

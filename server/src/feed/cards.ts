@@ -1,8 +1,8 @@
-import { DELETED_USER } from '@mens-social/core/checkins';
-import type { CheckIn, DoneHabit } from '@mens-social/core/checkins';
+import { DELETED_USER } from '@mens-social/core/checkins/schemas';
+import type { CheckIn, DoneHabit } from '@mens-social/core/checkins/schemas';
 import type { Day } from '@mens-social/core/days';
-import type { SharedCheckIn, Tally } from '@mens-social/core/group-events';
-import type { Role } from '@mens-social/core/groups';
+import type { SharedCheckIn, ResponseCounts } from '@mens-social/core/groups/events';
+import type { Role } from '@mens-social/core/groups/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
@@ -21,7 +21,7 @@ export interface CardRow extends CheckInRow {
   avatarKey: string | null;
   /** 1 if the reader has sharpened it. */
   sharpened?: number | null;
-  /** The counts without those who are hidden from the reader. */
+  /** The counts without those who are hidden from the viewer. */
   shownSharpens?: number | null;
   shownComments?: number | null;
   commentId?: string | null;
@@ -31,18 +31,18 @@ export interface CardRow extends CheckInRow {
   commenterAvatar?: string | null;
 }
 
-interface Reader {
+interface Viewer {
   userId: Operand<string>;
   role: Operand<Role>;
 }
 
-/** With `reader`, only the check-ins and responses that are shown to him. Whether he is a member is not checked here. */
-export function cards(db: Db, reader?: Reader): SelectQueryBuilder<Tables, 'checkIns', CardRow> {
+/** With `viewer`, only the check-ins and responses that are shown to him. Whether he is a member is not checked here. */
+export function cards(db: Db, viewer?: Viewer): SelectQueryBuilder<Tables, 'checkIns', CardRow> {
   const shown = (column: string): Expression<SqlBool> =>
-    reader ? isShownTo(reader.userId, reader.role, column) : sql`true`;
+    viewer ? isShownTo(viewer.userId, viewer.role, column) : sql`true`;
   const sharpens = sql`"sharpens" where "checkInId" = "checkIns"."id" and ${shown('sharpens.userId')}`;
   const comments = sql`"comments" where "comments"."checkInId" = "checkIns"."id" and "comments"."deleted" = 0
-    and ${reader ? isCommentShownTo(reader.userId, reader.role) : sql`true`}`;
+    and ${viewer ? isCommentShownTo(viewer.userId, viewer.role) : sql`true`}`;
   const latestId = sql<string>`case when "commentCount" > 0 then
     (select "comments"."id" from ${comments} order by "comments"."position" desc limit 1) end`;
   const recount = (stored: string, rows: Expression<unknown>) =>
@@ -62,7 +62,7 @@ export function cards(db: Db, reader?: Reader): SelectQueryBuilder<Tables, 'chec
     ])
     .select(['commenter.id as commenterId', 'commenter.displayName as commenterName'])
     .select('commenter.photoKey as commenterAvatar')
-    .$if(reader !== undefined, (query) =>
+    .$if(viewer !== undefined, (query) =>
       query.select([
         recount('sharpenCount', sharpens).as('shownSharpens'),
         recount('commentCount', comments).as('shownComments'),
@@ -79,7 +79,7 @@ function latestComment(row: CardRow): CheckIn['latestComment'] {
   return { id: commentId, author, text: commentText };
 }
 
-const presentTally = (row: CardRow): Tally => ({
+const presentTally = (row: CardRow): ResponseCounts => ({
   sharpenCount: row.shownSharpens ?? row.sharpenCount,
   commentCount: row.shownComments ?? row.commentCount,
   latestComment: latestComment(row),
@@ -122,7 +122,7 @@ const cardAsShown = compileOnce((db, param: Param<{ checkInId: string; userId: s
 );
 
 /** The responses that this member, who is no admin, can see; without one, all of them. */
-export async function tallyOf(db: Db, checkInId: string, memberId?: string): Promise<Tally> {
+export async function countResponses(db: Db, checkInId: string, memberId?: string): Promise<ResponseCounts> {
   const [row] = await cardAsShown(db, { checkInId, userId: memberId ?? '', role: memberId ? 'member' : 'admin' });
   if (!row) throw notFound('That check-in');
   return presentTally(row);

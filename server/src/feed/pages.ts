@@ -1,6 +1,6 @@
-import { FEED_PAGE_SIZE } from '@mens-social/core/checkins';
-import { feedCursor } from '@mens-social/core/group-events';
-import type { Role } from '@mens-social/core/groups';
+import { FEED_PAGE_SIZE } from '@mens-social/core/checkins/schemas';
+import { feedCursor } from '@mens-social/core/groups/events';
+import type { Role } from '@mens-social/core/groups/schemas';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
 import type { MemberKey } from '../access/membership';

@@ -1,5 +1,5 @@
-import type { Challenge } from '@mens-social/core/challenge';
-import type { Role } from '@mens-social/core/groups';
+import type { Challenge } from '@mens-social/core/groups/challenge';
+import type { Role } from '@mens-social/core/groups/schemas';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import { blockedWith } from '../access/blocks';

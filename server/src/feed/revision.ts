@@ -1,4 +1,4 @@
-import type { GroupChange, Step } from '@mens-social/core/group-events';
+import type { GroupChange, Step } from '@mens-social/core/groups/events';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
@@ -39,7 +39,7 @@ export interface Revision {
 }
 
 /**
- * Every write that a group's members can see goes through this, or through `announceChange`. Call it before reading
+ * Every write that a group's members can see goes through this, or through `broadcastChange`. Call it before reading
  * what the write depends on: it holds the group's lock, so no leave, block or erasure can come in between.
  */
 export async function reviseGroup(ctx: Context, trx: Trx, groupId: string): Promise<Revision> {

@@ -13,20 +13,20 @@ const RECHECK_MS = 15_000;
 const GROUPS_PER_QUERY = 200;
 
 /** For a change that no event describes: raises the revision, and has every active member's phone fetch the group. */
-export async function announceChange(ctx: Context, trx: Trx, groupId: string): Promise<void> {
+export async function broadcastChange(ctx: Context, trx: Trx, groupId: string): Promise<void> {
   const step = await takeStep(ctx, trx, groupId);
   const rooms = (await membersOf(trx, groupId).select('userId').execute()).map(({ userId }) => userRoom(userId));
   trx.afterCommit(() => ctx.realtime.emit(rooms, 'group:changed', step));
 }
 
 /** His name, avatar or existence changes in every group that he has been in, since his posts stay when he leaves. */
-export async function announceMember(ctx: Context, trx: Trx, userId: string): Promise<void> {
+export async function broadcastMember(ctx: Context, trx: Trx, userId: string): Promise<void> {
   const groups = trx.selectFrom('memberships').select('groupId').where('userId', '=', userId).orderBy('groupId');
-  for (const { groupId } of await groups.execute()) await announceChange(ctx, trx, groupId);
+  for (const { groupId } of await groups.execute()) await broadcastChange(ctx, trx, groupId);
 }
 
 /** Call before a block begins, and when it ends. Only those two men see anything change. */
-export async function announceBlock(ctx: Context, trx: Trx, userId: string, otherId: string): Promise<void> {
+export async function broadcastBlock(ctx: Context, trx: Trx, userId: string, otherId: string): Promise<void> {
   const shared = await trx
     .selectFrom('memberships as own')
     .innerJoin('memberships as other', 'other.groupId', 'own.groupId')

@@ -1,7 +1,7 @@
-import type { Step } from '@mens-social/core/group-events';
-import { rankingWithScore } from '@mens-social/core/presence';
-import type { Score } from '@mens-social/core/presence';
-import type { Standing } from '@mens-social/core/ranking';
+import type { Step } from '@mens-social/core/groups/events';
+import { rankingWithScore } from '@mens-social/core/groups/presence';
+import type { Score } from '@mens-social/core/groups/presence';
+import type { Standing } from '@mens-social/core/groups/ranking';
 import { sql } from 'kysely';
 import { todayOf } from '../access/membership';
 import type { Context } from '../context';

@@ -1,10 +1,10 @@
-import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/challenge';
-import type { Challenge } from '@mens-social/core/challenge';
-import { DELETED_USER } from '@mens-social/core/checkins';
+import { groupStatus, isSettled, isWithinChallenge } from '@mens-social/core/groups/challenge';
+import type { Challenge } from '@mens-social/core/groups/challenge';
+import { DELETED_USER } from '@mens-social/core/checkins/schemas';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
-import type { Score, ScoreMove } from '@mens-social/core/presence';
-import { rankMembers } from '@mens-social/core/ranking';
-import type { Ranking, Standing } from '@mens-social/core/ranking';
+import type { Score, ScoreMove } from '@mens-social/core/groups/presence';
+import { rankMembers } from '@mens-social/core/groups/ranking';
+import type { Ranking, Standing } from '@mens-social/core/groups/ranking';
 import { toInstant } from '@mens-social/core/wire';
 import type { ExpressionBuilder } from 'kysely';
 import { membershipsOf, membersOf, todayOf } from '../access/membership';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@mens-social/core/days';
-import { challengeDatesSchema, joinResultSchema, uncountedSchema } from '@mens-social/core/groups';
-import { checkInDaysSchema, daysQuerySchema } from '@mens-social/core/groups-board';
-import { recapSchema } from '@mens-social/core/groups-recap';
+import { challengeDatesSchema, joinResultSchema, uncountedSchema } from '@mens-social/core/groups/schemas';
+import { checkInDaysSchema, daysQuerySchema } from '@mens-social/core/groups/board';
+import { recapSchema } from '@mens-social/core/groups/recap';
 import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';

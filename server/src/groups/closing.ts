@@ -1,12 +1,12 @@
-import { groupStatus } from '@mens-social/core/challenge';
-import { DELETED_USER } from '@mens-social/core/checkins';
+import { groupStatus } from '@mens-social/core/groups/challenge';
+import { DELETED_USER } from '@mens-social/core/checkins/schemas';
 import { addDays, latestDayOnEarth } from '@mens-social/core/days';
 import { lockGroup, todayOf } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import { isFrozen, standingsIn } from '../feed/standings';
 import { depart } from './leaving';
 import { countRecap } from './recap-count';
@@ -71,7 +71,7 @@ async function wrapUp(ctx: Context, trx: Trx, groupId: string): Promise<void> {
     .set({ closedAt: ctx.now(), frozenAt: group.frozenAt ?? ctx.now() })
     .where('id', '=', groupId)
     .execute();
-  await announceChange(ctx, trx, groupId);
+  await broadcastChange(ctx, trx, groupId);
 }
 
 /** Tells each man of the end as his own calendar reaches it, and closes the group once its result is final. */

@@ -1,6 +1,6 @@
-import type { Challenge } from '@mens-social/core/challenge';
+import type { Challenge } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
-import type { ChallengeDates } from '@mens-social/core/groups';
+import type { ChallengeDates } from '@mens-social/core/groups/schemas';
 import type { SelectQueryBuilder } from 'kysely';
 import { requireAdmin } from '../access/membership';
 import type { MemberKey } from '../access/membership';

@@ -1,4 +1,4 @@
-import type { CheckInDay, DaysQuery } from '@mens-social/core/groups-board';
+import type { CheckInDay, DaysQuery } from '@mens-social/core/groups/board';
 import { sql } from 'kysely';
 import { isShownTo } from '../access/blocks';
 import { isNotErased } from '../access/erased';

@@ -1,4 +1,4 @@
-import { hasGoneQuiet } from '@mens-social/core/groups-board';
+import { hasGoneQuiet } from '@mens-social/core/groups/board';
 import { refuseIfBlocked } from '../access/blocks';
 import { membership, refuseIfFinished, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';

@@ -5,7 +5,7 @@ import {
   suggestionAnswerSchema,
   suggestionListSchema,
   suggestionSchema,
-} from '@mens-social/core/groups';
+} from '@mens-social/core/groups/schemas';
 import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';

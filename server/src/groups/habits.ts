@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { habitNameTaken, hasHabitNamed } from '@mens-social/core/groups';
-import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups';
+import { habitNameTaken, hasHabitNamed } from '@mens-social/core/groups/schemas';
+import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { administer } from '../access/membership';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow, StoredHabit } from '../db/tables/groups';
 import { invalid, notFound, overLimit, RefusalError } from '../errors';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 
 const MAX_WITH_RETIRED = 5 * LIMITS.habitsPerGroup;
@@ -43,7 +43,7 @@ async function saveHabits(ctx: Context, trx: Trx, groupId: string, habits: Store
     .set({ habits: JSON.stringify(habits) })
     .where('id', '=', groupId)
     .execute();
-  await announceChange(ctx, trx, groupId);
+  await broadcastChange(ctx, trx, groupId);
 }
 
 /** Adds a habit to a locked group. */

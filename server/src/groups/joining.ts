@@ -1,5 +1,5 @@
 import { DAY_MS } from '@mens-social/core/days';
-import type { JoinResult } from '@mens-social/core/groups';
+import type { JoinResult } from '@mens-social/core/groups/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
 import { isStorable } from '@mens-social/core/wire';
@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { overLimit, RefusalError } from '../errors';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { limitGuesses } from '../throttle';
 import { lockUser } from '../users/revision';
@@ -68,7 +68,7 @@ export async function enrol(
     .values({ groupId, userId, points: 0, days: 0, ranked: 0, barred: 0, ...standing })
     .onConflict((conflict) => conflict.columns(['groupId', 'userId']).doUpdateSet(standing))
     .execute();
-  await announceChange(ctx, trx, groupId);
+  await broadcastChange(ctx, trx, groupId);
 }
 
 /** Lets in a man who has asked, and tells him. */

@@ -1,5 +1,5 @@
-import { groupStatus, keepsPlace } from '@mens-social/core/challenge';
-import { canRemoveMember } from '@mens-social/core/groups';
+import { groupStatus, keepsPlace } from '@mens-social/core/groups/challenge';
+import { canRemoveMember } from '@mens-social/core/groups/schemas';
 import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import { recordActivity, withdrawActivity } from '../activity/record';
@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
-import { announceChange, shutOut } from '../feed/rooms';
+import { broadcastChange, shutOut } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { findMembership } from './joining';
 import { disband } from './service';
@@ -76,7 +76,7 @@ export async function depart(
     await recordActivity(ctx, trx, { kind, to: [userId], detail: group.name });
   }
   shutOut(ctx, trx, groupId, userId);
-  await announceChange(ctx, trx, groupId);
+  await broadcastChange(ctx, trx, groupId);
 }
 
 /** Leaves, or takes back his request. Anyone may leave a finished group, where nobody can be promoted any more. */

@@ -1,12 +1,12 @@
-import { canAppointAdmins } from '@mens-social/core/groups';
-import type { Member, MemberEdit, Role } from '@mens-social/core/groups';
+import { canAppointAdmins } from '@mens-social/core/groups/schemas';
+import type { Member, MemberEdit, Role } from '@mens-social/core/groups/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { administer, requireRole } from '../access/membership';
 import type { JoinedGroup, MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { forbidden, invalid, notFound } from '../errors';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { admit, findMembership } from './joining';
 import { isPresent, lastAdmin, successorTo } from './leaving';
@@ -42,7 +42,7 @@ async function changeRole(ctx: Context, trx: Trx, group: JoinedGroup, target: Me
     .where('groupId', '=', target.groupId)
     .where('userId', '=', target.userId)
     .execute();
-  await announceChange(ctx, trx, group.id);
+  await broadcastChange(ctx, trx, group.id);
 }
 
 export function editMember(ctx: Context, user: SignedInUser, target: MemberKey, edit: MemberEdit): Promise<Member> {

@@ -1,7 +1,7 @@
-import { groupStatus } from '@mens-social/core/challenge';
+import { groupStatus } from '@mens-social/core/groups/challenge';
 import { addDays } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import { presenceOn } from '@mens-social/core/presence';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { presenceOn } from '@mens-social/core/groups/presence';
 import { toInstant } from '@mens-social/core/wire';
 import { todayOf } from '../access/membership';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { InvitePreview } from '@mens-social/core/groups';
+import type { InvitePreview } from '@mens-social/core/groups/schemas';
 import { membersOf } from '../access/membership';
 import type { Context } from '../context';
 import { limitGuesses } from '../throttle';

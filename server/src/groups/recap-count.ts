@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import type { DoneHabit } from '@mens-social/core/checkins';
+import type { DoneHabit } from '@mens-social/core/checkins/schemas';
 import { addDays } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
-import type { Recap } from '@mens-social/core/groups-recap';
+import type { Recap } from '@mens-social/core/groups/recap';
 import { lockGroup, membersOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';

@@ -1,11 +1,11 @@
-import type { Recap, RecapPhoto } from '@mens-social/core/groups-recap';
+import type { Recap, RecapPhoto } from '@mens-social/core/groups/recap';
 import { isShownTo } from '../access/blocks';
 import { membership } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { notFound } from '../errors';
-import type { Role } from '@mens-social/core/groups';
+import type { Role } from '@mens-social/core/groups/schemas';
 import type { SignedInUser } from '../signed-in-user';
 import { spendFirst } from '../throttle';
 import { countRecap } from './recap-count';

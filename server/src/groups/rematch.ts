@@ -1,14 +1,14 @@
-import { groupStatus } from '@mens-social/core/challenge';
-import { hasHabitNamed } from '@mens-social/core/groups';
-import type { ChallengeDates, JoinResult } from '@mens-social/core/groups';
-import type { Recap } from '@mens-social/core/groups-recap';
+import { groupStatus } from '@mens-social/core/groups/challenge';
+import { hasHabitNamed } from '@mens-social/core/groups/schemas';
+import type { ChallengeDates, JoinResult } from '@mens-social/core/groups/schemas';
+import type { Recap } from '@mens-social/core/groups/recap';
 import { lockAsMember, lockGroup, membersOf, requireAdmin, todayOf } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { GroupRow } from '../db/tables/groups';
 import { invalid, notFound, RefusalError } from '../errors';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { habitsInUse } from './habits';
@@ -76,7 +76,7 @@ export function startRematch(
       .execute();
     await trx.updateTable('groups').set({ rematchId }).where('id', '=', groupId).execute();
     await recordActivity(ctx, trx, { kind: 'rematch', to: 'members', groupId, actorId: user.id });
-    await announceChange(ctx, trx, groupId);
+    await broadcastChange(ctx, trx, groupId);
     return rematchId;
   });
 }

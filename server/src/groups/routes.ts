@@ -1,13 +1,13 @@
 import { HOUR_MS } from '@mens-social/core/days';
-import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/group-events';
+import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/groups/events';
 import {
   challengeDatesSchema,
   groupEditSchema,
   groupInputSchema,
   groupListSchema,
   groupSchema,
-} from '@mens-social/core/groups';
-import { rankingSchema } from '@mens-social/core/ranking';
+} from '@mens-social/core/groups/schemas';
+import { rankingSchema } from '@mens-social/core/groups/ranking';
 import { idSchema } from '@mens-social/core/wire';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';

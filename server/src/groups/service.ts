@@ -1,14 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DATES_OUT_OF_ORDER, datesInOrder } from '@mens-social/core/groups';
-import type { GroupEdit, GroupInput } from '@mens-social/core/groups';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups-codes';
+import { DATES_OUT_OF_ORDER, datesInOrder } from '@mens-social/core/groups/schemas';
+import type { GroupEdit, GroupInput } from '@mens-social/core/groups/schemas';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups/codes';
 import { administer, findRole, lockAsMember, requireAdmin } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow } from '../db/tables/groups';
 import { idTaken, invalid } from '../errors';
-import { announceChange, shutOut } from '../feed/rooms';
+import { broadcastChange, shutOut } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { followNewDates } from './dates';
@@ -67,7 +67,7 @@ export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edi
       .execute();
     await followNewDates(trx, group, { startDate, endDate });
     if (policy === 'open' && group.policy !== 'open') await admitThoseWaiting(ctx, trx, groupId);
-    await announceChange(ctx, trx, groupId);
+    await broadcastChange(ctx, trx, groupId);
   });
 }
 
@@ -78,7 +78,7 @@ export function renewCode(ctx: Context, user: SignedInUser, groupId: string): Pr
       .set({ inviteCode: await unusedCode(trx) })
       .where('id', '=', groupId)
       .execute();
-    await announceChange(ctx, trx, groupId);
+    await broadcastChange(ctx, trx, groupId);
   });
 }
 

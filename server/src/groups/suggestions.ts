@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { GroupHabitInput, Suggestion, SuggestionAnswer } from '@mens-social/core/groups';
+import type { GroupHabitInput, Suggestion, SuggestionAnswer } from '@mens-social/core/groups/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { isShownTo } from '../access/blocks';
 import { administer, lockAsMember, refuseIfFinished, requireRole } from '../access/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { idTaken, notFound, overLimit, RefusalError } from '../errors';
-import { announceChange } from '../feed/rooms';
+import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { appendHabit, refuseNameInUse, storedHabits } from './habits';
 
@@ -62,7 +62,7 @@ export function suggestHabit(
       .returningAll()
       .executeTakeFirst();
     if (!stored) throw idTaken();
-    await announceChange(ctx, trx, groupId);
+    await broadcastChange(ctx, trx, groupId);
     return presentSuggestion({ ...stored, displayName: user.displayName, photoKey: user.photoKey });
   });
 }
@@ -82,7 +82,7 @@ export function answerSuggestion(
 
     await trx.updateTable('suggestions').set({ state }).where('id', '=', suggestionId).execute();
     if (state === 'accepted') await appendHabit(ctx, trx, group, { name: row.name, points: row.points });
-    else await announceChange(ctx, trx, groupId);
+    else await broadcastChange(ctx, trx, groupId);
     return presentSuggestion({ ...row, state });
   });
 }

@@ -1,4 +1,4 @@
-import { markedDays } from '@mens-social/core/day-marks';
+import { listTicked } from '@mens-social/core/habits/ticked-days';
 import { habitState } from '@mens-social/core/records/habit';
 import type { Db } from '../db/database';
 import type { PersonalData } from '../users/personal-data';
@@ -13,7 +13,7 @@ async function* habitsOf(db: Db, userId: string): AsyncGenerator<object[]> {
         createdAt: record.createdAt,
         ...habitState(record),
         history: { weekdays: record.weekdays, archived: record.archived },
-        doneDays: markedDays(doneDays),
+        doneDays: listTicked(doneDays),
       },
     ];
 }

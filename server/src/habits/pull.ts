@@ -1,6 +1,6 @@
-import type { HabitsPull } from '@mens-social/core/habits';
+import type { HabitsPull } from '@mens-social/core/habits/schemas';
 import { habitKind, isLiveHabit } from '@mens-social/core/records/habit';
-import { logOf, tickKind } from '@mens-social/core/records/tick';
+import { dayTickOf, tickKind } from '@mens-social/core/records/tick';
 import type { Context } from '../context';
 import { changesSince } from '../sync/pull';
 import { recordIn } from '../sync/queries';
@@ -24,6 +24,6 @@ export async function pullHabits(
     more,
     habits: habits.filter(isLiveHabit),
     deleted: habits.filter((habit) => !isLiveHabit(habit)).map(({ id }) => id),
-    logs: rows.filter(({ kind }) => kind === tickKind.name).map((row) => logOf(recordIn(tickKind, row))),
+    logs: rows.filter(({ kind }) => kind === tickKind.name).map((row) => dayTickOf(recordIn(tickKind, row))),
   };
 }

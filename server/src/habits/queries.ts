@@ -1,16 +1,16 @@
-import { NO_DAYS, type DayMarks } from '@mens-social/core/day-marks';
+import { NO_DAYS, type TickedDays } from '@mens-social/core/habits/ticked-days';
 import { byAge, habitKind, isLiveHabit, type HabitRecord } from '@mens-social/core/records/habit';
 import type { Db } from '../db/database';
 import { listedRowsOf, recordIn } from '../sync/queries';
 
 export interface StoredHabit {
   record: HabitRecord;
-  doneDays: DayMarks;
+  doneDays: TickedDays;
 }
 
-const parseDoneDays = (json: string | undefined): DayMarks => (json ? (JSON.parse(json) as DayMarks) : NO_DAYS);
+const parseDoneDays = (json: string | undefined): TickedDays => (json ? (JSON.parse(json) as TickedDays) : NO_DAYS);
 
-export async function loadDoneDays(db: Db, userId: string, habitId: string): Promise<DayMarks> {
+export async function loadDoneDays(db: Db, userId: string, habitId: string): Promise<TickedDays> {
   const row = await db
     .selectFrom('habitDays')
     .select('doneDays')

@@ -4,9 +4,9 @@ import {
   habitBatchAnswerSchema,
   habitBatchSchema,
   habitSchema,
-  putHabitLogSchema,
-} from '@mens-social/core/habits';
-import { habitLogSchema } from '@mens-social/core/records/tick';
+  putTickSchema,
+} from '@mens-social/core/habits/schemas';
+import { dayTickSchema } from '@mens-social/core/records/tick';
 import { daySchema, idSchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -60,8 +60,8 @@ export function habitRoutes(app: App, ctx: Context): void {
       schema: {
         summary: 'Mark a day done or not done; the latest edit wins',
         params: params.extend({ date: daySchema }),
-        body: putHabitLogSchema,
-        response: { 200: habitLogSchema },
+        body: putTickSchema,
+        response: { 200: dayTickSchema },
       },
     },
     (request) => putLog(ctx, request.user, request.params, request.body),

@@ -1,6 +1,6 @@
-import { withTicks } from '@mens-social/core/day-marks';
+import { withTicks } from '@mens-social/core/habits/ticked-days';
 import { latestDayOnEarth } from '@mens-social/core/days';
-import { habitContentSchema, TOO_MANY_HABITS } from '@mens-social/core/habits';
+import { habitContentSchema, TOO_MANY_HABITS } from '@mens-social/core/habits/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import {
   CHANGES_PER_HABIT,
@@ -11,7 +11,7 @@ import {
   type Change,
   type SyncedHabit,
 } from '@mens-social/core/records/habit';
-import { logOf, logsByHabit, tickId, tickKind, type Tick } from '@mens-social/core/records/tick';
+import { dayTickOf, ticksByHabit, tickId, tickKind, type Tick } from '@mens-social/core/records/tick';
 import { daySchema, idSchema } from '@mens-social/core/wire';
 import { notFound, RefusalError } from '../errors';
 import { findRecord } from '../sync/queries';
@@ -73,7 +73,7 @@ async function habitOf(scope: WriteScope, id: string): Promise<SyncedHabit | und
 export const tickRules: RecordRules<Tick> = {
   kind: tickKind,
   async admit(tick, _known, scope) {
-    const { habitId, date, done } = logOf(tick);
+    const { habitId, date, done } = dayTickOf(tick);
     requireValid(daySchema, date);
     const habit = await habitOf(scope, habitId);
     if (!habit) throw notFound('That habit');
@@ -83,7 +83,7 @@ export const tickRules: RecordRules<Tick> = {
     return undefined;
   },
   async derive(ticks, { trx, user }) {
-    for (const [habitId, logs] of logsByHabit(ticks)) {
+    for (const [habitId, logs] of ticksByHabit(ticks)) {
       const doneDays = JSON.stringify(withTicks(await loadDoneDays(trx, user.id, habitId), logs));
       await trx
         .insertInto('habitDays')

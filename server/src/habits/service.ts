@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { isMarked } from '@mens-social/core/day-marks';
+import { isTicked } from '@mens-social/core/habits/ticked-days';
 import { DAY_MS, type Day } from '@mens-social/core/days';
-import type { CreateHabit, EditHabit, Habit, HabitBatch, HabitBatchAnswer, HabitWrite } from '@mens-social/core/habits';
-import { habitStreak } from '@mens-social/core/habits-streak';
+import type {
+  CreateHabit,
+  EditHabit,
+  Habit,
+  HabitBatch,
+  HabitBatchAnswer,
+  HabitWrite,
+} from '@mens-social/core/habits/schemas';
+import { habitStreak } from '@mens-social/core/habits/streak';
 import {
   changesOfEdit,
   habitAfter,
@@ -12,7 +19,7 @@ import {
   type HabitRecord,
   type SyncedHabit,
 } from '@mens-social/core/records/habit';
-import { tickId, ticksOfWrite, type HabitLog } from '@mens-social/core/records/tick';
+import { tickId, ticksOfWrite, type DayTick } from '@mens-social/core/records/tick';
 import { toInstant } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { notFound } from '../errors';
@@ -98,7 +105,7 @@ export async function putLog(
   user: SignedInUser,
   { id: habitId, date }: { id: string; date: Day },
   { done, updatedAt }: { done: boolean; updatedAt?: string },
-): Promise<HabitLog> {
+): Promise<DayTick> {
   const id = tickId(habitId, date);
   await writeAs(ctx, user, (scope) =>
     writeRecord(scope, tickRules, {
@@ -107,7 +114,7 @@ export async function putLog(
     }),
   );
   const { doneDays } = await requireHabit(ctx, user, await findRecord(ctx.db, habitKind, user.id, habitId));
-  return { habitId, date, done: isMarked(doneDays, date) };
+  return { habitId, date, done: isTicked(doneDays, date) };
 }
 
 const habitIn = (write: HabitWrite): Proposal<SyncedHabit> => ({

@@ -1,4 +1,4 @@
-import { aboutSchema } from '@mens-social/core/about';
+import { aboutSchema } from '@mens-social/core/accounts/about';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { childSafetyPage } from './child-safety-page';

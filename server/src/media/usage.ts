@@ -3,7 +3,7 @@ import type { Photo } from '@mens-social/core/media';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import { RefusalError } from '../errors';
-import { announceMember } from '../feed/rooms';
+import { broadcastMember } from '../feed/rooms';
 
 /** Call before a check-in or profile takes this key. Only the uploader may, and the sweep then leaves it alone. */
 export async function claimPhoto(trx: Trx, userId: string, key: string): Promise<Photo> {
@@ -34,7 +34,7 @@ export async function setAvatar(ctx: Context, trx: Trx, userId: string, photoKey
     .returning('photoKey')
     .executeTakeFirst();
   if (!before || before.photoKey === photoKey) return;
-  await announceMember(ctx, trx, userId);
+  await broadcastMember(ctx, trx, userId);
   if (photoKey) await claimPhoto(trx, userId, photoKey);
   await trx.updateTable('users').set({ photoKey }).where('id', '=', userId).execute();
   await releasePhotos(ctx, trx, [before.photoKey]);

@@ -1,12 +1,12 @@
-import type { Person } from '@mens-social/core/checkins';
-import type { BlockedPull } from '@mens-social/core/moderation';
+import type { Person } from '@mens-social/core/checkins/schemas';
+import type { BlockedPull } from '@mens-social/core/moderation/schemas';
 import { membershipsOf } from '../access/membership';
 import { withdrawActivity } from '../activity/record';
 import { withdrawSharpener } from '../activity/sharpeners';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
-import { announceBlock } from '../feed/rooms';
+import { broadcastBlock } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
@@ -47,7 +47,7 @@ async function forget(trx: Trx, userId: string, actorId: string): Promise<void> 
 export function block(ctx: Context, userId: string, blockedId: string): Promise<void> {
   return ctx.write(async (trx) => {
     await requireAcquaintance(trx, userId, blockedId);
-    await announceBlock(ctx, trx, userId, blockedId);
+    await broadcastBlock(ctx, trx, userId, blockedId);
     await trx
       .insertInto('blocks')
       .values({ userId, blockedId, createdAt: ctx.now() })
@@ -61,7 +61,7 @@ export function block(ctx: Context, userId: string, blockedId: string): Promise<
 export async function unblock(ctx: Context, userId: string, blockedId: string): Promise<void> {
   await ctx.write(async (trx) => {
     const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
-    if (await lifted.returning('userId').executeTakeFirst()) await announceBlock(ctx, trx, userId, blockedId);
+    if (await lifted.returning('userId').executeTakeFirst()) await broadcastBlock(ctx, trx, userId, blockedId);
     trx.hintSync(userId);
   });
 }

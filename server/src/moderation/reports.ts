@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mens-social/core/days';
-import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation';
+import type { ReportInput, ReportReceipt } from '@mens-social/core/moderation/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { requireComment } from '../checkins/comments';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@mens-social/core/days';
-import { blockListSchema, reportInputSchema, reportReceiptSchema } from '@mens-social/core/moderation';
+import { blockListSchema, reportInputSchema, reportReceiptSchema } from '@mens-social/core/moderation/schemas';
 import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';

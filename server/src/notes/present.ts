@@ -1,4 +1,4 @@
-import type { Note, PlainNote } from '@mens-social/core/notes';
+import type { Note, PlainNote } from '@mens-social/core/notes/schemas';
 import { lastEditOf } from '@mens-social/core/records/kind';
 import type { NoteRecord } from '@mens-social/core/records/note';
 import { toInstant } from '@mens-social/core/wire';

@@ -1,4 +1,4 @@
-import type { NotesPull } from '@mens-social/core/notes';
+import type { NotesPull } from '@mens-social/core/notes/schemas';
 import { noteKind } from '@mens-social/core/records/note';
 import type { Context } from '../context';
 import { invalidCursor } from '../errors';

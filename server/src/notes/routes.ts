@@ -5,7 +5,7 @@ import {
   noteDeletionSchema,
   noteEditSchema,
   noteSchema,
-} from '@mens-social/core/notes';
+} from '@mens-social/core/notes/schemas';
 import { idSchema, pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';

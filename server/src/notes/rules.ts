@@ -1,16 +1,16 @@
 import { latestDayOnEarth } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
-import { NOTEBOOK_FULL, noteContentSchema } from '@mens-social/core/notes';
+import { NOTEBOOK_FULL, noteContentSchema } from '@mens-social/core/notes/schemas';
 import { isSame, mergeRecords } from '@mens-social/core/records/kind';
 import { isLive, noteKind, type NoteRecord } from '@mens-social/core/records/note';
-import { SET_ASIDE_PER_FIELD, wordingsOf, WRITERS_PER_FIELD, type Writing } from '@mens-social/core/records/writing';
+import { SET_ASIDE_PER_FIELD, versionsOf, WRITERS_PER_FIELD, type Writing } from '@mens-social/core/records/writing';
 import { overLimit, RefusalError } from '../errors';
 import { requireValid, type RecordRules } from '../sync/rules';
 
 /** Only these are judged, so that a note which an earlier release allowed can still be pinned, tagged or deleted. */
 function newValues<Value>(incoming: Writing<Value>, known: Writing<Value> | undefined): Value[] {
-  const held = known ? wordingsOf(known) : [];
-  return wordingsOf(incoming).flatMap(({ value }) =>
+  const held = known ? versionsOf(known) : [];
+  return versionsOf(incoming).flatMap(({ value }) =>
     value === null || held.some((old) => isSame(old.value, value)) ? [] : [value],
   );
 }

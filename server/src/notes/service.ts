@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewNoteInput, Note, NoteBatchAnswer, NoteEditInput, PlainNote } from '@mens-social/core/notes';
+import type { NewNoteInput, Note, NoteBatchAnswer, NoteEditInput, PlainNote } from '@mens-social/core/notes/schemas';
 import { later, type Stamped } from '@mens-social/core/records/kind';
 import { blankNote, editNote, isLive, noteKind, type NoteEdit, type NoteRecord } from '@mens-social/core/records/note';
 import type { Page } from '@mens-social/core/wire';
@@ -11,7 +11,7 @@ import type { EditClock } from '../sync/edit-times';
 import { findRecord, listedRowsOf, recordIn } from '../sync/queries';
 import type { WriteScope } from '../sync/rules';
 import { presentRefusals, writeAs, writeRecord, writeRecords, type Proposal } from '../sync/write';
-import { referenceShown } from '../verses/plan';
+import { referenceShown } from '../reading/plan';
 import { plainNote, presentNote } from './present';
 import { noteRules } from './rules';
 

@@ -1,4 +1,4 @@
-import type { Ticket, TicketStatus } from '@mens-social/core/support';
+import type { Ticket, TicketStatus } from '@mens-social/core/support/schemas';
 import { dated } from '@mens-social/core/wire';
 import { recordActivity } from '../activity/record';
 import type { Context } from '../context';

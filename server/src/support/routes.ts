@@ -1,4 +1,4 @@
-import { newTicketSchema, ticketSchema } from '@mens-social/core/support';
+import { newTicketSchema, ticketSchema } from '@mens-social/core/support/schemas';
 import { pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewTicket, Ticket } from '@mens-social/core/support';
+import type { NewTicket, Ticket } from '@mens-social/core/support/schemas';
 import { dated } from '@mens-social/core/wire';
 import type { Page } from '@mens-social/core/wire';
 import type { Context } from '../context';

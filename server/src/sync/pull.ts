@@ -1,4 +1,4 @@
-import { epochOf, type Pull } from '@mens-social/core/sync';
+import { epochOf, type Pull } from '@mens-social/core/sync/schemas';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { RecordRow } from '../db/tables/records';

@@ -7,7 +7,7 @@ import {
   recordRefusalsSchema,
   type PlainPull,
   type Pull,
-} from '@mens-social/core/sync';
+} from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';

@@ -1,5 +1,5 @@
 import { mergeRecords, type SyncedRecord } from '@mens-social/core/records/kind';
-import type { RecordsAnswer } from '@mens-social/core/sync';
+import type { RecordsAnswer } from '@mens-social/core/sync/schemas';
 import { isStorable } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { invalid, RefusalError } from '../errors';
@@ -8,7 +8,7 @@ import { lockUser, nextRevision } from '../users/revision';
 import { EditClock } from './edit-times';
 import { recordIn, rowsOf } from './queries';
 import type { RecordRules, WriteScope } from './rules';
-import { openTally } from './tally';
+import { loadRecordCounts } from './record-counts';
 
 const ID_LENGTH = 100;
 
@@ -93,7 +93,7 @@ export async function writeRecords<Item extends SyncedRecord>(
   const rows = await rowsOf(scope.trx, kind, scope.user.id).select('cappedTimes').where('id', 'in', ids).execute();
   const stored = new Map(rows.map((row) => [row.id, { item: recordIn(kind, row), cappedTimes: row.cappedTimes }]));
   const changed = new Map<string, Stored<Item>>();
-  const tally = await openTally(scope, rules);
+  const counts = await loadRecordCounts(scope, rules);
 
   async function apply({ id, propose }: Proposal<Item>): Promise<Item | undefined> {
     const { item: known, cappedTimes = null } = changed.get(id) ?? stored.get(id) ?? {};
@@ -102,7 +102,7 @@ export async function writeRecords<Item extends SyncedRecord>(
     const admitted = mergeRecords(kind, known, proposed) !== known && (await rules.admit(proposed, known, scope));
     if (!admitted) return known;
     const item = mergeRecords(kind, known, admitted);
-    if (tally.count(known, item)) changed.set(id, { item, cappedTimes: clock.cappedTimes });
+    if (counts.count(known, item)) changed.set(id, { item, cappedTimes: clock.cappedTimes });
     return item;
   }
 
@@ -117,7 +117,7 @@ export async function writeRecords<Item extends SyncedRecord>(
   }
   if (changed.size === 0) return written;
   await store(scope, rules, [...changed.values()]);
-  await tally.save();
+  await counts.save();
   await rules.derive?.(
     [...changed.values()].map(({ item }) => item),
     scope,

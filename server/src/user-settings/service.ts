@@ -1,7 +1,7 @@
-import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@mens-social/core/accounts';
-import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts';
+import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@mens-social/core/accounts/schemas';
+import type { SettingsEdit, UserSettings } from '@mens-social/core/accounts/schemas';
 import { settingKind, withSettings, type Setting } from '@mens-social/core/records/setting';
-import { openShelf } from '../bibles/shelf';
+import { loadLibrary } from '../bibles/library';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { invalid } from '../errors';
@@ -11,7 +11,7 @@ import { requireValid, type RecordRules } from '../sync/rules';
 import { writeAs, writeRecord } from '../sync/write';
 
 async function requireBible(db: Db, wanted: unknown): Promise<void> {
-  const codes = (await openShelf(db)).bibles.map(({ code }) => code);
+  const codes = (await loadLibrary(db)).bibles.map(({ code }) => code);
   if (!codes.includes(String(wanted).toUpperCase()))
     throw invalid(`Choose one of these translations: ${codes.join(', ')}.`);
 }

@@ -1,4 +1,4 @@
-import type { User } from '@mens-social/core/accounts';
+import type { User } from '@mens-social/core/accounts/schemas';
 import { photoPath } from '@mens-social/core/media';
 import { toInstant } from '@mens-social/core/wire';
 import type { Selectable } from 'kysely';

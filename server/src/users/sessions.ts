@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
-import { IDLE_DAYS } from '@mens-social/core/session-end';
-import type { SessionEnd } from '@mens-social/core/session-end';
+import { IDLE_DAYS } from '@mens-social/core/accounts/session-end';
+import type { SessionEnd } from '@mens-social/core/accounts/session-end';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';

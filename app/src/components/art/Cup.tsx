@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { alpha, colors } from '../../theme';
+import { alpha, colors } from '@/theme';
 import { coffeePath, steamPath, surfacePath } from './pour-geometry';
 
 /** Only `d` is ever animated: both native renderers take it as it is, with no parsing in JavaScript first. */

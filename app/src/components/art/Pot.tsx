@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { colors } from '@/theme';
 import { POT_HOME, SCENE } from './pour-geometry';
 
 const SPOUT =

@@ -7,7 +7,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { colors } from '@/theme';
 import { Cup, MovingPath } from './Cup';
 import { Pot } from './Pot';
 import { GRIP, potPose, progressIn, SCENE, streamPath, TABLE_Y } from './pour-geometry';

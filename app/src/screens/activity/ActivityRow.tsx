@@ -1,5 +1,5 @@
-import type { ActivityItem } from '@mens-social/core/activity';
-import type { ActivityKind } from '@mens-social/core/activity-kinds';
+import type { ActivityItem } from '@mens-social/core/activity/schemas';
+import type { ActivityKind } from '@mens-social/core/activity/kinds';
 import { format } from 'date-fns/format';
 import Flame from 'lucide-react-native/icons/flame';
 import Info from 'lucide-react-native/icons/info';
@@ -8,11 +8,11 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import type { Icon } from '../../components/icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { colors, fonts, LABEL_GROWTH, radius, sizes, space } from '../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import type { Icon } from '@/components/common/icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { colors, fonts, LABEL_GROWTH, radius, sizes, space } from '@/theme';
 import { openPlace } from './places';
 
 /** A day's rows join into one card, which its first row opens and its last closes. */

@@ -1,4 +1,4 @@
-import type { ActivityItem } from '@mens-social/core/activity';
+import type { ActivityItem } from '@mens-social/core/activity/schemas';
 import { localDay, type Day } from '@mens-social/core/days';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
@@ -6,19 +6,19 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { dayHeading } from '../../components/group/day-wording';
-import { BackHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { NextPage, useNextPage } from '../../components/NextPage';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
-import { Screen, useContentPadding } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { markAllActivityRead, useActivity, useUnreadLabel } from '../../queries/activity';
-import { useToday } from '../../sync/clock';
-import { space } from '../../theme';
+import { dayHeading } from '@/components/groups/day-wording';
+import { BackHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { NextPage, useNextPage } from '@/components/common/NextPage';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen, useContentPadding } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { markAllActivityRead, useActivity, useUnreadLabel } from '@/queries/activity';
+import { useToday } from '@/sync/clock';
+import { space } from '@/theme';
 import { ActivityRow, type ActivityLine } from './ActivityRow';
 
 /** Each day, followed by its items. */

@@ -1,8 +1,8 @@
-import { placeOf, type ActivityPlace } from '@mens-social/core/activity-kinds';
-import type { LocalNotification } from '../../platform/push-channel';
-import { markActivityRead } from '../../queries/activity';
-import { navigationRef } from '../../routes/ref';
-import type { TabRoutes } from '../../routes/types';
+import { placeOf, type ActivityPlace } from '@mens-social/core/activity/kinds';
+import type { LocalNotification } from '@/platform/push-channel';
+import { markActivityRead } from '@/queries/activity';
+import { navigationRef } from '@/routes/ref';
+import type { TabRoutes } from '@/routes/types';
 
 type Pointer = Pick<LocalNotification, 'id' | 'kind' | 'groupId' | 'checkInId'>;
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { toast } from '../../components/toast';
-import { push } from '../../platform/push';
-import type { LocalNotification } from '../../platform/push-channel';
-import { navigationRef, whenSignedIn } from '../../routes/ref';
-import { watchNotifications } from '../../notifications/notifications';
+import { toast } from '@/components/common/toast';
+import { push } from '@/platform/push';
+import type { LocalNotification } from '@/platform/push-channel';
+import { navigationRef, whenSignedIn } from '@/routes/ref';
+import { watchNotifications } from '@/notifications/notifications';
 import { openPlace, watchPlacesSeen } from './places';
 
 function showAsToast(notification: LocalNotification): void {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../components/Text';
-import { useAbout } from '../../queries/about';
+import { Text } from '@/components/common/Text';
+import { useAbout } from '@/queries/about';
 
 export function Consent(): ReactElement {
   const age = useAbout()?.minimumAge;

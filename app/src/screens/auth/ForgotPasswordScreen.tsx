@@ -1,14 +1,14 @@
-import { forgotSchema } from '@mens-social/core/accounts';
+import { forgotSchema } from '@mens-social/core/accounts/schemas';
 import type { ReactElement } from 'react';
-import { EmailField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { askForResetCode } from '../../store/mailed-codes';
+import { EmailField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { askForResetCode } from '@/store/accounts/mailed-codes';
 
 export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>): ReactElement {
   const form = useForm({

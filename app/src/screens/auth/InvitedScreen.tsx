@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Invitation, useOffer, WhatTheySee } from '../../components/group/Invitation';
-import { OpenInApp } from '../../components/group/OpenInApp';
-import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../routes/types';
-import { acceptInvite, clearInvite, useInviteCode } from '../../store/invite';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Invitation, useOffer, WhatTheySee } from '@/components/groups/Invitation';
+import { OpenInApp } from '@/components/groups/OpenInApp';
+import { Screen } from '@/components/common/Screen';
+import type { ScreenProps } from '@/routes/types';
+import { acceptInvite, clearInvite, useInviteCode } from '@/store/groups/invite';
+import { space } from '@/theme';
 import { WelcomeScreen } from './WelcomeScreen';
 
 /** A man who came by an invite link sees the group before he is asked who he is. */

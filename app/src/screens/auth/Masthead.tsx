@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { useNarrow } from '../../hooks/useNarrow';
-import { colors, fonts, gradients, radius, space } from '../../theme';
+import { Text } from '@/components/common/Text';
+import { useNarrow } from '@/hooks/useNarrow';
+import { colors, fonts, gradients, radius, space } from '@/theme';
 
 export function Masthead(): ReactElement {
   const narrow = useNarrow();

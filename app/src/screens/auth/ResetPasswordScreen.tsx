@@ -1,18 +1,18 @@
-import { resetSchema } from '@mens-social/core/accounts';
+import { resetSchema } from '@mens-social/core/accounts/schemas';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { CodeField, EmailField, PasswordField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { ResendButton } from '../../components/ResendButton';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { askForResetCode } from '../../store/mailed-codes';
-import { resetPassword } from '../../store/sign-in';
+import { CodeField, EmailField, PasswordField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { ResendButton } from '@/components/accounts/ResendButton';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { askForResetCode } from '@/store/accounts/mailed-codes';
+import { resetPassword } from '@/store/accounts/sign-in';
 
 export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email, notice } = route.params;

@@ -1,10 +1,10 @@
-import { SIGNED_OUT_BECAUSE } from '@mens-social/core/session-end';
+import { SIGNED_OUT_BECAUSE } from '@mens-social/core/accounts/session-end';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import type { Ending } from '../../store/account';
-import { space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import type { Ending } from '@/store/accounts/account';
+import { space } from '@/theme';
 
 function whatIsKept({ reason, unsent }: Ending): string {
   if (reason === 'deleted') return 'Nothing of it is left on this phone.';

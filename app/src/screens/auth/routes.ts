@@ -1,4 +1,4 @@
-import type { AuthRoutes, Screens } from '../../routes/types';
+import type { AuthRoutes, Screens } from '@/routes/types';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { WelcomeOrInvited } from './InvitedScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';

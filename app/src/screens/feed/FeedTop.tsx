@@ -1,6 +1,6 @@
-import { challengePhase } from '@mens-social/core/challenge';
-import type { Group } from '@mens-social/core/groups';
-import type { Standing } from '@mens-social/core/ranking';
+import { challengePhase } from '@mens-social/core/groups/challenge';
+import type { Group } from '@mens-social/core/groups/schemas';
+import type { Standing } from '@mens-social/core/groups/ranking';
 import { useNavigation } from '@react-navigation/native';
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -8,16 +8,16 @@ import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Row, RowGroup } from '../../components/Rows';
-import { Text } from '../../components/Text';
-import { useToday } from '../../sync/clock';
-import { colors, sizes, space } from '../../theme';
-import { awaitedOf } from '../../components/group/wording';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { Text } from '@/components/common/Text';
+import { useToday } from '@/sync/clock';
+import { colors, sizes, space } from '@/theme';
+import { awaitedOf } from '@/components/groups/wording';
 import { RankingStrip } from './RankingStrip';
 import { Recap } from './Recap';
-import { dateInWords } from '../../components/group/day-wording';
+import { dateInWords } from '@/components/groups/day-wording';
 
 interface Props {
   group: Group;

@@ -1,23 +1,23 @@
-import type { Group } from '@mens-social/core/groups';
-import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { hasCheckedIn, type Standing } from '@mens-social/core/groups/ranking';
 import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useRanking } from '../../queries/group-reads';
-import { useMe } from '../../store/account';
-import { useToday } from '../../sync/clock';
-import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
-import { ordinal, placeAmong } from '../../components/group/wording';
-import { linesFor, useShortNames, type ShortName } from '../../components/group/names';
-import { useQuietMen, whenLastIn } from '../../components/group/quiet';
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useRanking } from '@/queries/group-reads';
+import { useMe } from '@/store/accounts/account';
+import { useToday } from '@/sync/clock';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
+import { ordinal, placeAmong } from '@/components/groups/wording';
+import { linesFor, useShortNames, type ShortName } from '@/components/groups/names';
+import { useQuietMen, whenLastIn } from '@/components/groups/quiet';
 
 interface Props {
   group: Group;

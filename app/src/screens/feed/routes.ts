@@ -1,4 +1,4 @@
-import type { FeedRoutes, Screens } from '../../routes/types';
+import type { FeedRoutes, Screens } from '@/routes/types';
 import { CheckInScreen } from './CheckInScreen';
 import { GroupFeedScreen } from './GroupFeedScreen';
 import { ThreadScreen } from './thread/ThreadScreen';

@@ -1,19 +1,19 @@
-import type { Person } from '@mens-social/core/checkins';
+import type { Person } from '@mens-social/core/checkins/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { BackHeader } from '../../components/Header';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
-import { Row, RowGroup } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { toastError } from '../../components/toast';
-import { unblock } from '../../components/safety-actions';
-import { blockedQuery } from '../../queries/blocks';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { BackHeader } from '@/components/common/Header';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { QueryView } from '@/components/common/QueryView';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { toastError } from '@/components/common/toast';
+import { unblock } from '@/components/moderation/safety-actions';
+import { blockedQuery } from '@/queries/blocks';
 
 export function BlockedScreen(): ReactElement {
   const empty = (

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { SectionHeading } from '../../components/SectionHeading';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { today } from '../../sync/clock';
-import { groupCreation } from '../../queries/group-actions';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { today } from '@/sync/clock';
+import { groupCreation } from '@/queries/group-actions';
 import { DetailFields } from './DetailFields';
 import { BLANK_HABIT, groupFormSchema, type GroupValues } from './form-values';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '@/components/common/FormScreen';
 import { HabitRows } from './HabitRows';
 import { PolicyChoice } from './PolicyChoice';
 

@@ -1,21 +1,21 @@
-import type { Person } from '@mens-social/core/checkins';
-import type { Group } from '@mens-social/core/groups';
+import type { Person } from '@mens-social/core/checkins/schemas';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { countOf, inline } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { useMenu, type MenuAction } from '../../components/menu';
-import { safetyActions } from '../../components/safety-actions';
-import { QueryView } from '../../components/QueryView';
-import { Row, RowGroup } from '../../components/Rows';
-import { toast, toastError } from '../../components/toast';
-import { useGroupMembers, useSuggestions } from '../../queries/group-reads';
-import { answerSuggestion, editMember, removeMember } from '../../queries/group-actions';
-import { space } from '../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { useMenu, type MenuAction } from '@/components/common/menu';
+import { safetyActions } from '@/components/moderation/safety-actions';
+import { QueryView } from '@/components/common/QueryView';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { toast, toastError } from '@/components/common/toast';
+import { useGroupMembers, useSuggestions } from '@/queries/group-reads';
+import { answerSuggestion, editMember, removeMember } from '@/queries/group-actions';
+import { space } from '@/theme';
 
 interface Answer {
   label: string;

@@ -1,10 +1,10 @@
-import { groupStatus, type Challenge } from '@mens-social/core/challenge';
+import { groupStatus, type Challenge } from '@mens-social/core/groups/challenge';
 import { LIMITS } from '@mens-social/core/limits';
 import type { ReactElement } from 'react';
-import { Field } from '../../components/Field';
-import { DateField } from '../../components/PickerField';
-import type { Form } from '../../hooks/useForm';
-import { useToday } from '../../sync/clock';
+import { Field } from '@/components/common/Field';
+import { DateField } from '@/components/common/PickerField';
+import type { Form } from '@/hooks/useForm';
+import { useToday } from '@/sync/clock';
 import type { DetailValues } from './form-values';
 
 type Props = { form: Pick<Form<DetailValues>, 'values' | 'errors' | 'set' | 'field'> };

@@ -1,16 +1,16 @@
 import { addDays, daysBetween } from '@mens-social/core/days';
-import type { Challenge } from '@mens-social/core/challenge';
-import { challengeDatesSchema, type Group } from '@mens-social/core/groups';
+import type { Challenge } from '@mens-social/core/groups/challenge';
+import { challengeDatesSchema, type Group } from '@mens-social/core/groups/schemas';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { Row, RowGroup } from '../../components/Rows';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import { goAgain } from '../../queries/group-actions';
-import { useGroup } from '../../queries/group-reads';
-import type { ScreenProps } from '../../routes/types';
-import { today } from '../../sync/clock';
+import { FormScreen } from '@/components/common/FormScreen';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { Text } from '@/components/common/Text';
+import { useForm } from '@/hooks/useForm';
+import { goAgain } from '@/queries/group-actions';
+import { useGroup } from '@/queries/group-reads';
+import type { ScreenProps } from '@/routes/types';
+import { today } from '@/sync/clock';
 import { DateFields } from './DetailFields';
 import { GroupPage } from './GroupPage';
 

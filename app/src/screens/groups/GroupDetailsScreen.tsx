@@ -1,20 +1,20 @@
-import { groupStatus, type Challenge } from '@mens-social/core/challenge';
-import { groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups';
+import { groupStatus, type Challenge } from '@mens-social/core/groups/challenge';
+import { groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups/schemas';
 import { countOf } from '@mens-social/core/text';
 import { useState, type ReactElement } from 'react';
-import { fetchUncounted } from '../../api/groups';
-import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { today } from '../../sync/clock';
-import { editGroup } from '../../queries/group-actions';
-import { useGroup } from '../../queries/group-reads';
+import { fetchUncounted } from '@/api/groups';
+import { dialog } from '@/components/common/dialog';
+import { toast } from '@/components/common/toast';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { today } from '@/sync/clock';
+import { editGroup } from '@/queries/group-actions';
+import { useGroup } from '@/queries/group-reads';
 import { GroupPage } from './GroupPage';
 import { DetailFields } from './DetailFields';
 import { changesFrom, type DetailValues } from './form-values';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '@/components/common/FormScreen';
 
 async function askToLeaveOut(groupId: string, { startDate, endDate }: Challenge): Promise<boolean> {
   const count = await fetchUncounted(groupId, { startDate, endDate });

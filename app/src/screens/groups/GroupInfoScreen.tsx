@@ -1,4 +1,4 @@
-import type { Group } from '@mens-social/core/groups';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -6,17 +6,17 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Row, RowGroup } from '../../components/Rows';
-import { Text } from '../../components/Text';
-import { useSuggestions } from '../../queries/group-reads';
-import type { ScreenProps } from '../../routes/types';
+import { Button } from '@/components/common/Button';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { Text } from '@/components/common/Text';
+import { useSuggestions } from '@/queries/group-reads';
+import type { ScreenProps } from '@/routes/types';
 import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
-import { InviteCard } from '../../components/group/InviteCard';
+import { InviteCard } from '@/components/groups/InviteCard';
 import { MemberList } from './MemberList';
-import { WinnerCard } from '../../components/group/WinnerCard';
-import { awaitedOf, longDate, POLICY_NAMES } from '../../components/group/wording';
+import { WinnerCard } from '@/components/groups/WinnerCard';
+import { awaitedOf, longDate, POLICY_NAMES } from '@/components/groups/wording';
 
 export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>): ReactElement {
   const { groupId } = route.params;

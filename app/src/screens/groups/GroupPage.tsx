@@ -1,12 +1,12 @@
-import { groupStatus } from '@mens-social/core/challenge';
-import type { Group } from '@mens-social/core/groups';
+import { groupStatus } from '@mens-social/core/groups/challenge';
+import type { Group } from '@mens-social/core/groups/schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { BackHeader } from '../../components/Header';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { useGroup } from '../../queries/group-reads';
-import { useToday } from '../../sync/clock';
+import { BackHeader } from '@/components/common/Header';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { useGroup } from '@/queries/group-reads';
+import { useToday } from '@/sync/clock';
 
 interface Props {
   groupId: string;

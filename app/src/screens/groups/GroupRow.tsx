@@ -1,7 +1,7 @@
-import { challengePhase } from '@mens-social/core/challenge';
+import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import { hasCheckedIn } from '@mens-social/core/ranking';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { hasCheckedIn } from '@mens-social/core/groups/ranking';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,17 +15,17 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import type { Icon } from '../../components/icon';
-import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
-import { Text } from '../../components/Text';
-import { useMe } from '../../store/account';
-import { checkInWrites, hasQueuedCheckIn } from '../../store/checkins';
-import { useToday } from '../../sync/clock';
-import { colors, LABEL_GROWTH, space, type ColorName } from '../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import type { Icon } from '@/components/common/icon';
+import { SwipeRow, type SwipeAction } from '@/components/common/SwipeRow';
+import { Text } from '@/components/common/Text';
+import { useMe } from '@/store/accounts/account';
+import { checkInWrites, hasQueuedCheckIn } from '@/store/checkins/writes';
+import { useToday } from '@/sync/clock';
+import { colors, LABEL_GROWTH, space, type ColorName } from '@/theme';
 import { useExits } from './exits';
-import { awaitedOf, ordinal, outcomeOf, progressOf } from '../../components/group/wording';
+import { awaitedOf, ordinal, outcomeOf, progressOf } from '@/components/groups/wording';
 
 interface Status {
   icon: Icon;

@@ -1,4 +1,4 @@
-import type { Group, Policy } from '@mens-social/core/groups';
+import type { Group, Policy } from '@mens-social/core/groups/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
@@ -8,21 +8,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { dialog } from '../../components/dialog';
-import { Row, RowGroup } from '../../components/Rows';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { toast, toastError } from '../../components/toast';
-import type { ScreenProps } from '../../routes/types';
-import { editGroup, renewCode } from '../../queries/group-actions';
+import { Button } from '@/components/common/Button';
+import { dialog } from '@/components/common/dialog';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { toast, toastError } from '@/components/common/toast';
+import type { ScreenProps } from '@/routes/types';
+import { editGroup, renewCode } from '@/queries/group-actions';
 import { JoinRequests, SuggestedHabits } from './Decisions';
 import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
-import { InviteCard } from '../../components/group/InviteCard';
+import { InviteCard } from '@/components/groups/InviteCard';
 import { MemberList } from './MemberList';
 import { PolicyChoice } from './PolicyChoice';
-import { longDate } from '../../components/group/wording';
+import { longDate } from '@/components/groups/wording';
 
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactElement {
   const exits = useExits();

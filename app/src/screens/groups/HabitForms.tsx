@@ -1,19 +1,19 @@
-import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups';
+import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { toast, toastError } from '../../components/toast';
-import { useClosingForm } from '../../components/useClosingForm';
-import { useGroup } from '../../queries/group-reads';
-import type { ScreenProps } from '../../routes/types';
-import { newId } from '../../platform/ids';
-import { addGroupHabit, editGroupHabit, suggestHabit } from '../../queries/group-actions';
+import { Button } from '@/components/common/Button';
+import { Field } from '@/components/common/Field';
+import { Text } from '@/components/common/Text';
+import { toast, toastError } from '@/components/common/toast';
+import { useClosingForm } from '@/components/common/useClosingForm';
+import { useGroup } from '@/queries/group-reads';
+import type { ScreenProps } from '@/routes/types';
+import { newId } from '@/platform/ids';
+import { addGroupHabit, editGroupHabit, suggestHabit } from '@/queries/group-actions';
 import { GroupPage } from './GroupPage';
 import { BLANK_HABIT, changesFrom, habitFormSchema } from './form-values';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '@/components/common/FormScreen';
 
 interface Props {
   title: string;

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import type { Form } from '../../hooks/useForm';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Field } from '@/components/common/Field';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import type { Form } from '@/hooks/useForm';
+import { space } from '@/theme';
 import { BLANK_HABIT, type GroupValues, type HabitValues } from './form-values';
 
 const POINTS_WIDTH = 96;

@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../routes/types';
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import type { ScreenProps } from '@/routes/types';
 import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
 import { MemberList } from './MemberList';

@@ -1,18 +1,18 @@
-import { joinInputSchema } from '@mens-social/core/groups';
-import { codeInLink, findCode } from '@mens-social/core/groups-codes';
+import { joinInputSchema } from '@mens-social/core/groups/schemas';
+import { codeInLink, findCode } from '@mens-social/core/groups/codes';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Field } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Invitation, WhatTheySee } from '../../components/group/Invitation';
-import { OpenInApp } from '../../components/group/OpenInApp';
-import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { useForm } from '../../hooks/useForm';
-import { joinByCode } from '../../queries/group-actions';
-import { useInvitePreview } from '../../queries/invites';
-import type { ScreenProps } from '../../routes/types';
-import { fonts } from '../../theme';
+import { Field } from '@/components/common/Field';
+import { FormScreen } from '@/components/common/FormScreen';
+import { Invitation, WhatTheySee } from '@/components/groups/Invitation';
+import { OpenInApp } from '@/components/groups/OpenInApp';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { useForm } from '@/hooks/useForm';
+import { joinByCode } from '@/queries/group-actions';
+import { useInvitePreview } from '@/queries/invites';
+import type { ScreenProps } from '@/routes/types';
+import { fonts } from '@/theme';
 
 export function JoinGroupScreen(props: ScreenProps<'JoinGroup'>): ReactElement {
   return <JoinForm key={props.route.params?.code} {...props} />;

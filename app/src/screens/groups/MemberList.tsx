@@ -1,14 +1,14 @@
-import type { Group, Member } from '@mens-social/core/groups';
+import type { Group, Member } from '@mens-social/core/groups/schemas';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { QueryView } from '../../components/QueryView';
-import { Row, RowGroup } from '../../components/Rows';
-import { useGroupMembers } from '../../queries/group-reads';
-import { useMe } from '../../store/account';
-import { colors, sizes } from '../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { QueryView } from '@/components/common/QueryView';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { useGroupMembers } from '@/queries/group-reads';
+import { useMe } from '@/store/accounts/account';
+import { colors, sizes } from '@/theme';
 import { memberActions } from './member-actions';
-import { useMenu } from '../../components/menu';
+import { useMenu } from '@/components/common/menu';
 
 export function MemberList({ group, finished }: { group: Group; finished: boolean }): ReactElement {
   const myId = useMe().id;

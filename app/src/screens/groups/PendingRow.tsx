@@ -1,15 +1,15 @@
-import type { Group } from '@mens-social/core/groups';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { useMutation } from '@tanstack/react-query';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { toast, toastError } from '../../components/toast';
-import { useMe } from '../../store/account';
-import { leaveGroup } from '../../queries/group-actions';
-import { LABEL_GROWTH, space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { toast, toastError } from '@/components/common/toast';
+import { useMe } from '@/store/accounts/account';
+import { leaveGroup } from '@/queries/group-actions';
+import { LABEL_GROWTH, space } from '@/theme';
 import { StatusLine } from './GroupRow';
 
 /** A group that he has asked to join. */

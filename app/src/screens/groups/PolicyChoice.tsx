@@ -1,7 +1,7 @@
-import { policySchema, type Policy } from '@mens-social/core/groups';
+import { policySchema, type Policy } from '@mens-social/core/groups/schemas';
 import type { ReactElement } from 'react';
-import { Segmented } from '../../components/Segmented';
-import { POLICY_NAMES } from '../../components/group/wording';
+import { Segmented } from '@/components/common/Segmented';
+import { POLICY_NAMES } from '@/components/groups/wording';
 
 const OPTIONS = policySchema.options.map((value) => ({ value, label: POLICY_NAMES[value] }));
 

@@ -1,15 +1,15 @@
-import { REPORT_REASON_LENGTH, reportInputSchema } from '@mens-social/core/moderation';
+import { REPORT_REASON_LENGTH, reportInputSchema } from '@mens-social/core/moderation/schemas';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
-import { postReport } from '../../api/moderation';
-import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { FormScreen } from '../../components/FormScreen';
-import { TARGET_NAMES } from '../../components/safety-actions';
+import { postReport } from '@/api/moderation';
+import { Field } from '@/components/common/Field';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { FormScreen } from '@/components/common/FormScreen';
+import { TARGET_NAMES } from '@/components/moderation/safety-actions';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const { type, id, authorName } = route.params;

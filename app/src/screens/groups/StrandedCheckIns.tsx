@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SectionHeading } from '../../components/SectionHeading';
-import { useMyself } from '../../queries/feed';
-import { useGroups } from '../../queries/group-reads';
-import { checkInWrites } from '../../store/checkins';
-import { queuedPost } from '../../queries/feed-posts';
-import { space } from '../../theme';
-import { CheckInCard } from '../../components/post/CheckInCard';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { useMyself } from '@/queries/feed';
+import { useGroups } from '@/queries/group-reads';
+import { checkInWrites } from '@/store/checkins/writes';
+import { queuedPost } from '@/queries/feed-posts';
+import { space } from '@/theme';
+import { CheckInCard } from '@/components/feed/CheckInCard';
 
 const NO_GROUP = { isAdmin: false, finished: true };
 

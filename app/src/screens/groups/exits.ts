@@ -1,14 +1,14 @@
-import { keepsPlace } from '@mens-social/core/challenge';
-import type { Group } from '@mens-social/core/groups';
+import { keepsPlace } from '@mens-social/core/groups/challenge';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { inline } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
-import { ApiError } from '../../api/errors';
-import { dialog } from '../../components/dialog';
-import { toast, toastError } from '../../components/toast';
-import { navigationRef } from '../../routes/ref';
-import { deleteGroup, leaveGroup } from '../../queries/group-actions';
-import { useMe } from '../../store/account';
-import { today } from '../../sync/clock';
+import { ApiError } from '@/api/errors';
+import { dialog } from '@/components/common/dialog';
+import { toast, toastError } from '@/components/common/toast';
+import { navigationRef } from '@/routes/ref';
+import { deleteGroup, leaveGroup } from '@/queries/group-actions';
+import { useMe } from '@/store/accounts/account';
+import { today } from '@/sync/clock';
 
 const agreesToDelete = (group: Group, reason = ''): Promise<boolean> =>
   dialog.confirm({

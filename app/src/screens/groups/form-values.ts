@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import { groupHabitInputSchema, groupInputSchema, type Policy } from '@mens-social/core/groups';
+import { groupHabitInputSchema, groupInputSchema, type Policy } from '@mens-social/core/groups/schemas';
 import { z } from 'zod';
 
 export interface DetailValues {

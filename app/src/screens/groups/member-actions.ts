@@ -1,15 +1,15 @@
-import { keepsPlace } from '@mens-social/core/challenge';
-import { canAppointAdmins, canRemoveMember, type Group, type Member } from '@mens-social/core/groups';
+import { keepsPlace } from '@mens-social/core/groups/challenge';
+import { canAppointAdmins, canRemoveMember, type Group, type Member } from '@mens-social/core/groups/schemas';
 import { inline } from '@mens-social/core/text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import { today } from '../../sync/clock';
-import { editMember, removeMember } from '../../queries/group-actions';
-import type { MenuAction } from '../../components/menu';
-import { safetyActions } from '../../components/safety-actions';
+import { dialog } from '@/components/common/dialog';
+import { toast } from '@/components/common/toast';
+import { today } from '@/sync/clock';
+import { editMember, removeMember } from '@/queries/group-actions';
+import type { MenuAction } from '@/components/common/menu';
+import { safetyActions } from '@/components/moderation/safety-actions';
 
 async function askToRemove(group: Group, { userId, displayName }: Member): Promise<void> {
   const agreed = await dialog.confirm({

@@ -1,4 +1,4 @@
-import type { GroupsRoutes, Screens } from '../../routes/types';
+import type { GroupsRoutes, Screens } from '@/routes/types';
 import { BlockedScreen } from './BlockedScreen';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GoAgainScreen } from './GoAgainScreen';

@@ -1,11 +1,11 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import { withoutAsking } from '../../components/useDiscardGuard';
-import { navigationRef, whenSignedIn } from '../../routes/ref';
-import { groupLost } from '../../queries/groups';
-import { takeInvite, useInviteCode } from '../../store/invite';
+import { dialog } from '@/components/common/dialog';
+import { toast } from '@/components/common/toast';
+import { withoutAsking } from '@/components/common/useDiscardGuard';
+import { navigationRef, whenSignedIn } from '@/routes/ref';
+import { groupLost } from '@/queries/groups';
+import { takeInvite, useInviteCode } from '@/store/groups/invite';
 
 function closeScreensOf(groupId: string): void {
   const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];

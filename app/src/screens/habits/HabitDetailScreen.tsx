@@ -1,5 +1,5 @@
-import { countMarked, isMarked } from '@mens-social/core/day-marks';
-import { isDueOn } from '@mens-social/core/habits-streak';
+import { countTicked, isTicked } from '@mens-social/core/habits/ticked-days';
+import { isDueOn } from '@mens-social/core/habits/streak';
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -8,23 +8,23 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { MonthCalendar } from '../../components/MonthCalendar';
-import { Row, RowGroup } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { StatStrip } from '../../components/StatStrip';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { useHabit } from '../../hooks/useHabits';
-import type { ScreenProps } from '../../routes/types';
-import { useToday } from '../../sync/clock';
-import { discardRefused, retryHabit } from '../../store/habits';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { MonthCalendar } from '@/components/common/MonthCalendar';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { StatStrip } from '@/components/common/StatStrip';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { useHabit } from '@/hooks/useHabits';
+import type { ScreenProps } from '@/routes/types';
+import { useToday } from '@/sync/clock';
+import { discardRefused, retryHabit } from '@/store/habits';
+import { space } from '@/theme';
 import { askToDelete, toggleArchived, toggleDay } from './habit-actions';
 import { describeWeekdays } from './weekdays';
 
@@ -85,12 +85,12 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
         stats={[
           { label: 'Current streak', value: streak.current },
           { label: 'Best streak', value: streak.best },
-          { label: 'Days done', value: countMarked(doneDays) },
+          { label: 'Days done', value: countTicked(doneDays) },
         ]}
       />
       <MonthCalendar
         today={today}
-        isFilled={(day) => isMarked(doneDays, day)}
+        isFilled={(day) => isTicked(doneDays, day)}
         isDimmed={(day) => !isDueOn(habit.record, day)}
         onPressDay={archived ? undefined : (day) => tick.mutate({ habit, day })}
       />

@@ -1,17 +1,17 @@
-import { EVERY_WEEKDAY, habitFormSchema } from '@mens-social/core/habits';
+import { EVERY_WEEKDAY, habitFormSchema } from '@mens-social/core/habits/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import { useHabit } from '../../hooks/useHabits';
-import type { ScreenProps } from '../../routes/types';
-import { addHabit, reviseHabit } from '../../store/habits';
+import { Button } from '@/components/common/Button';
+import { Field } from '@/components/common/Field';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import { useHabit } from '@/hooks/useHabits';
+import type { ScreenProps } from '@/routes/types';
+import { addHabit, reviseHabit } from '@/store/habits';
 import { WeekdayPicker } from './WeekdayPicker';
 
 export function HabitFormScreen({ route, navigation }: ScreenProps<'HabitForm'>): ReactNode {

@@ -1,17 +1,17 @@
-import { isMarked } from '@mens-social/core/day-marks';
+import { isTicked } from '@mens-social/core/habits/ticked-days';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { CheckMark } from '../../components/CheckRow';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { Touchable } from '../../components/Touchable';
-import { useHabit } from '../../hooks/useHabits';
-import { useToday } from '../../sync/clock';
-import { sizes, space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { CheckMark } from '@/components/common/CheckRow';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { Touchable } from '@/components/common/Touchable';
+import { useHabit } from '@/hooks/useHabits';
+import { useToday } from '@/sync/clock';
+import { sizes, space } from '@/theme';
 import { toggleDay } from './habit-actions';
 import { describeWeekdays } from './weekdays';
 
@@ -24,7 +24,7 @@ export const HabitRow = memo(function HabitRow({ habitId }: Props): ReactNode {
   const tick = useMutation({ mutationFn: toggleDay, onError: toastError });
   if (!habit) return null;
   const { name, streak, archived } = habit;
-  const done = isMarked(habit.doneDays, today);
+  const done = isTicked(habit.doneDays, today);
   return (
     <Card style={styles.card}>
       {!archived && (

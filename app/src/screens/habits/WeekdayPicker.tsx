@@ -1,10 +1,10 @@
-import { EVERY_WEEKDAY } from '@mens-social/core/habits';
+import { EVERY_WEEKDAY } from '@mens-social/core/habits/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { FormError } from '../../components/FormError';
-import { Text } from '../../components/Text';
-import { space } from '../../theme';
+import { Chip } from '@/components/common/Chip';
+import { FormError } from '@/components/common/FormError';
+import { Text } from '@/components/common/Text';
+import { space } from '@/theme';
 import { shortWeekday } from './weekdays';
 
 type Props = { value: number[]; onChange(weekdays: number[]): void; error?: string };

@@ -1,13 +1,13 @@
-import { isMarked } from '@mens-social/core/day-marks';
+import { isTicked } from '@mens-social/core/habits/ticked-days';
 import type { Day } from '@mens-social/core/days';
-import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import type { ShownHabit } from '../../hooks/useHabits';
-import { haptics } from '../../platform/haptics';
-import { deleteHabit, editHabit, tickHabit } from '../../store/habits';
+import { dialog } from '@/components/common/dialog';
+import { toast } from '@/components/common/toast';
+import type { ShownHabit } from '@/hooks/useHabits';
+import { haptics } from '@/platform/haptics';
+import { deleteHabit, editHabit, tickHabit } from '@/store/habits';
 
 export async function toggleDay({ habit, day }: { habit: ShownHabit; day: Day }): Promise<void> {
-  const done = !isMarked(habit.doneDays, day);
+  const done = !isTicked(habit.doneDays, day);
   await tickHabit(habit.id, day, done);
   if (done) haptics.success();
 }

@@ -1,4 +1,4 @@
-import type { HabitsRoutes, Screens } from '../../routes/types';
+import type { HabitsRoutes, Screens } from '@/routes/types';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitFormScreen } from './HabitFormScreen';
 

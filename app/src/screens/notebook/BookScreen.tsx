@@ -1,22 +1,22 @@
-import { type Entry, tallyOf, yearsOf } from '@mens-social/core/notes-entries';
-import { findEntries, type Selection } from '@mens-social/core/notes-search';
-import { entryCount } from '@mens-social/core/notes-wording';
+import { type Entry, countNotebook, yearsOf } from '@mens-social/core/notes/entries';
+import { findEntries, type Selection } from '@mens-social/core/notes/search';
+import { entryCount } from '@mens-social/core/notes/wording';
 import { useMutation } from '@tanstack/react-query';
 import BookText from 'lucide-react-native/icons/book-text';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { useNotes } from '../../hooks/useNotes';
-import { useMe } from '../../store/account';
-import { colors, radius, space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { useNotes } from '@/hooks/useNotes';
+import { useMe } from '@/store/accounts/account';
+import { colors, radius, space } from '@/theme';
 import { printBook } from './exports';
 import { selectionKey } from './FilterChips';
 import { NotebookUnread } from './NotebookUnread';
@@ -27,7 +27,7 @@ interface Volume {
 }
 
 function shelvesOf(entries: readonly Entry[]): [name: string, volumes: Volume[]][] {
-  const { answered, tags } = tallyOf(entries);
+  const { answered, tags } = countNotebook(entries);
   const shelves: [string, Volume[]][] = [
     ['A year', yearsOf(entries).map((year) => ({ title: year, selection: { year } }))],
     ['What God has done', answered > 0 ? [{ title: 'Answered', selection: { only: 'answered' } }] : []],
@@ -57,7 +57,7 @@ export function BookScreen(): ReactElement {
       </Screen>
     );
 
-  const { total, answered } = tallyOf(findEntries(entries, chosen.selection));
+  const { total, answered } = countNotebook(findEntries(entries, chosen.selection));
   return (
     <Screen
       header={HEADER}

@@ -1,9 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { colors, sizes, space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { colors, sizes, space } from '@/theme';
 
 interface Props extends Pick<ViewProps, 'role' | 'testID'> {
   title: string;

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { shortDate } from '../../components/note/wording';
-import { Text } from '../../components/Text';
-import { answerDrafts } from '../../store/note-answers';
-import { holdsWriting, noteDrafts } from '../../store/note-drafts';
-import { useToday } from '../../sync/clock';
-import { colors, LABEL_GROWTH, sizes, space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { shortDate } from '@/components/notes/wording';
+import { Text } from '@/components/common/Text';
+import { answerDrafts } from '@/store/notes/answers';
+import { holdsWriting, noteDrafts } from '@/store/notes/drafts';
+import { useToday } from '@/sync/clock';
+import { colors, LABEL_GROWTH, sizes, space } from '@/theme';
 
 /** Every unfinished piece of writing, so that none is forgotten in an editor he never reopens. */
 export function DraftCards(): ReactElement {

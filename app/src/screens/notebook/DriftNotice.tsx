@@ -1,9 +1,9 @@
-import type { Entry } from '@mens-social/core/notes-entries';
+import type { Entry } from '@mens-social/core/notes/entries';
 import { inline } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
-import { dialog } from '../../components/dialog';
-import { Text } from '../../components/Text';
-import type { AskAboutDrift, Drift } from '../../store/note-drafts';
+import { dialog } from '@/components/common/dialog';
+import { Text } from '@/components/common/Text';
+import type { AskAboutDrift, Drift } from '@/store/notes/drafts';
 import { Caution } from './Caution';
 
 const CHANGED = 'This entry changed on another phone';

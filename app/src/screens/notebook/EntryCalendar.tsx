@@ -1,12 +1,12 @@
 import type { Day } from '@mens-social/core/days';
-import { type Entry, yearsOf } from '@mens-social/core/notes-entries';
+import { type Entry, yearsOf } from '@mens-social/core/notes/entries';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { MonthCalendar } from '../../components/MonthCalendar';
-import { useToday } from '../../sync/clock';
-import { space } from '../../theme';
-import { type Month, monthOf } from '../../utils/month-grid';
+import { Chip } from '@/components/common/Chip';
+import { MonthCalendar } from '@/components/common/MonthCalendar';
+import { useToday } from '@/sync/clock';
+import { space } from '@/theme';
+import { type Month, monthOf } from '@/utils/month-grid';
 
 interface Props {
   entries: readonly Entry[];

@@ -1,4 +1,4 @@
-import type { Entry } from '@mens-social/core/notes-entries';
+import type { Entry } from '@mens-social/core/notes/entries';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,13 +6,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { AnswerLines } from '../../components/note/AnswerLines';
-import { toastError } from '../../components/toast';
-import { writeNote } from '../../store/notebook-edits';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { AnswerLines } from '@/components/notes/AnswerLines';
+import { toastError } from '@/components/common/toast';
+import { writeNote } from '@/store/notes/edits';
+import { space } from '@/theme';
 
 /** In the editor of a saved entry: its answer, and the way back from "Never show again". */
 export function EntryExtras({ entry }: { entry: Entry }): ReactElement {

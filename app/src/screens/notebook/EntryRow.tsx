@@ -1,4 +1,4 @@
-import type { Entry } from '@mens-social/core/notes-entries';
+import type { Entry } from '@mens-social/core/notes/entries';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Pin from 'lucide-react-native/icons/pin';
@@ -6,11 +6,11 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-import { SwipeRow } from '../../components/SwipeRow';
-import { toastError } from '../../components/toast';
-import { space } from '../../theme';
+import { SwipeRow } from '@/components/common/SwipeRow';
+import { toastError } from '@/components/common/toast';
+import { space } from '@/theme';
 import { confirmDelete, togglePin } from './actions';
-import { NoteCard } from '../../components/note/NoteCard';
+import { NoteCard } from '@/components/notes/NoteCard';
 
 interface Props {
   entry: Entry;

@@ -1,10 +1,10 @@
-import type { Tally } from '@mens-social/core/notes-entries';
-import type { Selection } from '@mens-social/core/notes-search';
-import { entryCount } from '@mens-social/core/notes-wording';
+import type { NotebookCounts } from '@mens-social/core/notes/entries';
+import type { Selection } from '@mens-social/core/notes/search';
+import { entryCount } from '@mens-social/core/notes/wording';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { sizes, space } from '../../theme';
+import { Chip } from '@/components/common/Chip';
+import { sizes, space } from '@/theme';
 
 interface Choice {
   label: string;
@@ -13,7 +13,7 @@ interface Choice {
 }
 
 interface Props {
-  tally: Tally;
+  counts: NotebookCounts;
   chosen: Selection;
   onChoose: (selection: Selection) => void;
 }
@@ -21,13 +21,13 @@ interface Props {
 export const selectionKey = ({ only, year, tagKey }: Selection): string => [only, year, tagKey].join(':');
 
 /** "All", the answered, a chip per tag, and the pins. Tapping the chosen one again lets it go. */
-export function FilterChips({ tally, chosen, onChoose }: Props): ReactElement | null {
+export function FilterChips({ counts, chosen, onChoose }: Props): ReactElement | null {
   const maxWidth = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.gutter;
   const every: Choice[] = [
     { label: 'All', selection: {} },
-    { label: 'Answered', count: tally.answered, selection: { only: 'answered' } },
-    ...tally.tags.map(({ key, name, count }) => ({ label: name, count, selection: { tagKey: key } })),
-    { label: 'Pinned', count: tally.pinned, selection: { only: 'pinned' } },
+    { label: 'Answered', count: counts.answered, selection: { only: 'answered' } },
+    ...counts.tags.map(({ key, name, count }) => ({ label: name, count, selection: { tagKey: key } })),
+    { label: 'Pinned', count: counts.pinned, selection: { only: 'pinned' } },
   ];
   const choices = every.filter(({ count }) => count !== 0);
   if (choices.length === 1) return null;

@@ -4,13 +4,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
-import { useExcerpt } from '../../hooks/useScripture';
-import { colors, LABEL_GROWTH, space } from '../../theme';
-import { fullDate } from '../../components/note/wording';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { useExcerpt } from '@/hooks/useScripture';
+import { colors, LABEL_GROWTH, space } from '@/theme';
+import { fullDate } from '@/components/notes/wording';
 
 interface Props {
   link: VerseLink;

@@ -1,20 +1,20 @@
-import { PIN_LENGTH } from '@mens-social/core/notes-lock';
+import { PIN_LENGTH } from '@mens-social/core/notes/lock';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { type ReactElement, useState } from 'react';
-import { Button } from '../../components/Button';
-import { BackHeader } from '../../components/Header';
-import { PinPad } from '../../components/note/lock/PinPad';
-import { Row, RowGroup, SwitchRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { toast, toastError } from '../../components/toast';
-import { hasBiometrics } from '../../platform/biometrics';
-import { allowBiometrics, removeLock, setPin, useNoteLock } from '../../store/note-lock';
+import { Button } from '@/components/common/Button';
+import { BackHeader } from '@/components/common/Header';
+import { PinPad } from '@/components/notes/lock/PinPad';
+import { Row, RowGroup, SwitchRow } from '@/components/common/Rows';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { toast, toastError } from '@/components/common/toast';
+import { hasBiometrics } from '@/platform/biometrics';
+import { allowBiometrics, removeLock, setPin, useNoteLock } from '@/store/notes/lock';
 
 const HEADER = <BackHeader title="Notebook lock" />;
 

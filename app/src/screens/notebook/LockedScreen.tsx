@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { BackHeader } from '../../components/Header';
-import { Unlock } from '../../components/note/lock/Unlock';
-import { Screen } from '../../components/Screen';
-import { useLocked } from '../../store/note-lock';
+import { BackHeader } from '@/components/common/Header';
+import { Unlock } from '@/components/notes/lock/Unlock';
+import { Screen } from '@/components/common/Screen';
+import { useLocked } from '@/store/notes/lock';
 
 export function LockedScreen({ header }: { header?: ReactNode }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { useNotes } from '../../hooks/useNotes';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { useNotes } from '@/hooks/useNotes';
 import { NotebookUnread } from './NotebookUnread';
 
 /** Stands in for an entry that has yet to load, or is gone. */

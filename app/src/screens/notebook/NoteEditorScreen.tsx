@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useEntry, useNotes } from '../../hooks/useNotes';
-import { newId } from '../../platform/ids';
-import type { ScreenProps } from '../../routes/types';
-import { currentEntry, draftOnVerse, noteDrafts, writingOf } from '../../store/note-drafts';
-import { useNoteLock } from '../../store/note-lock';
+import { useEntry, useNotes } from '@/hooks/useNotes';
+import { newId } from '@/platform/ids';
+import type { ScreenProps } from '@/routes/types';
+import { currentEntry, draftOnVerse, noteDrafts, writingOf } from '@/store/notes/drafts';
+import { useNoteLock } from '@/store/notes/lock';
 import { LockedScreen } from './LockedScreen';
 import { NoEntryScreen } from './NoEntryScreen';
 import { NoteForm } from './NoteForm';

@@ -1,4 +1,4 @@
-import { type NotebookRow, PINNED, pinnedFirst } from '@mens-social/core/notes-search';
+import { type NotebookRow, PINNED, pinnedFirst } from '@mens-social/core/notes/search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,26 +7,26 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FloatingButton } from '../../components/FloatingButton';
-import { TabHeader } from '../../components/Header';
-import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { type Listing, useListing } from '../../hooks/useNotes';
-import { useToday } from '../../sync/clock';
-import { LARGE_NOTEBOOK } from '../../store/note-glance';
-import { useLocked } from '../../store/note-lock';
-import { useConnection } from '../../sync/pull';
-import { usePosition } from '../../sync/records-pull';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { FloatingButton } from '@/components/common/FloatingButton';
+import { TabHeader } from '@/components/common/Header';
+import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { type Listing, useListing } from '@/hooks/useNotes';
+import { useToday } from '@/sync/clock';
+import { LARGE_NOTEBOOK } from '@/store/notes/glance';
+import { useLocked } from '@/store/notes/lock';
+import { useConnection } from '@/sync/pull';
+import { usePosition } from '@/sync/records-pull';
+import { space } from '@/theme';
 import { EntryRow } from './EntryRow';
 import { LockedScreen } from './LockedScreen';
 import { NotebookTop } from './NotebookTop';
 import { NotebookUnread } from './NotebookUnread';
 import { useDayJump } from './useDayJump';
 import { type NotebookFilter, useNotebookFilter } from './useNotebookFilter';
-import { monthHeading } from '../../components/note/wording';
+import { monthHeading } from '@/components/notes/wording';
 
 const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : row.id);
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
@@ -48,8 +48,8 @@ function EntryList(): ReactElement {
   const navigation = useNavigation();
   const notebook = useListing();
   const today = useToday();
-  const { tally } = notebook;
-  const filter = useNotebookFilter(notebook.entries, tally);
+  const { counts } = notebook;
+  const filter = useNotebookFilter(notebook.entries, counts);
   const { matches, words, passages } = filter;
   const waiting = filter.active && notebook.status !== 'ready';
   const rows = useMemo(() => (waiting ? [] : pinnedFirst(matches)), [waiting, matches]);
@@ -57,7 +57,7 @@ function EntryList(): ReactElement {
   useScrollToTop(list);
   const [shownDay, jumpTo] = useDayJump(list, rows);
   // A large notebook's first screen waits for neither its gestures nor the rows out of sight.
-  const [drawn, setDrawn] = useState(tally.total < LARGE_NOTEBOOK);
+  const [drawn, setDrawn] = useState(counts.total < LARGE_NOTEBOOK);
 
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
@@ -94,7 +94,7 @@ function EntryList(): ReactElement {
         getItemType={rowType}
         onLoad={() => setTimeout(() => startTransition(() => setDrawn(true)), FIRST_PAINT_MS)}
         drawDistance={drawn ? DRAW_AHEAD : 0}
-        ListHeaderComponent={<NotebookTop entries={notebook.entries} tally={tally} filter={filter} onJump={jumpTo} />}
+        ListHeaderComponent={<NotebookTop entries={notebook.entries} counts={counts} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>
             <NoRows notebook={notebook} filter={filter} />

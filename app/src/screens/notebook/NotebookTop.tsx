@@ -1,6 +1,6 @@
 import type { Day } from '@mens-social/core/days';
-import type { Entry, Tally } from '@mens-social/core/notes-entries';
-import { entryCount } from '@mens-social/core/notes-wording';
+import type { Entry, NotebookCounts } from '@mens-social/core/notes/entries';
+import { entryCount } from '@mens-social/core/notes/wording';
 import { useNavigation } from '@react-navigation/native';
 import BookText from 'lucide-react-native/icons/book-text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -11,12 +11,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TabHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { type MenuAction, useMenu } from '../../components/menu';
-import { SearchField } from '../../components/SearchField';
-import { lockNow, useNoteLock } from '../../store/note-lock';
-import { space } from '../../theme';
+import { TabHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { type MenuAction, useMenu } from '@/components/common/menu';
+import { SearchField } from '@/components/common/SearchField';
+import { lockNow, useNoteLock } from '@/store/notes/lock';
+import { space } from '@/theme';
 import { DraftCards } from './DraftCards';
 import { EntryCalendar } from './EntryCalendar';
 import { exportNotebook } from './exports';
@@ -28,16 +28,16 @@ import type { NotebookFilter } from './useNotebookFilter';
 
 interface Props {
   entries: readonly Entry[];
-  tally: Tally;
+  counts: NotebookCounts;
   filter: NotebookFilter;
   onJump: (day: Day) => void;
 }
 
 /** Everything above the first entry. It scrolls away with the list. */
-export function NotebookTop({ entries, tally, filter, onJump }: Props): ReactElement {
+export function NotebookTop({ entries, counts, filter, onJump }: Props): ReactElement {
   const [calendarOpen, setCalendarOpen] = useState(false);
-  const written = tally.total > 0;
-  const total = entryCount(tally.total);
+  const written = counts.total > 0;
+  const total = entryCount(counts.total);
   const tools = (
     <View style={styles.tools}>
       {written && (
@@ -68,7 +68,7 @@ export function NotebookTop({ entries, tally, filter, onJump }: Props): ReactEle
           onChangeText={filter.search}
         />
       )}
-      <FilterChips tally={tally} chosen={filter.chip} onChoose={filter.choose} />
+      <FilterChips counts={counts} chosen={filter.chip} onChoose={filter.choose} />
       {written && calendarOpen && <EntryCalendar entries={filter.matches} onPick={onJump} />}
       <SetAsideCards />
       <DraftCards />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ExplainedError } from '../../api/errors';
-import { SkeletonList } from '../../components/Skeleton';
-import { ErrorState } from '../../components/States';
-import { type NotebookState, openNotebook } from '../../store/notebook';
+import { ExplainedError } from '@/api/errors';
+import { SkeletonList } from '@/components/common/Skeleton';
+import { ErrorState } from '@/components/common/States';
+import { type NotebookState, openNotebook } from '@/store/notes/notebook';
 
 const UNREADABLE = new ExplainedError('This phone’s storage could not be read.');
 

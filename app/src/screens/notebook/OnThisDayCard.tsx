@@ -1,12 +1,12 @@
-import type { Entry } from '@mens-social/core/notes-entries';
-import { onThisDay } from '@mens-social/core/notes-recall';
+import type { Entry } from '@mens-social/core/notes/entries';
+import { onThisDay } from '@mens-social/core/notes/recall';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { useToday } from '../../sync/clock';
-import { space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { useToday } from '@/sync/clock';
+import { space } from '@/theme';
 
 export function OnThisDayCard({ entries }: { entries: readonly Entry[] }): ReactElement | null {
   const navigation = useNavigation();

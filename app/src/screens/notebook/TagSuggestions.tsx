@@ -1,9 +1,9 @@
-import { type TagCount, tagKeyOf } from '@mens-social/core/notes-entries';
+import { type TagCount, tagKeyOf } from '@mens-social/core/notes/entries';
 import { foldText } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { space } from '../../theme';
+import { Chip } from '@/components/common/Chip';
+import { space } from '@/theme';
 
 interface Props {
   tags: TagCount[];

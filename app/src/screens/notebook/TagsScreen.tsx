@@ -1,18 +1,18 @@
-import { countTags } from '@mens-social/core/notes-entries';
-import { entryCount } from '@mens-social/core/notes-wording';
+import { countTags } from '@mens-social/core/notes/entries';
+import { entryCount } from '@mens-social/core/notes/wording';
 import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { BackHeader } from '../../components/Header';
-import { Screen, useContentPadding } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
-import { useNotes } from '../../hooks/useNotes';
-import type { ScreenProps } from '../../routes/types';
-import { colors, space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { BackHeader } from '@/components/common/Header';
+import { Screen, useContentPadding } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
+import { useNotes } from '@/hooks/useNotes';
+import type { ScreenProps } from '@/routes/types';
+import { colors, space } from '@/theme';
 import { NotebookUnread } from './NotebookUnread';
 
 const ICON_SIZE = 18;

@@ -2,13 +2,13 @@ import { countOf } from '@mens-social/core/text';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { Text } from '../../components/Text';
-import { noteRecords } from '../../store/notebook';
-import { catchUp, useConnection } from '../../sync/pull';
-import { colors, sizes, space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { Text } from '@/components/common/Text';
+import { noteRecords } from '@/store/notes/notebook';
+import { catchUp, useConnection } from '@/sync/pull';
+import { colors, sizes, space } from '@/theme';
 
 /** Why his writing has not reached the server, with a way to try now. Sending can fail while pulling works. */
 export function UnsentNotice(): ReactElement {

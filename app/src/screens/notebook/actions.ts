@@ -1,14 +1,14 @@
-import type { Entry } from '@mens-social/core/notes-entries';
-import { entryAsMessage } from '@mens-social/core/notes-export';
+import type { Entry } from '@mens-social/core/notes/entries';
+import { entryAsMessage } from '@mens-social/core/notes/export';
 import { inline } from '@mens-social/core/text';
-import { tolerate } from '../../api/errors';
-import { dialog } from '../../components/dialog';
-import { openingOf } from '../../components/note/wording';
-import { toast } from '../../components/toast';
-import { shareText } from '../../platform/share';
-import { answerDrafts } from '../../store/note-answers';
-import { noteDrafts } from '../../store/note-drafts';
-import { deleteNote, pinNote } from '../../store/notebook-edits';
+import { tolerate } from '@/api/errors';
+import { dialog } from '@/components/common/dialog';
+import { openingOf } from '@/components/notes/wording';
+import { toast } from '@/components/common/toast';
+import { shareText } from '@/platform/share';
+import { answerDrafts } from '@/store/notes/answers';
+import { noteDrafts } from '@/store/notes/drafts';
+import { deleteNote, pinNote } from '@/store/notes/edits';
 
 /** Asks first, and answers whether the entry is gone. */
 export async function confirmDelete({ id, text }: Entry): Promise<boolean> {

@@ -1,18 +1,18 @@
-import { bookAsHtml } from '@mens-social/core/notes-book';
-import { notebookAsMarkdown } from '@mens-social/core/notes-export';
-import { findEntries, type Selection } from '@mens-social/core/notes-search';
-import { entryCount } from '@mens-social/core/notes-wording';
+import { bookAsHtml } from '@mens-social/core/notes/book';
+import { notebookAsMarkdown } from '@mens-social/core/notes/export';
+import { findEntries, type Selection } from '@mens-social/core/notes/search';
+import { entryCount } from '@mens-social/core/notes/wording';
 import { countOf } from '@mens-social/core/text';
-import { dialog } from '../../components/dialog';
-import { shareNotebookFile } from '../../components/note/notebook-file';
-import { hideToast, toast } from '../../components/toast';
-import { printPages } from '../../platform/print';
-import { askToUnlock } from '../../store/note-lock';
-import { fetchPassages, linksOf } from '../../store/note-passages';
-import { loadNotebook, useNotebook } from '../../store/notebook';
-import { syncNow } from '../../sync/pull';
-import { usePosition } from '../../sync/records-pull';
-import { bookStyle } from '../../theme/paper';
+import { dialog } from '@/components/common/dialog';
+import { shareNotebookFile } from '@/components/notes/notebook-file';
+import { hideToast, toast } from '@/components/common/toast';
+import { printPages } from '@/platform/print';
+import { askToUnlock } from '@/store/notes/lock';
+import { fetchPassages, linksOf } from '@/store/notes/passages';
+import { loadNotebook, useNotebook } from '@/store/notes/notebook';
+import { syncNow } from '@/sync/pull';
+import { usePosition } from '@/sync/records-pull';
+import { bookStyle } from '@/theme/paper';
 
 const isWhole = (): boolean => usePosition.getState().complete;
 

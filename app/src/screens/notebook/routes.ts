@@ -1,4 +1,4 @@
-import type { NotebookRoutes, Screens } from '../../routes/types';
+import type { NotebookRoutes, Screens } from '@/routes/types';
 import { AnswerScreen } from './AnswerScreen';
 import { BookScreen } from './BookScreen';
 import { behindLock } from './LockedScreen';

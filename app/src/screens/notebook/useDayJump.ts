@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import type { NotebookRow } from '@mens-social/core/notes-search';
+import type { NotebookRow } from '@mens-social/core/notes/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useState } from 'react';
 

@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
-import { describeError, tolerate } from '../../api/errors';
-import { dialog } from '../../components/dialog';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { haptics } from '../../platform/haptics';
-import type { Draft, Drafts } from '../../sync/drafts';
+import { describeError, tolerate } from '@/api/errors';
+import { dialog } from '@/components/common/dialog';
+import { toast } from '@/components/common/toast';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { haptics } from '@/platform/haptics';
+import type { Draft, Drafts } from '@/sync/drafts';
 
 const AT_RISK = 'This phone’s storage is full, so your draft cannot be kept. Free some space.';
 

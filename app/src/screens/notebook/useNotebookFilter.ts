@@ -1,9 +1,9 @@
-import type { Entry, Tally } from '@mens-social/core/notes-entries';
-import type { Passages } from '@mens-social/core/notes-passages';
-import { findEntries, readSearch, type Selection } from '@mens-social/core/notes-search';
+import type { Entry, NotebookCounts } from '@mens-social/core/notes/entries';
+import type { Passages } from '@mens-social/core/notes/passages';
+import { findEntries, readSearch, type Selection } from '@mens-social/core/notes/search';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { useToday } from '../../sync/clock';
+import { useToday } from '@/sync/clock';
 import { useSearchIndex } from './useSearchIndex';
 
 const SEARCH_PAUSE_MS = 150;
@@ -23,7 +23,7 @@ export interface NotebookFilter {
 
 const ALL: Selection = {};
 
-export function useNotebookFilter(entries: readonly Entry[], tally: Tally): NotebookFilter {
+export function useNotebookFilter(entries: readonly Entry[], counts: NotebookCounts): NotebookFilter {
   const today = useToday();
   const [query, setQuery] = useState('');
   const [settledQuery, setSettledQuery] = useState('');
@@ -33,8 +33,8 @@ export function useNotebookFilter(entries: readonly Entry[], tally: Tally): Note
 
   // A chip goes with its last entry, and its filter goes with it.
   const chipGone = chip.only
-    ? tally[chip.only] === 0
-    : chip.tagKey && !tally.tags.some(({ key }) => key === chip.tagKey);
+    ? counts[chip.only] === 0
+    : chip.tagKey && !counts.tags.some(({ key }) => key === chip.tagKey);
   if (chipGone) choose(ALL);
 
   const { index, passages } = useSearchIndex(entries);

@@ -1,11 +1,11 @@
-import type { Entry } from '@mens-social/core/notes-entries';
-import type { Passages } from '@mens-social/core/notes-passages';
-import { indexPassages, ownWords, type PassageIndex } from '@mens-social/core/notes-search';
+import type { Entry } from '@mens-social/core/notes/entries';
+import type { Passages } from '@mens-social/core/notes/passages';
+import { indexPassages, ownWords, type PassageIndex } from '@mens-social/core/notes/search';
 import { useEffect, useState } from 'react';
-import { tolerate } from '../../api/errors';
-import { fetchPassages, heldPassages, linksOf, referencesOf } from '../../store/note-passages';
-import { useTranslations } from '../../store/translations';
-import { useConnection } from '../../sync/pull';
+import { tolerate } from '@/api/errors';
+import { fetchPassages, heldPassages, linksOf, referencesOf } from '@/store/notes/passages';
+import { useTranslations } from '@/store/reading/translations';
+import { useConnection } from '@/sync/pull';
 
 interface SearchIndex {
   index: PassageIndex;

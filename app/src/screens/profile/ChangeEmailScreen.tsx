@@ -1,18 +1,18 @@
-import { emailChangeSchema, type EmailChange } from '@mens-social/core/accounts';
+import { emailChangeSchema, type EmailChange } from '@mens-social/core/accounts/schemas';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { EmailField, PasswordField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../routes/types';
-import { useMe } from '../../store/account';
-import { changeEmail } from '../../store/profile';
+import { EmailField, PasswordField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/routes/types';
+import { useMe } from '@/store/accounts/account';
+import { changeEmail } from '@/store/accounts/profile';
 import { ConfirmEmail } from './ConfirmEmail';
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {

@@ -1,15 +1,15 @@
-import { profileEditSchema } from '@mens-social/core/accounts';
+import { profileEditSchema } from '@mens-social/core/accounts/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import type { ReactElement } from 'react';
-import { NameField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useMe } from '../../store/account';
-import { editProfile } from '../../store/profile';
-import { useClosingForm } from '../../components/useClosingForm';
+import { NameField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useMe } from '@/store/accounts/account';
+import { editProfile } from '@/store/accounts/profile';
+import { useClosingForm } from '@/components/common/useClosingForm';
 
 export function ChangeNameScreen(): ReactElement {
   const { displayName } = useMe();

@@ -1,14 +1,14 @@
-import { passwordChangeSchema } from '@mens-social/core/accounts';
+import { passwordChangeSchema } from '@mens-social/core/accounts/schemas';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { accountsApi } from '../../api/accounts';
-import { PasswordField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useClosingForm } from '../../components/useClosingForm';
+import { accountsApi } from '@/api/accounts';
+import { PasswordField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useClosingForm } from '@/components/common/useClosingForm';
 
 export function ChangePasswordScreen(): ReactElement {
   const password = useRef<TextInput>(null);

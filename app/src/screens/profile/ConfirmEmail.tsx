@@ -1,14 +1,14 @@
-import { emailConfirmationSchema, type EmailChange } from '@mens-social/core/accounts';
+import { emailConfirmationSchema, type EmailChange } from '@mens-social/core/accounts/schemas';
 import type { ReactElement } from 'react';
-import { CodeField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { FormError } from '../../components/FormError';
-import { ResendButton } from '../../components/ResendButton';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import { useMe } from '../../store/account';
-import { changeEmail, confirmEmail } from '../../store/profile';
+import { CodeField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { FormError } from '@/components/common/FormError';
+import { ResendButton } from '@/components/accounts/ResendButton';
+import { Text } from '@/components/common/Text';
+import { useForm } from '@/hooks/useForm';
+import { useMe } from '@/store/accounts/account';
+import { changeEmail, confirmEmail } from '@/store/accounts/profile';
 
 interface Props {
   change: EmailChange;

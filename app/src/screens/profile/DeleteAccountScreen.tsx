@@ -1,14 +1,14 @@
-import { accountDeletionSchema } from '@mens-social/core/accounts';
+import { accountDeletionSchema } from '@mens-social/core/accounts/schemas';
 import type { ReactElement } from 'react';
-import { PasswordField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { CheckRow } from '../../components/CheckRow';
-import { FormError } from '../../components/FormError';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import { deleteAccount } from '../../store/profile';
+import { PasswordField } from '@/components/accounts/AccountFields';
+import { Button } from '@/components/common/Button';
+import { CheckRow } from '@/components/common/CheckRow';
+import { FormError } from '@/components/common/FormError';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useForm } from '@/hooks/useForm';
+import { deleteAccount } from '@/store/accounts/profile';
 
 export function DeleteAccountScreen(): ReactElement {
   const form = useForm({

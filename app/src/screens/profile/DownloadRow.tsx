@@ -2,13 +2,13 @@ import { countOf } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { accountsApi } from '../../api/accounts';
-import { Row } from '../../components/Rows';
-import { toast, toastError } from '../../components/toast';
-import { shareFile } from '../../platform/share';
-import { askToUnlock } from '../../store/note-lock';
-import { today } from '../../sync/clock';
-import { unsentCount } from '../../sync/outbox';
+import { accountsApi } from '@/api/accounts';
+import { Row } from '@/components/common/Rows';
+import { toast, toastError } from '@/components/common/toast';
+import { shareFile } from '@/platform/share';
+import { askToUnlock } from '@/store/notes/lock';
+import { today } from '@/sync/clock';
+import { unsentCount } from '@/sync/outbox';
 
 async function download(): Promise<void> {
   if (!(await askToUnlock())) return;

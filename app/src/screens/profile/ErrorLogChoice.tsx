@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { CheckRow } from '../../components/CheckRow';
-import { Text } from '../../components/Text';
+import { Card } from '@/components/common/Card';
+import { CheckRow } from '@/components/common/CheckRow';
+import { Text } from '@/components/common/Text';
 
 interface Props {
   log: string;

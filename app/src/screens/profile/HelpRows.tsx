@@ -5,10 +5,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { openPolicy } from '../../components/policies';
-import { Row, RowGroup } from '../../components/Rows';
-import { toast } from '../../components/toast';
-import { useAbout } from '../../queries/about';
+import { openPolicy } from '@/components/accounts/policies';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { toast } from '@/components/common/toast';
+import { useAbout } from '@/queries/about';
 import { DownloadRow } from './DownloadRow';
 
 /** The contact is the operator's own words, and opens a new email if they hold an address. */

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TimeField } from '../../components/PickerField';
-import { Row, RowGroup, SwitchRow } from '../../components/Rows';
-import { toastError } from '../../components/toast';
-import { useNotificationPermission, type NotificationPermissionControls } from '../../hooks/useNotificationPermission';
-import { changeSettings, useSettings } from '../../store/settings';
-import { space } from '../../theme';
+import { TimeField } from '@/components/common/PickerField';
+import { Row, RowGroup, SwitchRow } from '@/components/common/Rows';
+import { toastError } from '@/components/common/toast';
+import { useNotificationPermission, type NotificationPermissionControls } from '@/hooks/useNotificationPermission';
+import { changeSettings, useSettings } from '@/store/settings';
+import { space } from '@/theme';
 
 const TOGGLES = [
   { name: 'verseReminderOn', label: 'Verse reminder', detail: 'Once a day, at your time' },

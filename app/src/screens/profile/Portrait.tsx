@@ -4,16 +4,16 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ExplainedError } from '../../api/errors';
-import { Avatar } from '../../components/Avatar';
-import { dialog } from '../../components/dialog';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { Touchable } from '../../components/Touchable';
-import { pickPhoto, UNREADABLE_PHOTO } from '../../platform/photo-picker';
-import { useMe } from '../../store/account';
-import { editProfile, setProfilePhoto } from '../../store/profile';
-import { colors, radius, space } from '../../theme';
+import { ExplainedError } from '@/api/errors';
+import { Avatar } from '@/components/common/Avatar';
+import { dialog } from '@/components/common/dialog';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { Touchable } from '@/components/common/Touchable';
+import { pickPhoto, UNREADABLE_PHOTO } from '@/platform/photo-picker';
+import { useMe } from '@/store/accounts/account';
+import { editProfile, setProfilePhoto } from '@/store/accounts/profile';
+import { colors, radius, space } from '@/theme';
 
 /** In pixels: sharp at the largest size that an avatar is drawn. */
 const PHOTO_SIDE = 512;

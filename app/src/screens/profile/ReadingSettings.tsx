@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
-import { Row, RowGroup } from '../../components/Rows';
-import { useTranslations } from '../../store/translations';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { useTranslations } from '@/store/reading/translations';
 
 export function ReadingSettings(): ReactElement {
   const { navigate } = useNavigation();

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
-import { Row, RowGroup } from '../../components/Rows';
-import { toastError } from '../../components/toast';
-import { askForExactAlarms, mayDelayAlarms } from '../../platform/exact-alarms';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { toastError } from '@/components/common/toast';
+import { askForExactAlarms, mayDelayAlarms } from '@/platform/exact-alarms';
 
 /** What keeps reminders from him on this system, and what he can do about it. */
 export function ReminderLimits(): ReactNode {

@@ -1,17 +1,17 @@
-import { standingReminders } from '@mens-social/core/reminders';
+import { standingReminders } from '@mens-social/core/reminders/plan';
 import { useMutation } from '@tanstack/react-query';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { install } from '../../components/InstallOffer';
-import { Row, RowGroup } from '../../components/Rows';
-import { toast, toastError } from '../../components/toast';
-import { serverAddress } from '../../platform/address';
-import { deviceNow } from '../../platform/device';
-import { useWayToInstall } from '../../platform/home-screen';
-import { shareFile } from '../../platform/share';
-import { useSettings } from '../../store/settings';
-import { reminderCalendar } from '../../utils/reminder-calendar';
+import { install } from '@/components/accounts/InstallOffer';
+import { Row, RowGroup } from '@/components/common/Rows';
+import { toast, toastError } from '@/components/common/toast';
+import { serverAddress } from '@/platform/address';
+import { deviceNow } from '@/platform/device';
+import { useWayToInstall } from '@/platform/home-screen';
+import { shareFile } from '@/platform/share';
+import { useSettings } from '@/store/settings';
+import { reminderCalendar } from '@/utils/reminder-calendar';
 
 async function saveCalendar(): Promise<void> {
   const settings = useSettings.getState();

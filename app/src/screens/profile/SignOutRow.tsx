@@ -2,11 +2,11 @@ import { countOf } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
-import { dialog } from '../../components/dialog';
-import { Row } from '../../components/Rows';
-import { toastError } from '../../components/toast';
-import { signOut } from '../../store/account';
-import { unsentWork } from '../../store/profile';
+import { dialog } from '@/components/common/dialog';
+import { Row } from '@/components/common/Rows';
+import { toastError } from '@/components/common/toast';
+import { signOut } from '@/store/accounts/account';
+import { unsentWork } from '@/store/accounts/profile';
 
 async function askToSignOut(): Promise<boolean> {
   const { changes, drafts, checked } = await unsentWork();

@@ -1,11 +1,11 @@
-import type { Ticket } from '@mens-social/core/support';
+import type { Ticket } from '@mens-social/core/support/schemas';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Text } from '../../components/Text';
-import { colors, space } from '../../theme';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
+import { colors, space } from '@/theme';
 
 export const TICKET_TYPES = [
   { value: 'problem', label: 'Problem' },

@@ -1,4 +1,4 @@
-import type { ProfileRoutes, Screens } from '../../routes/types';
+import type { ProfileRoutes, Screens } from '@/routes/types';
 import { ChangeEmailScreen } from './ChangeEmailScreen';
 import { ChangeNameScreen } from './ChangeNameScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';

@@ -1,12 +1,12 @@
-import { MILESTONE_WORDS } from '@mens-social/core/streak';
+import { MILESTONE_WORDS } from '@mens-social/core/reading/streak';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Text } from '../../components/Text';
-import { colors, space, springs } from '../../theme';
-import { Arrive } from './Arrive';
-import { Medal } from './Medal';
+import { Text } from '@/components/common/Text';
+import { colors, space, springs } from '@/theme';
+import { Arrive } from '@/components/common/Arrive';
+import { Medal } from '@/components/reading/Medal';
 
 const BURST = 104;
 const BURST_MS = 1400;

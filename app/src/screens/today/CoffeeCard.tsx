@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, useReducedMotion } from 'react-native-reanimated';
-import { PourScene } from '../../components/art/PourScene';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { swallowLift } from '../../platform/lift';
-import { colors, radius, sizes, space } from '../../theme';
+import { PourScene } from '@/components/art/PourScene';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { swallowLift } from '@/platform/lift';
+import { colors, radius, sizes, space } from '@/theme';
 import { usePour, type PourStage } from './usePour';
 
 const HINTS: Record<PourStage, string> = {

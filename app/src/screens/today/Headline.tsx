@@ -1,16 +1,16 @@
-import type { Streak } from '@mens-social/core/reading';
-import { RECENT_DAYS } from '@mens-social/core/streak';
+import type { Streak } from '@mens-social/core/reading/schemas';
+import { RECENT_DAYS } from '@mens-social/core/reading/streak';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FullCup } from '../../components/art/FullCup';
-import { Text } from '../../components/Text';
-import { useHour } from '../../hooks/useHour';
-import type { ReadingStreak } from '../../hooks/useReading';
-import { useMe } from '../../store/account';
-import { space } from '../../theme';
-import { Arrive } from './Arrive';
-import { distanceToGo, greeting, hasLapsed } from './wording';
+import { FullCup } from '@/components/art/FullCup';
+import { Text } from '@/components/common/Text';
+import { useHour } from '@/hooks/useHour';
+import type { ReadingStreak } from '@/hooks/useReading';
+import { useMe } from '@/store/accounts/account';
+import { space } from '@/theme';
+import { Arrive } from '@/components/common/Arrive';
+import { distanceToGo, greeting, hasLapsed } from '@/components/reading/wording';
 
 /** On a screen shorter than this, the greeting makes room for the coffee. */
 const SHORT_SCREEN = 720;

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { PourScene } from '../../components/art/PourScene';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
-import { today } from '../../sync/clock';
-import { plannedVerse } from '../../store/plan';
-import { syncNow, useConnection } from '../../sync/pull';
-import { space } from '../../theme';
+import { PourScene } from '@/components/art/PourScene';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { today } from '@/sync/clock';
+import { plannedVerse } from '@/store/reading/plan';
+import { syncNow, useConnection } from '@/sync/pull';
+import { space } from '@/theme';
 import { useSceneWidth } from './CoffeeCard';
 
 const WORDS = {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { toastError } from '../../components/toast';
-import { keptVersesPart } from '../../store/kept-verses';
-import { readWrites } from '../../store/reading';
-import type { Writes } from '../../sync/outbox';
-import { space } from '../../theme';
-import { fullDate } from './wording';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { toastError } from '@/components/common/toast';
+import { keptVersesPart } from '@/store/reading/kept-verses';
+import { readWrites } from '@/store/reading/reads';
+import type { Writes } from '@/sync/outbox';
+import { space } from '@/theme';
+import { fullDate } from '@/components/reading/wording';
 
 interface Props<Payload> {
   writes: Writes<Payload>;

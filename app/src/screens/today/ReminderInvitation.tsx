@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { declineInvitation, useInvitation } from '../../store/push-permission';
-import { space } from '../../theme';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { declineInvitation, useInvitation } from '@/store/accounts/push-permission';
+import { space } from '@/theme';
 
 /** Says why, before the system asks its own question. Once answered it stays away; the Profile can still ask. */
 export function ReminderInvitation(): ReactNode {

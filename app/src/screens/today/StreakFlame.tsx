@@ -9,9 +9,9 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { alpha, colors, durations, radius, sizes, space, springs } from '../../theme';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { alpha, colors, durations, radius, sizes, space, springs } from '@/theme';
 
 interface Props {
   count: number;

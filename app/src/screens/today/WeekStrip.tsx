@@ -4,14 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useReadingStreak } from '../../hooks/useReading';
-import { useReading } from '../../store/reading';
-import { colors, LABEL_GROWTH, radius, sizes, space } from '../../theme';
-import { useFirstDay } from './useFirstDay';
-import { recentMornings, weekdayName } from './wording';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useReadingStreak } from '@/hooks/useReading';
+import { useReading } from '@/store/reading/reads';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
+import { useFirstDay } from '@/components/reading/useFirstDay';
+import { recentMornings, weekdayName } from '@/components/reading/wording';
 
 interface DayProps {
   day: Day;

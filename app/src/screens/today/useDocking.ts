@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { space } from '../../theme';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { space } from '@/theme';
 
 interface Docking {
   docked: boolean;

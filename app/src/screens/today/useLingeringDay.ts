@@ -1,9 +1,9 @@
 import { addDays, type Day } from '@mens-social/core/days';
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useHour } from '../../hooks/useHour';
-import { onForeground } from '../../platform/device';
-import { today as dayNow } from '../../sync/clock';
+import { useHour } from '@/hooks/useHour';
+import { onForeground } from '@/platform/device';
+import { today as dayNow } from '@/sync/clock';
 
 /** By this hour of the morning, a screen that is still open was left open. */
 const LEFT_OPEN_HOUR = 4;

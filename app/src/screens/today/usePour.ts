@@ -10,7 +10,7 @@ import {
   type WithTimingConfig,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { haptics } from '../../platform/haptics';
+import { haptics } from '@/platform/haptics';
 
 const HOLD_MS = 1000;
 /** A man who lets go as the cup looks full has held long enough. */

@@ -1,10 +1,10 @@
 import type { Day } from '@mens-social/core/days';
-import type { DailyVerse } from '@mens-social/core/reading';
+import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { useCallback, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { toastError } from '../../components/toast';
-import { useMilestoneToCelebrate } from '../../hooks/useReading';
-import { endCelebration, recordRead, useReading } from '../../store/reading';
+import { toastError } from '@/components/common/toast';
+import { useMilestoneToCelebrate } from '@/hooks/useReading';
+import { endCelebration, recordRead, useReading } from '@/store/reading/reads';
 import { SETTLE_MS } from './usePour';
 
 interface Cup {

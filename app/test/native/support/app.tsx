@@ -55,9 +55,9 @@ export async function runInBackground() {
   await killApp();
   jest.resetModules();
   connectNetwork();
-  require('../../../src/start').startApp();
+  require('@/start').startApp();
   for (const name of registeredTasks) await hardware.tasks.get(name)();
-  await require('../../../src/store/account').closeAccount('loading');
+  await require('@/store/accounts/account').closeAccount('loading');
 }
 
 /** A cold start: every module is loaded afresh. Use the returned Testing Library, which belongs to this launch. */
@@ -70,8 +70,8 @@ export async function launchApp() {
   library.configure({ asyncUtilTimeout: 20_000 });
   connectNetwork();
   const { App } = require('../../../App');
-  const { closeAccount } = require('../../../src/store/account');
-  require('../../../src/start').startApp();
+  const { closeAccount } = require('@/store/accounts/account');
+  require('@/start').startApp();
   library.render(require('react').createElement(App));
   running = {
     library,

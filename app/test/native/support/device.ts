@@ -5,7 +5,7 @@ const mockSubscription = (listeners, listener) => (
   { remove: () => listeners.delete(listener) }
 );
 
-jest.mock('../../../src/platform/address', () => ({ serverAddress: () => mockHardware().serverUrl }));
+jest.mock('@/platform/address', () => ({ serverAddress: () => mockHardware().serverUrl }));
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getAllKeys: async () => [...mockHardware().storage.keys()],

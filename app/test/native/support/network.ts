@@ -22,7 +22,7 @@ function encodeMultipart(request) {
 /** Carries the app's requests to the real server, as the phone's native networking would. */
 export function connectNetwork() {
   const { AxiosError, getAdapter } = require('axios');
-  require('../../../src/api/client').http.defaults.adapter = async (request) => {
+  require('@/api/client').http.defaults.adapter = async (request) => {
     if (!hardware.online) throw new AxiosError('Network Error', 'ERR_NETWORK', request);
     const data = request.data instanceof FormData ? encodeMultipart(request) : request.data;
     request.headers.set('connection', 'close');

@@ -1,4 +1,4 @@
-import { NO_DAYS, withTicks } from '@mens-social/core/day-marks';
+import { NO_DAYS, withTicks } from '@mens-social/core/habits/ticked-days';
 import type { Kysely } from 'kysely';
 
 type Before = {

@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import type { Policy, Role, Suggestion } from '@mens-social/core/groups';
+import type { Policy, Role, Suggestion } from '@mens-social/core/groups/schemas';
 import type { Generated } from 'kysely';
 
 export interface GroupRow {

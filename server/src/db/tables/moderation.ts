@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@mens-social/core/moderation';
+import type { ReportTarget } from '@mens-social/core/moderation/schemas';
 
 export interface ReportRow {
   id: string;

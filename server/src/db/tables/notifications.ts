@@ -1,4 +1,4 @@
-import type { ActivityKind, ActivitySource } from '@mens-social/core/activity-kinds';
+import type { ActivityKind, ActivitySource } from '@mens-social/core/activity/kinds';
 
 /** It holds ids and no member's words: what it says is read from its source each time. */
 export interface ActivityRow extends Required<ActivitySource> {
@@ -14,8 +14,8 @@ export interface ActivityRow extends Required<ActivitySource> {
 
 export interface NotificationTables {
   activity: ActivityRow;
-  /** The inbox: items that wait to be announced. A row goes when a phone acknowledges it. */
+  /** Notifications that wait to be shown. A row goes when a phone acknowledges it. */
   announcements: { id: string; userId: string; key: string; createdAt: number };
-  /** What has been announced, and when the same may be again. */
+  /** Which notifications were sent, and when the same one may be sent again. */
   notificationLog: { userId: string; kind: ActivityKind; key: string; sentAt: number; repeatsAt: number | null };
 }

@@ -16,7 +16,7 @@ export interface RecordTables {
   records: RecordRow;
   /** Counted as they are written, so a limit costs a full notebook no more than an empty one. */
   recordCounts: { userId: string; kind: string; live: number; deleted: number };
-  /** A habit's done days as `DayMarks` in JSON, so that a streak reads no ticks. */
+  /** A habit's done days as `TickedDays` in JSON, so that a streak reads no ticks. */
   habitDays: { userId: string; habitId: string; doneDays: string };
   /** One row. A restore replaces its name, and notes the span of time that was lost. */
   epoch: { only: 1; name: string; lostFrom: number | null; lostUntil: number | null };

@@ -1,5 +1,5 @@
-import type { DailyVerse } from '@mens-social/core/reading';
-import type { Translation } from '@mens-social/core/scripture';
+import type { DailyVerse } from '@mens-social/core/reading/schemas';
+import type { Translation } from '@mens-social/core/scripture/schemas';
 
 export interface VerseTables {
   /** The editor's verse for each date that he has filled. */

@@ -1,17 +1,17 @@
-import { commentInputSchema, type CommentInput } from '@mens-social/core/checkins';
+import { commentInputSchema, type CommentInput } from '@mens-social/core/checkins/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { textLength } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
-import { describeError } from '../../../api/errors';
-import { Field } from '../../../components/Field';
-import { Touchable } from '../../../components/Touchable';
-import { haptics } from '../../../platform/haptics';
-import { commentDrafts, typeComment } from '../../../store/checkin-drafts';
-import { addComment } from '../../../queries/feed-actions';
-import { colors, radius, sizes } from '../../../theme';
+import { describeError } from '@/api/errors';
+import { Field } from '@/components/common/Field';
+import { Touchable } from '@/components/common/Touchable';
+import { haptics } from '@/platform/haptics';
+import { commentDrafts, typeComment } from '@/store/checkins/drafts';
+import { addComment } from '@/queries/feed-actions';
+import { colors, radius, sizes } from '@/theme';
 
 interface Props {
   checkInId: string;

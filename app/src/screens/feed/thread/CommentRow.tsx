@@ -1,21 +1,21 @@
 import { inline } from '@mens-social/core/text';
-import type { Comment } from '@mens-social/core/checkins';
+import type { Comment } from '@mens-social/core/checkins/schemas';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { dialog } from '../../../components/dialog';
-import { FoldedText } from '../../../components/FoldedText';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import { useMe } from '../../../store/account';
-import { useToday } from '../../../sync/clock';
-import { removeComment } from '../../../queries/feed-actions';
-import { space } from '../../../theme';
-import { safetyActions } from '../../../components/safety-actions';
-import { useMenu, type MenuAction } from '../../../components/menu';
-import { timeInWords } from '../../../components/group/day-wording';
+import { Avatar } from '@/components/common/Avatar';
+import { dialog } from '@/components/common/dialog';
+import { FoldedText } from '@/components/common/FoldedText';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { useMe } from '@/store/accounts/account';
+import { useToday } from '@/sync/clock';
+import { removeComment } from '@/queries/feed-actions';
+import { space } from '@/theme';
+import { safetyActions } from '@/components/moderation/safety-actions';
+import { useMenu, type MenuAction } from '@/components/common/menu';
+import { timeInWords } from '@/components/groups/day-wording';
 
 async function confirmDelete(comment: Comment): Promise<void> {
   if (await dialog.confirm({ title: 'Delete this comment?', action: 'Delete', danger: true }))

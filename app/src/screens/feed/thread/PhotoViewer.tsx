@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MemberPhoto } from '../../../components/MemberPhoto';
-import type { CheckInPhoto } from '../../../store/checkins';
-import { CheckInImage } from '../../../components/check-in/CheckInImage';
-import { PhotoFailure } from '../../../components/check-in/PhotoFailure';
-import { FullScreen } from '../../../components/FullScreen';
+import { MemberPhoto } from '@/components/common/MemberPhoto';
+import type { CheckInPhoto } from '@/store/checkins/writes';
+import { CheckInImage } from '@/components/checkins/CheckInImage';
+import { PhotoFailure } from '@/components/checkins/PhotoFailure';
+import { FullScreen } from '@/components/common/FullScreen';
 
 interface Props {
   photo: CheckInPhoto;

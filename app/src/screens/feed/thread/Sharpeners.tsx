@@ -1,11 +1,11 @@
-import type { Person } from '@mens-social/core/checkins';
+import type { Person } from '@mens-social/core/checkins/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Rationed } from '../../../components/Rationed';
-import { Text } from '../../../components/Text';
-import { useMe } from '../../../store/account';
-import { colors, radius, space } from '../../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { Rationed } from '@/components/common/Rationed';
+import { Text } from '@/components/common/Text';
+import { useMe } from '@/store/accounts/account';
+import { colors, radius, space } from '@/theme';
 
 const SHOWN_AT_FIRST = 8;
 

@@ -1,22 +1,22 @@
-import { isWithinChallenge } from '@mens-social/core/challenge';
+import { isWithinChallenge } from '@mens-social/core/groups/challenge';
 import { localMoment, type Day } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups';
-import type { BoardRow } from '@mens-social/core/groups-board';
+import type { Group } from '@mens-social/core/groups/schemas';
+import type { BoardRow } from '@mens-social/core/groups/board';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
-import { linesFor, useShortNames } from '../../../components/group/names';
-import { Rationed } from '../../../components/Rationed';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useMe } from '../../../store/account';
-import { useToday } from '../../../sync/clock';
-import { colors, LABEL_GROWTH, radius, sizes, space } from '../../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { linesFor, useShortNames } from '@/components/groups/names';
+import { Rationed } from '@/components/common/Rationed';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useMe } from '@/store/accounts/account';
+import { useToday } from '@/sync/clock';
+import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
 
 interface Props {
   group: Group;

@@ -1,15 +1,15 @@
-import type { Group } from '@mens-social/core/groups';
-import { boardDays, boardOf } from '@mens-social/core/groups-board';
-import type { Standing } from '@mens-social/core/ranking';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { boardDays, boardOf } from '@mens-social/core/groups/board';
+import type { Standing } from '@mens-social/core/groups/ranking';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { QueryView } from '../../../components/QueryView';
-import { SkeletonList } from '../../../components/Skeleton';
-import { Text } from '../../../components/Text';
-import { useDays } from '../../../queries/board';
-import { useToday } from '../../../sync/clock';
-import { space } from '../../../theme';
+import { Card } from '@/components/common/Card';
+import { QueryView } from '@/components/common/QueryView';
+import { SkeletonList } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { useDays } from '@/queries/board';
+import { useToday } from '@/sync/clock';
+import { space } from '@/theme';
 import { Board } from './Board';
 import { QuietMen } from './QuietMen';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { QueryView } from '../../../components/QueryView';
-import { Segmented } from '../../../components/Segmented';
-import { useRanking } from '../../../queries/group-reads';
-import type { ScreenProps } from '../../../routes/types';
-import { GroupPage } from '../GroupPage';
+import { QueryView } from '@/components/common/QueryView';
+import { Segmented } from '@/components/common/Segmented';
+import { useRanking } from '@/queries/group-reads';
+import type { ScreenProps } from '@/routes/types';
+import { GroupPage } from '@/screens/groups/GroupPage';
 import { LastSevenDays } from './LastSevenDays';
 import { WholeChallenge } from './WholeChallenge';
 

@@ -1,18 +1,18 @@
-import type { Group } from '@mens-social/core/groups';
-import { hasCheckedIn, type Standing } from '@mens-social/core/ranking';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { hasCheckedIn, type Standing } from '@mens-social/core/groups/ranking';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
-import { WinnerCard } from '../../../components/group/WinnerCard';
-import { ordinal, progressOf } from '../../../components/group/wording';
-import { Rationed } from '../../../components/Rationed';
-import { Text } from '../../../components/Text';
-import { useMe } from '../../../store/account';
-import { useToday } from '../../../sync/clock';
-import { colors, LABEL_GROWTH, space } from '../../../theme';
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { WinnerCard } from '@/components/groups/WinnerCard';
+import { ordinal, progressOf } from '@/components/groups/wording';
+import { Rationed } from '@/components/common/Rationed';
+import { Text } from '@/components/common/Text';
+import { useMe } from '@/store/accounts/account';
+import { useToday } from '@/sync/clock';
+import { colors, LABEL_GROWTH, space } from '@/theme';
 
 interface Props {
   group: Group;

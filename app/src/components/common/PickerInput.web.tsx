@@ -1,0 +1,41 @@
+import { useState, type CSSProperties, type ReactElement } from 'react';
+import { colors, fonts, radius, typography } from '@/theme';
+import type { PickerInputProps } from './PickerInput';
+
+export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
+  // A half-typed date reads as empty. It stays here until it is whole, and is dropped when the field is left.
+  const [typed, setTyped] = useState<string>();
+  const [focused, setFocused] = useState(false);
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      min={min}
+      max={max}
+      value={typed ?? value ?? ''}
+      onChange={({ target }) => {
+        setTyped(target.value ? undefined : '');
+        if (target.value) onChange(target.value);
+      }}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        setTyped(undefined);
+      }}
+      style={{ ...look, ...(style as CSSProperties), outline: focused ? `1px solid ${colors.gold}` : 'none' }}
+    />
+  );
+}
+
+const look: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  border: 0,
+  borderRadius: radius.md,
+  outlineOffset: 0,
+  background: 'none',
+  color: colors.text,
+  fontFamily: fonts.regular,
+  fontSize: typography.body.fontSize,
+  lineHeight: `${typography.body.lineHeight}px`,
+};

@@ -1,0 +1,83 @@
+import { createContext, use, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { admitTap } from '@/platform/double-tap';
+import { haptics } from '@/platform/haptics';
+import { springs } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => void;
+  /** For a key or a stepper, where quick taps all count. Elsewhere a double tap is one press. */
+  repeats?: boolean;
+  pressScale?: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** True inside a row that is being swiped: a browser ends a mouse drag with a click, which is no press. */
+export const Swiping = createContext(false);
+
+/** The base of everything that can be tapped: it sinks and dims under the finger, with a light haptic. */
+export function Touchable({
+  role = 'button',
+  pressScale = 0.97,
+  repeats,
+  disabled,
+  onPress,
+  onPressIn,
+  onPressOut,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
+  const swiping = use(Swiping);
+  const depth = useSharedValue(0);
+  const resting = disabled ? 0.5 : 1;
+  const sinking = useAnimatedStyle(() => ({
+    opacity: resting - depth.get() * 0.2,
+    transform: [{ scale: 1 - depth.get() * (1 - pressScale) }],
+  }));
+
+  const press = (event?: GestureResponderEvent): void => {
+    if (swiping || !(repeats || admitTap(event))) return;
+    haptics.tap();
+    onPress?.();
+  };
+
+  // react-native-web answers the space bar on buttons only; checkboxes, switches, radios and tabs owe it too.
+  const spaceBar = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown: (event: KeyboardEvent): void => {
+        if (event.key !== ' ' || disabled) return;
+        event.preventDefault();
+        press();
+      },
+    };
+
+  return (
+    <AnimatedPressable
+      {...rest}
+      {...spaceBar}
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      onPressIn={(event) => {
+        depth.set(withSpring(1, springs.press));
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        depth.set(withSpring(0, springs.press));
+        onPressOut?.(event);
+      }}
+      style={[style, sinking]}
+    />
+  );
+}

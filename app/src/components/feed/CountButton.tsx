@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { Icon } from '@/components/common/icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { colors, LABEL_GROWTH, radius, sizes } from '@/theme';
+
+interface Props {
+  icon: Icon;
+  count: number;
+  label: string;
+  /** Said before the count, in a pill. */
+  word?: string;
+  /** Makes it a toggle. */
+  lit?: boolean;
+  /** Without it the count is only shown. */
+  onPress?: () => void;
+  /** Drawn over the icon. */
+  children?: ReactNode;
+}
+
+const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+/** An icon and its count, at the foot of a card. */
+export function CountButton({ icon: Glyph, count, label, word, lit, onPress, children }: Props): ReactElement {
+  const ink = word ? (lit ? 'onGold' : 'gold') : lit ? 'gold' : 'secondary';
+  const look = [styles.button, !!word && styles.pill, !!word && lit && styles.pillLit];
+  const content = (
+    <>
+      <View>
+        <Glyph size={sizes.icon} color={colors[ink]} fill={lit && !word ? colors.gold : 'none'} />
+        {children}
+      </View>
+      <Text variant="smallStrong" color={ink} maxFontSizeMultiplier={word ? 1.2 : LABEL_GROWTH}>
+        {word ? `${word} · ${count}` : count}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} {...{ [TOGGLE_STATE]: lit }} pressScale={0.88} onPress={onPress} style={look}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="img" accessible aria-label={label} style={look}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: radius.pill,
+  },
+  pill: {
+    margin: 10,
+    marginRight: 2,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.goldEdgeStrong,
+    backgroundColor: colors.goldTint,
+  },
+  pillLit: { backgroundColor: colors.gold },
+});

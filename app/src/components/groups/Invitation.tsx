@@ -1,0 +1,122 @@
+import { groupStatus } from '@mens-social/core/groups/challenge';
+import type { InvitePreview } from '@mens-social/core/groups/schemas';
+import { countOf } from '@mens-social/core/text';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ApiError } from '@/api/errors';
+import { useInvitePreview } from '@/queries/invites';
+import { useToday } from '@/sync/clock';
+import { colors, sizes, space } from '@/theme';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { SkeletonList } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { lengthOf } from './wording';
+
+interface Offer {
+  /** Why the code lets nobody in. */
+  obstacle?: string;
+  needsApproval: boolean;
+}
+
+/** What a code leads to. Without a preview, as when it is suspended, he can still try to join. */
+export function useOffer(code: string): Offer {
+  const { data, error } = useInvitePreview(code);
+  const today = useToday();
+  const needsApproval = data?.policy === 'approval';
+  if (error instanceof ApiError && error.status === 404)
+    return { needsApproval, obstacle: 'Code not found. It may have been renewed, so ask your friend for a new link.' };
+  if (data?.policy === 'open' && groupStatus(data, today) === 'finished')
+    return { needsApproval, obstacle: 'This challenge has finished. Ask your friend whether it is going again.' };
+  return { needsApproval };
+}
+
+/** The group behind an invite code, as far as a stranger may see it. */
+export function Invitation({ code }: { code: string }): ReactElement {
+  const { data: group, isPending } = useInvitePreview(code);
+  const { obstacle } = useOffer(code);
+  const today = useToday();
+  if (isPending) return <SkeletonList rows={2} height={140} />;
+  const name = group?.name ?? 'A group';
+  return (
+    <View style={styles.invitation}>
+      <View style={styles.titles}>
+        <Text variant="overline" color="text" align="center">
+          You are invited to
+        </Text>
+        <Text variant={name.length > 24 ? 'title' : 'display'} role="heading" align="center">
+          {name}
+        </Text>
+        {group?.policy === 'open' && (
+          <Text variant="flourish" color="text" align="center">
+            {lengthOf(group, today)}
+          </Text>
+        )}
+      </View>
+      <Card feature style={styles.card}>
+        {group && !obstacle ? (
+          <Particulars group={group} />
+        ) : (
+          <Text color="secondary" align="center">
+            {obstacle ?? `The group can’t be shown just now, but you can still join with its code, ${code}.`}
+          </Text>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+function Particulars({ group }: { group: InvitePreview }): ReactElement {
+  const open = group.policy === 'open';
+  return (
+    <>
+      {open && group.description ? (
+        <Text color="secondary" style={styles.part}>
+          {group.description}
+        </Text>
+      ) : null}
+      {open && (
+        <View role="list" aria-label="Habits" style={styles.part}>
+          {group.habits.map(({ name, points }, index) => (
+            <View
+              key={index}
+              accessible
+              role="listitem"
+              aria-label={`${name}, ${countOf(points, 'point')}`}
+              style={styles.line}
+            >
+              <Text style={styles.words}>{name}</Text>
+              <Chip tone="gold" label={String(points)} />
+            </View>
+          ))}
+        </View>
+      )}
+      <View style={styles.line}>
+        <Users size={sizes.iconSmall} color={colors.secondary} />
+        <Text variant="small" color="secondary" style={styles.words}>
+          {open
+            ? `${countOf(group.memberCount, 'man', 'men')} · open to anyone with the code`
+            : 'An admin approves each man. You see the rest once you are in.'}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export function WhatTheySee(): ReactElement {
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      The group sees your name, photo and check-ins. Your notebook stays yours.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  invitation: { gap: space.lg },
+  titles: { gap: space.xs, paddingTop: space.md },
+  card: { gap: space.md, padding: space.gutter },
+  part: { gap: space.sm, paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.hairline },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { Challenge } from '@mens-social/core/groups/challenge';
+import { daysBetween, localDay, type Day } from '@mens-social/core/days';
+import { hasGoneQuiet } from '@mens-social/core/groups/board';
+import type { Standing } from '@mens-social/core/groups/ranking';
+import { useMe } from '@/store/accounts/account';
+import { useToday } from '@/sync/clock';
+import { weekdayInWords } from './day-wording';
+import { shortDate } from './wording';
+
+/** The other men who have gone quiet, the most recent first. Nobody is shown that he has himself. */
+export function useQuietMen(challenge: Challenge, standings: readonly Standing[] = []): Standing[] {
+  const myId = useMe().id;
+  const today = useToday();
+  const isQuiet = ({ userId, lastCheckInDate, joinedAt }: Standing): boolean =>
+    userId !== myId && hasGoneQuiet(challenge, { lastCheckInDate, joinedOn: localDay(Date.parse(joinedAt)) }, today);
+  return standings.filter(isQuiet).sort((a, b) => (b.lastCheckInDate ?? '').localeCompare(a.lastCheckInDate ?? ''));
+}
+
+/** "yesterday", "on Friday" or "on 3 Jan". */
+export function whenLastIn(day: Day, today: Day): string {
+  const ago = daysBetween(day, today);
+  return ago === 1 ? 'yesterday' : `on ${ago < 7 ? weekdayInWords(day) : shortDate(day, today)}`;
+}
+
+export function lastSeenLine({ lastCheckInDate }: Standing, today: Day): string {
+  if (lastCheckInDate === null) return 'No check-in yet';
+  return lastCheckInDate >= today ? 'In today' : `Last in ${whenLastIn(lastCheckInDate, today)}`;
+}

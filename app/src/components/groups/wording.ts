@@ -1,0 +1,56 @@
+import { challengeDay, challengePhase, type Challenge } from '@mens-social/core/groups/challenge';
+import { daysBetween, localMoment, type Day } from '@mens-social/core/days';
+import type { Group, Policy } from '@mens-social/core/groups/schemas';
+import type { Standing } from '@mens-social/core/groups/ranking';
+import { countOf, inline } from '@mens-social/core/text';
+import { format } from 'date-fns/format';
+
+export const POLICY_NAMES: Record<Policy, string> = { open: 'Open by code', approval: 'Approval required' };
+
+export const longDate = (day: Day): string => format(localMoment(day), 'EEE d MMM yyyy');
+
+export const shortDate = (day: Day, today: Day): string =>
+  format(localMoment(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+
+export function ordinal(rank: number): string {
+  const isTeen = rank % 100 >= 11 && rank % 100 <= 13;
+  return `${rank}${(isTeen ? undefined : ['th', 'st', 'nd', 'rd'][rank % 10]) ?? 'th'}`;
+}
+
+/** "Starts on 9 Jan", "Day 6 of 30", "Day 6" or "Ended 5 Jan". */
+export function progressOf(challenge: Challenge, today: Day): string {
+  const running = challengeDay(challenge, today);
+  if (running) return running.length ? `Day ${running.day} of ${running.length}` : `Day ${running.day}`;
+  return challenge.endDate && challengePhase(challenge, today) === 'finished'
+    ? `Ended ${shortDate(challenge.endDate, today)}`
+    : `Starts on ${shortDate(challenge.startDate, today)}`;
+}
+
+/** "30 days, from 1 February". */
+export function lengthOf({ startDate, endDate }: Challenge, today: Day): string {
+  const start = format(localMoment(startDate), startDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy');
+  return endDate ? `${countOf(daysBetween(startDate, endDate) + 1, 'day')}, from ${start}` : `From ${start}`;
+}
+
+/** "You’re 2nd of 6"; empty when he is alone. */
+export function placeAmong(standings: readonly Standing[] = [], myId: string): string {
+  const mine = standings.find(({ userId }) => userId === myId);
+  return mine && standings.length > 1 ? `You’re ${ordinal(mine.rank)} of ${standings.length}` : '';
+}
+
+/** How a finished challenge came out, in a line. What was cached while it ran gives the provisional result. */
+export function outcomeOf({ leader, rankingState }: Pick<Group, 'leader' | 'rankingState'>, myId: string): string {
+  if (!leader) return 'No winner';
+  const [name, leads] = leader.userId === myId ? ['You', 'lead'] : [inline(leader.displayName), 'leads'];
+  return rankingState === 'final' ? `${name} won` : `${name} ${leads} (provisional)`;
+}
+
+/** What awaits an admin's answer; empty when nothing does. */
+export function awaitedOf({ requestCount, suggestionCount }: Group): string {
+  const requests = requestCount > 0 && countOf(requestCount, 'request');
+  const suggestions = suggestionCount > 0 && countOf(suggestionCount, 'suggestion');
+  return [requests, suggestions].filter(Boolean).join(', ');
+}
+
+export const invitationTo = ({ name, inviteCode, inviteUrl }: Group): string =>
+  `Join my group “${inline(name)}” on Christian Men’s Social. The invite code is ${inviteCode}.\n${inviteUrl}`;

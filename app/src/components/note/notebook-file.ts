@@ -1,8 +1,0 @@
-import { shareFile } from '../../platform/share';
-import { askToUnlock } from '../../store/note-lock';
-import { today } from '../../sync/clock';
-
-export async function shareNotebookFile(markdown: string): Promise<void> {
-  if (await askToUnlock())
-    await shareFile({ name: `notebook-${today()}.md`, mimeType: 'text/markdown', text: markdown });
-}

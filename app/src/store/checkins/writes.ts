@@ -1,0 +1,146 @@
+import {
+  SEEN_VERSIONS,
+  withdrawalSchema,
+  type CheckInInput,
+  type SavedCheckIn,
+} from '@mens-social/core/checkins/schemas';
+import type { Day } from '@mens-social/core/days';
+import { UNKNOWN_PHOTO } from '@mens-social/core/media';
+import { z } from 'zod';
+import { postCheckIn, withdrawCheckIn } from '@/api/checkins';
+import { ApiError, ExplainedError, tolerate } from '@/api/errors';
+import { createAccountStore } from '@/sync/account-store';
+import { createWrites, type WaitingWrites } from '@/sync/outbox';
+import { syncNow, useConnection } from '@/sync/pull';
+import { joinParts } from '@/sync/account-parts';
+import { createSignal } from '@/utils/signal';
+import { keepCopy, sentCopies } from './copies';
+import {
+  changesOf,
+  checkInRecord,
+  CONTENT_FIELDS,
+  contentOf,
+  queuedCheckInSchema,
+  UNAPPLIED,
+  type QueuedCheckIn,
+} from './shapes';
+import { fileWithKey, keysOfFile, photoUploads, uploadKeptPhoto } from './photo-uploads';
+
+export { checkInRecord, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from './shapes';
+export { useUploadProgress } from './photo-uploads';
+
+/** The server answered a queued check-in with what it now stores. */
+export const checkInStored = createSignal<[SavedCheckIn]>();
+
+/** Check-ins that were posted without their photo because its file had gone, until he has read that. */
+export const useLostPhotos = createAccountStore('lost-photos', z.object({ records: z.array(z.string()) }), {
+  records: [],
+});
+
+export async function markPhotoLost(record: string, lost: boolean): Promise<void> {
+  const others = useLostPhotos.getState().records.filter((other) => other !== record);
+  await tolerate('noting a lost photo', useLostPhotos.save({ records: lost ? [...others, record] : others }));
+}
+
+/** Check-ins that he took back while they may, or may not, have been on the server. */
+export const withdrawals = createWrites({
+  kind: 'withdrawal',
+  schema: withdrawalSchema.extend({ groupId: z.string() }),
+  record: ({ id }) => id,
+  async send(payloads) {
+    for (const withdrawal of payloads) await withdrawCheckIn(withdrawal);
+  },
+});
+
+/** What he has seen on a check-in, as the server knows it. */
+export function seenBy({ seen }: Pick<QueuedCheckIn, 'seen'>): CheckInInput['seen'] {
+  // A file's name has a dot, and a key never does.
+  const keysOf = (name: string): string[] => (name.includes('.') ? keysOfFile(name) : [name]);
+  return seen ? { notes: seen.notes, photoKeys: seen.photos.flatMap(keysOf).slice(-SEEN_VERSIONS) } : undefined;
+}
+
+function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): CheckInInput {
+  const { id, date, updatedAt } = queued;
+  const { habits, note, askPrayer } = changesOf(queued);
+  return {
+    id,
+    date,
+    updatedAt,
+    habitIds: habits?.map((habit) => habit.id),
+    // The server takes an empty list of habits only beside a note.
+    note: habits?.length === 0 ? queued.note : note,
+    photoKey,
+    askPrayer,
+    seen: seenBy(queued),
+  };
+}
+
+/** The server forgets a photo that nothing claimed, and a restore loses others, so the file may go up again. */
+async function postWithPhoto(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<SavedCheckIn> {
+  const post = (photoKey?: string | null): Promise<SavedCheckIn> =>
+    postCheckIn(queued.groupId, toInput(queued, photoKey), unwanted);
+  const { photo } = changesOf(queued);
+  if (!photo) return post(photo);
+
+  const name = photo.kind === 'kept' ? photo.name : fileWithKey(photo.photoKey);
+  const unknown: string[] = [];
+  const untriedKey = (): string | undefined =>
+    [photo.kind === 'posted' ? photo.photoKey : undefined, name && keysOfFile(name).at(-1)].find(
+      (photoKey) => photoKey && !unknown.includes(photoKey),
+    );
+  for (let photoKey = untriedKey(); photoKey; photoKey = untriedKey()) {
+    try {
+      return await post(photoKey);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code !== UNKNOWN_PHOTO) throw error;
+      unknown.push(photoKey);
+    }
+  }
+
+  const record = checkInRecord(queued);
+  const photoKey = name && (await uploadKeptPhoto({ userId: queued.userId, name, record }, unwanted));
+  const saved = await post(photoKey);
+  if (!photoKey && !saved.unapplied) await markPhotoLost(record, true);
+  return saved;
+}
+
+/** An edit counts on what the server had. A pull tells of a restore, which puts a whole write in the edit's place. */
+async function learnOfRestore(): Promise<void> {
+  await syncNow();
+  const { online, trouble } = useConnection.getState();
+  if (!online) throw new ExplainedError(trouble);
+}
+
+async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void> {
+  if (queued.isEdit && queued.changed.length < CONTENT_FIELDS.length) await learnOfRestore();
+  // Were it still there, this write would be taken for an edit of the one that he took back.
+  for (const { payload } of withdrawals.waiting().values())
+    if (checkInRecord(payload) === checkInRecord(queued)) await withdrawCheckIn(payload);
+
+  const saved = await postWithPhoto(queued, unwanted);
+  const { id, groupId, date, updatedAt, unapplied } = saved;
+  if (unwanted.aborted) return;
+  if (!unapplied)
+    await keepCopy({ id, groupId, groupName: queued.groupName, date, updatedAt, content: contentOf(saved) });
+  checkInStored.emit(saved);
+  // What he replaced or deleted before a restore is no loss, but only this phone may have the photo.
+  const matters = !queued.resent || (unapplied === 'outdated' && queued.photo && !saved.photo);
+  if (unapplied && matters) throw new ApiError(unapplied, UNAPPLIED[unapplied], 409);
+}
+
+export const checkInWrites = createWrites<QueuedCheckIn>({
+  kind: 'checkin',
+  schema: queuedCheckInSchema,
+  record: checkInRecord,
+  async send(payloads, unwanted) {
+    for (const queued of payloads) await send(queued, unwanted);
+  },
+});
+
+/** Whether a check-in for that group and day is on its way. One that the server refused is not. */
+export function hasQueuedCheckIn(waiting: WaitingWrites<QueuedCheckIn>, groupId: string, date: Day): boolean {
+  const write = waiting.get(checkInRecord({ groupId, date }));
+  return write !== undefined && write.state !== 'refused';
+}
+
+export const checkInsPart = joinParts(checkInWrites, withdrawals, useLostPhotos, photoUploads, sentCopies);

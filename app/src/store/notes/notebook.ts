@@ -1,0 +1,64 @@
+import { type Entry, placeEntries, toEntry } from '@mens-social/core/notes/entries';
+import { noteKind, setAsideOf, type NoteRecord, type SetAside } from '@mens-social/core/records/note';
+import { create } from 'zustand';
+import { tolerate } from '@/api/errors';
+import { createRecords, type Records } from '@/sync/records';
+import { joinParts, whileAccountOpen } from '@/sync/account-parts';
+
+interface Pages {
+  /** Newest first. */
+  entries: readonly Entry[];
+  setAside: readonly SetAside[];
+}
+
+export interface NotebookState extends Pages {
+  /** The pages are empty until `ready`. */
+  status: 'loading' | 'ready' | 'failed';
+}
+
+const UNOPENED: NotebookState = { status: 'loading', entries: [], setAside: [] };
+
+/** Filled by `loadNotebook`, which launch never waits for: Today opens as fast over a full notebook as an empty one. */
+export const useNotebook = create<NotebookState>(() => UNOPENED);
+
+/** The pages so far, shown only once the whole notebook has been read. */
+let pages: Pages = UNOPENED;
+const drawn = new Set<string>();
+
+function redraw(ids: string[]): void {
+  const stale = new Set(ids.filter((id) => drawn.delete(id)));
+  const notes = ids.flatMap((id) => noteRecords.get(id) ?? []);
+  for (const { id } of notes) drawn.add(id);
+  const unchanged = stale.size > 0 ? pages.entries.filter(({ id }) => !stale.has(id)) : pages.entries;
+  pages = {
+    entries: placeEntries(
+      unchanged,
+      notes.flatMap((note) => toEntry(note) ?? []),
+    ),
+    setAside: [...pages.setAside.filter(({ noteId }) => !stale.has(noteId)), ...notes.flatMap(setAsideOf)],
+  };
+  if (useNotebook.getState().status === 'ready') useNotebook.setState(pages);
+  // A pull or a send has set the reading going, and what it changes must not go unshown.
+  else if (ids.some(noteRecords.confirmed)) openNotebook();
+}
+
+export const noteRecords: Records<NoteRecord> = createRecords(noteKind, { lazy: true, onChange: redraw });
+
+/** Reads the notebook from disk, once. It rejects, and may be called again, if storage cannot be read. */
+export async function loadNotebook(): Promise<void> {
+  if (useNotebook.getState().status === 'ready') return;
+  await whileAccountOpen(
+    noteRecords.load().then(
+      () => useNotebook.setState((shown) => (shown.status === 'ready' ? shown : { ...pages, status: 'ready' })),
+      (error: unknown) => {
+        useNotebook.setState({ status: 'failed' });
+        throw error;
+      },
+    ),
+  );
+}
+
+/** A failure shows as the notebook's `failed` status. */
+export const openNotebook = (): void => void tolerate('opening the notebook', loadNotebook());
+
+export const notebookPart = joinParts({ close: () => useNotebook.setState(UNOPENED) }, noteRecords);

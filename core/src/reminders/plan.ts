@@ -1,0 +1,91 @@
+import { inline } from '../text';
+import type { UserSettings } from '../accounts/schemas';
+import { isWithinChallenge, type Challenge } from '../groups/challenge';
+import { addDays, localDay, localMoment, type Day } from '../days';
+
+/** Four kinds for this many days stay within the 64 pending notifications that iOS keeps. */
+const REMINDER_DAYS = 14;
+
+export type ReminderKind = 'verse' | 'noon_nudge' | 'evening_nudge' | 'check_in';
+
+export interface Reminder {
+  /** Fixed for a kind and a day, so that scheduling it again replaces it. */
+  id: string;
+  kind: ReminderKind;
+  at: number;
+  title: string;
+  body: string;
+  /** The group to open, when only one awaits his check-in. */
+  groupId?: string;
+}
+
+export interface ReminderGroup extends Challenge {
+  id: string;
+  name: string;
+  /** The days of his latest check-in and of those still queued. */
+  checkedInOn: Day[];
+}
+
+export interface ReminderFacts {
+  settings: Pick<UserSettings, 'verseReminderTime' | 'verseReminderOn' | 'nudgesOn' | 'groupReminderOn'>;
+  hasRead(day: Day): boolean;
+  groups: ReminderGroup[];
+}
+
+type DailyReminder = Omit<Reminder, 'id' | 'at'> & { time: string };
+
+const CHECK_IN = { kind: 'check_in', time: '19:00', title: 'Time to check in' } as const;
+const VERSE_WAITING = { title: 'The pot is on', body: 'Today’s verse is ready for you.' };
+const VERSE_READ = { title: 'What did God tell you today?', body: 'Put a sentence in your notebook.' };
+const NUDGES: DailyReminder[] = [
+  { kind: 'noon_nudge', time: '12:00', title: 'Your coffee is still warm', body: 'Take a minute for today’s verse.' },
+  {
+    kind: 'evening_nudge',
+    time: '21:00',
+    title: 'Before the day ends',
+    body: 'There is still time for today’s verse.',
+  },
+];
+
+function verseReminders({ settings, hasRead }: ReminderFacts, day: Day): DailyReminder[] {
+  const time = settings.verseReminderTime;
+  const read = hasRead(day);
+  const reminder: DailyReminder = { kind: 'verse', time, ...(read ? VERSE_READ : VERSE_WAITING) };
+  const nudges = settings.nudgesOn && !read ? NUDGES : [];
+  return settings.verseReminderOn ? [reminder, ...nudges.filter((nudge) => nudge.time > time)] : nudges;
+}
+
+function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyReminder[] {
+  const waiting = groups.filter((group) => isWithinChallenge(group, day) && !group.checkedInOn.includes(day));
+  const [first] = waiting;
+  if (!settings.groupReminderOn || !first) return [];
+  const about =
+    waiting.length === 1
+      ? { body: `Tell ${inline(first.name)} what you did today.`, groupId: first.id }
+      : { body: `${waiting.length} groups are waiting for your check-in.` };
+  return [{ ...CHECK_IN, ...about }];
+}
+
+/** What can repeat every day with no word of what he has done, as in a calendar. A nudge cannot. */
+export function standingReminders(settings: ReminderFacts['settings']): DailyReminder[] {
+  const verse: DailyReminder = { kind: 'verse', time: settings.verseReminderTime, ...VERSE_WAITING };
+  const checkIn: DailyReminder = { ...CHECK_IN, body: 'Tell your brothers what you did today.' };
+  return [...(settings.verseReminderOn ? [verse] : []), ...(settings.groupReminderOn ? [checkIn] : [])];
+}
+
+/** Every reminder that `day` calls for on this device's clock, whether or not its time has passed. */
+export function remindersOn(facts: ReminderFacts, day: Day): Reminder[] {
+  return [...verseReminders(facts, day), ...checkInReminders(facts, day)].map(({ time, ...reminder }) => ({
+    ...reminder,
+    id: `${reminder.kind}:${day}`,
+    at: localMoment(day, time).getTime(),
+  }));
+}
+
+/** What should be pending at `now`, soonest first. `fired` holds the ids that have gone off already. */
+export function planReminders(facts: ReminderFacts, now: number, fired: string[]): Reminder[] {
+  return Array.from({ length: REMINDER_DAYS }, (_, ahead) => remindersOn(facts, addDays(localDay(now), ahead)))
+    .flat()
+    .filter((reminder) => reminder.at > now && !fired.includes(reminder.id))
+    .sort((a, b) => a.at - b.at);
+}
