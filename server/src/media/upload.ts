@@ -4,6 +4,7 @@ import type { UploadedPhoto } from '@mens-social/core/media';
 import { createQueue } from '@mens-social/core/queue';
 import type { Context } from '../context';
 import { RefusalError, signedOut } from '../errors';
+import { lockUser } from '../users/revision';
 import { fileName, PHOTO_SIZES, photoStore, removeFiles } from './store';
 
 /** With the hourly sweep, an upload that nothing uses is gone well within a day. */
@@ -42,7 +43,10 @@ export async function uploadPhoto(ctx: Context, userId: string, bytes: Buffer): 
   const key = randomBytes(16).toString('hex');
   const createdAt = ctx.now();
   const row = { key, userId, width, height, placeholder, fresh: 1, sweepAt: createdAt + UNUSED_LIFE_MS, createdAt };
-  await ctx.write((trx) => trx.insertInto('photos').values(row).execute());
+  await ctx.write(async (trx) => {
+    await lockUser(trx, userId);
+    await trx.insertInto('photos').values(row).execute();
+  });
 
   const store = photoStore(ctx.settings);
   try {

@@ -6,6 +6,8 @@ const raiseRevision = (db: Db, { userId, by }: { userId: string; by: number }) =
     .updateTable('users')
     .set((eb) => ({ revision: eb('revision', '+', by) }))
     .where('id', '=', userId)
+    // A closed account has its id in place of its email. It takes no more writes, since the erasure could miss them.
+    .whereRef('email', '!=', 'id')
     .returning('revision')
     .execute();
 
