@@ -95,9 +95,9 @@ test.each(['backup-format-1', 'backup-migration-010', 'backup-migration-011'])(
   },
 );
 
-test('the stored backup of release 1.1 opens with its answers, kept verses and texts set aside', async () => {
+test('the stored backup of migration 018 opens with its answers, kept verses and texts set aside', async () => {
   const { env } = await emptyFolder();
-  await restore(readSettings(env), fixture('backup-release-1.1'), commandLog);
+  await restore(readSettings(env), fixture('backup-migration-018'), commandLog);
   const server = await serverOn(env);
   const { token } = await ok(
     server.stranger.post('/auth/login', { email: 'first@example.com', password: 'iron sharpens iron' }),
