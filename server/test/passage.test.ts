@@ -1,9 +1,10 @@
 import { joinVerses } from '@mens-social/core/scripture/excerpt';
+import { LAST_VERSES } from '@mens-social/core/scripture/last-verses';
 import { expect, test } from 'vitest';
-import { BOOKS } from '../src/bibles/books';
+import { BOOKS } from '@mens-social/core/scripture/books';
 import { KJV } from '../src/bibles/kjv';
 import { chaptersAround, textOf } from '../src/bibles/look-up';
-import { parsePassage } from '../src/bibles/passage';
+import { parsePassage } from '@mens-social/core/scripture/passage';
 import { WEB } from '../src/bibles/web';
 
 const lookUp = (written) => textOf(parsePassage(written));
@@ -20,6 +21,13 @@ test.each([
 ])('%s is %s', (written, reference) => {
   expect(parsePassage(written).reference).toBe(reference);
   expect(lookUp(written)).toBe(lookUp(reference));
+});
+
+test('the table of last verses, which the phone uses, is that of the two packaged Bibles', () => {
+  const lastOf = (book, chapter) => Math.max(...[WEB, KJV].map((bible) => bible.book(book)[chapter].at(-1).number));
+  const packaged = BOOKS.map((book) => [book, KJV.book(book).map((_, chapter) => lastOf(book, chapter))]);
+  expect(Object.entries(LAST_VERSES)).toEqual(packaged);
+  expect(BOOKS).toHaveLength(66);
 });
 
 test('a passage is its verses and no others, joined into one line', () => {

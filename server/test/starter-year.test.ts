@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import entries from '../content/starter-year.json';
 import { KJV } from '../src/bibles/kjv';
 import { chaptersAround, textOf } from '../src/bibles/look-up';
-import { parsePassage } from '../src/bibles/passage';
+import { parsePassage } from '@mens-social/core/scripture/passage';
 import { starterVerse } from '../src/reading/starter';
 
 const leapYear = Array.from({ length: 366 }, (_, index) => addDays('2028-01-01', index));

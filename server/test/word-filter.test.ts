@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { BOOKS } from '../src/bibles/books';
+import { BOOKS } from '@mens-social/core/scripture/books';
 import { SHIPPED } from '../src/bibles/library';
 import { slurFinder } from '../src/moderation/word-filter';
 import { createGroup } from './support/groups';

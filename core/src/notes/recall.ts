@@ -1,6 +1,6 @@
 import { type Day, DAY_MS } from '../days';
 import type { Entry } from './entries';
-import { readCitation, sharesVerses } from './passages';
+import { passageOrNone, sharesVerses } from '../scripture/passage';
 import { timeBetween } from './wording';
 import { countOf } from '../text';
 
@@ -34,13 +34,13 @@ export function onThisDay(entries: readonly Entry[], today: Day): Recall | undef
 
 /** The newest entry whose verse shares a line with the passage: "Psalm 23:1" comes back for "Psalm 23:1-3". */
 function onPassage(entries: readonly Entry[], today: Day, reference: string): Recall | undefined {
-  const passage = readCitation(reference);
+  const passage = passageOrNone(reference);
   const book = reference.replace(/\d[\d:,a-c -]*$/, '');
   const entry = entries.find((older) => {
     const linked = older.verse?.reference;
     if (!linked?.startsWith(book) || !mayReturn(older, today)) return false;
-    const citation = readCitation(linked);
-    return linked === reference || (passage && citation?.book === passage.book && sharesVerses(passage, citation));
+    const other = passageOrNone(linked);
+    return linked === reference || (passage && other && sharesVerses(passage, other));
   });
   return entry && { entry, reason: 'passage', age: ageOf(entry, today) };
 }

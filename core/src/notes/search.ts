@@ -1,7 +1,8 @@
 import type { Day } from '../days';
 import { daysMeant } from './dates';
 import type { Entry } from './entries';
-import { type Citation, namesBook, type Passages, readCitation, sharesVerses } from './passages';
+import type { Passages } from './passages';
+import { type Passage, passageOrNone, passagesMeant, sharesVerses } from '../scripture/passage';
 import { foldText } from '../text';
 
 /** A part of the notebook. With no field set, it is the whole. */
@@ -28,7 +29,7 @@ export interface Search {
 
 interface IndexedPassage {
   reference: string;
-  citation: Citation | undefined;
+  passage: Passage | undefined;
   /** The reference and the verse's words. */
   folded: string;
 }
@@ -52,7 +53,7 @@ const NO_SEARCH: Search = { terms: [], words: [] };
 export function indexPassages(references: Iterable<string>, passages: Passages): PassageIndex {
   return Array.from(references, (reference) => ({
     reference,
-    citation: readCitation(reference),
+    passage: passageOrNone(reference),
     folded: foldText(`${reference}\n${passages.get(reference)?.text ?? ''}`),
   }));
 }
@@ -65,13 +66,14 @@ export const ownWords = (entry: Entry): string =>
 function termOf(phrase: string, index: PassageIndex, today: Day): Term | undefined {
   const isWord = !phrase.includes(' ');
   const isDay = daysMeant(phrase, today);
-  const typed = isDay ? undefined : readCitation(phrase);
+  const typed = isDay ? [] : passagesMeant(phrase);
   const references = new Set<string>();
   let isBook = false;
-  for (const { reference, citation, folded } of index) {
-    const inBook = typed !== undefined && citation !== undefined && namesBook(typed, citation);
-    isBook ||= inBook;
-    if ((inBook && sharesVerses(typed, citation)) || (isWord && folded.includes(phrase))) references.add(reference);
+  for (const { reference, passage, folded } of index) {
+    const inBook = typed.find(({ book }) => book === passage?.book);
+    isBook ||= inBook !== undefined;
+    if ((inBook && passage && sharesVerses(inBook, passage)) || (isWord && folded.includes(phrase)))
+      references.add(reference);
   }
   return isWord || isDay || isBook ? { phrase, isDay, references } : undefined;
 }

@@ -2,7 +2,7 @@ import { addDays, daysBetween, type Day } from '@mens-social/core/days';
 import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { readKind } from '@mens-social/core/records/read';
 import { textOf } from '../bibles/look-up';
-import { parsePassage, PassageError } from '../bibles/passage';
+import { parsePassage, PassageError } from '@mens-social/core/scripture/passage';
 import { WEB } from '../bibles/web';
 import type { Context } from '../context';
 import type { Db } from '../db/database';

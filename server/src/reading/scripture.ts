@@ -6,7 +6,7 @@ import {
   type ParallelExcerpt,
 } from '@mens-social/core/scripture/schemas';
 import { chaptersAround } from '../bibles/look-up';
-import { parsePassage, PassageError } from '../bibles/passage';
+import { parsePassage, PassageError } from '@mens-social/core/scripture/passage';
 import type { BibleLibrary } from '../bibles/library';
 import type { Context } from '../context';
 import { invalid } from '../errors';

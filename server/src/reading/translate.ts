@@ -2,7 +2,7 @@ import { inTranslation, type Excerpt, type Texts } from '@mens-social/core/scrip
 import { LRUCache } from 'lru-cache';
 import type { Bible } from '../bibles/bible';
 import { findText, unquoted } from '../bibles/look-up';
-import { parsePassage, PassageError } from '../bibles/passage';
+import { parsePassage, PassageError } from '@mens-social/core/scripture/passage';
 import { findBible, loadLibrary, type BibleLibrary } from '../bibles/library';
 import { WEB } from '../bibles/web';
 import type { Db } from '../db/database';
