@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { KJV } from '../src/bibles/kjv';
 import { textOf } from '../src/bibles/look-up';
-import { parsePassage } from '../src/bibles/passage';
+import { parsePassage } from '@mens-social/core/scripture/passage';
 import { WEB } from '../src/bibles/web';
 import { publishVerses } from '../src/reading/publish';
 import { runCommand } from './support/command';

@@ -1,8 +1,14 @@
 import { joinVerses } from '@mens-social/core/scripture/excerpt';
 import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Bible } from './bible';
-import { BOOKS } from './books';
-import { chaptersTouched, covers, isPartOfVerse, PassageError, type Passage } from './passage';
+import { BOOKS } from '@mens-social/core/scripture/books';
+import {
+  chaptersTouched,
+  covers,
+  isPartOfVerse,
+  PassageError,
+  type Passage,
+} from '@mens-social/core/scripture/passage';
 import { WEB } from './web';
 
 /** The most chapters that are opened around one passage. */

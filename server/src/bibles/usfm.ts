@@ -1,6 +1,7 @@
 import type { ChapterVerse } from '@mens-social/core/scripture/schemas';
 import { tidy, type Book } from './bible';
-import { bookCoded, bookNamed } from './books';
+import { bookNamed } from '@mens-social/core/scripture/books';
+import { bookCoded } from './books';
 import { markersOf, UsfmError, type Marked } from './usfm-markers';
 
 /** USFM writes a no-break space as `~`, and a place where a line may break as `//`. */

@@ -2,7 +2,7 @@ import { countOf } from '@mens-social/core/text';
 import { textSchema } from '@mens-social/core/wire';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { BOOKS } from '../bibles/books';
+import { BOOKS } from '@mens-social/core/scripture/books';
 import { loadLibrary, SHIPPED } from '../bibles/library';
 import { removeBible, setDefaultBible, storeBible } from '../bibles/store';
 import { readUsfmFolder } from '../bibles/usfm-folder';
@@ -28,7 +28,7 @@ async function importBible(folder: string, options: unknown): Promise<void> {
     const size = `${countOf(books.size, 'book')}, ${countOf([...books.values()].flat(2).length, 'verse')}`;
     printLine(`${replaced ? 'Replaced' : 'Imported'} ${labels.name} (${labels.code}): ${size}.`);
     if (skipped.length) printLine(`Left out, with no verse of the 66 books: ${skipped.join(', ')}.`);
-    const lacking = BOOKS.size - books.size;
+    const lacking = BOOKS.length - books.size;
     if (lacking) printLine(`The WEB stands in for the ${countOf(lacking, 'book')} that it lacks.`);
   });
 }

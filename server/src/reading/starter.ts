@@ -4,7 +4,7 @@ import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { gregorianEaster } from 'date-easter';
 import starterYear from '../../content/starter-year.json' with { type: 'json' };
 import { textOf } from '../bibles/look-up';
-import { parsePassage } from '../bibles/passage';
+import { parsePassage } from '@mens-social/core/scripture/passage';
 import { WEB } from '../bibles/web';
 
 interface Entry {

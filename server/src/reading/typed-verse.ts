@@ -4,7 +4,7 @@ import { textSchema } from '@mens-social/core/wire';
 import { ZodError } from 'zod';
 import type { Bible } from '../bibles/bible';
 import { findText, isWholeVerses, textOf, unquoted } from '../bibles/look-up';
-import { isPartOfVerse, parsePassage, PassageError } from '../bibles/passage';
+import { isPartOfVerse, parsePassage, PassageError } from '@mens-social/core/scripture/passage';
 import { findBible, type BibleLibrary } from '../bibles/library';
 import { WEB } from '../bibles/web';
 import { DateError, readDate, type DateOrders } from './written-date';
