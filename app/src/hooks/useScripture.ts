@@ -1,25 +1,25 @@
 import type { Day } from '@mens-social/core/days';
+import { covers, chaptersTouched, passageOrNone } from '@mens-social/core/scripture/passage';
 import {
   inTranslation,
-  type Chapters,
-  type Excerpt,
+  type Chapter,
   type ParallelExcerpt,
   type ParallelVerse,
 } from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
-import type { Shown } from '@/store/reading/copies';
 import { useKeptVerse } from '@/store/reading/kept-verses';
-import { usePlannedVerse } from '@/store/reading/plan';
 import { useReading } from '@/store/reading/reads';
 import {
   asChosen,
-  chapterCopies,
-  monthCopies,
-  passageCopies,
-  shownCopies,
-  shownId,
+  chapters,
+  chapterTitles,
+  dayId,
+  months,
+  passages,
+  replacedDays,
   verseAmong,
 } from '@/store/reading/scripture';
+import { useCached, type Shown } from '@/store/reading/scripture-cache';
 import { useTranslations } from '@/store/reading/translations';
 import { monthOf } from '@/utils/month-grid';
 
@@ -27,33 +27,33 @@ export interface ShownVerse extends Omit<Shown<ParallelVerse>, 'value'> {
   verse: ParallelVerse | undefined;
 }
 
-/** Other translations stand in only for words that are the look-up's, and not the editor's own. */
-function withTexts<Own extends Excerpt>(own: Own, lookedUp?: ParallelExcerpt): Own & ParallelExcerpt {
-  return { ...own, texts: lookedUp?.texts[own.translation] === own.text ? lookedUp.texts : {} };
-}
+const NOTHING: Shown<never> = { value: undefined, error: null, retry: () => undefined };
+/** The most chapters that open around one passage. */
+const CHAPTERS_AROUND = 5;
 
 /** A day's verse in his translation: the passage named by `reference`, else the one that he read, else the planned one. */
 export function useVerseOn(date: Day = '', reference?: string): ShownVerse {
   const { chosen } = useTranslations();
   const wanted = useReading((reading) => reference ?? reading.reads[date]);
-  const planned = usePlannedVerse(date);
-  const inPlan = planned && (!wanted || planned.reference === wanted) ? planned : undefined;
-  const month = monthCopies.useCopy(monthOf(date));
-  const inMonth = verseAmong(month.value?.verses, date, wanted);
-  const replaced = date && wanted && !inPlan && !inMonth && (month.value ?? month.error);
-  const shown = shownCopies.useCopy(replaced ? shownId(date, wanted) : undefined);
+  const [month = NOTHING] = useCached(months, date ? [monthOf(date)] : []);
+  const planned = verseAmong(month.value, date, wanted);
+  const isReplaced = wanted && !planned && (month.value ?? month.error);
+  const [replaced] = useCached(replacedDays, isReplaced ? [dayId(date, wanted)] : []);
 
-  // The plan comes with every pull, so it is never older than the month.
-  const own = inPlan ?? inMonth ?? shown.value;
-  const verse = useMemo(() => own && asChosen(withTexts(own, inMonth), chosen), [own, inMonth, chosen]);
-  const { error, retry } = replaced ? shown : month;
+  const asRead = replaced?.value;
+  const verse = useMemo(
+    () => (planned ? asChosen(planned, chosen) : asRead && { ...asRead, texts: {} }),
+    [planned, asRead, chosen],
+  );
+  const { error, retry } = replaced ?? month;
   return { verse, error: verse ? null : error, retry };
 }
 
 /** Whether a day is known to have no verse. */
 export function useIsUnwritten(date: Day): boolean {
-  const { value: month } = monthCopies.useCopy(monthOf(date));
-  return Boolean(month) && !verseAmong(month?.verses, date);
+  useTranslations();
+  const [month] = useCached(months, [monthOf(date)]);
+  return Boolean(month?.value) && !verseAmong(month?.value, date);
 }
 
 /** A passage in his translation. With a `date`, it is that day's. */
@@ -61,13 +61,26 @@ export function useExcerpt({ reference, date }: { reference?: string; date?: Day
   const { current } = useTranslations();
   const { verse, ...day } = useVerseOn(date, reference);
   const kept = useKeptVerse(reference ?? '');
-  const { value: lookedUp, ...passage } = passageCopies.useCopy(date ? undefined : reference);
+  const [{ value: lookedUp, ...passage } = NOTHING] = useCached(passages, reference && !date ? [reference] : []);
   if (date) return { ...day, value: verse };
-  const own = kept ? withTexts(kept, lookedUp) : lookedUp;
+  // Words that the editor typed are not the look-up's, so no other translation stands in for them.
+  const own = kept && lookedUp?.texts[kept.translation] !== kept.text ? { ...kept, texts: {} } : lookedUp;
   return { ...passage, value: own && inTranslation(own, current, own.texts) };
 }
 
-export function useChapters(reference: string): Shown<Chapters> {
+/** The chapters that a reference touches, with its verses highlighted. */
+export function useChapters(reference: string): Shown<Chapter[]> {
   useTranslations();
-  return chapterCopies.useCopy(reference);
+  const shown = useCached(chapters, chapterTitles(reference).slice(0, CHAPTERS_AROUND));
+  const passage = passageOrNone(reference);
+  const opened = (passage ? chaptersTouched(passage) : []).flatMap((chapter, at) => {
+    const value = shown[at]?.value;
+    const named = value?.verses.filter(({ number }) => passage && covers(passage, { chapter, verse: number }));
+    return value && named ? { ...value, highlighted: named.map(({ number }) => number) } : [];
+  });
+  return {
+    value: opened.length === shown.length ? opened : undefined,
+    error: shown.find(({ error }) => error)?.error ?? null,
+    retry: () => shown.forEach(({ retry }) => retry()),
+  };
 }

@@ -7,9 +7,7 @@ import { draftKey } from '@/sync/drafts';
 import { disksOf, type AccountDisks } from '@/sync/account-parts';
 import { moveFeedDrafts, upgradeWaitingCheckIns } from './check-ins';
 import { moveRecords } from './records';
-
-/** Raise it, with steps of its own, whenever a released shape changes. */
-const STORAGE_FORMAT = 2;
+import { moveScripture } from './scripture';
 
 async function moveOutbox({ disk, unsent }: AccountDisks): Promise<void> {
   const keys = await disk.keys('outbox:');
@@ -37,15 +35,23 @@ async function moveNoteDrafts({ disk, unsent }: AccountDisks): Promise<void> {
   await disk.removeMany(['note-drafts']);
 }
 
-/** The app can be killed at any point, so a step writes the new before it removes the old, and can run again. */
-const FROM_FORMAT_1: ((account: AccountDisks) => Promise<void>)[] = [
-  moveOutbox,
-  moveRecords,
-  moveNoteDrafts,
-  upgradeWaitingCheckIns,
-  moveFeedDrafts,
-  upgradeQueryCache,
+const removeNotebookGlance = ({ disk }: AccountDisks): Promise<void> => disk.removeMany(['notebook-glance']);
+
+/**
+ * The steps to each format, in order. Add a format whenever a released shape changes. The app can be killed at any
+ * point, so a step writes the new before it removes the old, and can run again.
+ */
+const STEPS: [format: number, step: (account: AccountDisks) => Promise<void>][] = [
+  [2, moveOutbox],
+  [2, moveRecords],
+  [2, moveNoteDrafts],
+  [2, upgradeWaitingCheckIns],
+  [2, moveFeedDrafts],
+  [2, upgradeQueryCache],
+  [3, moveScripture],
+  [3, removeNotebookGlance],
 ];
+const STORAGE_FORMAT = Math.max(...STEPS.map(([format]) => format));
 
 /** Brings every account on this phone, signed in or not, to the current format. */
 export async function migrateStorage(): Promise<void> {
@@ -54,6 +60,8 @@ export async function migrateStorage(): Promise<void> {
   if (format > STORAGE_FORMAT)
     throw new ExplainedError('A newer version of the app saved your data on this phone. Update the app to open it.');
   const userIds = new Set((await diskAt('account:').keys()).map((key) => key.slice(0, key.indexOf(':'))));
-  for (const userId of userIds) for (const step of FROM_FORMAT_1) await step(disksOf(userId));
-  await deviceDisk.setMany([['format', STORAGE_FORMAT]]);
+  for (let next = format + 1; next <= STORAGE_FORMAT; next++) {
+    for (const userId of userIds) for (const [to, step] of STEPS) if (to === next) await step(disksOf(userId));
+    await deviceDisk.setMany([['format', next]]);
+  }
 }

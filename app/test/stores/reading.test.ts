@@ -1,9 +1,12 @@
 import { DAY_MS } from '@mens-social/core/days';
 import { streakOf } from '@mens-social/core/reading/streak';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { storeBible } from '../../../server/src/bibles/store';
+import { WEB } from '../../../server/src/bibles/web';
 import { publishVerses } from '../../../server/src/reading/publish';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
+import { readWholeBible, scriptureBytes } from '../support/scripture';
 
 let server: TestServer;
 let man: Member;
@@ -18,7 +21,9 @@ const load = async () => ({
   ...(await import('@/store/reading/reads')),
   ...(await import('@/store/reading/plan')),
   ...(await import('@/store/reading/scripture')),
+  ...(await import('@/store/reading/scripture-cache')),
   ...(await import('@/store/reading/scripture-ahead')),
+  ...(await import('@/store/notes/passages')),
   ...(await import('@/store/reading/translations')),
   ...(await import('@/store/settings')),
   ...(await import('@/store/reading/kept-verses')),
@@ -31,6 +36,10 @@ async function signedInPhone() {
 }
 
 const pour = ({ stores, spine }) => stores.recordRead(stores.plannedVerse(spine.today()));
+const heldVerse = async ({ stores }, { date, reference }) =>
+  (await stores.heldPassages([[reference, date]])).get(reference);
+const heldChapters = ({ stores }, reference) => stores.held(stores.chapters, stores.chapterTitles(reference));
+const verseRequests = ({ requests }) => requests.map(({ line }) => line).filter((line) => line.includes('/verse'));
 const streakOn = ({ stores, spine }) => streakOf(stores.useReading.getState().runs, spine.today());
 
 test('two weeks with no signal cost nothing, and earn one congratulation when they arrive', async () => {
@@ -106,7 +115,7 @@ async function relaunchOffline(phone) {
 
 test('a second phone holds the passage that he read, whatever was imported since, and the chapters to come', async () => {
   const first = await signedInPhone();
-  const verse = first.stores.plannedVerse('2026-06-06');
+  const { verse } = await ok(man.get('/verse/today'));
   await pour(first);
   await first.settle();
   await publishVerses(server.ctx, [{ ...verse, reference: 'John 11:35', text: 'Jesus wept.' }]);
@@ -116,17 +125,16 @@ test('a second phone holds the passage that he read, whatever was imported since
 
   await relaunchOffline(second);
   expect(second.stores.useReading.getState().reads).toEqual({ [verse.date]: verse.reference });
-  expect(await second.stores.loadVerse(verse.date, verse.reference)).toMatchObject(verse);
+  expect(await heldVerse(second, verse)).toMatchObject(verse);
   const { reference } = second.stores.plannedVerse('2026-08-15');
-  expect(await second.stores.chapterCopies.load(reference)).toMatchObject(
-    await ok(man.get(`/verse/chapter?reference=${reference}`)),
-  );
-  await expect(second.stores.chapterCopies.load('Obadiah 1:1')).rejects.toThrow('out of reach');
+  const { title, translation, verses } = await ok(man.get(`/verse/chapter?reference=${reference}`));
+  expect(await heldChapters(second, reference)).toMatchObject([{ title, translation, verses }]);
+  await expect(second.stores.refresh(second.stores.chapters, ['Obadiah 1'])).rejects.toThrow('out of reach');
 });
 
 test('a correction reaches a day that he read weeks ago, and costs one month’s verses', async () => {
   const phone = await signedInPhone();
-  const verse = phone.stores.plannedVerse('2026-06-06');
+  const { verse } = await ok(man.get('/verse/today'));
   await pour(phone);
   await phone.settle();
   server.clock.set('2026-08-01T12:00:00Z');
@@ -135,13 +143,11 @@ test('a correction reaches a day that he read weeks ago, and costs one month’s
   phone.requests.length = 0;
   await phone.launch();
   await catchUp(phone);
-  expect(phone.requests.map(({ line }) => line).filter((line) => line.includes('/verse'))).toEqual([
-    'GET /verse/months/2026-06',
-  ]);
+  expect(verseRequests(phone)).toEqual(['GET /verse/months/2026-06']);
 
   await relaunchOffline(phone);
   await phone.stores.changeSettings({ translation: 'KJV' });
-  expect(await phone.stores.loadVerse(verse.date, verse.reference)).toMatchObject({
+  expect(await heldVerse(phone, verse)).toMatchObject({
     reflection: 'Corrected.',
     translation: 'KJV',
   });
@@ -161,10 +167,82 @@ test('a new day’s chapter and month come with the pull, and cost no request of
   server.clock.set('2026-06-18T12:00:00Z');
   await phone.launch();
   await catchUp(phone);
-  expect(phone.requests.filter(({ line }) => line.includes('/verse'))).toEqual([]);
+  expect(verseRequests(phone)).toEqual([]);
 
   await relaunchOffline(phone);
   const { date, reference, text } = phone.stores.plannedVerse('2026-07-02');
-  expect(await phone.stores.loadVerse(date, reference)).toMatchObject({ text });
-  expect((await phone.stores.chapterCopies.load(reference)).highlighted).not.toEqual([]);
+  expect(await heldVerse(phone, { date, reference })).toMatchObject({ text });
+  expect(await heldChapters(phone, reference)).toMatchObject([{ title: reference.split(':')[0] }]);
 });
+
+test('the verse that he is reading stays, with no request, when the editor gives its day another', async () => {
+  const phone = await signedInPhone();
+  const { verse } = await ok(man.get('/verse/today'));
+  await pour(phone);
+  await publishVerses(server.ctx, [{ ...verse, reference: 'John 11:35', text: 'Jesus wept.' }]);
+  phone.network = (line) => (line.includes('/verse') ? 'down' : 'up');
+  await phone.settle();
+  await relaunchOffline(phone);
+  expect(await heldVerse(phone, verse)).toMatchObject(verse);
+});
+
+test('an imported Bible costs no past month until he chooses it, and then his past days follow offline', async () => {
+  const { verse } = await ok(man.get('/verse/today'));
+  server.clock.set('2026-10-05T12:00:00Z');
+  const phone = await signedInPhone();
+  await catchUp(phone);
+  const book = verse.reference.replace(/ [\d:,-]+$/, '');
+  await storeBible(server.ctx, { code: 'TEST', name: 'Test Bible', notice: '' }, new Map([[book, WEB.book(book)]]));
+  phone.requests.length = 0;
+  await catchUp(phone);
+  expect(verseRequests(phone)).toEqual([]);
+
+  await phone.stores.changeSettings({ translation: 'TEST' });
+  await catchUp(phone);
+  await relaunchOffline(phone);
+  expect(await heldVerse(phone, verse)).toMatchObject({ translation: 'TEST' });
+});
+
+test('a correction that a full disk could not store is fetched again', async () => {
+  const { verse } = await ok(man.get('/verse/today'));
+  server.clock.set('2026-08-05T12:00:00Z');
+  const phone = await signedInPhone();
+  await catchUp(phone);
+  await publishVerses(server.ctx, [{ ...verse, reflection: 'Corrected.' }]);
+  phone.network = (line) => ((phone.storageFull = line.includes('/verse/months')), 'up');
+  await catchUp(phone);
+  Object.assign(phone, { network: 'up', storageFull: false });
+  await catchUp(phone);
+  await relaunchOffline(phone);
+  expect(await heldVerse(phone, verse)).toMatchObject({ reflection: 'Corrected.' });
+});
+
+test.each([
+  { years: 5, firstDayHeld: true },
+  { years: 12, firstDayHeld: false },
+])(
+  'after $years years and the whole Bible it holds under 3 MB, with the coming days',
+  async ({ years, firstDayHeld }) => {
+    const { verse: first } = await ok(man.get('/verse/today'));
+    server.clock.set(`${2026 + years}-06-06T12:00:00Z`);
+    const phone = await signedInPhone();
+    phone.stores.useComingReadings.setState(['Genesis 1:1-2:3'], true);
+    await catchUp(phone);
+    await readWholeBible(phone);
+    expect(scriptureBytes(phone)).toBeGreaterThan(2_800_000);
+    expect(scriptureBytes(phone)).toBeLessThan(3_000_000);
+
+    phone.requests.length = 0;
+    await phone.launch();
+    await catchUp(phone);
+    expect(verseRequests(phone)).toEqual([]);
+    expect(phone.stores.inMemory(phone.stores.months, `${2026 + years}-01`)).toBeUndefined();
+
+    await relaunchOffline(phone);
+    const holds = async (reference) => (await heldChapters(phone, reference)).every(Boolean);
+    const coming = phone.stores.plannedVerse(`${2026 + years}-06-20`).reference;
+    const wanted = [coming, 'Genesis 1:1-2:3', 'Revelation 22', 'Genesis 5'];
+    expect(await Promise.all(wanted.map(holds))).toEqual([true, true, true, false]);
+    expect(Boolean(await heldVerse(phone, first))).toBe(firstDayHeld);
+  },
+);

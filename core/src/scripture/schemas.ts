@@ -60,7 +60,7 @@ const chapterVerseSchema = z.object({
 });
 export type ChapterVerse = z.infer<typeof chapterVerseSchema>;
 
-const chapterSchema = z.object({
+export const chapterSchema = z.object({
   title: z.string(),
   translation: z.string(),
   verses: z.array(chapterVerseSchema),

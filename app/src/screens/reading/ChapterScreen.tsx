@@ -131,12 +131,12 @@ function PickedCard({ excerpt, onClose }: { excerpt: Excerpt; onClose: () => voi
 
 export function ChapterScreen({ route }: ScreenProps<'Chapter'>): ReactElement {
   const { reference } = route.params;
-  const { value: opened, error, retry } = useChapters(reference);
+  const { value: chapters = [], error, retry } = useChapters(reference);
   const { translations, current } = useTranslations();
   const [picked, setPicked] = useState<Picked>();
   const pick = useCallback((title: string, number: number) => setPicked((was) => afterTap(was, title, number)), []);
 
-  const chapters = opened ? [opened, ...(opened.following ?? [])] : [];
+  const [opened] = chapters;
   const { name = opened?.translation, notice = '' } =
     translations.find(({ code }) => code === opened?.translation) ?? {};
   const awaited = error && opened && opened.translation !== current ? `, until the ${current} can be fetched` : '';

@@ -11,8 +11,7 @@ import { createRecords, type Records } from '@/sync/records';
 import { usePosition } from '@/sync/records-pull';
 import { joinParts } from '@/sync/account-parts';
 import { daysGone, hasDayGone } from './days-gone';
-import { heldPlan } from './plan';
-import { holdVerse } from './scripture';
+import { heldScripture } from './plan';
 
 /** The day of his last pour on this phone, until he has seen any celebration that it earned. */
 export const useLastPour = createAccountStore('last-pour', z.object({ uncelebrated: z.string().nullable() }), {
@@ -36,7 +35,7 @@ const readRecords: Records<Read> = createRecords(readKind, {
 
 export const readWrites = readRecords.writes;
 
-export const readingPart = joinParts(readRecords, heldPlan, daysGone, useLastPour);
+export const readingPart = joinParts(readRecords, heldScripture, daysGone, useLastPour);
 
 export const isDayRead = (day: Day): boolean => day in useReading.getState().reads;
 
@@ -51,9 +50,8 @@ export async function recordRead(verse: DailyVerse): Promise<void> {
   if (isDayRead(date)) return;
   if (hasDayGone(date)) throw new ExplainedError('That day has passed. Check the date on your phone.');
   await Promise.all([
-    // By the clock that chose the day: a correction learnt before he put that clock right would lie on another.
+    // Use the device's time, not the server-corrected time, so that `readAt` falls on `date`.
     readRecords.save([{ id: date, reference, readAt: deviceNow() }]),
-    holdVerse(verse),
     tolerate('noting a pour', useLastPour.save({ uncelebrated: date })),
   ]);
 }

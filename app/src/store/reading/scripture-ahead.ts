@@ -1,41 +1,60 @@
 import { localDay } from '@mens-social/core/days';
+import { PASSAGES_PER_CALL } from '@mens-social/core/scripture/schemas';
 import debounce from 'lodash.debounce';
 import { tolerate } from '@/api/errors';
-import { today } from '@/sync/clock';
-import { reconnected } from '@/sync/pull';
-import { whileAccountOpen, type AccountPart } from '@/sync/account-parts';
-import { monthOf, stepMonth, type Month } from '@/utils/month-grid';
 import { useAccount } from '@/store/accounts/account';
-import { useKeptVerses } from './kept-verses';
-import { usePlan } from './plan';
-import { onReadsChange, useReading } from './reads';
-import { chapterCopies, monthCopies, passageCopies, shownCopies, shownId, verseAmong } from './scripture';
 import { useSettings } from '@/store/settings';
-import { useCatalogue } from './translations';
+import { whileAccountOpen, type AccountPart } from '@/sync/account-parts';
+import { reconnected } from '@/sync/pull';
+import { monthOf, stepMonth, type Month } from '@/utils/month-grid';
+import { useKeptVerses } from './kept-verses';
+import { comingChapters, useComingReadings, usePlan } from './plan';
+import { useReading } from './reads';
+import { chapters, dayId, editsOf, months, passages, replacedDays, verseAmong } from './scripture';
+import { fetchAndStore, held, keyOf, refresh } from './scripture-cache';
+import { scriptureDisk } from './scripture-disk';
+import { translationsNow, useCatalogue } from './translations';
 
 /** The sections of one pull arrive a moment apart. */
 const GATHER_MS = 200;
 
-function monthsBack(last: Month, first: Month): Month[] {
-  return last < first ? [] : [last, ...monthsBack(stepMonth(last, -1), first)];
+/**
+ * Fetches a month that is missing, was edited or lacks his translation. Any other change of the Bibles waits until he
+ * opens one of its days, so that an import does not make every phone fetch every month.
+ */
+async function fetchMonth(month: Month): Promise<void> {
+  const key = keyOf(months, month);
+  if (scriptureDisk.has(key, [editsOf(month), translationsNow().current])) return;
+  if (scriptureDisk.has(key) || scriptureDisk.hasRoomForMonth()) await fetchAndStore(months, [month]);
 }
 
-/** Fetches whatever he may open that no pull has brought, and corrects what is out of date. */
+/** Fetches the passages that he read and the month no longer has. The index notes it, so launch reads no old month. */
+async function fetchReplacedDays(month: Month, reads: [string, string][]): Promise<void> {
+  const [key, checked] = [keyOf(months, month), `reads:${reads.length}:${translationsNow().current}`];
+  if (reads.length === 0 || !scriptureDisk.has(key) || scriptureDisk.has(key, [checked])) return;
+  const [verses] = await held(months, [month]);
+  const replaced = reads.filter((read) => !verseAmong(verses, ...read)).map((read) => dayId(...read));
+  await refresh(replacedDays, replaced);
+  scriptureDisk.touch(key, (versions) => [...versions.filter((version) => !version.startsWith('reads:')), checked]);
+}
+
+/** Fetches what he may open offline and no pull has brought: coming chapters, kept verses and past days. */
 export async function fetchScriptureAhead(): Promise<void> {
-  const [{ plan }, { user }] = [usePlan.getState(), useAccount.getState()];
-  if (!plan || !user || !useCatalogue.getState().edition) return;
-  const coming = plan.verses.filter(({ date }) => date >= today()).map(({ reference }) => reference);
-  await chapterCopies.refresh(coming);
+  const [{ to }, { user }] = [usePlan.getState(), useAccount.getState()];
+  if (!to || !user || !useCatalogue.getState().edition) return;
+  await refresh(chapters, comingChapters());
+  const kept = useKeptVerses.getState().map(({ reference }) => reference);
+  await refresh(passages, kept, PASSAGES_PER_CALL);
 
-  const months = monthsBack(monthOf(plan.to), monthOf(localDay(Date.parse(user.createdAt))));
-  await monthCopies.refresh(months);
-  await passageCopies.refresh(useKeptVerses.getState().map(({ reference }) => reference));
-
-  const held = await monthCopies.held(months);
-  const replaced = Object.entries(useReading.getState().reads).filter(
-    ([date, reference]) => !verseAmong(held[months.indexOf(monthOf(date))]?.verses, date, reference),
-  );
-  await shownCopies.refresh(replaced.map(([date, reference]) => shownId(date, reference)));
+  const reads = Object.entries(useReading.getState().reads);
+  const first = monthOf(localDay(Date.parse(user.createdAt)));
+  for (let month = monthOf(to); month >= first; month = stepMonth(month, -1)) {
+    await fetchMonth(month);
+    await fetchReplacedDays(
+      month,
+      reads.filter(([date]) => date.startsWith(month)),
+    );
+  }
 }
 
 export const scriptureAheadPart: AccountPart = {
@@ -45,14 +64,7 @@ export const scriptureAheadPart: AccountPart = {
       GATHER_MS,
     );
     soon();
-    const changes = [
-      usePlan.subscribe,
-      useCatalogue.subscribe,
-      useSettings.subscribe,
-      onReadsChange,
-      useKeptVerses.subscribe,
-      reconnected.on,
-    ];
-    return [soon.cancel, ...changes.map((listen) => listen(soon))];
+    const stores = [usePlan, useCatalogue, useSettings, useReading, useKeptVerses, useComingReadings];
+    return [soon.cancel, reconnected.on(soon), ...stores.map((each) => each.subscribe(() => soon()))];
   },
 };

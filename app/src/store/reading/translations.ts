@@ -6,7 +6,6 @@ import {
 } from '@mens-social/core/scripture/schemas';
 import { z } from 'zod';
 import { createAccountStore } from '@/sync/account-store';
-import { joinParts } from '@/sync/account-parts';
 import { useSettings } from '@/store/settings';
 
 export const useCatalogue = createAccountStore('catalogue', catalogueSchema.extend({ cursor: z.string().optional() }), {
@@ -15,8 +14,6 @@ export const useCatalogue = createAccountStore('catalogue', catalogueSchema.exte
   edition: '',
   monthEditions: {},
 });
-
-export const translationsPart = joinParts(useCatalogue);
 
 interface Translations {
   translations: Translation[];
@@ -34,7 +31,7 @@ function translationsOf({ translations, defaultTranslation }: Catalogue, setting
 export const translationsNow = (): Translations =>
   translationsOf(useCatalogue.getState(), useSettings.getState().translation);
 
-/** It also renders again whenever the Scripture on the phone falls out of date. */
+/** Its caller also renders again when an edition changes, which is how cached Scripture gets refreshed. */
 export const useTranslations = (): Translations =>
   translationsOf(
     useCatalogue(),
