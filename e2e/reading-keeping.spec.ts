@@ -1,6 +1,6 @@
 import { addDays } from '@mens-social/core/days';
 import sharp from 'sharp';
-import { SHIPPED } from '../server/src/bibles/catalogue';
+import { SHIPPED } from '../server/src/bibles/library';
 import { publishVerses } from '../server/src/reading/publish';
 import { starterVerse } from '../server/src/reading/starter';
 import { textsOf } from '../server/src/reading/translate';
