@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { bookNamed, BOOKS } from '../src/scripture/books';
-import { chaptersTouched, parseReading } from '../src/scripture/passage';
+import { chaptersTouched, checkVerses, parsePassage, parseReading } from '../src/scripture/passage';
 
 test.each([
   ['Philippians', ['Phil', 'php', 'Phillipians']],
@@ -49,4 +49,10 @@ test.each([
   [' ; ', 'not a reference'],
 ])('the reading %j is refused: %s', (written, cause) => {
   expect(() => parseReading(written)).toThrow(cause);
+});
+
+test('a typed reference is checked against the longer of the two packaged Bibles', () => {
+  const check = (written) => () => checkVerses(parsePassage(written));
+  expect(check('Romans 16:25-27')).not.toThrow();
+  expect(check('Romans 16:25-28')).toThrow('Romans 16 ends at verse 27');
 });

@@ -6,7 +6,7 @@ import { WEB } from '../../../server/src/bibles/web';
 import { publishVerses } from '../../../server/src/reading/publish';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
-import { readWholeBible, scriptureBytes } from '../support/scripture';
+import { loadReading, readWholeBible, scriptureBytes } from '../support/scripture';
 
 let server: TestServer;
 let man: Member;
@@ -17,20 +17,8 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-const load = async () => ({
-  ...(await import('@/store/reading/reads')),
-  ...(await import('@/store/reading/plan')),
-  ...(await import('@/store/reading/scripture')),
-  ...(await import('@/store/reading/scripture-cache')),
-  ...(await import('@/store/reading/scripture-ahead')),
-  ...(await import('@/store/notes/passages')),
-  ...(await import('@/store/reading/translations')),
-  ...(await import('@/store/settings')),
-  ...(await import('@/store/reading/kept-verses')),
-});
-
 async function signedInPhone() {
-  const phone = await new Phone({ url: server.url, now: server.clock.now }, load).launch();
+  const phone = await new Phone({ url: server.url, now: server.clock.now }, loadReading).launch();
   await phone.signIn(man.email, man.password);
   return phone;
 }

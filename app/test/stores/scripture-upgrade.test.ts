@@ -2,21 +2,14 @@ import { DAY_MS } from '@mens-social/core/days';
 import { expect, test } from 'vitest';
 import release from '../fixtures/phone-release-1.1.json';
 import { Phone } from '../support/phone';
-
-const load = async () => ({
-  ...(await import('@/store/reading/reads')),
-  ...(await import('@/store/reading/plan')),
-  ...(await import('@/store/reading/scripture')),
-  ...(await import('@/store/reading/scripture-cache')),
-  ...(await import('@/store/notes/passages')),
-});
+import { loadReading } from '../support/scripture';
 
 const account = `account:${JSON.parse(release['device:user']).id}:`;
 const stored = (key) => JSON.parse(release[account + key]);
 
 test('a phone upgraded from 1.1.0 while offline pours the 14 days ahead, with their chapters', async () => {
   let now = Date.parse('2027-01-06T09:00:00Z');
-  const phone = new Phone({ url: 'http://127.0.0.1:1', now: () => now }, load);
+  const phone = new Phone({ url: 'http://127.0.0.1:1', now: () => now }, loadReading);
   phone.network = 'down';
   phone.secrets.set('token', 'a session');
   for (const [key, value] of Object.entries(release)) phone.storage.set(key, value);
