@@ -27,10 +27,8 @@ import { noteRescuePart } from './store/accounts/notebook-rescue';
 import { notebookPart } from './store/notes/notebook';
 import { catchUpInBackground, followSignIn, notificationsPart } from './notifications/notifications';
 import { readingPart } from './store/reading/reads';
-import { scripturePart } from './store/reading/scripture';
 import { scriptureAheadPart } from './store/reading/scripture-ahead';
 import { settingsPart } from './store/settings';
-import { translationsPart } from './store/reading/translations';
 import type { AccountPart } from './sync/account-parts';
 
 /** Everything that holds an account's data or works for it. */
@@ -43,8 +41,6 @@ const ACCOUNT_PARTS: AccountPart[] = [
   settingsPart,
   readingPart,
   keptVersesPart,
-  translationsPart,
-  scripturePart,
   scriptureAheadPart,
   notebookPart,
   noteGlancePart,

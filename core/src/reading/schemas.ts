@@ -54,7 +54,6 @@ export type ReadOutcome = z.infer<typeof readOutcomeSchema>;
 
 /** The verses from `from` to `to`. A day between them that has none is known to have none. */
 export const readingPlanSchema = z.object({ from: z.string(), to: z.string(), verses: z.array(dailyVerseSchema) });
-export type ReadingPlan = z.infer<typeof readingPlanSchema>;
 
 export const readingPullSchema = pullPositionSchema.extend({
   reads: z.array(verseReadSchema),
