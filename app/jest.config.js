@@ -8,12 +8,12 @@ process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 const modules = path.join(__dirname, '../node_modules');
 
-function underPreset(platform) {
+function underPreset(platform, testFiles) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     rootDir: __dirname,
-    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    testMatch: [`<rootDir>/test/native/${testFiles}.test.tsx`],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
@@ -41,7 +41,8 @@ function underPreset(platform) {
 // Libraries of a killed launch leave timers behind, which would keep Jest from ending.
 module.exports = {
   forceExit: true,
-  projects: ['ios', 'android'].map(underPreset),
+  // Android runs the daily loop, and the files whose code differs between the platforms.
+  projects: [underPreset('ios', '*'), underPreset('android', '{daily-loop,device,notifications}')],
   testTimeout: 400_000,
   maxWorkers: 2,
 };

@@ -55,7 +55,7 @@ test('three groups take five taps from Today, which shows who is in and who aske
   await expect(card(sam, 'Mike Okafor’s')).toContainText('At the hospital with Dad.');
 });
 
-test('the whole morning, offline and with a note and a photo, takes at most twelve taps and one upload', async ({
+test('the whole morning, offline and with a note and the camera, takes at most twelve taps and one upload', async ({
   runners,
   openPhone,
 }) => {

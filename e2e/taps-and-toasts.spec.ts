@@ -7,7 +7,7 @@ test('a double tap is one action, whatever its first half puts under the finger'
   const sam = await server.signUp();
   await ok(sam.post('/habits', { name: 'Lift', weekdays: [0, 1, 2, 3, 4, 5, 6] }));
   await ok(sam.post('/notes', { text: 'Call Dad' }));
-  const phone = await openPhone(sam);
+  const phone = await openPhone(sam, { reducedMotion: 'no-preference' });
 
   await phone.openTab('Notebook');
   await phone.swipe(phone.text('Call Dad'), { x: -170 });

@@ -1,21 +1,16 @@
 import { ensureBrowser } from './browser';
-import { buildServer, buildWeb } from './builds';
+import { buildServer } from './builds';
 import { run } from './commands';
+import { runSideBySide, STATIC_CHECKS } from './steps';
 
-await Promise.all([buildServer(), buildWeb(), ensureBrowser()]);
+await Promise.all([buildServer(), ensureBrowser()]);
 
-for (const command of [
-  'prettier --check --log-level warn .',
-  'eslint --max-warnings 0 .',
-  'depcruise core/src server/src app/src',
-  'knip',
-  ...['core', 'server', 'app', '.'].map((project) => `tsc -p ${project}`),
-  'vitest run --project core --project server --project stores --project build',
-  'jest --config app/jest.config.js',
-  'playwright test',
-]) {
-  console.log(`\n> ${command}`);
-  await run(command);
-}
+// Each of these three stages fills the machine. Running them at once would only make tests time out.
+await runSideBySide({ 'browser build': 'npm run build:web', ...STATIC_CHECKS });
+await runSideBySide({
+  'native tests': 'jest --config app/jest.config.js',
+  'core, server and store tests': 'vitest run --project core --project server --project stores --project build',
+});
+await run('playwright test');
 
 console.log('\nAll passed. The PostgreSQL and S3 suites need those servers installed: run `npm run test:postgres`.');

@@ -16,7 +16,7 @@ interface Fixtures {
   webRoot: string;
   server: TestServer;
   phones: Phone[];
-  /** Launches the app on a new phone, and signs the member in if one is given. */
+  /** Launches the app on a new phone, and signs the member in if one is given. Motion is reduced by default. */
   openPhone(member?: Member, options?: PhoneOptions & { path?: string }): Promise<Phone>;
   /** Moves every clock forward. Timers that fall due on the way fire once. */
   travelTo(moment: string): Promise<void>;
@@ -45,6 +45,7 @@ export const test = base.extend<Fixtures>({
     provide(async (member, { path, ...options } = {}) => {
       const phone = await Phone.create(browser, server.url, server.clock.now(), {
         timezone: member?.timezone,
+        reducedMotion: 'reduce',
         ...options,
       });
       phones.push(phone);

@@ -69,7 +69,6 @@ async function livedIn(server: TestServer) {
 /** `phone` is the smallest one, signed in as the man of `life`. */
 export const test = base.extend<{ life; openSmall(member?: Member): Promise<Phone>; phone: Phone }>({
   life: async ({ server }, provide) => provide(await livedIn(server)),
-  openSmall: ({ openPhone }, provide) =>
-    provide((member) => openPhone(member, { viewport: SMALL_PHONE, reducedMotion: 'reduce' })),
+  openSmall: ({ openPhone }, provide) => provide((member) => openPhone(member, { viewport: SMALL_PHONE })),
   phone: async ({ life, openSmall }, provide) => provide(await openSmall(life.me)),
 });

@@ -12,7 +12,7 @@ export interface PhoneOptions {
   locale?: string;
   viewport?: { width: number; height: number };
   permissions?: string[];
-  reducedMotion?: 'reduce';
+  reducedMotion?: 'reduce' | 'no-preference';
   deviceScaleFactor?: number;
   userAgent?: string;
   serviceWorkers?: 'allow';

@@ -14,15 +14,15 @@ let server: ChildProcess | undefined;
 let running: { library: typeof import('@testing-library/react-native'); close(): Promise<void> } | undefined;
 
 async function tellServer(message: object) {
+  server ??= fork(join(__dirname, 'server-process.mts'), { execArgv: ['--import', 'tsx'] });
   server.send(message);
-  await once(server, 'message');
+  [hardware.serverUrl] = await once(server, 'message');
 }
 
 /** A real server and a factory-fresh phone in Berlin, both with their clocks at `now`. */
 export async function startWorld(now = '2027-01-06T06:00:00Z') {
   jest.useFakeTimers({ now: Date.parse(now), advanceTimers: true, doNotFake: REAL_TIMERS });
-  server = fork(join(__dirname, 'server-process.mts'), [String(Date.now())], { execArgv: ['--import', 'tsx'] });
-  [hardware.serverUrl] = await once(server, 'message');
+  await tellServer({ fresh: true, now: Date.now() });
 }
 
 export async function travelTo(moment: string) {
@@ -112,8 +112,8 @@ afterEach(async () => {
   await killApp();
   // The query cache's last save waits by the clock, and would spin for ever once that was set back.
   await new Promise((resolve) => setTimeout(resolve, 500));
-  server?.disconnect();
-  server = undefined;
   jest.useRealTimers();
   wipeHardware();
 });
+
+afterAll(() => server?.disconnect());
