@@ -13,6 +13,8 @@ export default defineConfig({
           name: 'server',
           include: ['server/test/**/*.test.ts'],
           exclude: ['server/test/cluster/**'],
+          // Each file starts servers of its own, so a worker may load the server's code once for all of them.
+          isolate: false,
           ...withCommand,
         },
       },

@@ -31,7 +31,7 @@ test('Today after a lapse, a spilled cup and two weeks offline is accessible and
   await expect(phone.button('serve the coffee')).toBeVisible();
   await travelTo('2027-01-08T13:00:00Z');
   await inspect(phone, 'today-lapsed', 'Good to have you back.');
-  await phone.hold(phone.button('serve the coffee'), 300);
+  await phone.holdExactly(phone.button('serve the coffee'), 300);
   await inspect(phone, 'today-spilled', 'Hold until the cup is full');
   await phone.serveCoffee();
   await inspect(phone, 'today-restarted', 'Reflection');

@@ -103,7 +103,7 @@ test('deleting an open row of a long list leaves no other row open', async ({ se
   );
   const phone = await openNotebook();
   await expect(phone.text('600 entries')).toBeVisible();
-  await phone.page.waitForTimeout(600);
+  await expect.poll(() => phone.stored()).toContain('Entry 599.');
   await relaunch(phone);
   await expect(entry(phone, 'Entry 9.')).toBeAttached();
   const leftEdges = () =>

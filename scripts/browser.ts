@@ -20,6 +20,6 @@ export const launchOptions = (): LaunchOptions => ({ channel: 'chromium', execut
 
 /** Chromium's headless shell where there is one. It builds no window for each page, so a test takes a third less CPU. */
 export const shellLaunchOptions = (): LaunchOptions => ({
-  executablePath: findProgram(['chromium-headless-shell']) ?? installedBrowser(),
+  executablePath: process.env.CHROME_PATH ?? findProgram(['chromium-headless-shell']) ?? installedBrowser(),
   args,
 });

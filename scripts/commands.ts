@@ -13,16 +13,13 @@ interface RunOptions {
   env?: Record<string, string>;
   /** Keeps the output back unless the command fails. */
   quiet?: boolean;
-  /** Ends the command. */
-  signal?: AbortSignal;
 }
 
 /** Runs one of our own command lines, with the installed tools on its path. Rejects if it fails. */
-export async function run(command: string, { cwd = root, env, quiet, signal }: RunOptions = {}): Promise<void> {
+export async function run(command: string, { cwd = root, env, quiet }: RunOptions = {}): Promise<void> {
   const child = spawn(command, {
     cwd,
     shell: true,
-    signal,
     env: { ...process.env, PATH: searchPath.join(delimiter), ...env },
     stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });

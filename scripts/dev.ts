@@ -1,8 +1,11 @@
 // The server, restarted at each edit, and the browser app with live reload.
 // The app talks to the address that it came from, so a proxy puts both behind one.
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { preview } from 'vite';
-import { root, run } from './commands';
+import { root } from './commands';
 import { freePort } from './free-port';
 
 const host = '127.0.0.1';
@@ -29,26 +32,26 @@ const proxy = await preview({
   },
 });
 
-const stopping = new AbortController();
-const { signal } = stopping;
-for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => stopping.abort());
-
 console.log(`Open http://${host}:${port}, and not the addresses below. The first load compiles the app.\n`);
-try {
-  await Promise.race([
-    run('tsx watch --clear-screen=false server/src/cli/main.ts serve', {
-      env: { HOST: host, PORT: String(serverPort), LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
-      signal,
-    }),
-    run(`expo start --localhost --port ${expoPort}`, {
-      cwd: join(root, 'app'),
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      signal,
-    }),
-  ]);
-} catch (error) {
-  if (!signal.aborted) throw error;
-} finally {
-  stopping.abort();
-  await proxy.close();
+
+/** Starts a tool with no shell in between, so that a signal reaches it. */
+function start(tool: string, args: string[], cwd: string, env: Record<string, string>): ChildProcess {
+  const program = createRequire(import.meta.url).resolve(tool);
+  return spawn(process.execPath, [program, ...args], { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
 }
+
+const tools = [
+  start('tsx/cli', ['watch', '--clear-screen=false', 'server/src/cli/main.ts', 'serve'], root, {
+    HOST: host,
+    PORT: String(serverPort),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  }),
+  start('expo/bin/cli', ['start', '--localhost', '--port', String(expoPort)], join(root, 'app'), {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  }),
+];
+
+await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), ...tools.map((tool) => once(tool, 'exit'))]);
+for (const tool of tools) tool.kill();
+await proxy.close();

@@ -111,6 +111,11 @@ export class Phone {
     return this.page.getByRole('tab', { name, exact: true }).tap();
   }
 
+  /** All that the app has stored, as JSON. Poll it before killing the app over a write that shows no sign of ending. */
+  async stored() {
+    return JSON.stringify(await this.context.storageState({ indexedDB: true }));
+  }
+
   /** Cuts off the API and the socket. The app itself still loads, as an installed one would. */
   async goOffline() {
     this.online = false;
@@ -137,6 +142,17 @@ export class Phone {
     const lift = await this.press(target);
     await pause(ms);
     await lift();
+  }
+
+  /** Holds for exactly `ms` by the phone's clock, however slow the machine is. */
+  async holdExactly(target: Locator, ms: number) {
+    const { clock } = this.context;
+    await target.tap({ trial: true });
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+    const lift = await this.press(target);
+    await clock.runFor(ms);
+    await lift();
+    await clock.resume();
   }
 
   /** Holds the coffee card until the verse shows. */

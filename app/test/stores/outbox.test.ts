@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { RefusalError } from '../../../server/src/errors';
 import { ok, startServer, type Member, type TestServer } from '../../../server/test/support/server';
@@ -70,6 +70,8 @@ test('lost answers get three retries, then wait for a tap, and count once', asyn
 test('a server that fails four times is named as the cause, and gets the write within a minute, with no tap', async () => {
   const phone = await phoneOf(sam);
   const write = ticket();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
   const failing = vi
     .spyOn(server.ctx.database, 'transact')
     .mockRejectedValue(new RefusalError(503, 'busy', 'The server is busy.'));
@@ -78,10 +80,11 @@ test('a server that fails four times is named as the cause, and gets the write w
     expect(phone.stores.waiting().get(write.id)).toMatchObject({ state: 'stalled', cause: 'The server is busy.' }),
   );
   failing.mockRestore();
-  await vi.waitUntil(() => phone.spine.unsentCount() === 0, { timeout: 120_000 });
+  vi.advanceTimersByTime(60_000);
+  await eventually(() => expect(phone.spine.unsentCount()).toBe(0));
   expect(await textsOnServer(sam)).toHaveLength(1);
   expect(Math.max(...Array.from({ length: 1000 }, () => backoffMs(Infinity)))).toBeLessThan(60_000);
-}, 180_000);
+});
 
 test('a fault in the app is not called Offline, and is logged without his words', async () => {
   const phone = await phoneOf(sam);
