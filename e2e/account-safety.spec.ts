@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createGroup } from '../server/test/support/groups';
 import { codeIn, mailServer } from '../server/test/support/mail';
-import { expect, ok, test as base, type Phone } from './support/fixtures';
+import { expect, ok, test as base } from './support/fixtures';
 
 const test = base.extend<{ smtp: Awaited<ReturnType<typeof mailServer>> }>({
   smtp: async ({ now: _ }, provide) => {
@@ -13,8 +13,6 @@ const test = base.extend<{ smtp: Awaited<ReturnType<typeof mailServer>> }>({
   serverEnv: ({ smtp }, provide) =>
     provide({ SMTP_URL: smtp.url, MINIMUM_AGE: '18', OPERATOR_CONTACT: 'Grace Church, office@example.org' }),
 });
-
-const storedOn = async (phone: Phone) => JSON.stringify(await phone.context.storageState({ indexedDB: true }));
 
 test('his token ends while he types: he is told why, and his words come back', async ({ server, openPhone }) => {
   const sam = await server.signUp();
@@ -37,7 +35,7 @@ test('an account deleted on the page is wiped from a phone that opens later', as
   await ok(sam.post('/habits', { name: 'Secret habit', weekdays: [1] }));
   await createGroup(sam, [], { name: 'Secret group' });
   const other = await openPhone(sam);
-  await expect.poll(async () => new Set((await storedOn(other)).match(/Secret \w+/g)).size).toBe(3);
+  await expect.poll(async () => new Set((await other.stored()).match(/Secret \w+/g)).size).toBe(3);
   await other.page.close();
 
   const phone = await openPhone(undefined, { path: '/privacy' });
@@ -53,7 +51,7 @@ test('an account deleted on the page is wiped from a phone that opens later', as
 
   await other.launch();
   await expect(other.text('Your account is deleted.')).toBeVisible();
-  await expect.poll(() => storedOn(other)).not.toMatch(new RegExp(`Secret|${sam.id}|${sam.email}`));
+  await expect.poll(() => other.stored()).not.toMatch(new RegExp(`Secret|${sam.id}|${sam.email}`));
 });
 
 test('a mistyped new email changes nothing, and the right one takes its code', async ({ server, smtp, openPhone }) => {

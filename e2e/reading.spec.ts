@@ -21,11 +21,11 @@ test('acceptance 1: holding the coffee card for a second shows the verse, and a 
 }) => {
   const man = await server.signUp();
   const { verse } = await onServer(man);
-  const phone = await openPhone(man);
+  const phone = await openPhone(man, { reducedMotion: 'no-preference' });
   await expect(phone.button('serve the coffee')).toContainText(verse.reference);
   await expect(phone.page.getByText(verse.text)).toHaveCount(0);
 
-  await phone.hold(card(phone), 1100);
+  await phone.holdExactly(card(phone), 1100);
   await expect(phone.text(verse.text)).toBeVisible();
   await expect(phone.text(verse.reflection)).toBeVisible();
   await expect(flame(phone)).toHaveText('1');
@@ -72,7 +72,7 @@ test('acceptance 3: after a gap the streak is 1, and the best is still 6', async
 
 test('letting go early, or a tap, records nothing; a keyboard serves with no hold', async ({ server, openPhone }) => {
   const man = await server.signUp();
-  const phone = await openPhone(man);
+  const phone = await openPhone(man, { reducedMotion: 'no-preference' });
   await card(phone).tap();
   await expect(phone.text('Hold until the cup is full')).toBeVisible();
 

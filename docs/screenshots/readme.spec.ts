@@ -76,7 +76,7 @@ test('a morning', async ({ server, openPhone }) => {
     },
   ]);
 
-  const phone = await openPhone(sam, { deviceScaleFactor: 2, locale: 'en-GB' });
+  const phone = await openPhone(sam, { deviceScaleFactor: 2, locale: 'en-GB', reducedMotion: 'no-preference' });
   await expect(phone.page.getByTestId('coffee-card')).toContainText('Proverbs');
   const locked = await shoot(phone);
   const { clock } = phone.context;
