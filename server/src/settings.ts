@@ -23,11 +23,12 @@ export interface Settings {
   /** Where new reports are announced. */
   operatorEmail?: string;
   minimumAge: number;
-  /** How soon the pages promise that a report is answered. */
-  reportResponseHours: number;
+  /** How soon members are promised an answer to a report. Null when they are promised none. */
+  reportResponseHours: number | null;
   starterVerses: boolean;
   trustedProxies: string[];
   photoDir: string;
+  backupDir: string;
   s3?: S3Settings;
   logLevel: string;
   /** Keeps the database in memory and accepts any password. No variable sets it: only the `stand-in` command does. */
@@ -46,7 +47,7 @@ const emailAddress = z.email({ pattern: z.regexes.html5Email, error: 'must be an
 
 const PROXY_RULE = 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8';
 
-const environmentSchema = z.object({
+export const environmentSchema = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
@@ -61,7 +62,7 @@ const environmentSchema = z.object({
   OPERATOR_CONTACT: z.string().max(200, 'must be at most 200 characters').optional(),
   OPERATOR_EMAIL: emailAddress.optional(),
   MINIMUM_AGE: wholeNumber(13, 99).default(16),
-  REPORT_RESPONSE_HOURS: wholeNumber(1, 720).default(24),
+  REPORT_RESPONSE_HOURS: wholeNumber(1, 720).optional(),
   STARTER_VERSES: z.stringbool('must be on or off').default(true),
   TRUST_PROXY: z
     .string()
@@ -69,6 +70,7 @@ const environmentSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXY_RULE)))
     .default([]),
   PHOTO_DIR: z.string().optional(),
+  BACKUP_DIR: z.string().optional(),
   S3_URL: address(/^https?$/, 'https://s3.example.org/bucket'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
@@ -93,6 +95,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   if (error) throw new OperatorError(error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`)[0]);
 
   const dataDir = resolve(env.DATA_DIR);
+  const operatorEmail = env.OPERATOR_EMAIL ?? emailAddress.safeParse(env.OPERATOR_CONTACT).data;
   return {
     port: env.PORT,
     host: env.HOST,
@@ -102,12 +105,14 @@ export function readSettings(environment: Record<string, string | undefined>): S
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${new URL(env.PUBLIC_URL ?? 'http://localhost').hostname}`,
     operatorContact: env.OPERATOR_CONTACT ?? env.OPERATOR_EMAIL,
-    operatorEmail: env.OPERATOR_EMAIL ?? emailAddress.safeParse(env.OPERATOR_CONTACT).data,
+    operatorEmail,
     minimumAge: env.MINIMUM_AGE,
-    reportResponseHours: env.REPORT_RESPONSE_HOURS,
+    // An answer is promised only if the operator is emailed each report, or has made the promise himself.
+    reportResponseHours: env.REPORT_RESPONSE_HOURS ?? (operatorEmail && env.SMTP_URL ? 24 : null),
     starterVerses: env.STARTER_VERSES,
     trustedProxies: env.TRUST_PROXY,
     photoDir: resolve(env.PHOTO_DIR ?? join(dataDir, 'photos')),
+    backupDir: resolve(env.BACKUP_DIR ?? join(dataDir, 'backups')),
     s3: readS3(env),
     logLevel: env.LOG_LEVEL,
   };

@@ -15,7 +15,7 @@ await writeFile(join(webRoot, `${script}.br`), brotliCompressSync('run()'));
 const server = await startServer({
   webRoot,
   now: '2026-06-10T08:00:00Z',
-  env: { OPERATOR_CONTACT: 'Office <office@example.org>', MINIMUM_AGE: '18' },
+  env: { OPERATOR_CONTACT: 'Office <office@example.org>', MINIMUM_AGE: '18', REPORT_RESPONSE_HOURS: '24' },
 });
 afterAll(() => server.close().then(() => rm(webRoot, { recursive: true })));
 

@@ -71,7 +71,7 @@ const KINDS_BY_SCREEN = {
   GroupSettings: ['join_request', 'restored'],
   Groups: ['join_declined', 'member_removed'],
   Today: ['verse', 'noon_nudge', 'evening_nudge', 'milestone'],
-  Profile: ['avatar_removed'],
+  Profile: ['avatar_removed', 'name_reset'],
   Support: ['support_answer'],
 };
 

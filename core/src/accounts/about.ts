@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const aboutSchema = z.object({
   contact: z.string().nullable(),
   minimumAge: z.int(),
-  reportResponseHours: z.int(),
+  /** Null on a server that promises no answer to reports. */
+  reportResponseHours: z.int().nullable(),
 });
 export type About = z.infer<typeof aboutSchema>;

@@ -17,7 +17,11 @@ export const reportInputSchema = z.object({
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 /** Answer of `POST /reports`. A repeat that adds nothing answers the report that is still open. */
-export const reportReceiptSchema = z.object({ id: z.string(), createdAt: z.string(), answerWithinHours: z.int() });
+export const reportReceiptSchema = z.object({
+  id: z.string(),
+  createdAt: z.string(),
+  answerWithinHours: z.int().nullable(),
+});
 export type ReportReceipt = z.infer<typeof reportReceiptSchema>;
 
 /** Answer of `GET /blocks`: everyone he has blocked, in one page. `PUT` and `DELETE /blocks/:userId` change it. */

@@ -3,22 +3,42 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { toInstant } from '@mens-social/core/wire';
 import Sqlite from 'better-sqlite3';
 import { sqliteFile } from '../db/open';
-import { OperatorError } from '../errors';
+import { errorCode, OperatorError } from '../errors';
 import { fileName, PHOTO_SIZES, photoStore } from '../media/store';
 import { createPrivateFile } from '../private-files';
 import type { Settings } from '../settings';
 import { BACKUP_FORMAT, backupPhotos, copyPhoto, flushFile, manifestFile } from './format';
 import type { BackupSummary } from './format';
+import { flushLinks, linkPhoto } from './links';
+
+/**
+ * SQLite shares a database between processes through a small file, which it cannot make on a full disk. No server is
+ * running then, or that file would exist, so the backup can take the database for itself and do without it.
+ */
+function openLive(file: string, lockingMode: 'normal' | 'exclusive' = 'normal'): Sqlite.Database {
+  const live = new Sqlite(file, { fileMustExist: true });
+  try {
+    live.pragma(`locking_mode = ${lockingMode}`);
+    // The first read is what makes that file.
+    live.pragma('schema_version');
+    return live;
+  } catch (error) {
+    live.close();
+    if (lockingMode === 'normal' && errorCode(error).startsWith('SQLITE_IOERR_SHM')) return openLive(file, 'exclusive');
+    throw error;
+  }
+}
 
 /**
  * Snapshots the database and copies the photos that the snapshot names, adding them to `copied`.
- * Answers nothing if the server removed one of them meanwhile: the next snapshot will not name it.
+ * Returns undefined if the server removed one of them meanwhile, so that the caller takes another snapshot.
  */
 async function attempt(
   live: Sqlite.Database,
   settings: Settings,
   folder: string,
   copied: Set<string>,
+  earlier: string | undefined,
 ): Promise<BackupSummary | undefined> {
   const file = sqliteFile(folder);
   await rm(file, { force: true });
@@ -33,8 +53,9 @@ async function attempt(
     const stillKept = live.prepare('select 1 from photos where key = ? and userId is not null');
     const missingPhotos = [];
     for (const { key, fresh } of photos) {
-      if (copied.has(key) || (await copyPhoto(key, from, to))) copied.add(key);
-      // An upload in progress: a phone that is told its key is unknown sends it again.
+      if (copied.has(key)) continue;
+      if ((earlier && (await linkPhoto(key, earlier, folder))) || (await copyPhoto(key, from, to))) copied.add(key);
+      // The upload is still under way. After a restore, the phone finds the photo missing and sends it again.
       else if (fresh) snapshot.prepare('delete from photos where key = ?').run(key);
       else if (stillKept.get(key)) missingPhotos.push(key);
       else return undefined;
@@ -50,18 +71,22 @@ async function attempt(
   }
 }
 
-/** Copies the embedded database and its photos, as they were at one moment, into an empty folder. The server may run. */
-export async function backUp(settings: Settings, folder: string): Promise<BackupSummary> {
+/**
+ * Copies the embedded database and its photos, as they were at one moment, into an empty folder. The server may run.
+ * Photos that the `earlier` backup holds are shared with it.
+ */
+export async function backUp(settings: Settings, folder: string, earlier?: string): Promise<BackupSummary> {
   const source = sqliteFile(settings.dataDir);
   if (!existsSync(source)) throw new OperatorError(`There is no database in ${settings.dataDir}. Check DATA_DIR.`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty. Name a new folder.`);
 
-  const live = new Sqlite(source, { fileMustExist: true });
+  const live = openLive(source);
   try {
     const copied = new Set<string>();
     let summary: BackupSummary | undefined;
-    while (!summary) summary = await attempt(live, settings, folder, copied);
+    while (!summary) summary = await attempt(live, settings, folder, copied, earlier);
+    if (earlier) await flushLinks(folder);
     await flushFile(sqliteFile(folder));
     const manifest = { format: BACKUP_FORMAT, createdAt: toInstant(Date.now()), ...summary };
     await writeFile(manifestFile(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true, mode: 0o600 });

@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { createContext } from '../context';
 import type { Database } from '../db/database';
 import { openDatabase, sqliteFile } from '../db/open';
@@ -11,22 +10,10 @@ import type { Log } from '../log';
 import { photoStore } from '../media/store';
 import type { Settings } from '../settings';
 import { tellOfRestore } from './tell-of-restore';
-import { BACKUP_FORMAT, backupPhotos, copyPhoto, manifestFile } from './format';
-import type { BackupSummary } from './format';
+import { backupPhotos, copyPhoto, readManifest } from './format';
+import type { BackupSummary, Manifest } from './format';
 
-const manifestSchema = z.object({ format: z.int(), accounts: z.int() });
-type Manifest = z.infer<typeof manifestSchema>;
-
-async function readManifest(folder: string): Promise<Manifest> {
-  const written = await readFile(manifestFile(folder), 'utf8')
-    .then(JSON.parse)
-    .catch(() => undefined);
-  if (written?.format > BACKUP_FORMAT)
-    throw new OperatorError('This backup was made by a newer release. Upgrade to restore it.');
-  const { data: manifest } = manifestSchema.safeParse(written);
-  if (!manifest) throw new OperatorError(`${folder} is not a finished backup: it has no readable backup.json.`);
-  return manifest;
-}
+const STAGING_PREFIX = 'restoring-';
 
 async function checkWhole({ reader }: Database, manifest: Manifest): Promise<void> {
   // The check jumps about the whole file, and takes half as long with it mapped into memory.
@@ -55,13 +42,17 @@ async function restorePhotos(
 /** Brings a backup into a data folder that has no database. The database appears last, so a failure can be retried. */
 export async function restore(settings: Settings, folder: string, log: Log): Promise<BackupSummary> {
   const manifest = await readManifest(folder);
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  // A restore that was killed has left its copy of the database.
+  for (const name of await readdir(settings.dataDir))
+    if (name.startsWith(STAGING_PREFIX)) await rm(join(settings.dataDir, name), { recursive: true, force: true });
+
   const target = sqliteFile(settings.dataDir);
-  // A log left beside a removed database would be replayed into the restored one.
+  // A write-ahead log left beside a removed database would be replayed into the restored one.
   const inTheWay = [target, `${target}-wal`].find(existsSync);
   if (inTheWay) throw new OperatorError(`${inTheWay} already exists. Move it away, or set DATA_DIR to a new folder.`);
 
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const staging = await mkdtemp(join(settings.dataDir, 'restoring-'));
+  const staging = await mkdtemp(join(settings.dataDir, STAGING_PREFIX));
   try {
     await copyFile(sqliteFile(folder), sqliteFile(staging));
     const database = await openDatabase({ ...settings, dataDir: staging }, log);

@@ -5,8 +5,8 @@ import { replaceEpoch } from '../sync/epoch';
 import { dayIn } from '../zones';
 
 /**
- * Makes a restored database known as one: phones send again what it lacks, and admins are told how far their groups
- * went back. Answers with that moment, which is when a member was last seen.
+ * Marks the database as restored, so that phones send again what it lacks, and tells admins how far their groups
+ * went back. Returns that moment, taken to be the last time that any member was seen.
  */
 export function tellOfRestore(ctx: Context): Promise<number> {
   return ctx.write(async (trx) => {
@@ -17,7 +17,7 @@ export function tellOfRestore(ctx: Context): Promise<number> {
       .executeTakeFirstOrThrow();
     const lostFrom = lastSeenAt ?? now;
     await replaceEpoch(trx, { lostFrom, lostUntil: now });
-    // Phones hold revisions from after the backup, and new writes must land beyond them. No counter outruns the clock.
+    // New revisions must be higher than those that phones got after the backup. The time in milliseconds always is.
     await trx.updateTable('users').set({ revision: now }).where('revision', '<', now).execute();
 
     const admins = await activeMemberships(trx)

@@ -1,13 +1,40 @@
 import type { Command } from 'commander';
+import { listAccounts, PLAIN_NAME, requireAccount, resetName } from '../accounts/directory';
 import { OperatorError } from '../errors';
-import { findUserByEmail } from '../users/queries';
-import { printable } from './output';
+import { printLine, printTable, type OutputOptions } from './output';
 import { withContext } from './with-context';
 
 export function addAccountCommands(program: Command): void {
-  program
-    .command('accounts')
-    .description("act on a member's request")
+  const accounts = program.command('accounts').description('find a member, reset his name or erase his account');
+
+  accounts
+    .command('list')
+    .description('list the accounts, oldest first')
+    .argument('[text...]', 'only those with this in their name or address')
+    .option('--json', 'print JSON')
+    .action(async (words: string[], { json }: OutputOptions) =>
+      printTable(
+        await withContext(({ db }) => listAccounts(db, words.join(' '))),
+        {
+          Name: ({ displayName }) => displayName,
+          Email: ({ email }) => email,
+          Joined: ({ createdAt }) => createdAt.slice(0, 10),
+          Suspended: ({ suspended }) => (suspended ? 'yes' : ''),
+        },
+        { json, empty: 'No account was found.' },
+      ),
+    );
+
+  accounts
+    .command('reset-name')
+    .description(`replace an offensive display name with "${PLAIN_NAME}"; he is told, and can choose another`)
+    .argument('<email>', 'the address that he signs in with')
+    .action(async (email: string) => {
+      await withContext((ctx) => resetName(ctx, email));
+      printLine(`${email} is now shown as "${PLAIN_NAME}". To keep him out, use "suspend".`);
+    });
+
+  accounts
     .command('delete')
     .description('erase an account, as its owner can in the app')
     .argument('<email>', 'the address that he signs in with')
@@ -15,8 +42,7 @@ export function addAccountCommands(program: Command): void {
     .option('--yes', 'do it; without this, only say whose account it is')
     .action((email: string, options: { eraseComments?: true; yes?: true }) =>
       withContext(async (ctx) => {
-        const user = await findUserByEmail(ctx.db, email.trim().toLowerCase());
-        if (!user) throw new OperatorError(`No account has the email ${email}.`);
+        const user = await requireAccount(ctx.db, email);
         if (!options.yes)
           throw new OperatorError(`That is the account of ${user.displayName}. Add --yes to erase it for good.`);
         // Loaded here, so that the other commands start without the whole server.
@@ -26,7 +52,7 @@ export function addAccountCommands(program: Command): void {
         ]);
         await ctx.write((trx) => closeAccount(ctx, trx, user.id, options.eraseComments));
         await finishErasures(ctx, PERSONAL_DATA);
-        console.log(`The account of ${printable(user.displayName)} is erased.`);
+        printLine(`The account of ${user.displayName} is erased.`);
       }),
     );
 }

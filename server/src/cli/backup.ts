@@ -1,7 +1,8 @@
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { countOf } from '@mens-social/core/text';
-import type { Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { backUp } from '../backup/back-up';
+import { addDatedBackup, datedFolder } from '../backup/dated';
 import type { BackupSummary } from '../backup/format';
 import { restore } from '../backup/restore';
 import { OperatorError } from '../errors';
@@ -27,16 +28,28 @@ function report(done: string, { accounts, photos, missingPhotos }: BackupSummary
     );
 }
 
+function countArgument(written: string): number {
+  if (!/^[1-9]\d*$/.test(written)) throw new InvalidArgumentError('Give a whole number, 1 or more.');
+  return Number(written);
+}
+
 export function addBackupCommands(program: Command): void {
   program
     .command('backup')
     .description('copy the embedded database and the photos into a new folder; the server can keep running')
-    .argument('[folder]', 'where to (default: a dated folder in DATA_DIR/backups)')
-    .action(async (given: string | undefined) => {
+    .argument('[folder]', 'where to (default: a dated folder in BACKUP_DIR)')
+    .option(
+      '--keep <count>',
+      'add a dated backup to the folder, sharing photos, and keep only the newest',
+      countArgument,
+    )
+    .action(async (given: string | undefined, { keep }: { keep?: number }) => {
       const settings = embeddedSettings();
-      const folder = resolve(
-        given ?? join(settings.dataDir, 'backups', new Date().toISOString().replace(/:|\.\d+/g, '')),
-      );
+      if (keep) {
+        const { folder, summary } = await addDatedBackup(settings, resolve(given ?? settings.backupDir), keep);
+        return report('Backed up', summary, folder);
+      }
+      const folder = resolve(given ?? datedFolder(settings.backupDir));
       report('Backed up', await backUp(settings, folder), folder);
     });
 

@@ -5,6 +5,7 @@ import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backup';
 import { addBibleCommands } from './bibles';
 import { addDbCommands } from './db';
+import { addDoctorCommand } from './doctor';
 import { ignoreClosedPipes, printable } from './output';
 import { addReportCommands } from './reports';
 import { addServeCommand } from './serve';
@@ -27,6 +28,7 @@ for (const addCommands of [
   addAccountCommands,
   addBackupCommands,
   addDbCommands,
+  addDoctorCommand,
 ])
   addCommands(program);
 

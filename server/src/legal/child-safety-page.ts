@@ -1,6 +1,5 @@
-import { countOf } from '@mens-social/core/text';
 import type { Settings } from '../settings';
-import { contactHtml, publicPage } from './page';
+import { contactHtml, publicPage, reportAnswerHtml } from './page';
 
 export const childSafetyPage = (settings: Settings): string =>
   publicPage(
@@ -12,14 +11,13 @@ export const childSafetyPage = (settings: Settings): string =>
 
 <h2>How to report it</h2>
 <ul>
-<li>In the app, open the menu of the check-in, comment or member, and choose Report. He is not told who reported him.</li>
+<li>In the app, open the menu of the check-in, comment or member, and choose Report. He is not told who reported him. ${reportAnswerHtml(settings)}</li>
 <li>For any other concern, such as a member who is too young, tell the operator. ${contactHtml(settings)}</li>
 <li>Do not copy or forward the material, not even to report it.</li>
 </ul>
 
 <h2>What the operator does</h2>
 <ul>
-<li>Answers each report within ${countOf(settings.reportResponseHours, 'hour')}.</li>
 <li>Removes such material on learning of it, and suspends the account.</li>
 <li>Reports it to the police or the national hotline (in the United States, the National Center for Missing &amp; Exploited Children), and follows the child-safety laws that apply.</li>
 <li>Deletes the account of anyone under ${settings.minimumAge}.</li>

@@ -1,6 +1,8 @@
 import type { Settings } from '../settings';
 
-/** A sentence to end a message with. */
+/** How to reach the operator, as the last sentence of a message. */
 export function contactOperator({ operatorContact }: Settings): string {
-  return `Contact whoever runs this server${operatorContact ? `: ${operatorContact}` : '.'}`;
+  return operatorContact
+    ? `Contact whoever runs this server: ${operatorContact}`
+    : 'Ask the person who gave you this app how to reach whoever runs its server.';
 }

@@ -1,3 +1,4 @@
+import { countOf } from '@mens-social/core/text';
 import type { Settings } from '../settings';
 
 export const HTML = 'text/html; charset=utf-8';
@@ -8,6 +9,11 @@ export const contactHtml = ({ operatorContact }: Settings): string =>
   operatorContact
     ? `Contact: <strong><bdi>${escapeHtml(operatorContact)}</bdi></strong>`
     : 'Write from Profile, Support in the app, or ask the person who gave you its address.';
+
+export const reportAnswerHtml = ({ reportResponseHours }: Settings): string =>
+  reportResponseHours
+    ? `The operator answers each report within ${countOf(reportResponseHours, 'hour')}.`
+    : 'This server keeps reports but alerts nobody to them, so tell the operator yourself as well.';
 
 /** A page that anyone can read, with no script. `body` is HTML. */
 export const publicPage = (title: string, body: string): string => `<!doctype html>

@@ -30,7 +30,7 @@ export const privacyPage = (settings: Settings): string =>
 <li>The app shows your notebook, personal habits and reading to you alone, and never shows your email to other members.</li>
 <li>Members of your groups see your name, photo, check-ins, requests for prayer, comments, sharpens and points, and so the days on which you did not check in. Admins see your name and photo when you ask to join.</li>
 <li>Whoever holds a group's invitation sees its name and, if it is open, its description, dates, habits and size. He sees no member and no post.</li>
-<li>The operator reads support messages and reported posts. The email that tells him of a report holds no names or words. Data is not end-to-end encrypted, so whoever controls the server could read its database, and so could the hosting, storage and mail services that he uses, for their part.</li>
+<li>The operator can read support messages and reported posts. Any email that tells him of a report holds no names or words. Data is not end-to-end encrypted, so whoever controls the server could read its database, and so could the hosting, storage and mail services that he uses, for their part.</li>
 </ul>
 
 <h2>Your copy, and deleting your account</h2>

@@ -11,15 +11,15 @@ const REPORTS_PER_MAIL = 200;
 const TARGETS = { checkin: 'a check-in', comment: 'a comment', member: 'a member' };
 
 /** It holds no member's name or words, which would outlive his account in the operator's mailbox. */
-function letter(reports: Pick<ReportRow, 'id' | 'targetType' | 'createdAt'>[], hours: number): string {
+function letter(reports: Pick<ReportRow, 'id' | 'targetType' | 'createdAt'>[], hours: number | null): string {
   const lines = reports.map(({ id, targetType, createdAt }) => {
-    const due = new Date(createdAt + hours * HOUR_MS).toUTCString();
-    return `A report of ${TARGETS[targetType]}, to answer by ${due}:\n  mens-social reports show ${id.slice(0, SHORT_ID)}`;
+    const due = hours ? `, to answer by ${new Date(createdAt + hours * HOUR_MS).toUTCString()}` : '';
+    return `A report of ${TARGETS[targetType]}${due}:\n  mens-social reports show ${id.slice(0, SHORT_ID)}`;
   });
+  const promise = hours ? `Your terms promise members an answer within ${countOf(hours, 'hour')}.\n` : '';
   return `${lines.join('\n\n')}
 
-Your terms promise members an answer within ${countOf(hours, 'hour')}.
-Close each with "reports remove" or "reports dismiss".
+${promise}Close each with "reports remove" or "reports dismiss".
 `;
 }
 

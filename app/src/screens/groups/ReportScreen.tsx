@@ -19,7 +19,9 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
     async submit(report) {
       const { answerWithinHours } = await postReport(report);
       toast('Report sent. Thank you.', {
-        detail: `It will be looked at within ${countOf(answerWithinHours, 'hour')}.`,
+        detail: answerWithinHours
+          ? `It will be looked at within ${countOf(answerWithinHours, 'hour')}.`
+          : 'This server alerts nobody, so tell a leader too.',
       });
       release();
       if (navigation.isFocused()) navigation.goBack();
@@ -31,7 +33,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
   return (
     <FormScreen title={`Report ${TARGET_NAMES[type]}`} action="Send report" form={form}>
       <Text color="secondary">
-        Your report on {subject} goes to the team that runs the app. He is not told who sent it.
+        Your report on {subject} goes to whoever runs this server. He is not told who sent it.
       </Text>
       <Field label="What is wrong? (optional)" multiline limit={REPORT_REASON_LENGTH} {...form.field('reason')} />
     </FormScreen>
