@@ -20,7 +20,7 @@ const CHECKS: Record<string, Check> = {
 const couldNotCheck = (error: unknown): Finding[] => [
   {
     saw: error instanceof Error ? error.message : String(error),
-    remedy: "Run this with the server's account and settings. If its files are damaged, restore a backup.",
+    remedy: "Check that the disk has room, and that this runs with the server's account and settings.",
   },
 ];
 
