@@ -12,8 +12,8 @@ import type { BackupSummary } from './format';
 import { flushLinks, linkPhoto } from './links';
 
 /**
- * SQLite shares a database between processes through a small file, which it cannot make on a full disk. No server is
- * running then, or that file would exist, so the backup can take the database for itself and do without it.
+ * SQLite shares a database between processes through a small file, which it cannot make on a full disk. The backup
+ * then takes the database for itself, which needs no such file.
  */
 function openLive(file: string, lockingMode: 'normal' | 'exclusive' = 'normal'): Sqlite.Database {
   const live = new Sqlite(file, { fileMustExist: true });
@@ -25,6 +25,8 @@ function openLive(file: string, lockingMode: 'normal' | 'exclusive' = 'normal'):
   } catch (error) {
     live.close();
     if (lockingMode === 'normal' && errorCode(error).startsWith('SQLITE_IOERR_SHM')) return openLive(file, 'exclusive');
+    if (errorCode(error) === 'SQLITE_BUSY')
+      throw new OperatorError('The database is locked, as by a server started on a full disk. Stop it, and try again.');
     throw error;
   }
 }
