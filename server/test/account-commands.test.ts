@@ -1,5 +1,4 @@
 import { afterAll, expect, test } from 'vitest';
-import { closeAccount } from '../src/accounts/erase';
 import { runCommand } from './support/command';
 import { createGroup } from './support/groups';
 import { ok, startServer } from './support/server';
@@ -11,7 +10,7 @@ test('a member is found by part of his name or address, whatever its case or acc
   await server.signUp({ displayName: 'João Silva', email: 'js@example.com' });
   await server.signUp({ displayName: 'Sam 100%', email: 'sam@grace.example' });
   const gone = await server.signUp();
-  await server.ctx.write((trx) => closeAccount(server.ctx, trx, gone.id));
+  await server.ctx.write((trx) => trx.insertInto('erasures').values({ userId: gone.id, eraseComments: 0 }).execute());
   const find = async (...words) =>
     JSON.parse((await runCommand(server.env, 'accounts', 'list', '--json', ...words)).stdout).map(({ email }) => email);
   expect(await Promise.all([find('JOAO', 'sil'), find('@grace'), find('%'), find('nobody'), find()])).toEqual([
