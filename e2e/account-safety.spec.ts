@@ -81,7 +81,7 @@ test('a reset code can be sent again after its wait', async ({ server, smtp, ope
   const phone = await openPhone();
   await phone.field('Email').fill(sam.email);
   await phone.button('Forgot password').tap();
-  await phone.button('Ask for a code').tap();
+  await phone.button('Send code').tap();
   await expect(phone.text(/You can ask again in \d+ seconds/)).toBeVisible();
   await travelTo('2027-01-06T07:05:00Z');
   await phone.button('Resend code').tap();

@@ -73,12 +73,12 @@ test('a forgotten password is reset by the mailed code, and any address gets the
   const notice = phone.text(/This server does not send email/);
   await phone.field('Email').fill('nobody@example.com');
   await phone.button('Forgot password').tap();
-  await phone.button('Ask for a code').tap();
+  await phone.button('Send code').tap();
   const toStranger = await notice.textContent();
 
   await phone.button('Back').tap();
   await phone.field('Email').fill(SAM.email);
-  await phone.button('Ask for a code').tap();
+  await phone.button('Send code').tap();
   await expect(notice).toHaveText(toStranger);
   await server.runJobs();
   const folder = join(server.dataDir, 'mail');

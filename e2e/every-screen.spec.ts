@@ -18,7 +18,7 @@ test('the way in, and a new account’s empty screens, are accessible and fit', 
   const phone = await openSmall();
   await inspect(phone, 'welcome', 'Forgot password');
   await phone.button('Forgot password').tap();
-  await inspect(phone, 'forgot', 'Ask for a code');
+  await inspect(phone, 'forgot', 'Send code');
   await visit(phone, 'I already have a code', 'reset', 'Set password');
   await phone.button('Back').tap();
   await phone.signUp({ displayName: 'Sam Carter', email: 'sam@example', password: 'short' });

@@ -137,6 +137,10 @@ const KINDS = {
     words: ({ detail }) => ({ titleParts: [`${remover(detail)} removed your comment`] }),
   },
   avatar_removed: { opens: 'profile', words: () => ({ titleParts: ['A moderator removed your profile photo'] }) },
+  name_reset: {
+    opens: 'profile',
+    words: () => ({ titleParts: ['A moderator reset your name'], body: 'Choose another in Profile.' }),
+  },
   /** `detail` is the number of days. */
   milestone: {
     opens: 'today',

@@ -27,7 +27,7 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
       </Text>
       <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
       <FormError message={form.error} />
-      <Button label="Ask for a code" busy={form.busy} onPress={form.submit} />
+      <Button label="Send code" busy={form.busy} onPress={form.submit} />
       <Button
         variant="text"
         label="I already have a code"
