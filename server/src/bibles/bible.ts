@@ -28,3 +28,15 @@ export const readPackaged = <Content>(path: string): Content =>
 
 /** Each run of white space becomes one line break if it holds any, and otherwise one space. */
 export const tidy = (text: string): string => text.replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' ')).trim();
+
+/** A verse as it is read from its source. Each line is one of poetry, or the verse's part of a paragraph. */
+export interface VerseInLines extends Omit<ChapterVerse, 'text' | 'poetry'> {
+  lines: { text: string; isPoetry: boolean }[];
+}
+
+export function joinLines({ lines, ...verse }: VerseInLines): ChapterVerse {
+  const kept = lines.filter(({ text }) => text.trim());
+  const poetry = kept.flatMap(({ isPoetry }, index) => (isPoetry ? index : []));
+  const text = kept.map((line) => line.text.replace(/\s+/g, ' ').trim()).join('\n');
+  return { ...verse, text, poetry: poetry.length ? poetry : undefined };
+}

@@ -1,4 +1,5 @@
 import { lazyBible, readPackaged, type Book } from './bible';
+import { withLayout } from './layout';
 
 /** The printed page in order: books, chapters, paragraph marks, titles (`TXT`) and verses by their references. */
 type Layout = [kind: string, value?: string | number][];
@@ -32,7 +33,7 @@ function assemble(book: string): Book {
       opensParagraph: above !== 'VERSE',
     });
   });
-  return chapters;
+  return withLayout(book, chapters);
 }
 
 export const KJV = lazyBible(

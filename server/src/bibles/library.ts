@@ -2,6 +2,8 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { lazyBible, type Bible, type Book } from './bible';
 import { KJV } from './kjv';
+import { withLayout } from './layout';
+import { inEnglishNumbering } from './numbering';
 import { WEB } from './web';
 
 /** Every translation that a server has. */
@@ -37,7 +39,10 @@ const loaded = new LRUCache<string, Bible, Db>({
     if (!rows[0]) return undefined;
     const { code, name, notice } = rows[0];
     const stored = (wanted: string): string => rows.find(({ book }) => book === wanted)?.chapters ?? '[]';
-    return lazyBible({ code, name, notice }, (book) => JSON.parse(stored(book)) as Book);
+    // The numbering is checked here as well as at import, since older releases stored every chapter.
+    return lazyBible({ code, name, notice }, (book) =>
+      withLayout(book, inEnglishNumbering(book, JSON.parse(stored(book)) as Book).chapters),
+    );
   },
 });
 

@@ -1,7 +1,7 @@
 import { joinVerses } from '@mens-social/core/scripture/excerpt';
 import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Bible } from './bible';
-import { BOOKS } from '@mens-social/core/scripture/books';
+import { BOOKS, chapterCount } from '@mens-social/core/scripture/books';
 import {
   chaptersTouched,
   covers,
@@ -78,16 +78,35 @@ export function isWholeVerses(text: string, bible: Bible): boolean {
   return starts.at(-1) === words.length + 1;
 }
 
+function chapterBefore(book: string, chapter: number): string | null {
+  if (chapter > 1) return `${book} ${chapter - 1}`;
+  const earlier = BOOKS[BOOKS.indexOf(book) - 1];
+  return earlier ? `${earlier} ${chapterCount(earlier)}` : null;
+}
+
+function chapterAfter(book: string, chapter: number): string | null {
+  if (chapter < chapterCount(book)) return `${book} ${chapter + 1}`;
+  const later = BOOKS[BOOKS.indexOf(book) + 1];
+  return later ? `${later} 1` : null;
+}
+
 /** The chapters that hold a passage, as published. They come from the WEB when only it has the passage. */
 export function chaptersAround(passage: Passage, wanted: Bible = WEB): Chapters {
-  const { book } = passage;
+  const { book, ranges } = passage;
   const [first = 1, ...rest] = chaptersTouched(passage).slice(0, CHAPTERS_AROUND);
   const lacksChapter = [first, ...rest].some((chapter) => versesIn(wanted, book, chapter).length === 0);
-  const bible = lacksChapter || (obstacleTo(passage, wanted) && !obstacleTo(passage, WEB)) ? WEB : wanted;
+  const namesVerses = ranges.some(({ from, to }) => from.verse > 1 || to.verse < Infinity);
+  const lacksVerses = namesVerses && obstacleTo(passage, wanted) && !obstacleTo(passage, WEB);
+  const bible = lacksChapter || lacksVerses ? WEB : wanted;
   const open = (chapter: number): Chapter => {
     const verses = versesIn(bible, book, chapter);
     const highlighted = verses.map(({ number }) => number).filter((verse) => covers(passage, { chapter, verse }));
     return { title: `${book} ${chapter}`, translation: bible.code, verses, highlighted };
   };
-  return { ...open(first), following: rest.map(open) };
+  return {
+    ...open(first),
+    following: rest.map(open),
+    previous: chapterBefore(book, first),
+    next: chapterAfter(book, rest.at(-1) ?? first),
+  };
 }

@@ -27,7 +27,7 @@ export async function storeBible(ctx: Context, translation: Translation, books: 
   });
 }
 
-async function shelved(ctx: Context, written: string): Promise<Bible> {
+async function bibleNamed(ctx: Context, written: string): Promise<Bible> {
   const library = await loadLibrary(ctx.db);
   const bible = findBible(library, written);
   if (bible) return bible;
@@ -35,7 +35,7 @@ async function shelved(ctx: Context, written: string): Promise<Bible> {
 }
 
 export async function setDefaultBible(ctx: Context, written: string): Promise<Bible> {
-  const bible = await shelved(ctx, written);
+  const bible = await bibleNamed(ctx, written);
   await ctx.write(async (trx) => {
     await trx.deleteFrom('defaultBible').execute();
     await trx.insertInto('defaultBible').values({ code: bible.code }).execute();
@@ -44,7 +44,7 @@ export async function setDefaultBible(ctx: Context, written: string): Promise<Bi
 }
 
 export async function removeBible(ctx: Context, written: string): Promise<Bible> {
-  const bible = await shelved(ctx, written);
+  const bible = await bibleNamed(ctx, written);
   if (SHIPPED.bibles.includes(bible)) throw new OperatorError(`The ${bible.code} comes with the server, and stays.`);
   await ctx.write(async (trx) => {
     await trx.deleteFrom('bibles').where('code', '=', bible.code).execute();

@@ -44,14 +44,14 @@ export interface Marked {
 /** The space after an opening marker belongs to it. A milestone, as in `\qt-s |who="Paul"\*`, ends with a bare `\*`. */
 const MARKED = /\\\+?([a-z]*)(?:\d+(?:-\d+)?)?(?:-[se])?(?:(\*)|\s?)([^\\]*)/gi;
 
-/** A file's markers in order, without its asides or the attributes of its words. */
+/** A chapter's markers in order, without its asides or the attributes of its words. */
 export function* markersOf(usfm: string): Generator<Marked> {
   let aside: { name: string; at: number } | undefined;
   for (const { 1: name = '', 2: closes, 3: text = '', index: at } of usfm.matchAll(MARKED)) {
     // Names that begin with z are a publisher's own.
     const family = closes || name.startsWith('z') ? 'style' : FAMILY_OF.get(name);
     if (aside) {
-      if (family === 'chapter' || family === 'verse' || (name === aside.name && !closes)) break;
+      if (family === 'verse' || (name === aside.name && !closes)) break;
       if (name !== aside.name && name !== 'esbe') continue;
       // In print, a note's mark can be all that parts two sentences.
       const gap = /[.,;:!?”]/.test(usfm.charAt(aside.at - 1)) && /^\p{L}/u.test(text) ? ' ' : '';

@@ -1,5 +1,5 @@
 import { FALLBACK_TRANSLATION } from '@mens-social/core/scripture/schemas';
-import { lazyBible, readPackaged, tidy, type Book } from './bible';
+import { joinLines, lazyBible, readPackaged, tidy, type Book, type VerseInLines } from './bible';
 
 /** One entry of the Scripture package: a piece of a verse, a heading, or a mark of layout. */
 interface Piece {
@@ -10,26 +10,27 @@ interface Piece {
 }
 
 function assemble(pieces: Piece[]): Book {
-  const chapters: Book = [];
+  const chapters: VerseInLines[][] = [];
   let heading: string | undefined;
   let opensParagraph = false;
-  let gap = ' ';
-  for (const { type, chapterNumber, verseNumber, value = '' } of pieces) {
+  let opensLine = false;
+  for (const { type, chapterNumber, verseNumber: number, value = '' } of pieces) {
     if (type === 'header') heading = tidy(value);
-    else if (!chapterNumber || !verseNumber) {
-      gap = '\n';
+    else if (!chapterNumber || !number) {
+      opensLine = true;
       opensParagraph ||= type.endsWith(' start');
     } else if (value.trim()) {
       const verses = (chapters[chapterNumber - 1] ??= []);
       const open = verses.at(-1);
-      if (open?.number === verseNumber) open.text = tidy(open.text + gap + value);
-      else verses.push({ number: verseNumber, text: tidy(value), heading, opensParagraph });
-      heading = undefined;
-      opensParagraph = false;
-      gap = ' ';
+      const [line, next] = [open?.lines.at(-1), { text: value, isPoetry: type === 'line text' }];
+      if (open?.number !== number)
+        verses.push({ number, lines: [next], heading, opensParagraph: opensParagraph || !open });
+      else if (line && !opensLine) line.text += ` ${value}`;
+      else open.lines.push(next);
+      [heading, opensParagraph, opensLine] = [undefined, false, false];
     }
   }
-  return chapters;
+  return chapters.map((verses) => verses.map(joinLines));
 }
 
 export const WEB = lazyBible(

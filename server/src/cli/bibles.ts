@@ -1,8 +1,8 @@
+import { BOOKS, chapterCount } from '@mens-social/core/scripture/books';
 import { countOf } from '@mens-social/core/text';
 import { textSchema } from '@mens-social/core/wire';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { BOOKS } from '@mens-social/core/scripture/books';
 import { loadLibrary, SHIPPED } from '../bibles/library';
 import { removeBible, setDefaultBible, storeBible } from '../bibles/store';
 import { readUsfmFolder } from '../bibles/usfm-folder';
@@ -22,14 +22,16 @@ async function importBible(folder: string, options: unknown): Promise<void> {
   const { data: labels, error } = labelsSchema.safeParse(options);
   if (error) refuseImport(error.issues.map(({ message }) => message));
   await withContext(async (ctx) => {
-    const { books, skipped, problems } = await readUsfmFolder(folder);
-    if (problems.length) refuseImport(problems);
+    const { books, leftOut } = await readUsfmFolder(folder);
+    if (!books.size) refuseImport(leftOut);
     const replaced = await storeBible(ctx, labels, books);
-    const size = `${countOf(books.size, 'book')}, ${countOf([...books.values()].flat(2).length, 'verse')}`;
+    const chapters = [...books.values()].flat().filter((verses) => verses.length);
+    const size = `${countOf(books.size, 'book')}, ${countOf(chapters.flat().length, 'verse')}`;
     printLine(`${replaced ? 'Replaced' : 'Imported'} ${labels.name} (${labels.code}): ${size}.`);
-    if (skipped.length) printLine(`Left out, with no verse of the 66 books: ${skipped.join(', ')}.`);
-    const lacking = BOOKS.length - books.size;
-    if (lacking) printLine(`The WEB stands in for the ${countOf(lacking, 'book')} that it lacks.`);
+    if (leftOut.length) printLine('Left out:');
+    for (const line of leftOut) printLine(`  ${line}`);
+    const lacking = BOOKS.reduce((sum, book) => sum + chapterCount(book), 0) - chapters.length;
+    if (lacking) printLine(`The WEB stands in for the ${countOf(lacking, 'chapter')} that it lacks.`);
   });
 }
 
@@ -38,7 +40,7 @@ async function listBibles(options: OutputOptions): Promise<void> {
   const rows = bibles.map((bible) => {
     const { code, name, notice } = bible;
     const shipped = SHIPPED.bibles.includes(bible);
-    const books = [...BOOKS].filter((book) => shipped || bible.book(book).length > 0).length;
+    const books = BOOKS.filter((book) => shipped || bible.book(book).flat().length > 0).length;
     return { code, name, notice, books, source: shipped ? 'shipped' : 'imported', default: bible === byDefault };
   });
   printTable(
@@ -59,7 +61,7 @@ export function addBibleCommands(program: Command): void {
   const bibles = program.command('bibles').description('manage the translations that members choose from');
   bibles
     .command('import')
-    .description('store a translation from its USFM files: all of it, or nothing')
+    .description('store a translation from its USFM files, and list what had to be left out')
     .argument('<folder>', 'with one .usfm or .sfm file for each book')
     .requiredOption('--code <code>', 'the label beside each reference, such as BSB; the same code replaces')
     .requiredOption('--name <name>', 'such as "Berean Standard Bible"')

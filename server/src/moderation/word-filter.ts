@@ -3,18 +3,13 @@ import { RefusalError } from '../errors';
 import type { App } from '../http/app-type';
 
 /**
- * Slurs alone. The library's own list also refuses the words of Scripture and of a frank confession.
+ * Words that are only ever slurs. One that also has an everyday meaning, or is a given name, is left to reports: a
+ * cigarette, a sea wall, a gearbox, a gap in armour. The library's own list would also refuse Scripture and confession.
  * `|` is the edge of a word and `[ ]` an optional letter. Doubled letters count as one, except b, e, g, l, o and s.
  */
 const SLURS = `
   nigger  |nigga[h][s][z]|  |sandnigga  |niglet  |jig[g]aboo  |darkie[s]|  |porch[ ]monkey  africoon
-  faggot  |faggit  |fag[s]|  |faggy|  |dyke[s]|  |trany|  |tranies|  |shemale[s]|
-  |kike[s]|  |yid[s]|  |raghead  |towelhead  |paki[s]|  |chink[s]|  |ching[ ]chong|  |gook[s]|  |ziperhead
-  |spic[s]|  |wetback  |beaner[s]|  |wop[s]|  |retard[s]|  |retarded|`;
-
-const INNOCENT = ['snigger', 'chink in', 'chinks in', 'chink of', 'chinks of', 'spic and span', 'spic-and', 'van dyke'];
-/** Real men's names, when they are written as names. */
-const NAMES = ['Dyke', 'Dykes', 'Kike'];
+  faggot|  |faggit  |faggy|  |shemale[s]|  |yid[s]|  |raghead  |towelhead  |ziperhead  |beaner[s]|`;
 
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const SPELLED_OUT = /\b\w(?:[ .*-]\w\b){3,}/g;
@@ -29,7 +24,7 @@ export function slurFinder(): (text: string) => string | undefined {
         .split(/\s{2,}/)
         .map(parseRawPattern),
     ),
-    whitelistedTerms: INNOCENT,
+    whitelistedTerms: ['snigger'],
     ...englishRecommendedTransformers,
   });
   return (text) => {
@@ -37,10 +32,8 @@ export function slurFinder(): (text: string) => string | undefined {
       .replace(INVISIBLE, '')
       .replace(SPELLED_OUT, (letters) => letters.replace(/\W/g, ''))
       .replace(MARKS_AT_EDGE, ' ');
-    return matcher
-      .getAllMatches(plain, true)
-      .map(({ startIndex, endIndex }) => plain.slice(startIndex, endIndex + 1))
-      .find((word) => !NAMES.includes(word) && !/^\D?\d+$/.test(word));
+    const [match] = matcher.getAllMatches(plain, true);
+    return match && plain.slice(match.startIndex, match.endIndex + 1);
   };
 }
 

@@ -1,6 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { OperatorError } from '../errors';
 import { findHeader, nameOf, TITLE_LINES, type Row, type Table } from './table';
+import { COLUMNS } from './typed-verse';
 
 const SEPARATORS = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const;
 type Separator = keyof typeof SEPARATORS;
@@ -21,27 +22,58 @@ function quoteBareMarks(body: string, separator: Separator): string {
   });
 }
 
-/** A separator inside an unquoted sentence spills the rest of it into the next columns, where it may well fit. */
-function spillIn(cells: string[], written: string, names: string[], separator: Separator): string | undefined {
+/** The heading of a column that may rightly hold a bare number. */
+const COUNTING_COLUMN = /day|week|number|^(n[or]\.?|id|#)$/;
+
+/** A cell that has no quotes around it, and what stands to its right. */
+interface Unquoted {
+  name: string;
+  cell: string;
+  next: string;
+  nextName: string;
+  /** Whether a space follows its separator, as it does in writing. */
+  spaced: boolean;
+  /** Whether a space follows every separator of the row, which then shows nothing. */
+  allSpaced: boolean;
+  rowEndsAsSentence: boolean;
+}
+
+/** Whether the next cell reads as the rest of this one. */
+function runsOn({ name, cell, next, nextName, spaced, allSpaced, rowEndsAsSentence }: Unquoted): boolean {
+  if (name === 'date') return !/\d{4}/.test(cell) && /\p{L}/u.test(cell) && /^\d{4}$/.test(next);
+  if (nextName === 'date' || nextName === 'reference') return false;
+  if (name === 'reference')
+    return (
+      /^\d{1,3}[a-c]?([-–:]\d{1,3}[a-c]?)*$/.test(next) && ((spaced && !allSpaced) || !COUNTING_COLUMN.test(nextName))
+    );
+  if ((name !== 'reflection' && name !== 'text') || /[.!?…]$/.test(cell)) return false;
+  if (nextName === 'translation' && /^(\p{Lu}.*[^.!?]|\w+)$/u.test(next)) return false;
+
+  const startsMidSentence = /^\p{Ll}/u.test(next) || (/\d$/.test(cell) && /^\d{3}\b/.test(next));
+  if (spaced) return !allSpaced || startsMidSentence || rowEndsAsSentence;
+  // Scripture may rightly start in mid-sentence. The name of its translation then ends the row.
+  if (nextName === 'text') return startsMidSentence && rowEndsAsSentence;
+  return !SENTENCE_END.test(cell) && (startsMidSentence || (next.includes(' ') && SENTENCE_END.test(next)));
+}
+
+/** A separator inside an unquoted cell pushes the rest of it into the next columns, where it may well fit. */
+function faultIn(cells: string[], written: string, names: string[], separator: Separator): string | undefined {
   const advice = `Put quotes around a cell that holds a ${SEPARATORS[separator]}.`;
   if (cells.some((cell, index) => cell && index >= names.length))
     return `The row has more cells than the header. ${advice}`;
   if (separator !== ',' && separator !== ';') return undefined;
 
   const allSpaced = written.split(separator).every((piece, index) => index === 0 || !/^\S/.test(piece));
-  const endsAsSentence = SENTENCE_END.test(cells.findLast(Boolean) ?? '');
-  const cut = ['reflection', 'text'].find((name) => {
+  const rowEndsAsSentence = SENTENCE_END.test(cells.findLast(Boolean) ?? '');
+  for (const name of COLUMNS) {
     const at = names.indexOf(name);
     const [cell, next, nextName = ''] = [cells[at], cells[at + 1], names[at + 1]];
-    if (!cell || !next || /[.!?…]$/.test(cell) || !written.includes(cell + separator)) return false;
-    if (['date', 'reference'].includes(nextName)) return false;
-    if (nextName === 'translation' && /^(\p{Lu}.*[^.!?]|\w+)$/u.test(next)) return false;
-    const runsOn = /^\p{Ll}/u.test(next) || (/\d$/.test(cell) && /^\d{3}\b/.test(next));
+    if (!cell || !next || !written.includes(cell + separator)) continue;
     const spaced = written.includes(`${cell}${separator} `);
-    return spaced ? !allSpaced || runsOn || endsAsSentence : runsOn && endsAsSentence;
-  });
-  const lastWords = cells[names.indexOf(cut ?? '')]?.slice(-30);
-  return cut && `An unquoted ${SEPARATORS[separator]} cuts the ${cut} short after "${lastWords}". ${advice}`;
+    if (runsOn({ name, cell, next, nextName, spaced, allSpaced, rowEndsAsSentence }))
+      return `An unquoted ${SEPARATORS[separator]} cuts the ${name} short after "${cell.slice(-30)}". ${advice}`;
+  }
+  return undefined;
 }
 
 export function csvTable(csv: string): Table {
@@ -68,7 +100,7 @@ export function csvTable(csv: string): Table {
         const cells = record.map((cell) => cell.trim());
         const written = lines.slice(linesRead, header.line + read.lines).join('\n');
         if (cells.some(Boolean))
-          rows.push({ place: `Line ${linesRead + 1}`, cells, fault: spillIn(cells, written, names, header.separator) });
+          rows.push({ place: `Line ${linesRead + 1}`, cells, fault: faultIn(cells, written, names, header.separator) });
         linesRead = header.line + read.lines;
         return null;
       },

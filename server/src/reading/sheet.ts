@@ -32,6 +32,19 @@ function typedVerseOf(cells: string[], names: string[]): TypedVerse {
   ) as TypedVerse;
 }
 
+/** What a spreadsheet shows in place of a value: #N/A, #REF!, their like in other languages, Err:502 and ####. */
+const FORMULA_ERROR = /^(#N\/?[A-Z]|#[^\sa-z]+[!?]|#{3,}|Err:\d+)$/;
+
+/** What a program, and not the editor, has put in a row. */
+function damageIn(typed: TypedVerse): string | undefined {
+  if (Object.values(typed).join().includes('\ufffd')) return 'A character is damaged. Type it again.';
+  const failed = COLUMNS.find((column) => FORMULA_ERROR.test(typed[column]));
+  if (failed) return `The ${failed} is the spreadsheet error ${typed[failed].slice(0, 20)}. Correct that cell.`;
+  // A formula that copies an empty cell gives 0.
+  const wordless = (['reflection', 'text'] as const).find((column) => /^\d+$/.test(typed[column]));
+  return wordless && `The ${wordless} is only a number. Correct that cell.`;
+}
+
 /** The verses of the editor's file, which are fit to store only when it has no problems. */
 export function checkSheet(tables: Table[], library: BibleLibrary, given?: DateOrder): Sheet {
   const rows = tables.flatMap(({ names, rows: all }) =>
@@ -42,9 +55,9 @@ export function checkSheet(tables: Table[], library: BibleLibrary, given?: DateO
   const orders = { given, shown: orderShownBy(rows.map(({ typed }) => typed.date)) };
   const sheet: Sheet = { verses: [], problems: [] };
   const placeOfDate = new Map<string, string>();
-  for (const { place, typed, fault } of rows) {
+  for (const { place, typed, ...row } of rows) {
+    const fault = row.fault ?? damageIn(typed);
     const { verse, problems } = fault ? { verse: undefined, problems: [fault] } : checkVerse(typed, library, orders);
-    if (Object.values(typed).join().includes('\ufffd')) problems.push('A character is damaged. Type it again.');
     if (verse) {
       const earlier = placeOfDate.get(verse.date);
       if (earlier) problems.push(`${verse.date} is already on ${earlier.replace(/^Line/, 'line')}.`);

@@ -26,6 +26,8 @@ const TIME = /[t ,]+\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|utc|[+-]\d\d:?\d\d)?$
 const LONGEST_DATE = 80;
 /** No verse was planned before this year, which rules out most readings of a two-digit one. */
 const FIRST_YEAR = '2026';
+/** A date further ahead than this is a slip, such as 2207 for 2027. */
+const YEARS_AHEAD = 10;
 /** A date cell that has lost its format shows the days since this one. */
 const SPREADSHEET_EPOCH = '1899-12-30';
 
@@ -76,8 +78,7 @@ export function orderShownBy(dates: string[]): DateOrder | undefined {
   return possible.length === 1 ? possible[0] : undefined;
 }
 
-/** Reads "2027-01-06", "6 Jan 2027", "January 6th, 2027" and, where it has one meaning, "06/01/2027". */
-export function readDate(written: string, { given, shown }: DateOrders = {}): Day {
+function dayMeantBy(written: string, { given, shown }: DateOrders): Day {
   if (!written.trim()) throw new DateError('The date is missing.');
   if (written.trim().length > LONGEST_DATE)
     throw new DateError('The date is too long to be one. Write it as YYYY-MM-DD.');
@@ -95,4 +96,13 @@ export function readDate(written: string, { given, shown }: DateOrders = {}): Da
     `The date "${written}" is ambiguous: it could be ${[...days].join(' or ')}. ` +
       `Write it as YYYY-MM-DD, or pass ${orders.map((order) => `--date-order ${order}`).join(' or ')}.`,
   );
+}
+
+/** Reads "2027-01-06", "6 Jan 2027", "January 6th, 2027" and, where it has one meaning, "06/01/2027". */
+export function readDate(written: string, orders: DateOrders = {}): Day {
+  const day = dayMeantBy(written, orders);
+  const [year, lastYear] = [day.slice(0, 4), String(new Date().getUTCFullYear() + YEARS_AHEAD)];
+  if (year < FIRST_YEAR || year > lastYear)
+    throw new DateError(`"${written}" is in ${year}. Check its year, which must be from ${FIRST_YEAR} to ${lastYear}.`);
+  return day;
 }
