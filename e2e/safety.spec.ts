@@ -98,10 +98,10 @@ test('a slur is named and his comment kept; what the editor removes leaves an op
   const sam = await atFeed(runners.sam);
   await sam.text('Buy my course').tap();
   const box = sam.page.getByRole('textbox');
-  await box.fill('You retard!');
+  await box.fill('You raghead!');
   await sam.button(/^Send/).tap();
-  await expect(sam.text('The word “retard” cannot be used where others will see it.')).toBeVisible();
-  await expect(box).toHaveValue('You retard!');
+  await expect(sam.text('The word “raghead” cannot be used where others will see it.')).toBeVisible();
+  await expect(box).toHaveValue('You raghead!');
   await box.fill('');
   await sam.button('Back').tap();
 

@@ -20,16 +20,17 @@ eight. \qs Selah\qs*
 \li1 eleven.
 \v 4a Twelve \v 4b thirteen.\f + \ft Note.\f*Fourteen.
 \v 5 \f + \ft Not in the oldest copies.\f*`;
-  expect(readUsfm(book.replaceAll('\n', '\r\n'))).toEqual([
+  expect(readUsfm(book.replaceAll('\n', '\r\n')).chapters).toEqual([
     [
       {
         number: 1,
         heading: 'The First Part\nA title.',
         text: 'One two three, four five\nsix, seven eight. Selah',
+        poetry: [0, 1],
         opensParagraph: true,
       },
-      { number: 2, through: 3, heading: 'Second', text: 'Nine, ten:\neleven.', opensParagraph: true },
-      { number: 4, text: 'Twelve thirteen. Fourteen.', opensParagraph: false },
+      { number: 2, through: 3, heading: 'Second', text: 'Nine, ten:\neleven.', poetry: [1], opensParagraph: true },
+      { number: 4, text: 'Twelve thirteen. Fourteen.', poetry: [0], opensParagraph: false },
     ],
   ]);
 });
@@ -37,13 +38,22 @@ eight. \qs Selah\qs*
 test.each([
   [usfm`\v 1 One.`, 'before the first'],
   [usfm`\c one \v 1 One.`, 'chapter’s number'],
-  [usfm`\c 1 \v 1 One. \c 1 \v 1 Again.`, 'Chapter 1 comes after chapter 1'],
+  [usfm`\c 1 \v 1 One. \c 1 \v 1 Again.`, 'Two chapters have this number'],
   [usfm`\c 1 \v One.`, 'verse’s number'],
   [usfm`\c 1 \v 1 One. \v 1 Again.`, 'Verse 1 comes after verse 1'],
   [usfm`\c 1 \v 1 One\f + \ft open. \v 2 Two\f + \ft shut\f*.`, '\\f is never closed'],
   [usfm`\c 1 \v 1 One. \vv 2 Two.`, '\\vv is not a USFM marker'],
-])('%s is refused: %s', (book, cause) => {
-  expect(() => readUsfm(book)).toThrow(cause);
+  [usfm`\c 1 \v 1 Caf${'\ufffd'}.`, 'A character is damaged'],
+])('%s is left out, and the next chapter is read: %s', (start, cause) => {
+  expect(readUsfm(usfm`${start} \c 2 \v 1 Next.`)).toMatchObject({
+    chapters: [[], [{ text: 'Next.' }]],
+    faults: [{ message: expect.stringContaining(cause) }],
+  });
+});
+
+test('damage in what is discarded is no fault', () => {
+  const book = usfm`\ip ? \c 1 \r ? \p \v 1 \zaln-s |x-lemma="?"\*\w One|lemma="?"\w*\zaln-e\*\f + \ft ?\f*.`;
+  expect(readUsfm(book.replaceAll('?', '\ufffd'))).toMatchObject({ chapters: [[{ text: 'One.' }]], faults: [] });
 });
 
 test('a book is known by its code, else by its running head', () => {

@@ -123,6 +123,7 @@ test('what is exported reads back unchanged, and no cell begins a formula', () =
 });
 
 const FIVE = 'date,reference,reflection,text,translation';
+const AUTHOR = 'date,reference,reflection,author';
 
 test.each([
   [FIVE, '2027-01-17,John 3:16,Stand firm, be brave, and do it in love.'],
@@ -133,6 +134,14 @@ test.each([
   ['date,reference,reflection,author,notes', '2027-01-17,John 3:16,Stand firm, be brave, and do it in love.'],
   ['date,reference,reflection,,', '2027-01-17,John 3:16,He fed 5,000 men.'],
   ['date,reference,reflection', '2027-01-17,John 3:16,Stand firm, be brave.'],
+  [FIVE, '2027-01-17,John 3:16,Be strong,and act,like men'],
+  [FIVE, 'March 4, 2027,John 3:16,Walk humbly.'],
+  [AUTHOR, '2027-03-04,Micah 6:6, 8,Walk humbly.'],
+  [AUTHOR, '2027-03-04,Micah 6:6,8-9,Walk humbly.'],
+  [AUTHOR, '2027-03-04,Micah 6:8,Be strong,and act like men'],
+  [AUTHOR, '2027-03-04,Micah 6:8,Be strong,God is with you.'],
+  ['date,reflection,reference,author', '2027-03-04,Walk humbly.,Micah 6:6,8'],
+  ['date,reflection,reference,week', '2027-03-04,Walk humbly.,Micah 6:6, 8'],
 ])('under %s, the unquoted comma of %s is refused', (header, row) => {
   expect(readSheet(`${header}\n${row}`)).toEqual({ verses: [], problems: [expect.stringMatching(/^Line 2: .*comma/)] });
 });
@@ -146,6 +155,30 @@ test.each([
 ])('an editor’s own text and translation import: %s', (cells, text) => {
   expect(readSheet(`${FIVE}\n2027-01-17,John 11:35,${cells}`)).toMatchObject({ verses: [{ text }], problems: [] });
 });
+
+test.each([
+  [AUTHOR, '2027-03-04,Micah 6:8,Be strong,Sam Jones'],
+  [AUTHOR, '2027-03-04,Micah 6:8,"Be strong",sam'],
+  ['date,reference,Day no.,reflection', '2027-03-04,Micah 6:8,9,Be strong'],
+])('under %s, %s is whole', (header, row) => {
+  const verse = { reference: 'Micah 6:8', reflection: 'Be strong' };
+  expect(readSheet(`${header}\n${row}`)).toMatchObject({ verses: [verse], problems: [] });
+});
+
+test.each(['2207-03-04', '4 Mar 2072', '2017-03-04', '44986'])('the year of %s is taken for a slip', (date) => {
+  expect(readSheet(sheetWithDates(date))).toEqual({
+    verses: [],
+    problems: [expect.stringContaining('Check its year')],
+  });
+});
+
+test.each(['#N/A', '#REF!', '#DIV/0!', '#NAME?', '#NV', '#¡VALOR!', 'Err:502', '########', '0'])(
+  'a reflection of %s is a formula that failed',
+  (cell) =>
+    expect(readSheet(clean.replace('He wept.', cell)).problems).toEqual([
+      expect.stringMatching(/^Line 3: The reflection is/),
+    ]),
+);
 
 test('a date that could begin with its year is ambiguous, even beside dates that end with theirs', () => {
   for (const dates of [['27-03-06'], ['27/03/06', '27/03/07'], ['27-Mar-06'], ['13-04-27', '27-03-06'], ['27-03-28']])

@@ -42,9 +42,9 @@ function differenceIn(book: string, chapter: number, verses: ChapterVerse[]): st
   if (own.join() === inWeb.join()) return undefined;
   const inKjv = numbersOf(KJV.book(book)[chapter - 1]);
   if (own.join() === inKjv.join()) return undefined;
-  if (!inKjv.length) return 'English Bibles have no such chapter.';
+  if (!inKjv.length) return 'The KJV has no such chapter.';
   const last = own.at(-1) ?? 0;
-  if (last !== inKjv.at(-1)) return `It ends at verse ${last}, and in English Bibles at verse ${inKjv.at(-1)}.`;
+  if (last !== inKjv.at(-1)) return `It ends at verse ${last}, and in the KJV at verse ${inKjv.at(-1)}.`;
   return `It has no verse ${inKjv.filter((verse) => !own.includes(verse)).join(' or ')}.`;
 }
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { OperatorError } from '../errors';
-import { listFolder, readTextFile } from '../input-files';
+import { listFolder, readBytes } from '../input-files';
 import type { Book } from './bible';
 import { inEnglishNumbering } from './numbering';
 import { bookOfUsfm, readUsfm } from './usfm';
@@ -48,7 +48,9 @@ export async function readUsfmFolder(folder: string): Promise<UsfmFolder> {
   const read: UsfmFolder = { books: new Map(), leftOut: [] };
   const fileOfBook = new Map<string, string>();
   for (const file of files) {
-    const { book, chapters, leftOut } = readBook(file, await readTextFile(join(folder, file), BOOK_MEGABYTES));
+    // Always UTF-8: a guess at the encoding would take one damaged byte for another alphabet, and garble the book.
+    const usfm = (await readBytes(join(folder, file), BOOK_MEGABYTES)).toString();
+    const { book, chapters, leftOut } = readBook(file, usfm);
     read.leftOut.push(...leftOut);
     if (!book) continue;
     if (fileOfBook.has(book))

@@ -44,7 +44,8 @@ function runsOn({ name, cell, next, nextName, spaced, allSpaced, rowEndsAsSenten
   if (nextName === 'date' || nextName === 'reference') return false;
   if (name === 'reference')
     return (
-      /^\d{1,3}[a-c]?([-–:]\d{1,3}[a-c]?)*$/.test(next) && ((spaced && !allSpaced) || !COUNTING_COLUMN.test(nextName))
+      /^[1-9]\d{0,2}[a-c]?([-–:]\d{1,3}[a-c]?)*$/.test(next) &&
+      ((spaced && !allSpaced) || !COUNTING_COLUMN.test(nextName))
     );
   if ((name !== 'reflection' && name !== 'text') || /[.!?…]$/.test(cell)) return false;
   if (nextName === 'translation' && /^(\p{Lu}.*[^.!?]|\w+)$/u.test(next)) return false;
@@ -63,13 +64,15 @@ function faultIn(cells: string[], written: string, names: string[], separator: S
     return `The row has more cells than the header. ${advice}`;
   if (separator !== ',' && separator !== ';') return undefined;
 
-  const allSpaced = written.split(separator).every((piece, index) => index === 0 || !/^\S/.test(piece));
+  const pieces = written.split(separator);
+  const allSpaced = pieces.every((piece, index) => index === 0 || !/^\S/.test(piece));
   const rowEndsAsSentence = SENTENCE_END.test(cells.findLast(Boolean) ?? '');
   for (const name of COLUMNS) {
     const at = names.indexOf(name);
     const [cell, next, nextName = ''] = [cells[at], cells[at + 1], names[at + 1]];
-    if (!cell || !next || !written.includes(cell + separator)) continue;
-    const spaced = written.includes(`${cell}${separator} `);
+    const bareAt = pieces.findIndex((piece) => piece.trim() === cell);
+    if (!cell || !next || bareAt < 0) continue;
+    const spaced = !!pieces[bareAt + 1]?.startsWith(' ');
     if (runsOn({ name, cell, next, nextName, spaced, allSpaced, rowEndsAsSentence }))
       return `An unquoted ${SEPARATORS[separator]} cuts the ${name} short after "${cell.slice(-30)}". ${advice}`;
   }
