@@ -9,6 +9,7 @@ export function withLayout(name: string, book: Book): Book {
   const marksPoetry = book.flat().some(({ poetry }) => poetry);
   return book.map((verses, index) => {
     const marksParagraphs = verses.slice(1).some(({ opensParagraph }) => opensParagraph);
+    if (marksPoetry && marksParagraphs) return verses;
     const inWeb = new Map(WEB.book(name)[index]?.map((verse) => [verse.number, verse]));
     return verses.map((verse) => {
       const model = inWeb.get(verse.number);

@@ -1,7 +1,6 @@
+import { lastVerse } from '@mens-social/core/scripture/books';
 import type { ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Book } from './bible';
-import { KJV } from './kjv';
-import { WEB } from './web';
 
 const span = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
@@ -32,20 +31,20 @@ const OPTIONAL_VERSES: Record<string, number[]> = {
   'Romans 16': [24],
 };
 
+/** The KJV ends Romans 16 with three verses that the WEB puts at the end of chapter 14. */
+const SHORTER_ENDINGS: Record<string, number> = { 'Romans 14': 23, 'Romans 16': 24 };
+
 /** How a chapter's verse numbers differ from both the WEB's and the KJV's, if they do. */
 function differenceIn(book: string, chapter: number, verses: ChapterVerse[]): string | undefined {
-  const optional = OPTIONAL_VERSES[`${book} ${chapter}`] ?? [];
-  const numbersOf = (all: ChapterVerse[] = []): number[] =>
-    all.flatMap(({ number, through = number }) => span(number, through)).filter((verse) => !optional.includes(verse));
-  const own = numbersOf(verses);
-  const inWeb = numbersOf(WEB.book(book)[chapter - 1]);
-  if (own.join() === inWeb.join()) return undefined;
-  const inKjv = numbersOf(KJV.book(book)[chapter - 1]);
-  if (own.join() === inKjv.join()) return undefined;
-  if (!inKjv.length) return 'The KJV has no such chapter.';
-  const last = own.at(-1) ?? 0;
-  if (last !== inKjv.at(-1)) return `It ends at verse ${last}, and in the KJV at verse ${inKjv.at(-1)}.`;
-  return `It has no verse ${inKjv.filter((verse) => !own.includes(verse)).join(' or ')}.`;
+  const title = `${book} ${chapter}`;
+  const own = verses.flatMap(({ number, through = number }) => span(number, through));
+  const [ownEnd, usualEnd] = [own.at(-1) ?? 0, lastVerse(book, chapter)];
+  if (!usualEnd) return 'The KJV has no such chapter.';
+  const shorterEnd = SHORTER_ENDINGS[title] ?? 0;
+  const end = ownEnd <= shorterEnd ? shorterEnd : usualEnd;
+  const missing = span(1, end).filter((verse) => !own.includes(verse) && !OPTIONAL_VERSES[title]?.includes(verse));
+  if (ownEnd > end || missing.includes(end)) return `It ends at verse ${ownEnd}, where verse ${end} was expected.`;
+  return missing.length ? `It has no verse ${missing.join(' or ')}.` : undefined;
 }
 
 /**
