@@ -54,6 +54,8 @@ const chapterVerseSchema = z.object({
   through: z.int().optional(),
   /** Poetry has a line break between its lines. */
   text: z.string(),
+  /** Which lines of `text`, counted from 0, are poetry. Any other line after the first opens a paragraph. */
+  poetry: z.array(z.int()).optional(),
   /** A section's or a psalm's title, or the letter over a stanza. */
   heading: z.string().optional(),
   opensParagraph: z.boolean(),
@@ -70,7 +72,12 @@ export const chapterSchema = z.object({
 export type Chapter = z.infer<typeof chapterSchema>;
 
 /** The chapter in which a passage begins, and those that it runs on into. */
-export const chaptersSchema = chapterSchema.extend({ following: z.array(chapterSchema).optional() });
+export const chaptersSchema = chapterSchema.extend({
+  following: z.array(chapterSchema).optional(),
+  /** The chapters before and after all of these, as references. Null at the Bible's two ends. */
+  previous: z.string().nullish(),
+  next: z.string().nullish(),
+});
 export type Chapters = z.infer<typeof chaptersSchema>;
 
 /** With the plan come its months and chapters, each of them once. */
