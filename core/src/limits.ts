@@ -19,6 +19,8 @@ export const LIMITS = {
   groupsPerUser: 50,
   habitPoints: 100,
   checkInNote: 200,
+  prayerAnswer: 200,
+  notice: 500,
   comment: 300,
   ticketMin: 10,
   ticketMax: 1000,

@@ -24,24 +24,33 @@ export function tooMany(what: string, waitMs: number, code = 'too_many_requests'
   });
 }
 
+async function countUse(trx: Trx, allowance: Allowance, now: number): Promise<{ count: number; endsAt: number }> {
+  const key = storedKey(allowance);
+  const windowEnd = now + (allowance.windowMs ?? HOUR_MS);
+  await trx
+    .deleteFrom('throttles')
+    .where('key', '=', key)
+    // A window that has not begun was opened by a clock that ran ahead.
+    .where((eb) => eb('endsAt', '<=', now).or('endsAt', '>', windowEnd + MINUTE_MS))
+    .execute();
+  return trx
+    .insertInto('throttles')
+    .values({ key, count: 1, endsAt: windowEnd })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet((eb) => ({ count: eb('throttles.count', '+', 1) })))
+    .returning(['count', 'endsAt'])
+    .executeTakeFirstOrThrow();
+}
+
+/** Counts one use, and answers whether the allowance covers it. */
+export async function isWithin(ctx: Context, trx: Trx, allowance: Allowance): Promise<boolean> {
+  return (await countUse(trx, allowance, ctx.now())).count <= allowance.limit;
+}
+
 /** Uses one of each allowance, or refuses with a 429. */
 export async function spend(ctx: Context, trx: Trx, allowances: Allowance[]): Promise<void> {
   const now = ctx.now();
   for (const allowance of allowances) {
-    const key = storedKey(allowance);
-    const windowEnd = now + (allowance.windowMs ?? HOUR_MS);
-    await trx
-      .deleteFrom('throttles')
-      .where('key', '=', key)
-      // A window that has not begun was opened by a clock that ran ahead.
-      .where((eb) => eb('endsAt', '<=', now).or('endsAt', '>', windowEnd + MINUTE_MS))
-      .execute();
-    const { count, endsAt } = await trx
-      .insertInto('throttles')
-      .values({ key, count: 1, endsAt: windowEnd })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet((eb) => ({ count: eb('throttles.count', '+', 1) })))
-      .returning(['count', 'endsAt'])
-      .executeTakeFirstOrThrow();
+    const { count, endsAt } = await countUse(trx, allowance, now);
     if (count > allowance.limit) throw tooMany('tries', endsAt - now, 'too_many_tries');
   }
 }

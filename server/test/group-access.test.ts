@@ -20,10 +20,11 @@ async function stage() {
   await ok(admin.patch(group.path, { policy: 'approval' }));
   await Promise.all([pending, applicant].map((man) => ok(group.join(man))));
   const photoKey = await uploadPhoto(author);
-  const post = await ok(group.checkIn(author, { photoKey }));
+  const post = await ok(group.checkIn(author, { photoKey, askPrayer: true }));
+  const { notice } = await ok(admin.put(`${group.path}/notice`, { text: 'Saturday at seven' }));
   const comment = await ok(author.post(`/checkins/${post.id}/comments`, { text: 'Mine' }));
   const suggestion = await ok(author.post(`${group.path}/suggestions`, { name: 'Swim', points: 3 }));
-  return { group, photoKey, post, comment, suggestion };
+  return { group, photoKey, post, comment, suggestion, notice };
 }
 
 const habit = { name: 'Pray', points: 1 };
@@ -64,6 +65,9 @@ const ROUTES: [string, Least, ((stage: Stage) => object)?][] = [
   ['PATCH /groups/{id}', 'admin', () => ({ name: 'Renamed' })],
   ['DELETE /groups/{id}', 'admin'],
   ['POST /groups/{id}/code', 'admin'],
+  ['PUT /groups/{id}/notice', 'admin', () => ({ text: 'At the bridge' })],
+  ['GET /groups/{id}/prayers', 'member'],
+  ['PUT /checkins/{id}/prayer', 'author', () => ({ state: 'closed' })],
   ['GET /groups/{id}/ranking', 'member'],
   ['GET /groups/{id}/members', 'member'],
   ['PATCH /groups/{id}/members/{userId}', 'admin', () => ({ state: 'active', role: 'admin' })],
@@ -112,6 +116,13 @@ test('the table covers every route that names a group, check-in, comment or phot
     .filter(([path]) => /^\/(groups|checkins|comments|media)\/{|^\/reports/.test(path))
     .flatMap(([path, methods]) => Object.keys(methods as object).map((method) => `${method.toUpperCase()} ${path}`));
   expect(new Set(routes)).toEqual(new Set(ROUTES.map(([route]) => route)));
+});
+
+test('only members can report a notice', async () => {
+  const { notice } = await stage();
+  const report = (man) => man.post('/reports', { targetType: 'notice', targetId: notice.id });
+  const answers = await Promise.all([outsider, pending, removed, member].map(report));
+  expect(answers.map(({ status }) => status)).toEqual([404, 404, 404, 200]);
 });
 
 test('only admins see requests', async () => {

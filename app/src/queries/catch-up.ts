@@ -7,7 +7,7 @@ import type { CheckInDay } from '@mens-social/core/groups/board';
 import { rankingWithScore } from '@mens-social/core/groups/presence';
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { amend, changeCached, queryClient } from './client';
-import { dropComment, forgetThread, putComment, threadsOf } from './feed-cache';
+import { dropComment, forgetThread, itemsOf, putComment, threadsOf } from './feed-cache';
 import {
   daysAfter,
   detailAfter,
@@ -16,6 +16,7 @@ import {
   groupAfter,
   groupWithRanking,
   needsRanking,
+  newPrayer,
 } from './group-changes';
 import { listedGroups, updateGroup } from './groups';
 import { feedKeys, groupKeys, type HeldRanking, type Paged } from './keys';
@@ -40,13 +41,30 @@ function advanceFeed(groupId: string, feed: Paged<CheckIn>): Paged<CheckIn> {
   return cached(feedKeys.feed(groupId))?.isActive() ? { ...feed, pages } : firstPageOf({ ...feed, pages });
 }
 
+/**
+ * An event does not say which responses to a check-in he has made or may see. So a request that joins the prayer list
+ * with responses is taken from the feed. If the feed lacks it, revision 0 has the group fetched.
+ */
+function withFeedCards(group: Group, checkInIds: Set<string>): Group {
+  const feed = queryClient.getQueryData<Paged<CheckIn>>(feedKeys.feed(group.id));
+  const cards = feed?.pages[0]?.revision === group.revision ? itemsOf(feed) : [];
+  const prayers = group.prayers.map((held) =>
+    checkInIds.has(held.id) ? cards.find(({ id }) => id === held.id) : held,
+  );
+  return prayers.every((card) => card !== undefined) ? { ...group, prayers } : { ...group, revision: 0 };
+}
+
 function advanceGroup(group: Group): Group {
   let exact = true;
-  const after = advance<Group>(group.id, (held, event) => {
+  const unknownResponses = new Set<string>();
+  const advanced = advance<Group>(group.id, (held, event) => {
     if (event.move && needsRanking(held, event.move)) exact = false;
+    const added = newPrayer(held, event);
+    if (added && added.sharpenCount + added.commentCount > 0) unknownResponses.add(added.id);
     return groupAfter(held, event);
   })(group);
-  if (after === group) return group;
+  if (advanced === group) return group;
+  const after = unknownResponses.size > 0 ? withFeedCards(advanced, unknownResponses) : advanced;
   const ranking = queryClient.getQueryData<HeldRanking>(groupKeys.ranking(group.id));
   if (ranking?.revision === after.revision) return groupWithRanking(after, ranking.items);
   return exact ? after : { ...after, revision: 0 };

@@ -45,6 +45,7 @@ export function showOwnSharpen({ groupId, checkInId }: CheckInRef, me: Person, r
   const show = <Card extends CheckIn>(card: Card): Card =>
     card.id === checkInId && card.sharpened !== result.sharpened ? { ...card, ...result } : card;
   amend<Paged<CheckIn>>(feedKeys.feed(groupId), (feed) => withItems(feed, (items) => items.map(show)));
+  updateGroup(groupId, (group) => ({ ...group, prayers: group.prayers.map(show) }));
   amend<CheckInDetail>(feedKeys.checkIn(checkInId), (detail) => withSharpener(show(detail), me, result.sharpened));
 }
 

@@ -33,6 +33,7 @@ export function queuedPost(write: QueuedWrite, author: Person, stored: CheckIn |
     sharpenCount: 0,
     commentCount: 0,
     latestComment: null,
+    prayer: null,
     sharpened: false,
     late: false,
   };

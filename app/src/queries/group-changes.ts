@@ -1,4 +1,5 @@
 // What an event does to each thing that is cached of a group.
+import { isListed, prayerList } from '@mens-social/core/checkins/prayer';
 import {
   checkInSchema,
   FEED_PAGE_SIZE,
@@ -10,7 +11,7 @@ import { addDays, type Day } from '@mens-social/core/days';
 import { feedCursor, type GroupChange } from '@mens-social/core/groups/events';
 import type { Group } from '@mens-social/core/groups/schemas';
 import type { CheckInDay } from '@mens-social/core/groups/board';
-import { presenceAfter, presenceOn, rankAfter, type Presence, type ScoreMove } from '@mens-social/core/groups/presence';
+import { askedOn, presenceAfter, presenceOn, rankAfter, type ScoreMove } from '@mens-social/core/groups/presence';
 import { rankMembers, type Standing } from '@mens-social/core/groups/ranking';
 import { useAccount } from '@/store/accounts/account';
 import { newestFirst } from './feed-posts';
@@ -82,11 +83,15 @@ export function daysAfter(days: CheckInDay[], change: GroupChange, from: Day, to
   return [...others, { userId: after.userId, date, points, checkInId: postedCard(change)?.id ?? null }];
 }
 
-function prayersAfter({ date, prayers }: Presence, change: GroupChange): Presence['prayers'] {
+/** The request that a change adds to the group's prayer list. */
+export function newPrayer({ prayers, today }: Group, change: GroupChange): CheckIn | undefined {
   const posted = postedCard(change);
-  const others = prayers.filter(({ checkInId }) => checkInId !== posted?.id && !isDeleted(checkInId, change));
-  if (!posted?.askPrayer || posted.date < date) return others;
-  return others.length < prayers.length ? prayers : [{ checkInId: posted.id, author: posted.author }, ...prayers];
+  return posted && isListed(posted, today.date) && !prayers.some(({ id }) => id === posted.id) ? posted : undefined;
+}
+
+function prayersAfter(group: Group, change: GroupChange): CheckIn[] {
+  const held = group.prayers.flatMap((card) => (isDeleted(card.id, change) ? [] : cardAfter(card, change)));
+  return prayerList(held.concat(newPrayer(group, change) ?? []), group.today.date);
 }
 
 const withPlaces = (group: Group, standing: Standing | null, first: Standing | undefined): Group => {
@@ -108,7 +113,7 @@ export const needsRanking = ({ leader }: Group, { before, after }: ScoreMove): b
   isMe(after.userId) || (after.userId === leader?.userId && (after.points < before.points || after.days < before.days));
 
 export function groupWithRanking(group: Group, standings: Standing[]): Group {
-  const today = presenceOn(group.today.date, standings, group.today.prayers);
+  const today = presenceOn(group.today.date, standings, group.prayers);
   return withPlaces({ ...group, today }, standings.find(({ userId }) => isMe(userId)) ?? null, standings[0]);
 }
 
@@ -121,9 +126,12 @@ export function groupAfter(group: Group, change: GroupChange): Group {
   };
   const { move } = change;
   const { standing, leader, today } = group;
+  const prayers = prayersAfter(group, change);
   const after = {
     ...group,
-    today: { ...(move ? presenceAfter(today, move) : today), prayers: prayersAfter(today, change) },
+    today: { ...(move ? presenceAfter(today, move) : today), prayers: askedOn(today.date, prayers) },
+    notice: change.name === 'notice:changed' ? change.notice : group.notice,
+    prayers,
     todayCheckIn: ownAfter(group.todayCheckIn, today.date),
     yesterdayCheckIn: ownAfter(group.yesterdayCheckIn, addDays(today.date, -1)),
   };

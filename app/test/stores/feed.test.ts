@@ -67,7 +67,7 @@ test.each([1, 2, 3])('events alone keep an open feed as a fresh fetch would give
   await ok(sam.put(`/blocks/${others[0].id}`));
   const screen = await look(phone, group.id);
 
-  const dice = sample(tuple(nat(5), nat(9), nat(999)), { seed, numRuns: 80, unbiased: true });
+  const dice = sample(tuple(nat(5), nat(11), nat(999)), { seed, numRuns: 100, unbiased: true });
   for (const [who, what, which] of dice) {
     const man = men[who];
     const cards = await group.feed(admin);
@@ -78,6 +78,13 @@ test.each([1, 2, 3])('events alone keep an open feed as a fresh fetch would give
     else if (what < 5) await man.put(`${path}/sharpen`, { sharpened: which % 4 > 0 });
     else if (what < 8) await man.post(`${path}/comments`, { text: `Comment ${which}` });
     else if (what < 9) await admin.delete(`/comments/${(await admin.get(path)).body.latestComment?.id}`);
+    else if (what < 10) await admin.put(`${group.path}/notice`, { text: which % 3 ? `Notice ${which}` : null });
+    else if (what < 11)
+      await Promise.all(
+        men.map((author) =>
+          author.put(`${path}/prayer`, { state: ['open', 'answered', 'closed'][which % 3], answer: `Answer ${which}` }),
+        ),
+      );
     else if (which % 2) await admin.delete(path);
   }
 
@@ -87,8 +94,7 @@ test.each([1, 2, 3])('events alone keep an open feed as a fresh fetch would give
   expect(fresh.feed.items.length).toBeGreaterThan(3);
   expect(screen.cards()).toEqual(fresh.feed.items);
   expect(screen.ranking()).toEqual(fresh.ranking.items);
-  const unordered = (row) => ({ ...row, today: { ...row.today, prayers: new Set(row.today.prayers) } });
-  expect(unordered(screen.row())).toEqual(unordered(fresh.group));
+  expect(screen.row()).toEqual(fresh.group);
   expect(screen.asked()).toEqual([]);
 });
 

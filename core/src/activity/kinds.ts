@@ -19,6 +19,7 @@ export interface ActivityFacts {
   other: string;
   group: string;
   comment: string;
+  notice: string;
   detail: string;
   /** How many men have sharpened the check-in. */
   count: number;
@@ -32,7 +33,8 @@ export interface ActivityWords {
   body?: string;
 }
 
-export type ActivityPlace = 'thread' | 'group' | 'groupSettings' | 'groups' | 'today' | 'support' | 'profile';
+export type ActivityPlace =
+  'thread' | 'group' | 'notice' | 'groupSettings' | 'groups' | 'today' | 'support' | 'profile';
 
 interface KindRules {
   opens: ActivityPlace;
@@ -94,6 +96,16 @@ const KINDS = {
     words: ({ actor }) => ({ titleParts: naming`${actor} asked for prayer` }),
     key: perCheckIn,
   },
+  prayer_answered: {
+    opens: 'thread',
+    words: ({ actor }) => ({ titleParts: naming`${actor}’s prayer was answered` }),
+    key: perCheckIn,
+  },
+  notice: {
+    opens: 'notice',
+    words: ({ actor, notice }) => ({ titleParts: naming`${actor} pinned a notice`, body: notice }),
+    key: perGroup,
+  },
   /** `detail` is the day of the man who receives it. */
   encouragement: {
     opens: 'group',
@@ -136,6 +148,7 @@ const KINDS = {
     opens: 'thread',
     words: ({ detail }) => ({ titleParts: [`${remover(detail)} removed your comment`] }),
   },
+  notice_removed: { opens: 'group', words: () => ({ titleParts: ['A moderator removed your notice'] }) },
   avatar_removed: { opens: 'profile', words: () => ({ titleParts: ['A moderator removed your profile photo'] }) },
   name_reset: {
     opens: 'profile',

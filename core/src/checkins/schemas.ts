@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { photoKeySchema, photoSchema } from '../media';
+import { prayerSchema } from './prayer';
 import { daySchema, idSchema, instantSchema, pageSchema, textSchema } from '../wire';
 
 export const FEED_PAGE_SIZE = 20;
@@ -31,6 +32,8 @@ export const checkInSchema = z.object({
   note: z.string().nullable(),
   /** He asks for prayer. On such a card a sharpen is called "Praying". */
   askPrayer: z.boolean(),
+  /** Null unless he asks for prayer. */
+  prayer: prayerSchema.nullable(),
   /** Both count only what the reader can see. */
   sharpenCount: z.int(),
   commentCount: z.int(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { feedPageSchema, type CheckIn, type Comment, type Person } from '../checkins/schemas';
 import { groupSchema } from './schemas';
+import type { Notice } from './notice';
 import type { ScoreMove } from './presence';
 import { rankingSchema } from './ranking';
 
@@ -35,6 +36,7 @@ export type CheckInChange =
 export type GroupChange = { move?: ScoreMove } & (
   | CheckInChange
   | ResponseChange
+  | { name: 'notice:changed'; notice: Notice | null }
   // Nothing that he can see, unless it has a move.
   | { name: 'group:advanced' }
   // Anything else: he must fetch.
@@ -50,6 +52,7 @@ export const GROUP_EVENTS = [
   'sharpen:changed',
   'comment:new',
   'comment:deleted',
+  'notice:changed',
   'group:advanced',
   'group:changed',
 ] satisfies GroupEvent['name'][];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personSchema, type Person } from '../checkins/schemas';
+import { personSchema, type CheckIn, type Person } from '../checkins/schemas';
 import type { Day } from '../days';
 import { hasCheckedIn, rankMembers, type Standing } from './ranking';
 
@@ -11,7 +11,7 @@ export const presenceSchema = z.object({
   count: z.int(),
   /** Up to four of them. */
   people: z.array(personSchema),
-  /** Newest first. */
+  /** That day's requests for prayer, newest first. The group's `prayers` has the whole list. */
   prayers: z.array(z.object({ checkInId: z.string(), author: personSchema })),
 });
 export type Presence = z.infer<typeof presenceSchema>;
@@ -29,9 +29,18 @@ export interface ScoreMove {
 
 const personOf = ({ userId, displayName, photoKey }: Score): Person => ({ id: userId, displayName, photoKey });
 
-export function presenceOn(date: Day, scores: readonly Score[], prayers: Presence['prayers']): Presence {
+/** The requests on a prayer list that were made on `date` or later. */
+export const askedOn = (date: Day, prayers: readonly CheckIn[]): Presence['prayers'] =>
+  prayers.flatMap((request) => (request.date < date ? [] : { checkInId: request.id, author: request.author }));
+
+export function presenceOn(date: Day, scores: readonly Score[], prayers: readonly CheckIn[]): Presence {
   const present = scores.filter((score) => hasCheckedIn(score, date));
-  return { date, count: present.length, people: present.slice(0, FACES).map(personOf), prayers };
+  return {
+    date,
+    count: present.length,
+    people: present.slice(0, FACES).map(personOf),
+    prayers: askedOn(date, prayers),
+  };
 }
 
 /** Counts the move, so it must be applied exactly once. */

@@ -3,6 +3,7 @@ import type { Challenge } from './challenge';
 import { checkInSchema, personSchema } from '../checkins/schemas';
 import { findCode } from './codes';
 import { LIMITS } from '../limits';
+import { noticeSchema } from './notice';
 import { presenceSchema } from './presence';
 import { rankingStateSchema, standingSchema } from './ranking';
 import { foldText } from '../text';
@@ -127,6 +128,9 @@ export const groupSchema = z.object({
   /** On his calendar. */
   joinedOn: z.string(),
   today: presenceSchema,
+  notice: noticeSchema.nullable(),
+  /** The prayer list on the day of the fetch: pass a cached one through `prayerList`. */
+  prayers: z.array(checkInSchema),
   /** Changes whenever anything does that the group's members can see. */
   revision: z.int(),
   rankingState: rankingStateSchema,

@@ -4,10 +4,13 @@ import { idSchema, pageSchema, pullPositionSchema, textSchema } from '../wire';
 
 export const REPORT_REASON_LENGTH = 500;
 
-export const reportTargetSchema = z.enum(['checkin', 'comment', 'member'], 'Report a checkin, a comment or a member.');
+export const reportTargetSchema = z.enum(
+  ['checkin', 'comment', 'notice', 'member'],
+  'Report a checkin, a comment, a notice or a member.',
+);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
-/** Body of `POST /reports`. `targetId` is the check-in's, the comment's or the member's user id. */
+/** Body of `POST /reports`. `targetId` is the id of the check-in, comment or notice, or the member's user id. */
 export const reportInputSchema = z.object({
   id: idSchema.optional(),
   targetType: reportTargetSchema,

@@ -16,7 +16,7 @@ import type { ActivityRow } from '../db/tables/notifications';
 type WithCheckIn = { [Name in keyof Tables]: Name extends 'checkIns' ? Nullable<Tables[Name]> : Tables[Name] };
 
 export type ItemWithFacts = Pick<ActivityRow, 'kind' | 'actorId' | 'otherId' | 'groupId' | 'checkInId' | 'detail'> &
-  Record<'actorName' | 'actorPhotoKey' | 'otherName' | 'groupName' | 'comment', string | null> & {
+  Record<'actorName' | 'actorPhotoKey' | 'otherName' | 'groupName' | 'comment' | 'notice', string | null> & {
     askPrayer: number | null;
     count: number;
   };
@@ -39,6 +39,7 @@ export const visibleItems = (
         eb('actorId', 'is', null).or(eb('actorId', 'not in', blockedWith(userId)).and(isNotErased('actorId'))),
         eb('kind', '!=', sql.lit('reply' as const)).or('otherId', 'not in', blockedWith(userId)),
         eb('kind', '!=', sql.lit('prayer' as const)).or('askPrayer', '=', sql.lit(1)),
+        eb('kind', '!=', sql.lit('prayer_answered' as const)).or('prayerState', '=', sql.lit('answered' as const)),
       ]),
     );
 
@@ -55,6 +56,11 @@ export const itemsWithFacts = (
       selectFrom('users').select('displayName').whereRef('users.id', '=', 'otherId').as('otherName'),
       selectFrom('groups').select('name').whereRef('groups.id', '=', 'activity.groupId').as('groupName'),
       selectFrom('comments').select('text').whereRef('comments.id', '=', 'commentId').as('comment'),
+      selectFrom('notices')
+        .select('text')
+        .whereRef('notices.groupId', '=', 'activity.groupId')
+        .where('kind', '=', sql.lit('notice' as const))
+        .as('notice'),
       sql<number>`case when "kind" != 'sharpen' or "otherId" is null then 1
         when not exists ${blockedWith(userId)} then "sharpenCount"
         else (select cast(count(*) as integer) from "sharpens"
@@ -67,6 +73,7 @@ export const factsOf = (row: ItemWithFacts): ActivityFacts => ({
   other: inline(row.otherName ?? ''),
   group: inline(row.groupName ?? ''),
   comment: row.comment ?? '',
+  notice: row.notice ?? '',
   detail: inline(row.detail ?? ''),
   count: row.count,
   askPrayer: row.askPrayer === 1,

@@ -14,6 +14,8 @@ export interface ActivityEvent extends ActivitySource {
   to: string[] | 'members' | 'admins';
   /** When it happened, where its source records that too. */
   at?: number;
+  /** Lists it in Activity with no notification. */
+  silent?: boolean;
 }
 
 async function recipients(db: Db, { to, groupId, actorId }: ActivityEvent): Promise<string[]> {
@@ -82,7 +84,7 @@ export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEven
     .execute();
   const newIds = new Set(items.map(({ id }) => id));
   const news = stored.filter(({ id }) => newIds.has(id));
-  await notify(trx, event, news, at);
+  if (!event.silent) await notify(trx, event, news, at);
   for (const { userId } of items) trx.hintSync(userId);
 }
 
@@ -90,7 +92,7 @@ type Subject = Partial<Record<'userId' | 'actorId' | 'groupId' | 'checkInId' | '
   kind?: ActivityKind;
 };
 
-/** Takes back the items that match every given field, with their notifications. Name a man or a check-in. */
+/** Takes back the items that match every given field, with their notifications. Name a man, an actor or a check-in. */
 export async function withdrawActivity(trx: Trx, subject: Subject): Promise<void> {
   const withdrawn = await trx
     .deleteFrom('activity')

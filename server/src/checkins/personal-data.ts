@@ -1,6 +1,7 @@
 import { dated } from '@mens-social/core/wire';
 import { sql } from 'kysely';
 import { deleteSlice, inSlices, SLICE } from '../db/slices';
+import { presentPrayer } from '../feed/cards';
 import { broadcastMember } from '../feed/rooms';
 import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
@@ -64,7 +65,7 @@ export const checkInData: PersonalData = {
     const checkIns = db
       .selectFrom('checkIns')
       .select(['id', 'groupId', 'date', 'habits', 'points', 'photoKey', 'note', 'askPrayer'])
-      .select(['sharpenCount', 'commentCount', 'createdAt'])
+      .select(['sharpenCount', 'commentCount', 'createdAt', 'prayerState', 'prayerAnswer', 'prayerDate'])
       .where('userId', '=', userId);
     const comments = db
       .selectFrom('comments')
@@ -74,10 +75,11 @@ export const checkInData: PersonalData = {
     const sharpens = db.selectFrom('sharpens').select(['checkInId', 'createdAt']).where('userId', '=', userId);
     const removed = db.selectFrom('removedCheckIns').select(['id', 'groupId', 'date']).where('userId', '=', userId);
     return {
-      checkIns: inSlices(checkIns, ['groupId', 'date'], (row) => ({
+      checkIns: inSlices(checkIns, ['groupId', 'date'], ({ prayerState, prayerAnswer, prayerDate, ...row }) => ({
         ...dated(row),
         habits: JSON.parse(row.habits),
         askPrayer: row.askPrayer === 1,
+        prayer: presentPrayer({ prayerState, prayerAnswer, prayerDate }),
       })),
       removedCheckIns: inSlices(removed, ['id'], (row) => row),
       comments: inSlices(comments, ['createdAt', 'id'], dated),

@@ -116,7 +116,7 @@ export function withdrawCheckIn(ctx: Context, user: SignedInUser, groupId: strin
   });
 }
 
-/** Takes the photo or the note off his own check-in, which he may do on any day. */
+/** Takes the photo, or the note with its answer, off his own check-in. He may do so on any day. */
 export function retract(
   ctx: Context,
   user: SignedInUser,
@@ -129,7 +129,7 @@ export function retract(
     if (userId !== user.id) throw forbidden('Only its author can change a check-in.');
     await trx
       .updateTable('checkIns')
-      .set({ ...parts, photo: parts.photoKey, updatedAt: ctx.now() })
+      .set({ ...parts, photo: parts.photoKey, prayerAnswer: parts.note, updatedAt: ctx.now() })
       .where('id', '=', checkInId)
       .execute();
     if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);

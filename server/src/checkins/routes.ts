@@ -1,3 +1,4 @@
+import { prayerInputSchema } from '@mens-social/core/checkins/prayer';
 import {
   checkInDetailSchema,
   checkInInputSchema,
@@ -21,6 +22,7 @@ import { requireReader } from '../feed/reader';
 import type { App } from '../http/app-type';
 import { sendJson } from '../http/json';
 import { addComment, deleteComment, listComments } from './comments';
+import { setPrayer } from './prayers';
 import { deleteCheckIn, forgetOldDeletions, retract, withdrawCheckIn } from './removal';
 import { saveCheckIn } from './save';
 import { readCheckIn, setSharpened } from './sharpens';
@@ -101,6 +103,19 @@ export function checkInRoutes(app: App, ctx: Context): void {
       },
     },
     ({ user, params: { id }, body }) => setSharpened(ctx, user, id, body.sharpened),
+  );
+
+  app.put(
+    '/checkins/:id/prayer',
+    {
+      schema: {
+        summary: 'Answer, close or reopen his request for prayer, in every group that he sent it to',
+        params,
+        body: prayerInputSchema,
+        response: { 200: checkInSchema },
+      },
+    },
+    ({ user, params: { id }, body }) => setPrayer(ctx, user, id, body),
   );
 
   app.get(

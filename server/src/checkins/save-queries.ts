@@ -23,6 +23,7 @@ export const loadMemberDay = compileOnce((db, param: Param<MemberKey & { date: D
     .select(['startDate', 'endDate', 'frozenAt', 'groups.habits as groupHabits', 'joinedAt', 'lastCheckInDate'])
     .select(['checkIns.id', 'checkIns.habits', 'checkIns.points', 'photoKey', 'note', 'askPrayer', 'late'])
     .select(['sharpenCount', 'commentCount', 'checkIns.createdAt', 'updatedAt', 'photo'])
+    .select(['prayerState', 'prayerAnswer', 'prayerDate'])
     .select(['memberships.points as totalPoints', 'memberships.days as totalDays'])
     .select(['gone.id as deletedId', 'gone.deletedAt'])
     .select(sql<boolean | number>`exists ${blockedWith(userId)}`.as('hasBlocks'));
@@ -50,6 +51,9 @@ const editable = (param: Param<CheckInRow>) => ({
   photo: param('photo'),
   note: param('note'),
   askPrayer: param('askPrayer'),
+  prayerState: param('prayerState'),
+  prayerAnswer: param('prayerAnswer'),
+  prayerDate: param('prayerDate'),
   late: param('late'),
   updatedAt: param('updatedAt'),
 });

@@ -17,6 +17,7 @@ import { storedHabits } from '../groups/habits';
 import { claimPhoto, releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
+import { prayerAfterEdit } from './prayers';
 import { insertCheckIn, loadMemberDay, removedThatDay, storeTotals, updateCheckIn } from './save-queries';
 import type { MemberDay } from './save-queries';
 import { whenMade } from './when-made';
@@ -60,6 +61,9 @@ function currentCard({ user, groupId, input, date, editedAt }: Write, day: Membe
     photo: day.photo,
     note: day.note,
     askPrayer: day.askPrayer ?? 0,
+    prayerState: day.prayerState,
+    prayerAnswer: day.prayerAnswer,
+    prayerDate: day.prayerDate,
     sharpenCount: day.sharpenCount ?? 0,
     commentCount: day.commentCount ?? 0,
     late: day.late ?? 0,
@@ -127,6 +131,7 @@ async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, befo
   if (input.note !== undefined) after.note = input.note || null;
   if (habits.length === 0 && after.note === null) throw invalid(NOTHING_TO_POST);
   if (input.askPrayer !== undefined) after.askPrayer = Number(input.askPrayer);
+  Object.assign(after, prayerAfterEdit(before, after));
   if (input.photoKey === undefined || input.photoKey === before.photoKey) return after;
 
   await releasePhotos(ctx, trx, [before.photoKey]);

@@ -17,7 +17,12 @@ const COLUMNS: Record<string, (report: ListedReport) => string | null> = {
   Reason: ({ reason }) => reason,
 };
 
-const REMOVED = { checkin: 'The check-in', comment: 'The comment', member: "The member's profile photo" };
+const REMOVED = {
+  checkin: 'The check-in',
+  comment: 'The comment',
+  notice: 'The notice',
+  member: "The member's profile photo",
+};
 
 function addSuspension(program: Command): void {
   program

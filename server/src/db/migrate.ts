@@ -20,6 +20,7 @@ import { up as honestCheckIns } from './migrations/015-honest-check-ins';
 import { up as groupRevisions } from './migrations/016-group-revisions';
 import { up as groupLife } from './migrations/017-group-life';
 import { up as activity } from './migrations/018-activity';
+import { up as noticesAndPrayers } from './migrations/019-notices-and-prayers';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -41,6 +42,7 @@ const MIGRATIONS = [
   groupRevisions,
   groupLife,
   activity,
+  noticesAndPrayers,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */

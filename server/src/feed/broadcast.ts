@@ -1,4 +1,5 @@
 import type { CheckInChange, ResponseChange } from '@mens-social/core/groups/events';
+import type { Notice } from '@mens-social/core/groups/notice';
 import type { ScoreMove } from '@mens-social/core/groups/presence';
 import { sql } from 'kysely';
 import { membersOf } from '../access/membership';
@@ -6,6 +7,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { CheckInRow } from '../db/tables/checkins';
 import { countResponses } from './cards';
+import { reviseGroup } from './revision';
 import type { Revision } from './revision';
 import { carryRoster } from './roster';
 
@@ -38,6 +40,16 @@ export async function broadcastCheckIn(
   if (author.hasBlocks === false) return;
   const hidden = (await blindSpots(trx, revision.step.groupId, [author.id])).map(({ readerId }) => readerId);
   revision.tellInstead(hidden, { name: 'group:advanced', move });
+}
+
+/** To those from whom a block hides its author, the group has no notice. */
+export async function broadcastNotice(ctx: Context, trx: Trx, groupId: string, notice: Notice | null): Promise<void> {
+  const revision = await reviseGroup(ctx, trx, groupId);
+  revision.tell({ name: 'notice:changed', notice });
+  trx.afterCommit(() => carryRoster(ctx, revision.step));
+  if (!notice) return;
+  const hidden = (await blindSpots(trx, groupId, [notice.author.id])).map(({ readerId }) => readerId);
+  revision.tellInstead(hidden, { name: 'notice:changed', notice: null });
 }
 
 /** Call once the sharpen or comment is written. Each member is told the counts of what he can see. */

@@ -5,14 +5,14 @@ import type { SharedCheckIn, ResponseCounts } from '@mens-social/core/groups/eve
 import type { Role } from '@mens-social/core/groups/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
-import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { AliasedExpression, Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 import { isCommentShownTo, isShownTo } from '../access/blocks';
 import { membership } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
 import type { Operand, Param } from '../db/compile-once';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { CheckInRow } from '../db/tables/checkins';
+import type { CheckInRow, PrayerColumns } from '../db/tables/checkins';
 import { notFound } from '../errors';
 
 /** A check-in with what its card shows of the author, and of the responses if it has any. */
@@ -79,11 +79,17 @@ function latestComment(row: CardRow): CheckIn['latestComment'] {
   return { id: commentId, author, text: commentText };
 }
 
-const presentTally = (row: CardRow): ResponseCounts => ({
+const presentCounts = (row: CardRow): ResponseCounts => ({
   sharpenCount: row.shownSharpens ?? row.sharpenCount,
   commentCount: row.shownComments ?? row.commentCount,
   latestComment: latestComment(row),
 });
+
+export const presentPrayer = ({
+  prayerState: state,
+  prayerAnswer: answer,
+  prayerDate: date,
+}: PrayerColumns): CheckIn['prayer'] => (state && date ? { state, answer, date } : null);
 
 export function forEveryReader(row: CardRow): SharedCheckIn {
   const habits: DoneHabit[] = JSON.parse(row.habits);
@@ -101,6 +107,7 @@ export function forEveryReader(row: CardRow): SharedCheckIn {
     photo: row.photo === null ? null : JSON.parse(row.photo),
     note: row.note,
     askPrayer: row.askPrayer === 1,
+    prayer: presentPrayer(row),
     sharpenCount: row.sharpenCount,
     commentCount: row.commentCount,
     late: row.late === 1,
@@ -110,7 +117,7 @@ export function forEveryReader(row: CardRow): SharedCheckIn {
 }
 
 export const presentCheckIn = (row: CardRow): CheckIn =>
-  Object.assign(forEveryReader(row), presentTally(row), { sharpened: row.sharpened === 1 });
+  Object.assign(forEveryReader(row), presentCounts(row), { sharpened: row.sharpened === 1 });
 
 /** The men who sharpened a check-in, with a space between them. */
 export const SHARPENER_IDS = sql<string | null>`case when "sharpenCount" > 0 then
@@ -125,7 +132,7 @@ const cardAsShown = compileOnce((db, param: Param<{ checkInId: string; userId: s
 export async function countResponses(db: Db, checkInId: string, memberId?: string): Promise<ResponseCounts> {
   const [row] = await cardAsShown(db, { checkInId, userId: memberId ?? '', role: memberId ? 'member' : 'admin' });
   if (!row) throw notFound('That check-in');
-  return presentTally(row);
+  return presentCounts(row);
 }
 
 /** The check-ins that he may see, in whichever of his groups. */
@@ -139,14 +146,15 @@ export function cardsOfHisGroups(
   return cards(db, { userId, role }).select(role.as('role')).where(role, 'is not', null);
 }
 
+export const sharpenedBy = (userId: Operand<string>): AliasedExpression<number | null, 'sharpened'> =>
+  sql<number | null>`(select 1 from "sharpens"
+    where "checkInId" = "checkIns"."id" and "sharpens"."userId" = ${userId})`.as('sharpened');
+
 const visibleCard = compileOnce((db, param: Param<{ checkInId: string; userId: string }>) =>
   cardsOfHisGroups(db, param('userId'))
     .innerJoin('groups', 'groups.id', 'checkIns.groupId')
     .select(['groups.name as groupName', 'startDate', 'endDate', 'groups.revision'])
-    .select(
-      sql<number | null>`(select 1 from "sharpens"
-        where "checkInId" = "checkIns"."id" and "sharpens"."userId" = ${param('userId')})`.as('sharpened'),
-    )
+    .select(sharpenedBy(param('userId')))
     .where('checkIns.id', '=', param('checkInId')),
 );
 

@@ -11,6 +11,7 @@ import type { Db, Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { overLimit, RefusalError } from '../errors';
 import { broadcastChange } from '../feed/rooms';
+import { showNoticeTo } from './notice';
 import type { SignedInUser } from '../signed-in-user';
 import { limitGuesses } from '../throttle';
 import { lockUser } from '../users/revision';
@@ -68,6 +69,7 @@ export async function enrol(
     .values({ groupId, userId, points: 0, days: 0, ranked: 0, barred: 0, ...standing })
     .onConflict((conflict) => conflict.columns(['groupId', 'userId']).doUpdateSet(standing))
     .execute();
+  if (state === 'active') await showNoticeTo(ctx, trx, { groupId, userId });
   await broadcastChange(ctx, trx, groupId);
 }
 

@@ -10,6 +10,7 @@ import { forbidden, notFound, RefusalError } from '../errors';
 import { broadcastChange, shutOut } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { findMembership } from './joining';
+import { eraseNotice } from './notice';
 import { disband } from './service';
 
 export const isPresent = (member?: MembershipRow): member is MembershipRow =>
@@ -69,6 +70,7 @@ export async function depart(
     .where('state', '=', 'open')
     .execute();
 
+  await eraseNotice(trx, { groupId, authorId: userId });
   await withdrawActivity(trx, { groupId, userId });
   await withdrawActivity(trx, { groupId, actorId: userId, kind: 'join_request' });
   if (how !== 'left') {

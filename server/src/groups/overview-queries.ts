@@ -1,18 +1,22 @@
 import type { Day } from '@mens-social/core/days';
 import { sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
-import { isShownTo } from '../access/blocks';
-import { asReader } from '../access/membership';
+import { membershipsOf } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
-import { cardsOfHisGroups } from '../feed/cards';
+import type { Db } from '../db/database';
+import { cardsOfHisGroups, sharpenedBy } from '../feed/cards';
+import { noticesShownTo } from './notice';
 
 export const ALL_GROUPS = '';
 
-type Scope = { userId: string; only: string; today: Day; yesterday: Day };
+export type Scope = { userId: string; only: string; today: Day; yesterday: Day; oldestListed: Day };
 
 const isWanted = (param: Param<Scope>, column: string): Expression<SqlBool> =>
   sql`(${sql.ref(column)} = ${param('only')} or ${param('only')} = ${ALL_GROUPS})`;
+
+const wantedGroups = (db: Db, param: Param<Scope>) =>
+  membershipsOf(db, param('userId')).select('groupId').where(isWanted(param, 'memberships.groupId'));
 
 export const groupsOf = compileOnce((db, param: Param<Scope>) =>
   db
@@ -31,24 +35,18 @@ export const ownCheckIns = compileOnce((db, param: Param<Scope>) =>
     .where('checkIns.userId', '=', param('userId'))
     // For a list of the two days, PostgreSQL would read his whole history.
     .where('date', '>=', param('yesterday'))
-    .where('checkIns.groupId', 'in', (eb) =>
-      eb
-        .selectFrom('memberships')
-        .select('groupId')
-        .where('memberships.userId', '=', param('userId'))
-        .where(isWanted(param, 'memberships.groupId')),
-    ),
+    .where('checkIns.groupId', 'in', wantedGroups(db, param)),
 );
 
-export const prayerRequests = compileOnce((db, param: Param<Scope>) =>
-  db
-    .selectFrom(asReader(db, param('userId')))
-    .innerJoin('checkIns', 'checkIns.groupId', 'reader.groupId')
-    .innerJoin('users', 'users.id', 'checkIns.userId')
-    .select(['checkIns.groupId', 'checkIns.id as checkInId', 'userId', 'displayName', 'users.photoKey'])
-    .where(isWanted(param, 'reader.groupId'))
-    .where('askPrayer', '=', sql.lit(1))
-    .where('date', '>=', param('today'))
-    .where((eb) => isShownTo(param('userId'), eb.ref('reader.role'), 'checkIns.userId'))
-    .orderBy('checkIns.createdAt', 'desc'),
+/** Every request that can be on a prayer list of his today. */
+export const recentPrayers = compileOnce((db, param: Param<Scope>) =>
+  cardsOfHisGroups(db, param('userId'))
+    .select(sharpenedBy(param('userId')))
+    .where('checkIns.groupId', 'in', wantedGroups(db, param))
+    .where('prayerDate', '>=', param('oldestListed'))
+    .where('prayerState', '!=', sql.lit('closed' as const)),
+);
+
+export const pinnedNotices = compileOnce((db, param: Param<Scope>) =>
+  noticesShownTo(db, param('userId')).where(isWanted(param, 'groupId')),
 );

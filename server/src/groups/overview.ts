@@ -1,9 +1,11 @@
+import { oldestListedDay, prayerList } from '@mens-social/core/checkins/prayer';
+import type { CheckIn } from '@mens-social/core/checkins/schemas';
 import { groupStatus } from '@mens-social/core/groups/challenge';
 import { addDays } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { presenceOn } from '@mens-social/core/groups/presence';
 import { toInstant } from '@mens-social/core/wire';
-import { todayOf } from '../access/membership';
+import { requireRole, todayOf } from '../access/membership';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { presentCheckIn } from '../feed/cards';
@@ -12,7 +14,9 @@ import { rankingState } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { presentHabit, storedHabits } from './habits';
-import { ALL_GROUPS, groupsOf, ownCheckIns, prayerRequests } from './overview-queries';
+import { presentNotice } from './notice';
+import { ALL_GROUPS, groupsOf, ownCheckIns, pinnedNotices, recentPrayers } from './overview-queries';
+import type { Scope } from './overview-queries';
 
 /** A request for groups. `site` is the address that invite links begin with. */
 export interface Viewer {
@@ -31,7 +35,8 @@ interface Morning {
   today: string;
   yesterday: string;
   checkIns: Rows<typeof ownCheckIns>;
-  prayers: Rows<typeof prayerRequests>;
+  prayers: Rows<typeof recentPrayers>;
+  notices: Rows<typeof pinnedNotices>;
 }
 
 async function presentGroup(
@@ -67,6 +72,8 @@ async function presentGroup(
     lastCheckInDate: null,
     standing: null,
     today: presenceOn(day.today, [], []),
+    notice: null,
+    prayers: [],
     todayCheckIn: null,
     yesterdayCheckIn: null,
     rankingState: 'live',
@@ -80,12 +87,8 @@ async function presentGroup(
   const standing = standings.find(({ userId }) => userId === user.id) ?? null;
   const leader = standings[0]?.points ? standings[0] : null;
   const own = day.checkIns.filter(({ groupId }) => groupId === id).map(presentCheckIn);
-  const prayers = day.prayers
-    .filter(({ groupId }) => groupId === id)
-    .map(({ checkInId, userId, displayName, photoKey }) => ({
-      checkInId,
-      author: { id: userId, displayName, photoKey },
-    }));
+  const prayers = prayerList(day.prayers.filter(({ groupId }) => groupId === id).map(presentCheckIn), day.today);
+  const notice = day.notices.find(({ groupId }) => groupId === id);
   const fromInside: Partial<Group> = {
     // The phone counts on from his rank and the number who are in, so they must be those of this very revision.
     revision: exact ? revision : UNCERTAIN,
@@ -98,6 +101,8 @@ async function presentGroup(
     lastCheckInDate: row.lastCheckInDate,
     standing,
     today: presenceOn(day.today, standings, prayers),
+    notice: notice ? presentNotice(notice) : null,
+    prayers,
     todayCheckIn: own.find(({ date }) => date === day.today) ?? null,
     yesterdayCheckIn: own.find(({ date }) => date === day.yesterday) ?? null,
     rankingState: await rankingState(ctx, day.today, row),
@@ -108,18 +113,32 @@ async function presentGroup(
   return Object.assign(fromOutside, fromInside);
 }
 
+function scopeOf(ctx: Context, user: SignedInUser, only: string): Scope {
+  const today = todayOf(ctx, user);
+  return { userId: user.id, only, today, yesterday: addDays(today, -1), oldestListed: oldestListedDay(today) };
+}
+
 export async function listGroups(ctx: Context, viewer: Viewer, only = ALL_GROUPS, rereads = REREADS): Promise<Group[]> {
-  const today = todayOf(ctx, viewer.user);
-  const scope = { userId: viewer.user.id, only, today, yesterday: addDays(today, -1) };
+  const scope = scopeOf(ctx, viewer.user, only);
   // The revisions are read first, so that nothing is older than they are.
   const rows = await groupsOf(ctx.db, scope);
-  const [checkIns, prayers] = await Promise.all([ownCheckIns(ctx.db, scope), prayerRequests(ctx.db, scope)]);
-  const day = { ...scope, checkIns, prayers };
+  const [checkIns, prayers, notices] = await Promise.all([
+    ownCheckIns(ctx.db, scope),
+    recentPrayers(ctx.db, scope),
+    pinnedNotices(ctx.db, scope),
+  ]);
+  const day = { ...scope, checkIns, prayers, notices };
   const groups = rows.map(async (row) => {
     const group = await presentGroup(ctx, viewer, row, day);
     return group.revision === UNCERTAIN && rereads > 0 ? listGroups(ctx, viewer, row.id, rereads - 1) : group;
   });
   return (await Promise.all(groups)).flat();
+}
+
+export async function listPrayers(ctx: Context, user: SignedInUser, groupId: string): Promise<CheckIn[]> {
+  await requireRole(ctx.db, groupId, user.id);
+  const scope = scopeOf(ctx, user, groupId);
+  return prayerList((await recentPrayers(ctx.db, scope)).map(presentCheckIn), scope.today);
 }
 
 export async function readGroup(ctx: Context, viewer: Viewer, groupId: string): Promise<Group> {

@@ -63,6 +63,10 @@ export const groupData: PersonalData = {
       .select(['id', 'groupId', 'name', 'points', 'state', 'createdAt'])
       .where('userId', '=', userId);
     const invitations = db.selectFrom('invitations').select('groupId').where('userId', '=', userId);
+    const notices = db
+      .selectFrom('notices')
+      .select(['id', 'groupId', 'text', 'createdAt'])
+      .where('authorId', '=', userId);
     const recaps = db
       .selectFrom('recapFigures')
       .select(['groupId', 'longestRun', 'sharpensGiven'])
@@ -74,6 +78,7 @@ export const groupData: PersonalData = {
         declinedAt: group.declinedAt && toInstant(group.declinedAt),
       })),
       groupInvitations: inSlices(invitations, ['groupId'], (row) => row),
+      notices: inSlices(notices, ['id'], dated),
       recaps: inSlices(recaps, ['groupId'], (row) => row),
       habitSuggestions: inSlices(suggestions, ['createdAt', 'id'], dated),
     };

@@ -1,3 +1,4 @@
+import { checkInSchema } from '@mens-social/core/checkins/schemas';
 import { HOUR_MS } from '@mens-social/core/days';
 import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/groups/events';
 import {
@@ -7,8 +8,9 @@ import {
   groupListSchema,
   groupSchema,
 } from '@mens-social/core/groups/schemas';
+import { noticeInputSchema } from '@mens-social/core/groups/notice';
 import { rankingSchema } from '@mens-social/core/groups/ranking';
-import { idSchema } from '@mens-social/core/wire';
+import { idSchema, pageSchema } from '@mens-social/core/wire';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -20,7 +22,8 @@ import { sendJson } from '../http/json';
 import { challengeRoutes } from './challenge-routes';
 import { groupHabitRoutes } from './habit-routes';
 import { memberRoutes } from './member-routes';
-import { listGroups, readGroup } from './overview';
+import { setNotice } from './notice';
+import { listGroups, listPrayers, readGroup } from './overview';
 import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
 import { startRematch } from './rematch';
@@ -95,6 +98,27 @@ export function groupRoutes(app: App, ctx: Context): void {
     },
     async (request) =>
       readGroup(ctx, viewer(request), await startRematch(ctx, request.user, request.params.id, request.body)),
+  );
+
+  app.put(
+    '/groups/:id/notice',
+    { schema: { summary: 'Pin a notice, or take it down (admin)', params, body: noticeInputSchema, response } },
+    async (request) => {
+      await setNotice(ctx, request.user, request.params.id, request.body.text);
+      return readGroup(ctx, viewer(request), request.params.id);
+    },
+  );
+
+  app.get(
+    '/groups/:id/prayers',
+    {
+      schema: {
+        summary: 'The prayer list: open requests, then answered ones',
+        params,
+        response: { 200: pageSchema(checkInSchema) },
+      },
+    },
+    async ({ user, params: { id } }) => ({ items: await listPrayers(ctx, user, id), nextCursor: null }),
   );
 
   app.get(

@@ -9,6 +9,7 @@ import type { Trx } from '../db/database';
 import type { GroupRow } from '../db/tables/groups';
 import { idTaken, invalid } from '../errors';
 import { broadcastChange, shutOut } from '../feed/rooms';
+import { eraseNotice } from './notice';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { followNewDates } from './dates';
@@ -89,6 +90,7 @@ export async function disband(ctx: Context, trx: Trx, { id: groupId, name }: Gro
     .set({ deletedAt: ctx.now(), inviteCode: null, creatorId: null, name: '', description: '', habits: '[]' })
     .where('id', '=', groupId)
     .execute();
+  await eraseNotice(trx, { groupId });
   const members = await trx
     .deleteFrom('memberships')
     .where('groupId', '=', groupId)

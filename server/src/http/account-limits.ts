@@ -13,6 +13,7 @@ const HOURLY: Record<string, [limit: number, name: string]> = {
   'POST /groups/:id/rematch': [120, 'new groups'],
   'POST /groups/join': [300, 'requests to join'],
   'POST /groups/:id/suggestions': [300, 'suggestions'],
+  'PUT /groups/:id/notice': [120, 'notices'],
   'GET /me/export': [60, 'downloads'],
 };
 

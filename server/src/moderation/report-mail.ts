@@ -8,7 +8,7 @@ import { SHORT_ID } from './review';
 
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 const REPORTS_PER_MAIL = 200;
-const TARGETS = { checkin: 'a check-in', comment: 'a comment', member: 'a member' };
+const TARGETS = { checkin: 'a check-in', comment: 'a comment', notice: 'a notice', member: 'a member' };
 
 /** It holds no member's name or words, which would outlive his account in the operator's mailbox. */
 function letter(reports: Pick<ReportRow, 'id' | 'targetType' | 'createdAt'>[], hours: number | null): string {

@@ -8,6 +8,7 @@ import type { Db } from '../db/database';
 import type { ReportRow } from '../db/tables/moderation';
 import { idTaken, invalid, notFound } from '../errors';
 import { requireCheckIn } from '../feed/cards';
+import { noticesShownTo } from '../groups/notice';
 import { spend } from '../throttle';
 import { lockUser } from '../users/revision';
 import { requireAcquaintance } from './blocks';
@@ -24,8 +25,13 @@ async function findEvidence(db: Db, userId: string, { targetType, targetId }: Re
     return { subjectId: targetId, excerpt: displayName, photoKey, groupId: null };
   }
   if (targetType === 'checkin') {
-    const { userId: subjectId, note, photoKey, groupId } = await requireCheckIn(db, targetId, userId);
-    return { subjectId, excerpt: note ?? '', photoKey, groupId };
+    const { userId: subjectId, note, prayerAnswer, photoKey, groupId } = await requireCheckIn(db, targetId, userId);
+    return { subjectId, excerpt: [note, prayerAnswer].filter(Boolean).join('\n'), photoKey, groupId };
+  }
+  if (targetType === 'notice') {
+    const notice = await noticesShownTo(db, userId).where('id', '=', targetId).executeTakeFirst();
+    if (!notice) throw notFound('That notice');
+    return { subjectId: notice.authorId, excerpt: notice.text, photoKey: null, groupId: notice.groupId };
   }
   const { comment, checkIn } = await requireComment(db, targetId, userId);
   if (comment.deleted) throw notFound('That comment');

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { ReportRow } from '../db/tables/moderation';
 import { OperatorError } from '../errors';
+import { removeNotice } from '../groups/notice';
 import { fileName, photoStore } from '../media/store';
 import { sweepPhotos } from '../media/sweep';
 import { setAvatar } from '../media/usage';
@@ -68,6 +69,7 @@ async function takeDown(ctx: Context, trx: Trx, { targetType, targetId, photoKey
     await recordActivity(ctx, trx, { kind: 'avatar_removed', to: [targetId] });
     return true;
   }
+  if (targetType === 'notice') return removeNotice(ctx, trx, targetId);
   const comment = targetType === 'comment' ? await findComment(trx, targetId) : undefined;
   if (targetType === 'comment' && comment?.deleted !== 0) return false;
   const checkIn = await trx
@@ -83,6 +85,7 @@ async function takeDown(ctx: Context, trx: Trx, { targetType, targetId, photoKey
 const NOTHING_LEFT = {
   checkin: 'the check-in has already been deleted',
   comment: 'the comment has already been deleted',
+  notice: 'the notice has already been replaced or taken down',
   member: 'the member had no profile photo, or has since changed it',
 };
 

@@ -39,7 +39,7 @@ export function slurFinder(): (text: string) => string | undefined {
 
 /** The calls that carry what other men see. The notebook, personal habits, reports and tickets are not among them. */
 const SHARING_ROUTES = /^\/(groups|checkins)(\/|$)|^\/(auth\/signup|me)$/;
-const SHARED_FIELDS = ['displayName', 'name', 'description', 'note', 'text'];
+const SHARED_FIELDS = ['displayName', 'name', 'description', 'note', 'text', 'answer'];
 
 function sharedTexts(body: unknown): string[] {
   if (typeof body !== 'object' || body === null) return [];

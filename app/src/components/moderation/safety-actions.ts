@@ -13,7 +13,12 @@ interface Author {
   displayName: string;
 }
 
-export const TARGET_NAMES: Record<ReportTarget, string> = { checkin: 'check-in', comment: 'comment', member: 'member' };
+export const TARGET_NAMES: Record<ReportTarget, string> = {
+  checkin: 'check-in',
+  comment: 'comment',
+  notice: 'notice',
+  member: 'member',
+};
 
 async function askToBlock({ id, displayName }: Author): Promise<void> {
   const agreed = await dialog.confirm({

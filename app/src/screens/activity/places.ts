@@ -11,6 +11,7 @@ const openTab = (screen: keyof TabRoutes): void => navigationRef.navigate('Tabs'
 const OPENERS: Record<ActivityPlace, (pointer: Pointer) => void> = {
   thread: ({ checkInId }) => (checkInId ? navigationRef.navigate('Thread', { checkInId }) : openTab('Groups')),
   group: ({ groupId }) => (groupId ? navigationRef.navigate('GroupFeed', { groupId }) : openTab('Groups')),
+  notice: (pointer) => OPENERS.group(pointer),
   groupSettings: ({ groupId }) => (groupId ? navigationRef.navigate('GroupSettings', { groupId }) : openTab('Groups')),
   groups: () => openTab('Groups'),
   today: () => openTab('Today'),

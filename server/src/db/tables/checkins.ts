@@ -1,6 +1,14 @@
+import type { PrayerState } from '@mens-social/core/checkins/prayer';
 import type { Day } from '@mens-social/core/days';
 
-export interface CheckInRow {
+/** A check-in's `Prayer`. All are null unless it asks for prayer. */
+export interface PrayerColumns {
+  prayerState: PrayerState | null;
+  prayerAnswer: string | null;
+  prayerDate: Day | null;
+}
+
+export interface CheckInRow extends PrayerColumns {
   id: string;
   groupId: string;
   userId: string;

@@ -50,9 +50,19 @@ export interface MembershipRow {
   toldOfEndAt: number | null;
 }
 
+export interface NoticeRow {
+  id: string;
+  groupId: string;
+  authorId: string;
+  text: string;
+  createdAt: number;
+}
+
 export interface GroupTables {
   groups: GroupRow & { revision: Generated<number>; previousRevision: Generated<number> };
   memberships: MembershipRow;
+  /** At most one for each group. */
+  notices: NoticeRow;
   /** Men asked into a group by "Go again", who need no approval. */
   invitations: { groupId: string; userId: string };
   /** What a deleted account leaves in a result. `joinedAt` only keeps its side of a tie. */
