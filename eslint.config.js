@@ -9,6 +9,11 @@ const server = { regex: '(^|/)server/(src|test)/', message: 'The app shares code
 const parentFolder = { regex: '^\\.\\./', message: "Import from another folder by '@/'." };
 const heavyRoots = { regex: '^(lucide-react-native|date-fns)$', message: 'Import the one icon or function.' };
 const userInterface = { regex: '/(screens|components|navigation)/', message: 'Imports run from screens downwards.' };
+const platformBranch = {
+  regex: '^react-native$',
+  importNames: ['Platform'],
+  message: 'Put what differs in platform/, or in a .web.ts twin.',
+};
 const device = { regex: '^(react-native|expo)(-|$)', message: 'Reach the device through platform/.' };
 
 export default defineConfig(
@@ -34,7 +39,7 @@ export default defineConfig(
     files: ['server/src/**/*.ts'],
     rules: forbidImports({ regex: '(^|/)app/src/', message: 'The server shares code with the app only through core.' }),
   },
-  { files: ['app/src/**/*.{ts,tsx}'], rules: forbidImports(server, parentFolder, heavyRoots) },
+  { files: ['app/src/**/*.{ts,tsx}'], rules: forbidImports(server, parentFolder, heavyRoots, platformBranch) },
   {
     files: ['app/src/platform/**/*.{ts,tsx}'],
     rules: forbidImports(server, parentFolder, heavyRoots, { ...userInterface, regex: '/(screens|navigation)/' }),

@@ -93,6 +93,30 @@ test('a failing photo store is named as the cause, for sending and for showing, 
   }
 });
 
+test('his own photo is shown from his phone, and downloaded only once its file is gone', async ({
+  runners,
+  atFeed,
+}) => {
+  const sam = await atFeed(runners.sam);
+  const downloads: string[] = [];
+  sam.context.on('request', (request) => request.url().includes('/media/') && downloads.push(request.url()));
+  const openThread = async () => {
+    await sam.launch(`/app/groups/check-ins/${(await runners.stored())[0].id}`);
+    await expectPhoto(sam.page.getByRole('article').last());
+  };
+  await checkInWithPhoto(sam);
+  await expect(sam.button('Check-in options')).toBeVisible();
+  await expectPhoto(card(sam));
+  await openThread();
+  await sam.button('View full screen').tap();
+  await expectPhoto(sam.page.getByRole('dialog'));
+  expect(downloads).toEqual([]);
+
+  await photoFiles(sam, 'clear');
+  await openThread();
+  expect(downloads).toHaveLength(1);
+});
+
 test('a queued check-in survives a killed app, keeps its day, and brings its photo', async ({
   runners,
   atFeed,

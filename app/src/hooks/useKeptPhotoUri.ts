@@ -1,14 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { keptPhotoUri } from '@/platform/photo-files';
 import { useMe } from '@/store/accounts/account';
 
-/** Where a photo that waits on this phone can be shown from. Null if its file is gone. */
-export function useKeptPhotoUri(name: string): string | null | undefined {
+/** The URI of a photo file on this phone: undefined while it is looked up, null if there is no such file. */
+export function useKeptPhotoUri(name: string | undefined): string | null | undefined {
   const { id } = useMe();
-  return useQuery({
+  const { data } = useQuery({
     queryKey: ['kept-photo', id, name],
-    queryFn: () => keptPhotoUri(id, name),
+    queryFn: name ? () => keptPhotoUri(id, name) : skipToken,
     gcTime: 0,
     meta: { persist: false, immutable: true },
-  }).data;
+  });
+  return name ? data : null;
 }

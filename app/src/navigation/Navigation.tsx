@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Backdrop } from '@/components/art/Backdrop';
 import { dialog, useQuestions } from '@/components/common/dialog';
 import { DialogHost } from '@/components/common/DialogHost';
@@ -12,6 +12,7 @@ import { restartWhenOutdated } from '@/platform/restart';
 import { useAccount } from '@/store/accounts/account';
 import { colors } from '@/theme';
 import { navigationRef, runWaitingMoves } from '@/routes/ref';
+import { HIDE_SCREENS_UNDER_DIALOG } from './options';
 import { RootStack } from './RootStack';
 import { useAddressBar } from './useAddressBar';
 
@@ -21,9 +22,9 @@ const THEME: Theme = {
 };
 
 /** Every other screen dims the backdrop. */
-const UNDER_OPEN_SKY: (string | undefined)[] = ['Welcome', 'Today'];
+const UNDIMMED_SCREENS: (string | undefined)[] = ['Welcome', 'Today'];
 
-/** A tab with nothing over it holds no input that is not on disk. */
+/** Whether a restart would lose no input: a tab is showing, with nothing over it. */
 const isAtRest = (): boolean => !hasLayer() && navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
 
 export function Navigation(): ReactElement {
@@ -46,7 +47,7 @@ export function Navigation(): ReactElement {
   );
 
   const followRoute = (): void => {
-    setDimmed(!UNDER_OPEN_SKY.includes(navigationRef.getCurrentRoute()?.name));
+    setDimmed(!UNDIMMED_SCREENS.includes(navigationRef.getCurrentRoute()?.name));
     runWaitingMoves();
   };
 
@@ -60,7 +61,7 @@ export function Navigation(): ReactElement {
       onStateChange={followRoute}
     >
       <Backdrop dimmed={dimmed} />
-      <View role="main" aria-hidden={asking && Platform.OS !== 'web'} collapsable={false} style={{ flex: 1 }}>
+      <View role="main" aria-hidden={asking && HIDE_SCREENS_UNDER_DIALOG} collapsable={false} style={{ flex: 1 }}>
         <RootStack />
       </View>
       <DialogHost />

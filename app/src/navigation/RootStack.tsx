@@ -1,10 +1,5 @@
-import {
-  createStackNavigator,
-  type StackCardStyleInterpolator,
-  type StackNavigationOptions,
-} from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
-import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { activityScreens } from '@/screens/activity/routes';
 import { authScreens } from '@/screens/auth/routes';
@@ -16,6 +11,7 @@ import { notebookScreens } from '@/screens/notebook/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { readingScreens } from '@/screens/reading/routes';
 import { useAccount } from '@/store/accounts/account';
+import { transition } from './options';
 import { isSheet, Scene } from './Scene';
 import { Tabs } from './Tabs';
 import type { RootRoutes } from '@/routes/types';
@@ -33,40 +29,10 @@ const memberScreens = {
   ...profileScreens,
 };
 
-/** A screen about another check-in or group is another screen, so a notification never re-points a half-filled one. */
+/** Each check-in or group gets its own screen, so that a notification never takes over a half-filled one. */
 function subjectOf({ params }: { params?: object }): string | undefined {
   const { checkInId, groupId }: { checkInId?: string; groupId?: string } = params ?? {};
   return checkInId ?? groupId;
-}
-
-/** Screens are transparent, so the one beneath must fade away as the new one slides in. */
-const slideOver =
-  (reach: number): StackCardStyleInterpolator =>
-  ({ current, next, layouts: { screen } }) => {
-    const position = next ? Animated.add(current.progress, next.progress) : current.progress;
-    return {
-      cardStyle: {
-        opacity: position.interpolate({ inputRange: [0, 0.6, 1, 1.6, 2], outputRange: [0, 1, 1, 0, 0] }),
-        transform: [
-          {
-            translateX: position.interpolate({
-              inputRange: [0, 1, 2],
-              outputRange: [screen.width * reach, 0, (-screen.width * reach) / 3],
-            }),
-          },
-        ],
-      },
-    };
-  };
-
-/**
- * A covered screen must keep its layout, since a FlashList whose rows measure nothing mounts every one of them.
- * The stack takes it away from a detached screen in a browser, and from an unanimated one on a phone, where reduced
- * motion therefore gets a fade.
- */
-function transition(still: boolean): StackNavigationOptions {
-  if (Platform.OS === 'web') return { animation: 'none', detachPreviousScreen: false };
-  return { animation: 'slide_from_right', cardStyleInterpolator: slideOver(still ? 0 : 1) };
 }
 
 /** A sheet slides in by itself. */

@@ -1,9 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
-
-/** Phones detach the other screens. A browser stacks them, and they would show through and take the focus. */
-const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+import { View } from 'react-native';
+import { COVERED_SCREEN } from './options';
 
 /** A route that leaves the screen beneath it in sight. */
 export const isSheet = (name?: string): boolean => name === 'CheckIn';
@@ -16,7 +14,7 @@ export function Scene({ routeKey, children }: { routeKey: string; children: Reac
   );
   return (
     // `inert` keeps the browser's keyboard focus out, as the stack's `aria-hidden` does a screen reader.
-    <View style={[{ flex: 1 }, !current && !underSheet && HIDDEN]} {...{ inert: underSheet }}>
+    <View style={[{ flex: 1 }, !current && !underSheet && COVERED_SCREEN]} {...{ inert: underSheet }}>
       {children}
     </View>
   );

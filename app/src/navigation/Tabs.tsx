@@ -5,7 +5,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { keepStorage } from '@/platform/home-screen';
 import { useUnreadLabel } from '@/queries/activity';
 import { useNotifications } from '@/screens/activity/useNotifications';
@@ -14,6 +13,7 @@ import { HabitsTab } from '@/screens/habits/routes';
 import { NotebookTab } from '@/screens/notebook/routes';
 import { ProfileTab } from '@/screens/profile/routes';
 import { TodayTab } from '@/screens/today/routes';
+import { TAB_BACK_BEHAVIOR } from './options';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from '@/routes/types';
@@ -28,14 +28,14 @@ const TABS = [
   { name: 'Profile', component: ProfileTab, Glyph: UserRound },
 ] as const;
 
-/** The foot of a member's stack, so it is mounted for exactly as long as he is signed in. */
+/** The first screen of a member's stack, so it is mounted for exactly as long as he is signed in. */
 export function Tabs(): ReactElement {
   useNotifications();
   const unread = useUnreadLabel();
   useEffect(() => keepStorage(), []);
   return (
     <Tab.Navigator
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      backBehavior={TAB_BACK_BEHAVIOR}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}

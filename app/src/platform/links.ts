@@ -1,4 +1,5 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { storage } from './storage';
 
 const FOLLOWED = 'device:followed-link';
@@ -27,3 +28,6 @@ export function dismissLink(): void {
   if (held) void storage.setMany([[FOLLOWED, JSON.stringify(held)]]);
   held = undefined;
 }
+
+/** Opens the app's page in the system's settings. A browser has none. */
+export const openAppSettings: (() => void) | undefined = () => void Linking.openSettings();

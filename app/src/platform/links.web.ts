@@ -13,3 +13,5 @@ export const heldLink = (): string | undefined => held;
 export function dismissLink(): void {
   held = undefined;
 }
+
+export const openAppSettings = undefined;

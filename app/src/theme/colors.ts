@@ -79,12 +79,6 @@ export const avatarColors = [
   '#85358C',
 ] as const;
 
-/** Android paints a selection in exactly this colour, so it must be see-through. iOS thins it itself. */
-export const caretColors = {
-  android: { selectionColor: colors.highlight, cursorColor: GOLD, selectionHandleColor: GOLD },
-  default: { selectionColor: GOLD },
-};
-
 export const gradients = {
   gold: [colors.gold, colors.goldLight],
   goldStep: [alpha(GOLD, 0.34), alpha(GOLD, 0)],

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { photoKeySchema, photoSchema } from '../media';
-import { prayerSchema } from './prayer';
+import { photoKeySchema } from '../media';
 import { daySchema, idSchema, instantSchema, pageSchema, textSchema } from '../wire';
+import { contentSchema, type doneHabitSchema, WRITING_INPUT_FIELDS, writingInputSchema } from './content';
+import { prayerSchema } from './prayer';
 
 export const FEED_PAGE_SIZE = 20;
 export const COMMENT_PAGE_SIZE = 100;
@@ -14,8 +15,6 @@ export type Person = z.infer<typeof personSchema>;
 
 const commenterSchema = personSchema.extend({ id: z.string().nullable() });
 
-/** A habit's name and points as they were when it was first stored on this check-in. */
-export const doneHabitSchema = z.object({ id: z.string(), name: z.string(), points: z.int() });
 export type DoneHabit = z.infer<typeof doneHabitSchema>;
 
 export const checkInSchema = z.object({
@@ -25,13 +24,9 @@ export const checkInSchema = z.object({
   author: personSchema,
   date: z.string(),
   habitIds: z.array(z.string()),
-  habits: z.array(doneHabitSchema),
   points: z.int(),
   photoKey: z.string().nullable(),
-  photo: photoSchema.nullable(),
-  note: z.string().nullable(),
-  /** He asks for prayer. On such a card a sharpen is called "Praying". */
-  askPrayer: z.boolean(),
+  ...contentSchema.shape,
   /** Null unless he asks for prayer. */
   prayer: prayerSchema.nullable(),
   /** Both count only what the reader can see. */
@@ -59,8 +54,6 @@ const seenSchema = z.object({
   photoKeys: z.array(photoKeySchema).max(SEEN_VERSIONS),
 });
 
-export const checkInNoteSchema = textSchema('The note', LIMITS.checkInNote, 0);
-
 /**
  * Body of `POST /groups/:id/checkins`. A second one for that date edits the first, which keeps its own id and every
  * field that is left out.
@@ -73,16 +66,16 @@ export const checkInInputSchema = z
       .array(idSchema, NOTHING_TO_POST)
       .max(2 * LIMITS.habitsPerGroup, 'That is too many habits.')
       .optional(),
-    photoKey: photoKeySchema.nullish(),
-    note: checkInNoteSchema.nullish(),
-    askPrayer: z.boolean('Say whether it asks for prayer: true or false.').optional(),
+    ...writingInputSchema.shape,
     updatedAt: instantSchema.optional(),
     /** The notes and photos that he has seen on it. The write erases no other; without this, the last write wins. */
     seen: seenSchema.optional(),
   })
   .refine(
-    ({ habitIds, note, photoKey, askPrayer }) =>
-      habitIds ? habitIds.length > 0 || !!note : [note, photoKey, askPrayer].some((field) => field !== undefined),
+    (input) =>
+      input.habitIds
+        ? input.habitIds.length > 0 || !!input.note
+        : WRITING_INPUT_FIELDS.some((field) => input[field] !== undefined),
     { path: ['habitIds'], error: NOTHING_TO_POST },
   );
 export type CheckInInput = z.infer<typeof checkInInputSchema>;

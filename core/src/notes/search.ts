@@ -58,7 +58,7 @@ export function indexPassages(references: Iterable<string>, passages: Passages):
   }));
 }
 
-/** His text, answer and tag, folded on first use. Calling it ahead of a search spares that search the work. */
+/** His text, answer and tag, folded on first use. */
 export const ownWords = (entry: Entry): string =>
   (entry.folded ??= foldText(`${entry.text}\n${entry.answer?.text ?? ''}\n${entry.tag ?? ''}`));
 

@@ -1,44 +1,53 @@
+import type { PhotoSize } from '@mens-social/core/media';
 import { Image } from 'expo-image';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberPhoto } from '@/components/common/MemberPhoto';
 import { useKeptPhotoUri } from '@/hooks/useKeptPhotoUri';
-import type { CheckInPhoto } from '@/store/checkins/writes';
+import { useFileWithKey } from '@/store/checkins/photo-uploads';
+import type { KeptPhoto } from '@/store/checkins/shapes';
 import { colors } from '@/theme';
 
 interface Props {
-  photo: CheckInPhoto;
+  photo: KeptPhoto | { kind: 'posted'; photoKey: string; placeholder?: string };
   label: string;
+  size?: PhotoSize;
   contentFit?: 'cover' | 'contain';
 }
 
-/** Fills its parent with a check-in's photo, whether it is still on this phone or already on the server. */
-export const CheckInImage = memo(function CheckInImage({ photo, label, contentFit = 'cover' }: Props): ReactElement {
-  if (photo.kind === 'kept') return <KeptImage name={photo.name} label={label} contentFit={contentFit} />;
-  return (
-    <MemberPhoto
-      photoKey={photo.photoKey}
-      placeholder={photo.placeholder}
-      accessibilityLabel={label}
-      contentFit={contentFit}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-});
-
-function KeptImage({ name, label, contentFit }: Omit<Props, 'photo'> & { name: string }): ReactElement {
+/** Fills its parent with a check-in's photo. It is downloaded only if this phone does not have the file. */
+export const CheckInImage = memo(function CheckInImage({
+  photo,
+  label,
+  size,
+  contentFit = 'cover',
+}: Props): ReactElement {
+  const uploadedFrom = useFileWithKey(photo.kind === 'posted' ? photo.photoKey : undefined);
+  const name = photo.kind === 'kept' ? photo.name : uploadedFrom;
+  const uri = useKeptPhotoUri(name);
   const [shown, setShown] = useState<string>();
+  if (photo.kind === 'posted' && uri === null)
+    return (
+      <MemberPhoto
+        photoKey={photo.photoKey}
+        size={size}
+        placeholder={photo.placeholder}
+        accessibilityLabel={label}
+        contentFit={contentFit}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   return (
     <Image
-      source={useKeptPhotoUri(name)}
+      source={uri}
       recyclingKey={name}
       cachePolicy="memory"
       accessibilityLabel={label}
       contentFit={contentFit}
       draggable={false}
       onLoad={() => setShown(name)}
-      // See-through parts will be white once it is posted.
+      // The server's copy is white where the photo is see-through.
       style={[StyleSheet.absoluteFill, shown === name && { backgroundColor: colors.white }]}
     />
   );
-}
+});

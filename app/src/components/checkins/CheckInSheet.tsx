@@ -5,8 +5,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onCloseKey, SHEET_CONTAINER } from '@/platform/sheet';
 import { useToday } from '@/sync/clock';
 import { colors, radius, space } from '@/theme';
 import { dayHeading } from '@/components/groups/day-wording';
@@ -21,9 +22,6 @@ import type { SheetRequest } from './useSheetDay';
 interface Props extends SheetRequest {
   onClosed: () => void;
 }
-
-/** A browser scrolls even hidden overflow to reach a focused control, which would shift the whole sheet. */
-const UNSCROLLABLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle });
 
 /** Opens when it is mounted. */
 export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
@@ -66,7 +64,7 @@ export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
         <BottomSheet
           ref={sheet}
           topInset={top + space.sm}
-          containerStyle={UNSCROLLABLE}
+          containerStyle={SHEET_CONTAINER}
           enablePanDownToClose
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
@@ -89,18 +87,7 @@ export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
 /** Back, or Escape in a browser, closes the sheet and leaves the screen beneath. */
 function SystemBack({ close }: { close: () => void }): null {
   useLayer(close);
-  useEffect(() => {
-    if (Platform.OS === 'web') {
-      const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && close());
-      document.addEventListener('keydown', onKey);
-      return () => document.removeEventListener('keydown', onKey);
-    }
-    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => listening.remove();
-  }, [close]);
+  useEffect(() => onCloseKey(close), [close]);
   return null;
 }
 

@@ -2,11 +2,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import type { Icon } from '@/components/common/icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { openAppSettings } from '@/platform/links';
 import type { CheckInPhoto } from '@/store/checkins/writes';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
 import { CheckInImage } from './CheckInImage';
@@ -36,9 +37,7 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
               {hint.message}
             </Text>
           </View>
-          {Platform.OS !== 'web' && (
-            <Button variant="text" label="Settings" onPress={() => void Linking.openSettings()} />
-          )}
+          {openAppSettings && <Button variant="text" label="Settings" onPress={openAppSettings} />}
         </View>
       )}
       <View style={styles.tiles}>

@@ -1,13 +1,15 @@
-import { BottomSheetFooter, BottomSheetTextInput, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { totalPoints } from '@mens-social/core/checkins/schemas';
 import { LIMITS } from '@mens-social/core/limits';
 import { countOf } from '@mens-social/core/text';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { Text } from '@/components/common/Text';
+import { STARTS_AS_ONE_LINE } from '@/platform/controls';
+import { SheetInput } from '@/platform/sheet';
 import { colors, LABEL_GROWTH, space } from '@/theme';
 import { useRanking } from '@/queries/group-reads';
 import { ownCheckIn, type CheckInSlot } from '@/store/checkins/edits';
@@ -16,9 +18,6 @@ import { ToastHost } from '@/components/common/ToastHost';
 import { outlook } from './outlook';
 import { useSheet } from './sheet-context';
 import { destination } from './wording';
-
-/** The sheet's own input lifts it above the keyboard on phones. In a browser it throws when it loses focus. */
-const NOTE_INPUT = Platform.OS === 'web' ? undefined : BottomSheetTextInput;
 
 /** The note and the button stay pinned above the keyboard, however many habits scroll behind them. */
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null {
@@ -49,8 +48,8 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
           error={plan.noteProblem}
           limit={fields.note ? LIMITS.checkInNote : undefined}
           multiline
-          numberOfLines={Platform.OS === 'web' ? 1 : undefined}
-          input={NOTE_INPUT}
+          {...STARTS_AS_ONE_LINE}
+          input={SheetInput}
           style={styles.note}
         />
         {!plan.noteProblem && (

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TOGGLE_STATE } from '@/platform/controls';
 import { colors, LABEL_GROWTH, radius, sizes, space, type ColorName } from '@/theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
@@ -19,9 +20,6 @@ interface Props {
   stretched?: boolean;
   'aria-label'?: string;
 }
-
-/** A browser wants a toggle button "pressed"; phones know only "selected". */
-const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 export const Chip = memo(function Chip({
   label,
@@ -56,7 +54,7 @@ export const Chip = memo(function Chip({
   );
   if (!rest.onPress) return <View style={[styles.pill, styles.tag, tone && styles.gold]}>{content}</View>;
 
-  const state = { [role === 'button' ? BUTTON_STATE : 'aria-checked']: selected };
+  const state = { [role === 'button' ? TOGGLE_STATE : 'aria-checked']: selected };
   return (
     <Touchable role={role} pressScale={0.94} {...state} {...rest} style={[styles.target, stretched && styles.share]}>
       <View style={[styles.pill, styles.choice, stretched && styles.snug, selected && styles.selected]}>{content}</View>

@@ -1,7 +1,8 @@
 import { textLength } from '@mens-social/core/text';
 import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { caretColors, colors, fonts, typography } from '@/theme';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { CARET_COLORS } from '@/platform/controls';
+import { colors, fonts, typography } from '@/theme';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
 import { Text } from './Text';
 
@@ -52,7 +53,7 @@ export function Field({
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         keyboardAppearance="dark"
-        {...Platform.select(caretColors)}
+        {...CARET_COLORS}
         placeholder={focused ? placeholder : undefined}
         placeholderTextColor={colors.muted}
         {...(next && { enterKeyHint: 'next', blurOnSubmit: false })}

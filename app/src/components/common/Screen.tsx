@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { KEYBOARD_DISMISS_MODE, SCROLL_VIEW_AVOIDS_KEYBOARD } from '@/platform/controls';
 import { sizes, space } from '@/theme';
 import { ToastHost } from './ToastHost';
 
@@ -17,13 +18,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/**
- * For whatever scrolls while he types: a tap reaches its button, and a drag puts the keyboard away. A browser is left
- * alone, since react-native-web would put it away at every scroll, also the one that brings a field into view.
- */
+/** For whatever scrolls while he types: a tap reaches its button, and on a phone a drag closes the keyboard. */
 export const KEYBOARD_SCROLLING: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'> = {
   keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+  keyboardDismissMode: KEYBOARD_DISMISS_MODE,
 };
 
 /** The gutter, and enough room at the foot for the last row to clear the tab bar and a floating button. */
@@ -45,9 +43,7 @@ export function Screen({
   const [lift, setLift] = useState(0);
   const clearance = useBottomClearance();
   const padding = useContentPadding({ floating: Boolean(floating) });
-  // An iOS scroll view makes room for the keyboard itself, and brings the caret into view. Everything else is padded,
-  // Android included: an edge-to-edge window is not resized.
-  const scrollAvoids = Platform.OS === 'ios' && scroll && !footer;
+  const scrollAvoids = SCROLL_VIEW_AVOIDS_KEYBOARD && scroll && !footer;
 
   return (
     <KeyboardAvoidingView

@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { caretColors, colors, fonts, radius, sizes, space, typography } from '@/theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { CARET_COLORS } from '@/platform/controls';
+import { colors, fonts, radius, sizes, space, typography } from '@/theme';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -22,7 +23,7 @@ export function SearchField({ label = 'Search', placeholder = label, value, onCh
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
-        {...Platform.select(caretColors)}
+        {...CARET_COLORS}
         keyboardAppearance="dark"
         autoCapitalize="none"
         autoCorrect={false}

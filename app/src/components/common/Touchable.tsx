@@ -1,6 +1,5 @@
-import { createContext, use, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
-  Platform,
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { pressOnSpaceBar } from '@/platform/controls';
 import { admitTap } from '@/platform/double-tap';
 import { haptics } from '@/platform/haptics';
 import { springs } from '@/theme';
@@ -52,20 +52,10 @@ export function Touchable({
     onPress?.();
   };
 
-  // react-native-web answers the space bar on buttons only; checkboxes, switches, radios and tabs owe it too.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown: (event: KeyboardEvent): void => {
-        if (event.key !== ' ' || disabled) return;
-        event.preventDefault();
-        press();
-      },
-    };
-
   return (
     <AnimatedPressable
       {...rest}
-      {...spaceBar}
+      {...(role !== 'button' && !disabled && pressOnSpaceBar(press))}
       role={role}
       disabled={disabled}
       onPress={press}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Icon } from '@/components/common/icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { TOGGLE_STATE } from '@/platform/controls';
 import { colors, LABEL_GROWTH, radius, sizes } from '@/theme';
 
 interface Props {
@@ -18,8 +19,6 @@ interface Props {
   /** Drawn over the icon. */
   children?: ReactNode;
 }
-
-const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** An icon and its count, at the foot of a card. */
 export function CountButton({ icon: Glyph, count, label, word, lit, onPress, children }: Props): ReactElement {

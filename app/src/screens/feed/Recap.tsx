@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { PhotoGrid } from '@/components/groups/PhotoGrid';
+import { PhotoGrid } from '@/components/checkins/PhotoGrid';
 import { WinnerCard } from '@/components/groups/WinnerCard';
 import { lengthOf, placeAmong } from '@/components/groups/wording';
 import { QueryView } from '@/components/common/QueryView';

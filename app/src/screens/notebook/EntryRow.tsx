@@ -5,7 +5,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { toastError } from '@/components/common/toast';
 import { space } from '@/theme';
@@ -17,10 +17,9 @@ interface Props {
   words: readonly string[];
   verseText?: string;
   feature: boolean;
-  swipes: boolean;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, swipes, ...look }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, ...look }: Props) {
   const navigation = useNavigation();
   const pin = useMutation({ mutationFn: togglePin, onError: toastError });
   const deleting = useMutation({ mutationFn: confirmDelete, onError: toastError });
@@ -29,18 +28,11 @@ export const EntryRow = memo(function EntryRow({ entry, swipes, ...look }: Props
     { label: 'Delete', icon: Trash, danger: true, onPress: () => deleting.mutate(entry) },
   ];
   const edit = (): void => navigation.navigate('NoteEditor', { noteId: entry.id });
-  const card = (accessibility?: AccessibilityProps): ReactElement => (
-    <NoteCard entry={entry} alone={entry.pinned} {...look} onPress={edit} {...accessibility} />
-  );
   return (
     <View style={styles.row}>
-      {swipes ? (
-        <SwipeRow id={entry.id} actions={actions}>
-          {card}
-        </SwipeRow>
-      ) : (
-        card()
-      )}
+      <SwipeRow id={entry.id} actions={actions}>
+        {(accessibility) => <NoteCard entry={entry} alone={entry.pinned} {...look} onPress={edit} {...accessibility} />}
+      </SwipeRow>
     </View>
   );
 });

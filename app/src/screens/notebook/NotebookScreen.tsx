@@ -1,3 +1,4 @@
+import { countNotebook } from '@mens-social/core/notes/entries';
 import { type NotebookRow, PINNED, pinnedFirst } from '@mens-social/core/notes/search';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -5,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, startTransition, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FloatingButton } from '@/components/common/FloatingButton';
@@ -13,10 +14,10 @@ import { TabHeader } from '@/components/common/Header';
 import { KEYBOARD_SCROLLING, Screen, useContentPadding } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
-import { type Listing, useListing } from '@/hooks/useNotes';
+import { useNotes } from '@/hooks/useNotes';
 import { useToday } from '@/sync/clock';
-import { LARGE_NOTEBOOK } from '@/store/notes/glance';
 import { useLocked } from '@/store/notes/lock';
+import type { NotebookState } from '@/store/notes/notebook';
 import { useConnection } from '@/sync/pull';
 import { usePosition } from '@/sync/records-pull';
 import { space } from '@/theme';
@@ -32,8 +33,6 @@ const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : ro
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
-const DRAW_AHEAD = 400;
-const FIRST_PAINT_MS = 50;
 
 export function NotebookScreen(): ReactElement {
   const navigation = useNavigation();
@@ -46,18 +45,15 @@ export function NotebookScreen(): ReactElement {
 
 function EntryList(): ReactElement {
   const navigation = useNavigation();
-  const notebook = useListing();
+  const notebook = useNotes();
   const today = useToday();
-  const { counts } = notebook;
+  const counts = useMemo(() => countNotebook(notebook.entries), [notebook.entries]);
   const filter = useNotebookFilter(notebook.entries, counts);
   const { matches, words, passages } = filter;
-  const waiting = filter.active && notebook.status !== 'ready';
-  const rows = useMemo(() => (waiting ? [] : pinnedFirst(matches)), [waiting, matches]);
+  const rows = useMemo(() => pinnedFirst(matches), [matches]);
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
   const [shownDay, jumpTo] = useDayJump(list, rows);
-  // A large notebook's first screen waits for neither its gestures nor the rows out of sight.
-  const [drawn, setDrawn] = useState(counts.total < LARGE_NOTEBOOK);
 
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
@@ -71,10 +67,9 @@ function EntryList(): ReactElement {
           words={words}
           verseText={words.length > 0 ? passages.get(item.verse?.reference ?? '')?.text : undefined}
           feature={item.day === shownDay}
-          swipes={drawn}
         />
       ),
-    [today, words, passages, shownDay, drawn],
+    [today, words, passages, shownDay],
   );
 
   function write(): void {
@@ -92,8 +87,6 @@ function EntryList(): ReactElement {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
-        onLoad={() => setTimeout(() => startTransition(() => setDrawn(true)), FIRST_PAINT_MS)}
-        drawDistance={drawn ? DRAW_AHEAD : 0}
         ListHeaderComponent={<NotebookTop entries={notebook.entries} counts={counts} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>
@@ -108,7 +101,7 @@ function EntryList(): ReactElement {
   );
 }
 
-function NoRows({ notebook, filter }: { notebook: Listing; filter: NotebookFilter }): ReactElement {
+function NoRows({ notebook, filter }: { notebook: NotebookState; filter: NotebookFilter }): ReactElement {
   const online = useConnection((connection) => connection.online);
   const { status, entries } = notebook;
   const everPulled = usePosition((position) => position.everComplete);

@@ -6,7 +6,7 @@ import { tolerate } from '@/api/errors';
 import { editTime, today } from '@/sync/clock';
 import type { Disk } from '@/sync/disk';
 import type { AccountPart } from '@/sync/account-parts';
-import { checkInRecord, contentSchema, type CheckInContent } from './shapes';
+import { checkInRecord, localContentSchema, type CheckInContent } from './shapes';
 
 const PREFIX = 'sent-check-in:';
 
@@ -18,7 +18,7 @@ const copySchema = z.object({
   date: z.string(),
   updatedAt: z.string(),
   /** Null once it is deleted. */
-  content: contentSchema.nullable(),
+  content: localContentSchema.nullable(),
 });
 export type CheckInCopy = z.infer<typeof copySchema>;
 

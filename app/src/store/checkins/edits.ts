@@ -1,3 +1,4 @@
+import { CONTENT_FIELDS, NO_CONTENT, pickContent } from '@mens-social/core/checkins/content';
 import { SEEN_VERSIONS, type CheckIn } from '@mens-social/core/checkins/schemas';
 import { toInstant } from '@mens-social/core/wire';
 import { newId } from '@/platform/ids';
@@ -7,7 +8,6 @@ import { keepCopy } from './copies';
 import {
   changesOf,
   checkInRecord,
-  CONTENT_FIELDS,
   contentAfter,
   contentOf,
   isUnapplied,
@@ -27,8 +27,6 @@ export interface CheckInSlot extends Pick<QueuedCheckIn, 'userId' | 'groupId' | 
 /** His check-in as he sees it. */
 export type OwnCheckIn = CheckInContent & { id: string };
 
-const NOTHING: CheckInContent = { habits: [], note: null, photo: null, askPrayer: false };
-
 export function ownCheckIn({ stored, write }: Pick<CheckInSlot, 'stored' | 'write'>): OwnCheckIn | undefined {
   if (write && !isUnapplied(write)) return { id: write.payload.id, ...contentAfter(write, stored) };
   return stored ? { id: stored.id, ...contentOf(stored) } : undefined;
@@ -45,7 +43,7 @@ const alsoSeen = (seen: QueuedCheckIn['seen'] | undefined, { note, photo }: Chec
 /** The write that turns what he sees into `content`. It also carries the changes of the waiting one that it replaces. */
 export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckInContent): QueuedCheckIn {
   const shown = ownCheckIn({ stored, write });
-  const before = shown ?? NOTHING;
+  const before = shown ?? NO_CONTENT;
   const replaced = write && !isUnapplied(write) ? write.payload : undefined;
   const updatedAt = toInstant(
     editTime(Math.max(...[stored, replaced].map((it) => (it ? Date.parse(it.updatedAt) : 0)))),
@@ -64,7 +62,7 @@ export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckI
   };
 }
 
-/** Sends every check-in that waits for this photo with another, or with none. They keep their place among his edits. */
+/** Replaces or removes this photo in every waiting check-in. Edit times move by only 1 ms, to keep their order. */
 export function replaceWaitingPhoto({ name }: KeptPhoto, photo: KeptPhoto | null): Promise<void> {
   const held = [...checkInWrites.waiting().values()].filter(
     (write) => !isUnapplied(write) && write.payload.photo && photoName(write.payload.photo) === name,
@@ -79,23 +77,21 @@ export function replaceWaitingPhoto({ name }: KeptPhoto, photo: KeptPhoto | null
   );
 }
 
-/** The note and photo that a write brings. */
+/** The content other than habits that a write fills in. Undefined unless it has a note or a photo. */
 export function writingOf(queued: QueuedCheckIn): Partial<CheckInContent> | undefined {
-  const { note, photo, askPrayer } = changesOf(queued);
-  if (!note && !photo) return undefined;
-  return { ...(note && { note }), ...(photo && { photo }), ...(askPrayer && { askPrayer }) };
+  const { habits: _habits, ...writing } = changesOf(queued);
+  if (!writing.note && !writing.photo) return undefined;
+  return Object.fromEntries(Object.entries(writing).filter(([, value]) => value));
 }
 
-/** He has seen what stood in a write's way, and wants it all the same: its note and photo, or else its changes. */
+/** Resolves a conflict in favour of this write: sends its note and photo, or with neither, all its changes. */
 export function insistOn(queued: QueuedCheckIn, stored: CheckIn | null): Promise<void> {
-  const { userId, groupId, groupName, date, habits, note, photo, askPrayer } = queued;
-  const content = stored
-    ? { ...contentOf(stored), ...(writingOf(queued) ?? changesOf(queued)) }
-    : { habits, note, photo, askPrayer };
+  const { userId, groupId, groupName, date } = queued;
+  const content = stored ? { ...contentOf(stored), ...(writingOf(queued) ?? changesOf(queued)) } : pickContent(queued);
   return checkInWrites.add([writeFor({ userId, groupId, groupName, date, stored }, content)]);
 }
 
-/** A check-in whose answer was lost is on the server, so discarding a new one also takes it back there, and says so. */
+/** Discards a waiting write. A new check-in may have reached the server, so it is withdrawn too: then answers true. */
 export async function discardCheckIn(write: WaitingWrite<QueuedCheckIn>): Promise<boolean> {
   const { id, groupId, groupName, date, updatedAt, isEdit } = write.payload;
   const mayBePosted = !isEdit && !isUnapplied(write);

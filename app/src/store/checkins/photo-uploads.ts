@@ -21,6 +21,10 @@ export const keysOfFile = (name: string): string[] => usePhotoKeys.getState().by
 export const fileWithKey = (photoKey: string): string | undefined =>
   Object.keys(usePhotoKeys.getState().byFile).find((name) => keysOfFile(name).includes(photoKey));
 
+/** The file from which this phone uploaded a photo, for as long as it keeps that file. */
+export const useFileWithKey = (photoKey?: string): string | undefined =>
+  usePhotoKeys(() => photoKey && fileWithKey(photoKey));
+
 export async function forgetKeysUnless(isNeeded: (name: string) => boolean): Promise<void> {
   const known = Object.entries(usePhotoKeys.getState().byFile);
   const needed = known.filter(([name]) => isNeeded(name));

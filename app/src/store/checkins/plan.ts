@@ -1,4 +1,5 @@
-import { checkInNoteSchema, doneHabits, NOTHING_TO_POST, type DoneHabit } from '@mens-social/core/checkins/schemas';
+import { checkInNoteSchema, NO_CONTENT } from '@mens-social/core/checkins/content';
+import { doneHabits, NOTHING_TO_POST, type DoneHabit } from '@mens-social/core/checkins/schemas';
 import type { GroupHabit } from '@mens-social/core/groups/schemas';
 import type { SheetFields } from './drafts';
 import { ownCheckIn, type CheckInSlot } from './edits';
@@ -48,10 +49,8 @@ export function planSheet(groups: SheetGroup[], fields: SheetFields): SheetPlan 
     askPrayer ? prayWith.includes(group.id) : (shareWith[group.id] ?? (ticked.length === 0 || ticked.includes(group))),
   );
   const posts = groups.flatMap((group) => {
-    const shared = audience.includes(group)
-      ? { note, photo, askPrayer }
-      : { note: null, photo: null, askPrayer: false };
-    return ticked.includes(group) || shared.note ? { group, content: { habits: done(group), ...shared } } : [];
+    const shared = audience.includes(group) ? { note, photo, askPrayer } : NO_CONTENT;
+    return ticked.includes(group) || shared.note ? { group, content: { ...shared, habits: done(group) } } : [];
   });
   const shares = !!note || !!photo || askPrayer;
 

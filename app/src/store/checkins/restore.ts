@@ -1,7 +1,8 @@
+import { CONTENT_FIELDS } from '@mens-social/core/checkins/content';
 import { serverRestored } from '@/sync/pull';
 import type { AccountPart } from '@/sync/account-parts';
 import { checkInCopies, type CheckInCopy } from './copies';
-import { checkInRecord, CONTENT_FIELDS, type QueuedCheckIn } from './shapes';
+import { checkInRecord, type QueuedCheckIn } from './shapes';
 import { checkInWrites, withdrawals } from './writes';
 
 function writeOf({ content, ...copy }: CheckInCopy, userId: string): QueuedCheckIn[] {

@@ -1,4 +1,5 @@
-import { doneHabitSchema, type CheckIn, type Unapplied } from '@mens-social/core/checkins/schemas';
+import { contentSchema, pickContent } from '@mens-social/core/checkins/content';
+import type { CheckIn, Unapplied } from '@mens-social/core/checkins/schemas';
 import type { Day } from '@mens-social/core/days';
 import { photoSchema } from '@mens-social/core/media';
 import { z } from 'zod';
@@ -19,18 +20,11 @@ const postedPhotoSchema = photoSchema.extend({ kind: z.literal('posted'), photoK
 export const checkInPhotoSchema = z.discriminatedUnion('kind', [keptPhotoSchema, postedPhotoSchema]);
 export type CheckInPhoto = z.infer<typeof checkInPhotoSchema>;
 
-/** What a man puts in a check-in. */
-export const contentSchema = z.object({
-  habits: z.array(doneHabitSchema),
-  note: z.string().nullable(),
-  photo: checkInPhotoSchema.nullable(),
-  askPrayer: z.boolean(),
-});
-export type CheckInContent = z.infer<typeof contentSchema>;
+/** A check-in's content on the phone, where the photo may still be a local file. */
+export const localContentSchema = contentSchema.extend({ photo: checkInPhotoSchema.nullable() });
+export type CheckInContent = z.infer<typeof localContentSchema>;
 
-export const CONTENT_FIELDS = contentSchema.keyof().options;
-
-export const queuedCheckInSchema = contentSchema.extend({
+export const queuedCheckInSchema = localContentSchema.extend({
   id: z.string(),
   userId: z.string(),
   groupId: z.string(),
@@ -40,7 +34,7 @@ export const queuedCheckInSchema = contentSchema.extend({
   isEdit: z.boolean(),
   /** The fields that are sent. The others stay as the server has them. */
   changed: z.array(contentSchema.keyof()),
-  /** What he has seen on it, and so may replace: notes, and photos by `photoName`. Null lets it replace anything. */
+  /** The notes and photos (by `photoName`) that he has seen, which this write may replace. Null allows any. */
   seen: z.object({ notes: z.array(z.string()), photos: z.array(z.string()) }).nullable(),
   /** The server acknowledged it once, and has since been restored from a backup. */
   resent: z.boolean().optional(),
@@ -58,7 +52,7 @@ export function postedPhoto({ photoKey, photo }: Pick<CheckIn, 'photoKey' | 'pho
 }
 
 export function contentOf(checkIn: CheckIn): CheckInContent {
-  return { habits: checkIn.habits, note: checkIn.note, photo: postedPhoto(checkIn), askPrayer: !!checkIn.askPrayer };
+  return { ...pickContent(checkIn), photo: postedPhoto(checkIn) };
 }
 
 export function changesOf(queued: QueuedCheckIn): Partial<CheckInContent> {
@@ -72,12 +66,11 @@ export const UNAPPLIED: Record<Unapplied, string> = {
   removed: 'An admin or the editor removed this check-in, so it stays deleted.',
 };
 
-/** The server had something that this write must not replace, and he has yet to say what becomes of it. */
+/** Whether the server left this write unapplied because of a conflict, which he must now resolve. */
 export const isUnapplied = ({ code = '' }: WaitingWrite<QueuedCheckIn>): boolean => code in UNAPPLIED;
 
 /** What a check-in will hold once his waiting write has arrived. */
 export function contentAfter(write: WaitingWrite<QueuedCheckIn>, stored: CheckIn | null): CheckInContent {
-  const { habits, note, photo, askPrayer } = write.payload;
-  if (!stored) return { habits, note, photo, askPrayer };
+  if (!stored) return pickContent(write.payload);
   return { ...contentOf(stored), ...(!isUnapplied(write) && changesOf(write.payload)) };
 }

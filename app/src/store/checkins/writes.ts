@@ -1,3 +1,4 @@
+import { CONTENT_FIELDS } from '@mens-social/core/checkins/content';
 import {
   SEEN_VERSIONS,
   withdrawalSchema,
@@ -15,15 +16,7 @@ import { syncNow, useConnection } from '@/sync/pull';
 import { joinParts } from '@/sync/account-parts';
 import { createSignal } from '@/utils/signal';
 import { keepCopy, sentCopies } from './copies';
-import {
-  changesOf,
-  checkInRecord,
-  CONTENT_FIELDS,
-  contentOf,
-  queuedCheckInSchema,
-  UNAPPLIED,
-  type QueuedCheckIn,
-} from './shapes';
+import { changesOf, checkInRecord, contentOf, queuedCheckInSchema, UNAPPLIED, type QueuedCheckIn } from './shapes';
 import { fileWithKey, keysOfFile, photoUploads, uploadKeptPhoto } from './photo-uploads';
 
 export { checkInRecord, postedPhoto, type CheckInPhoto, type QueuedCheckIn } from './shapes';
@@ -61,8 +54,9 @@ export function seenBy({ seen }: Pick<QueuedCheckIn, 'seen'>): CheckInInput['see
 
 function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): CheckInInput {
   const { id, date, updatedAt } = queued;
-  const { habits, note, askPrayer } = changesOf(queued);
+  const { habits, note, photo: _sentByKey, ...others } = changesOf(queued);
   return {
+    ...others,
     id,
     date,
     updatedAt,
@@ -70,7 +64,6 @@ function toInput(queued: QueuedCheckIn, photoKey: string | null | undefined): Ch
     // The server takes an empty list of habits only beside a note.
     note: habits?.length === 0 ? queued.note : note,
     photoKey,
-    askPrayer,
     seen: seenBy(queued),
   };
 }
@@ -104,7 +97,7 @@ async function postWithPhoto(queued: QueuedCheckIn, unwanted: AbortSignal): Prom
   return saved;
 }
 
-/** An edit counts on what the server had. A pull tells of a restore, which puts a whole write in the edit's place. */
+/** Pulls before a partial edit is sent. If the server was restored, the pull replaces the edit with a whole write. */
 async function learnOfRestore(): Promise<void> {
   await syncNow();
   const { online, trouble } = useConnection.getState();
@@ -113,7 +106,7 @@ async function learnOfRestore(): Promise<void> {
 
 async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void> {
   if (queued.isEdit && queued.changed.length < CONTENT_FIELDS.length) await learnOfRestore();
-  // Were it still there, this write would be taken for an edit of the one that he took back.
+  // Send that day's waiting withdrawal first, or the server would treat this write as an edit of the withdrawn one.
   for (const { payload } of withdrawals.waiting().values())
     if (checkInRecord(payload) === checkInRecord(queued)) await withdrawCheckIn(payload);
 
@@ -123,7 +116,7 @@ async function send(queued: QueuedCheckIn, unwanted: AbortSignal): Promise<void>
   if (!unapplied)
     await keepCopy({ id, groupId, groupName: queued.groupName, date, updatedAt, content: contentOf(saved) });
   checkInStored.emit(saved);
-  // What he replaced or deleted before a restore is no loss, but only this phone may have the photo.
+  // A conflict on a write resent after a restore is reported only if his photo would be lost by it.
   const matters = !queued.resent || (unapplied === 'outdated' && queued.photo && !saved.photo);
   if (unapplied && matters) throw new ApiError(unapplied, UNAPPLIED[unapplied], 409);
 }

@@ -4,10 +4,11 @@ import { textLength } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError } from '@/api/errors';
 import { Field } from '@/components/common/Field';
 import { Touchable } from '@/components/common/Touchable';
+import { STARTS_AS_ONE_LINE } from '@/platform/controls';
 import { haptics } from '@/platform/haptics';
 import { commentDrafts, typeComment } from '@/store/checkins/drafts';
 import { addComment } from '@/queries/feed-actions';
@@ -58,7 +59,7 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
       error={blank ? undefined : (input.error?.issues[0]?.message ?? failure)}
       limit={blank ? undefined : LIMITS.comment}
       multiline
-      numberOfLines={Platform.OS === 'web' ? 1 : undefined}
+      {...STARTS_AS_ONE_LINE}
       style={styles.input}
       trailing={
         <Touchable

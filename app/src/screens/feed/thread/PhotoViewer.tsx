@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MemberPhoto } from '@/components/common/MemberPhoto';
 import type { CheckInPhoto } from '@/store/checkins/writes';
 import { CheckInImage } from '@/components/checkins/CheckInImage';
 import { PhotoFailure } from '@/components/checkins/PhotoFailure';
@@ -69,7 +68,7 @@ export function PhotoViewer({ photo, label, onClose }: Props): ReactElement {
             {/* The card's copy is already here, and shows until the full one covers it. */}
             <CheckInImage photo={photo} label={label} contentFit="contain" />
             {photo.kind === 'posted' && (
-              <MemberPhoto photoKey={photo.photoKey} size="full" contentFit="contain" style={StyleSheet.absoluteFill} />
+              <CheckInImage photo={{ ...photo, placeholder: undefined }} label="" size="full" contentFit="contain" />
             )}
           </Animated.View>
         </View>

@@ -7,7 +7,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
-import { PhotoGrid } from '@/components/groups/PhotoGrid';
+import { PhotoGrid } from '@/components/checkins/PhotoGrid';
 import { lastSeenLine, useQuietMen } from '@/components/groups/quiet';
 import { ordinal } from '@/components/groups/wording';
 import { MonthCalendar } from '@/components/common/MonthCalendar';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/theme';
-import { MemberPhoto } from '@/components/common/MemberPhoto';
 import { Touchable } from '@/components/common/Touchable';
-import { longDate } from './wording';
+import { longDate } from '@/components/groups/wording';
+import { CheckInImage } from './CheckInImage';
 
 /** Check-in photos as squares, each of which opens its thread. */
 export function PhotoGrid({ photos, columns }: { photos: RecapPhoto[]; columns: number }): ReactElement {
@@ -19,7 +19,7 @@ export function PhotoGrid({ photos, columns }: { photos: RecapPhoto[]; columns: 
             style={styles.frame}
             onPress={() => navigation.navigate('Thread', { checkInId })}
           >
-            <MemberPhoto photoKey={photo.photoKey} placeholder={photo.placeholder} style={StyleSheet.absoluteFill} />
+            <CheckInImage photo={{ kind: 'posted', ...photo }} label="" />
           </Touchable>
         </View>
       ))}
