@@ -16,10 +16,19 @@ export function useNotes(): NotebookState {
   return useLocked() ? { ...notebook, ...HIDDEN } : notebook;
 }
 
+const isOn = (date: Day, entry: Entry): boolean => entry.day === date || entry.verse?.date === date;
+
 /** What he wrote on that day or about its verse, newest first. */
 export function useNotesOnVerse(date: Day): Entry[] {
   const { entries } = useNotes();
-  return useMemo(() => entries.filter((entry) => entry.day === date || entry.verse?.date === date), [entries, date]);
+  return useMemo(() => entries.filter((entry) => isOn(date, entry)), [entries, date]);
+}
+
+/** Whether `useNotesOnVerse` has any. A screen that asks only this is not drawn again at every save. */
+export function useHasNotesOnVerse(date: Day): boolean {
+  useEffect(openNotebook, []);
+  const locked = useLocked();
+  return useNotebook(({ entries }) => !locked && entries.some((entry) => isOn(date, entry)));
 }
 
 export function useRecall(date: Day, reference: string): Recall | undefined {

@@ -19,7 +19,7 @@ import type { RootRoutes } from '@/routes/types';
 const Stack = createStackNavigator<RootRoutes>();
 
 const memberScreens = {
-  Tabs,
+  Tabs: () => Tabs,
   ...readingScreens,
   ...notebookScreens,
   ...habitsScreens,
@@ -54,11 +54,11 @@ export function RootStack(): ReactElement {
       }}
       screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
     >
-      {Object.entries(signedIn ? memberScreens : authScreens).map(([name, component]) => (
+      {Object.entries(signedIn ? memberScreens : authScreens).map(([name, getScreen]) => (
         <Stack.Screen
           key={name}
           name={name as keyof RootRoutes}
-          component={component as ComponentType}
+          getComponent={getScreen as () => ComponentType}
           getId={subjectOf}
           options={isSheet(name) ? SHEET : undefined}
         />

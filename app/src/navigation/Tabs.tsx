@@ -21,11 +21,11 @@ import type { TabRoutes } from '@/routes/types';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { name: 'Today', component: TodayTab, Glyph: Coffee },
-  { name: 'Notebook', component: NotebookTab, Glyph: NotebookPen },
-  { name: 'Habits', component: HabitsTab, Glyph: CalendarCheck },
-  { name: 'Groups', component: GroupsTab, Glyph: UsersRound },
-  { name: 'Profile', component: ProfileTab, Glyph: UserRound },
+  { name: 'Today', getScreen: () => TodayTab, Glyph: Coffee },
+  { name: 'Notebook', getScreen: () => NotebookTab, Glyph: NotebookPen },
+  { name: 'Habits', getScreen: () => HabitsTab, Glyph: CalendarCheck },
+  { name: 'Groups', getScreen: () => GroupsTab, Glyph: UsersRound },
+  { name: 'Profile', getScreen: () => ProfileTab, Glyph: UserRound },
 ] as const;
 
 /** The first screen of a member's stack, so it is mounted for exactly as long as he is signed in. */
@@ -40,11 +40,11 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
     >
-      {TABS.map(({ name, component, Glyph }) => (
+      {TABS.map(({ name, getScreen, Glyph }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getScreen}
           options={{
             tabBarBadge: name === 'Groups' ? unread : undefined,
             tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} strokeWidth={1.8} />,

@@ -1,7 +1,8 @@
+import type { Entry } from '@mens-social/core/notes/entries';
 import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNotesOnVerse } from '@/hooks/useNotes';
 import { colors, LABEL_GROWTH, sizes, space } from '@/theme';
@@ -27,18 +28,24 @@ export function NotesOnVerse({ verse }: { verse: Pick<DailyVerse, 'date' | 'refe
         <IconButton icon={Plus} color="gold" label="Write in notebook" onPress={write} />
       </View>
       {notes.map((entry, place) => (
-        <Touchable
-          key={entry.id}
-          onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })}
-          style={[styles.entry, place > 0 && styles.later]}
-        >
-          <Text>{entry.text}</Text>
-          <AnswerLines entry={entry} />
-        </Touchable>
+        <Note key={entry.id} entry={entry} first={place === 0} />
       ))}
     </Card>
   );
 }
+
+const Note = memo(function Note({ entry, first }: { entry: Entry; first: boolean }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })}
+      style={[styles.entry, !first && styles.later]}
+    >
+      <Text>{entry.text}</Text>
+      <AnswerLines entry={entry} />
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.gutter, paddingVertical: space.xs },

@@ -1,4 +1,4 @@
 import type { ActivityRoutes, Screens } from '@/routes/types';
 import { ActivityScreen } from './ActivityScreen';
 
-export const activityScreens: Screens<ActivityRoutes> = { Activity: ActivityScreen };
+export const activityScreens: Screens<ActivityRoutes> = { Activity: () => ActivityScreen };

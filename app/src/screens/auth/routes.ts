@@ -4,7 +4,7 @@ import { WelcomeOrInvited } from './InvitedScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 
 export const authScreens: Screens<AuthRoutes> = {
-  Welcome: WelcomeOrInvited,
-  ForgotPassword: ForgotPasswordScreen,
-  ResetPassword: ResetPasswordScreen,
+  Welcome: () => WelcomeOrInvited,
+  ForgotPassword: () => ForgotPasswordScreen,
+  ResetPassword: () => ResetPasswordScreen,
 };

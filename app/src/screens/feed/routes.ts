@@ -4,7 +4,7 @@ import { GroupFeedScreen } from './GroupFeedScreen';
 import { ThreadScreen } from './thread/ThreadScreen';
 
 export const feedScreens: Screens<FeedRoutes> = {
-  GroupFeed: GroupFeedScreen,
-  Thread: ThreadScreen,
-  CheckIn: CheckInScreen,
+  GroupFeed: () => GroupFeedScreen,
+  Thread: () => ThreadScreen,
+  CheckIn: () => CheckInScreen,
 };

@@ -13,19 +13,19 @@ import { RankingScreen } from './ranking/RankingScreen';
 import { ReportScreen } from './ReportScreen';
 
 export const groupsScreens: Screens<GroupsRoutes> = {
-  CreateGroup: CreateGroupScreen,
-  JoinGroup: JoinGroupScreen,
-  GroupInfo: GroupInfoScreen,
-  GroupSettings: GroupSettingsScreen,
-  GroupDetails: GroupDetailsScreen,
-  GroupHabit: GroupHabitScreen,
-  SuggestHabit: SuggestHabitScreen,
-  HandOver: HandOverScreen,
-  Ranking: RankingScreen,
-  Member: MemberScreen,
-  GoAgain: GoAgainScreen,
-  Report: ReportScreen,
-  Blocked: BlockedScreen,
+  CreateGroup: () => CreateGroupScreen,
+  JoinGroup: () => JoinGroupScreen,
+  GroupInfo: () => GroupInfoScreen,
+  GroupSettings: () => GroupSettingsScreen,
+  GroupDetails: () => GroupDetailsScreen,
+  GroupHabit: () => GroupHabitScreen,
+  SuggestHabit: () => SuggestHabitScreen,
+  HandOver: () => HandOverScreen,
+  Ranking: () => RankingScreen,
+  Member: () => MemberScreen,
+  GoAgain: () => GoAgainScreen,
+  Report: () => ReportScreen,
+  Blocked: () => BlockedScreen,
 };
 
 export { GroupsScreen as GroupsTab } from './GroupsScreen';

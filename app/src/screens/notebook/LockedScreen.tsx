@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { type ComponentType, createElement, type ReactElement, type ReactNode } from 'react';
 import { BackHeader } from '@/components/common/Header';
 import { Unlock } from '@/components/notes/lock/Unlock';
 import { Screen } from '@/components/common/Screen';
@@ -14,8 +14,9 @@ export function LockedScreen({ header }: { header?: ReactNode }): ReactElement {
 }
 
 /** The screen is unmounted while locked, not covered, so none of his words stay in the page. */
-export function behindLock<Props extends object>(Guarded: ComponentType<Props>): ComponentType<Props> {
-  return function BehindLock(props: Props): ReactElement {
-    return useLocked() ? <LockedScreen /> : <Guarded {...props} />;
-  };
+export function behindLock<Props extends object>(getScreen: () => ComponentType<Props>): () => ComponentType<Props> {
+  function BehindLock(props: Props): ReactElement {
+    return useLocked() ? <LockedScreen /> : createElement(getScreen(), props);
+  }
+  return () => BehindLock;
 }

@@ -8,12 +8,12 @@ import { TagEditorScreen } from './TagEditorScreen';
 import { TagsScreen } from './TagsScreen';
 
 export const notebookScreens: Screens<NotebookRoutes> = {
-  NoteEditor: NoteEditorScreen,
-  NoteAnswer: behindLock(AnswerScreen),
-  NotebookBook: behindLock(BookScreen),
-  NotebookLock: behindLock(LockSettingsScreen),
-  Tags: behindLock(TagsScreen),
-  TagEditor: behindLock(TagEditorScreen),
+  NoteEditor: () => NoteEditorScreen,
+  NoteAnswer: behindLock(() => AnswerScreen),
+  NotebookBook: behindLock(() => BookScreen),
+  NotebookLock: behindLock(() => LockSettingsScreen),
+  Tags: behindLock(() => TagsScreen),
+  TagEditor: behindLock(() => TagEditorScreen),
 };
 
 export { NotebookScreen as NotebookTab } from './NotebookScreen';

@@ -6,11 +6,11 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SupportScreen } from './SupportScreen';
 
 export const profileScreens: Screens<ProfileRoutes> = {
-  ChangeName: ChangeNameScreen,
-  ChangeEmail: ChangeEmailScreen,
-  ChangePassword: ChangePasswordScreen,
-  Support: SupportScreen,
-  DeleteAccount: DeleteAccountScreen,
+  ChangeName: () => ChangeNameScreen,
+  ChangeEmail: () => ChangeEmailScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  Support: () => SupportScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };
 
 export { ProfileScreen as ProfileTab } from './ProfileScreen';

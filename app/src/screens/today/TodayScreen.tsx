@@ -10,7 +10,7 @@ import { Row, RowGroup } from '@/components/common/Rows';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { useNotesOnVerse } from '@/hooks/useNotes';
+import { useHasNotesOnVerse } from '@/hooks/useNotes';
 import { useReadingStreak } from '@/hooks/useReading';
 import { useVerseOn } from '@/hooks/useScripture';
 import { useKeptVerses } from '@/store/reading/kept-verses';
@@ -73,7 +73,7 @@ export function TodayScreen(): ReactElement {
   const day = revealed ? today : lingering;
   const shown = useVerseOn(day);
   const { verse } = shown;
-  const unwritten = useNotesOnVerse(today).length === 0 && revealed && verse;
+  const unwritten = !useHasNotesOnVerse(today) && revealed && verse;
   const { docked, onLayout, onScroll } = useDocking();
   // What lies below the reflection is drawn after the reveal, so as not to hold it up.
   const belowDrawn = useDeferredValue(revealed) && revealed;

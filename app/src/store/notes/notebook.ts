@@ -21,7 +21,7 @@ const UNOPENED: NotebookState = { status: 'loading', entries: [], setAside: [] }
 /** Filled by `loadNotebook`, which launch never waits for: Today opens as fast over a full notebook as an empty one. */
 export const useNotebook = create<NotebookState>(() => UNOPENED);
 
-/** The pages so far, shown only once the whole notebook has been read. */
+/** The entries read so far. They are shown only once the whole notebook has been read. */
 let pages: Pages = UNOPENED;
 const drawn = new Set<string>();
 
@@ -38,7 +38,7 @@ function redraw(ids: string[]): void {
     setAside: [...pages.setAside.filter(({ noteId }) => !stale.has(noteId)), ...notes.flatMap(setAsideOf)],
   };
   if (useNotebook.getState().status === 'ready') useNotebook.setState(pages);
-  // A pull or a send has set the reading going, and what it changes must not go unshown.
+  // A pull or a send has begun to read the notebook from disk, so finish opening it and show the changes.
   else if (ids.some(noteRecords.confirmed)) openNotebook();
 }
 
