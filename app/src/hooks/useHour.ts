@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@mens-social/core/days';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '@/platform/device';
 
 function watchClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, MINUTE_MS);
-  const foreground = AppState.addEventListener('change', onChange);
+  const stopListening = onForeground(onChange);
   return () => {
     clearInterval(timer);
-    foreground.remove();
+    stopListening();
   };
 }
 

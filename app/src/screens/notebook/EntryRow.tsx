@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { toastError } from '@/components/common/toast';

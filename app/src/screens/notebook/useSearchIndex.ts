@@ -1,6 +1,6 @@
 import type { Entry } from '@mens-social/core/notes/entries';
 import type { Passages } from '@mens-social/core/notes/passages';
-import { indexPassages, ownWords, type PassageIndex } from '@mens-social/core/notes/search';
+import { indexPassages, type PassageIndex } from '@mens-social/core/notes/search';
 import { useEffect, useState } from 'react';
 import { tolerate } from '@/api/errors';
 import { fetchPassages, heldPassages, linksOf, referencesOf } from '@/store/notes/passages';
@@ -12,25 +12,14 @@ interface SearchIndex {
   passages: Passages;
 }
 
-/** The list is drawn before any of this work begins. */
+/** Lets the list be drawn before the verses are loaded. */
 const SETTLE_MS = 200;
-const FOLDED_AT_ONCE = 500;
 
-function foldAhead(entries: readonly Entry[]): () => void {
-  let timer = setTimeout(() => foldFrom(0), SETTLE_MS);
-  function foldFrom(start: number): void {
-    entries.slice(start, start + FOLDED_AT_ONCE).forEach(ownWords);
-    if (start < entries.length) timer = setTimeout(() => foldFrom(start + FOLDED_AT_ONCE));
-  }
-  return () => clearTimeout(timer);
-}
-
-/** Readies the entries and their verses for searching, while he is still looking at the list. */
+/** Loads and indexes the verses linked to these entries, so that a search can match their words. */
 export function useSearchIndex(entries: readonly Entry[]): SearchIndex {
   const online = useConnection((connection) => connection.online);
   const translation = useTranslations().current;
   const [verses, setVerses] = useState<SearchIndex>({ index: [], passages: new Map() });
-  useEffect(() => foldAhead(entries), [entries]);
 
   useEffect(() => {
     let wanted = true;
