@@ -4,8 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { toastError } from '@/components/common/toast';
 import { space } from '@/theme';
@@ -17,9 +17,10 @@ interface Props {
   words: readonly string[];
   verseText?: string;
   feature: boolean;
+  swipes: boolean;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, ...look }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, swipes, ...look }: Props) {
   const navigation = useNavigation();
   const pin = useMutation({ mutationFn: togglePin, onError: toastError });
   const deleting = useMutation({ mutationFn: confirmDelete, onError: toastError });
@@ -28,11 +29,18 @@ export const EntryRow = memo(function EntryRow({ entry, ...look }: Props) {
     { label: 'Delete', icon: Trash, danger: true, onPress: () => deleting.mutate(entry) },
   ];
   const edit = (): void => navigation.navigate('NoteEditor', { noteId: entry.id });
+  const card = (accessibility?: AccessibilityProps): ReactElement => (
+    <NoteCard entry={entry} alone={entry.pinned} {...look} onPress={edit} {...accessibility} />
+  );
   return (
     <View style={styles.row}>
-      <SwipeRow id={entry.id} actions={actions}>
-        {(accessibility) => <NoteCard entry={entry} alone={entry.pinned} {...look} onPress={edit} {...accessibility} />}
-      </SwipeRow>
+      {swipes ? (
+        <SwipeRow id={entry.id} actions={actions}>
+          {card}
+        </SwipeRow>
+      ) : (
+        card()
+      )}
     </View>
   );
 });

@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FloatingButton } from '@/components/common/FloatingButton';
@@ -33,6 +33,8 @@ const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : ro
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
+const DRAW_AHEAD = 400;
+const LARGE_NOTEBOOK = 500;
 
 export function NotebookScreen(): ReactElement {
   const navigation = useNavigation();
@@ -54,6 +56,8 @@ function EntryList(): ReactElement {
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
   const [shownDay, jumpTo] = useDayJump(list, rows);
+  // A large notebook draws its visible rows first, and adds their swipe gestures and the rows below afterwards.
+  const drawn = useDeferredValue(notebook.status === 'ready', false) || counts.total < LARGE_NOTEBOOK;
 
   const renderRow = useCallback(
     ({ item }: { item: NotebookRow }) =>
@@ -67,9 +71,10 @@ function EntryList(): ReactElement {
           words={words}
           verseText={words.length > 0 ? passages.get(item.verse?.reference ?? '')?.text : undefined}
           feature={item.day === shownDay}
+          swipes={drawn}
         />
       ),
-    [today, words, passages, shownDay],
+    [today, words, passages, shownDay, drawn],
   );
 
   function write(): void {
@@ -87,6 +92,7 @@ function EntryList(): ReactElement {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
+        drawDistance={drawn ? DRAW_AHEAD : 0}
         ListHeaderComponent={<NotebookTop entries={notebook.entries} counts={counts} filter={filter} onJump={jumpTo} />}
         ListEmptyComponent={
           <View style={styles.month}>
