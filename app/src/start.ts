@@ -21,7 +21,6 @@ import { keptVersesPart } from './store/reading/kept-verses';
 import { launch } from './launch';
 import { answerDraftsPart } from './store/notes/answers';
 import { noteDraftsPart } from './store/notes/drafts';
-import { noteGlancePart } from './store/notes/glance';
 import { noteLockPart } from './store/notes/lock';
 import { noteRescuePart } from './store/accounts/notebook-rescue';
 import { notebookPart } from './store/notes/notebook';
@@ -43,7 +42,6 @@ const ACCOUNT_PARTS: AccountPart[] = [
   keptVersesPart,
   scriptureAheadPart,
   notebookPart,
-  noteGlancePart,
   noteDraftsPart,
   answerDraftsPart,
   noteLockPart,

@@ -83,8 +83,8 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
 
 export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
 
-/** An area's screens, by route name. */
-export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>> };
+/** An area's screens, by route name. Each is behind a function, so that its module runs only when it is first shown. */
+export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]: () => ComponentType<ScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { WRITING_INPUT_FIELDS } from '@mens-social/core/checkins/content';
 import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/core/groups/challenge';
 import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins/schemas';
 import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins/schemas';
@@ -44,7 +45,7 @@ async function saved(
   return Object.assign(presentCheckIn(card), { deleted, unapplied });
 }
 
-const SHOWN_FIELDS = ['habits', 'note', 'photoKey', 'askPrayer'] as const;
+const SHOWN_FIELDS = ['habits', ...WRITING_INPUT_FIELDS] as const;
 
 /** His check-in of that day as it stands, which is an empty one if he has none. */
 function currentCard({ user, groupId, input, date, editedAt }: Write, day: MemberDay): CardRow {

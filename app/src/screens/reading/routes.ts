@@ -8,11 +8,11 @@ import { ShareScreen } from './ShareScreen';
 import { TranslationScreen } from './TranslationScreen';
 
 export const readingScreens: Screens<ReadingRoutes> = {
-  History: HistoryScreen,
-  ReadingDay: ReadingDayScreen,
-  Chapter: ChapterScreen,
-  Translation: TranslationScreen,
-  ShareVerse: ShareScreen,
-  KeptVerses: KeptVersesScreen,
-  ByHeart: ByHeartScreen,
+  History: () => HistoryScreen,
+  ReadingDay: () => ReadingDayScreen,
+  Chapter: () => ChapterScreen,
+  Translation: () => TranslationScreen,
+  ShareVerse: () => ShareScreen,
+  KeptVerses: () => KeptVersesScreen,
+  ByHeart: () => ByHeartScreen,
 };
