@@ -1,4 +1,5 @@
 import { addDays, DAY_MS } from '@mens-social/core/days';
+import { readDays } from '../server/test/support/reads';
 import { expect, ok, test, type Member, type Phone } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -11,8 +12,8 @@ const figure = (phone: Phone, name: string) => phone.page.getByRole('group', { n
 const onServer = (man: Member) => ok(man.get('/verse/today'));
 
 function readInJune(man: Member, first: number, last: number) {
-  const reads = Array.from({ length: last - first + 1 }, (_, at) => ({ date: addDays('2026-05-31', first + at) }));
-  return ok(man.post('/verse/reads', { reads }));
+  const dates = Array.from({ length: last - first + 1 }, (_, at) => addDays('2026-05-31', first + at));
+  return readDays(man, dates);
 }
 
 test('acceptance 1: holding the coffee card for a second shows the verse, and a streak of 1', async ({

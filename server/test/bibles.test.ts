@@ -40,7 +40,7 @@ test('every call that gives Scripture follows his translation', async () => {
   const inKjv = { reference, text: lookUp(reference, KJV), translation: 'KJV' };
   expect(await verseOf(man)).toMatchObject(inKjv);
   expect(await ok(man.get(`/verse/days/${TODAY}`))).toMatchObject(inKjv);
-  expect((await ok(man.get('/sync'))).reading.plan.verses[1]).toMatchObject(inKjv);
+  expect((await ok(man.get('/sync/changes'))).plan.plan.verses[1]).toMatchObject(inKjv);
   expect((await ok(man.get('/verse/months/2027-03'))).items[3]).toMatchObject(inKjv);
   expect((await ok(man.get(`/verse/passages?reference=${reference}&reference=Nowhere 1`))).items).toMatchObject([
     inKjv,

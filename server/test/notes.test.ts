@@ -3,7 +3,6 @@ import { HOUR_MS } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
 import { blankNote, editNote } from '@mens-social/core/records/note';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { pullNotes } from '../src/notes/pull';
 import { setNoteCounts } from './support/notes';
 import { type Member, ok, startServer, type TestServer } from './support/server';
 
@@ -22,8 +21,11 @@ const write = (text: string, more = {}) => ok(sam.post('/notes', { text, ...more
 const texts = async (member = sam) => (await ok(member.get('/notes'))).items.map((note) => note.text);
 const record = (text: string, more = {}, time = server.clock.now()) =>
   editNote(blankNote(randomUUID(), time), { text, ...more }, time);
-const batch = (notes, member = sam) => ok(member.post('/notes/batch', { notes }));
-const pull = (cursor?: string, member = sam) => pullNotes(server.ctx, member, { cursor });
+const batch = (records, member = sam) => ok(member.post('/sync/notes', { records }));
+async function pull(from?: string, member = sam) {
+  const { changed, cursor, more } = (await ok(member.get(`/sync/changes${from ? `?records=${from}` : ''}`))).records;
+  return { notes: changed.notes ?? [], cursor, more };
+}
 
 describe('one note at a time', () => {
   test('a note is written, edited and deleted; an omitted field is kept and null removes', async () => {
@@ -117,23 +119,23 @@ describe('last write wins', () => {
   test('a delete that overtakes its own create still wins', async () => {
     const created = record('Call Dad', {}, Date.parse(at('09:00')));
     await batch([editNote(created, { text: null }, Date.parse(at('09:01')))]);
-    expect((await batch([created])).notes[0].text.value).toBeNull();
+    expect((await batch([created])).records[0].text.value).toBeNull();
   });
 });
 
 describe('backlogs', () => {
   test('one refused note holds up no other', async () => {
     const early = record('Early', { verse: { date: '2026-07-01', reference: 'Psalm 1:1' } });
-    const { notes, refusals } = await batch([early, record('Fine')]);
-    expect([notes.length, refusals]).toEqual([1, [expect.objectContaining({ id: early.id, code: 'future_date' })]]);
+    const { records, refusals } = await batch([early, record('Fine')]);
+    expect([records.length, refusals]).toEqual([1, [expect.objectContaining({ id: early.id, code: 'future_date' })]]);
     expect(await texts()).toEqual(['Fine']);
   });
 
   test('a batch of notes at every limit fits, and a longer batch is refused', async () => {
     const largest = () => record('a'.padEnd(280, '\u0001'), { tag: 'a'.padEnd(24, '\u0001') });
-    expect((await batch(Array.from({ length: 100 }, largest))).notes).toHaveLength(100);
-    const refused = await sam.post('/notes/batch', { notes: Array.from({ length: 101 }, () => record('a')) });
-    expect(refused).toMatchObject({ status: 400, body: { message: 'Send at most 100 entries at a time.' } });
+    expect((await batch(Array.from({ length: 100 }, largest))).records).toHaveLength(100);
+    const refused = await sam.post('/sync/notes', { records: Array.from({ length: 101 }, () => record('a')) });
+    expect(refused).toMatchObject({ status: 400, body: { message: 'Send at most 100 at a time.' } });
   });
 
   test('the notebook holds its limit under racing writes, and a delete makes room', async () => {
@@ -163,11 +165,11 @@ describe('backlogs', () => {
   });
 
   test('pulls are paged and incremental, and carry deletions', async () => {
-    for (let sent = 0; sent < 6; sent++) await batch(Array.from({ length: 100 }, () => record('a')));
+    for (let sent = 0; sent < 11; sent++) await batch(Array.from({ length: 100 }, () => record('a')));
     const first = await pull();
     await ok(sam.delete(`/notes/${first.notes[0].id}`));
     const second = await pull(first.cursor);
-    expect([first.notes.length, first.more, second.notes.length, second.more]).toEqual([500, true, 101, false]);
+    expect([first.notes.length, first.more, second.notes.length, second.more]).toEqual([1000, true, 101, false]);
     expect(second.notes.at(-1)).toMatchObject({ id: first.notes[0].id, text: { value: null } });
     await batch(first.notes.slice(0, 50));
     expect(await pull(second.cursor)).toEqual({ notes: [], cursor: second.cursor, more: false });

@@ -2,7 +2,6 @@ import { DEFAULT_USER_SETTINGS } from '@mens-social/core/accounts/schemas';
 import { DAY_MS, HOUR_MS } from '@mens-social/core/days';
 import { toInstant } from '@mens-social/core/wire';
 import { afterAll, expect, test } from 'vitest';
-import { pullAccount } from '../src/accounts/pull';
 import { nextEvent, ok, startServer } from './support/server';
 
 const server = await startServer();
@@ -21,13 +20,13 @@ test('an edit changes only the fields that it names, and none that are not his t
 
 test('changing the email takes his password and a free address', async () => {
   const [man, other] = [await server.signUp(), await server.signUp()];
-  const change = (email: string, password = man.password) => man.put('/me/email', { email, password });
+  const change = (email: string, password = man.password) => man.post('/me/email/change', { email, password });
   expect(await change('new@example.com', 'a wrong guess')).toMatchObject({
     status: 403,
     body: { code: 'wrong_password' },
   });
   expect((await change(other.email.toUpperCase())).body.code).toBe('email_taken');
-  expect((await ok(change('New@example.com'))).email).toBe('new@example.com');
+  expect((await ok(change('New@example.com'))).user.email).toBe('new@example.com');
   expect((await signIn(man.email, man.password)).status).toBe(401);
   await ok(signIn('new@example.com', man.password));
 });
@@ -74,8 +73,10 @@ test('his other phones are told to pull a change', async () => {
   const hint = nextEvent(await man.connect(), 'sync');
   await ok(man.patch('/me/settings', { milestoneOn: false }));
   await hint;
-  const account = await pullAccount(server.ctx, man);
-  expect(account).toMatchObject({ user: man.user, settings: { milestoneOn: false }, notifications: [] });
+  expect(await ok(man.get('/sync/changes'))).toMatchObject({
+    account: { user: man.user },
+    records: { changed: { settings: [{ id: 'milestoneOn', value: false }] } },
+  });
 });
 
 test('a change of password can be repeated by the phone that made it, and by no other', async () => {

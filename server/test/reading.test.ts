@@ -2,6 +2,7 @@ import { addDays } from '@mens-social/core/days';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { publishVerses } from '../src/reading/publish';
 import { starterVerse } from '../src/reading/starter';
+import { readDays } from './support/reads';
 import { ok, startServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -11,11 +12,12 @@ beforeEach(() => server.clock.set('2026-06-01T08:00:00Z'));
 
 const june = (...days) => days.map((day) => addDays('2026-05-31', day));
 const read = (man, date?) => ok(man.post('/verse/read', { date }));
-const readTogether = (man, dates) => ok(man.post('/verse/reads', { reads: dates.map((date) => ({ date })) }));
 const today = (man) => ok(man.get('/verse/today'));
 const congratulations = async (man) => (await ok(man.get('/notifications'))).items.map(({ title }) => title).sort();
-const pull = async (man, day, cursor?) =>
-  (await ok(man.get(`/sync?today=${day}${cursor ? `&reading=${cursor}` : ''}`))).reading;
+const pull = (man, today, last?) => {
+  const cursors = last && { plan: last.plan.cursor, records: last.records.cursor };
+  return ok(man.get(`/sync/changes?${new URLSearchParams({ today, ...cursors })}`));
+};
 const written = (date, reference, reflection) => ({ date, reference, reflection, text: 'Text.', translation: 'KJV' });
 
 test('a new man gets the verse of his own day, and reading it starts his streak', async () => {
@@ -34,7 +36,7 @@ test('a new man gets the verse of his own day, and reading it starts his streak'
 test('a lapsed streak shows 0 and keeps its best, and the next read starts again at 1', async () => {
   const man = await server.signUp();
   server.clock.set('2026-06-07T08:00:00Z');
-  await readTogether(man, june(1, 2, 3, 4, 5, 6));
+  await readDays(man, june(1, 2, 3, 4, 5, 6));
   expect((await today(man)).streak.current).toBe(6);
   server.clock.set('2026-06-09T08:00:00Z');
   expect((await today(man)).streak).toEqual({ current: 0, best: 6, lastReadDate: '2026-06-06' });
@@ -55,7 +57,7 @@ test('a change of the clocks neither loses a day nor doubles one', async () => {
 test('offline days that arrive late and out of order mend the streak, with one congratulation', async () => {
   const man = await server.signUp();
   server.clock.set('2026-06-13T08:00:00Z');
-  await readTogether(man, june(6, 7, 8, 9));
+  await readDays(man, june(6, 7, 8, 9));
   for (const date of june(12, 10, 11, 11)) await read(man, date);
   expect(await today(man)).toMatchObject({ read: false, streak: { current: 7, best: 7, lastReadDate: '2026-06-12' } });
   expect(await congratulations(man)).toEqual(['3 days in a row', '7 days in a row']);
@@ -64,7 +66,7 @@ test('offline days that arrive late and out of order mend the streak, with one c
 test('a sync that passes several milestones congratulates only the highest', async () => {
   const man = await server.signUp();
   server.clock.set('2026-06-15T08:00:00Z');
-  await readTogether(man, june(15, 14, 13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1));
+  await readDays(man, june(15, 14, 13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1));
   expect(await congratulations(man)).toEqual(['14 days in a row']);
 });
 
@@ -85,11 +87,11 @@ test('days that cannot count are refused, and do not hold up the rest', async ()
   expect((await man.post('/verse/read', { date: '2026-02-30' })).status).toBe(400);
   expect((await man.post('/verse/read', { reference: 'Hezekiah 1:1' })).body.code).toBe('no_verse');
   server.clock.set('2026-07-02T12:00:00Z');
-  const { reads, refused } = await readTogether(man, ['2026-06-01', '2026-06-02', '2026-07-03', '2026-07-04']);
-  expect(reads.map(({ date }) => date)).toEqual(['2026-06-02', '2026-07-03']);
-  expect(refused).toMatchObject([
-    { date: '2026-06-01', code: 'too_late' },
-    { date: '2026-07-04', code: 'future_date' },
+  const { records, refusals } = await readDays(man, ['2026-06-01', '2026-06-02', '2026-07-03', '2026-07-04']);
+  expect(records.map(({ id }) => id)).toEqual(['2026-06-02', '2026-07-03']);
+  expect(refusals).toMatchObject([
+    { id: '2026-06-01', code: 'too_late' },
+    { id: '2026-07-04', code: 'future_date' },
   ]);
 });
 
@@ -135,19 +137,20 @@ test('a pull brings two weeks ahead and his own reads, and afterwards only what 
   const [man, other] = [await server.signUp(), await server.signUp()];
   await read(other);
   const first = await pull(man, '2026-09-01');
-  expect(first).toMatchObject({ reads: [], more: false, plan: { from: '2026-08-31', to: '2026-09-15' } });
-  expect(first.plan.verses).toHaveLength(16);
+  expect(first.records.changed).toEqual({});
+  expect(first.plan.plan).toMatchObject({ from: '2026-08-31', to: '2026-09-15', verses: { length: 16 } });
 
   await read(man);
-  const second = await pull(man, '2026-09-01', first.cursor);
-  expect(second).toMatchObject({ plan: null, reads: [{ date: '2026-09-01' }] });
-  expect((await ok(man.get('/me/export'))).verseReads).toEqual(second.reads);
+  const second = await pull(man, '2026-09-01', first);
+  expect(second).toMatchObject({ plan: { plan: null }, records: { changed: { reads: [{ id: '2026-09-01' }] } } });
+  const [{ id: date, reference, readAt }] = second.records.changed.reads;
+  const exported = (await ok(man.get('/me/export'))).verseReads;
+  expect(exported).toEqual([{ date, reference, readAt: new Date(readAt).toISOString() }]);
 
   const edited = written('2026-09-15', 'John 11:35', 'New.');
   await publishVerses(server.ctx, [edited]);
-  const third = await pull(man, '2026-09-01', second.cursor);
-  expect([third.reads, third.plan.verses.at(-1)]).toEqual([[], edited]);
-  expect((await pull(man, '2026-09-01', '999999.x')).reads).toEqual(second.reads);
+  const third = await pull(man, '2026-09-01', second);
+  expect([third.records.changed, third.plan.plan.verses.at(-1)]).toEqual([{}, edited]);
 });
 
 test('a chapter comes with its passage marked, and a wrong reference with its cause', async () => {

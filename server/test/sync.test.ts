@@ -45,25 +45,22 @@ test('an answer is given, edited and undone, and is erased with its entry', asyn
   expect(JSON.stringify(await server.ctx.db.selectFrom('records').selectAll().execute())).not.toContain('Monday');
 });
 
-test('a later renaming of a tag does not undo moving one entry, and reaches an app that knows no versions', async () => {
+test('a later renaming of a tag does not undo moving one entry', async () => {
   const [moved, left] = [note(), note()];
   const renamed = (one) => ({ ...one, tag: { value: 'home', at: one.tag.at, bulkAt: at('10:00') } });
   await send('notes', renamed(moved), renamed(left));
   await send('notes', editNote(moved, { tag: 'prayer' }, at('09:00'), 'b'));
-  const { notes } = (await ok(sam.get('/sync'))).notes;
-  expect(notes.map(({ tag }) => tag)).toEqual([
-    { value: 'home', at: at('10:00') },
-    { value: 'prayer', at: at('09:00') },
-  ]);
+  const tagOf = async ({ id }) => (await ok(sam.get(`/notes/${id}`))).tag;
+  expect([await tagOf(moved), await tagOf(left)]).toEqual(['prayer', 'home']);
 });
 
-test('an app that knows no versions edits a note without losing its answer or setting its text aside', async () => {
-  await send(
-    'notes',
-    note({ answer: { date: '2026-06-10', text: 'He rang' }, verse: { date: null, reference: 'John 3:16' } }),
-  );
-  const [plain] = (await ok(sam.get('/sync'))).notes.notes;
-  await ok(sam.post('/notes/batch', { notes: [{ ...plain, text: { value: 'Visit Dad', at: at('09:00') } }] }));
+test('a call that names no version edits a note without losing its answer or setting its text aside', async () => {
+  const first = note({
+    answer: { date: '2026-06-10', text: 'He rang' },
+    verse: { date: null, reference: 'John 3:16' },
+  });
+  await send('notes', first);
+  await ok(sam.patch(`/notes/${first.id}`, { text: 'Visit Dad', updatedAt: '2026-06-10T09:00:00Z' }));
   expect(await download()).toMatchObject({
     notes: [{ text: 'Visit Dad', answer: { text: 'He rang' }, verseReference: 'John 3:16' }],
     setAside: [],

@@ -19,7 +19,7 @@ const serverTexts = async () => (await ok(sam.get('/notes'))).items.map((note) =
 async function fillNotebook(count: number, text = 'An old entry') {
   const note = (_, age: number) => editNote(blankNote(randomUUID(), 1e12 - age), { text, tag: 'old' }, 1e12);
   for (let sent = 0; sent < count; sent += 100)
-    await ok(sam.post('/notes/batch', { notes: Array.from({ length: 100 }, note) }));
+    await ok(sam.post('/sync/notes', { records: Array.from({ length: 100 }, note) }));
 }
 
 test('an entry written and edited offline outlives a kill, even when the list arrives before the upload', async () => {

@@ -93,7 +93,7 @@ export const profileEditSchema = z.object({
 });
 export type ProfileEdit = z.infer<typeof profileEditSchema>;
 
-/** `POST /me/email/change`, and `PUT /me/email` on a server with no mail service. */
+/** `POST /me/email/change` */
 export const emailChangeSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type EmailChange = z.infer<typeof emailChangeSchema>;
 

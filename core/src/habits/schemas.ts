@@ -1,22 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { CHANGES_PER_HABIT, habitRecordSchema, type Change } from '../records/habit';
-import { dayTickSchema } from '../records/tick';
-import {
-  cursorSchema,
-  daySchema,
-  idSchema,
-  instantSchema,
-  untilFirstFault,
-  pullPositionSchema,
-  textSchema,
-} from '../wire';
+import { CHANGES_PER_HABIT, type Change } from '../records/habit';
+import { daySchema, idSchema, instantSchema, untilFirstFault, textSchema } from '../wire';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
-
-/** One request carries this many writes, each with this many ticks, at most. */
-const WRITES_PER_BATCH = 20;
-const TICKS_PER_WRITE = 100;
 
 const nameSchema = textSchema('The name', LIMITS.habitName);
 
@@ -66,36 +53,5 @@ export const habitContentSchema = z.object({
   weekdays: untilFirstFault(changesSchema(weekdaysSchema).min(1)),
   archived: untilFirstFault(changesSchema(z.boolean())),
 });
-
-const tickSchema = z.object({ date: daySchema, done: z.boolean(), at: instantSchema });
-
-/** Whatever was done to one habit. With `createdAt`, a name and weekdays, it creates the habit if need be. */
-const habitWriteSchema = habitContentSchema.partial().extend({
-  id: idSchema,
-  ticks: untilFirstFault(z.array(tickSchema).max(TICKS_PER_WRITE)).optional(),
-  deletedAt: instantSchema.optional(),
-});
-export type HabitWrite = z.infer<typeof habitWriteSchema>;
-
-export const habitsPullSchema = pullPositionSchema.extend({
-  /** The cursor that was asked with. */
-  since: z.string().nullable(),
-  habits: z.array(habitRecordSchema),
-  deleted: z.array(z.string()),
-  logs: z.array(dayTickSchema),
-});
-export type HabitsPull = z.infer<typeof habitsPullSchema>;
-
-export const habitBatchSchema = z.object({
-  writes: z.array(habitWriteSchema).max(WRITES_PER_BATCH),
-  cursor: cursorSchema.optional(),
-});
-export type HabitBatch = z.infer<typeof habitBatchSchema>;
-
-export const habitBatchAnswerSchema = z.object({
-  refused: z.array(z.object({ id: z.string(), code: z.string(), message: z.string() })),
-  changes: habitsPullSchema,
-});
-export type HabitBatchAnswer = z.infer<typeof habitBatchAnswerSchema>;
 
 export const TOO_MANY_HABITS = `You can keep ${LIMITS.habitsPerUser} habits. Delete one to add another.`;

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { referenceSchema } from '../reading/schemas';
-import { editTimeSchema, stamped } from '../records/kind';
-import { answerSchema, noteKind } from '../records/note';
-import { daySchema, idSchema, instantSchema, pullPositionSchema, refusalSchema, textSchema } from '../wire';
+import { answerSchema } from '../records/note';
+import { daySchema, idSchema, instantSchema, textSchema } from '../wire';
 
 export const NOTEBOOK_FULL = 'Your notebook is full. Delete an entry to make room.';
 
@@ -43,38 +42,6 @@ export const noteContentSchema = z.object({
   tags: z.array(tagNameSchema),
   verses: z.array(z.object({ date: daySchema.nullable(), reference: referenceSchema.nullable() })),
 });
-
-/** A note whose writes name no version: in each of these fields the last write wins. Null text deletes it. */
-const plainNoteSchema = z.object({
-  id: z.string(),
-  createdAt: editTimeSchema,
-  text: stamped(z.string().nullable()),
-  tag: stamped(z.string().nullable()),
-  pinned: stamped(z.boolean()),
-  verse: stamped(z.object({ date: z.string(), reference: z.string().nullable() }).nullable()),
-});
-export type PlainNote = z.infer<typeof plainNoteSchema>;
-
-const plainNoteInputSchema = plainNoteSchema.extend({
-  id: idSchema,
-  text: stamped(noteTextSchema.nullable()),
-  tag: stamped(tagNameSchema.nullable()),
-  verse: stamped(z.object({ date: daySchema, reference: referenceSchema.nullable() }).nullable()),
-});
-
-export const noteBatchSchema = z.object({
-  notes: z.array(plainNoteInputSchema).max(noteKind.batchSize, `Send at most ${noteKind.batchSize} entries at a time.`),
-});
-
-/** Each note of a batch comes back merged, or is refused on its own. */
-export const noteBatchAnswerSchema = z.object({
-  notes: z.array(plainNoteSchema),
-  refusals: z.array(refusalSchema.extend({ id: z.string() })),
-});
-export type NoteBatchAnswer = z.infer<typeof noteBatchAnswerSchema>;
-
-export const notesPullSchema = pullPositionSchema.extend({ notes: z.array(plainNoteSchema) });
-export type NotesPull = z.infer<typeof notesPullSchema>;
 
 export const noteEditSchema = z.object({
   text: noteTextSchema.optional(),

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { daySchema, instantSchema, pullPositionSchema, refusalSchema, textSchema } from '../wire';
+import { daySchema, instantSchema, pullPositionSchema, textSchema } from '../wire';
 
 /** How many days past today the phone holds. */
 export const DAYS_AHEAD = 14;
 /** How late a read made offline may arrive. */
 export const LATE_READ_DAYS = 30;
-const READS_PER_BATCH = 100;
 export const VERSE_LIMITS = { reference: 80, text: 1500, reflection: 1500, translation: 40 } as const;
 
 export const referenceSchema = textSchema('The reference', VERSE_LIMITS.reference);
@@ -37,27 +36,13 @@ export const readInputSchema = z.object({
 });
 export type ReadInput = z.infer<typeof readInputSchema>;
 
-export const readBatchSchema = z.object({
-  reads: z.array(readInputSchema).max(READS_PER_BATCH, `Send at most ${READS_PER_BATCH} reads at a time.`),
-});
-
-export const verseReadSchema = z.object({ date: z.string(), reference: z.string(), readAt: z.string() });
-export type VerseRead = z.infer<typeof verseReadSchema>;
-
-export const readOutcomeSchema = z.object({
-  streak: streakSchema,
-  /** The stored read of each accepted day: the first to arrive wins. */
-  reads: z.array(verseReadSchema),
-  refused: z.array(refusalSchema.extend({ date: z.string() })),
-});
-export type ReadOutcome = z.infer<typeof readOutcomeSchema>;
+/** A read as his export lists it. */
+export type VerseRead = Record<'date' | 'reference' | 'readAt', string>;
 
 /** The verses from `from` to `to`. A day between them that has none is known to have none. */
 export const readingPlanSchema = z.object({ from: z.string(), to: z.string(), verses: z.array(dailyVerseSchema) });
 
-export const readingPullSchema = pullPositionSchema.extend({
-  reads: z.array(verseReadSchema),
+export const planPullSchema = pullPositionSchema.extend({
   /** Null when the plan is the one that came with the cursor. */
   plan: readingPlanSchema.nullable(),
 });
-export type ReadingPull = z.infer<typeof readingPullSchema>;

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { accountPullSchema, userSettingsSchema } from '../accounts/schemas';
+import { accountPullSchema } from '../accounts/schemas';
 import { activityPullSchema } from '../activity/schemas';
-import { habitsPullSchema } from '../habits/schemas';
 import { blockedPullSchema } from '../moderation/schemas';
-import { notesPullSchema } from '../notes/schemas';
-import { readingPullSchema } from '../reading/schemas';
+import { planPullSchema } from '../reading/schemas';
 import { scripturePullSchema } from '../scripture/schemas';
 import { cursorSchema, daySchema, pullPositionSchema, refusalSchema } from '../wire';
 
@@ -18,7 +16,7 @@ const recordsPullSchema = pullPositionSchema.extend({
 /** `GET /sync/changes`: everything of his own that changed. Ask again while any section has `more`. */
 export const pullSchema = z.object({
   account: accountPullSchema,
-  plan: readingPullSchema.omit({ reads: true }),
+  plan: planPullSchema,
   scripture: scripturePullSchema,
   records: recordsPullSchema,
   activity: activityPullSchema,
@@ -26,15 +24,6 @@ export const pullSchema = z.object({
 });
 export type Pull = z.infer<typeof pullSchema>;
 export type SectionName = keyof Pull;
-
-/** `GET /sync`: the same data by feature, without versions or times of ticks. */
-export const plainPullSchema = z.object({
-  account: accountPullSchema.extend({ settings: userSettingsSchema }),
-  reading: readingPullSchema,
-  notes: notesPullSchema,
-  habits: habitsPullSchema,
-});
-export type PlainPull = z.infer<typeof plainPullSchema>;
 
 /** The phone's day, and by each section's name where its last page ended. With no cursor a section starts over. */
 export type PullQuery = Partial<Record<string, string>>;

@@ -33,24 +33,13 @@ async function setEmail(trx: Trx, userId: string, email: string): Promise<User> 
   );
 }
 
-/** Only for a server that has no way to send a code. */
-export function changeEmailAtOnce(ctx: Context, user: SignedInUser, { email, password }: EmailChange): Promise<User> {
-  if (ctx.settings.smtpUrl)
-    throw new RefusalError(
-      409,
-      'confirmation_needed',
-      'A new email address has to be confirmed with a code. Update the app to change it.',
-    );
-  return withPassword(ctx, user, password, (trx) => setEmail(trx, user.id, email));
-}
-
 export async function requestEmailChange(
   ctx: Context,
   user: SignedInUser,
-  change: EmailChange,
+  { email, password }: EmailChange,
 ): Promise<EmailChangeAnswer> {
-  if (!ctx.settings.smtpUrl) return { codeSent: false, user: await changeEmailAtOnce(ctx, user, change) };
-  const { email, password } = change;
+  if (!ctx.settings.smtpUrl)
+    return { codeSent: false, user: await withPassword(ctx, user, password, (trx) => setEmail(trx, user.id, email)) };
   const code = newCode();
   const codeHash = await hashSecret(code, user.id);
   await withPassword(ctx, user, password, async (trx) => {

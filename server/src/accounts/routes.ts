@@ -18,7 +18,7 @@ import type { App } from '../http/app-type';
 import { editUserSettings, loadUserSettings } from '../user-settings/service';
 import type { PersonalData } from '../users/personal-data';
 import { loadUser, presentUser } from '../users/queries';
-import { changeEmailAtOnce, confirmEmailChange, requestEmailChange } from './email-change';
+import { confirmEmailChange, requestEmailChange } from './email-change';
 import { deleteAccount, finishErasures } from './erase';
 import { exportAccount } from './export';
 import { changePassword, editProfile } from './profile';
@@ -36,18 +36,6 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
     '/me',
     { schema: { summary: 'Change his name, timezone or photo', body: profileEditSchema, response } },
     ({ user, body }) => editProfile(ctx, user.id, body),
-  );
-
-  app.put(
-    '/me/email',
-    {
-      schema: {
-        summary: 'Change his email at once, on a server that sends no mail',
-        body: emailChangeSchema,
-        response,
-      },
-    },
-    ({ user, body }) => changeEmailAtOnce(ctx, user, body),
   );
 
   app.post(

@@ -1,20 +1,10 @@
-import {
-  createHabitSchema,
-  editHabitSchema,
-  habitBatchAnswerSchema,
-  habitBatchSchema,
-  habitSchema,
-  putTickSchema,
-} from '@mens-social/core/habits/schemas';
+import { createHabitSchema, editHabitSchema, habitSchema, putTickSchema } from '@mens-social/core/habits/schemas';
 import { dayTickSchema } from '@mens-social/core/records/tick';
 import { daySchema, idSchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { applyBatch, createHabit, deleteHabit, editHabit, listHabits, putLog } from './service';
-
-/** Room for a full batch of ticks. */
-const BATCH_BYTES = 512 * 1024;
+import { createHabit, deleteHabit, editHabit, listHabits, putLog } from './service';
 
 const params = z.object({ id: idSchema });
 
@@ -65,18 +55,5 @@ export function habitRoutes(app: App, ctx: Context): void {
       },
     },
     (request) => putLog(ctx, request.user, request.params, request.body),
-  );
-
-  app.post(
-    '/habits/batch',
-    {
-      bodyLimit: BATCH_BYTES,
-      schema: {
-        summary: 'Apply a phone’s waiting writes; answers with those refused, and with all changes since the cursor',
-        body: habitBatchSchema,
-        response: { 200: habitBatchAnswerSchema },
-      },
-    },
-    ({ user, body }) => applyBatch(ctx, user, body),
   );
 }

@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isTicked } from '@mens-social/core/habits/ticked-days';
 import { DAY_MS, type Day } from '@mens-social/core/days';
-import type {
-  CreateHabit,
-  EditHabit,
-  Habit,
-  HabitBatch,
-  HabitBatchAnswer,
-  HabitWrite,
-} from '@mens-social/core/habits/schemas';
+import type { CreateHabit, EditHabit, Habit } from '@mens-social/core/habits/schemas';
 import { habitStreak } from '@mens-social/core/habits/streak';
 import {
   changesOfEdit,
@@ -19,16 +12,15 @@ import {
   type HabitRecord,
   type SyncedHabit,
 } from '@mens-social/core/records/habit';
-import { tickId, ticksOfWrite, type DayTick } from '@mens-social/core/records/tick';
+import { tickId, type DayTick } from '@mens-social/core/records/tick';
 import { toInstant } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import type { EditClock } from '../sync/edit-times';
 import { findRecord } from '../sync/queries';
-import { asHeld, presentRefusals, writeAs, writeRecord, writeRecords, type Proposal } from '../sync/write';
+import { writeAs, writeRecord, type Proposal } from '../sync/write';
 import { dayIn } from '../zones';
-import { pullHabits } from './pull';
 import { loadDoneDays, loadHabits, type StoredHabit } from './queries';
 import { habitRules, tickRules } from './rules';
 
@@ -115,19 +107,4 @@ export async function putLog(
   );
   const { doneDays } = await requireHabit(ctx, user, await findRecord(ctx.db, habitKind, user.id, habitId));
   return { habitId, date, done: isTicked(doneDays, date) };
-}
-
-const habitIn = (write: HabitWrite): Proposal<SyncedHabit> => ({
-  id: write.id,
-  propose: (known, clock) => changed(known, clock.cap({ ...write, ticks: undefined })),
-});
-
-export async function applyBatch(ctx: Context, user: SignedInUser, batch: HabitBatch): Promise<HabitBatchAnswer> {
-  const refused = await writeAs(ctx, user, async (scope) => {
-    const habits = await writeRecords(scope, habitRules, batch.writes.map(habitIn));
-    const ticks = await writeRecords(scope, tickRules, batch.writes.flatMap(ticksOfWrite).map(asHeld));
-    const byHabit = new Map(ticks.refusals.map(([id, refusal]) => [id.slice(0, id.indexOf('/')), refusal]));
-    return presentRefusals([...new Map([...byHabit, ...habits.refusals])]);
-  });
-  return { refused, changes: await pullHabits(ctx, user, batch) };
 }

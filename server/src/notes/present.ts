@@ -1,4 +1,4 @@
-import type { Note, PlainNote } from '@mens-social/core/notes/schemas';
+import type { Note } from '@mens-social/core/notes/schemas';
 import { lastEditOf } from '@mens-social/core/records/kind';
 import type { NoteRecord } from '@mens-social/core/records/note';
 import { toInstant } from '@mens-social/core/wire';
@@ -17,17 +17,5 @@ export function presentNote(userId: string, note: NoteRecord): Note {
     deleted: note.text.value === null,
     createdAt: toInstant(note.createdAt),
     updatedAt: toInstant(lastEditOf({ ...note, createdAt: 0 })),
-  };
-}
-
-export function plainNote({ id, createdAt, text, tag, pinned, verse }: NoteRecord): PlainNote {
-  const { date = null, reference = null } = verse.value ?? {};
-  return {
-    id,
-    createdAt,
-    text: { value: text.value, at: text.at },
-    tag: { value: tag.value, at: tag.bulkAt ?? tag.at },
-    pinned,
-    verse: { value: date === null ? null : { date, reference }, at: verse.at },
   };
 }

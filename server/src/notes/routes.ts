@@ -1,22 +1,12 @@
-import {
-  newNoteSchema,
-  noteBatchAnswerSchema,
-  noteBatchSchema,
-  noteDeletionSchema,
-  noteEditSchema,
-  noteSchema,
-} from '@mens-social/core/notes/schemas';
+import { newNoteSchema, noteDeletionSchema, noteEditSchema, noteSchema } from '@mens-social/core/notes/schemas';
 import { idSchema, pageQuerySchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { changeNote, createNote, deleteNote, listNotes, mergePlainNotes, readNote } from './service';
+import { changeNote, createNote, deleteNote, listNotes, readNote } from './service';
 
 const params = z.object({ id: idSchema });
 const response = { 200: noteSchema };
-
-/** A full batch of notes at every limit. */
-const BATCH_BYTES = 512 * 1024;
 
 export function noteRoutes(app: App, ctx: Context): void {
   app.get(
@@ -57,18 +47,5 @@ export function noteRoutes(app: App, ctx: Context): void {
       },
     },
     ({ user, params, query, body }) => deleteNote(ctx, user, params.id, body.updatedAt ?? query.updatedAt),
-  );
-
-  app.post(
-    '/notes/batch',
-    {
-      bodyLimit: BATCH_BYTES,
-      schema: {
-        summary: 'Merge in several notes; in each field the later edit wins',
-        body: noteBatchSchema,
-        response: { 200: noteBatchAnswerSchema },
-      },
-    },
-    ({ user, body }) => mergePlainNotes(ctx, user, body.notes),
   );
 }

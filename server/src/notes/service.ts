@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewNoteInput, Note, NoteBatchAnswer, NoteEditInput, PlainNote } from '@mens-social/core/notes/schemas';
+import type { NewNoteInput, Note, NoteEditInput } from '@mens-social/core/notes/schemas';
 import { later, type Stamped } from '@mens-social/core/records/kind';
 import { blankNote, editNote, isLive, noteKind, type NoteEdit, type NoteRecord } from '@mens-social/core/records/note';
 import type { Page } from '@mens-social/core/wire';
@@ -10,13 +10,12 @@ import type { SignedInUser } from '../signed-in-user';
 import type { EditClock } from '../sync/edit-times';
 import { findRecord, listedRowsOf, recordIn } from '../sync/queries';
 import type { WriteScope } from '../sync/rules';
-import { presentRefusals, writeAs, writeRecord, writeRecords, type Proposal } from '../sync/write';
+import { writeAs, writeRecord } from '../sync/write';
 import { referenceShown } from '../reading/plan';
-import { plainNote, presentNote } from './present';
+import { presentNote } from './present';
 import { noteRules } from './rules';
 
 const PAGE_SIZE = 100;
-const PLAIN_FIELDS = ['text', 'tag', 'pinned', 'verse'] as const;
 
 const missing = (): RefusalError => notFound('That entry');
 
@@ -92,22 +91,4 @@ export function deleteNote(ctx: Context, user: SignedInUser, id: string, updated
       ? known
       : lastWriteWins(known, { text: null }, clock.timeOf(updatedAt, null));
   });
-}
-
-const asPlain = (sent: PlainNote): Proposal<NoteRecord> => ({
-  id: sent.id,
-  propose(known, clock) {
-    const incoming = clock.cap(sent);
-    const note = known ?? blankNote(sent.id, incoming.createdAt);
-    const held = plainNote(note);
-    return PLAIN_FIELDS.filter((field) => later<Stamped<unknown>>(held[field], incoming[field]) !== held[field]).reduce(
-      (edited, field) => editNote(edited, { [field]: incoming[field].value }, incoming[field].at),
-      note,
-    );
-  },
-});
-
-export async function mergePlainNotes(ctx: Context, user: SignedInUser, notes: PlainNote[]): Promise<NoteBatchAnswer> {
-  const { records, refusals } = await writeAs(ctx, user, (scope) => writeRecords(scope, noteRules, notes.map(asPlain)));
-  return { notes: records.map(plainNote), refusals: presentRefusals(refusals) };
 }

@@ -1,14 +1,10 @@
 import { hash } from 'node:crypto';
 import { addDays, type Day } from '@mens-social/core/days';
-import { DAYS_AHEAD, type ReadingPull } from '@mens-social/core/reading/schemas';
-import { readKind } from '@mens-social/core/records/read';
+import { DAYS_AHEAD } from '@mens-social/core/reading/schemas';
 import type { Pull } from '@mens-social/core/sync/schemas';
 import type { Context } from '../context';
 import type { SignedInUser } from '../signed-in-user';
-import { changesSince } from '../sync/pull';
-import { recordIn } from '../sync/queries';
 import { plannedDays } from './plan';
-import { presentRead } from './queries';
 import { catalogueOf, chaptersOf } from './scripture';
 import { versesOfMonth } from './service';
 import { bibleChoiceOf, translate } from './translate';
@@ -54,23 +50,4 @@ export async function pullPlan(ctx: Context, user: SignedInUser, { cursor, today
   const plan = { from, to, verses: days.flatMap(({ verse }) => (verse ? translate(verse, choice) : [])) };
   const fingerprint = fingerprintOf(plan);
   return { plan: cursor === fingerprint ? null : plan, cursor: fingerprint, more: false };
-}
-
-/** His reads and the plan as one section, whose cursor joins theirs. */
-export async function pullReading(
-  ctx: Context,
-  user: SignedInUser,
-  { cursor = '', today }: From,
-): Promise<ReadingPull> {
-  const [, after, held] = /^(\d+)\.(.+)$/.exec(cursor) ?? [];
-  const [{ rows, end, more }, planned] = await Promise.all([
-    changesSince(ctx.db, { userId: user.id, after: Number(after), size: 2000, kinds: [readKind] }),
-    pullPlan(ctx, user, { cursor: held, today }),
-  ]);
-  return {
-    reads: rows.map((row) => presentRead(recordIn(readKind, row))),
-    plan: planned.plan,
-    cursor: `${end}.${planned.cursor}`,
-    more,
-  };
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, daysBetween, HOUR_MS, latestDayOnEarth, type Day } from '@mens-social/core/days';
-import { LATE_READ_DAYS, referenceSchema, type ReadInput, type ReadOutcome } from '@mens-social/core/reading/schemas';
+import { LATE_READ_DAYS, referenceSchema, type ReadInput, type Streak } from '@mens-social/core/reading/schemas';
 import { readKind, type Read } from '@mens-social/core/records/read';
 import { milestoneGained, streakOf, withDays } from '@mens-social/core/reading/streak';
 import { daySchema } from '@mens-social/core/wire';
@@ -9,10 +9,10 @@ import { RefusalError } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import { readEpoch } from '../sync/epoch';
 import { requireValid, type RecordRules, type WriteScope } from '../sync/rules';
-import { writeAs, writeRecords, type Proposal } from '../sync/write';
+import { writeAs, writeRecord } from '../sync/write';
 import { dayIn } from '../zones';
 import { verseAsGiven, verseShown } from './plan';
-import { loadRuns, presentRead, saveRuns } from './queries';
+import { loadRuns, saveRuns } from './queries';
 
 const refusal = (code: string, message: string): RefusalError => new RefusalError(400, code, message);
 
@@ -64,11 +64,12 @@ export const readRules: RecordRules<Read> = {
   },
 };
 
-/** Records days as read. A day already read stays as it is, and one refused day does not hold up the others. */
-export function recordReads(ctx: Context, user: SignedInUser, inputs: ReadInput[]): Promise<ReadOutcome> {
+/** Records a day as read. A day that is already read stays as it is. */
+export function recordRead(ctx: Context, user: SignedInUser, input: ReadInput): Promise<{ streak: Streak }> {
   return writeAs(ctx, user, async (scope) => {
     const today = dayIn(user.timezone, scope.now);
-    const proposalOf = ([id, { reference, readAt }]: [Day, ReadInput]): Proposal<Read> => ({
+    const { date: id = today, reference, readAt } = input;
+    await writeRecord(scope, readRules, {
       id,
       propose: async (known) =>
         known ?? {
@@ -77,12 +78,6 @@ export function recordReads(ctx: Context, user: SignedInUser, inputs: ReadInput[
           readAt: readAt === undefined && id === today ? scope.now : Math.min(Date.parse(readAt ?? id), scope.now),
         },
     });
-    const byDate = new Map(inputs.map((input) => [input.date ?? today, input]));
-    const { records, refusals } = await writeRecords(scope, readRules, [...byDate].map(proposalOf));
-    return {
-      streak: streakOf(await loadRuns(scope.trx, user.id), today),
-      reads: records.map(presentRead),
-      refused: refusals.map(([date, { code, message }]) => ({ code, message, date })),
-    };
+    return { streak: streakOf(await loadRuns(scope.trx, user.id), today) };
   });
 }

@@ -1,8 +1,6 @@
 import {
   dailyVerseSchema,
-  readBatchSchema,
   readInputSchema,
-  readOutcomeSchema,
   referenceSchema,
   streakSchema,
   verseTodaySchema,
@@ -12,9 +10,9 @@ import { daySchema, pageSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
-import { recordReads } from './reads';
+import { recordRead } from './reads';
 import { askedTranslation, scriptureRoutes } from './scripture-routes';
-import { recordRead, verseOfDay, versesOfMonth, verseToday } from './service';
+import { verseOfDay, versesOfMonth, verseToday } from './service';
 import { bibleChoiceOf } from './translate';
 
 export function verseRoutes(app: App, ctx: Context): void {
@@ -34,18 +32,6 @@ export function verseRoutes(app: App, ctx: Context): void {
       },
     },
     ({ user, body }) => recordRead(ctx, user, body),
-  );
-
-  app.post(
-    '/verse/reads',
-    {
-      schema: {
-        summary: 'Record days read offline, each accepted or refused by itself',
-        body: readBatchSchema,
-        response: { 200: readOutcomeSchema },
-      },
-    },
-    ({ user, body }) => recordReads(ctx, user, body.reads),
   );
 
   app.get(

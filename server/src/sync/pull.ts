@@ -17,7 +17,6 @@ interface Span {
   userId: string;
   after: number;
   size: number;
-  kinds?: { name: string }[];
 }
 
 /** Read before the rows: whatever commits meanwhile lies beyond it, and comes whole in the next pull. */
@@ -29,34 +28,20 @@ async function positionOf(db: Db, userId: string): Promise<{ epoch: string; late
     .executeTakeFirstOrThrow(() => signedOut());
 }
 
-async function changesUpTo(db: Db, latest: number, { userId, after, size, kinds }: Span): Promise<Changes> {
+async function changesUpTo(db: Db, latest: number, { userId, after, size }: Span): Promise<Changes> {
   if (after === latest) return { rows: [], end: latest, more: false };
-  const every = db
+  const found = await db
     .selectFrom('records')
     .select(['kind', 'json', 'revision'])
     .where('userId', '=', userId)
     .where('revision', '>', after)
     .where('revision', '<=', latest)
     .orderBy('revision')
-    .limit(size + 1);
-  const found = await (
-    kinds
-      ? every.where(
-          'kind',
-          'in',
-          kinds.map(({ name }) => name),
-        )
-      : every
-  ).execute();
+    .limit(size + 1)
+    .execute();
   // Rows may share a revision, and must then share a page.
   const end = (found[size]?.revision ?? latest + 1) - 1;
   return { rows: found.filter(({ revision }) => revision <= end), end, more: end < latest };
-}
-
-/** A page of his records that changed after a revision. One that was never issued starts from the beginning. */
-export async function changesSince(db: Db, span: Span): Promise<Changes> {
-  const { latest } = await positionOf(db, span.userId);
-  return changesUpTo(db, latest, { ...span, after: span.after <= latest ? span.after : 0 });
 }
 
 /** The cursor is the database's epoch and a revision. */

@@ -1,13 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { SyncedRecord } from '@mens-social/core/records/kind';
-import {
-  plainPullSchema,
-  pullQuerySchema,
-  pullSchema,
-  recordRefusalsSchema,
-  type PlainPull,
-  type Pull,
-} from '@mens-social/core/sync/schemas';
+import { pullQuerySchema, pullSchema, recordRefusalsSchema, type Pull } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';
@@ -16,7 +9,7 @@ import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { ensureEpoch, readEpoch } from './epoch';
 import type { RecordRules } from './rules';
-import { asHeld, presentRefusals, writeAs, writeRecords } from './write';
+import { asHeld, writeAs, writeRecords } from './write';
 
 const BATCH_BYTES = 512 * 1024;
 
@@ -26,26 +19,23 @@ type Sections<Answers> = { [Name in keyof Answers]: Section<Answers[Name]> };
 export interface SyncParts {
   kinds: RecordRules<SyncedRecord>[];
   pull: Sections<Pull>;
-  plainPull: Sections<PlainPull>;
 }
 
-function pullRoute(
-  app: App,
-  ctx: Context,
-  path: string,
-  summary: string,
-  answer: z.ZodType,
-  sections: Record<string, Section<unknown>>,
-): void {
+function pullRoute(app: App, ctx: Context, sections: Record<string, Section<unknown>>): void {
+  const summary = 'What changed in his own data since each cursor';
   const querystring = pullQuerySchema(Object.keys(sections));
-  app.get(path, { schema: { summary, querystring, response: { 200: answer } } }, async ({ user, query }) => {
-    const today = query.today ?? dayIn(user.timezone, ctx.now());
-    const pulled = Object.entries(sections).map(async ([name, pull]) => [
-      name,
-      await pull(ctx, user, { cursor: query[name], today }),
-    ]);
-    return Object.fromEntries(await Promise.all(pulled));
-  });
+  app.get(
+    '/sync/changes',
+    { schema: { summary, querystring, response: { 200: pullSchema } } },
+    async ({ user, query }) => {
+      const today = query.today ?? dayIn(user.timezone, ctx.now());
+      const pulled = Object.entries(sections).map(async ([name, pull]) => [
+        name,
+        await pull(ctx, user, { cursor: query[name], today }),
+      ]);
+      return Object.fromEntries(await Promise.all(pulled));
+    },
+  );
 }
 
 function writeRoute(app: App, ctx: Context, rules: RecordRules<SyncedRecord>): void {
@@ -63,14 +53,16 @@ function writeRoute(app: App, ctx: Context, rules: RecordRules<SyncedRecord>): v
     },
     async ({ user, body }) => {
       const written = await writeAs(ctx, user, (scope) => writeRecords(scope, rules, body.records.map(asHeld)));
-      return { records: written.records, refusals: presentRefusals(written.refusals) };
+      return {
+        records: written.records,
+        refusals: written.refusals.map(([id, { code, message }]) => ({ id, code, message })),
+      };
     },
   );
 }
 
-export function syncRoutes(app: App, ctx: Context, { kinds, pull, plainPull }: SyncParts): void {
-  pullRoute(app, ctx, '/sync/changes', 'What changed in his own data since each cursor', pullSchema, pull);
-  pullRoute(app, ctx, '/sync', 'The same changes by feature, with no versions', plainPullSchema, plainPull);
+export function syncRoutes(app: App, ctx: Context, { kinds, pull }: SyncParts): void {
+  pullRoute(app, ctx, pull);
   for (const rules of kinds) writeRoute(app, ctx, rules);
 }
 

@@ -1,5 +1,4 @@
 import { mergeRecords, type SyncedRecord } from '@mens-social/core/records/kind';
-import type { RecordsAnswer } from '@mens-social/core/sync/schemas';
 import { isStorable } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { invalid, RefusalError } from '../errors';
@@ -135,6 +134,3 @@ export async function writeRecord<Item extends SyncedRecord>(
   if (refusals[0]) throw refusals[0][1];
   return records[0];
 }
-
-export const presentRefusals = (refusals: Written<unknown>['refusals']): RecordsAnswer<unknown>['refusals'] =>
-  refusals.map(([id, { code, message }]) => ({ id, code, message }));
