@@ -1,3 +1,4 @@
+import { ChangedSections } from './db/changed-sections';
 import type { Database, Db, Sharing, Trx } from './db/database';
 import { Jobs } from './jobs';
 import type { Log } from './log';
@@ -26,19 +27,20 @@ export function createContext(parts: Pick<Context, 'database' | 'settings' | 'lo
   const realtime = new Realtime();
 
   async function write<Result>(work: (trx: Trx) => Promise<Result>, sharing?: Sharing): Promise<Result> {
-    const effects: (() => unknown)[] = [];
-    const hinted = new Set<string>();
-    const result = await database.transact((db) => {
-      effects.length = 0;
-      hinted.clear();
-      return work(
-        Object.assign(db, {
-          afterCommit: (effect: () => unknown) => void effects.push(effect),
-          hintSync: (userId: string) => void hinted.add(userId),
-        }),
-      );
+    const { result, effects, changed } = await database.transact(async (db) => {
+      const effects: (() => unknown)[] = [];
+      const changed = new ChangedSections();
+      const extras: Omit<Trx, keyof Db> = {
+        afterCommit: (effect) => void effects.push(effect),
+        hintSync: (userId, section, writer) => changed.hint(userId, section, writer),
+        raiseVersion: (userId, section) => changed.raise(userId, section),
+      };
+      const result = await work(Object.assign(db, extras));
+      await changed.storeVersions(db);
+      return { result, effects, changed };
     }, sharing);
-    for (const userId of hinted) realtime.emitToUser(userId, 'sync');
+    for (const [userId, { sections, writer }] of changed.hints)
+      realtime.emitToUser(userId, 'sync', { sections: [...sections] }, writer);
     for (const effect of effects) {
       try {
         await effect();

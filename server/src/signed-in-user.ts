@@ -1,6 +1,7 @@
 /** Who is making a request, or holding a socket. */
 export interface SignedInUser {
   id: string;
+  email: string;
   displayName: string;
   timezone: string;
   photoKey: string | null;

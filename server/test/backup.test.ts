@@ -5,7 +5,6 @@ import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { restore } from '../src/backup/restore';
 import { commandLog } from '../src/log';
-import { pullNotes } from '../src/notes/pull';
 import { readSettings } from '../src/settings';
 import { runCommand } from './support/command';
 import { useEveryFeature } from './support/full-account';
@@ -46,7 +45,7 @@ test('a backup taken while photos come and go restores whole, and phones that we
   }
   expect(result).toMatchObject({ code: 0, stdout: expect.stringContaining('Backed up 2 accounts') });
   await ok(man.post('/notes', { text: 'Written after the backup' }));
-  const { cursor } = await pullNotes(before.ctx, man, {});
+  const { cursor } = (await ok(man.get('/sync/changes'))).records;
 
   expect(await runCommand(restored.env, 'restore', backup.dataDir)).toMatchObject({ code: 0 });
   const after = await serverOn(restored.env);
@@ -55,7 +54,10 @@ test('a backup taken while photos come and go restores whole, and phones that we
   expect(await ok(again.get(`/media/${checkIn.photoKey}`))).toEqual(await ok(man.get(`/media/${checkIn.photoKey}`)));
   for (const { photoKey } of await group.feed(again)) await ok(again.get(`/media/${photoKey}?size=feed`));
   await ok(again.post('/notes', { text: 'Written after the restore' }));
-  expect((await pullNotes(after.ctx, man, { cursor })).notes).toHaveLength(1);
+  expect((await ok(again.get(`/sync/changes?records=${cursor}`))).records).toMatchObject({
+    startedOver: true,
+    changed: { notes: [{ text: { value: 'Kept note' } }, { text: { value: 'Written after the restore' } }] },
+  });
 
   const refusals = await Promise.all([
     runCommand(live.env, 'restore', backup.dataDir),

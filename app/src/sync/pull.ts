@@ -23,9 +23,9 @@ import { wakeOutbox } from './outbox';
 import { createAccountStore } from './account-store';
 import { joinParts, whileAccountOpen, type AccountPart } from './account-parts';
 
-/** Socket hints can be lost. */
+/** The app also pulls this often, because a socket hint can be lost. */
 const HEARTBEAT_MS = 5 * MINUTE_MS;
-/** The first pull follows the socket, so that no change falls between the two. It waits this long at most. */
+/** The first pull waits for the socket to open, so that no change is missed between the two, but at most this long. */
 const SOCKET_WAIT_MS = 1000;
 
 interface PullSection<Section> {
@@ -41,7 +41,7 @@ export const useConnection = create<{ online: boolean; trouble?: string }>(() =>
 /** The server is back in reach after a gap, so anything cached may be out of date. */
 export const reconnected = createSignal();
 
-/** The server has gone back to a backup. It fires again at the next pull if the app is killed before it is mended. */
+/** The server was restored from a backup. If the app is killed before it has queued its data, this fires again. */
 export const serverRestored = createSignal<[waitUntil: (requeued: Promise<unknown>) => void]>();
 
 const sections = new Map<SectionName, PullSection<never>>();
@@ -117,7 +117,7 @@ export function syncNow(): Promise<void> {
   return started.pulling;
 }
 
-/** Sends what waits and pulls, now, whatever the backoff. */
+/** Sends the outbox and pulls at once, without waiting for a retry's delay. */
 export function catchUp(): void {
   wakeOutbox();
   void syncNow();
@@ -147,7 +147,7 @@ function keepInStep(): (() => void)[] {
       catchUp();
       reconnected.emit();
     }),
-    // One request's fate may be its own, so a pull settles whether the connection has changed.
+    // One request can fail or succeed by chance, so a pull decides whether the app is online.
     requestEnded.on((answered) => {
       if (answered !== useConnection.getState().online && !started.pulling) void syncNow();
     }),

@@ -1,5 +1,5 @@
 import { createQueue } from '@mens-social/core/queue';
-import { mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
+import { isSame, lastEditOf, mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
 import { z } from 'zod';
 import type { Disk } from './disk';
 
@@ -18,12 +18,14 @@ interface ChunkListeners {
 
 /**
  * The records of one kind that the server has confirmed, on disk in chunks. A record stays in the chunk that it first
- * joined, so storing one rewrites one chunk. Deleted ones stay too: an answer that was overtaken on the way then cannot
- * bring one back.
+ * joined, so storing one rewrites one chunk. Deleted records are kept too, so that an older answer which arrives late
+ * cannot bring one back.
  */
 export class RecordChunks<Item extends SyncedRecord> {
   private readonly chunks = new Map<number, Chunk<Item>>();
   private readonly places = new Map<string, number>();
+  /** Ids that the server has sent since launch. */
+  private readonly received = new Set<string>();
   private readonly inTurn = createQueue();
   private readonly prefix: string;
   private lastPlace = 0;
@@ -62,13 +64,14 @@ export class RecordChunks<Item extends SyncedRecord> {
       let room = CHUNK_SIZE - (this.chunks.get(open)?.size ?? 0);
       return items.flatMap((item) => {
         const known = this.get(item.id);
-        const merged = mergeRecords(this.kind, known, item);
+        const merged = this.combine(known, item);
         if (merged === known) return [];
         if (!known && --room < 0) [open, room] = [open + 1, CHUNK_SIZE - 1];
         chunkAt(this.places.get(item.id) ?? open).set(item.id, merged);
         return [item.id];
       });
     });
+    for (const { id } of items) this.received.add(id);
   }
 
   /** Drops records that the server has erased along with another. */
@@ -80,6 +83,16 @@ export class RecordChunks<Item extends SyncedRecord> {
       for (const id of ids) chunkAt(this.places.get(id) ?? 0).delete(id);
       return ids;
     });
+  }
+
+  /**
+   * An earlier release may have stored a record without a field that it did not know. A merge could keep that copy,
+   * since its edit times are the same. So the server's first copy since launch replaces it, unless that one is older.
+   */
+  private combine(known: Item | undefined, item: Item): Item {
+    if (known && isSame(known, item)) return known;
+    const replaces = !known || (!this.received.has(item.id) && lastEditOf(item) >= lastEditOf(known));
+    return replaces ? item : mergeRecords(this.kind, known, item);
   }
 
   private async readChunks(): Promise<void> {
@@ -112,7 +125,7 @@ export class RecordChunks<Item extends SyncedRecord> {
         return copy;
       });
       await this.disk.setMany([...copies].map(([place, chunk]) => [this.prefix + place, [...chunk.values()]]));
-      // Only now: were memory ahead of a failed write, the retry would find nothing new to store.
+      // Update memory only after the disk. Otherwise a retry of a failed write would find nothing to store.
       this.adopt(copies);
       this.listeners.onChange?.(ids);
     });

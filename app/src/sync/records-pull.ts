@@ -1,4 +1,4 @@
-import { epochOf } from '@mens-social/core/sync/schemas';
+import { epochOf, type RecordsAnswer } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import { createAccountStore } from './account-store';
 import { pullSection, serverRestored, syncNow } from './pull';
@@ -6,7 +6,7 @@ import { disksOf, joinParts, type AccountPart } from './account-parts';
 
 export const POSITION_KEY = 'records-position';
 
-/** No server issued this cursor, so a phone that holds it sends everything once. */
+/** No server issues this cursor, so a pull with it is treated as a restore: the phone sends all its records once. */
 export const UNKNOWN_EPOCH = 'none.0';
 
 const positionSchema = z.object({
@@ -20,7 +20,11 @@ export type Position = z.infer<typeof positionSchema>;
 
 export const usePosition = createAccountStore(POSITION_KEY, positionSchema, { complete: false, everComplete: false });
 
+/** The kinds and fields that the app knew when it pulled. Release 1.1.0 stored none. */
+const usePulledSchemas = createAccountStore('records-schemas', z.object({ schemas: z.string() }), { schemas: '' });
+
 interface Follower {
+  schema: z.ZodType;
   store(pulled: unknown[]): Promise<void>;
   /** Puts everything that the phone holds in the outbox. */
   sendAgain(): Promise<void>;
@@ -35,7 +39,7 @@ export const followRecords = (kind: string, follower: Follower): AccountPart => 
 let positionRead: void | Promise<void>;
 let askedFrom: string | undefined;
 
-/** Goes back to the start of the same epoch, so that a restore is still noticed. */
+/** Moves the cursor back to the beginning. It keeps the epoch, so this is not taken for a restore and hides none. */
 export async function pullEverythingAgain(): Promise<void> {
   await positionRead;
   const { cursor } = usePosition.getState();
@@ -43,11 +47,28 @@ export async function pullEverythingAgain(): Promise<void> {
   void syncNow();
 }
 
+/** Moves the cursor past this phone's own write, unless another phone's write came before it and is not yet pulled. */
+export async function skipOwnWrite({ previousCursor, cursor }: RecordsAnswer<unknown>): Promise<void> {
+  if (usePosition.getState().cursor === previousCursor && cursor !== previousCursor) await usePosition.save({ cursor });
+}
+
+let knownSchemas: string | undefined;
+
+/** A pull drops the kinds and fields that the app does not know. So a release that knows others must pull them again. */
+async function pullAgainIfUpgraded(): Promise<void> {
+  const schemas = (knownSchemas ??= JSON.stringify(
+    [...followers].map(([kind, { schema }]) => [kind, z.toJSONSchema(schema, { unrepresentable: 'any' })]),
+  ));
+  if (schemas === usePulledSchemas.getState().schemas) return;
+  if (askedFrom !== undefined) await pullEverythingAgain();
+  await usePulledSchemas.save({ schemas });
+}
+
 async function mendRestore(): Promise<void> {
   const requeued: Promise<unknown>[] = [];
   serverRestored.emit((work) => requeued.push(work));
   await Promise.all(requeued);
-  // In the order in which the kinds opened, so that a habit is waiting before its ticks are.
+  // One kind at a time, in the order in which they opened, so that a habit is queued before its ticks.
   for (const follower of followers.values()) await follower.sendAgain();
 }
 
@@ -57,17 +78,19 @@ const section = pullSection('records', {
     if (startedOver) await mendRestore();
     await Promise.all([...followers].map(([kind, follower]) => follower.store(changed[kind] ?? [])));
     const held = usePosition.getState();
+    // If the cursor was moved while the pull was under way, that move stands.
     if (held.cursor === askedFrom && (held.cursor !== cursor || held.complete === more))
       await usePosition.save({ cursor, complete: !more, everComplete: held.everComplete || !more });
+    await pullAgainIfUpgraded();
   },
 });
 
-export const recordsPart = joinParts(section, {
+export const recordsPart = joinParts(section, usePulledSchemas, {
   open: (account) => (positionRead = usePosition.open?.(account)),
   close: usePosition.close,
 });
 
-/** Whether the server that refused a token is no longer the one that this account last pulled from. */
+/** Whether the server was restored from a backup after this account last pulled. `epoch` comes with a 401. */
 export async function isNewEpoch(userId: string, epoch: string): Promise<boolean> {
   const { cursor = UNKNOWN_EPOCH } = (await disksOf(userId).disk.get(POSITION_KEY, positionSchema)) ?? {};
   return cursor !== UNKNOWN_EPOCH && epochOf(cursor) !== epoch;

@@ -3,12 +3,12 @@ import type { Refusal } from '@mens-social/core/wire';
 import { syncApi } from '@/api/sync';
 import { SignedOutError } from './disk';
 import { createWrites, type WaitingWrites, type Writes } from './outbox';
-import { followRecords, pullEverythingAgain } from './records-pull';
+import { followRecords, pullEverythingAgain, skipOwnWrite } from './records-pull';
 import { disksOf, joinParts, type AccountPart } from './account-parts';
 import { RecordChunks } from './record-chunks';
 import { readWaiting } from './waiting-write';
 
-/** In characters of JSON, which keeps a request under the server's limit whatever the script. */
+/** In characters of JSON. At three bytes a character, a request still stays under the server's 512 KB. */
 const REQUEST_LENGTH = 170_000;
 
 /** His records of one kind: what the server has confirmed, with waiting writes laid over it. */
@@ -17,22 +17,22 @@ export interface Records<Item> extends AccountPart {
   load(): Promise<void>;
   get(id: string): Item | undefined;
   all(): Item[];
-  /** As the server has it. */
+  /** The record as the server has it, without any waiting write. */
   confirmed(id: string): Item | undefined;
   /** Shows them at once, and resolves when they are on disk. If they cannot be stored, it takes them back and rejects. */
   save(items: Item[]): Promise<void>;
   /** Drops records that the server has erased along with another. */
   forget(isErased: (item: Item) => boolean): Promise<void>;
-  /** A waiting write is the whole record as this phone last knew it, so it stands alone wherever it arrives. */
+  /** Each waiting write holds the whole record, so the server can accept it even if it has lost that record. */
   writes: Writes<Item>;
 }
 
 interface RecordsOptions<Item> {
-  /** These records now read differently. When the account closes, all of them do. */
+  /** Called with the ids of the records that changed, and with all ids when the account closes. */
   onChange(ids: string[]): void;
   /** Launch does not wait for this kind to be read from disk. */
   lazy?: boolean;
-  /** A write that the server refused no longer counts, as where it holds none of his words. */
+  /** Hide refused writes. Set this for kinds that hold no user text. */
   hidesRefused?: boolean;
   isHeld?(item: Item): boolean;
 }
@@ -58,7 +58,7 @@ export function createRecords<Item extends SyncedRecord>(
     kind: kind.name,
     schema: kind.schema,
     record: ({ id }) => id,
-    // Always a new write, so that a verdict already on its way does not count for it.
+    // Always a new object, so that the outbox does not take the answer to the older write for this one.
     merge: (older, newer) => ({ ...kind.merge(older, newer) }),
     batchSize: kind.batchSize,
     isHeld: options.isHeld,
@@ -66,9 +66,10 @@ export function createRecords<Item extends SyncedRecord>(
       const sender = openChunks();
       const refused = new Map<string, Refusal>();
       for (const request of inRequests(items)) {
-        const { records, refusals } = await syncApi.write(kind, request);
-        await sender.store(records);
-        for (const { id, ...refusal } of refusals) refused.set(id, refusal);
+        const answer = await syncApi.write(kind, request);
+        await sender.store(answer.records);
+        if (sender === chunks) await skipOwnWrite(answer);
+        for (const { id, ...refusal } of answer.refusals) refused.set(id, refusal);
       }
       return refused;
     },
@@ -89,6 +90,7 @@ export function createRecords<Item extends SyncedRecord>(
   ];
 
   const following = followRecords(kind.name, {
+    schema: kind.schema,
     store: (pulled) => openChunks().store(pulled.map((item) => kind.schema.parse(item))),
     async sendAgain() {
       await openChunks().load();

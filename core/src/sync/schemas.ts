@@ -25,7 +25,7 @@ export const pullSchema = z.object({
 export type Pull = z.infer<typeof pullSchema>;
 export type SectionName = keyof Pull;
 
-/** The phone's day, and by each section's name where its last page ended. With no cursor a section starts over. */
+/** `today` is the phone's day. Each section's cursor goes under its name; without one it starts from the beginning. */
 export type PullQuery = Partial<Record<string, string>>;
 
 export const pullQuerySchema = (sections: string[]): z.ZodType<PullQuery> =>
@@ -37,10 +37,11 @@ export const pullQuerySchema = (sections: string[]): z.ZodType<PullQuery> =>
 /** A records cursor begins with the epoch of the database that issued it. */
 export const epochOf = (cursor: string): string => cursor.split('.')[0] ?? '';
 
-export const recordRefusalsSchema = z.array(refusalSchema.extend({ id: z.string() }));
-
-/** `POST /sync/KIND`: each record comes back as it is now stored, or is refused on its own. */
-export interface RecordsAnswer<Item> {
-  records: Item[];
-  refusals: z.infer<typeof recordRefusalsSchema>;
-}
+/** Answer of `POST /sync/KIND`, beside the accepted `records` as they are now stored. */
+export const recordsAnswerSchema = z.object({
+  refusals: z.array(refusalSchema.extend({ id: z.string() })),
+  /** A phone whose records cursor is `previousCursor` has missed nothing, and can move it on to `cursor`. */
+  previousCursor: z.string(),
+  cursor: z.string(),
+});
+export type RecordsAnswer<Item> = z.infer<typeof recordsAnswerSchema> & { records: Item[] };

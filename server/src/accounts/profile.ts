@@ -15,13 +15,15 @@ import { usableZone } from '../zones';
 import { hashSecret } from './passwords';
 import { withPassword } from './sign-in';
 
-export async function updateUser(trx: Trx, id: string, changes: Partial<UserRow>): Promise<User> {
+/** `writer` is the token hash of a phone that stores the answer, and so needs no hint. */
+export async function updateUser(trx: Trx, id: string, changes: Partial<UserRow>, writer?: string): Promise<User> {
   if (Object.keys(changes).length > 0) await trx.updateTable('users').set(changes).where('id', '=', id).execute();
-  trx.hintSync(id);
+  trx.hintSync(id, 'account', writer);
   return presentUser(await loadUser(trx, id));
 }
 
-export function editProfile(ctx: Context, userId: string, { utcOffset, ...edit }: ProfileEdit): Promise<User> {
+export function editProfile(ctx: Context, user: SignedInUser, { utcOffset, ...edit }: ProfileEdit): Promise<User> {
+  const userId = user.id;
   if (edit.timezone !== undefined) {
     edit.timezone = usableZone({ timezone: edit.timezone, utcOffset });
     if (!edit.timezone) throw invalid(UNKNOWN_TIMEZONE);
@@ -31,7 +33,7 @@ export function editProfile(ctx: Context, userId: string, { utcOffset, ...edit }
     if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
     if (edit.displayName !== undefined) await broadcastMember(ctx, trx, userId);
     if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
-    return updateUser(trx, userId, edit);
+    return updateUser(trx, userId, edit, user.tokenHash);
   });
 }
 

@@ -1,11 +1,17 @@
 import type { AccountPull } from '@mens-social/core/accounts/schemas';
+import { sql } from 'kysely';
 import { listNotifications } from '../activity/notifications';
-import type { Context } from '../context';
-import type { SignedInUser } from '../signed-in-user';
-import { loadUser, presentUser } from '../users/queries';
+import type { Section } from '../sync/sections';
+import { presentUser } from '../users/queries';
 
-/** Always the whole section, so its cursor never moves. */
-export async function pullProfile(ctx: Context, { id }: SignedInUser): Promise<AccountPull> {
-  const [user, waiting] = await Promise.all([loadUser(ctx.db, id), listNotifications(ctx, id)]);
-  return { user: presentUser(user), notifications: waiting.items.reverse(), cursor: '0', more: false };
-}
+/** Always sent whole, so its cursor never changes. The profile was read with the token. */
+export const accountSection: Section<AccountPull, 'anyNotification'> = {
+  versions: {
+    anyNotification: (db, param) =>
+      db.selectFrom('announcements').select('id').where('userId', '=', param('userId')).limit(sql.lit(1)),
+  },
+  async pull(ctx, { user, versions }) {
+    const newestFirst = versions.anyNotification ? (await listNotifications(ctx, user.id)).items : [];
+    return { user: presentUser(user), notifications: newestFirst.reverse(), cursor: '0', more: false };
+  },
+};

@@ -35,7 +35,7 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
   app.patch(
     '/me',
     { schema: { summary: 'Change his name, timezone or photo', body: profileEditSchema, response } },
-    ({ user, body }) => editProfile(ctx, user.id, body),
+    ({ user, body }) => editProfile(ctx, user, body),
   );
 
   app.post(

@@ -1,6 +1,5 @@
-import { hash } from 'node:crypto';
 import { ACTIVITY_PAGE_SIZE, MOST_UNREAD } from '@mens-social/core/activity/schemas';
-import type { ActivityItem, ActivityPage, ActivityPull } from '@mens-social/core/activity/schemas';
+import type { ActivityItem, ActivityPage } from '@mens-social/core/activity/schemas';
 import { ACTIVITY_KINDS } from '@mens-social/core/activity/kinds';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
@@ -8,7 +7,6 @@ import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
 import { invalidCursor } from '../errors';
-import type { SignedInUser } from '../signed-in-user';
 import { factsOf, itemsWithFacts, oldestKept, visibleItems } from './items';
 import type { ItemWithFacts } from './items';
 
@@ -82,16 +80,6 @@ export async function listActivity(ctx: Context, userId: string, cursor?: string
   return { items: rows.map(presentItem), nextCursor, unread };
 }
 
-export async function pullActivity(
-  ctx: Context,
-  user: SignedInUser,
-  known: { cursor?: string },
-): Promise<ActivityPull> {
-  const page = await listActivity(ctx, user.id);
-  const cursor = hash('sha1', JSON.stringify(page), 'base64url');
-  return { page: cursor === known.cursor ? null : page, cursor, more: false };
-}
-
 /** Answers how many are still unread. */
 export async function markRead(ctx: Context, userId: string, ids?: string[]): Promise<number> {
   if (ids?.length !== 0)
@@ -102,7 +90,7 @@ export async function markRead(ctx: Context, userId: string, ids?: string[]): Pr
         .where('userId', '=', userId)
         .where('unread', '=', sql.lit(1));
       const { numUpdatedRows } = await (ids ? unread.where('id', 'in', ids) : unread).executeTakeFirstOrThrow();
-      if (numUpdatedRows > 0) trx.hintSync(userId);
+      if (numUpdatedRows > 0) trx.raiseVersion(userId, 'activity');
     });
   return countUnread(ctx, userId);
 }

@@ -5,6 +5,7 @@ import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
 import { listNotifications } from './notifications';
 import { listActivity } from './list';
+import { refreshActivityNaming } from './record';
 import { removeItem, withdrawSharpener } from './sharpeners';
 
 async function* everyPage<Item>(read: (cursor?: string) => Promise<Page<Item>>): AsyncGenerator<Item[]> {
@@ -26,9 +27,16 @@ const eraseFromOthers: EraseStep = async (_, trx, { userId }) => {
     .execute();
   for (const item of items) {
     await removeItem(trx, item);
-    trx.hintSync(item.userId);
+    trx.raiseVersion(item.userId, 'activity');
   }
   return items.length === SLICE;
+};
+
+/** The items that still name him, such as a challenge that he won, stay without his name. */
+const eraseName: EraseStep = async (_, trx, { userId }) => {
+  await refreshActivityNaming(trx, userId);
+  await trx.updateTable('activity').set({ otherId: null }).where('otherId', '=', userId).execute();
+  return false;
 };
 
 export const activityData: PersonalData = {
@@ -40,5 +48,11 @@ export const activityData: PersonalData = {
       notificationLog: inSlices(log, ['kind', 'key'], ({ kind, sentAt }) => ({ kind, sentAt: toInstant(sentAt) })),
     };
   },
-  erase: [eraseFromSharpens, eraseFromOthers, eraseRows('activity', 'userId'), eraseRows('notificationLog', 'userId')],
+  erase: [
+    eraseFromSharpens,
+    eraseFromOthers,
+    eraseName,
+    eraseRows('activity', 'userId'),
+    eraseRows('notificationLog', 'userId'),
+  ],
 };

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ACTIVITY_KINDS, switchOf } from '@mens-social/core/activity/kinds';
 import type { ActivityKind, ActivitySource } from '@mens-social/core/activity/kinds';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { blockedWith } from '../access/blocks';
 import { membersOf } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { NotificationTables } from '../db/tables/notifications';
 import { withSwitchOn } from '../user-settings/service';
 
@@ -56,6 +58,7 @@ async function notify(trx: Trx, event: ActivityEvent, items: NotificationRow[], 
   const told = new Set(await enterInLog(trx, event, willing, at));
   const rows = items.filter(({ userId }) => told.has(userId));
   if (rows.length > 0) await trx.insertInto('announcements').values(rows).execute();
+  for (const { userId } of rows) trx.hintSync(userId, 'account');
 }
 
 /** Adds an item to each man's Activity, and notifies him once if his switches and the notification log allow. */
@@ -85,7 +88,7 @@ export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEven
   const newIds = new Set(items.map(({ id }) => id));
   const news = stored.filter(({ id }) => newIds.has(id));
   if (!event.silent) await notify(trx, event, news, at);
-  for (const { userId } of items) trx.hintSync(userId);
+  for (const { userId } of items) trx.raiseVersion(userId, 'activity');
 }
 
 type Subject = Partial<Record<'userId' | 'actorId' | 'groupId' | 'checkInId' | 'commentId', string>> & {
@@ -99,15 +102,22 @@ export async function withdrawActivity(trx: Trx, subject: Subject): Promise<void
     .where((eb) => eb.and(subject))
     .returning('userId')
     .execute();
-  for (const { userId } of withdrawn) trx.hintSync(userId);
+  for (const { userId } of withdrawn) trx.raiseVersion(userId, 'activity');
 }
 
-/** Their source has changed, so the phones that hold these items read them again. */
-export async function refreshActivity(trx: Trx, subject: Subject): Promise<void> {
-  const holders = await trx
-    .selectFrom('activity')
-    .select('userId')
-    .where((eb) => eb.and(subject))
-    .execute();
-  for (const { userId } of holders) trx.hintSync(userId);
+async function refreshWhere(trx: Trx, filter: ExpressionOrFactory<Tables, 'activity', SqlBool>): Promise<void> {
+  const holders = await trx.selectFrom('activity').select('userId').distinct().where(filter).execute();
+  for (const { userId } of holders) trx.raiseVersion(userId, 'activity');
 }
+
+/** Items are worded from their source at each read. Call this when a source changes, so that phones get the new words. */
+export const refreshActivity = (trx: Trx, subject: Subject): Promise<void> =>
+  refreshWhere(trx, (eb) => eb.and(subject));
+
+/** The same for the items that name this member. */
+export const refreshActivityNaming = (trx: Trx, userId: string): Promise<void> =>
+  refreshWhere(trx, (eb) => eb.or({ actorId: userId, otherId: userId }));
+
+/** The same for the items about these check-ins. */
+export const refreshActivityAbout = (trx: Trx, checkInIds: string[]): Promise<void> =>
+  refreshWhere(trx, (eb) => eb('checkInId', 'in', checkInIds));

@@ -23,7 +23,7 @@ async function withdrawNotification(trx: Trx, { userId, key, checkInId }: Activi
 
 async function gatherWithout(trx: Trx, item: ActivityRow, sharpenerId: string): Promise<void> {
   const { userId, key, checkInId, readAt } = item;
-  trx.hintSync(userId);
+  trx.raiseVersion(userId, 'activity');
   const [latest, before] = await trx
     .selectFrom('sharpens')
     .select(['userId as actorId', 'createdAt'])

@@ -1,5 +1,6 @@
 import { dated } from '@mens-social/core/wire';
 import { sql } from 'kysely';
+import { refreshActivityAbout } from '../activity/record';
 import { deleteSlice, inSlices, SLICE } from '../db/slices';
 import { presentPrayer } from '../feed/cards';
 import { broadcastMember } from '../feed/rooms';
@@ -10,6 +11,7 @@ const eraseSharpens: EraseStep = async (_, trx, { userId }) => {
   const some = trx.selectFrom('sharpens').select('checkInId').where('userId', '=', userId).limit(SLICE);
   const checkInIds = (await some.execute()).map(({ checkInId }) => checkInId);
   if (checkInIds.length === 0) return false;
+  await refreshActivityAbout(trx, checkInIds);
   await trx
     .updateTable('checkIns')
     .set((eb) => ({ sharpenCount: eb('sharpenCount', '-', 1) }))
@@ -53,6 +55,7 @@ const eraseCheckIns: EraseStep = async (ctx, trx, { userId }) => {
   if (ids.length === 0) return false;
   for (const table of ['sharpens', 'comments'] as const)
     if (await deleteSlice(ctx.database, trx, table, sql`"checkInId" in (${sql.join(ids)})`)) return true;
+  await refreshActivityAbout(trx, ids);
   await trx.deleteFrom('checkIns').where('id', 'in', ids).execute();
   return true;
 };

@@ -1,3 +1,4 @@
+import type { SectionName } from '@mens-social/core/sync/schemas';
 import type { Kysely } from 'kysely';
 import type { Tables } from './tables';
 
@@ -7,8 +8,13 @@ export type Db = Kysely<Tables>;
 export type Trx = Db & {
   /** Runs once the write is durable, and never if it is undone. The write waits for it, and only logs its failure. */
   afterCommit(effect: () => unknown): void;
-  /** Tells that man's open phones to pull, after the commit. */
-  hintSync(userId: string): void;
+  /**
+   * After the commit, tells the user's open phones that this section of the pull changed. `writer` is the token hash
+   * of a phone that learns of the change from its own request. It is not told, unless the write has other news for it.
+   */
+  hintSync(userId: string, section: SectionName, writer?: string): void;
+  /** Raises the user's counter for this section as the write's last step, and hints to all of his phones. */
+  raiseVersion(userId: string, section: SectionName): void;
 };
 
 /**

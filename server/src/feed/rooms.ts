@@ -1,5 +1,6 @@
 import { idSchema } from '@mens-social/core/wire';
 import { activeMemberships, findRole, membershipsOf, membersOf } from '../access/membership';
+import { refreshActivityNaming } from '../activity/record';
 import type { Context } from '../context';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
@@ -23,10 +24,13 @@ export async function broadcastChange(ctx: Context, trx: Trx, groupId: string): 
 export async function broadcastMember(ctx: Context, trx: Trx, userId: string): Promise<void> {
   const groups = trx.selectFrom('memberships').select('groupId').where('userId', '=', userId).orderBy('groupId');
   for (const { groupId } of await groups.execute()) await broadcastChange(ctx, trx, groupId);
+  await refreshActivityNaming(trx, userId);
 }
 
 /** Call before a block begins, and when it ends. Only those two men see anything change. */
 export async function broadcastBlock(ctx: Context, trx: Trx, userId: string, otherId: string): Promise<void> {
+  trx.hintSync(userId, 'blocked');
+  for (const id of [userId, otherId]) trx.raiseVersion(id, 'activity');
   const shared = await trx
     .selectFrom('memberships as own')
     .innerJoin('memberships as other', 'other.groupId', 'own.groupId')

@@ -35,8 +35,10 @@ export class Realtime {
     this.give({ action: 'emit', rooms: [rooms].flat(), event, payload, except: exceptUserIds.map(userRoom) });
   }
 
-  emitToUser(userId: string, event: string, payload: unknown = {}): void {
-    this.emit(userRoom(userId), event, payload);
+  /** Reaches all of his phones, except the one that holds the token with this hash. */
+  emitToUser(userId: string, event: string, payload: unknown = {}, exceptTokenHash?: string): void {
+    const except = exceptTokenHash ? [sessionRoom(exceptTokenHash)] : [];
+    this.give({ action: 'emit', rooms: [userRoom(userId)], event, payload, except });
   }
 
   /** Takes one man's sockets out of a room. */

@@ -1,16 +1,16 @@
 import { hash } from 'node:crypto';
 import { lastEditOf, mapEditTimes, type SyncedRecord } from '@mens-social/core/records/kind';
 
-/** Only a phone with a fast clock adds to the list, and it replays only its latest edits. */
+/** How many capped times a record remembers. A phone resends only its latest edits, so a few are enough. */
 const CAPPED_TIMES_KEPT = 32;
 
 /** Long enough to tell one record's edits apart, and too short to give away a deleted text. */
 const fingerprintOf = (at: number, value: unknown): string =>
   hash('sha256', JSON.stringify([at, value]), 'base64url').slice(0, 7);
 
-/** Tells the time for the edits of one record. */
+/** Assigns times to the edits of one record, so that a phone with a fast clock cannot win every conflict. */
 export class EditClock {
-  /** The time of an edit made on arrival. It follows the stored ones even within one millisecond. */
+  /** The time for an edit that has none: now, but always later than the stored edits. */
   readonly arrival: number;
   private readonly latestCredible: number;
   private readonly capped: Map<string, number>;
@@ -23,8 +23,8 @@ export class EditClock {
   }
 
   /**
-   * Brings times from the future back to now, in their order, or a fast clock would win every conflict until it came
-   * true. The time given is remembered: capped afresh, a replay would overtake what was written since it first arrived.
+   * Replaces future times with the present, keeping their order. Each replacement is remembered and used again if the
+   * edit is resent. Otherwise the resent edit would get a later time, and beat edits made since it first arrived.
    */
   cap<Edits>(edits: Edits): Edits {
     const future = new Set<number>();
@@ -39,7 +39,7 @@ export class EditClock {
     });
   }
 
-  /** The time of an `edit` that claims an instant, or else of its arrival. Zero is kept for what nobody has written. */
+  /** The claimed time, capped, or else the time of arrival. Never 0, which marks a field that was never written. */
   timeOf(claimed: string | undefined, edit: unknown): number {
     return claimed === undefined
       ? this.arrival

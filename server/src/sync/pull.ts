@@ -1,64 +1,65 @@
 import { epochOf, type Pull } from '@mens-social/core/sync/schemas';
-import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { RecordRow } from '../db/tables/records';
 import { signedOut } from '../errors';
+import { epochVersion } from './epoch';
+import type { Section } from './sections';
 
 const PAGE_SIZE = 1000;
 
-interface Changes {
-  rows: Pick<RecordRow, 'kind' | 'json'>[];
-  /** The revision at which the page ends. */
-  end: number;
-  more: boolean;
-}
+type RecordsPage = Pick<Pull['records'], 'changed'> & { lastRevision: number };
 
-interface Span {
-  userId: string;
-  after: number;
-  size: number;
-}
-
-/** Read before the rows: whatever commits meanwhile lies beyond it, and comes whole in the next pull. */
-async function positionOf(db: Db, userId: string): Promise<{ epoch: string; latest: number }> {
-  return db
-    .selectFrom(['users', 'epoch'])
-    .select(['epoch.name as epoch', 'revision as latest'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => signedOut());
-}
-
-async function changesUpTo(db: Db, latest: number, { userId, after, size }: Span): Promise<Changes> {
-  if (after === latest) return { rows: [], end: latest, more: false };
-  const found = await db
+/** The first page of the user's records whose revision is above `after` and at most `latest`. */
+async function readPage(db: Db, userId: string, after: number, latest: number): Promise<RecordsPage> {
+  const changed: RecordsPage['changed'] = {};
+  if (after === latest) return { changed, lastRevision: latest };
+  const rows = await db
     .selectFrom('records')
     .select(['kind', 'json', 'revision'])
     .where('userId', '=', userId)
     .where('revision', '>', after)
     .where('revision', '<=', latest)
     .orderBy('revision')
-    .limit(size + 1)
+    .limit(PAGE_SIZE + 1)
     .execute();
-  // Rows may share a revision, and must then share a page.
-  const end = (found[size]?.revision ?? latest + 1) - 1;
-  return { rows: found.filter(({ revision }) => revision <= end), end, more: end < latest };
+  // A cursor cannot point between rows that share a revision, so the page ends before the first revision left out.
+  const lastRevision = (rows[PAGE_SIZE]?.revision ?? latest + 1) - 1;
+  for (const { kind, json, revision } of rows)
+    if (revision <= lastRevision) (changed[kind] ??= []).push(JSON.parse(json));
+  return { changed, lastRevision };
 }
 
-/** The cursor is the database's epoch and a revision. */
-export async function pullRecords(
-  { db }: Context,
-  user: { id: string },
-  { cursor }: { cursor?: string },
-): Promise<Pull['records']> {
-  const { epoch, latest } = await positionOf(db, user.id);
-  const revision = Number(/\.(\d+)$/.exec(cursor ?? '')?.[1]);
-  const isOurs = cursor !== undefined && epochOf(cursor) === epoch && revision <= latest;
-  const { rows, end, more } = await changesUpTo(db, latest, {
-    userId: user.id,
-    after: isOurs ? revision : 0,
-    size: PAGE_SIZE,
-  });
-  const changed: Pull['records']['changed'] = {};
-  for (const { kind, json } of rows) (changed[kind] ??= []).push(JSON.parse(json));
-  return { changed, startedOver: cursor !== undefined && !isOurs, cursor: `${epoch}.${end}`, more };
+/** The cursor is the database's epoch and a revision. One that this database never issued starts from the beginning. */
+export const recordsSection: Section<Pull['records'], 'epoch' | 'revision'> = {
+  versions: {
+    epoch: epochVersion,
+    revision: (db, param) => db.selectFrom('users').select('revision').where('id', '=', param('userId')),
+  },
+  async pull({ db }, { user, cursor, versions: { epoch, revision } }) {
+    // The account was erased after its token was checked.
+    if (revision === '') throw signedOut();
+    const latest = Number(revision);
+    const held = Number(/\.(\d+)$/.exec(cursor ?? '')?.[1]);
+    const isOurs = cursor !== undefined && epochOf(cursor) === epoch && held <= latest;
+    const { changed, lastRevision } = await readPage(db, user.id, isOurs ? held : 0, latest);
+    return {
+      changed,
+      startedOver: cursor !== undefined && !isOurs,
+      cursor: `${epoch}.${lastRevision}`,
+      more: lastRevision < latest,
+    };
+  },
+};
+
+/** The records cursors just before and after a write that stored `count` records. Call it inside that write. */
+export async function cursorsAround(
+  db: Db,
+  userId: string,
+  count: number,
+): Promise<{ previousCursor: string; cursor: string }> {
+  const { name, revision } = await db
+    .selectFrom(['users', 'epoch'])
+    .select(['epoch.name', 'revision'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return { previousCursor: `${name}.${revision - count}`, cursor: `${name}.${revision}` };
 }

@@ -6,7 +6,7 @@ import type { Tables } from '../db/tables';
 type Rows<Row> = SelectQueryBuilder<Tables, 'records', { id: string; json: string } & Row>;
 type Named = { name: string };
 
-/** A row was checked against its kind when it was written. */
+/** Parses a row without validating it, since that was done when it was written. */
 export const recordIn = <Item extends SyncedRecord>(_kind: RecordKind<Item>, row: { json: string }): Item =>
   JSON.parse(row.json) as Item;
 

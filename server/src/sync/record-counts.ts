@@ -3,12 +3,12 @@ import { RefusalError } from '../errors';
 import type { RecordRules, WriteScope } from './rules';
 
 interface RecordCounts<Item> {
-  /** Counts a change, or refuses it. False for one that needs no row. */
+  /** Counts a change, or throws if it passes a limit. Returns false if the record need not be stored. */
   count(known: Item | undefined, item: Item): boolean;
   save(): Promise<unknown>;
 }
 
-/** Holds one man's records of one kind to their limits. */
+/** Enforces the limits on how many records of one kind a user has. */
 export async function loadRecordCounts<Item extends SyncedRecord>(
   { trx, user }: WriteScope,
   { kind, limits }: RecordRules<Item>,
@@ -25,7 +25,7 @@ export async function loadRecordCounts<Item extends SyncedRecord>(
     count(known, item) {
       const [was, is] = [known && stateOf(known), stateOf(item)];
       if (!known && counts.live + counts.deleted >= limits.ever.most) {
-        // Where no new id is taken, one that was deleted before it was sent needs no row to keep it away.
+        // At this limit every new id is refused, so a deleted record needs no row to stop it from coming back.
         if (is === 'deleted') return false;
         throw new RefusalError(409, limits.code, limits.ever.message);
       }

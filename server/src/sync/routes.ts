@@ -1,40 +1,35 @@
-import type { Day } from '@mens-social/core/days';
 import type { SyncedRecord } from '@mens-social/core/records/kind';
-import { pullQuerySchema, pullSchema, recordRefusalsSchema, type Pull } from '@mens-social/core/sync/schemas';
+import { pullQuerySchema, pullSchema, recordsAnswerSchema } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';
 import type { App } from '../http/app-type';
-import type { SignedInUser } from '../signed-in-user';
-import { dayIn } from '../zones';
 import { ensureEpoch, readEpoch } from './epoch';
+import { cursorsAround } from './pull';
 import type { RecordRules } from './rules';
+import { createPull, type Section, type Sections } from './sections';
 import { asHeld, writeAs, writeRecords } from './write';
 
 const BATCH_BYTES = 512 * 1024;
 
-type Section<Answer> = (ctx: Context, user: SignedInUser, from: { cursor?: string; today: Day }) => Promise<Answer>;
-type Sections<Answers> = { [Name in keyof Answers]: Section<Answers[Name]> };
-
 export interface SyncParts {
   kinds: RecordRules<SyncedRecord>[];
-  pull: Sections<Pull>;
+  pull: Sections;
 }
 
 function pullRoute(app: App, ctx: Context, sections: Record<string, Section<unknown>>): void {
-  const summary = 'What changed in his own data since each cursor';
-  const querystring = pullQuerySchema(Object.keys(sections));
+  const pull = createPull(ctx, sections);
+  const answer: z.ZodType = pullSchema;
   app.get(
     '/sync/changes',
-    { schema: { summary, querystring, response: { 200: pullSchema } } },
-    async ({ user, query }) => {
-      const today = query.today ?? dayIn(user.timezone, ctx.now());
-      const pulled = Object.entries(sections).map(async ([name, pull]) => [
-        name,
-        await pull(ctx, user, { cursor: query[name], today }),
-      ]);
-      return Object.fromEntries(await Promise.all(pulled));
+    {
+      schema: {
+        summary: 'What changed in his own data since each cursor',
+        querystring: pullQuerySchema(Object.keys(sections)),
+        response: { 200: answer },
+      },
     },
+    ({ user, query }) => pull(user, query),
   );
 }
 
@@ -48,16 +43,18 @@ function writeRoute(app: App, ctx: Context, rules: RecordRules<SyncedRecord>): v
       schema: {
         summary: `Merge in his ${name} as a phone holds them`,
         body: z.object({ records: records.max(batchSize, `Send at most ${batchSize} at a time.`) }),
-        response: { 200: z.object({ records, refusals: recordRefusalsSchema }) },
+        response: { 200: recordsAnswerSchema.extend({ records }) },
       },
     },
-    async ({ user, body }) => {
-      const written = await writeAs(ctx, user, (scope) => writeRecords(scope, rules, body.records.map(asHeld)));
-      return {
-        records: written.records,
-        refusals: written.refusals.map(([id, { code, message }]) => ({ id, code, message })),
-      };
-    },
+    ({ user, body }) =>
+      writeAs(ctx, user, async (scope) => {
+        const written = await writeRecords(scope, rules, body.records.map(asHeld));
+        return {
+          records: written.records,
+          refusals: written.refusals.map(([id, { code, message }]) => ({ id, code, message })),
+          ...(await cursorsAround(scope.trx, user.id, written.storedCount)),
+        };
+      }),
   );
 }
 
@@ -66,7 +63,7 @@ export function syncRoutes(app: App, ctx: Context, { kinds, pull }: SyncParts): 
   for (const rules of kinds) writeRoute(app, ctx, rules);
 }
 
-/** A phone whose token is refused can pull nothing, so the refusal itself tells it whether the server was restored. */
+/** Adds the epoch to every 401. A phone whose token is refused cannot pull, and has no other way to learn of a restore. */
 export async function tellEpoch(app: App, ctx: Context): Promise<void> {
   await ctx.write(ensureEpoch);
   app.addHook('onError', async (_request, reply, error) => {

@@ -5,7 +5,7 @@ import type { Trx } from '../db/database';
 import { invalid } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 
-/** One write of one man's records. His other writes wait for it. */
+/** A write to one user's records. It holds the lock on his row. */
 export interface WriteScope {
   ctx: Context;
   trx: Trx;
@@ -23,13 +23,13 @@ export interface RecordRules<Item extends SyncedRecord> {
   kind: RecordKind<Item>;
   /** How many a man may have, and may ever have had. Needed unless the ids themselves are bounded, as days are. */
   limits?: { code: string; live: Limit; ever: Limit };
-  /** Judges a write that brings something new: answers what to merge, or nothing to pass it over, or throws a refusal. */
+  /** Called for a record that would change the stored one. Returns what to merge, or undefined to ignore it, or throws a refusal. */
   admit(incoming: Item, known: Item | undefined, scope: WriteScope): Item | undefined | Promise<Item | undefined>;
-  /** Brings what is derived from these changed records up to date, in the same write. */
+  /** Updates data that is computed from the changed records, such as a streak, in the same write. */
   derive?(changed: Item[], scope: WriteScope): Promise<void>;
 }
 
-/** Refuses content that breaks a rule. A record is stored as it came, so it may not be padded either. */
+/** Refuses content that fails the schema. Records are stored untrimmed, so it also refuses heavy padding. */
 export function requireValid(schema: z.ZodType, content: unknown): void {
   const checked = schema.safeParse(content);
   if (checked.error) throw invalid(checked.error.issues[0]?.message ?? 'That is not valid.');

@@ -3,7 +3,7 @@ import { isStorable } from '@mens-social/core/wire';
 import type { Context } from '../context';
 import { invalid, RefusalError } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
-import { lockUser, nextRevision } from '../users/revision';
+import { lockUser, raiseRevision } from '../users/revision';
 import { EditClock } from './edit-times';
 import { recordIn, rowsOf } from './queries';
 import type { RecordRules, WriteScope } from './rules';
@@ -13,14 +13,16 @@ const ID_LENGTH = 100;
 
 export interface Proposal<Item> {
   id: string;
-  /** The record as the writer would have it, given what is stored. Times that he claims pass through `clock.cap`. */
+  /** Returns the record to merge in, given the stored one. Edit times from the client must go through `clock`. */
   propose(known: Item | undefined, clock: EditClock): Item | Promise<Item>;
 }
 
 export interface Written<Item> {
-  /** As they now stand. */
+  /** The accepted records, as they are now stored. */
   records: Item[];
   refusals: [id: string, refusal: RefusalError][];
+  /** How many records changed. Each took one revision. */
+  storedCount: number;
 }
 
 interface Stored<Item> {
@@ -39,7 +41,7 @@ export function writeAs<Result>(
   });
 }
 
-/** A record just as a phone holds it. */
+/** Proposes a whole record as a phone sent it, with any future edit times capped. */
 export const asHeld = <Item extends SyncedRecord>(item: Item): Proposal<Item> => ({
   id: item.id,
   propose: (_known, clock) => clock.cap(item),
@@ -50,7 +52,8 @@ async function store<Item extends SyncedRecord>(
   { kind }: RecordRules<Item>,
   changed: Stored<Item>[],
 ): Promise<void> {
-  let revision = (await nextRevision(trx, user.id, changed.length)) - changed.length;
+  trx.hintSync(user.id, 'records', user.tokenHash);
+  let revision = (await raiseRevision(trx, user.id, changed.length)) - changed.length;
   const rows = changed.map(({ item, cappedTimes }) => {
     const createdAt =
       item.createdAt === undefined || kind.isLive?.(item) === false ? null : new Date(item.createdAt).getTime();
@@ -78,14 +81,14 @@ async function store<Item extends SyncedRecord>(
     .execute();
 }
 
-/** Every write of every kind passes through here: merged with what is stored, and refused on its own or not at all. */
+/** Merges records of any kind into the stored ones. A refused record does not stop the others. */
 export async function writeRecords<Item extends SyncedRecord>(
   scope: WriteScope,
   rules: RecordRules<Item>,
   proposals: Proposal<Item>[],
 ): Promise<Written<Item>> {
   const { kind } = rules;
-  const written: Written<Item> = { records: [], refusals: [] };
+  const written: Written<Item> = { records: [], refusals: [], storedCount: 0 };
   const ids = proposals.map(({ id }) => id);
   if (ids.length === 0) return written;
   if (ids.some((id) => id.length > ID_LENGTH || !isStorable(id))) throw invalid('That id is not valid.');
@@ -114,6 +117,7 @@ export async function writeRecords<Item extends SyncedRecord>(
       written.refusals.push([proposal.id, error]);
     }
   }
+  written.storedCount = changed.size;
   if (changed.size === 0) return written;
   await store(scope, rules, [...changed.values()]);
   await counts.save();
@@ -124,7 +128,7 @@ export async function writeRecords<Item extends SyncedRecord>(
   return written;
 }
 
-/** For a call about one record, whose refusal is the call's. Undefined if the write was passed over and nothing is stored. */
+/** Writes one record, and throws its refusal. Returns undefined if the rules ignored it and none is stored. */
 export async function writeRecord<Item extends SyncedRecord>(
   scope: WriteScope,
   rules: RecordRules<Item>,

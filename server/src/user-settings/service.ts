@@ -24,6 +24,11 @@ export const settingRules: RecordRules<Setting> = {
     if (setting.id === 'translation' && setting.value !== null) await requireBible(trx, setting.value);
     return setting;
   },
+  async derive(settings, { trx, user }) {
+    if (!settings.some(({ id }) => id === 'translation')) return;
+    trx.hintSync(user.id, 'plan');
+    trx.hintSync(user.id, 'scripture');
+  },
 };
 
 export async function loadUserSettings(db: Db, userId: string): Promise<UserSettings> {

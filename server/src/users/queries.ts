@@ -5,11 +5,19 @@ import type { Selectable } from 'kysely';
 import type { Db } from '../db/database';
 import type { AccountTables } from '../db/tables/accounts';
 import { RefusalError, signedOut } from '../errors';
+import type { SignedInUser } from '../signed-in-user';
 
 export type UserRow = Selectable<AccountTables['users']>;
 
 /** As he sees himself. Other members are never sent this, for it has his email. */
-export function presentUser({ id, displayName, email, photoKey, timezone, createdAt }: UserRow): User {
+export function presentUser({
+  id,
+  displayName,
+  email,
+  photoKey,
+  timezone,
+  createdAt,
+}: Omit<SignedInUser, 'tokenHash'>): User {
   const photoUrl = photoKey && photoPath(photoKey);
   return { id, displayName, email, photoKey, photoUrl, timezone, createdAt: toInstant(createdAt) };
 }

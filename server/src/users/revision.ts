@@ -1,33 +1,23 @@
-import type { Db, Trx } from '../db/database';
+import type { Trx } from '../db/database';
 import { signedOut } from '../errors';
 
-const raiseRevision = (db: Db, { userId, by }: { userId: string; by: number }) =>
-  db
+/**
+ * Raises the counter that numbers the changes to a user's records, and returns it. The update locks his row, so
+ * revisions commit in order and none can appear behind a pull's cursor.
+ */
+export async function raiseRevision(trx: Trx, userId: string, by: number): Promise<number> {
+  const { revision } = await trx
     .updateTable('users')
     .set((eb) => ({ revision: eb('revision', '+', by) }))
     .where('id', '=', userId)
     // A closed account has its id in place of its email. It takes no more writes, since the erasure could miss them.
     .whereRef('email', '!=', 'id')
     .returning('revision')
-    .execute();
-
-async function takeRow(trx: Trx, userId: string, by: number): Promise<number> {
-  const [user] = await raiseRevision(trx, { userId, by });
-  if (!user) throw signedOut();
-  return user.revision;
+    .executeTakeFirstOrThrow(() => signedOut());
+  return revision;
 }
 
-/** Makes his other writes that lock wait for this one, so that a count or a read-then-write holds. */
+/** Locks the user's row until the commit, so that a count or a read-then-write cannot race his other writes. */
 export async function lockUser(trx: Trx, userId: string): Promise<void> {
-  await takeRow(trx, userId, 0);
-}
-
-/**
- * The next number of his own data's history, for the rows that this write changes; with `count`, the last of that many.
- * It locks as `lockUser` does, so revisions commit in order and none slips behind a pull's cursor. His phones are
- * told to pull.
- */
-export function nextRevision(trx: Trx, userId: string, count = 1): Promise<number> {
-  trx.hintSync(userId);
-  return takeRow(trx, userId, count);
+  await raiseRevision(trx, userId, 0);
 }

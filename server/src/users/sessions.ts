@@ -23,7 +23,8 @@ const findSession = compileOnce((db, param: Param<{ tokenHash: string }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'displayName', 'timezone', 'photoKey', 'users.createdAt', 'tokenHash', 'lastSeenAt', 'appVersion'])
+    .select(['id', 'email', 'displayName', 'timezone', 'photoKey', 'users.createdAt'])
+    .select(['tokenHash', 'lastSeenAt', 'appVersion'])
     .where('tokenHash', '=', param('tokenHash'))
     .where('suspendedAt', 'is', null),
 );

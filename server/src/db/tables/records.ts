@@ -18,6 +18,8 @@ export interface RecordTables {
   recordCounts: { userId: string; kind: string; live: number; deleted: number };
   /** A habit's done days as `TickedDays` in JSON, so that a streak reads no ticks. */
   habitDays: { userId: string; habitId: string; doneDays: string };
+  /** A counter for each section of a user's pull that has no cheaper version. See `Trx.raiseVersion`. */
+  sectionVersions: { userId: string; section: string; version: number };
   /** One row. A restore replaces its name, and notes the span of time that was lost. */
   epoch: { only: 1; name: string; lostFrom: number | null; lostUntil: number | null };
 }
