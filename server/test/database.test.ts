@@ -4,7 +4,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../src/db/open';
 import { commandLog } from '../src/log';
 import { readSettings } from '../src/settings';
-import { nextRevision } from '../src/users/revision';
+import { raiseRevision } from '../src/users/revision';
 import { ok, startServer } from './support/server';
 
 const server = await startServer();
@@ -50,7 +50,7 @@ test('a read sees nothing of a write in progress, and all of one that was acknow
 test('racing writes each get their own revision', async () => {
   const { id } = await server.signUp();
   const revisions = await Promise.all(
-    Array.from({ length: 40 }, () => server.ctx.write((trx) => nextRevision(trx, id))),
+    Array.from({ length: 40 }, () => server.ctx.write((trx) => raiseRevision(trx, id, 1))),
   );
   expect(revisions.sort((a, b) => a - b)).toEqual(Array.from({ length: 40 }, (_, index) => index + 1));
 });

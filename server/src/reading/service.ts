@@ -1,14 +1,13 @@
 import { addDays, type Day } from '@mens-social/core/days';
-import type { DailyVerse, ReadInput, Streak, VerseToday } from '@mens-social/core/reading/schemas';
+import type { DailyVerse, VerseToday } from '@mens-social/core/reading/schemas';
 import type { ParallelVerse } from '@mens-social/core/scripture/schemas';
 import { streakOf } from '@mens-social/core/reading/streak';
 import type { Context } from '../context';
-import { notFound, RefusalError } from '../errors';
+import { notFound } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { plannedDays, verseAsGiven, verseShown } from './plan';
 import { loadRuns } from './queries';
-import { recordReads } from './reads';
 import { alternativesTo, bibleChoiceOf, translate, type BibleChoice } from './translate';
 
 export async function verseToday(ctx: Context, user: SignedInUser): Promise<VerseToday> {
@@ -20,12 +19,6 @@ export async function verseToday(ctx: Context, user: SignedInUser): Promise<Vers
   ]);
   const read = runs.some(({ first, last }) => first <= today && today <= last);
   return { verse: verse ? translate(verse, choice) : null, read, streak: streakOf(runs, today) };
-}
-
-export async function recordRead(ctx: Context, user: SignedInUser, input: ReadInput): Promise<{ streak: Streak }> {
-  const { streak, refused } = await recordReads(ctx, user, [input]);
-  if (refused[0]) throw new RefusalError(400, refused[0].code, refused[0].message);
-  return { streak };
 }
 
 export async function verseOfDay(
