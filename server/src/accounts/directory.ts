@@ -49,7 +49,7 @@ export function resetName(ctx: Context, email: string): Promise<void> {
     await lockUser(trx, id);
     await broadcastMember(ctx, trx, id);
     await trx.updateTable('users').set({ displayName: PLAIN_NAME }).where('id', '=', id).execute();
-    trx.hintSync(id);
+    trx.hintSync(id, 'account');
     await recordActivity(ctx, trx, { kind: 'name_reset', to: [id] });
   });
 }

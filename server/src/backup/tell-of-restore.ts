@@ -17,8 +17,6 @@ export function tellOfRestore(ctx: Context): Promise<number> {
       .executeTakeFirstOrThrow();
     const lostFrom = lastSeenAt ?? now;
     await replaceEpoch(trx, { lostFrom, lostUntil: now });
-    // New revisions must be higher than those that phones got after the backup. The time in milliseconds always is.
-    await trx.updateTable('users').set({ revision: now }).where('revision', '<', now).execute();
 
     const admins = await activeMemberships(trx)
       .innerJoin('users', 'users.id', 'userId')

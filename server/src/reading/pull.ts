@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { addDays, MINUTE_MS, type Day } from '@mens-social/core/days';
-import { DAYS_AHEAD, type ReadingPlan } from '@mens-social/core/reading/schemas';
+import { DAYS_AHEAD } from '@mens-social/core/reading/schemas';
 import { settingKind } from '@mens-social/core/records/setting';
 import type { Catalogue } from '@mens-social/core/scripture/schemas';
 import type { Pull } from '@mens-social/core/sync/schemas';
@@ -35,7 +35,7 @@ const versions: Record<VersionName, Version> = {
 
 /** What is the same for every user with the same day and translation. */
 interface ComingDays {
-  plan: ReadingPlan;
+  plan: Pull['plan']['plan'];
   planCursor: string;
   choice: BibleChoice;
   catalogue: Catalogue;
