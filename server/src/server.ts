@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { authRoutes } from './accounts/auth-routes';
 import { deletionPageRoutes } from './accounts/deletion-page';
 import { accountData } from './accounts/personal-data';
-import { pullAccount, pullProfile } from './accounts/pull';
+import { accountSection } from './accounts/pull';
 import { accountRoutes } from './accounts/routes';
-import { pullActivity } from './activity/list';
+import { activitySection } from './activity/pull';
 import { activityData } from './activity/personal-data';
 import { activityRoutes } from './activity/routes';
 import { checkInData } from './checkins/personal-data';
@@ -22,7 +22,6 @@ import { notFound } from './errors';
 import { groupData } from './groups/personal-data';
 import { groupRoutes } from './groups/routes';
 import { habitData } from './habits/personal-data';
-import { pullHabits } from './habits/pull';
 import { habitRoutes } from './habits/routes';
 import { habitRules, tickRules } from './habits/rules';
 import { limitCalls, limitSockets } from './http/account-limits';
@@ -38,18 +37,17 @@ import { logOptions } from './log';
 import type { LogSink } from './log';
 import { mediaData } from './media/personal-data';
 import { mediaRoutes } from './media/routes';
-import { pullBlocked } from './moderation/blocks';
+import { blockedSection } from './moderation/pull';
 import { moderationData } from './moderation/personal-data';
 import { moderationRoutes } from './moderation/routes';
 import { filterSharedText } from './moderation/word-filter';
 import { noteData } from './notes/personal-data';
-import { pullNotes } from './notes/pull';
 import { noteRoutes } from './notes/routes';
 import { noteRules } from './notes/rules';
 import type { Settings } from './settings';
 import { supportData } from './support/personal-data';
 import { supportRoutes } from './support/routes';
-import { pullRecords } from './sync/pull';
+import { recordsSection } from './sync/pull';
 import { syncRoutes, tellEpoch } from './sync/routes';
 import type { SyncParts } from './sync/routes';
 import { sweepThrottles } from './throttle';
@@ -58,7 +56,7 @@ import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
 import { keptVerseData, keptVerseRules } from './reading/kept';
 import { verseData } from './reading/personal-data';
-import { pullPlan, pullReading, pullScripture } from './reading/pull';
+import { planSection, scriptureSection } from './reading/pull';
 import { readRules } from './reading/reads';
 import { verseRoutes } from './reading/routes';
 
@@ -104,14 +102,13 @@ export const PERSONAL_DATA: PersonalData[] = [
 const SYNC: SyncParts = {
   kinds: [readRules, noteRules, habitRules, tickRules, settingRules, keptVerseRules],
   pull: {
-    account: pullProfile,
-    plan: pullPlan,
-    scripture: pullScripture,
-    records: pullRecords,
-    activity: pullActivity,
-    blocked: pullBlocked,
+    account: accountSection,
+    plan: planSection,
+    scripture: scriptureSection,
+    records: recordsSection,
+    activity: activitySection,
+    blocked: blockedSection,
   },
-  plainPull: { account: pullAccount, reading: pullReading, notes: pullNotes, habits: pullHabits },
 };
 
 /** Each adds its routes, socket listeners and jobs. */

@@ -209,7 +209,7 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
 
   if (after.askPrayer > before.askPrayer)
     await recordActivity(ctx, trx, { kind: 'prayer', to: 'members', groupId, checkInId: after.id, actorId: userId });
-  if (after.askPrayer < before.askPrayer) await refreshActivity(trx, { checkInId: after.id });
+  if (!isNew && after.askPrayer !== before.askPrayer) await refreshActivity(trx, { checkInId: after.id });
 
   if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {
     const change = { name: isNew ? 'checkin:new' : 'checkin:updated', move, ...forEveryReader(after) } as const;

@@ -21,6 +21,7 @@ import { up as groupRevisions } from './migrations/016-group-revisions';
 import { up as groupLife } from './migrations/017-group-life';
 import { up as activity } from './migrations/018-activity';
 import { up as noticesAndPrayers } from './migrations/019-notices-and-prayers';
+import { up as sectionVersions } from './migrations/020-section-versions';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -43,6 +44,7 @@ const MIGRATIONS = [
   groupLife,
   activity,
   noticesAndPrayers,
+  sectionVersions,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */

@@ -1,5 +1,4 @@
 import type { Person } from '@mens-social/core/checkins/schemas';
-import type { BlockedPull } from '@mens-social/core/moderation/schemas';
 import { membershipsOf } from '../access/membership';
 import { withdrawActivity } from '../activity/record';
 import { withdrawSharpener } from '../activity/sharpeners';
@@ -7,7 +6,6 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { invalid, notFound } from '../errors';
 import { broadcastBlock } from '../feed/rooms';
-import type { SignedInUser } from '../signed-in-user';
 
 /** Someone who is or was in one of his groups, or has asked to join one. Nobody else can be blocked or reported. */
 export async function requireAcquaintance(db: Db, userId: string, otherId: string): Promise<Person> {
@@ -33,15 +31,10 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
     .execute();
 }
 
-export async function pullBlocked(ctx: Context, user: SignedInUser): Promise<BlockedPull> {
-  return { people: await listBlocked(ctx.db, user.id), cursor: '0', more: false };
-}
-
 /** Takes what the actor did out of a man's Activity. */
 async function forget(trx: Trx, userId: string, actorId: string): Promise<void> {
   while (await withdrawSharpener(trx, actorId, { userId }));
   await withdrawActivity(trx, { userId, actorId });
-  trx.hintSync(userId);
 }
 
 export function block(ctx: Context, userId: string, blockedId: string): Promise<void> {
@@ -62,6 +55,5 @@ export async function unblock(ctx: Context, userId: string, blockedId: string): 
   await ctx.write(async (trx) => {
     const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
     if (await lifted.returning('userId').executeTakeFirst()) await broadcastBlock(ctx, trx, userId, blockedId);
-    trx.hintSync(userId);
   });
 }
