@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { challengeDay, challengePhase, checkInObstacle } from '../src/groups/challenge';
+import { challengePhase, checkInObstacle } from '../src/groups/challenge';
 import { doneHabits } from '../src/checkins/schemas';
+import { challengeDay } from '../src/groups/schedule';
 import { rankingWithCheckIn, rankMembers } from '../src/groups/ranking';
 
-const june = { startDate: '2026-06-01', endDate: '2026-06-30' };
+const june = { startDate: '2026-06-01', endDate: '2026-06-30', habits: [{ active: true }] };
 
 test('both dates of a challenge are inclusive', () => {
   const days = ['2026-05-31', '2026-06-01', '2026-06-30', '2026-07-01'];

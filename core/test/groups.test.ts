@@ -23,7 +23,7 @@ test('a code of letters alone is found, and an ordinary word is not taken for on
   expect(['Prayer starts soon', 'K7M2Q', 'K7M2QXX', ''].map(findCode)).toEqual([null, null, null, null]);
 });
 
-const june = { startDate: '2026-06-01', endDate: '2026-06-28' };
+const june = { startDate: '2026-06-01', endDate: '2026-06-28', habits: [{ active: true }] };
 
 test.each([
   ['last in on Friday', '2026-06-05', '2026-05-20', '2026-06-08', '2026-06-09'],

@@ -10,6 +10,7 @@ const group = (fields) => ({
   startDate: '2026-06-01',
   endDate: null,
   checkedInOn: [],
+  habits: [{ active: true }],
   ...fields,
 });
 

@@ -56,6 +56,9 @@ const ROUTES: [string, Least, ((stage: Stage) => object)?][] = [
     () => ({ id: crypto.randomUUID(), date: '2026-06-10', updatedAt: '2026-06-10T09:00:00Z' }),
   ],
   ['GET /groups/{id}/days', 'member'],
+  ['GET /groups/{id}/readings', 'member'],
+  ['POST /groups/{id}/readings/preview', 'admin', () => ({ reading: 'Mark' })],
+  ['GET /groups/{id}/members/{userId}/habits', 'member'],
   ['GET /groups/{id}/recap', 'member'],
   ['GET /groups/{id}/uncounted', 'admin'],
   ['POST /groups/{id}/rematch', 'admin', later],
@@ -123,6 +126,34 @@ test('only members can report a notice', async () => {
   const report = (man) => man.post('/reports', { targetType: 'notice', targetId: notice.id });
   const answers = await Promise.all([outsider, pending, removed, member].map(report));
   expect(answers.map(({ status }) => status)).toEqual([404, 404, 404, 200]);
+});
+
+test('a man who waits is shown no schedule, reading or ticks', async () => {
+  const { group } = await stage();
+  await ok(admin.patch(`${group.path}/habits/${group.run}`, { perWeek: 2 }));
+  await ok(admin.patch(`${group.path}/habits/${group.read}`, { reading: 'Mark' }));
+  const rowOf = async (man) => (await ok(man.get('/groups'))).items.find(({ id }) => id === group.id);
+  expect(await rowOf(member)).toMatchObject({ readings: expect.any(Array), recentCheckIns: [] });
+  expect(JSON.stringify(await rowOf(pending))).not.toMatch(/Mark|perWeek|recentCheckIns/);
+});
+
+test('only a man who is invited can see, accept or end an invitation', async () => {
+  const staged = await stage();
+  await finish(staged);
+  const { id } = await ok(admin.post(`${staged.group.path}/rematch`, later()));
+  const isListed = async (man) => (await ok(man.get('/invitations'))).items.some(({ groupId }) => groupId === id);
+  for (const man of [outsider, pending, removed]) {
+    expect([await isListed(man), (await man.post(`/invitations/${id}/accept`)).status]).toEqual([false, 404]);
+    await ok(man.delete(`/invitations/${id}`));
+  }
+  expect([await isListed(member), (await member.get(`/groups/${id}`)).status]).toEqual([true, 404]);
+  for (const route of [
+    'GET /invitations',
+    `POST /invitations/${id}/accept`,
+    `DELETE /invitations/${id}`,
+    'POST /readings/preview',
+  ])
+    expect((await server.stranger.send(...route.split(' '))).status).toBe(401);
 });
 
 test('only admins see requests', async () => {

@@ -12,7 +12,8 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const onJune = (day: number, hour = 9) => server.clock.set(Date.UTC(2026, 5, day, hour));
-const titles = async (man) => (await ok(man.get('/activity'))).items.map(({ titleParts }) => titleParts.join(''));
+const titles = async (man) =>
+  (await ok(man.get('/activity'))).items.flatMap(({ kind, title }) => (kind === 'member_joined' ? [] : title));
 const recap = (man) => ok(man.get(`${group.path}/recap`));
 const places = async () =>
   (await ok(dan.get(`${group.path}/ranking`))).items.map((man) => `${man.displayName} ${man.points}`);
@@ -63,7 +64,7 @@ test('each man hears of the end once, on his own calendar, and a late check-in c
   onJune(10);
   await server.runJobs();
   expect(await titles(dan)).toEqual(['Dawn Runners has ended. Joel won.']);
-  expect(await inboxKinds(dan)).toEqual(['result']);
+  expect(await inboxKinds(dan)).toEqual(['result', 'member_joined']);
 });
 
 test('a request that the end overtakes is answered', async () => {
@@ -163,4 +164,95 @@ test('going again makes one group with the same habits, whose old members are in
   expect((await recap(sam)).rematch).toBeNull();
   expect((await sam.post(`${group.path}/rematch/join`)).status).toBe(404);
   expect(await byCode(sam)).toBe('pending');
+});
+
+const invitedTo = async (man) => (await ok(man.get('/invitations'))).items.map(({ name }) => name);
+const goAgain = (more = {}) => ok(dan.post(`${group.path}/rematch`, { startDate: '2026-06-15', ...more }));
+
+test('invitations to go again, with a new name and habits, outlast the old group and can be declined', async () => {
+  onJune(8);
+  const habits = [{ name: 'Read', points: 5, weekdays: [1, 3], reading: 'Luke' }];
+  const next = await goAgain({ name: 'Summer in Luke', description: null, habits });
+  expect(next).toMatchObject({ name: 'Summer in Luke', description: '', habits });
+  expect(next.readings[1]).toEqual({ date: '2026-06-17', passages: ['Luke 2'] });
+  await ok(group.leave(sam));
+  await ok(dan.delete(group.path));
+  for (const man of [sam, joel])
+    expect([await invitedTo(man), await titles(man)]).toEqual([['Summer in Luke'], ['Dan invites you to go again']]);
+
+  for (let tries = 0; tries < 2; tries++)
+    expect(await ok(sam.post(`/invitations/${next.id}/accept`))).toMatchObject({ groupId: next.id, state: 'active' });
+  await ok(joel.delete(`/invitations/${next.id}`));
+  expect([await invitedTo(sam), await invitedTo(joel), await titles(joel)]).toEqual([[], [], []]);
+});
+
+test('invitations end when the new group is deleted, or finishes', async () => {
+  onJune(8);
+  await ok(dan.delete(`/groups/${(await goAgain()).id}`));
+  expect([await invitedTo(sam), await titles(sam)]).toEqual([[], []]);
+  await goAgain({ endDate: '2026-06-16' });
+  onJune(17);
+  expect(await invitedTo(sam)).toEqual([]);
+  onJune(21);
+  await server.runJobs();
+  expect(await titles(sam)).not.toContain('Dan invites you to go again');
+});
+
+test('a man whose last day is still running can accept', async () => {
+  const hank = await server.signUp({ timezone: 'Pacific/Honolulu' });
+  await ok(group.join(hank));
+  onJune(8, 2);
+  const next = await goAgain();
+  expect([(await ok(hank.get(group.path))).status, await invitedTo(hank)]).toEqual(['active', ['Dawn Runners']]);
+  expect((await ok(hank.post(`/invitations/${next.id}/accept`))).state).toBe('active');
+});
+
+test.each(['open', 'approval'])('the link of a finished group says so, with the policy %s', async (policy) => {
+  await ok(dan.patch(group.path, { policy }));
+  const statusOn = async (day) => {
+    onJune(day, 20);
+    return (await ok(server.stranger.get(`/invites/${group.inviteCode}`))).status;
+  };
+  expect([await statusOn(7), await statusOn(8)]).toEqual([undefined, 'finished']);
+});
+
+test('ranking, recap and board agree after a man leaves early, and a post and an account are deleted after the end', async () => {
+  const paul = await server.signUp();
+  await ok(group.join(paul));
+  const posts = [];
+  for (const day of [1, 2]) {
+    onJune(day);
+    for (const man of [sam, joel, paul]) posts.push(await ok(group.checkIn(man)));
+  }
+  await ok(group.leave(paul));
+  async function expectAgreement() {
+    const ranking = (await ok(dan.get(`${group.path}/ranking`))).items;
+    const days = (await ok(dan.get(`${group.path}/days?from=2026-06-01&to=2026-06-07`))).items;
+    const onBoard = ({ userId }) => days.reduce((sum, day) => sum + (day.userId === userId ? day.points : 0), 0);
+    expect([ranking.map(({ points }) => points), ranking.map(onBoard)]).toEqual(Array(2).fill([20, 20, 0]));
+    expect((await recap(dan)).totals).toMatchObject({ points: 40, checkIns: 4 });
+  }
+
+  onJune(8);
+  await ok(sam.delete(`/checkins/${posts[0].id}`));
+  await expectAgreement();
+  expect((await recap(sam)).own.longestRun).toBe(2);
+  expect((await ok(sam.get('/me/export'))).daysOfDeletedCheckIns).toMatchObject([{ date: '2026-06-01', points: 10 }]);
+  await deleteAccount(sam);
+  await expectAgreement();
+  expect(JSON.stringify(await server.ctx.db.selectFrom('keptDays').selectAll().execute())).not.toContain(sam.id);
+  onJune(20);
+  await server.runJobs();
+  await deleteAccount(joel);
+  await expectAgreement();
+});
+
+test('a man who leaves on the last day keeps his place, marked as left', async () => {
+  onJune(7);
+  await ok(group.leave(sam));
+  expect((await ok(dan.get(`${group.path}/ranking`))).items.map(({ left }) => left)).toEqual([
+    undefined,
+    true,
+    undefined,
+  ]);
 });

@@ -25,14 +25,14 @@ test('the days hold one item per check-in, follow each write, and keep a blocked
   onJune(3);
   const note = await ok(group.checkIn(dan, { habitIds: [], note: 'Not today' }));
 
-  const his = { userId: sam.id, date: '2026-06-02', points: 10, checkInId: run.id };
-  const noted = { userId: dan.id, date: '2026-06-03', points: 0, checkInId: note.id };
+  const his = { userId: sam.id, date: '2026-06-02', points: 10, checkInId: run.id, habitIds: [group.run] };
+  const noted = { userId: dan.id, date: '2026-06-03', points: 0, checkInId: note.id, habitIds: [] };
   expect(await days(joel)).toEqual([his, noted]);
   expect(await days(joel, `&userId=${sam.id}`)).toMatchObject([{ ...his, photo: { photoKey } }]);
 
   await ok(sam.put(`/blocks/${joel.id}`));
-  expect(await days(joel)).toEqual([{ ...his, checkInId: null }, noted]);
-  expect(await days(joel, `&userId=${sam.id}`)).toEqual([{ ...his, checkInId: null }]);
+  expect(await days(joel)).toEqual([{ ...his, checkInId: null, habitIds: [] }, noted]);
+  expect(await days(joel, `&userId=${sam.id}`)).toEqual([{ ...his, checkInId: null, habitIds: [] }]);
   expect(await days(dan)).toEqual([his, noted]);
 
   for (const query of ['', 'from=2026-06-09&to=2026-06-02', 'from=2026-01-01&to=2026-06-02'])
@@ -52,13 +52,14 @@ test('"Thinking of you" reaches only a quiet man, once a day from each, with one
   expect(await refusal(send(paul))).toBe('forbidden');
   expect(await kinds(paul)).toEqual(['encouragement', 'encouragement']);
   expect(await inboxKinds(paul)).toEqual(['encouragement']);
-  expect([await kinds(dan), await kinds(sam)]).toEqual([[], []]);
+  expect([await kinds(dan), await kinds(sam)]).toEqual([['member_joined'], []]);
 
   onJune(6);
   await ok(send(dan));
   expect(await kinds(paul)).toHaveLength(3);
   await ok(paul.put(`/blocks/${sam.id}`));
-  expect(await refusal(send(sam))).toBe('forbidden');
+  const before = await kinds(paul);
+  expect([(await send(sam)).status, await kinds(paul)]).toEqual([204, before]);
   await ok(group.checkIn(paul, { habitIds: [], note: 'Still here' }));
   expect(await refusal(send(dan))).toBe('not_quiet');
 });
@@ -157,4 +158,42 @@ test('no way leads to two habits of one name', async () => {
   refusals.push(await refusal(dan.patch(`${habits}/${group.run}`, { active: true })));
   expect(refusals).toEqual(Array(5).fill('habit_name_taken'));
   await expect(createGroup(dan, [], { habits: [run, run] })).rejects.toThrow('already has a habit called “run”');
+});
+
+test('of two admins who answer one request, the second is told that it was already answered', async () => {
+  const [dan, sam, joel, paul] = await men(4);
+  const group = await createGroup(dan, [sam, joel, paul], { policy: 'approval' });
+  await ok(group.editMember(sam, { state: 'active', role: 'admin' }));
+  const reject = (man, by) => by.delete(`${group.path}/members/${man.id}?state=pending`);
+  await ok(group.editMember(joel, { state: 'active' }));
+  await ok(reject(paul, dan));
+  for (const late of [reject(joel, sam), group.editMember(paul, { state: 'active' }, sam)])
+    expect((await late).body).toMatchObject({
+      code: 'already_answered',
+      message: expect.stringMatching(/^Already answered/),
+    });
+  await ok(reject(paul, sam));
+  expect([await kinds(joel), await kinds(paul)]).toEqual([['join_approved'], ['join_declined']]);
+});
+
+test('admins hear who joined, in one item a day, and of suggestions; a man hears the answer, and that he is an admin', async () => {
+  const [dan, sam, joel, paul, tim] = await Promise.all(
+    ['Dan', 'Sam', 'Joel', 'Paul', 'Tim'].map((displayName) => server.signUp({ displayName })),
+  );
+  const titles = async (man) => (await ok(man.get('/activity'))).items.map(({ title }) => title);
+  const group = await createGroup(dan, [sam, joel, paul]);
+  expect([await titles(dan), await inboxKinds(dan)]).toEqual([['Paul, Joel and 1 more joined'], ['member_joined']]);
+  onJune(2);
+  await ok(group.join(tim));
+  onJune(3);
+  const { id } = await ok(sam.post(`${group.path}/suggestions`, { name: 'Swim', points: 3 }));
+  expect((await titles(dan)).slice(0, 2)).toEqual(['Sam suggested a habit', 'Tim joined']);
+
+  await ok(dan.patch(`${group.path}/suggestions/${id}`, { state: 'declined' }));
+  await ok(group.editMember(joel, { role: 'admin' }));
+  expect([await titles(sam), await titles(joel), await titles(paul)]).toEqual([
+    ['The habit that you suggested was declined'],
+    ['You are now an admin of Dawn Runners'],
+    [],
+  ]);
 });

@@ -1,4 +1,7 @@
+import { doneHabitSchema } from '@mens-social/core/checkins/schemas';
 import { addDays, localDay, type Day } from '@mens-social/core/days';
+import { scheduledHabitSchema } from '@mens-social/core/groups/schedule';
+import { tickedDaySchema } from '@mens-social/core/groups/scoring';
 import { planReminders, remindersOn, type ReminderFacts, type ReminderGroup } from '@mens-social/core/reminders/plan';
 import { z } from 'zod';
 import { tolerate } from '@/api/errors';
@@ -12,6 +15,9 @@ import { queryClient } from '@/queries/client';
 import { isDayRead } from '@/store/reading/reads';
 import { useSettings } from '@/store/settings';
 
+/** Stands for the habits of a group that was logged before habits had schedules. */
+const DAILY_HABIT = { id: '', name: '', points: 1, active: true };
+
 const reminderLogSchema = z.object({
   /** When each pending reminder is due, by id. The system does not say what went off while the app was closed. */
   scheduled: z.record(z.string(), z.number()),
@@ -24,6 +30,8 @@ const reminderLogSchema = z.object({
       startDate: z.string(),
       endDate: z.string().nullable(),
       checkedInOn: z.array(z.string()),
+      habits: z.array(scheduledHabitSchema.extend(doneHabitSchema.shape)).default([DAILY_HABIT]),
+      recentCheckIns: z.array(tickedDaySchema).optional(),
     }),
   ),
 });
@@ -35,11 +43,11 @@ export const useReminderLog = createAccountStore('reminder-log', reminderLogSche
   groups: [],
 });
 
-function knownGroups(): ReminderGroup[] {
+function knownGroups(): ReminderLog['groups'] {
   const listed = queryClient.getQueryData(groupsQuery.queryKey)?.filter(({ state }) => state === 'active');
   if (!listed) return useReminderLog.getState().groups;
-  return listed.map(({ id, name, startDate, endDate, lastCheckInDate }) => ({
-    ...{ id, name, startDate, endDate },
+  return listed.map(({ id, name, startDate, endDate, habits, recentCheckIns, lastCheckInDate }) => ({
+    ...{ id, name, startDate, endDate, habits, recentCheckIns },
     checkedInOn: lastCheckInDate ? [lastCheckInDate] : [],
   }));
 }
@@ -48,7 +56,12 @@ function withQueuedCheckIns(group: ReminderGroup): ReminderGroup {
   const queued = [...checkInWrites.waiting().values()].filter(
     ({ payload, state }) => payload.groupId === group.id && state !== 'refused',
   );
-  return { ...group, checkedInOn: [...group.checkedInOn, ...queued.map(({ payload }) => payload.date)] };
+  const days = queued.map(({ payload }) => payload);
+  return {
+    ...group,
+    checkedInOn: [...group.checkedInOn, ...days.map(({ date }) => date)],
+    recentCheckIns: [...(group.recentCheckIns ?? []), ...days],
+  };
 }
 
 /** A day either side of today is remembered, because travel can bring a date round again. */

@@ -28,7 +28,13 @@ export function useDays(groupId: string, from: Day, to: Day): Days {
   });
   const waiting = writesOf(checkInWrites.useWaiting(), groupId)
     .filter(({ state }) => state !== 'refused')
-    .map(({ payload: { userId, date, habits } }) => ({ userId, date, points: totalPoints(habits), checkInId: null }));
+    .map(({ payload: { userId, date, habits } }) => ({
+      userId,
+      date,
+      points: totalPoints(habits),
+      checkInId: null,
+      habitIds: habits.map(({ id }) => id),
+    }));
   return { query, days: [...(query.data ?? []), ...waiting].filter(({ date }) => date >= from && date <= to) };
 }
 

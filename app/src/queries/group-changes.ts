@@ -76,11 +76,25 @@ export function detailAfter(detail: CheckInDetail, change: GroupChange): CheckIn
 }
 
 export function daysAfter(days: CheckInDay[], change: GroupChange, from: Day, to: Day): CheckInDay[] {
-  if (!change.move) return days.filter(({ checkInId }) => !isDeleted(checkInId, change));
+  const posted = postedCard(change);
+  // With no move the day keeps its points, as when a post is deleted after the end.
+  if (!change.move)
+    return days.map((day) => {
+      if (isDeleted(day.checkInId, change)) return { ...day, checkInId: null };
+      return day.checkInId === posted?.id ? { ...day, habitIds: posted.habitIds } : day;
+    });
   const { date, points, after } = change.move;
   const others = days.filter((day) => day.userId !== after.userId || day.date !== date);
   if (points === null || date < from || date > to) return others;
-  return [...others, { userId: after.userId, date, points, checkInId: postedCard(change)?.id ?? null }];
+  const { id: checkInId = null, habitIds = [] } = posted ?? {};
+  return [...others, { userId: after.userId, date, points, checkInId, habitIds }];
+}
+
+function recentAfter({ recentCheckIns }: Group, change: GroupChange): Group['recentCheckIns'] {
+  const posted = postedCard(change);
+  const others = recentCheckIns?.filter(({ id }) => id !== posted?.id && !isDeleted(id, change));
+  if (!others || !posted || !isMe(posted.userId)) return others;
+  return [...others, { id: posted.id, date: posted.date, habits: posted.habits }];
 }
 
 /** The request that a change adds to the group's prayer list. */
@@ -132,6 +146,7 @@ export function groupAfter(group: Group, change: GroupChange): Group {
     today: { ...(move ? presenceAfter(today, move) : today), prayers: askedOn(today.date, prayers) },
     notice: change.name === 'notice:changed' ? change.notice : group.notice,
     prayers,
+    recentCheckIns: recentAfter(group, change),
     todayCheckIn: ownAfter(group.todayCheckIn, today.date),
     yesterdayCheckIn: ownAfter(group.yesterdayCheckIn, addDays(today.date, -1)),
   };

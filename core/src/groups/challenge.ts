@@ -25,13 +25,6 @@ export function groupStatus(challenge: Challenge, today: Day): 'active' | 'finis
   return challengePhase(challenge, today) === 'finished' ? 'finished' : 'active';
 }
 
-/** "Day 6 of 30". `length` is null for an open-ended challenge; the whole is null unless it is running. */
-export function challengeDay(challenge: Challenge, today: Day): { day: number; length: number | null } | null {
-  if (challengePhase(challenge, today) !== 'running') return null;
-  const { startDate, endDate } = challenge;
-  return { day: daysBetween(startDate, today) + 1, length: endDate ? daysBetween(startDate, endDate) + 1 : null };
-}
-
 export function isWithinChallenge(challenge: Challenge, day: Day): boolean {
   return challengePhase(challenge, day) === 'running';
 }

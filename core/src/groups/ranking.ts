@@ -11,6 +11,8 @@ export const standingSchema = z.object({
   days: z.int(),
   joinedAt: z.string(),
   lastCheckInDate: z.string().nullable(),
+  /** He has gone from the group, but so late that he keeps his place. */
+  left: z.literal(true).optional(),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -36,9 +38,9 @@ export function rankMembers(members: readonly Unranked[]): Standing[] {
       (a, b) =>
         b.points - a.points || b.days - a.days || ascending(a.joinedAt, b.joinedAt) || ascending(a.userId, b.userId),
     )
-    .map(({ userId, displayName, photoKey, points, days, joinedAt, lastCheckInDate }, index) =>
+    .map(({ userId, displayName, photoKey, points, days, joinedAt, lastCheckInDate, left }, index) =>
       // Named one by one, because spreading a database row and adding a field is many times slower.
-      ({ userId, displayName, photoKey, rank: index + 1, points, days, joinedAt, lastCheckInDate }),
+      ({ userId, displayName, photoKey, rank: index + 1, points, days, joinedAt, lastCheckInDate, left }),
     );
 }
 

@@ -2,10 +2,14 @@ import { z } from 'zod';
 import type { Challenge } from './challenge';
 import { checkInSchema, personSchema } from '../checkins/schemas';
 import { findCode } from './codes';
+import { habitFormSchema } from '../habits/schemas';
 import { LIMITS } from '../limits';
 import { noticeSchema } from './notice';
 import { presenceSchema } from './presence';
 import { rankingStateSchema, standingSchema } from './ranking';
+import { dayReadingSchema, READING_LIMITS } from './readings';
+import { scheduledHabitSchema } from './schedule';
+import { tickedDaySchema } from './scoring';
 import { foldText } from '../text';
 import { daySchema, idSchema, pageSchema, textSchema } from '../wire';
 
@@ -17,26 +21,55 @@ export type Role = z.infer<typeof roleSchema>;
 
 const POINTS_RULE = `Points are a whole number from 1 to ${LIMITS.habitPoints}.`;
 
-/** Body of `POST /groups/:id/habits` (admin; answers the habit) and `POST /groups/:id/suggestions` (any member). */
-export const groupHabitInputSchema = z.object({
-  id: idSchema.optional(),
+const PER_WEEK_RULE = 'Choose from 1 to 6 times a week.';
+export const PER_WEEK_HAS_NO_READING = 'A reading needs a habit that is due every day, or on some weekdays.';
+export const ONE_READING = 'Only one habit of a group can have a reading.';
+
+/** For each of the last three, `null` removes it. */
+const habitFields = z.object({
   name: textSchema('The habit', LIMITS.habitName),
   points: z.int(POINTS_RULE).min(1, POINTS_RULE).max(LIMITS.habitPoints, POINTS_RULE),
+  weekdays: habitFormSchema.shape.weekdays.nullish(),
+  perWeek: z.int(PER_WEEK_RULE).min(1, PER_WEEK_RULE).max(6, PER_WEEK_RULE).nullish(),
+  /** Only the end is trimmed, so that a refusal's line number is that of the line on his screen. */
+  reading: z
+    .string('The reading must be text.')
+    .max(READING_LIMITS.textLength, `A reading can have ${READING_LIMITS.textLength} characters at most.`)
+    .overwrite((text) => text.trimEnd())
+    .nullish(),
 });
+
+function checkSchedule(habit: Partial<z.infer<typeof habitFields>>, context: z.RefinementCtx): void {
+  const refuse = (field: string, message: string): void => context.addIssue({ code: 'custom', path: [field], message });
+  if (habit.perWeek && habit.weekdays) refuse('perWeek', 'Choose weekdays or times a week, not both.');
+  if (habit.perWeek && habit.reading) refuse('reading', PER_WEEK_HAS_NO_READING);
+}
+
+/** Body of `POST /groups/:id/habits` (admin; answers the habit) and `POST /groups/:id/suggestions` (any member). */
+export const groupHabitInputSchema = habitFields.extend({ id: idSchema.optional() }).superRefine(checkSchedule);
 export type GroupHabitInput = z.infer<typeof groupHabitInputSchema>;
 
 /** Body of `PATCH /groups/:id/habits/:habitId`; answers the habit. `active: false` retires it. */
-export const groupHabitEditSchema = groupHabitInputSchema.omit({ id: true }).extend({ active: z.boolean() }).partial();
+export const groupHabitEditSchema = habitFields.extend({ active: z.boolean() }).partial().superRefine(checkSchedule);
 export type GroupHabitEdit = z.infer<typeof groupHabitEditSchema>;
 
-export const groupHabitSchema = z.object({
+export const groupHabitSchema = scheduledHabitSchema.extend({
   id: z.string(),
   groupId: z.string(),
   name: z.string(),
   points: z.int(),
-  active: z.boolean(),
+  /** As the leader typed it. */
+  reading: z.string().nullish(),
 });
 export type GroupHabit = z.infer<typeof groupHabitSchema>;
+
+const proposedHabitSchema = groupHabitSchema.pick({
+  name: true,
+  points: true,
+  weekdays: true,
+  perWeek: true,
+  reading: true,
+});
 
 const habitKey = (name: string): string => foldText(name).replace(/\s+/g, ' ');
 
@@ -62,21 +95,23 @@ export function datesInOrder({ startDate, endDate }: Partial<Challenge>): boolea
 
 const orderRule = { path: ['endDate'], error: DATES_OUT_OF_ORDER };
 
+const habitListSchema = z
+  .array(groupHabitInputSchema, 'Add at least one habit.')
+  .min(1, 'Add at least one habit.')
+  .max(LIMITS.habitsPerGroup, `A group can have ${LIMITS.habitsPerGroup} habits at most.`)
+  .superRefine((habits, context) => {
+    habits.slice(0, LIMITS.habitsPerGroup).forEach(({ name, reading }, at) => {
+      const before = habits.slice(0, at);
+      if (hasHabitNamed(before, name))
+        context.addIssue({ code: 'custom', path: [at, 'name'], message: habitNameTaken(name) });
+      if (reading && before.some((habit) => habit.reading))
+        context.addIssue({ code: 'custom', path: [at, 'reading'], message: ONE_READING });
+    });
+  });
+
 /** Body of `POST /groups`; answers the group. */
 export const groupInputSchema = groupFields
-  .extend({
-    id: idSchema.optional(),
-    habits: z
-      .array(groupHabitInputSchema, 'Add at least one habit.')
-      .min(1, 'Add at least one habit.')
-      .max(LIMITS.habitsPerGroup, `A group can have ${LIMITS.habitsPerGroup} habits at most.`)
-      .superRefine((habits, context) => {
-        habits.slice(0, LIMITS.habitsPerGroup).forEach(({ name }, at) => {
-          if (hasHabitNamed(habits.slice(0, at), name))
-            context.addIssue({ code: 'custom', path: [at, 'name'], message: habitNameTaken(name) });
-        });
-      }),
-  })
+  .extend({ id: idSchema.optional(), habits: habitListSchema })
   .refine(datesInOrder, orderRule);
 export type GroupInput = z.infer<typeof groupInputSchema>;
 
@@ -84,11 +119,31 @@ export type GroupInput = z.infer<typeof groupInputSchema>;
 export const groupEditSchema = groupFields.partial().refine(datesInOrder, orderRule);
 export type GroupEdit = z.infer<typeof groupEditSchema>;
 
-/** Body of `POST /groups/:id/rematch` (admin; answers the new group), and query of `GET /groups/:id/uncounted`. */
-export const challengeDatesSchema = groupFields
-  .pick({ startDate: true, endDate: true })
-  .refine(datesInOrder, orderRule);
+const dateFields = groupFields.pick({ startDate: true, endDate: true });
+
+/** Query of `GET /groups/:id/uncounted`. */
+export const challengeDatesSchema = dateFields.refine(datesInOrder, orderRule);
 export type ChallengeDates = z.infer<typeof challengeDatesSchema>;
+
+/** Body of `POST /groups/:id/rematch` (admin); answers the new group. What is left out is as in the old group. */
+export const rematchInputSchema = groupFields
+  .extend({ habits: habitListSchema })
+  .partial({ name: true, policy: true, habits: true })
+  .refine(datesInOrder, orderRule);
+export type RematchInput = z.infer<typeof rematchInputSchema>;
+
+const readingFields = dateFields.extend(habitFields.pick({ weekdays: true, reading: true }).shape);
+
+/** Body of `POST /readings/preview`. */
+export const newReadingSchema = readingFields.refine(datesInOrder, orderRule);
+export type NewReading = z.infer<typeof newReadingSchema>;
+
+/**
+ * Body of `POST /groups/:id/readings/preview` (admin). What is left out stays as it is. A `reading` with no `habitId`
+ * is that of a new habit.
+ */
+export const readingChangeSchema = readingFields.extend({ habitId: idSchema }).partial();
+export type ReadingChange = z.infer<typeof readingChangeSchema>;
 
 /** Answer of `GET /groups/:id/uncounted` (admin): the check-ins that count now, and would not within those dates. */
 export const uncountedSchema = z.object({ checkIns: z.int() });
@@ -123,6 +178,10 @@ export const groupSchema = z.object({
   /** The reader's check-in for the day of the fetch: compare its `date` before using a cached one. */
   todayCheckIn: checkInSchema.nullable(),
   yesterdayCheckIn: checkInSchema.nullable(),
+  /** His check-ins since the Monday of last week. Only where a habit is per week, since no other rule needs them. */
+  recentCheckIns: z.array(tickedDaySchema.extend({ id: z.string() })).optional(),
+  /** The portions of the last 7 and next 14 days, oldest first, where there are any. */
+  readings: z.array(dayReadingSchema).optional(),
   /** His own line of the ranking. */
   standing: standingSchema.nullable(),
   /** On his calendar. */
@@ -158,13 +217,25 @@ export const joinInputSchema = z.object({
     .min(1, 'Enter the invite code.'),
 });
 
-/** Answer of `GET /invites/:code`, which needs no token. A group that needs approval shows only its name. */
+/** What a man is shown of a group before he joins it. A habit has its `reading` only if that is one line. */
+const particularsSchema = groupSchema
+  .pick({ name: true, description: true, startDate: true, endDate: true, memberCount: true })
+  .extend({ habits: z.array(proposedHabitSchema) });
+export type Particulars = z.infer<typeof particularsSchema>;
+
+const invitationSchema = particularsSchema.extend({ groupId: z.string() });
+export type Invitation = z.infer<typeof invitationSchema>;
+
+/** Answer of `GET /invitations`: the groups that "Go again" has invited him to, newest first, in one page. */
+export const invitationListSchema = pageSchema(invitationSchema);
+
+/** Present once the challenge has ended for all of its admins. */
+const finishedSchema = z.literal('finished').optional();
+
+/** Answer of `GET /invites/:code`, which needs no token. A group that needs approval shows no particulars. */
 export const invitePreviewSchema = z.discriminatedUnion('policy', [
-  z.object({ policy: z.literal('approval'), name: z.string() }),
-  groupSchema.pick({ name: true, description: true, startDate: true, endDate: true, memberCount: true }).extend({
-    policy: z.literal('open'),
-    habits: z.array(groupHabitSchema.pick({ name: true, points: true })),
-  }),
+  z.object({ policy: z.literal('approval'), status: finishedSchema, name: z.string() }),
+  particularsSchema.extend({ policy: z.literal('open'), status: finishedSchema }),
 ]);
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
@@ -199,6 +270,10 @@ export const memberListSchema = pageSchema(memberSchema);
 export const memberEditSchema = z.object({ state: z.literal('active').optional(), role: roleSchema.optional() });
 export type MemberEdit = z.infer<typeof memberEditSchema>;
 
+/** Query of that `DELETE`. With `state=pending` it only rejects a request, and never removes a man approved meanwhile. */
+export const memberRemovalSchema = z.object({ state: z.literal('pending').optional() });
+export type MemberRemoval = z.infer<typeof memberRemovalSchema>;
+
 /** The creator appoints admins; once he has gone, any admin does. */
 export function canAppointAdmins(group: { creatorId: string | null; role: Role }, userId: string): boolean {
   return group.role === 'admin' && (group.creatorId === null || group.creatorId === userId);
@@ -215,12 +290,10 @@ export function canRemoveMember(
 }
 
 /** Answer of `POST /groups/:id/suggestions`. */
-export const suggestionSchema = z.object({
+export const suggestionSchema = proposedHabitSchema.extend({
   id: z.string(),
   groupId: z.string(),
   author: personSchema,
-  name: z.string(),
-  points: z.int(),
   state: z.enum(['open', 'accepted', 'declined']),
   createdAt: z.string(),
 });

@@ -1,6 +1,8 @@
 import { inline } from '../text';
 import type { UserSettings } from '../accounts/schemas';
-import { isWithinChallenge, type Challenge } from '../groups/challenge';
+import { isWithinChallenge } from '../groups/challenge';
+import { isDueDay, isDueMostDays } from '../groups/schedule';
+import { weekCounts, type OwnWeek } from '../groups/scoring';
 import { addDays, localDay, localMoment, type Day } from '../days';
 
 /** Four kinds for this many days stay within the 64 pending notifications that iOS keeps. */
@@ -19,7 +21,8 @@ export interface Reminder {
   groupId?: string;
 }
 
-export interface ReminderGroup extends Challenge {
+/** Its `recentCheckIns` end with those that are still queued. */
+export interface ReminderGroup extends OwnWeek {
   id: string;
   name: string;
   /** The days of his latest check-in and of those still queued. */
@@ -55,8 +58,15 @@ function verseReminders({ settings, hasRead }: ReminderFacts, day: Day): DailyRe
   return settings.verseReminderOn ? [reminder, ...nudges.filter((nudge) => nudge.time > time)] : nudges;
 }
 
+/** A group with few due days also waits on its rest days, while he is short of a per-week habit. */
+function waitsForHim(group: ReminderGroup, day: Day): boolean {
+  if (!isWithinChallenge(group, day) || group.checkedInOn.includes(day)) return false;
+  if (isDueDay(group, day)) return true;
+  return !isDueMostDays(group, day) && weekCounts(group, day).some(({ done, perWeek }) => done < perWeek);
+}
+
 function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyReminder[] {
-  const waiting = groups.filter((group) => isWithinChallenge(group, day) && !group.checkedInOn.includes(day));
+  const waiting = groups.filter((group) => waitsForHim(group, day));
   const [first] = waiting;
   if (!settings.groupReminderOn || !first) return [];
   const about =

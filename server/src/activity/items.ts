@@ -23,6 +23,14 @@ export type ItemWithFacts = Pick<ActivityRow, 'kind' | 'actorId' | 'otherId' | '
 
 export const oldestKept = (ctx: Context): number => ctx.now() - ACTIVITY_DAYS * DAY_MS;
 
+const invitationsOf = (db: Db, userId: Operand<string>) =>
+  db.selectFrom('invitations').select('invitations.groupId').where('invitations.userId', '=', userId);
+
+/** How many other members joined on the day that a `member_joined` item gathers. */
+const JOINED_THAT_DAY = sql`(select cast(count(*) as integer) from "memberships" m
+  where m."groupId" = "activity"."groupId" and m."state" = 'active' and m."role" = 'member'
+    and m."joinedAt" - cast("detail" as bigint) between 0 and ${sql.lit(DAY_MS - 1)})`;
+
 /** His items whose source is still there and his to see. This holds even where nothing withdrew the others. */
 export const visibleItems = (
   db: Db,
@@ -34,7 +42,9 @@ export const visibleItems = (
     .where('activity.userId', '=', userId)
     .where((eb) =>
       eb.and([
-        eb('activity.groupId', 'is', null).or('activity.groupId', 'in', membershipsOf(db, userId).select('groupId')),
+        eb('activity.groupId', 'is', null)
+          .or('activity.groupId', 'in', membershipsOf(db, userId).select('groupId'))
+          .or(eb('kind', '=', sql.lit('rematch' as const)).and('activity.groupId', 'in', invitationsOf(db, userId))),
         eb('activity.checkInId', 'is', null).or('checkIns.id', 'is not', null),
         eb('actorId', 'is', null).or(eb('actorId', 'not in', blockedWith(userId)).and(isNotErased('actorId'))),
         eb('kind', '!=', sql.lit('reply' as const)).or('otherId', 'not in', blockedWith(userId)),
@@ -61,7 +71,8 @@ export const itemsWithFacts = (
         .whereRef('notices.groupId', '=', 'activity.groupId')
         .where('kind', '=', sql.lit('notice' as const))
         .as('notice'),
-      sql<number>`case when "kind" != 'sharpen' or "otherId" is null then 1
+      sql<number>`case when "kind" = 'member_joined' then ${JOINED_THAT_DAY}
+        when "kind" != 'sharpen' or "otherId" is null then 1
         when not exists ${blockedWith(userId)} then "sharpenCount"
         else (select cast(count(*) as integer) from "sharpens"
           where "sharpens"."checkInId" = "checkIns"."id" and "sharpens"."userId" not in ${blockedWith(userId)})

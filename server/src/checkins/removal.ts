@@ -13,6 +13,7 @@ import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
 import { reviseGroup } from '../feed/revision';
 import { deductCheckIn, isFrozen } from '../feed/standings';
+import { keepDay } from '../groups/scored-days';
 import { releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
@@ -64,11 +65,11 @@ export async function removeCheckIn(
   const removed = await trx
     .deleteFrom('checkIns')
     .where('id', '=', id)
-    .returning(['userId', 'date', 'points', 'photoKey'])
+    .returning(['userId', 'date', 'habits', 'points', 'photoKey'])
     .executeTakeFirst();
   if (!removed) return;
 
-  const { date, photoKey } = removed;
+  const { date, habits, points, photoKey } = removed;
   await recordDeletion(trx, { userId, groupId, date, id, deletedAt });
   if (by !== 'author') {
     await trx
@@ -84,7 +85,9 @@ export async function removeCheckIn(
     .where('groups.id', '=', groupId)
     .executeTakeFirstOrThrow();
   const finished = groupStatus(group, dayIn(group.timezone, deletedAt)) === 'finished';
-  const move = finished || (await isFrozen(ctx, trx, group)) ? undefined : await deductCheckIn(trx, group, removed);
+  const keepsPoints = finished || (await isFrozen(ctx, trx, group));
+  if (keepsPoints) await keepDay(trx, { groupId, date, userId, habits, points });
+  const move = keepsPoints ? undefined : await deductCheckIn(trx, group, removed);
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawActivity(trx, { checkInId: id });
   if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });

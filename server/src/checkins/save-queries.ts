@@ -8,6 +8,7 @@ import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
 import type { Db } from '../db/database';
 import type { CheckInRow } from '../db/tables/checkins';
+import { scoredDays } from '../groups/scored-days';
 
 /** All that a check-in's rules need, in one query. There is no row unless he is an active member. */
 export const loadMemberDay = compileOnce((db, param: Param<MemberKey & { date: Day }>) => {
@@ -30,6 +31,13 @@ export const loadMemberDay = compileOnce((db, param: Param<MemberKey & { date: D
 });
 
 export type MemberDay = Awaited<ReturnType<typeof loadMemberDay>>[number];
+
+/** What he ticked on each day from `from` to `to`. */
+export const loadTicks = compileOnce((db, param: Param<MemberKey & { from: Day; to: Day }>) =>
+  scoredDays(db, param('groupId'), param('from'), param('to'))
+    .select(['date', 'habits'])
+    .where('userId', '=', param('userId')),
+);
 
 /** What admins and the editor have removed of his on that day. */
 export function removedThatDay(

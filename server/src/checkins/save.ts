@@ -3,8 +3,12 @@ import { WRITING_INPUT_FIELDS } from '@mens-social/core/checkins/content';
 import { CHALLENGE_FINISHED, checkInObstacle, groupStatus } from '@mens-social/core/groups/challenge';
 import { doneHabits, NOTHING_TO_POST, totalPoints } from '@mens-social/core/checkins/schemas';
 import type { CheckInInput, DoneHabit, SavedCheckIn, Unapplied } from '@mens-social/core/checkins/schemas';
+import { addDays } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
 import type { ScoreMove } from '@mens-social/core/groups/presence';
+import { scheduleOn, weekStart } from '@mens-social/core/groups/schedule';
+import { pointsFor } from '@mens-social/core/groups/scoring';
+import type { TickedDay } from '@mens-social/core/groups/scoring';
 import { toInstant } from '@mens-social/core/wire';
 import { recordActivity, refreshActivity } from '../activity/record';
 import type { Context } from '../context';
@@ -14,12 +18,12 @@ import { broadcastCheckIn } from '../feed/broadcast';
 import { findVisibleCheckIn, forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { CardRow } from '../feed/cards';
 import { reviseGroup } from '../feed/revision';
-import { storedHabits } from '../groups/habits';
+import { scheduled, storedHabits } from '../groups/stored-habits';
 import { claimPhoto, releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { prayerAfterEdit } from './prayers';
-import { insertCheckIn, loadMemberDay, removedThatDay, storeTotals, updateCheckIn } from './save-queries';
+import { insertCheckIn, loadMemberDay, loadTicks, removedThatDay, storeTotals, updateCheckIn } from './save-queries';
 import type { MemberDay } from './save-queries';
 import { whenMade } from './when-made';
 
@@ -108,25 +112,41 @@ export function erasesUnseen(
   return !!seen && (erases(stored.note, note, seen.notes) || erases(stored.photoKey, photoKey, seen.photoKeys));
 }
 
-/** A retired habit counts where it is already recorded, and on a check-in queued by the day that it was retired. */
-function chosenHabits({ user, input, date }: Write, day: MemberDay, recorded: DoneHabit[]): DoneHabit[] {
-  if (!input.habitIds) return recorded;
+/** Read under the group's lock, so two requests at once cannot both take the last tick of a week. */
+async function ticksOfWeek(trx: Trx, { user, groupId, date }: Write): Promise<TickedDay[]> {
+  const from = weekStart(date);
+  const rows = await loadTicks(trx, { groupId, userId: user.id, from, to: addDays(from, 6) });
+  return rows.map((row) => ({ date: row.date, habits: JSON.parse(row.habits) }));
+}
+
+/**
+ * A tick is scored when it is first stored, and never again. A retired habit counts where it is already recorded, and
+ * on a check-in queued by the day that it was retired.
+ */
+async function chosenHabits(trx: Trx, write: Write, day: MemberDay, recorded: DoneHabit[]): Promise<DoneHabit[]> {
+  const { user, input, date } = write;
+  const { habitIds } = input;
+  if (!habitIds) return recorded;
   const queued = input.date !== undefined || input.updatedAt !== undefined;
-  const allowed = storedHabits({ habits: day.groupHabits }).filter(
-    ({ id, retiredAt }) =>
-      retiredAt === undefined ||
-      recorded.some((habit) => habit.id === id) ||
-      (queued && date <= dayIn(user.timezone, retiredAt)),
-  );
-  const habits = doneHabits(input.habitIds, allowed, recorded);
-  if (habits.length < new Set(input.habitIds).size)
+  const ticked = storedHabits({ habits: day.groupHabits })
+    .filter(({ id }) => habitIds.includes(id))
+    .filter(
+      ({ id, retiredAt }) =>
+        retiredAt === undefined ||
+        recorded.some((habit) => habit.id === id) ||
+        (queued && date <= dayIn(user.timezone, retiredAt)),
+    )
+    .map(scheduled);
+  if (ticked.length < new Set(habitIds).size)
     throw new RefusalError(422, 'unknown_habit', 'One of those habits is not part of this group any more.');
-  return habits;
+  const week = ticked.some((habit) => scheduleOn(habit, date).perWeek) ? await ticksOfWeek(trx, write) : [];
+  const scored = ticked.map((habit) => ({ ...habit, points: pointsFor(day, habit, date, week) }));
+  return doneHabits(habitIds, scored, recorded);
 }
 
 async function edited(ctx: Context, trx: Trx, write: Write, day: MemberDay, before: CardRow): Promise<CardRow> {
   const { user, input, date, today, editedAt } = write;
-  const habits = chosenHabits(write, day, JSON.parse(before.habits));
+  const habits = await chosenHabits(trx, write, day, JSON.parse(before.habits));
   const after = { ...before, habits: JSON.stringify(habits), points: totalPoints(habits), updatedAt: editedAt };
   if (date < today && (day.id === null || after.points > before.points)) after.late = 1;
   if (input.note !== undefined) after.note = input.note || null;

@@ -120,8 +120,9 @@ export const presentCheckIn = (row: CardRow): CheckIn =>
   Object.assign(forEveryReader(row), presentCounts(row), { sharpened: row.sharpened === 1 });
 
 /** The men who sharpened a check-in, with a space between them. */
-export const SHARPENER_IDS = sql<string | null>`case when "sharpenCount" > 0 then
-  (select string_agg("sharpens"."userId", ' ') from "sharpens" where "checkInId" = "checkIns"."id")
+export const sharpenerIdsOf = (table: string): AliasedExpression<string | null, 'sharpenerIds'> =>
+  sql<string | null>`case when "sharpenCount" > 0 then
+  (select string_agg("sharpens"."userId", ' ') from "sharpens" where "checkInId" = ${sql.id(table, 'id')})
 end`.as('sharpenerIds');
 
 const cardAsShown = compileOnce((db, param: Param<{ checkInId: string; userId: string; role: Role }>) =>

@@ -13,7 +13,7 @@ import { invalidCursor } from '../errors';
 import { openJson } from '../http/json';
 import type { JsonParts } from '../http/json';
 import { GroupCache } from './cache';
-import { cards, presentCheckIn, SHARPENER_IDS } from './cards';
+import { cards, presentCheckIn, sharpenerIdsOf } from './cards';
 import type { ReadGroup } from './reader';
 
 type Position = Pick<CheckInRow, 'date' | 'createdAt' | 'id'>;
@@ -25,7 +25,7 @@ const opaque = <Value extends string>(value: Expression<Value>): RawBuilder<Valu
 const rowsAfter = (filtered: boolean) =>
   compileOnce((db, param: Param<MemberKey & Position & { role: Role }>) =>
     cards(db, filtered ? { userId: param('userId'), role: opaque(param('role')) } : undefined)
-      .select(SHARPENER_IDS)
+      .select(sharpenerIdsOf('checkIns'))
       .where('checkIns.groupId', '=', opaque(param('groupId')))
       .where(
         sql<boolean>`("date", "checkIns"."createdAt", "checkIns"."id")

@@ -49,14 +49,22 @@ export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string)
 }
 
 export async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
-  const members = await rankedMembers(db, groupId).execute();
+  const rows = await rankedMembers(db, groupId).select('state').execute();
+  const members = rows.map((row) => Object.assign(row, { left: row.state !== 'active' || undefined }));
   const former = await db
     .selectFrom('formerPlaces')
     .select(['id as userId', 'points', 'days', 'joinedAt'])
     .where('groupId', '=', groupId)
     .execute();
   for (const place of former)
-    members.push({ ...place, displayName: DELETED_USER, photoKey: null, lastCheckInDate: null });
+    members.push({
+      ...place,
+      displayName: DELETED_USER,
+      photoKey: null,
+      lastCheckInDate: null,
+      state: 'left',
+      left: true,
+    });
   return rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
 }
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@mens-social/core/days';
 import { challengeDatesSchema, joinResultSchema, uncountedSchema } from '@mens-social/core/groups/schemas';
-import { checkInDaysSchema, daysQuerySchema } from '@mens-social/core/groups/board';
+import { checkInDaysSchema, daysQuerySchema, habitCountsSchema } from '@mens-social/core/groups/board';
 import { recapSchema } from '@mens-social/core/groups/recap';
 import { idSchema } from '@mens-social/core/wire';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import type { App } from '../http/app-type';
 import { sendJson } from '../http/json';
 import { closeChallenges } from './closing';
 import { countLeftOut } from './dates';
-import { daysJson } from './days';
+import { countHabits, daysJson } from './days';
 import { encourage } from './encouragement';
 import { readRecap } from './recap';
 import { joinRematch } from './rematch';
@@ -35,6 +35,21 @@ export function challengeRoutes(app: App, ctx: Context): void {
       const group = await requireReader(ctx.db, { groupId: id, userId: user.id });
       return sendJson(reply, [await daysJson(ctx, group, query)]);
     },
+  );
+
+  app.get(
+    '/groups/:id/members/:userId/habits',
+    {
+      schema: {
+        summary: 'How often one man has done each habit',
+        params: params.extend({ userId: idSchema }),
+        response: { 200: habitCountsSchema },
+      },
+    },
+    async ({ user, params: { id, userId } }) => ({
+      items: await countHabits(ctx, user, { groupId: id, userId }),
+      nextCursor: null,
+    }),
   );
 
   app.post(

@@ -8,6 +8,7 @@ import type { Db, Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { broadcastChange } from '../feed/rooms';
 import { isFrozen, standingsIn } from '../feed/standings';
+import { endInvitations } from './invitations';
 import { depart } from './leaving';
 import { countRecap } from './recap-count';
 
@@ -66,6 +67,7 @@ async function wrapUp(ctx: Context, trx: Trx, groupId: string): Promise<void> {
       .where('userId', 'in', due.untold)
       .execute();
   if (!due.final) return;
+  await endInvitations(trx, { groupId });
   await trx
     .updateTable('groups')
     .set({ closedAt: ctx.now(), frozenAt: group.frozenAt ?? ctx.now() })

@@ -11,13 +11,10 @@ import type { GroupRow } from '../db/tables/groups';
 import { recountTotals } from '../feed/standings';
 import { requireGroup } from './queries';
 
-const lastDayOf = ({ endDate }: ChallengeDates): Day => endDate ?? '9999';
+export const lastDayOf = ({ endDate }: ChallengeDates): Day => endDate ?? '9999';
 
 /** The check-ins that fall within the group's dates. */
-export const countedCheckIns = (
-  db: Db,
-  group: Challenge & { id: string },
-): SelectQueryBuilder<Tables, 'checkIns', object> =>
+const countedCheckIns = (db: Db, group: Challenge & { id: string }): SelectQueryBuilder<Tables, 'checkIns', object> =>
   db
     .selectFrom('checkIns')
     .where('checkIns.groupId', '=', group.id)
@@ -38,6 +35,7 @@ export async function countLeftOut(db: Db, admin: MemberKey, dates: ChallengeDat
 async function takeBackResult(trx: Trx, groupId: string): Promise<void> {
   const members = trx.updateTable('memberships').where('groupId', '=', groupId);
   await members.set({ ranked: 0 }).where('state', '!=', 'active').execute();
+  await trx.deleteFrom('keptDays').where('groupId', '=', groupId).execute();
   await trx.deleteFrom('formerPlaces').where('groupId', '=', groupId).execute();
   const told = await members
     .set({ toldOfEndAt: null })
@@ -51,5 +49,11 @@ async function takeBackResult(trx: Trx, groupId: string): Promise<void> {
 export async function followNewDates(trx: Trx, before: GroupRow, dates: Challenge): Promise<void> {
   if (dates.startDate === before.startDate && dates.endDate === before.endDate) return;
   await recountTotals(trx, { id: before.id, ...dates });
+  // The recount has dropped the days whose check-ins members had deleted.
+  await trx
+    .deleteFrom('keptDays')
+    .where('groupId', '=', before.id)
+    .where('userId', 'in', trx.selectFrom('memberships').select('userId').where('groupId', '=', before.id))
+    .execute();
   if (lastDayOf(dates) > lastDayOf(before)) await takeBackResult(trx, before.id);
 }

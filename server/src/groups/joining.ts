@@ -21,6 +21,9 @@ const WAIT_AFTER_DECLINE_MS = 7 * DAY_MS;
 
 export const codeNotFound = (): RefusalError => new RefusalError(404, 'code_not_found', 'Code not found');
 
+export const alreadyAnswered = (outcome: string): RefusalError =>
+  new RefusalError(409, 'already_answered', `Already answered: ${outcome}.`);
+
 export function findMembership(db: Db, { groupId, userId }: MemberKey): Promise<MembershipRow | undefined> {
   return db
     .selectFrom('memberships')
@@ -126,8 +129,15 @@ export async function enter(ctx: Context, trx: Trx, user: SignedInUser, group: G
   if (state === 'pending') refuseIfJustDeclined(ctx, before?.declinedAt);
   if (before?.state !== 'pending') await refuseTooManyGroups(trx, user.id);
   await enrol(ctx, trx, { ...member, role: 'member', state });
-  if (state === 'pending')
-    await recordActivity(ctx, trx, { kind: 'join_request', to: 'admins', groupId: group.id, actorId: user.id });
+  const toAdmins = { to: 'admins', groupId: group.id, actorId: user.id } as const;
+  const dayBegan = `${ctx.now() - (ctx.now() % DAY_MS)}`;
+  await recordActivity(
+    ctx,
+    trx,
+    state === 'pending'
+      ? { ...toAdmins, kind: 'join_request' }
+      : { ...toAdmins, kind: 'member_joined', detail: dayBegan },
+  );
   return answer(state);
 }
 

@@ -1,5 +1,6 @@
 import { groupStatus, keepsPlace } from '@mens-social/core/groups/challenge';
 import { canRemoveMember } from '@mens-social/core/groups/schemas';
+import type { MemberRemoval } from '@mens-social/core/groups/schemas';
 import { lockAsMember, lockGroup, membersOf, refuseIfFinished, requireAdmin, todayOf } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import { recordActivity, withdrawActivity } from '../activity/record';
@@ -9,7 +10,7 @@ import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { forbidden, notFound, RefusalError } from '../errors';
 import { broadcastChange, shutOut } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { findMembership } from './joining';
+import { alreadyAnswered, findMembership } from './joining';
 import { eraseNotice } from './notice';
 import { disband } from './service';
 
@@ -59,8 +60,10 @@ export async function depart(
     .set({ declinedAt: how === 'declined' ? ctx.now() : null })
     .where('userId', '=', userId)
     .execute();
-  if (successor.role !== 'admin')
+  if (successor.role !== 'admin') {
     await memberships.set({ role: 'admin' }).where('userId', '=', successor.userId).execute();
+    await recordActivity(ctx, trx, { kind: 'made_admin', to: [successor.userId], groupId });
+  }
   if (group.creatorId === userId)
     await trx.updateTable('groups').set({ creatorId: null }).where('id', '=', groupId).execute();
   await trx
@@ -72,7 +75,8 @@ export async function depart(
 
   await eraseNotice(trx, { groupId, authorId: userId });
   await withdrawActivity(trx, { groupId, userId });
-  await withdrawActivity(trx, { groupId, actorId: userId, kind: 'join_request' });
+  for (const kind of ['join_request', 'suggestion'] as const)
+    await withdrawActivity(trx, { groupId, actorId: userId, kind });
   if (how !== 'left') {
     const kind = how === 'removed' ? 'member_removed' : 'join_declined';
     await recordActivity(ctx, trx, { kind, to: [userId], detail: group.name });
@@ -94,11 +98,13 @@ export function leaveGroup(ctx: Context, user: SignedInUser, groupId: string): P
 }
 
 /** Removes a member, or turns down a request. */
-export function removeMember(ctx: Context, user: SignedInUser, target: MemberKey): Promise<void> {
+export function removeMember(ctx: Context, user: SignedInUser, target: MemberKey, only: MemberRemoval): Promise<void> {
   return ctx.write(async (trx) => {
     const group = await lockAsMember(trx, target.groupId, user);
     requireAdmin(group);
     const member = await findMembership(trx, target);
+    if (only.state && member?.state === 'active') throw alreadyAnswered('his request was approved');
+    if (only.state && member?.declinedAt) return;
     if (!isPresent(member)) throw notFound('That member');
     if (member.state === 'active') refuseIfFinished(ctx, user, group);
     if (!canRemoveMember(group, user.id, member))

@@ -1,9 +1,11 @@
 import {
+  invitationListSchema,
   invitePreviewSchema,
   joinInputSchema,
   joinResultSchema,
   memberEditSchema,
   memberListSchema,
+  memberRemovalSchema,
   memberSchema,
 } from '@mens-social/core/groups/schemas';
 import { idSchema } from '@mens-social/core/wire';
@@ -11,6 +13,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
 import { networkOf } from '../http/network';
+import { acceptInvitation, endInvitations, listInvitations } from './invitations';
 import { joinByCode } from './joining';
 import { leaveGroup, removeMember } from './leaving';
 import { editMember, listMembers } from './members';
@@ -48,6 +51,33 @@ export function memberRoutes(app: App, ctx: Context): void {
   );
 
   app.get(
+    '/invitations',
+    { schema: { summary: 'His invitations to go again', response: { 200: invitationListSchema } } },
+    async ({ user }) => ({ items: await listInvitations(ctx, user), nextCursor: null }),
+  );
+
+  app.post(
+    '/invitations/:id/accept',
+    {
+      schema: {
+        summary: 'Accept the invitation to this group',
+        params: groupParams,
+        response: { 200: joinResultSchema },
+      },
+    },
+    ({ user, params: { id } }) => acceptInvitation(ctx, user, id),
+  );
+
+  app.delete(
+    '/invitations/:id',
+    { schema: { summary: 'Decline the invitation to this group', params: groupParams } },
+    async ({ user, params: { id } }, reply) => {
+      await ctx.write((trx) => endInvitations(trx, { groupId: id, userId: user.id }));
+      return reply.status(204).send();
+    },
+  );
+
+  app.get(
     '/groups/:id/members',
     {
       schema: {
@@ -74,9 +104,15 @@ export function memberRoutes(app: App, ctx: Context): void {
 
   app.delete(
     '/groups/:id/members/:userId',
-    { schema: { summary: 'Leave or cancel a request; as an admin, reject or remove', params } },
-    async ({ user, params: { id, userId } }, reply) => {
-      await (userId === user.id ? leaveGroup(ctx, user, id) : removeMember(ctx, user, { groupId: id, userId }));
+    {
+      schema: {
+        summary: 'Leave or cancel a request; as an admin, reject or remove',
+        params,
+        querystring: memberRemovalSchema,
+      },
+    },
+    async ({ user, params: { id, userId }, query }, reply) => {
+      await (userId === user.id ? leaveGroup(ctx, user, id) : removeMember(ctx, user, { groupId: id, userId }, query));
       return reply.status(204).send();
     },
   );

@@ -3,12 +3,13 @@ import type { Member, MemberEdit, Role } from '@mens-social/core/groups/schemas'
 import { toInstant } from '@mens-social/core/wire';
 import { administer, requireRole } from '../access/membership';
 import type { JoinedGroup, MemberKey } from '../access/membership';
+import { recordActivity, withdrawActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import { forbidden, invalid, notFound } from '../errors';
 import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { admit, findMembership } from './joining';
+import { admit, alreadyAnswered, findMembership } from './joining';
 import { isPresent, lastAdmin, successorTo } from './leaving';
 
 async function loadMembers(db: Db, reader: MemberKey & { role: Role }): Promise<Member[]> {
@@ -42,12 +43,15 @@ async function changeRole(ctx: Context, trx: Trx, group: JoinedGroup, target: Me
     .where('groupId', '=', target.groupId)
     .where('userId', '=', target.userId)
     .execute();
+  if (role === 'admin') await recordActivity(ctx, trx, { kind: 'made_admin', to: [target.userId], groupId: group.id });
+  else await withdrawActivity(trx, { ...target, kind: 'made_admin' });
   await broadcastChange(ctx, trx, group.id);
 }
 
 export function editMember(ctx: Context, user: SignedInUser, target: MemberKey, edit: MemberEdit): Promise<Member> {
   return administer(ctx, user, target.groupId, async (trx, group) => {
     const member = await findMembership(trx, target);
+    if (edit.state && member?.declinedAt) throw alreadyAnswered('his request was declined');
     if (!isPresent(member)) throw notFound('That member');
     if (edit.state && member.state === 'pending') await admit(ctx, trx, target);
     if (edit.role && edit.role !== member.role) {

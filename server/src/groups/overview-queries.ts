@@ -50,3 +50,23 @@ export const recentPrayers = compileOnce((db, param: Param<Scope>) =>
 export const pinnedNotices = compileOnce((db, param: Param<Scope>) =>
   noticesShownTo(db, param('userId')).where(isWanted(param, 'groupId')),
 );
+
+export const ownTicks = compileOnce((db, param: Param<Scope & { since: Day }>) =>
+  db
+    .selectFrom('checkIns')
+    .select(['groupId', 'id', 'date', 'habits'])
+    .where('userId', '=', param('userId'))
+    .where('groupId', 'in', wantedGroups(db, param))
+    .where('date', '>=', param('since'))
+    .orderBy('date'),
+);
+
+export const heldReadings = compileOnce((db, param: Param<Scope & { from: Day; to: Day }>) =>
+  db
+    .selectFrom('readings')
+    .select(['groupId', 'date', 'passages'])
+    .where('groupId', 'in', wantedGroups(db, param))
+    .where('date', '>=', param('from'))
+    .where('date', '<=', param('to'))
+    .orderBy('date'),
+);

@@ -4,6 +4,9 @@ import { groupStatus } from '@mens-social/core/groups/challenge';
 import { addDays } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { presenceOn } from '@mens-social/core/groups/presence';
+import { heldReadingDays } from '@mens-social/core/groups/readings';
+import { weekStart } from '@mens-social/core/groups/schedule';
+import { hasPerWeekHabit } from '@mens-social/core/groups/scoring';
 import { toInstant } from '@mens-social/core/wire';
 import { requireRole, todayOf } from '../access/membership';
 import type { Context } from '../context';
@@ -13,10 +16,11 @@ import { rosterOf } from '../feed/roster';
 import { rankingState } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import { presentHabit, storedHabits } from './habits';
 import { presentNotice } from './notice';
-import { ALL_GROUPS, groupsOf, ownCheckIns, pinnedNotices, recentPrayers } from './overview-queries';
+import { ALL_GROUPS, groupsOf, heldReadings, ownCheckIns, ownTicks, pinnedNotices, recentPrayers } from './overview-queries';
 import type { Scope } from './overview-queries';
+import { presentReading } from './readings';
+import { presentHabit, scheduleOf, storedHabits } from './stored-habits';
 
 /** A request for groups. `site` is the address that invite links begin with. */
 export interface Viewer {
@@ -37,6 +41,8 @@ interface Morning {
   checkIns: Rows<typeof ownCheckIns>;
   prayers: Rows<typeof recentPrayers>;
   notices: Rows<typeof pinnedNotices>;
+  ticks: Rows<typeof ownTicks>;
+  readings: Rows<typeof heldReadings>;
 }
 
 async function presentGroup(
@@ -89,13 +95,18 @@ async function presentGroup(
   const own = day.checkIns.filter(({ groupId }) => groupId === id).map(presentCheckIn);
   const prayers = prayerList(day.prayers.filter(({ groupId }) => groupId === id).map(presentCheckIn), day.today);
   const notice = day.notices.find(({ groupId }) => groupId === id);
+  const habits = storedHabits(row).map((habit) => presentHabit(id, habit));
+  const readings = day.readings.filter(({ groupId }) => groupId === id).map(presentReading);
+  const ticks = hasPerWeekHabit(habits) ? day.ticks.filter(({ groupId }) => groupId === id) : undefined;
   const fromInside: Partial<Group> = {
     // The phone counts on from his rank and the number who are in, so they must be those of this very revision.
     revision: exact ? revision : UNCERTAIN,
     state: 'active',
     inviteCode: row.inviteCode,
     inviteUrl: `${site}/join/${row.inviteCode}`,
-    habits: storedHabits(row).map((habit) => presentHabit(id, habit)),
+    habits,
+    readings: readings.length > 0 ? readings : undefined,
+    recentCheckIns: ticks?.map((tick) => ({ id: tick.id, date: tick.date, habits: JSON.parse(tick.habits) })),
     rank: standing?.rank ?? null,
     points: row.points,
     lastCheckInDate: row.lastCheckInDate,
@@ -122,12 +133,15 @@ export async function listGroups(ctx: Context, viewer: Viewer, only = ALL_GROUPS
   const scope = scopeOf(ctx, viewer.user, only);
   // The revisions are read first, so that nothing is older than they are.
   const rows = await groupsOf(ctx.db, scope);
-  const [checkIns, prayers, notices] = await Promise.all([
+  const needsTicks = rows.some((row) => hasPerWeekHabit(scheduleOf(row).habits));
+  const [checkIns, prayers, notices, readings, ticks] = await Promise.all([
     ownCheckIns(ctx.db, scope),
     recentPrayers(ctx.db, scope),
     pinnedNotices(ctx.db, scope),
+    heldReadings(ctx.db, { ...scope, ...heldReadingDays(scope.today) }),
+    needsTicks ? ownTicks(ctx.db, { ...scope, since: addDays(weekStart(scope.today), -7) }) : [],
   ]);
-  const day = { ...scope, checkIns, prayers, notices };
+  const day = { ...scope, checkIns, prayers, notices, readings, ticks };
   const groups = rows.map(async (row) => {
     const group = await presentGroup(ctx, viewer, row, day);
     return group.revision === UNCERTAIN && rereads > 0 ? listGroups(ctx, viewer, row.id, rereads - 1) : group;

@@ -10,6 +10,7 @@ import { eraseRows } from '../users/personal-data';
 import type { EraseStep, PersonalData } from '../users/personal-data';
 import { findMembership } from './joining';
 import { depart, isPresent } from './leaving';
+import { keepDaysOfPlace } from './scored-days';
 
 /** Where he has kept a place in a result, it passes to an id that leads to nobody. */
 async function leaveOnlyHisPlace(trx: Trx, group: GroupRow, userId: string): Promise<void> {
@@ -25,10 +26,12 @@ async function leaveOnlyHisPlace(trx: Trx, group: GroupRow, userId: string): Pro
     .map((man) => Date.parse(man.joinedAt))
     .filter((at) => at < place.joinedAt);
   const joinedAt = Math.max(group.createdAt - 1, ...earlier) + 1;
+  const id = randomUUID();
   await trx
     .insertInto('formerPlaces')
-    .values({ ...place, id: randomUUID(), joinedAt })
+    .values({ ...place, id, joinedAt })
     .execute();
+  await keepDaysOfPlace(trx, { groupId: group.id, userId }, id);
 }
 
 const leaveOneGroup: EraseStep = async (ctx, trx, { userId }) => {
@@ -60,7 +63,7 @@ export const groupData: PersonalData = {
       .where('userId', '=', userId);
     const suggestions = db
       .selectFrom('suggestions')
-      .select(['id', 'groupId', 'name', 'points', 'state', 'createdAt'])
+      .select(['id', 'groupId', 'name', 'points', 'details', 'state', 'createdAt'])
       .where('userId', '=', userId);
     const invitations = db.selectFrom('invitations').select('groupId').where('userId', '=', userId);
     const notices = db
@@ -69,7 +72,11 @@ export const groupData: PersonalData = {
       .where('authorId', '=', userId);
     const recaps = db
       .selectFrom('recapFigures')
-      .select(['groupId', 'longestRun', 'sharpensGiven'])
+      .select(['groupId', 'longestRun', 'sharpensGiven', 'timesKept'])
+      .where('userId', '=', userId);
+    const keptDays = db
+      .selectFrom('keptDays')
+      .select(['groupId', 'date', 'habits', 'points'])
       .where('userId', '=', userId);
     return {
       groups: inSlices(groups, ['joinedAt', 'groupId'], (group) => ({
@@ -80,10 +87,17 @@ export const groupData: PersonalData = {
       groupInvitations: inSlices(invitations, ['groupId'], (row) => row),
       notices: inSlices(notices, ['id'], dated),
       recaps: inSlices(recaps, ['groupId'], (row) => row),
-      habitSuggestions: inSlices(suggestions, ['createdAt', 'id'], dated),
+      habitSuggestions: inSlices(suggestions, ['createdAt', 'id'], ({ details, ...row }) => ({
+        ...dated(row),
+        ...JSON.parse(details),
+      })),
+      daysOfDeletedCheckIns: inSlices(keptDays, ['groupId', 'date'], (row) => ({
+        ...row,
+        habits: JSON.parse(row.habits),
+      })),
     };
   },
 
   hide: [leaveOneGroup],
-  erase: [eraseRows('suggestions', 'userId')],
+  erase: [eraseRows('suggestions', 'userId'), eraseRows('keptDays', 'userId')],
 };

@@ -1,99 +1,113 @@
 import { setImmediate } from 'node:timers/promises';
-import type { DoneHabit } from '@mens-social/core/checkins/schemas';
 import { addDays } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
-import type { Recap } from '@mens-social/core/groups/recap';
-import { lockGroup, membersOf } from '../access/membership';
+import { countDueDays, isDueDay } from '@mens-social/core/groups/schedule';
+import { lockGroup } from '../access/membership';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
-import type { CheckInRow } from '../db/tables/checkins';
 import type { GroupRow } from '../db/tables/groups';
 import { GroupCache } from '../feed/cache';
 import type { GroupAt } from '../feed/cache';
-import { SHARPENER_IDS } from '../feed/cards';
-import { countedCheckIns } from './dates';
-import { storedHabits } from './habits';
+import { sharpenerIdsOf } from '../feed/cards';
+import { lastDayOf } from './dates';
+import { scoringHabitIds } from './days';
+import { scoredDays } from './scored-days';
+import type { ScoredDay } from './scored-days';
+import { scheduleOf } from './stored-habits';
 
 /** More than a recap shows, since a photo may be taken back or hidden from the reader. */
 const PHOTOS_KEPT = 24;
 
-const COLUMNS = [
-  'id',
-  'userId',
-  'date',
-  'createdAt',
-  'habits',
-  'points',
-  'photoKey',
-  'askPrayer',
-  'sharpenCount',
-] as const;
-type Counted = Pick<CheckInRow, (typeof COLUMNS)[number]> & { sharpenerIds: string | null };
+const COLUMNS = ['id', 'userId', 'date', 'createdAt', 'habits', 'photoKey', 'askPrayer', 'sharpenCount'] as const;
+type Counted = Pick<ScoredDay, (typeof COLUMNS)[number]> & { sharpenerIds: string | null };
+
+/** One man's figures so far. Only due days make a run, and only they break one. */
+interface Tally {
+  dueDays: number;
+  /** The number, from the start, of the last due day on which he checked in. */
+  lastDueDay: number;
+  run: number;
+  longestRun: number;
+  ticks: number;
+  sharpensGiven: number;
+}
 
 interface Count {
-  checkIns: number;
-  points: number;
-  /** How many check-ins have each list of habits, by its JSON. */
-  habitLists: Map<string, number>;
-  runs: Map<string, { last: Day; length: number; longest: number }>;
-  sharpensGiven: Map<string, number>;
+  /** The men in the ranking, by id. */
+  men: Map<string, Tally>;
+  /** How often each habit earned them points, by id. */
+  habits: Map<string, number>;
   pictured: Counted[];
 }
 
-const addTo = (counts: Map<string, number>, key: string, more = 1): unknown =>
-  counts.set(key, (counts.get(key) ?? 0) + more);
+const rankedIds = async (db: Db, groupId: string): Promise<string[]> =>
+  (
+    await db.selectFrom('memberships').select('userId').where('groupId', '=', groupId).where('ranked', '=', 1).execute()
+  ).map(({ userId }) => userId);
 
-/** The check-ins that count, oldest first. Other requests get a turn after each week. */
+/** The days that count, oldest first. Other requests get a turn after each week. */
 async function* weekByWeek(db: Db, group: GroupRow): AsyncGenerator<Counted[]> {
-  for (let { startDate } = group; ; await setImmediate()) {
-    const next = await countedCheckIns(db, { ...group, startDate })
-      .select('date')
-      .orderBy('date')
-      .limit(1)
-      .executeTakeFirst();
+  const end = lastDayOf(group);
+  for (let from = group.startDate; ; await setImmediate()) {
+    const next = await scoredDays(db, group.id, from, end).select('date').orderBy('date').limit(1).executeTakeFirst();
     if (!next) return;
-    startDate = addDays(next.date, 7);
-    const endDate = group.endDate !== null && group.endDate < startDate ? group.endDate : addDays(startDate, -1);
-    yield countedCheckIns(db, { id: group.id, startDate: next.date, endDate })
-      .select([...COLUMNS, SHARPENER_IDS])
+    const last = addDays(next.date, 6);
+    from = addDays(last, 1);
+    yield scoredDays(db, group.id, next.date, last < end ? last : end)
+      .select([...COLUMNS, sharpenerIdsOf('scored')])
       .orderBy('date')
       .execute();
   }
 }
 
-async function countCheckIns(db: Db, group: GroupRow): Promise<Count> {
-  const count: Count = {
-    checkIns: 0,
-    points: 0,
-    habitLists: new Map(),
-    runs: new Map(),
-    sharpensGiven: new Map(),
-    pictured: [],
+/** Remembers each answer, since many check-ins share a date or a list of habits. */
+function remembering<Answer>(work: (key: string) => Answer): (key: string) => Answer {
+  const answers = new Map<string, Answer>();
+  return (key) => {
+    const answer = answers.get(key) ?? work(key);
+    answers.set(key, answer);
+    return answer;
   };
-  let [day, dayBefore] = ['', ''];
-  for await (const week of weekByWeek(db, group)) {
-    for (const row of week) {
-      if (row.date !== day) [day, dayBefore] = [row.date, addDays(row.date, -1)];
-      const run = count.runs.get(row.userId);
-      const length = run?.last === dayBefore ? run.length + 1 : 1;
-      count.runs.set(row.userId, { last: day, length, longest: Math.max(length, run?.longest ?? 0) });
-      count.checkIns += 1;
-      count.points += row.points;
-      addTo(count.habitLists, row.habits);
-      for (const userId of row.sharpenerIds?.split(' ') ?? []) addTo(count.sharpensGiven, userId);
-      // A request for prayer is no trophy.
-      if (row.photoKey !== null && !row.askPrayer) count.pictured.push(row);
-    }
-    count.pictured.sort((a, b) => b.sharpenCount - a.sharpenCount || b.createdAt - a.createdAt).splice(PHOTOS_KEPT);
-  }
-  return count;
 }
 
-function totalsOf(group: GroupRow, { checkIns, points, habitLists }: Count): Recap['totals'] {
-  const done = new Map<string, number>();
-  for (const [list, count] of habitLists) for (const { id } of JSON.parse(list) as DoneHabit[]) addTo(done, id, count);
-  const habits = storedHabits(group).map(({ id, name }) => ({ id, name, count: done.get(id) ?? 0 }));
-  return { checkIns, points, habits: habits.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count) };
+function addDueDay(man: Tally, number: number): void {
+  man.run = man.lastDueDay === number - 1 ? man.run + 1 : 1;
+  man.longestRun = Math.max(man.longestRun, man.run);
+  man.lastDueDay = number;
+  man.dueDays += 1;
+}
+
+const byMostSharpened = (a: Counted, b: Counted): number =>
+  Number(b.sharpenCount) - Number(a.sharpenCount) || Number(b.createdAt) - Number(a.createdAt);
+
+async function countCheckIns(db: Db, group: GroupRow): Promise<Count> {
+  const schedule = scheduleOf(group);
+  const dueDayNumber = remembering(
+    (date: Day) => isDueDay(schedule, date) && countDueDays(schedule, group.startDate, date),
+  );
+  const habitIdsIn = remembering(scoringHabitIds);
+  const count: Count = { men: new Map(), habits: new Map(), pictured: [] };
+  for (const userId of await rankedIds(db, group.id))
+    count.men.set(userId, { dueDays: 0, lastDueDay: 0, run: 0, longestRun: 0, ticks: 0, sharpensGiven: 0 });
+
+  for await (const week of weekByWeek(db, group)) {
+    for (const row of week) {
+      for (const userId of row.sharpenerIds?.split(' ') ?? []) {
+        const sharpener = count.men.get(userId);
+        if (sharpener) sharpener.sharpensGiven += 1;
+      }
+      // A request for prayer is no trophy.
+      if (row.photoKey !== null && !row.askPrayer) count.pictured.push(row);
+      const man = count.men.get(row.userId);
+      if (!man) continue;
+      const [number, habitIds] = [dueDayNumber(row.date), habitIdsIn(row.habits)];
+      if (number) addDueDay(man, number);
+      man.ticks += habitIds.length;
+      for (const id of habitIds) count.habits.set(id, (count.habits.get(id) ?? 0) + 1);
+    }
+    count.pictured.sort(byMostSharpened).splice(PHOTOS_KEPT);
+  }
+  return count;
 }
 
 async function storeCount(trx: Trx, group: GroupRow & GroupAt, count: Count): Promise<void> {
@@ -101,12 +115,12 @@ async function storeCount(trx: Trx, group: GroupRow & GroupAt, count: Count): Pr
   const stored = await trx.selectFrom('recaps').select('revision').where('groupId', '=', groupId).executeTakeFirst();
   if (stored && (stored.revision === null || stored.revision > group.revision)) return;
 
-  const figures = (await membersOf(trx, groupId).select('userId').execute()).map(({ userId }) => ({
-    groupId,
-    userId,
-    longestRun: count.runs.get(userId)?.longest ?? 0,
-    sharpensGiven: count.sharpensGiven.get(userId) ?? 0,
-  }));
+  const hasDueDays = countDueDays(scheduleOf(group), group.startDate, group.endDate ?? '2999-12-31') > 0;
+  // Read again under the lock, since an account may have been deleted during the count.
+  const figures = (await rankedIds(trx, groupId)).map((userId) => {
+    const { longestRun = 0, sharpensGiven = 0, dueDays = 0, ticks = 0 } = count.men.get(userId) ?? {};
+    return { groupId, userId, longestRun, sharpensGiven, timesKept: hasDueDays ? dueDays : ticks };
+  });
   await trx.deleteFrom('recaps').where('groupId', '=', groupId).execute();
   await trx.deleteFrom('recapFigures').where('groupId', '=', groupId).execute();
   await trx
@@ -114,7 +128,7 @@ async function storeCount(trx: Trx, group: GroupRow & GroupAt, count: Count): Pr
     .values({
       groupId,
       revision: group.closedAt === null ? group.revision : null,
-      totals: JSON.stringify(totalsOf(group, count)),
+      totals: JSON.stringify({ habits: [...count.habits].map(([id, times]) => ({ id, count: times })) }),
       pictured: JSON.stringify(count.pictured.map(({ id }) => id)),
     })
     .execute();

@@ -1,8 +1,8 @@
 import { groupStatus } from '@mens-social/core/groups/challenge';
 import { hasHabitNamed } from '@mens-social/core/groups/schemas';
-import type { ChallengeDates, JoinResult } from '@mens-social/core/groups/schemas';
+import type { JoinResult, RematchInput } from '@mens-social/core/groups/schemas';
 import type { Recap } from '@mens-social/core/groups/recap';
-import { lockAsMember, lockGroup, membersOf, requireAdmin, todayOf } from '../access/membership';
+import { lockAsMember, membersOf, requireAdmin, todayOf } from '../access/membership';
 import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -11,10 +11,11 @@ import { invalid, notFound, RefusalError } from '../errors';
 import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
-import { habitsInUse } from './habits';
-import { enter } from './joining';
+import { acceptInvitation } from './invitations';
 import { requireGroup } from './queries';
+import { prepareReadings } from './readings';
 import { foundGroup } from './service';
+import { habitsInUse } from './stored-habits';
 
 /** The group that follows this one, with how he stands towards it. */
 function findSequel(db: Db, { rematchId }: GroupRow, userId: string) {
@@ -41,15 +42,16 @@ export async function rematchFor(ctx: Context, db: Db, group: GroupRow, user: Si
     : null;
 }
 
-/** "Go again": a new group with the same habits, to which the old members are invited. Returns its id. */
-export function startRematch(
+/** "Go again": a new group like the old one, to which the old members are invited. Returns its id. */
+export async function startRematch(
   ctx: Context,
   user: SignedInUser,
   groupId: string,
-  dates: ChallengeDates,
+  input: RematchInput,
 ): Promise<string> {
-  const challenge = { startDate: dates.startDate, endDate: dates.endDate ?? null };
+  const challenge = { startDate: input.startDate, endDate: input.endDate ?? null };
   const today = todayOf(ctx, user);
+  await prepareReadings(input.habits ?? habitsInUse(await requireGroup(ctx.db, { groupId, userId: user.id })));
   return ctx.write(async (trx) => {
     await lockUser(trx, user.id);
     const group = await lockAsMember(trx, groupId, user);
@@ -67,7 +69,7 @@ export function startRematch(
 
     const { name, description, policy } = group;
     const habits = habitsInUse(group).filter((habit, at, all) => !hasHabitNamed(all.slice(0, at), habit.name));
-    const rematchId = await foundGroup(ctx, trx, user, { name, description, policy, habits, ...challenge });
+    const rematchId = await foundGroup(ctx, trx, user, { name, description, policy, habits, ...input });
     const others = membersOf(trx, groupId).where('userId', '!=', user.id);
     await trx
       .insertInto('invitations')
@@ -75,18 +77,15 @@ export function startRematch(
       .expression(others.select(({ val }) => [val(rematchId).as('groupId'), 'userId']))
       .execute();
     await trx.updateTable('groups').set({ rematchId }).where('id', '=', groupId).execute();
-    await recordActivity(ctx, trx, { kind: 'rematch', to: 'members', groupId, actorId: user.id });
+    await recordActivity(ctx, trx, { kind: 'rematch', to: 'invited', groupId: rematchId, actorId: user.id });
     await broadcastChange(ctx, trx, groupId);
     return rematchId;
   });
 }
 
-/** Takes up the invitation without a code, so that renewing the new group's code shows it to no old member. */
-export function joinRematch(ctx: Context, user: SignedInUser, groupId: string): Promise<JoinResult> {
-  return ctx.write(async (trx) => {
-    await lockUser(trx, user.id);
-    const rematch = await rematchFor(ctx, trx, await requireGroup(trx, { groupId, userId: user.id }), user);
-    if (!rematch) throw notFound('That invitation');
-    return enter(ctx, trx, user, await lockGroup(trx, rematch.groupId));
-  });
+/** Accepts the invitation by the id of the old group. */
+export async function joinRematch(ctx: Context, user: SignedInUser, groupId: string): Promise<JoinResult> {
+  const rematch = await rematchFor(ctx, ctx.db, await requireGroup(ctx.db, { groupId, userId: user.id }), user);
+  if (!rematch) throw notFound('That invitation');
+  return acceptInvitation(ctx, user, rematch.groupId);
 }

@@ -2,11 +2,11 @@ import { checkInSchema } from '@mens-social/core/checkins/schemas';
 import { HOUR_MS } from '@mens-social/core/days';
 import { snapshotQuerySchema, snapshotSchema } from '@mens-social/core/groups/events';
 import {
-  challengeDatesSchema,
   groupEditSchema,
   groupInputSchema,
   groupListSchema,
   groupSchema,
+  rematchInputSchema,
 } from '@mens-social/core/groups/schemas';
 import { noticeInputSchema } from '@mens-social/core/groups/notice';
 import { rankingSchema } from '@mens-social/core/groups/ranking';
@@ -26,6 +26,7 @@ import { setNotice } from './notice';
 import { listGroups, listPrayers, readGroup } from './overview';
 import type { Viewer } from './overview';
 import { purgeDeletedGroups } from './purge';
+import { groupReadingRoutes } from './reading-routes';
 import { startRematch } from './rematch';
 import { createGroup, deleteGroup, editGroup, renewCode } from './service';
 import { snapshotJson } from './snapshot';
@@ -36,6 +37,7 @@ const response = { 200: groupSchema };
 export function groupRoutes(app: App, ctx: Context): void {
   memberRoutes(app, ctx);
   groupHabitRoutes(app, ctx);
+  groupReadingRoutes(app, ctx);
   challengeRoutes(app, ctx);
   serveGroupRooms(app, ctx);
   ctx.jobs.every('deleted groups', HOUR_MS, () => purgeDeletedGroups(ctx));
@@ -90,9 +92,9 @@ export function groupRoutes(app: App, ctx: Context): void {
     '/groups/:id/rematch',
     {
       schema: {
-        summary: 'Go again: a new group with the habits of a finished one (admin)',
+        summary: 'Go again: a new group for the members of a finished one (admin)',
         params,
-        body: challengeDatesSchema,
+        body: rematchInputSchema,
         response,
       },
     },

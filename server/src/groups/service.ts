@@ -1,5 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DATES_OUT_OF_ORDER, datesInOrder } from '@mens-social/core/groups/schemas';
 import type { GroupEdit, GroupInput } from '@mens-social/core/groups/schemas';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@mens-social/core/groups/codes';
 import { administer, findRole, lockAsMember, requireAdmin } from '../access/membership';
@@ -7,14 +6,17 @@ import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
 import type { GroupRow } from '../db/tables/groups';
-import { idTaken, invalid } from '../errors';
+import { idTaken } from '../errors';
 import { broadcastChange, shutOut } from '../feed/rooms';
 import { eraseNotice } from './notice';
 import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { followNewDates } from './dates';
-import { newHabit } from './habits';
+import { endInvitations } from './invitations';
 import { admitThoseWaiting, enrol, refuseTooManyGroups } from './joining';
+import { changePlan, preparePlan } from './plan';
+import { prepareReadings, storeReadings } from './readings';
+import { newHabit } from './stored-habits';
 
 async function unusedCode(trx: Trx): Promise<string> {
   const letter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
@@ -25,7 +27,7 @@ async function unusedCode(trx: Trx): Promise<string> {
 
 /** Returns the group's id. His user row must be locked. */
 export async function foundGroup(ctx: Context, trx: Trx, user: SignedInUser, input: GroupInput): Promise<string> {
-  const { id = randomUUID(), name, startDate, policy } = input;
+  const { id = randomUUID(), name, startDate, endDate = null, policy } = input;
   const habits = input.habits.map(newHabit);
   if (new Set(habits.map((habit) => habit.id)).size < habits.length) throw idTaken();
 
@@ -34,10 +36,9 @@ export async function foundGroup(ctx: Context, trx: Trx, user: SignedInUser, inp
   const created = await trx
     .insertInto('groups')
     .values({
-      ...{ id, name, startDate, policy },
+      ...{ id, name, startDate, endDate, policy },
       description: input.description ?? '',
       creatorId: user.id,
-      endDate: input.endDate ?? null,
       inviteCode: await unusedCode(trx),
       habits: JSON.stringify(habits),
       createdAt: ctx.now(),
@@ -46,24 +47,27 @@ export async function foundGroup(ctx: Context, trx: Trx, user: SignedInUser, inp
     .returning('id')
     .executeTakeFirst();
   if (!created) throw idTaken();
+  await storeReadings(trx, id, { startDate, endDate, habits }, null);
   await enrol(ctx, trx, { groupId: id, userId: user.id, role: 'admin', state: 'active' });
   return id;
 }
 
-export function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
+export async function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
+  await prepareReadings(input.habits);
   return ctx.write(async (trx) => {
     await lockUser(trx, user.id);
     return foundGroup(ctx, trx, user, input);
   });
 }
 
-export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
+export async function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
+  await preparePlan(ctx.db, { groupId, userId: user.id });
   return administer(ctx, user, groupId, async (trx, group) => {
     const { name, description, startDate, endDate, policy } = { ...group, ...edit };
-    if (!datesInOrder({ startDate, endDate })) throw invalid(DATES_OUT_OF_ORDER);
+    await changePlan(ctx, trx, group, { startDate, endDate });
     await trx
       .updateTable('groups')
-      .set({ name, description: description ?? '', startDate, endDate, policy })
+      .set({ name, description: description ?? '', policy })
       .where('id', '=', groupId)
       .execute();
     await followNewDates(trx, group, { startDate, endDate });
@@ -98,6 +102,7 @@ export async function disband(ctx: Context, trx: Trx, { id: groupId, name }: Gro
     .execute();
   for (const { userId, state } of members)
     if (state === 'active' || state === 'pending') shutOut(ctx, trx, groupId, userId);
+  await endInvitations(trx, { groupId });
   const waiting = members.filter(({ state }) => state === 'pending').map(({ userId }) => userId);
   await recordActivity(ctx, trx, { kind: 'join_declined', to: waiting, detail: name });
 }

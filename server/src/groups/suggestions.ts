@@ -3,12 +3,16 @@ import type { GroupHabitInput, Suggestion, SuggestionAnswer } from '@mens-social
 import { toInstant } from '@mens-social/core/wire';
 import { isShownTo } from '../access/blocks';
 import { administer, lockAsMember, refuseIfFinished, requireRole } from '../access/membership';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { idTaken, notFound, overLimit, RefusalError } from '../errors';
+import { idTaken, notFound, overLimit } from '../errors';
 import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { appendHabit, refuseNameInUse, storedHabits } from './habits';
+import { appendHabit, refuseNameInUse } from './habits';
+import { alreadyAnswered } from './joining';
+import { prepareReadings } from './readings';
+import { storedHabits } from './stored-habits';
 
 const MAX_OPEN_PER_MEMBER = 10;
 const MAX_LISTED = 200;
@@ -23,8 +27,9 @@ const suggestionsIn = (db: Db, groupId: string) =>
 
 type Row = Awaited<ReturnType<ReturnType<typeof suggestionsIn>['execute']>>[number];
 
-function presentSuggestion({ userId, displayName, photoKey, createdAt, ...suggestion }: Row): Suggestion {
-  return { ...suggestion, author: { id: userId, displayName, photoKey }, createdAt: toInstant(createdAt) };
+function presentSuggestion({ userId, displayName, photoKey, createdAt, details, ...suggestion }: Row): Suggestion {
+  const author = { id: userId, displayName, photoKey };
+  return { ...suggestion, ...JSON.parse(details), author, createdAt: toInstant(createdAt) };
 }
 
 export async function listSuggestions(ctx: Context, user: SignedInUser, groupId: string): Promise<Suggestion[]> {
@@ -38,13 +43,16 @@ export async function listSuggestions(ctx: Context, user: SignedInUser, groupId:
   return rows.map(presentSuggestion);
 }
 
-export function suggestHabit(
+export async function suggestHabit(
   ctx: Context,
   user: SignedInUser,
   groupId: string,
   input: GroupHabitInput,
 ): Promise<Suggestion> {
-  const { id = randomUUID(), name, points } = input;
+  const { id = randomUUID(), name, points, weekdays = null, perWeek = null, reading } = input;
+  const details = JSON.stringify({ weekdays, perWeek, reading: reading || null });
+  // This also refuses a reading that names no passages.
+  await prepareReadings([input]);
   return ctx.write(async (trx) => {
     const group = await lockAsMember(trx, groupId, user);
     const own = suggestionsIn(trx, groupId).where('userId', '=', user.id);
@@ -57,11 +65,12 @@ export function suggestHabit(
       throw overLimit(`You have ${MAX_OPEN_PER_MEMBER} suggestions waiting. Let an admin answer those first.`);
     const stored = await trx
       .insertInto('suggestions')
-      .values({ id, groupId, userId: user.id, name, points, state: 'open', createdAt: ctx.now() })
+      .values({ id, groupId, userId: user.id, name, points, details, state: 'open', createdAt: ctx.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
     if (!stored) throw idTaken();
+    await recordActivity(ctx, trx, { kind: 'suggestion', to: 'admins', groupId, actorId: user.id });
     await broadcastChange(ctx, trx, groupId);
     return presentSuggestion({ ...stored, displayName: user.displayName, photoKey: user.photoKey });
   });
@@ -77,12 +86,13 @@ export function answerSuggestion(
     const row = await suggestionsIn(trx, groupId).where('suggestions.id', '=', suggestionId).executeTakeFirst();
     if (!row) throw notFound('That suggestion');
     if (row.state === state) return presentSuggestion(row);
-    if (row.state !== 'open')
-      throw new RefusalError(409, 'already_answered', `That suggestion was already ${row.state}.`);
+    if (row.state !== 'open') throw alreadyAnswered(`that suggestion was ${row.state}`);
 
     await trx.updateTable('suggestions').set({ state }).where('id', '=', suggestionId).execute();
-    if (state === 'accepted') await appendHabit(ctx, trx, group, { name: row.name, points: row.points });
-    else await broadcastChange(ctx, trx, groupId);
+    const habit = { name: row.name, points: row.points, ...JSON.parse(row.details) };
+    await (state === 'accepted' ? appendHabit(ctx, trx, group, habit) : broadcastChange(ctx, trx, groupId));
+    if (row.userId !== user.id)
+      await recordActivity(ctx, trx, { kind: 'suggestion_answered', to: [row.userId], groupId, detail: state });
     return presentSuggestion({ ...row, state });
   });
 }

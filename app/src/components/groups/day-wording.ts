@@ -1,6 +1,7 @@
-import { challengePhase, type Challenge } from '@mens-social/core/groups/challenge';
+import { challengePhase } from '@mens-social/core/groups/challenge';
 import { daysBetween, localDay, localMoment, type Day } from '@mens-social/core/days';
 import { hasCheckedIn, type Standing } from '@mens-social/core/groups/ranking';
+import type { ScheduledChallenge } from '@mens-social/core/groups/schedule';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 import { progressOf, shortDate } from './wording';
@@ -25,7 +26,7 @@ export function timeInWords(instant: string, understood: Day): string {
 }
 
 /** "Day 6 of 30 · 3 of 5 in today". */
-export function challengeLine(challenge: Challenge, standings: Standing[] | undefined, today: Day): string {
+export function challengeLine(challenge: ScheduledChallenge, standings: Standing[] | undefined, today: Day): string {
   const phase = challengePhase(challenge, today);
   if (phase === 'upcoming') return `${countOf(daysBetween(today, challenge.startDate), 'day')} to go`;
   if (phase === 'finished' && challenge.endDate)

@@ -1,18 +1,18 @@
-import type { Challenge } from '@mens-social/core/groups/challenge';
 import { daysBetween, localDay, type Day } from '@mens-social/core/days';
 import { hasGoneQuiet } from '@mens-social/core/groups/board';
 import type { Standing } from '@mens-social/core/groups/ranking';
+import type { ScheduledChallenge } from '@mens-social/core/groups/schedule';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
 import { weekdayInWords } from './day-wording';
 import { shortDate } from './wording';
 
 /** The other men who have gone quiet, the most recent first. Nobody is shown that he has himself. */
-export function useQuietMen(challenge: Challenge, standings: readonly Standing[] = []): Standing[] {
+export function useQuietMen(challenge: ScheduledChallenge, standings: readonly Standing[] = []): Standing[] {
   const myId = useMe().id;
   const today = useToday();
-  const isQuiet = ({ userId, lastCheckInDate, joinedAt }: Standing): boolean =>
-    userId !== myId && hasGoneQuiet(challenge, { lastCheckInDate, joinedOn: localDay(Date.parse(joinedAt)) }, today);
+  const isQuiet = (man: Standing): boolean =>
+    man.userId !== myId && hasGoneQuiet(challenge, { ...man, joinedOn: localDay(Date.parse(man.joinedAt)) }, today);
   return standings.filter(isQuiet).sort((a, b) => (b.lastCheckInDate ?? '').localeCompare(a.lastCheckInDate ?? ''));
 }
 

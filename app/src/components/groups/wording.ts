@@ -1,7 +1,8 @@
-import { challengeDay, challengePhase, type Challenge } from '@mens-social/core/groups/challenge';
+import { challengePhase, type Challenge } from '@mens-social/core/groups/challenge';
 import { daysBetween, localMoment, type Day } from '@mens-social/core/days';
 import type { Group, Policy } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
+import { challengeDay, type ScheduledChallenge } from '@mens-social/core/groups/schedule';
 import { countOf, inline } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
@@ -18,7 +19,7 @@ export function ordinal(rank: number): string {
 }
 
 /** "Starts on 9 Jan", "Day 6 of 30", "Day 6" or "Ended 5 Jan". */
-export function progressOf(challenge: Challenge, today: Day): string {
+export function progressOf(challenge: ScheduledChallenge, today: Day): string {
   const running = challengeDay(challenge, today);
   if (running) return running.length ? `Day ${running.day} of ${running.length}` : `Day ${running.day}`;
   return challenge.endDate && challengePhase(challenge, today) === 'finished'

@@ -1,4 +1,5 @@
 import type { Day } from '@mens-social/core/days';
+import type { ScheduledHabit } from '@mens-social/core/groups/schedule';
 import type { Policy, Role, Suggestion } from '@mens-social/core/groups/schemas';
 import type { Generated } from 'kysely';
 
@@ -29,6 +30,13 @@ export interface StoredHabit {
   name: string;
   points: number;
   retiredAt?: number;
+  weekdays?: number[];
+  perWeek?: number;
+  earlier?: ScheduledHabit['earlier'];
+  /** As the leader typed it. */
+  reading?: string;
+  /** New whenever the reading becomes another one, which then starts from its beginning. */
+  readingId?: string;
 }
 
 export interface MembershipRow {
@@ -67,22 +75,36 @@ export interface GroupTables {
   invitations: { groupId: string; userId: string };
   /** What a deleted account leaves in a result. `joinedAt` only keeps its side of a tie. */
   formerPlaces: { id: string; groupId: string; points: number; days: number; joinedAt: number };
+  /** A day that still counts in a result, though its check-in is gone. `userId` is a member's or a former place's. */
+  keptDays: { groupId: string; date: Day; userId: string; habits: string; points: number };
+  readings: {
+    groupId: string;
+    date: Day;
+    /** References, as JSON. */
+    passages: string;
+    readingId: string;
+    /** How much of that reading is done after this day: verses of a spread, or lines of a list. */
+    reached: number;
+  };
   recaps: {
     groupId: string;
     /** The group's revision when it was counted; null once the result is final, after which the count stands. */
     revision: number | null;
-    /** `Recap['totals']` as JSON. */
+    /** `{ habits: { id, count }[] }` as JSON. */
     totals: string;
     /** The ids of the most sharpened check-ins that have a photo, as JSON. */
     pictured: string;
   };
-  recapFigures: { groupId: string; userId: string; longestRun: number; sharpensGiven: number };
+  /** `timesKept` is out of `timesToKeep`. */
+  recapFigures: { groupId: string; userId: string; longestRun: number; sharpensGiven: number; timesKept: number };
   suggestions: {
     id: string;
     groupId: string;
     userId: string;
     name: string;
     points: number;
+    /** Its `weekdays`, `perWeek` and `reading`, as JSON. */
+    details: string;
     state: Suggestion['state'];
     createdAt: number;
   };
