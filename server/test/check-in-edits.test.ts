@@ -43,7 +43,7 @@ test('the group is told of a request for prayer once, without his words', async 
   const { admin, man, group } = await twoMen();
   for (const askPrayer of [false, true, true, false, true])
     expect(await ok(group.checkIn(man, { note: 'Dad is ill', askPrayer }))).toMatchObject({ askPrayer });
-  expect(await inboxKinds(admin)).toEqual(['prayer']);
+  expect(await inboxKinds(admin)).toEqual(['prayer', 'member_joined']);
   expect(JSON.stringify(await ok(admin.get('/notifications')))).not.toContain('Dad');
   expect((await ok(man.get('/me/export'))).checkIns).toMatchObject([{ askPrayer: true }]);
 });

@@ -138,11 +138,11 @@ test('a sharpen carries its wanted state, and tells the owner at most once in te
   for (const wanted of [true, true, false, false, true]) counts.push((await sharpen(friend, wanted)).sharpenCount);
   expect(counts).toEqual([1, 1, 0, 0, 1]);
   expect(await room.names(3)).toEqual(Array(3).fill('sharpen:changed'));
-  expect(await inboxKinds(owner)).toEqual(['sharpen']);
+  expect(await inboxKinds(owner)).toEqual(['sharpen', 'member_joined']);
 
   server.clock.advance(10 * 60_000);
   await sharpen(another, true);
-  expect(await inboxKinds(owner)).toEqual(['sharpen', 'sharpen']);
+  expect(await inboxKinds(owner)).toEqual(['sharpen', 'sharpen', 'member_joined']);
   expect(await ok(friend.get(`/checkins/${id}`))).toMatchObject({
     sharpened: true,
     sharpeners: [{ id: friend.id }, { id: another.id }],
@@ -160,12 +160,12 @@ test('a replayed comment is stored and announced once, and stays deleted', async
   expect(await room.heard(1)).toMatchObject([['comment:new', { ...comment, commentCount: 1 }]]);
   await ok(owner.post(path, { text: 'Thanks' }));
   expect(await room.heard(1)).toMatchObject([['comment:new', { text: 'Thanks', commentCount: 2 }]]);
-  expect(await inboxKinds(owner)).toEqual(['comment']);
+  expect(await inboxKinds(owner)).toEqual(['comment', 'member_joined']);
   expect((await friend.post(path, { text: 'x'.repeat(301) })).body.message).toMatch(/1 character too long/);
 
   await Promise.all([1, 2].map(() => ok(friend.delete(`/comments/${comment.id}`))));
   expect(await ok(friend.post(path, comment))).toMatchObject({ deleted: true, text: '' });
   expect((await ok(owner.get(path))).items).toMatchObject([{ text: 'Thanks' }]);
   expect(await group.feed(owner)).toMatchObject([{ commentCount: 1 }]);
-  expect(await inboxKinds(owner)).toEqual([]);
+  expect(await inboxKinds(owner)).toEqual(['member_joined']);
 });

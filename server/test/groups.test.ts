@@ -62,7 +62,7 @@ test('a removed member needs approval to return, even after cancelling, and find
 
   expect((await ok(group.join(member))).state).toBe('pending');
   await ok(group.leave(member));
-  expect(await inboxKinds(admin)).toEqual([]);
+  expect(await inboxKinds(admin)).toEqual(['member_joined']);
   expect((await ok(group.join(member))).state).toBe('pending');
   await ok(group.editMember(member, { state: 'active' }));
   expect((await group.scores())[0]).toEqual([member.id, 10, 1]);

@@ -45,7 +45,7 @@ test('his toggles decide what is kept', async () => {
 
 test('the log allows one notification per key in each window', async () => {
   const [man, friend] = [await server.signUp(), await server.signUp()];
-  const checkInId = (await ok((await createGroup(man, [friend])).checkIn(man))).id;
+  const checkInId = (await ok((await createGroup(friend, [man])).checkIn(man))).id;
   const sendBoth = () =>
     Promise.all([
       send(man, { kind: 'sharpen', checkInId, actorId: friend.id }),

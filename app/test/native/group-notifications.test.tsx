@@ -67,9 +67,17 @@ test('a tap on the 19:00 reminder opens the one group that waits, or else the li
 
 const KINDS_BY_SCREEN = {
   Thread: ['sharpen', 'comment', 'reply', 'prayer', 'comment_removed'],
-  GroupFeed: ['check_in', 'encouragement', 'join_approved', 'result', 'rematch', 'checkin_removed'],
-  GroupSettings: ['join_request', 'restored'],
-  Groups: ['join_declined', 'member_removed'],
+  GroupFeed: [
+    'check_in',
+    'encouragement',
+    'join_approved',
+    'result',
+    'checkin_removed',
+    'member_joined',
+    'suggestion_answered',
+  ],
+  GroupSettings: ['join_request', 'restored', 'made_admin', 'suggestion'],
+  Groups: ['join_declined', 'member_removed', 'rematch'],
   Today: ['verse', 'noon_nudge', 'evening_nudge', 'milestone'],
   Profile: ['avatar_removed', 'name_reset'],
   Support: ['support_answer'],

@@ -21,7 +21,7 @@ export interface ActivityFacts {
   comment: string;
   notice: string;
   detail: string;
-  /** How many men have sharpened the check-in. */
+  /** How many men the item gathers. */
   count: number;
   askPrayer: boolean;
   actorIsOther: boolean;
@@ -57,6 +57,12 @@ function sharpenWords({ actor, other, count, askPrayer }: ActivityFacts): Activi
   const deed = askPrayer ? `${count > 1 ? 'are' : 'is'} praying for you` : 'sharpened your check-in';
   const names = other ? [actor, more > 0 ? ', ' : ' and ', other] : [actor];
   return { titleParts: ['', ...names, `${more > 0 ? ` and ${more} more` : ''} ${deed}`] };
+}
+
+function joinedWords({ actor, other, count, actorIsOther }: ActivityFacts): ActivityWords {
+  const named = other && !actorIsOther ? [actor, count > 2 ? ', ' : ' and ', other] : [actor];
+  const more = count - (named.length > 1 ? 2 : 1);
+  return { titleParts: ['', ...named, `${more > 0 ? ` and ${more} more` : ''} joined`] };
 }
 
 function resultWords({ group, other, detail }: ActivityFacts): ActivityWords {
@@ -135,8 +141,30 @@ const KINDS = {
   },
   /** `detail` is "provisional" until the result is final. */
   result: { opens: 'group', words: resultWords, key: perGroup },
-  rematch: {
+  /** `detail` is the moment at which the day (UTC) began whose joinings it gathers. */
+  member_joined: {
     opens: 'group',
+    words: joinedWords,
+    key: ({ groupId, detail }) => `${groupId}:${detail}`,
+    gathers: true,
+    pause: { key: perGroup, ms: 60 * MINUTE_MS },
+  },
+  made_admin: {
+    opens: 'groupSettings',
+    words: ({ group }) => ({ titleParts: naming`You are now an admin of ${group}` }),
+  },
+  suggestion: {
+    opens: 'groupSettings',
+    words: ({ actor }) => ({ titleParts: naming`${actor} suggested a habit` }),
+  },
+  /** `detail` is "accepted" or "declined". */
+  suggestion_answered: {
+    opens: 'group',
+    words: ({ detail }) => ({ titleParts: [`The habit that you suggested was ${detail}`] }),
+  },
+  /** Its group is the new one, which he has yet to join. */
+  rematch: {
+    opens: 'groups',
     words: ({ actor }) => ({ titleParts: naming`${actor} invites you to go again` }),
   },
   /** `detail` is "admin" or "editor", here and for a comment. */

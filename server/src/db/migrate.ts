@@ -22,6 +22,7 @@ import { up as groupLife } from './migrations/017-group-life';
 import { up as activity } from './migrations/018-activity';
 import { up as noticesAndPrayers } from './migrations/019-notices-and-prayers';
 import { up as sectionVersions } from './migrations/020-section-versions';
+import { up as groupWeek } from './migrations/021-group-week';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -45,6 +46,7 @@ const MIGRATIONS = [
   activity,
   noticesAndPrayers,
   sectionVersions,
+  groupWeek,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
