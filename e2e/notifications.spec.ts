@@ -22,9 +22,9 @@ async function recordNotifications(phone: Phone) {
 async function checkInSeenBy(owner: Member, friend: Member, fields = {}) {
   const habits = [{ name: 'Run', points: 10 }];
   const group = await ok(
-    owner.post('/groups', { name: 'Dawn Runners', description: '', startDate: '2027-01-01', policy: 'open', habits }),
+    friend.post('/groups', { name: 'Dawn Runners', description: '', startDate: '2027-01-01', policy: 'open', habits }),
   );
-  await ok(friend.post('/groups/join', { code: group.inviteCode }));
+  await ok(owner.post('/groups/join', { code: group.inviteCode }));
   return ok(owner.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id], ...fields }));
 }
 

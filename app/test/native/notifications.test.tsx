@@ -9,8 +9,8 @@ const presentedIds = () => centre.presented.map(({ identifier }) => identifier);
 
 async function withCheckIn(sam) {
   const dan = await signUpElsewhere('Dan');
-  const group = await createGroup(sam);
-  await dan.api.post('/groups/join', { code: group.inviteCode });
+  const group = await createGroup(dan);
+  await sam.api.post('/groups/join', { code: group.inviteCode });
   const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
   return { dan, checkIn, comment: (text) => dan.api.post(`/checkins/${checkIn.id}/comments`, { text }) };
 }

@@ -24,8 +24,7 @@ export const readingRefused = (message: string, line?: number): RefusalError =>
 
 const isWholeChapter = ({ book, chapter, from, to }: Span): boolean => from === 1 && to === lastVerse(book, chapter);
 
-export const countChapters = (spans: Span[]): number =>
-  new Set(spans.map(({ book, chapter }) => `${book} ${chapter}`)).size;
+const countChapters = (spans: Span[]): number => new Set(spans.map(({ book, chapter }) => `${book} ${chapter}`)).size;
 
 /** A book of one chapter names its verses, since "Jude 1" is its first verse. */
 export function referenceOf(span: Span): string {

@@ -11,7 +11,7 @@ import type { GroupAt } from '../feed/cache';
 import { sharpenerIdsOf } from '../feed/cards';
 import { lastDayOf } from './dates';
 import { scoringHabitIds } from './days';
-import { scoredDays } from './scored-days';
+import { firstScoredDate, scoredDays } from './scored-days';
 import type { ScoredDay } from './scored-days';
 import { scheduleOf } from './stored-habits';
 
@@ -49,11 +49,11 @@ const rankedIds = async (db: Db, groupId: string): Promise<string[]> =>
 async function* weekByWeek(db: Db, group: GroupRow): AsyncGenerator<Counted[]> {
   const end = lastDayOf(group);
   for (let from = group.startDate; ; await setImmediate()) {
-    const next = await scoredDays(db, group.id, from, end).select('date').orderBy('date').limit(1).executeTakeFirst();
-    if (!next) return;
-    const last = addDays(next.date, 6);
+    const first = await firstScoredDate(db, group.id, from);
+    if (!first || first > end) return;
+    const last = addDays(first, 6);
     from = addDays(last, 1);
-    yield scoredDays(db, group.id, next.date, last < end ? last : end)
+    yield scoredDays(db, group.id, first, last < end ? last : end)
       .select([...COLUMNS, sharpenerIdsOf('scored')])
       .orderBy('date')
       .execute();

@@ -34,6 +34,21 @@ export const scoredDays = (
     .where('date', '>=', from)
     .where('date', '<=', to);
 
+/** The first date from `from` on that has one. Each table is asked by itself, since SQLite would sort their union. */
+export async function firstScoredDate(db: Db, groupId: string, from: Day): Promise<Day | undefined> {
+  const firstIn = (table: 'checkIns' | 'keptDays'): Promise<{ date: Day }[]> =>
+    db
+      .selectFrom(table)
+      .select('date')
+      .where('groupId', '=', groupId)
+      .where('date', '>=', from)
+      .orderBy('date')
+      .limit(1)
+      .execute();
+  const firsts = [...(await firstIn('checkIns')), ...(await firstIn('keptDays'))];
+  return firsts.map(({ date }) => date).sort()[0];
+}
+
 export async function keepDay(trx: Trx, day: KeptDay): Promise<void> {
   await trx
     .insertInto('keptDays')
