@@ -1,4 +1,4 @@
-import { doneHabitSchema } from '@mens-social/core/checkins/schemas';
+import { doneHabitSchema } from '@mens-social/core/checkins/content';
 import { addDays, localDay, type Day } from '@mens-social/core/days';
 import { scheduledHabitSchema } from '@mens-social/core/groups/schedule';
 import { tickedDaySchema } from '@mens-social/core/groups/scoring';

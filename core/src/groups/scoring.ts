@@ -1,6 +1,7 @@
 // What a tick is worth, for the server that stores it and for the sheet that offers it.
 import { z } from 'zod';
-import { doneHabitSchema, type DoneHabit } from '../checkins/schemas';
+import { doneHabitSchema } from '../checkins/content';
+import type { DoneHabit } from '../checkins/schemas';
 import { addDays, weekdayOf, type Day } from '../days';
 import { isWithinChallenge, type Challenge } from './challenge';
 import { scheduleOn, weekStart, type ScheduledHabit } from './schedule';
