@@ -159,7 +159,7 @@ test('Activity is his alone: nobody else lists it or marks it read', async () =>
 
   expect(await activity(sam)).toMatchObject([{ kind: 'comment', read: false }]);
   expect(await Promise.all([ed, joel, pending, outsider].map((man) => titles(man)))).toEqual([
-    ['Sam asked for prayer', 'Paul asked to join'],
+    ['Sam asked for prayer', 'Paul asked to join', 'Mike, Dan and 2 more joined'],
     ['Sam asked for prayer'],
     [],
     [],

@@ -13,7 +13,7 @@ import { withSwitchOn } from '../user-settings/service';
 export interface ActivityEvent extends ActivitySource {
   kind: ActivityKind;
   /** With a `groupId`, only its members are told, and neither the actor nor a man with a block between them. */
-  to: string[] | 'members' | 'admins';
+  to: string[] | 'members' | 'admins' | 'invited';
   /** When it happened, where its source records that too. */
   at?: number;
   /** Lists it in Activity with no notification. */
@@ -23,6 +23,10 @@ export interface ActivityEvent extends ActivitySource {
 async function recipients(db: Db, { to, groupId, actorId }: ActivityEvent): Promise<string[]> {
   const named = Array.isArray(to) ? [...new Set(to)].filter((userId) => userId !== actorId) : undefined;
   if (!groupId || named?.length === 0) return named ?? [];
+  if (to === 'invited') {
+    const invited = db.selectFrom('invitations').select('userId').where('groupId', '=', groupId);
+    return (await invited.where('userId', 'not in', blockedWith(actorId ?? '')).execute()).map(({ userId }) => userId);
+  }
   let members = membersOf(db, groupId).select('userId');
   if (named) members = members.where('userId', 'in', named);
   if (to === 'admins') members = members.where('role', '=', 'admin');

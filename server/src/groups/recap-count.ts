@@ -22,7 +22,7 @@ const COLUMNS = ['id', 'userId', 'date', 'createdAt', 'habits', 'photoKey', 'ask
 type Counted = Pick<ScoredDay, (typeof COLUMNS)[number]> & { sharpenerIds: string | null };
 
 /** One man's figures so far. Only due days make a run, and only they break one. */
-interface Tally {
+interface Figures {
   dueDays: number;
   /** The number, from the start, of the last due day on which he checked in. */
   lastDueDay: number;
@@ -34,7 +34,7 @@ interface Tally {
 
 interface Count {
   /** The men in the ranking, by id. */
-  men: Map<string, Tally>;
+  men: Map<string, Figures>;
   /** How often each habit earned them points, by id. */
   habits: Map<string, number>;
   pictured: Counted[];
@@ -70,7 +70,7 @@ function remembering<Answer>(work: (key: string) => Answer): (key: string) => An
   };
 }
 
-function addDueDay(man: Tally, number: number): void {
+function addDueDay(man: Figures, number: number): void {
   man.run = man.lastDueDay === number - 1 ? man.run + 1 : 1;
   man.longestRun = Math.max(man.longestRun, man.run);
   man.lastDueDay = number;
