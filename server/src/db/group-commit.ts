@@ -1,5 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
-import { gather } from './gather';
 
 interface Write {
   /** Does the work, and returns what acknowledges it. */
@@ -43,7 +43,8 @@ export class GroupCommit {
   }
 
   private async commitGathered(): Promise<void> {
-    await gather(this.gathering);
+    // Lets the requests that have already arrived add their writes to this batch.
+    await setImmediate();
     const batch = this.gathering.splice(0);
     try {
       this.steps.begin.run();

@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import type { CompiledQuery, QueryResult } from 'kysely';
@@ -32,13 +31,6 @@ async function run<Row>(client: pg.PoolClient, { sql: text, parameters }: Compil
   const name = parameters.length > 0 && parameters.length <= 40 ? statementName(text) : undefined;
   const { rows, rowCount } = await client.query({ name, text }, [...parameters]);
   return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
-}
-
-/** Sends the queries of one tick in one packet. A system call for each would be the server's largest cost. */
-class GatheringSocket extends Socket {
-  override uncork(): void {
-    process.nextTick(() => super.uncork());
-  }
 }
 
 export function connectPool(connectionString: string, log: Log, options: pg.PoolConfig): pg.Pool {
@@ -109,7 +101,7 @@ async function transactAll<Result>(
 }
 
 export function openPostgres(connectionString: string, log: Log): Database {
-  const pool = connectPool(connectionString, log, { max: 10, pipeline: true, stream: () => new GatheringSocket() });
+  const pool = connectPool(connectionString, log, { max: 10, pipeline: true });
   const transactions = new SharedTransactions((works) => transactAll(pool, works));
   return {
     kind: 'postgres',

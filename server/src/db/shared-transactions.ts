@@ -1,5 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Db, Sharing } from './database';
-import { gather } from './gather';
 
 const WRITES_PER_BATCH = 64;
 
@@ -36,7 +36,8 @@ export class SharedTransactions {
   private async drain(lane: string, waiting: Write[]): Promise<void> {
     this.lanes.set(lane, waiting);
     while (waiting.length > 0) {
-      await gather(waiting);
+      // Lets the requests that have already arrived add their writes to this batch.
+      await setImmediate();
       const actors = new Set<string>();
       for (const { actor } of waiting) {
         if (actors.has(actor) || actors.size === WRITES_PER_BATCH) break;
