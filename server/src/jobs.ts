@@ -16,6 +16,8 @@ interface Job {
   anyDate: boolean;
   /** Spares the database a claim that is known to be early. */
   claimedAt: number;
+  /** A job that failed is tried again at each tick until it succeeds. */
+  state: 'idle' | 'running' | 'failed';
 }
 
 interface JobContext {
@@ -35,9 +37,9 @@ export class Jobs {
 
   constructor(private readonly ctx: JobContext) {}
 
-  /** Runs once per period among all the processes that share the database. A failed run waits for the next period. */
+  /** Runs once per period among all the processes that share the database. A failed run is retried within a minute. */
   every(name: string, everyMs: number, run: () => Promise<unknown>, { anyDate = false } = {}): void {
-    this.jobs.push({ name, everyMs, run, anyDate, claimedAt: -Infinity });
+    this.jobs.push({ name, everyMs, run, anyDate, claimedAt: -Infinity, state: 'idle' });
   }
 
   /** Starts work that nobody waits for. */
@@ -86,9 +88,11 @@ export class Jobs {
   runDue(): void {
     const now = this.ctx.now();
     if (this.believedNow() >= now) this.doubt = undefined;
-    const due = this.jobs.filter(({ claimedAt, everyMs }) => now < claimedAt || now >= claimedAt + everyMs);
-    for (const job of due.filter(({ anyDate }) => anyDate || !this.doubt))
-      this.inBackground(job.name, async () => (await this.claim(job)) && job.run());
+    for (const job of this.jobs) {
+      if (job.state === 'running' || (this.doubt && !job.anyDate)) continue;
+      const isDue = now < job.claimedAt || now >= job.claimedAt + job.everyMs;
+      if (isDue || job.state === 'failed') this.inBackground(job.name, () => this.attempt(job));
+    }
   }
 
   async settled(): Promise<void> {
@@ -99,6 +103,19 @@ export class Jobs {
     this.stopping = true;
     clearInterval(this.timer);
     await this.settled();
+  }
+
+  private async attempt(job: Job): Promise<void> {
+    let claimed = job.state === 'failed';
+    job.state = 'running';
+    try {
+      claimed ||= await this.claim(job);
+      if (claimed) await job.run();
+      job.state = 'idle';
+    } catch (error) {
+      job.state = claimed ? 'failed' : 'idle';
+      throw error;
+    }
   }
 
   private async claim(job: Job): Promise<boolean> {

@@ -27,6 +27,8 @@ const activityItemSchema = z.object({
   groupId: z.string().nullable(),
   groupName: z.string().nullable(),
   checkInId: z.string().nullable(),
+  /** The comment that a `comment` or `reply` quotes. A thread's replies are one item, which quotes the latest. */
+  commentId: z.string().nullable(),
 });
 export type ActivityItem = z.infer<typeof activityItemSchema>;
 
@@ -37,10 +39,12 @@ export const unreadCountSchema = z.object({ unread: z.int() });
 export const activityPageSchema = pageSchema(activityItemSchema).extend(unreadCountSchema.shape);
 export type ActivityPage = z.infer<typeof activityPageSchema>;
 
-/** Body of `POST /activity/read`: these items, or without `ids` all of them. */
+/** Body of `POST /activity/read`: marks the items that match each field given, and so with none, all. */
 export const activityReadSchema = z.object({
   ids: z.array(idSchema).max(MOST_READ_IDS, `Mark at most ${MOST_READ_IDS} items at a time.`).optional(),
+  checkInId: idSchema.optional(),
 });
+export type ActivityRead = z.infer<typeof activityReadSchema>;
 
 /** The pull's section: the first page, or null while it is the one that the cursor names. */
 export const activityPullSchema = pullPositionSchema.extend({ page: activityPageSchema.nullable() });

@@ -54,7 +54,7 @@ export function deletionPageRoutes(app: App, ctx: Context, parts: PersonalData[]
     },
     async (request, reply) => {
       const userId = await withCredentials(ctx, request.body, callerOf(request), async (trx, { id }) => {
-        await closeAccount(ctx, trx, id, request.body.eraseComments !== undefined);
+        await closeAccount(ctx, trx, parts, { userId: id, eraseComments: request.body.eraseComments !== undefined });
         return id;
       });
       await eraseSoon(ctx, parts, userId);

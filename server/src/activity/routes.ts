@@ -25,12 +25,12 @@ export function activityRoutes(app: App, ctx: Context): void {
     '/activity/read',
     {
       schema: {
-        summary: 'Mark items as read; all of them without ids',
+        summary: "Mark as read the items with these ids, a check-in's items, or all",
         body: activityReadSchema,
         response: { 200: unreadCountSchema },
       },
     },
-    async ({ user, body }) => ({ unread: await markRead(ctx, user.id, body.ids) }),
+    async ({ user, body }) => ({ unread: await markRead(ctx, user.id, body) }),
   );
 
   app.get(

@@ -6,6 +6,7 @@ import type { Page } from '@mens-social/core/wire';
 import { isCommentShownTo, refuseIfBlocked } from '../access/blocks';
 import { refuseIfFinished } from '../access/membership';
 import { recordActivity, withdrawActivity } from '../activity/record';
+import { withdrawReplies } from '../activity/replies';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { CheckInRow, CommentRow } from '../db/tables/checkins';
@@ -13,7 +14,7 @@ import { idTaken, invalidCursor, notFound } from '../errors';
 import { broadcastResponse } from '../feed/broadcast';
 import { findVisibleCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
-import { reviseGroup } from '../feed/revision';
+import { reviseGroup, writeInGroup } from '../feed/revision';
 import type { SignedInUser } from '../signed-in-user';
 import { requireRightToRemove } from './removal';
 import { changeCount, reviseCheckIn } from './responses';
@@ -79,7 +80,7 @@ const commenters = (db: Db, { checkInId }: { checkInId: string }) =>
 /** A comment reaches the check-in's author and, as a reply, the men who commented before. */
 async function tellThread(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: CommentRow): Promise<void> {
   const { id: checkInId, groupId, userId: authorId } = checkIn;
-  const source = { groupId, checkInId, commentId: comment.id, actorId: comment.userId };
+  const source = { groupId, checkInId, commentId: comment.id, actorId: comment.userId, at: comment.createdAt };
   await recordActivity(ctx, trx, { ...source, kind: 'comment', to: [authorId] });
   if (comment.position === 1) return;
   const to = (await commenters(trx, source)).flatMap(({ userId }) => (userId && userId !== authorId ? [userId] : []));
@@ -88,8 +89,7 @@ async function tellThread(ctx: Context, trx: Trx, checkIn: CheckInRow, comment: 
 
 export function addComment(ctx: Context, user: SignedInUser, checkInId: string, input: CommentInput): Promise<Comment> {
   const { id = randomUUID(), text } = input;
-  return ctx.write(async (trx) => {
-    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, user.id);
+  return reviseCheckIn(ctx, { checkInId, userId: user.id }, async (trx, checkIn, revision) => {
     const replayed = await findComment(trx, id);
     if (replayed?.userId === user.id && replayed.checkInId === checkInId) return presentComment(replayed, user);
     if (replayed) throw idTaken();
@@ -133,6 +133,7 @@ export async function removeComment(
     .executeTakeFirst();
   if (!removed) return;
   await changeCount(trx, checkInId, 'commentCount', -1);
+  await withdrawReplies(trx, { checkInId, commentId });
   await withdrawActivity(trx, { checkInId, commentId });
   if (by !== 'author' && comment.userId)
     await recordActivity(ctx, trx, { kind: 'comment_removed', to: [comment.userId], groupId, checkInId, detail: by });
@@ -140,8 +141,9 @@ export async function removeComment(
   await broadcastResponse(ctx, trx, revision, { checkIn, responderId: comment.userId }, change);
 }
 
-export function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {
-  return ctx.write(async (trx) => {
+export async function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {
+  const { groupId } = (await requireComment(ctx.db, commentId, user.id)).checkIn;
+  await writeInGroup(ctx, groupId, async (trx) => {
     const { comment, checkIn } = await requireComment(trx, commentId, user.id);
     requireRightToRemove(ctx, user, comment.userId, checkIn);
     await removeComment(ctx, trx, checkIn, comment, comment.userId === user.id ? 'author' : 'admin');

@@ -34,8 +34,7 @@ export function setSharpened(
   sharpened: boolean,
 ): Promise<SharpenResult> {
   const userId = user.id;
-  return ctx.write(async (trx) => {
-    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, userId);
+  return reviseCheckIn(ctx, { checkInId, userId }, async (trx, checkIn, revision) => {
     const { sharpenCount } = presentCheckIn(checkIn);
     if (checkIn.userId === userId) throw forbidden('You cannot sharpen your own check-in.');
     if (Boolean(checkIn.sharpened) === sharpened) return { sharpenCount, sharpened };

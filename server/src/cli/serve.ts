@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { errorCode, OperatorError } from '../errors';
+import { explainFullDisk } from '../full-disk';
 import type { App } from '../http/app-type';
 import { mailFolder } from '../mail';
 import type { ServerOptions } from '../server';
@@ -10,19 +11,26 @@ import type { Settings } from '../settings';
 
 /** How long requests in flight get to finish at a shutdown. */
 const DRAIN_MS = 10_000;
+/** When the process ends even if the database or the mail server hangs. Unfinished work resumes at the next start. */
+const STOP_MS = 12_000;
 /** Every app reconnects after a restart, and one that the system turns away waits seconds to try again. */
 const WAITING_CONNECTIONS = 16_384;
 
-function explainListenError(error: unknown, { host, port }: Settings): unknown {
+function explainStartError(error: unknown, { host, port, dataDir }: Settings): unknown {
   const code = errorCode(error);
   if (code === 'EADDRINUSE') return new OperatorError(`Port ${port} is already in use. Set PORT to another number.`);
   if (code === 'EACCES') return new OperatorError(`This user may not open port ${port}. Set PORT to 1024 or above.`);
   if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN'].includes(code))
     return new OperatorError(`HOST ${host} is not an address of this machine.`);
-  return error;
+  return explainFullDisk(error, dataDir);
 }
 
-function closeOnSignal(app: App): void {
+function stopNow(app: App, reason: string, error?: unknown): never {
+  app.log.warn({ err: error }, reason);
+  process.exit();
+}
+
+function closeOnSignal(app: App, { dataDir }: Settings): void {
   let closing = false;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => {
@@ -32,7 +40,11 @@ function closeOnSignal(app: App): void {
       // A connection that was busy when the shutdown began is kept alive after its answer.
       setInterval(() => app.server.closeIdleConnections(), 100).unref();
       setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
-      void app.close().then(() => process.exit());
+      setTimeout(() => stopNow(app, 'Stopped without waiting any longer for the database or mail server'), STOP_MS);
+      app.close().then(
+        () => process.exit(),
+        (error: unknown) => stopNow(app, 'Stopped after an error', explainFullDisk(error, dataDir)),
+      );
     });
 }
 
@@ -41,7 +53,10 @@ export async function listen(options: ServerOptions): Promise<string> {
   const { buildServer } = await import('../server');
   const { host, port, publicUrl } = options.settings;
   // Once built, this file is in dist/parts, and the browser build in dist/web.
-  const { app } = await buildServer({ webRoot: fileURLToPath(new URL('../web', import.meta.url)), ...options });
+  const webRoot = fileURLToPath(new URL('../web', import.meta.url));
+  const { app } = await buildServer({ webRoot, ...options }).catch((error: unknown) =>
+    Promise.reject(explainFullDisk(error, options.settings.dataDir)),
+  );
   try {
     // Fastify's own announcement would repeat ours as a log entry.
     const { level } = app.log;
@@ -51,9 +66,9 @@ export async function listen(options: ServerOptions): Promise<string> {
     app.log.level = level;
   } catch (error) {
     await app.close();
-    throw explainListenError(error, options.settings);
+    throw explainStartError(error, options.settings);
   }
-  closeOnSignal(app);
+  closeOnSignal(app, options.settings);
   const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
   const local = `http://${name}:${(app.server.address() as AddressInfo).port}`;
   return publicUrl ? `${local} (public address ${publicUrl})` : local;

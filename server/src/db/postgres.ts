@@ -12,6 +12,17 @@ import { SharedTransactions } from './shared-transactions';
 const MAX_PREPARED = 400;
 const READS_PER_BATCH = 16;
 const DEADLOCK = '40P01';
+const PATIENCE_MS = 10_000;
+
+/**
+ * After a failover an open connection may go silent instead of closing. `query_timeout` makes us drop it. The other two
+ * make PostgreSQL end what we left there, which would otherwise keep its locks.
+ */
+export const TIME_LIMITS: pg.PoolConfig = {
+  query_timeout: PATIENCE_MS,
+  statement_timeout: PATIENCE_MS,
+  idle_in_transaction_session_timeout: PATIENCE_MS,
+};
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -34,7 +45,13 @@ async function run<Row>(client: pg.PoolClient, { sql: text, parameters }: Compil
 }
 
 export function connectPool(connectionString: string, log: Log, options: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true, ...options });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: PATIENCE_MS,
+    keepAlive: true,
+    ...options,
+  });
   // An unheard error event would end the process when PostgreSQL restarts. Queries report their own failures.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'));
@@ -74,6 +91,7 @@ const queryBuilder = (execute: Execute): Db =>
 
 async function transactAll<Result>(
   pool: pg.Pool,
+  log: Log,
   works: ((db: Db) => Promise<Result>)[],
   retries = 3,
 ): Promise<Result[]> {
@@ -94,15 +112,16 @@ async function transactAll<Result>(
     state = 'ended';
     await Promise.allSettled([client.query('rollback').catch(() => (state = 'broken')), ...running]);
     if (errorCode(error) !== DEADLOCK || retries === 0) throw error;
+    log.warn({ err: error }, 'A write met a deadlock, and is tried again');
   } finally {
     client.release(state !== 'ended');
   }
-  return transactAll(pool, works, retries - 1);
+  return transactAll(pool, log, works, retries - 1);
 }
 
-export function openPostgres(connectionString: string, log: Log): Database {
-  const pool = connectPool(connectionString, log, { max: 10, pipeline: true });
-  const transactions = new SharedTransactions((works) => transactAll(pool, works));
+export function openPostgres(connectionString: string, log: Log, limits: pg.PoolConfig = {}): Database {
+  const pool = connectPool(connectionString, log, { max: 10, pipeline: true, ...limits });
+  const transactions = new SharedTransactions((works) => transactAll(pool, log, works));
   return {
     kind: 'postgres',
     reader: queryBuilder(batchedReads(pool)),

@@ -53,7 +53,8 @@ export class SharedTransactions {
       for (const settle of await this.transactAll(batch.map(({ perform }) => perform))) settle();
     } catch (error) {
       if (batch.length === 1) batch[0]?.reject(error);
-      else await Promise.all(batch.map((write) => this.commit([write])));
+      // One after another, so that a lane never takes more than one connection.
+      else for (const write of batch) await this.commit([write]);
     }
   }
 }

@@ -8,20 +8,27 @@ import { GroupCommit } from './group-commit';
 
 export const IN_MEMORY = ':memory:';
 const LOCK_WAIT_MS = 10_000;
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  // 64 MB. Mapping the file into memory instead is no faster, and slows the writes of a large database.
+  'cache_size = -64000',
+];
 
-function connect(file: string): Sqlite.Database {
+/** `exclusive` keeps other connections out, and so needs no file to share with them. */
+function connect(file: string, exclusive: boolean): Sqlite.Database {
   const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS });
-  for (const pragma of [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'foreign_keys = ON',
-    'secure_delete = ON',
-    'temp_store = MEMORY',
-    // 64 MB. Mapping the file into memory instead is no faster, and slows the writes of a large database.
-    'cache_size = -64000',
-  ])
-    connection.pragma(pragma);
-  return connection;
+  try {
+    if (exclusive) connection.pragma('locking_mode = EXCLUSIVE');
+    for (const pragma of PRAGMAS) connection.pragma(pragma);
+    return connection;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
 }
 
 /** Keeps its prepared statements, where Kysely's own driver prepares each query again. */
@@ -44,10 +51,10 @@ function queryBuilder(connection: Sqlite.Database, beforeQuery?: () => void): Db
 }
 
 /** Reads have a connection of their own, so they never see a write that may yet be undone. */
-export function openSqlite(file: string): Database {
-  const writing = connect(file);
-  // No second connection can reach a memory database. A batch that awaits only queries lets no read in between.
-  const reading = file === IN_MEMORY ? writing : connect(file);
+export function openSqlite(file: string, { exclusive = file === IN_MEMORY } = {}): Database {
+  const writing = connect(file, exclusive);
+  // With only one connection reads are still safe, because a batch that awaits only queries lets no read in between.
+  const reading = exclusive ? writing : connect(file, exclusive);
   if (reading !== writing) reading.pragma('query_only = ON');
 
   const commits = new GroupCommit(writing);

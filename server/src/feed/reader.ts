@@ -19,9 +19,11 @@ export interface ReadGroup extends GroupAt, Challenge {
   filtered: SqlBool;
 }
 
-/** False only where `isShownTo` would show him everybody. */
+/** True if a block, or an account that is being erased, may hide someone in this group from him. */
 const mayMissSomeone = (userId: Operand<string>): RawBuilder<SqlBool> =>
-  sql`(exists ${blockedWith(userId)} or exists (select 1 from "erasures"))`;
+  sql`(exists ${blockedWith(userId)} or exists (select 1 from "erasures" where exists (
+    select 1 from "memberships" as "erased"
+    where "erased"."groupId" = "groups"."id" and "erased"."userId" = "erasures"."userId")))`;
 
 const groupOfMember = compileOnce((db, param: Param<MemberKey>) =>
   membership(db, { groupId: param('groupId'), userId: param('userId') })

@@ -5,10 +5,23 @@ import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
 import type { Trx } from '../db/database';
 import { notFound } from '../errors';
+import { createLanes } from '../fair-queue';
 import { userRoom } from '../realtime/realtime';
 
 export const ROOM_PREFIX = 'group:';
 export const groupRoom = (groupId: string): string => ROOM_PREFIX + groupId;
+
+const inGroupLane = createLanes();
+
+/**
+ * `ctx.write` for what many members may do at once. A group's writes wait their turn here, where waiting costs other
+ * groups nothing. Waiting for the group's lock would fill PostgreSQL's pool, or make one long batch on SQLite.
+ */
+export const writeInGroup = <Result>(
+  ctx: Context,
+  groupId: string,
+  work: (trx: Trx) => Promise<Result>,
+): Promise<Result> => inGroupLane(groupId, () => ctx.write(work));
 
 /** A revision keeps up with the clock, so that a restored database never reuses one that a phone has seen. */
 const raise = compileOnce((db, param: Param<{ groupId: string; now: number }>) =>

@@ -1,11 +1,12 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode, invalid, RefusalError } from '../errors';
+import { isDiskFull } from '../full-disk';
 
-const STORAGE_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
 const UNREACHABLE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR).*|(08|53|57)...)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR).*|(08|53|57)...|25P03)$/;
 /** pg gives these no code. */
-const CONNECTION_LOST = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+const CONNECTION_LOST =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded|Query read timeout)/;
 const PARENT_ROW_GONE = /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/;
 
 /** What a member is told about any error. Nothing of an unexpected error's own message gets out. */
@@ -19,7 +20,7 @@ export function refusalFor(error: unknown): RefusalError {
     return new RefusalError(415, 'unsupported_type', 'The server does not take that kind of content.');
   if (code === 'FST_ERR_CTP_INVALID_JSON_BODY') return invalid('The request is not valid JSON.');
   if (status >= 400 && status < 500) return invalid('The server could not read that request.');
-  if (STORAGE_FULL.test(code))
+  if (isDiskFull(error))
     return new RefusalError(
       503,
       'storage_full',

@@ -1,9 +1,14 @@
 import { LIMITS } from '@mens-social/core/limits';
 import type { Photo } from '@mens-social/core/media';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { RefusalError } from '../errors';
 
 /** Room for a 24-megapixel camera; a file that claims more is refused before any pixel is decoded. */
 const MAX_PIXELS = 26_000_000;
+/** An interlaced PNG or a progressive JPEG is decoded whole. This is room for one of 12 megapixels. */
+const MAX_WHOLE_BYTES = 74_000_000;
+/** Any other PNG is decoded a few thousand rows at a time, at full width. This is a row of 8,192 ordinary pixels. */
+const MAX_PNG_ROW_BYTES = 32 * 2 ** 10;
 const FEED_SIDE = 800;
 const PLACEHOLDER_SIDE = 8;
 /** The feed copy is made smaller until it weighs at most this share of the full photo. */
@@ -33,10 +38,24 @@ async function feedCopy(full: Buffer, side = FEED_SIDE): Promise<Buffer> {
   return feedCopy(full, Math.max(SMALLEST_FEED_SIDE, Math.floor((0.95 * side) / Math.sqrt(excess))));
 }
 
+/** Judged from the header alone. A file of a few hundred KB can take a gigabyte to decode. */
+function takesTooMuchMemory({ format, width, height, channels, depth, isProgressive }: Metadata): boolean {
+  const rowBytes = width * channels * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
+  return (isProgressive && rowBytes * height > MAX_WHOLE_BYTES) || (format === 'png' && rowBytes > MAX_PNG_ROW_BYTES);
+}
+
 /** Re-encodes an upload as upright JPEGs with no metadata. Null when it is not a whole JPEG, PNG or WebP. */
 export async function preparePhoto(upload: Buffer): Promise<PreparedPhoto | null> {
   if (!ALLOWED_START.test(upload.toString('hex', 0, 12))) return null;
   const upright = sharp(upload, { limitInputPixels: MAX_PIXELS, failOn: 'truncated', autoOrient: true });
+  const header = await upright.metadata().catch(() => null);
+  if (!header) return null;
+  if (takesTooMuchMemory(header))
+    throw new RefusalError(
+      413,
+      'photo_too_large',
+      'That picture has too many pixels for its format. Send a smaller copy.',
+    );
   const encoded = await within(upright, LIMITS.photoSide)
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })

@@ -12,9 +12,10 @@ import { fileName, photoStore } from './store';
 import { sweepPhotos } from './sweep';
 import { storeUnavailable, uploadPhoto } from './upload';
 
-/** Each upload in hand holds up to 5 MB. */
-const MAX_UPLOADS_IN_HAND = 64;
-/** Once half the places are taken, a man gets only this many, so that a few with stalled uploads cannot take the rest. */
+/** An upload is held in memory until its turn. It takes one of these places for each `PLACE_BYTES` of its size. */
+const PLACES = 64;
+const PLACE_BYTES = 2 * 2 ** 20;
+/** Once half the places are taken, a man gets only this many uploads, so that a few stalled men cannot take the rest. */
 const UPLOADS_EACH_WHEN_BUSY = 2;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
@@ -35,7 +36,7 @@ export async function mediaRoutes(app: App, ctx: Context): Promise<void> {
   await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 } });
   ctx.jobs.every('photos', HOUR_MS, () => sweepPhotos(ctx));
   const store = photoStore(ctx.settings);
-  const uploaders: string[] = [];
+  const inHand = new Set<{ userId: string; places: number }>();
 
   app.post(
     '/media',
@@ -48,16 +49,19 @@ export async function mediaRoutes(app: App, ctx: Context): Promise<void> {
     },
     async (request, reply) => {
       const userId = request.user.id;
-      const hasHisShare = uploaders.filter((id) => id === userId).length >= UPLOADS_EACH_WHEN_BUSY;
-      if (uploaders.length >= MAX_UPLOADS_IN_HAND / (hasHisShare ? 2 : 1))
+      const bytes = Math.min(Number(request.headers['content-length'] ?? Infinity), LIMITS.photoBytes);
+      const upload = { userId, places: Math.ceil(bytes / PLACE_BYTES) };
+      const taken = [...inHand].reduce((sum, { places }) => sum + places, 0);
+      const hasHisShare = [...inHand].filter((other) => other.userId === userId).length >= UPLOADS_EACH_WHEN_BUSY;
+      if (taken >= PLACES / (hasHisShare ? 2 : 1))
         throw new RefusalError(429, 'busy', 'The server is busy with other photos. Try again shortly.');
-      uploaders.push(userId);
+      inHand.add(upload);
       try {
         const photo = await uploadPhoto(ctx, userId, await readUpload(request));
         reply.status(201);
         return photo;
       } finally {
-        uploaders.splice(uploaders.indexOf(userId), 1);
+        inHand.delete(upload);
       }
     },
   );

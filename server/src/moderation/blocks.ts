@@ -1,6 +1,7 @@
 import type { Person } from '@mens-social/core/checkins/schemas';
 import { membershipsOf } from '../access/membership';
 import { withdrawActivity } from '../activity/record';
+import { withdrawReplies } from '../activity/replies';
 import { withdrawSharpener } from '../activity/sharpeners';
 import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
@@ -34,6 +35,7 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
 /** Takes what the actor did out of a man's Activity. */
 async function forget(trx: Trx, userId: string, actorId: string): Promise<void> {
   while (await withdrawSharpener(trx, actorId, { userId }));
+  await withdrawReplies(trx, { userId, actorId });
   await withdrawActivity(trx, { userId, actorId });
 }
 
@@ -55,5 +57,7 @@ export async function unblock(ctx: Context, userId: string, blockedId: string): 
   await ctx.write(async (trx) => {
     const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
     if (await lifted.returning('userId').executeTakeFirst()) await broadcastBlock(ctx, trx, userId, blockedId);
+    // Each counts the other's sharpens again.
+    for (const id of [userId, blockedId]) trx.hintSync(id);
   });
 }

@@ -2,26 +2,33 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
-import { connectPool } from '../db/postgres';
+import { connectPool, TIME_LIMITS } from '../db/postgres';
 import type { Log } from '../log';
 import type { Order, Realtime } from './realtime';
 
 const CHANNEL = 'mens-social';
 const PUBLISH_RETRIES = 3;
+/** Longer than a query may take, so that only one is ever in flight. */
+const HEARTBEAT_MS = 11_000;
 const BETWEEN_BATCHES_MS = 10;
 
 /** Carries events and evictions between the processes that share a PostgreSQL database. Returns what ends that. */
 export async function linkProcesses(realtime: Realtime, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
   const { io } = realtime;
   // A pool of its own, so that events never queue behind requests.
-  const pool = connectPool(databaseUrl, log, { max: 4 });
+  const pool = connectPool(databaseUrl, log, { max: 4, ...TIME_LIMITS });
   const link = new EventEmitter();
 
   /** The adapter calls this for its listening connection, and again whenever it loses it. */
   async function connect(): Promise<pg.PoolClient> {
     const client = await pool.connect();
-    client.once('end', () => client.release(true));
-    // The adapter's only query here is its LISTEN. Until it has seen that finish, closing it would leave the client open.
+    // A connection that only listens would never notice that it has gone silent.
+    const heartbeat = setInterval(() => client.query('select 1').catch(() => client.end()), HEARTBEAT_MS).unref();
+    client.once('end', () => {
+      clearInterval(heartbeat);
+      client.release(true);
+    });
+    // The first query here is the adapter's LISTEN. Closing the adapter before that ends would leave the client open.
     client.once('drain', () => setImmediate(() => link.emit('listening')));
     return client;
   }
