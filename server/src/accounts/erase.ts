@@ -49,6 +49,13 @@ const eraseUser: EraseStep = async (ctx, trx, { userId }) => {
 
 const erasing = (parts: PersonalData[]): EraseStep[] => [...parts.flatMap((part) => part.erase ?? []), eraseUser];
 
+/** A slice changes rows that his groups' writes change too, so it takes their locks first, as they do. */
+async function lockHisGroups({ database }: Context, trx: Trx, userId: string): Promise<void> {
+  if (database.kind !== 'postgres') return;
+  const his = trx.selectFrom('memberships').select('groupId').where('userId', '=', userId);
+  await trx.selectFrom('groups').select('id').where('id', 'in', his).orderBy('id').forNoKeyUpdate().execute();
+}
+
 /** Holds the erasure's row, so that two processes that both take it up work in turn. */
 function runSlice(ctx: Context, step: EraseStep, userId: string): Promise<boolean> {
   return ctx.write(async (trx) => {
@@ -58,7 +65,9 @@ function runSlice(ctx: Context, step: EraseStep, userId: string): Promise<boolea
       .where('userId', '=', userId)
       .returning('eraseComments')
       .executeTakeFirst();
-    return erasure !== undefined && step(ctx, trx, { userId, eraseComments: erasure.eraseComments === 1 });
+    if (!erasure) return false;
+    await lockHisGroups(ctx, trx, userId);
+    return step(ctx, trx, { userId, eraseComments: erasure.eraseComments === 1 });
   });
 }
 

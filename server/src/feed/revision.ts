@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { GroupChange, Step } from '@mens-social/core/groups/events';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -12,16 +13,31 @@ export const ROOM_PREFIX = 'group:';
 export const groupRoom = (groupId: string): string => ROOM_PREFIX + groupId;
 
 const inGroupLane = createLanes();
+const PAUSE_TURNS = 100;
+const LONGEST_PAUSE_MS = 20;
+
+/**
+ * Node accepts one new connection in each turn of its event loop. With a write in every turn, a man who connects
+ * behind a crowd would wait for all of their writes. When nobody is connecting these turns take next to no time.
+ */
+async function letOthersConnect(): Promise<void> {
+  const until = performance.now() + LONGEST_PAUSE_MS;
+  for (let turn = 0; turn < PAUSE_TURNS && performance.now() < until; turn++) await setImmediate();
+}
 
 /**
  * `ctx.write` for what many members may do at once. A group's writes wait their turn here, where waiting costs other
  * groups nothing. Waiting for the group's lock would fill PostgreSQL's pool, or make one long batch on SQLite.
  */
-export const writeInGroup = <Result>(
+export function writeInGroup<Result>(
   ctx: Context,
   groupId: string,
   work: (trx: Trx) => Promise<Result>,
-): Promise<Result> => inGroupLane(groupId, () => ctx.write(work));
+): Promise<Result> {
+  const written = inGroupLane(groupId, () => ctx.write(work));
+  void inGroupLane(groupId, letOthersConnect);
+  return written;
+}
 
 /** A revision keeps up with the clock, so that a restored database never reuses one that a phone has seen. */
 const raise = compileOnce((db, param: Param<{ groupId: string; now: number }>) =>

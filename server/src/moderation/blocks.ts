@@ -55,8 +55,17 @@ export function block(ctx: Context, userId: string, blockedId: string): Promise<
 
 export async function unblock(ctx: Context, userId: string, blockedId: string): Promise<void> {
   await ctx.write(async (trx) => {
-    const lifted = trx.deleteFrom('blocks').where('userId', '=', userId).where('blockedId', '=', blockedId);
-    if (await lifted.returning('userId').executeTakeFirst()) await broadcastBlock(ctx, trx, userId, blockedId);
+    const inForce = trx
+      .selectFrom('blocks')
+      .select('userId')
+      .where((eb) => eb.and({ userId, blockedId }));
+    if (!(await inForce.executeTakeFirst())) return;
+    // Their groups are locked before the block's row, as in `block`. The other order can deadlock with it.
+    await broadcastBlock(ctx, trx, userId, blockedId);
+    await trx
+      .deleteFrom('blocks')
+      .where((eb) => eb.and({ userId, blockedId }))
+      .execute();
     // Each counts the other's sharpens again.
     for (const id of [userId, blockedId]) trx.hintSync(id);
   });
