@@ -50,7 +50,9 @@ export function addAccountCommands(program: Command): void {
           import('../server'),
           import('../accounts/erase'),
         ]);
-        await ctx.write((trx) => closeAccount(ctx, trx, user.id, options.eraseComments));
+        await ctx.write((trx) =>
+          closeAccount(ctx, trx, PERSONAL_DATA, { userId: user.id, eraseComments: !!options.eraseComments }),
+        );
         await finishErasures(ctx, PERSONAL_DATA);
         printLine(`The account of ${user.displayName} is erased.`);
       }),

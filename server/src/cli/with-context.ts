@@ -1,6 +1,7 @@
 import { createContext } from '../context';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
+import { explainFullDisk } from '../full-disk';
 import { commandLog } from '../log';
 import { relayToServers } from '../realtime/relay';
 import { readSettings } from '../settings';
@@ -13,6 +14,8 @@ export async function withContext<Result>(command: (ctx: Context) => Promise<Res
   const sendEvents = relayToServers(ctx.realtime, database);
   try {
     return await command(ctx).finally(sendEvents);
+  } catch (error) {
+    throw explainFullDisk(error, settings.dataDir);
   } finally {
     await ctx.jobs.stop();
     await database.close();

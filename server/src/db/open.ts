@@ -58,15 +58,16 @@ export async function openDatabase(
     if (mustExist && !databaseUrl && !existsSync(file)) throw new NoDatabaseError(settings);
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     makePrivate(file, `${file}-wal`, `${file}-shm`, settings.photoDir);
-    const postgres = databaseUrl && !settings.standIn ? await import('./postgres') : undefined;
-    if (databaseUrl && postgres) database = postgres.openPostgres(databaseUrl, log);
-    else database = settings.standIn ? openSqlite(IN_MEMORY) : openEmbedded(dataDir, log);
+    if (settings.standIn) database = openSqlite(IN_MEMORY);
+    else if (databaseUrl) database = (await import('./postgres')).openPostgres(databaseUrl, log);
+    else database = openEmbedded(dataDir, log);
     if (mustExist && databaseUrl && !(await hasTables(database))) throw new NoDatabaseError(settings);
     await migrate(database);
-    if (!serving || !databaseUrl || !postgres) return database;
+    if (!serving || !databaseUrl || settings.standIn) return database;
     // A migration may take minutes too, so the time limits begin only now.
     await database.close();
-    return postgres.openPostgres(databaseUrl, log, postgres.TIME_LIMITS);
+    const { openPostgres, TIME_LIMITS } = await import('./postgres');
+    return openPostgres(databaseUrl, log, TIME_LIMITS);
   } catch (error) {
     await database?.close();
     const cause = explainFullDisk(error, dataDir);

@@ -6,8 +6,8 @@ import { RefusalError } from '../errors';
 /** Room for a 24-megapixel camera; a file that claims more is refused before any pixel is decoded. */
 const MAX_PIXELS = 26_000_000;
 /** An interlaced PNG or a progressive JPEG is decoded whole. This is room for one of 12 megapixels. */
-const MAX_WHOLE_BYTES = 74_000_000;
-/** Any other PNG is decoded a few thousand rows at a time, at full width. This is a row of 8,192 ordinary pixels. */
+const MAX_WHOLE_BYTES = 50_000_000;
+/** A PNG's rows are copied several times at full width. This is a row of 8,192 pixels. */
 const MAX_PNG_ROW_BYTES = 32 * 2 ** 10;
 const FEED_SIDE = 800;
 const PLACEHOLDER_SIDE = 8;
@@ -39,8 +39,11 @@ async function feedCopy(full: Buffer, side = FEED_SIDE): Promise<Buffer> {
 }
 
 /** Judged from the header alone. A file of a few hundred KB can take a gigabyte to decode. */
-function takesTooMuchMemory({ format, width, height, channels, depth, isProgressive }: Metadata): boolean {
-  const rowBytes = width * channels * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
+function takesTooMuchMemory(header: Metadata): boolean {
+  const { format, width, height, channels, depth, isProgressive, chromaSubsampling } = header;
+  // A JPEG's samples take two bytes each, but the usual 4:2:0 has only half as many.
+  const twoBytes = format === 'jpeg' ? chromaSubsampling !== '4:2:0' : depth === 'ushort';
+  const rowBytes = width * channels * (twoBytes ? 2 : 1);
   return (isProgressive && rowBytes * height > MAX_WHOLE_BYTES) || (format === 'png' && rowBytes > MAX_PNG_ROW_BYTES);
 }
 

@@ -14,7 +14,7 @@ import { storeUnavailable, uploadPhoto } from './upload';
 
 /** An upload is held in memory until its turn. It takes one of these places for each `PLACE_BYTES` of its size. */
 const PLACES = 64;
-const PLACE_BYTES = 2 * 2 ** 20;
+const PLACE_BYTES = 2 ** 20;
 /** Once half the places are taken, a man gets only this many uploads, so that a few stalled men cannot take the rest. */
 const UPLOADS_EACH_WHEN_BUSY = 2;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
