@@ -15,3 +15,7 @@ export function explainFullDisk(error: unknown, folder: string): unknown {
   const holding = errorCode(error) === NO_ROOM_IN_POSTGRES ? 'the PostgreSQL database' : folder;
   return new OperatorError(`${diskIsFull(holding)} Free some space there, and try again.`, { cause: error });
 }
+
+/** Waits for work that writes to `folder`, and explains a full disk if that is why it fails. */
+export const namingFullDisk = <Result>(folder: string, work: Promise<Result>): Promise<Result> =>
+  work.catch((error: unknown) => Promise.reject(explainFullDisk(error, folder)));

@@ -12,7 +12,9 @@ export async function withNoneWaiting(
   items: { userId: string; key: string }[],
 ): Promise<string[]> {
   const userIds = items.map(({ userId }) => userId);
-  if (!items[0] || !ACTIVITY_KINDS[kind].gathers) return userIds;
+  const { gathers, pause } = ACTIVITY_KINDS[kind];
+  // A kind with a pause has its own rule for how often he is told.
+  if (!items[0] || !gathers || pause) return userIds;
   const rows = await db
     .selectFrom('announcements')
     .select('userId')

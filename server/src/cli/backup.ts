@@ -6,6 +6,7 @@ import { addDatedBackup, datedFolder } from '../backup/dated';
 import type { BackupSummary } from '../backup/format';
 import { restore } from '../backup/restore';
 import { OperatorError } from '../errors';
+import { namingFullDisk } from '../full-disk';
 import { commandLog } from '../log';
 import { readSettings } from '../settings';
 import type { Settings } from '../settings';
@@ -46,11 +47,12 @@ export function addBackupCommands(program: Command): void {
     .action(async (given: string | undefined, { keep }: { keep?: number }) => {
       const settings = embeddedSettings();
       if (keep) {
-        const { folder, summary } = await addDatedBackup(settings, resolve(given ?? settings.backupDir), keep);
+        const parent = resolve(given ?? settings.backupDir);
+        const { folder, summary } = await namingFullDisk(parent, addDatedBackup(settings, parent, keep));
         return report('Backed up', summary, folder);
       }
       const folder = resolve(given ?? datedFolder(settings.backupDir));
-      report('Backed up', await backUp(settings, folder), folder);
+      report('Backed up', await namingFullDisk(folder, backUp(settings, folder)), folder);
     });
 
   program
@@ -59,6 +61,7 @@ export function addBackupCommands(program: Command): void {
     .argument('<folder>', 'a folder that `backup` made')
     .action(async (folder: string) => {
       const settings = embeddedSettings();
-      report('Restored', await restore(settings, resolve(folder), commandLog), settings.dataDir);
+      const summary = await namingFullDisk(settings.dataDir, restore(settings, resolve(folder), commandLog));
+      report('Restored', summary, settings.dataDir);
     });
 }

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { errorCode, OperatorError } from '../errors';
-import { explainFullDisk } from '../full-disk';
+import { explainFullDisk, namingFullDisk } from '../full-disk';
 import type { App } from '../http/app-type';
 import { mailFolder } from '../mail';
 import type { ServerOptions } from '../server';
@@ -54,9 +54,7 @@ export async function listen(options: ServerOptions): Promise<string> {
   const { host, port, publicUrl } = options.settings;
   // Once built, this file is in dist/parts, and the browser build in dist/web.
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
-  const { app } = await buildServer({ webRoot, ...options }).catch((error: unknown) =>
-    Promise.reject(explainFullDisk(error, options.settings.dataDir)),
-  );
+  const { app } = await namingFullDisk(options.settings.dataDir, buildServer({ webRoot, ...options }));
   try {
     // Fastify's own announcement would repeat ours as a log entry.
     const { level } = app.log;

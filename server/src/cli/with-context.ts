@@ -1,7 +1,7 @@
 import { createContext } from '../context';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
-import { explainFullDisk } from '../full-disk';
+import { namingFullDisk } from '../full-disk';
 import { commandLog } from '../log';
 import { relayToServers } from '../realtime/relay';
 import { readSettings } from '../settings';
@@ -13,9 +13,7 @@ export async function withContext<Result>(command: (ctx: Context) => Promise<Res
   const ctx = createContext({ database, settings, log: commandLog, now: Date.now });
   const sendEvents = relayToServers(ctx.realtime, database);
   try {
-    return await command(ctx).finally(sendEvents);
-  } catch (error) {
-    throw explainFullDisk(error, settings.dataDir);
+    return await namingFullDisk(settings.dataDir, command(ctx).finally(sendEvents));
   } finally {
     await ctx.jobs.stop();
     await database.close();
