@@ -1,5 +1,5 @@
 import { ACTIVITY_PAGE_SIZE, MOST_UNREAD } from '@mens-social/core/activity/schemas';
-import type { ActivityItem, ActivityPage } from '@mens-social/core/activity/schemas';
+import type { ActivityItem, ActivityPage, ActivityRead } from '@mens-social/core/activity/schemas';
 import { ACTIVITY_KINDS } from '@mens-social/core/activity/kinds';
 import { toInstant } from '@mens-social/core/wire';
 import { sql } from 'kysely';
@@ -68,6 +68,7 @@ function presentItem(row: ItemWithFacts & Position & { unread: number }): Activi
     groupId: row.groupId,
     groupName: row.groupName,
     checkInId: row.checkInId,
+    commentId: row.commentId,
   };
 }
 
@@ -81,13 +82,13 @@ export async function listActivity(ctx: Context, userId: string, cursor?: string
 }
 
 /** Answers how many are still unread. */
-export async function markRead(ctx: Context, userId: string, ids?: string[]): Promise<number> {
+export async function markRead(ctx: Context, userId: string, { ids, checkInId }: ActivityRead): Promise<number> {
   if (ids?.length !== 0)
     await ctx.write(async (trx) => {
       const unread = trx
         .updateTable('activity')
         .set({ unread: 0, readAt: ctx.now() })
-        .where('userId', '=', userId)
+        .where((eb) => eb.and({ userId, checkInId }))
         .where('unread', '=', sql.lit(1));
       const { numUpdatedRows } = await (ids ? unread.where('id', 'in', ids) : unread).executeTakeFirstOrThrow();
       if (numUpdatedRows > 0) trx.raiseVersion(userId, 'activity');

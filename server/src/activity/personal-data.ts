@@ -6,6 +6,7 @@ import type { EraseStep, PersonalData } from '../users/personal-data';
 import { listNotifications } from './notifications';
 import { listActivity } from './list';
 import { refreshActivityNaming } from './record';
+import { withdrawReplies } from './replies';
 import { removeItem, withdrawSharpener } from './sharpeners';
 
 async function* everyPage<Item>(read: (cursor?: string) => Promise<Page<Item>>): AsyncGenerator<Item[]> {
@@ -16,6 +17,8 @@ async function* everyPage<Item>(read: (cursor?: string) => Promise<Page<Item>>):
 }
 
 const eraseFromSharpens: EraseStep = (_, trx, { userId }) => withdrawSharpener(trx, userId);
+
+const eraseFromReplies: EraseStep = (_, trx, { userId }) => withdrawReplies(trx, { actorId: userId }, SLICE);
 
 /** What he did, and the replies on his check-ins, in other men's lists. */
 const eraseFromOthers: EraseStep = async (_, trx, { userId }) => {
@@ -50,6 +53,7 @@ export const activityData: PersonalData = {
   },
   erase: [
     eraseFromSharpens,
+    eraseFromReplies,
     eraseFromOthers,
     eraseName,
     eraseRows('activity', 'userId'),

@@ -9,6 +9,7 @@ import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { NotificationTables } from '../db/tables/notifications';
 import { withSwitchOn } from '../user-settings/service';
+import { withNoneWaiting } from './waiting';
 
 export interface ActivityEvent extends ActivitySource {
   kind: ActivityKind;
@@ -57,7 +58,7 @@ async function enterInLog(trx: Trx, event: ActivityEvent, userIds: string[], sen
 type NotificationRow = NotificationTables['announcements'];
 
 async function notify(trx: Trx, event: ActivityEvent, items: NotificationRow[], at: number): Promise<void> {
-  const userIds = items.map(({ userId }) => userId);
+  const userIds = await withNoneWaiting(trx, event.kind, items);
   const willing = await withSwitchOn(trx, userIds, switchOf(event.kind));
   const told = new Set(await enterInLog(trx, event, willing, at));
   const rows = items.filter(({ userId }) => told.has(userId));
@@ -79,13 +80,18 @@ export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEven
     .insertInto('activity')
     .values(items)
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'key'])
-        .doUpdateSet(({ ref }) =>
-          rules.gathers
-            ? { id: ref('excluded.id'), actorId, otherId: ref('activity.actorId'), unread: 1, createdAt: at }
-            : { otherId, detail },
-        ),
+      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) =>
+        rules.gathers
+          ? {
+              id: ref('excluded.id'),
+              actorId,
+              otherId: otherId ?? ref('activity.actorId'),
+              commentId,
+              unread: 1,
+              createdAt: at,
+            }
+          : { otherId, detail },
+      ),
     )
     .returning(['id', 'userId', 'key', 'createdAt'])
     .execute();

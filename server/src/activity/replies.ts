@@ -41,7 +41,7 @@ async function showLatestReply(trx: Trx, key: string, userIds: string[]): Promis
         .where('activity.key', '=', key),
     )
     .execute();
-  for (const userId of userIds) trx.hintSync(userId);
+  for (const userId of userIds) trx.raiseVersion(userId, 'activity');
 }
 
 type Shown = Partial<Record<'userId' | 'actorId' | 'checkInId' | 'commentId', string>>;

@@ -66,7 +66,5 @@ export async function unblock(ctx: Context, userId: string, blockedId: string): 
       .deleteFrom('blocks')
       .where((eb) => eb.and({ userId, blockedId }))
       .execute();
-    // Each counts the other's sharpens again.
-    for (const id of [userId, blockedId]) trx.hintSync(id);
   });
 }

@@ -16,7 +16,7 @@ export type EraseStep = (ctx: Context, trx: Trx, erasure: Erasure) => Promise<bo
 export interface PersonalData {
   /** Named sections of the export. A short one is a value or a promise; a list that can grow comes `inSlices`. */
   collect(ctx: Context, userId: string): Record<string, unknown>;
-  /** What takes him out of other men's sight. These run first, and his request is not answered before they have. */
+  /** What takes him out of other men's sight. These begin in the write that closes his account, and end before his answer. */
   hide?: EraseStep[];
   /** Run in order afterwards. His row goes last, with whatever still cascades from it, which must be little. */
   erase?: EraseStep[];
