@@ -50,8 +50,10 @@ const stopped = (server) =>
   Promise.race([server.stop(), setTimeout(STILL_RUNNING_MS, 'still running', { ref: false })]);
 
 test.concurrent('a shutdown does not wait for silent connections', async ({ expect, onTestFinished }) => {
-  const { server, proxy } = await behindProxy(onTestFinished);
+  const { server, proxy, man } = await behindProxy(onTestFinished);
   proxy.silence();
+  // Long enough for this request and the server's own polling to be waiting on silent connections.
+  await Promise.race([Promise.allSettled([man.get('/me')]), setTimeout(1000)]);
   expect(await stopped(server)).toMatchObject({ code: 0 });
 });
 
