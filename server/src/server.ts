@@ -142,7 +142,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   }).withTypeProvider<ZodTypeProvider>();
 
   const release = settings.databaseUrl || settings.standIn ? undefined : claimDataFolder(settings.dataDir);
-  const database = await openDatabase(settings, app.log).catch((error: unknown) => {
+  const database = await openDatabase(settings, app.log, { serving: true }).catch((error: unknown) => {
     release?.();
     throw error;
   });

@@ -96,6 +96,8 @@ const KINDS = {
         : naming`${actor} replied on ${other}’s check-in`,
       body: comment,
     }),
+    key: perCheckIn,
+    gathers: true,
   },
   prayer: {
     opens: 'thread',

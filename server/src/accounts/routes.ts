@@ -10,7 +10,6 @@ import {
   userSchema,
   userSettingsSchema,
 } from '@mens-social/core/accounts/schemas';
-import { HOUR_MS } from '@mens-social/core/days';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -19,7 +18,7 @@ import { editUserSettings, loadUserSettings } from '../user-settings/service';
 import type { PersonalData } from '../users/personal-data';
 import { loadUser, presentUser } from '../users/queries';
 import { confirmEmailChange, requestEmailChange } from './email-change';
-import { deleteAccount, finishErasures } from './erase';
+import { deleteAccount, ERASURE_RETRY_MS, finishErasures } from './erase';
 import { exportAccount } from './export';
 import { changePassword, editProfile } from './profile';
 import { checkPassword } from './sign-in';
@@ -102,5 +101,5 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
 
   const finish = (): Promise<void> => finishErasures(ctx, personalData);
   app.addHook('onListen', async () => ctx.jobs.inBackground('erasures', finish));
-  ctx.jobs.every('erasures', HOUR_MS, finish, { anyDate: true });
+  ctx.jobs.every('erasures', ERASURE_RETRY_MS, finish, { anyDate: true });
 }

@@ -15,7 +15,10 @@ import type { ActivityRow } from '../db/tables/notifications';
 
 type WithCheckIn = { [Name in keyof Tables]: Name extends 'checkIns' ? Nullable<Tables[Name]> : Tables[Name] };
 
-export type ItemWithFacts = Pick<ActivityRow, 'kind' | 'actorId' | 'otherId' | 'groupId' | 'checkInId' | 'detail'> &
+export type ItemWithFacts = Pick<
+  ActivityRow,
+  'kind' | 'actorId' | 'otherId' | 'groupId' | 'checkInId' | 'commentId' | 'detail'
+> &
   Record<'actorName' | 'actorPhotoKey' | 'otherName' | 'groupName' | 'comment' | 'notice', string | null> & {
     askPrayer: number | null;
     count: number;
@@ -60,7 +63,16 @@ export const itemsWithFacts = (
 ): SelectQueryBuilderWithLeftJoin<WithCheckIn, 'activity' | 'checkIns', ItemWithFacts, 'users as actor'> =>
   visibleItems(db, userId)
     .leftJoin('users as actor', 'actor.id', 'actorId')
-    .select(['kind', 'actorId', 'otherId', 'activity.groupId', 'activity.checkInId', 'detail', 'askPrayer'])
+    .select([
+      'kind',
+      'actorId',
+      'otherId',
+      'activity.groupId',
+      'activity.checkInId',
+      'commentId',
+      'detail',
+      'askPrayer',
+    ])
     .select(['actor.displayName as actorName', 'actor.photoKey as actorPhotoKey'])
     .select(({ selectFrom }) => [
       selectFrom('users').select('displayName').whereRef('users.id', '=', 'otherId').as('otherName'),
@@ -72,7 +84,7 @@ export const itemsWithFacts = (
         .where('kind', '=', sql.lit('notice' as const))
         .as('notice'),
       sql<number>`case when "kind" = 'member_joined' then ${JOINED_THAT_DAY}
-        when "kind" != 'sharpen' or "otherId" is null then 1
+        when "kind" != 'sharpen' then 1
         when not exists ${blockedWith(userId)} then "sharpenCount"
         else (select cast(count(*) as integer) from "sharpens"
           where "sharpens"."checkInId" = "checkIns"."id" and "sharpens"."userId" not in ${blockedWith(userId)})

@@ -11,13 +11,13 @@ import { forbidden } from '../errors';
 import { broadcastCheckIn } from '../feed/broadcast';
 import { forEveryReader, presentCheckIn, requireCheckIn } from '../feed/cards';
 import type { VisibleCheckIn } from '../feed/cards';
-import { reviseGroup } from '../feed/revision';
+import { reviseGroup, writeInGroup } from '../feed/revision';
 import { deductCheckIn, isFrozen } from '../feed/standings';
 import { keepDay } from '../groups/scored-days';
 import { releasePhotos } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
-import { reviseCheckIn } from './responses';
+import { groupOfCheckIn, reviseCheckIn } from './responses';
 import { erasesUnseen } from './save';
 import { whenMade } from './when-made';
 
@@ -94,8 +94,8 @@ export async function removeCheckIn(
   await broadcastCheckIn(ctx, trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
 }
 
-export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
-  return ctx.write(async (trx) => {
+export async function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
+  await writeInGroup(ctx, await groupOfCheckIn(ctx.db, checkInId), async (trx) => {
     const checkIn = await requireCheckIn(trx, checkInId, user.id);
     requireRightToRemove(ctx, user, checkIn.userId, checkIn);
     await removeCheckIn(ctx, trx, checkIn, checkIn.userId === user.id ? 'author' : 'admin');
@@ -106,7 +106,7 @@ export function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: strin
 export function withdrawCheckIn(ctx: Context, user: SignedInUser, groupId: string, input: Withdrawal): Promise<void> {
   const { date, editedAt } = whenMade(ctx, user, input);
   const checkIn = { id: input.id, groupId, userId: user.id, date };
-  return ctx.write(async (trx) => {
+  return writeInGroup(ctx, groupId, async (trx) => {
     await lockAsMember(trx, groupId, user);
     const stored = await trx
       .selectFrom('checkIns')
@@ -126,8 +126,7 @@ export function retract(
   checkInId: string,
   parts: CheckInRetraction,
 ): Promise<CheckIn> {
-  return ctx.write(async (trx) => {
-    const { checkIn, revision } = await reviseCheckIn(ctx, trx, checkInId, user.id);
+  return reviseCheckIn(ctx, { checkInId, userId: user.id }, async (trx, checkIn, revision) => {
     const { userId, photoKey } = checkIn;
     if (userId !== user.id) throw forbidden('Only its author can change a check-in.');
     await trx

@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import type { Db, Trx } from '../db/database';
 import type { GroupRow, MembershipRow } from '../db/tables/groups';
 import { overLimit, RefusalError } from '../errors';
+import { writeInGroup } from '../feed/revision';
 import { broadcastChange } from '../feed/rooms';
 import { showNoticeTo } from './notice';
 import type { SignedInUser } from '../signed-in-user';
@@ -152,7 +153,7 @@ export async function joinByCode(ctx: Context, user: SignedInUser, code: string)
   );
   if (!found) throw codeNotFound();
 
-  return ctx.write(async (trx) => {
+  return writeInGroup(ctx, found.id, async (trx) => {
     await lockUser(trx, user.id);
     const group = await lockGroup(trx, found.id);
     if (group.inviteCode !== code) throw codeNotFound();
