@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { groupSchema } from '@mens-social/core/groups/schemas';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { restore } from '../../../server/src/backup/restore';
 import { commandLog } from '../../../server/src/log';
@@ -64,7 +65,13 @@ test('a phone and a backup written by release 1.1 open whole, and what was waiti
   await phone.launch();
   await expectOnPhone();
   const groups = phone.stores.queryClient.getQueryData(phone.stores.groupsQuery.queryKey);
-  expect(groups.map(({ name }) => name).sort()).toEqual(['Advent', 'Dawn Runners', 'Tuesday Men']);
+  expect(
+    groupSchema
+      .array()
+      .parse(groups)
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Advent', 'Dawn Runners', 'Tuesday Men']);
 
   phone.network = 'up';
   await phone.spine.syncNow();
