@@ -74,8 +74,9 @@ test('reading a thread marks all of its items read, however many, and no others'
   await ok(dan.put(`/checkins/${id}/sharpen`, { sharpened: true }));
   await later(() => group.checkIn(dan, { askPrayer: true }));
   await read(dan);
-  expect((await ok(sam.get('/activity'))).unread).toBe(29);
-  expect(await read(sam)).toEqual({ unread: 1 });
+  expect((await ok(sam.get('/activity'))).unread).toBe(30);
+  // The other request for prayer, and who joined his group.
+  expect(await read(sam)).toEqual({ unread: 2 });
   expect((await activity(sam))[0]).toMatchObject({ kind: 'prayer', read: false });
 });
 

@@ -84,7 +84,7 @@ describe('a start with the clock a year ahead', () => {
 
     server.clock.advance(-365 * DAY_MS + HOUR_MS);
     await server.restart();
-    expect((await ok(man.get('/activity'))).items).toMatchObject([{ kind: 'comment' }]);
+    expect((await ok(man.get('/activity'))).items).toMatchObject([{ kind: 'comment' }, { kind: 'member_joined' }]);
     await ok(group.checkIn(man, { photoKey }));
     await ok(signIn(man.password));
 
