@@ -70,13 +70,21 @@ test('a mistyped new email changes nothing, and the right one takes its code', a
   await phone.field('New email').fill('samuel@example.com');
   await phone.button('Save').tap();
   await expect(phone.button('Resend code')).toBeDisabled();
+  await expect.poll(() => phone.stored()).toContain('samuel@example.com');
+  expect(await phone.stored()).not.toContain(sam.password);
+  await phone.page.reload();
   await phone.field('Code').fill(codeIn(smtp.received[1].text));
   await phone.button('Confirm').tap();
   await expect(phone.text('samuel@example.com')).toBeVisible();
   await expect.poll(() => smtp.received[2]?.to).toEqual([sam.email]);
 });
 
-test('a reset code can be sent again after its wait', async ({ server, smtp, openPhone, travelTo }) => {
+test('a reset code can be sent again after its wait, and is still awaited after a reload', async ({
+  server,
+  smtp,
+  openPhone,
+  travelTo,
+}) => {
   const sam = await server.signUp();
   const phone = await openPhone();
   await phone.field('Email').fill(sam.email);
@@ -88,9 +96,13 @@ test('a reset code can be sent again after its wait', async ({ server, smtp, ope
   await expect.poll(() => smtp.received).toHaveLength(2);
   await expect(phone.button('Resend code')).toBeDisabled();
 
+  await phone.page.reload();
   await phone.field('Code').fill(codeIn(smtp.received[1].text));
   await phone.field('New password').fill('a new beginning');
   await phone.button('Set password').tap();
+  await expect(phone.page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await phone.page.goBack();
+  await expect(phone.page).toHaveURL(/\/app\/today$/);
   await expect(phone.page.getByRole('tab', { name: 'Today' })).toBeVisible();
 });
 

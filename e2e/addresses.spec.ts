@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { answer } from './support/dialogs';
-import { expect, test } from './support/group-feed';
+import { expect, ok, test } from './support/group-feed';
 
 test('a screen outlasts a reload, and Back and Forward follow where he has been', async ({ runners, atFeed }) => {
   const phone = await atFeed(runners.sam);
@@ -44,20 +45,41 @@ test('Back closes a dialog first, and asks before it drops what he typed', async
   await expect(phone.text('serve the coffee')).toBeVisible();
 });
 
-test('a member’s address leads a stranger to Welcome, and a wrong one to the nearest screen', async ({
+test('an address opened while signed out leads there after sign-in, and a wrong one says so', async ({
   runners,
   openPhone,
 }) => {
-  const phone = await openPhone(undefined, { path: `/app/groups/${runners.group.id}` });
-  await expect(phone.page).toHaveURL(/\/app\/welcome$/);
-  await phone.signIn(runners.sam);
-  for (const [path, nearest] of [
-    ['/app/welcome', /\/app\/today$/],
-    ['/app/nowhere', /\/app\/today$/],
-    ['/app/today/history/2027-02-30', /\/app\/today\/history$/],
-    ['/app/groups/..%2Fme/info', /\/app\/groups$/],
-  ] as const) {
+  const { sam, group } = runners;
+  const phone = await openPhone(undefined, { path: `/app/groups/${group.id}/info` });
+  const signInTo = async (landmark, password = sam.password) => {
+    await phone.field('Email').fill(sam.email);
+    await phone.field('Password').fill(password);
+    await phone.button('Sign in').tap();
+    await expect(phone.button(landmark)).toBeVisible();
+  };
+  await expect(phone.button('Sign in')).toBeVisible();
+  await phone.page.reload();
+  await signInTo('Suggest a habit');
+  await phone.button('Back').tap();
+  await expect(phone.button('Check in')).toBeVisible();
+  await expect(phone.page).toHaveURL(new RegExp(`/app/groups/${group.id}$`));
+
+  await phone.page.close();
+  await ok(sam.put('/me/password', { currentPassword: sam.password, password: 'changed elsewhere' }));
+  await phone.launch('/app/profile/support');
+  await signInTo('Send', 'changed elsewhere');
+
+  await phone.launch('/app/welcome');
+  await expect(phone.page).toHaveURL(/\/app\/today$/);
+  await phone.launch('/app/groups/..%2Fme/info');
+  await phone.button('Open the app').tap();
+  await expect(phone.page).toHaveURL(/\/app\/groups$/);
+  for (const [path, words] of [
+    ['/app/nowhere', 'Nothing at that address'],
+    [`/app/habits/edit?habitId=${randomUUID()}`, 'This habit is gone'],
+    [`/app/groups/${randomUUID()}/ranking`, 'That group was not found'],
+  ]) {
     await phone.launch(path);
-    await expect(phone.page).toHaveURL(nearest);
+    await expect(phone.text(words)).toBeVisible();
   }
 });

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { NO_DAYS, withTicks } from '../src/habits/ticked-days';
 import { addDays, weekdayOf } from '../src/days';
 import { EVERY_WEEKDAY, habitFormSchema } from '../src/habits/schemas';
-import { habitStreak } from '../src/habits/streak';
+import { habitStreak, isDueOn } from '../src/habits/streak';
 import { changesOfEdit, habitAfter, habitKind, habitState } from '../src/records/habit';
 
 const MON_WED_FRI = [1, 3, 5];
@@ -47,6 +47,17 @@ describe('the streak of a personal habit', () => {
     const nowDaily = habit(MON_WED_FRI, edit(15, { weekdays: EVERY_WEEKDAY }));
     expect(streak(nowDaily, [1, 3, 5, 8, 10, 12, 15], 15)).toEqual({ current: 7, best: 7 });
     expect(streak(nowDaily, [1, 3, 5, 8, 10, 12, 15], 17).current).toBe(0);
+  });
+
+  test('weekdays corrected on the day of creation apply to all days, in any order of arrival', () => {
+    const edits = [edit(1, { weekdays: [2, 4] }, '07:00'), edit(1, { weekdays: MON_WED_FRI })];
+    for (const corrected of [habit(EVERY_WEEKDAY, ...edits), habit(EVERY_WEEKDAY, ...edits.toReversed())]) {
+      expect(streak(corrected, [-6, -4, -2, 1], 1)).toEqual({ current: 4, best: 4 });
+      expect(streak(corrected, [-6, -5, -4, -2, 1], 1).current).toBe(4);
+      expect(streak(corrected, [-6, -2, 1], 1).current).toBe(2);
+      expect([-3, -2].map((day) => isDueOn(corrected, june(day)))).toEqual([false, true]);
+    }
+    expect(streak(habit(EVERY_WEEKDAY, edit(2, { weekdays: MON_WED_FRI })), [-6, -4, -2, 1], 2).current).toBe(1);
   });
 
   test('a weekday added on the day of creation leaves the days that he filled in', () => {

@@ -105,6 +105,15 @@ describe('the pages', () => {
     },
   );
 
+  test.each(['/nowhere', '/groups', '/join', '/app/%zz'])(
+    '%s is a page for a browser, and JSON for others',
+    async (path) => {
+      const page = await fetch(server.url + path, { headers: { accept: 'text/html,*/*;q=0.8' } });
+      expect([page.status, await page.text()]).toEqual([404, expect.stringContaining('<h1>Page not found</h1>')]);
+      expect((await server.stranger.get(path)).body.code).toEqual(expect.any(String));
+    },
+  );
+
   test.each(['/privacy', '/terms', '/child-safety'])("%s states the operator's age and response time", async (path) => {
     expect(await ok(server.stranger.get(path))).toMatch(/18 or older.*within 24 hours/s);
   });

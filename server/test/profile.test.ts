@@ -73,6 +73,9 @@ test('a change of password can be repeated by the phone that made it, and by no 
   const change = { currentPassword: man.password, password: 'something better' };
   await ok(man.put('/me/password', change));
   await ok(man.put('/me/password', change));
+  expect((await man.put('/me/password', { ...change, currentPassword: 'a wrong guess' })).body.code).toBe(
+    'wrong_password',
+  );
   expect((await man.put('/me/password', { ...change, password: 'a third one' })).status).toBe(403);
   const otherPhone = server.as((await ok(signIn(man.email, change.password))).token);
   expect((await otherPhone.put('/me/password', change)).status).toBe(403);

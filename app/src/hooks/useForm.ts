@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { ApiError, describeError } from '@/api/errors';
 import { haptics } from '@/platform/haptics';
+import { useErrorsInView } from './useErrorsInView';
 
 export interface FormOptions<Values, Parsed> {
   /** The same core schema that the server applies. */
@@ -11,7 +12,6 @@ export interface FormOptions<Values, Parsed> {
   submit: (parsed: Parsed) => Promise<unknown> | void;
   /** Refusal codes that belong beside a field rather than under the form. */
   fieldOfCode?: Record<string, NoInfer<keyof Values & string>>;
-  clearOnSuccess?: boolean;
 }
 
 type TextNames<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] & string;
@@ -44,6 +44,8 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
   const [values, setValues] = useState(options.initial);
   const [attempted, setAttempted] = useState(false);
   const [refusal, setRefusal] = useState<Errors>({});
+  const [refusals, setRefusals] = useState(0);
+  useErrorsInView(refusals);
   // State lags a render behind, which is long enough for a second tap.
   const sending = useRef(false);
 
@@ -61,18 +63,22 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
     setRefusal({});
   };
 
+  const refuse = (): void => {
+    setRefusals((count) => count + 1);
+    haptics.warning();
+  };
+
   const request = useMutation({
     mutationFn: async (parsed: Parsed) => options.submit(parsed),
     // What he typed may be a password, which no cache should keep.
     gcTime: 0,
     onSuccess() {
-      if (options.clearOnSuccess) reset();
       haptics.success();
     },
     onError(error) {
       const field = error instanceof ApiError ? options.fieldOfCode?.[error.code] : undefined;
       setRefusal({ [field ?? '']: describeError(error) });
-      haptics.warning();
+      refuse();
     },
     onSettled() {
       sending.current = false;
@@ -84,7 +90,7 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
     setAttempted(true);
     setRefusal({});
     const parsed = options.schema.safeParse(values);
-    if (!parsed.success) return haptics.warning();
+    if (!parsed.success) return refuse();
 
     sending.current = true;
     request.mutate(parsed.data);

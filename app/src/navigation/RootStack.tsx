@@ -11,6 +11,7 @@ import { notebookScreens } from '@/screens/notebook/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { readingScreens } from '@/screens/reading/routes';
 import { useAccount } from '@/store/accounts/account';
+import { NotFoundScreen } from './NotFoundScreen';
 import { transition } from './options';
 import { isSheet, Scene } from './Scene';
 import { Tabs } from './Tabs';
@@ -27,6 +28,7 @@ const memberScreens = {
   ...feedScreens,
   ...activityScreens,
   ...profileScreens,
+  NotFound: () => NotFoundScreen,
 };
 
 /** Each check-in or group gets its own screen, so that a notification never takes over a half-filled one. */

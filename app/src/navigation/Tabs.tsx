@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useQuery } from '@tanstack/react-query';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Coffee from 'lucide-react-native/icons/coffee';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -7,6 +8,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, type ReactElement } from 'react';
 import { keepStorage } from '@/platform/home-screen';
 import { useUnreadLabel } from '@/queries/activity';
+import { groupsQuery } from '@/queries/groups';
 import { useNotifications } from '@/screens/activity/useNotifications';
 import { GroupsTab } from '@/screens/groups/routes';
 import { HabitsTab } from '@/screens/habits/routes';
@@ -31,7 +33,9 @@ const TABS = [
 /** The first screen of a member's stack, so it is mounted for exactly as long as he is signed in. */
 export function Tabs(): ReactElement {
   useNotifications();
-  const unread = useUnreadLabel();
+  // A milestone is about his reading, so it does not send a man with no group to Groups.
+  const hasGroups = useQuery({ ...groupsQuery, enabled: false, select: (groups) => groups.length > 0 }).data;
+  const unread = useUnreadLabel(hasGroups ? undefined : 'milestone');
   useEffect(() => keepStorage(), []);
   return (
     <Tab.Navigator

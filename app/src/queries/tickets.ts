@@ -1,10 +1,9 @@
 import type { NewTicket, Ticket } from '@mens-social/core/support/schemas';
 import { infiniteQueryOptions, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { onSocket } from '@/api/socket';
 import { supportApi } from '@/api/support';
 import { appVersion } from '@/platform/device';
-import { newId } from '@/platform/ids';
 import { queryClient } from './client';
 
 const ticketsQuery = infiniteQueryOptions({
@@ -32,14 +31,6 @@ function showTicket(ticket: Ticket): void {
   refreshTickets();
 }
 
-/** Sending the same words again after a lost answer reuses their id, so that no second ticket is opened. */
-export function useSendTicket(): (message: NewTicket) => Promise<void> {
-  const unanswered = useRef<NewTicket>(null);
-  return async ({ type, text, log }) => {
-    if (unanswered.current?.type !== type || unanswered.current.text !== text) {
-      unanswered.current = { id: newId(), type, text, appVersion: appVersion() };
-    }
-    showTicket(await supportApi.send({ ...unanswered.current, log }));
-    unanswered.current = null;
-  };
+export async function sendTicket(message: NewTicket): Promise<void> {
+  showTicket(await supportApi.send({ ...message, appVersion: appVersion() }));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { stateAt } from '@/navigation/address-state';
 import { ADDRESSES } from '@/routes/addresses';
 import { pathOf, placesAt } from '@/routes/paths';
 
@@ -22,4 +23,17 @@ test('no address holds a man’s words, name or email', () => {
       .map((name) => pathOf({ name, params }))
       .join(),
   ).not.toContain('secret');
+});
+
+test.each([
+  ['/app/nowhere', 'NotFound'],
+  ['/app/habits/12', 'NotFound'],
+  ['/app/today/history/2027-02-30', 'NotFound'],
+  ['/app/today/chapter/John%203:16/', 'Chapter'],
+  ['/app/notebook/tags/edit', 'Tags'],
+  ['/app/welcome/reset-password', 'Welcome'],
+  ['/app/', undefined],
+  ['/join/ABC234', undefined],
+])('%s opens %s', (path, name) => {
+  expect(stateAt(path)?.routes.at(-1).name).toBe(name);
 });

@@ -117,3 +117,17 @@ test('a setting changed offline holds through a pull, and leaves his other setti
   expect(await ok(sam.patch('/me/settings', {}))).toMatchObject(both);
   expect(phone.stores.useSettings.getState()).toMatchObject(both);
 });
+
+test('weekdays corrected on the first day give the server the same streak, though the ticks arrive first', async () => {
+  const [first, second] = [await openPhone(), await openPhone()];
+  const id = await first.stores.addHabit(RUN);
+  await first.settle();
+  await second.settle();
+  second.network = 'down';
+  await second.stores.editHabit(id, { weekdays: [1, 3, 5] });
+  for (const ago of [0, 3, 5, 7]) await first.stores.tickHabit(id, daysAgo(ago), true);
+  await first.settle();
+  second.network = 'up';
+  await second.settle();
+  expect(await onServer()).toMatchObject([{ weekdays: [1, 3, 5], streak: { current: 4 } }]);
+});

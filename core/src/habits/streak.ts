@@ -23,10 +23,22 @@ function follow<Value>(changes: Change<Value>[], origin: Day, initial: Value): (
 /** On the day that he archives the habit or drops that weekday, a tick still counts, but its lack breaks nothing. */
 type Duty = 'due' | 'optional' | 'free';
 
-/** What the habit asks of the nth day from `origin`, for days in order. */
-function duties({ weekdays, archived }: HabitHistory, origin: Day): (nth: number) => Duty {
-  // The first weekdays also cover the days before the habit was added, which he may fill in.
-  const weekdaysOn = follow(weekdays, origin, weekdays[0]?.value ?? []);
+/** Bounds the cost of a streak, which is counted once for each correction. */
+const MOST_CORRECTIONS = 9;
+
+/** The weekdays that he chose on the day that he made the habit: his first choice, and his latest corrections. */
+function firstDayChoices({ weekdays: [first, ...later] }: HabitHistory): number[][] {
+  if (!first) return [[]];
+  const corrections = later.filter(({ from }) => from <= first.from).slice(-MOST_CORRECTIONS);
+  return [first, ...corrections].map(({ value }) => value);
+}
+
+/**
+ * What the habit asks of the nth day from `origin`, for days in order.
+ * `earlyWeekdays` cover the days before he made the habit, which he may fill in.
+ */
+function duties({ weekdays, archived }: HabitHistory, earlyWeekdays: number[], origin: Day): (nth: number) => Duty {
+  const weekdaysOn = follow(weekdays, origin, earlyWeekdays);
   const isArchivedOn = follow(archived, origin, false);
   const firstWeekday = weekdayOf(origin);
   const dueBeforeChange = new Set(
@@ -42,7 +54,8 @@ function duties({ weekdays, archived }: HabitHistory, origin: Day): (nth: number
   };
 }
 
-export const isDueOn = (habit: HabitHistory, day: Day): boolean => duties(habit, day)(0) === 'due';
+export const isDueOn = (habit: HabitHistory, day: Day): boolean =>
+  duties(habit, firstDayChoices(habit).at(-1) ?? [], day)(0) === 'due';
 
 /** The days, counted from `origin` and ending with `end`, between which one week's duties repeat. */
 function turningPoints({ weekdays, archived }: HabitHistory, origin: Day, end: number): number[] {
@@ -51,9 +64,13 @@ function turningPoints({ weekdays, archived }: HabitHistory, origin: Day, end: n
   return [...turns.filter((nth) => nth > 0 && nth < end).sort((a, b) => a - b), end];
 }
 
-/** Consecutive due days marked done. Other days are skipped, and so is today while it is undone. */
-export function habitStreak(habit: HabitHistory, { first, marks }: TickedDays, today: Day): HabitStreak {
-  const dutyOn = duties(habit, first);
+function countStreak(
+  habit: HabitHistory,
+  earlyWeekdays: number[],
+  { first, marks }: TickedDays,
+  today: Day,
+): HabitStreak {
+  const dutyOn = duties(habit, earlyWeekdays, first);
   const last = daysBetween(first, today);
   let current = 0;
   let best = 0;
@@ -68,4 +85,16 @@ export function habitStreak(habit: HabitHistory, { first, marks }: TickedDays, t
     }
   }
   return { current, best };
+}
+
+/**
+ * Consecutive due days marked done. Other days are skipped, and so is today while it is undone.
+ * A correction on the first day applies to all days, but must not lower a streak that he saw, so the longest counts.
+ */
+export function habitStreak(habit: HabitHistory, ticked: TickedDays, today: Day): HabitStreak {
+  const streaks = firstDayChoices(habit).map((earlyWeekdays) => countStreak(habit, earlyWeekdays, ticked, today));
+  return {
+    current: Math.max(...streaks.map(({ current }) => current)),
+    best: Math.max(...streaks.map(({ best }) => best)),
+  };
 }

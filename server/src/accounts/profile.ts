@@ -12,7 +12,7 @@ import type { UserRow } from '../users/queries';
 import { lockUser } from '../users/revision';
 import { endSessions } from '../users/sessions';
 import { usableZone } from '../zones';
-import { hashSecret } from './passwords';
+import { hashSecret, matchesHash } from './passwords';
 import { withPassword } from './sign-in';
 
 /** `writer` is the token hash of a phone that stores the answer, and so needs no hint. */
@@ -44,21 +44,24 @@ export async function shutOutOthers(ctx: Context, trx: Trx, userId: string, exce
   await endSessions(ctx, trx, userId, { except });
 }
 
-/** The session that set his password may repeat the call, as it does when the answer was lost. */
+/** A session may repeat its last change exactly, as the app does when the answer was lost. */
 export async function changePassword(
   ctx: Context,
   user: SignedInUser,
   { currentPassword, password }: PasswordChange,
 ): Promise<User> {
+  const change = JSON.stringify([currentPassword, password]);
   const session = await ctx.db
     .selectFrom('sessions')
-    .select('setPassword')
+    .select('passwordChangeHash')
     .where('tokenHash', '=', user.tokenHash)
     .executeTakeFirst();
+  const isRepeat = await matchesHash(change, session?.passwordChangeHash, user.id);
   const passwordHash = await hashSecret(password, user.id);
-  return withPassword(ctx, user, session?.setPassword ? [currentPassword, password] : currentPassword, async (trx) => {
+  const passwordChangeHash = await hashSecret(change, user.id);
+  return withPassword(ctx, user, isRepeat ? password : currentPassword, async (trx) => {
     await shutOutOthers(ctx, trx, user.id, user.tokenHash);
-    await trx.updateTable('sessions').set({ setPassword: 1 }).where('tokenHash', '=', user.tokenHash).execute();
+    await trx.updateTable('sessions').set({ passwordChangeHash }).where('tokenHash', '=', user.tokenHash).execute();
     return updateUser(trx, user.id, { passwordHash });
   });
 }

@@ -58,7 +58,7 @@ export function accountRoutes(app: App, ctx: Context, personalData: PersonalData
   app.post(
     '/me/password/check',
     { schema: { summary: 'Check his password', body: passwordCheckSchema, response: { 200: z.object({}) } } },
-    ({ user, body }) => checkPassword(ctx, user, [body.password]).then(() => ({})),
+    ({ user, body }) => checkPassword(ctx, user, body.password).then(() => ({})),
   );
 
   app.put(

@@ -108,17 +108,11 @@ function lockWithPassword(trx: Trx, { id, passwordHash }: UserRow): Promise<User
 
 const wrongPassword = (): RefusalError => new RefusalError(403, 'wrong_password', 'That password is not right.');
 
-/** Refuses unless one of `passwords` is his. Tries count per session, so nobody else can use his up. */
-export async function checkPassword(
-  ctx: Context,
-  { id, tokenHash }: SignedInUser,
-  passwords: string[],
-): Promise<UserRow> {
+/** Refuses unless `password` is his. Tries count per session, so nobody else can use his up. */
+export async function checkPassword(ctx: Context, { id, tokenHash }: SignedInUser, password: string): Promise<UserRow> {
   const user = await loadUser(ctx.db, id);
-  const guess = async (): Promise<UserRow | undefined> => {
-    for (const password of passwords) if (await isHisPassword(ctx, password, user, id)) return user;
-    return undefined;
-  };
+  const guess = async (): Promise<UserRow | undefined> =>
+    (await isHisPassword(ctx, password, user, id)) ? user : undefined;
   const allowance = { key: `confirmation ${tokenHash}`, limit: WRONG_CONFIRMATIONS_PER_HOUR };
   if (!(await limitGuesses(ctx, [allowance], guess, id))) throw wrongPassword();
   return user;
@@ -128,10 +122,10 @@ export async function checkPassword(
 export async function withPassword<Result>(
   ctx: Context,
   signedIn: SignedInUser,
-  password: string | string[],
+  password: string,
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
-  const user = await checkPassword(ctx, signedIn, [password].flat());
+  const user = await checkPassword(ctx, signedIn, password);
   return ctx.write(async (trx) => {
     if (!(await lockWithPassword(trx, user))) throw wrongPassword();
     return work(trx);

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors, radius, sizes, space } from '@/theme';
+import { ErrorAnchor } from './FormScrollView';
 import { Text } from './Text';
 
 /** Why a form as a whole was not accepted. Draws nothing without a message. */
@@ -12,12 +13,12 @@ export function FormError({ message }: { message?: string | null }): ReactElemen
 
   if (!message) return null;
   return (
-    <View role="alert" style={styles.box}>
+    <ErrorAnchor error={message} role="alert" style={styles.box}>
       <CircleAlert size={sizes.iconSmall} color={colors.error} />
       <Text variant="small" color="error" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </ErrorAnchor>
   );
 }
 

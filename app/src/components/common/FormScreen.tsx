@@ -9,16 +9,14 @@ interface Props {
   title: string;
   action: string;
   form: Pick<Form<unknown>, 'error' | 'busy' | 'submit'>;
-  /** Said beside the button when the form itself has no error to show. */
-  notice?: string;
   children: ReactNode;
 }
 
 /** A form whose button, and the reason for a refusal, stay in view above the keyboard. */
-export function FormScreen({ title, action, form, notice, children }: Props): ReactElement {
+export function FormScreen({ title, action, form, children }: Props): ReactElement {
   const footer = (
     <>
-      <FormError message={form.error ?? notice} />
+      <FormError message={form.error} />
       <Button label={action} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -11,11 +11,14 @@ import { pressOnSpaceBar } from '@/platform/controls';
 import { admitTap } from '@/platform/double-tap';
 import { haptics } from '@/platform/haptics';
 import { springs } from '@/theme';
+import { useRowPause } from './useRowPause';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
   /** For a key or a stepper, where quick taps all count. Elsewhere a double tap is one press. */
   repeats?: boolean;
+  /** For a button that takes its row out of a list, so that a second tap cannot act on the next row. */
+  removesRow?: boolean;
   pressScale?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -31,7 +34,7 @@ export function Touchable({
   role = 'button',
   pressScale = 0.97,
   repeats,
-  disabled,
+  removesRow = false,
   onPress,
   onPressIn,
   onPressOut,
@@ -39,6 +42,8 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   const swiping = use(Swiping);
+  const { paused, notePress } = useRowPause(removesRow);
+  const disabled = paused || rest.disabled;
   const depth = useSharedValue(0);
   const resting = disabled ? 0.5 : 1;
   const sinking = useAnimatedStyle(() => ({
@@ -49,6 +54,7 @@ export function Touchable({
   const press = (event?: GestureResponderEvent): void => {
     if (swiping || !(repeats || admitTap(event))) return;
     haptics.tap();
+    notePress();
     onPress?.();
   };
 

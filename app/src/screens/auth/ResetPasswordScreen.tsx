@@ -1,5 +1,5 @@
 import { resetSchema } from '@mens-social/core/accounts/schemas';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { CodeField, EmailField, PasswordField } from '@/components/accounts/AccountFields';
 import { Button } from '@/components/common/Button';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useForm } from '@/hooks/useForm';
 import type { ScreenProps } from '@/routes/types';
+import { stopAwaitingCode } from '@/store/accounts/awaited-codes';
 import { askForResetCode } from '@/store/accounts/mailed-codes';
 import { resetPassword } from '@/store/accounts/sign-in';
 
@@ -24,6 +25,8 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
     submit: resetPassword,
     fieldOfCode: { wrong_code: 'code' },
   });
+
+  useEffect(() => navigation.addListener('beforeRemove', () => stopAwaitingCode('reset')), [navigation]);
 
   const resend = async (): Promise<void> => {
     navigation.setParams({ notice: await askForResetCode(form.values.email) });

@@ -1,5 +1,5 @@
 import { signInSchema, signUpSchema, type SignIn, type SignUp } from '@mens-social/core/accounts/schemas';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { openPolicy } from '@/components/accounts/policies';
 import { EmailField, NameField, PasswordField } from '@/components/accounts/AccountFields';
@@ -13,6 +13,7 @@ import { Text } from '@/components/common/Text';
 import { useForm } from '@/hooks/useForm';
 import type { ScreenProps } from '@/routes/types';
 import { useAccount } from '@/store/accounts/account';
+import { useAwaitedCode } from '@/store/accounts/awaited-codes';
 import { useInviteCode } from '@/store/groups/invite';
 import { signIn, signUp } from '@/store/accounts/sign-in';
 import { space } from '@/theme';
@@ -40,6 +41,12 @@ export function WelcomeScreen({ route, navigation }: ScreenProps<'Welcome'>): Re
     submit: (details) => ('displayName' in details ? signUp(details) : signIn(details)),
     fieldOfCode: { email_taken: 'email' },
   });
+
+  // The app was closed or reloaded while he fetched a reset code.
+  const [reset] = useState(useAwaitedCode('reset'));
+  useEffect(() => {
+    if (reset) navigation.navigate('ResetPassword', { email: reset.email, notice: reset.notice });
+  }, [reset, navigation]);
 
   const switchMode = (next: typeof mode): void => {
     setMode(next);

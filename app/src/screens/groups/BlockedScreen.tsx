@@ -48,6 +48,7 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
         <Row label={displayName} leading={<Avatar id={person.id} name={displayName} photoKey={photoKey} />} />
       </View>
       <Button
+        removesRow
         variant="text"
         label="Unblock"
         aria-label={`Unblock ${displayName}`}

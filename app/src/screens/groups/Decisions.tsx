@@ -14,7 +14,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Row, RowGroup } from '@/components/common/Rows';
 import { toast, toastError } from '@/components/common/toast';
 import { useGroupMembers, useSuggestions } from '@/queries/group-reads';
-import { answerSuggestion, editMember, removeMember } from '@/queries/group-actions';
+import { answerSuggestion, editMember, rejectRequest } from '@/queries/group-actions';
 import { space } from '@/theme';
 
 interface Answer {
@@ -42,6 +42,7 @@ function Decision({ subject, detail, person, yes, no, more }: Props): ReactEleme
   const buttonFor = (answer: Answer, variant: 'outlined' | 'text'): ReactElement => (
     <Button
       compact
+      removesRow
       variant={variant}
       label={answer.label}
       aria-label={`${answer.label} ${subject}`}
@@ -92,7 +93,7 @@ export function JoinRequests({ group }: { group: Group }): ReactElement | null {
             give: () => editMember(group.id, userId, { state: 'active' }),
             done: `${inline(person.displayName)} is in`,
           }}
-          no={{ label: 'Reject', give: () => removeMember(group.id, userId), done: 'Request rejected' }}
+          no={{ label: 'Reject', give: () => rejectRequest(group.id, userId), done: 'Request rejected' }}
         />
       ))}
     </RowGroup>

@@ -3,7 +3,6 @@ import { isDueOn } from '@mens-social/core/habits/streak';
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -16,7 +15,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { MonthCalendar } from '@/components/common/MonthCalendar';
 import { Row, RowGroup } from '@/components/common/Rows';
 import { Screen } from '@/components/common/Screen';
-import { EmptyState } from '@/components/common/States';
 import { StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import { toastError } from '@/components/common/toast';
@@ -26,6 +24,7 @@ import { useToday } from '@/sync/clock';
 import { discardRefused, retryHabit } from '@/store/habits';
 import { space } from '@/theme';
 import { askToDelete, toggleArchived, toggleDay } from './habit-actions';
+import { NoHabitScreen } from './NoHabitScreen';
 import { describeWeekdays } from './weekdays';
 
 export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetail'>): ReactNode {
@@ -40,17 +39,7 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
     onError: toastError,
   });
 
-  if (!habit) {
-    return (
-      <Screen header={<BackHeader title="Habit" />}>
-        <EmptyState
-          icon={CalendarX}
-          title="This habit is gone"
-          action={{ label: 'Back to habits', onPress: navigation.goBack }}
-        />
-      </Screen>
-    );
-  }
+  if (!habit) return <NoHabitScreen />;
 
   const { archived, streak, doneDays } = habit;
   return (

@@ -1,5 +1,6 @@
 import { EVERY_WEEKDAY, habitFormSchema } from '@mens-social/core/habits/schemas';
 import { LIMITS } from '@mens-social/core/limits';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -9,20 +10,37 @@ import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
-import { useHabit } from '@/hooks/useHabits';
+import { useHabit, type ShownHabit } from '@/hooks/useHabits';
 import type { ScreenProps } from '@/routes/types';
 import { addHabit, reviseHabit } from '@/store/habits';
+import { today } from '@/sync/clock';
+import { NoHabitScreen } from './NoHabitScreen';
 import { WeekdayPicker } from './WeekdayPicker';
 
-export function HabitFormScreen({ route, navigation }: ScreenProps<'HabitForm'>): ReactNode {
+export function HabitFormScreen({ route }: ScreenProps<'HabitForm'>): ReactNode {
   const habitId = route.params?.habitId;
   const habit = useHabit(habitId);
-  const [initial] = useState({ name: habit?.name ?? '', weekdays: habit?.weekdays ?? EVERY_WEEKDAY });
+  // The form keeps the habit as he first saw it, so that deleting it on another phone does not drop what he typed.
+  const [opened, setOpened] = useState(habit);
+  if (habit && !opened) setOpened(habit);
+  return habitId && !opened ? <NoHabitScreen /> : <HabitForm habit={opened} />;
+}
+
+function weekdaysHint(habit?: ShownHabit): string {
+  if (!habit) return 'The days in between never break your streak.';
+  return habit.record.weekdays[0]?.from === today()
+    ? 'You made this habit today, so new days apply to earlier dates too.'
+    : 'New days apply from today. Your streak so far stays as it is.';
+}
+
+function HabitForm({ habit }: { habit?: ShownHabit }): ReactNode {
+  const navigation = useNavigation();
+  const initial = { name: habit?.name ?? '', weekdays: habit?.weekdays ?? EVERY_WEEKDAY };
   const form = useForm({
     schema: habitFormSchema,
     initial,
     async submit(values) {
-      await (habitId ? reviseHabit(habitId, initial, values) : addHabit(values));
+      await (habit ? reviseHabit(habit.id, initial, values) : addHabit(values));
       release();
       navigation.goBack();
     },
@@ -31,19 +49,17 @@ export function HabitFormScreen({ route, navigation }: ScreenProps<'HabitForm'>)
 
   return (
     <Screen
-      header={<BackHeader title={habitId ? 'Edit habit' : 'New habit'} />}
+      header={<BackHeader title={habit ? 'Edit habit' : 'New habit'} />}
       footer={<Button label="Save habit" busy={form.busy} onPress={form.submit} />}
     >
-      <Field label="Name" limit={LIMITS.habitName} autoFocus={!habitId} returnKeyType="done" {...form.field('name')} />
+      <Field label="Name" limit={LIMITS.habitName} autoFocus={!habit} returnKeyType="done" {...form.field('name')} />
       <WeekdayPicker
         value={form.values.weekdays}
         onChange={(weekdays) => form.set('weekdays', weekdays)}
         error={form.errors.weekdays}
       />
       <Text variant="small" color="secondary">
-        {habitId
-          ? 'New days apply from today. Your streak so far stays as it is.'
-          : 'The days in between never break your streak.'}
+        {weekdaysHint(habit)}
       </Text>
       <FormError message={form.error} />
     </Screen>

@@ -1,7 +1,8 @@
 import { emailChangeSchema, type EmailChange } from '@mens-social/core/accounts/schemas';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { EmailField, PasswordField } from '@/components/accounts/AccountFields';
+import { CodeStep } from '@/components/accounts/CodeStep';
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/common/FormError';
 import { BackHeader } from '@/components/common/Header';
@@ -12,31 +13,52 @@ import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
 import type { ScreenProps } from '@/routes/types';
 import { useMe } from '@/store/accounts/account';
-import { changeEmail } from '@/store/accounts/profile';
-import { ConfirmEmail } from './ConfirmEmail';
+import { awaitCode, stopAwaitingCode, useAwaitedCode } from '@/store/accounts/awaited-codes';
+import { changeEmail, confirmEmail } from '@/store/accounts/profile';
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const { email } = useMe();
   const password = useRef<TextInput>(null);
-  const [unconfirmed, setUnconfirmed] = useState<EmailChange>();
+  const awaited = useAwaitedCode('newEmail');
   const form = useForm({
     schema: emailChangeSchema,
-    initial: { email: '', password: '' },
-    submit: async (change): Promise<void> => ((await changeEmail(change)) ? setUnconfirmed(change) : close()),
+    initial: { email: awaited?.email ?? '', password: '' },
+    submit: ask,
     fieldOfCode: { email_taken: 'email', wrong_password: 'password' },
   });
-  const release = useDiscardGuard(form.dirty);
+  const release = useDiscardGuard(form.dirty && !awaited);
+
+  async function ask(change: EmailChange): Promise<void> {
+    if (await changeEmail(change)) awaitCode('newEmail', change.email);
+    else close();
+  }
+
+  async function resend(): Promise<void> {
+    if (form.values.password) return ask(emailChangeSchema.parse(form.values));
+    // The password is never stored, so after a reload he must type it again.
+    stopAwaitingCode('newEmail');
+    toast('Enter your password to get a new code.', { tone: 'info' });
+  }
 
   function close(): void {
     toast('Email changed');
     release();
     if (navigation.isFocused()) navigation.goBack();
+    stopAwaitingCode('newEmail');
   }
 
   return (
     <Screen header={<BackHeader title="Change email" />}>
-      {unconfirmed ? (
-        <ConfirmEmail change={unconfirmed} onConfirmed={close} onCorrect={() => setUnconfirmed(undefined)} />
+      {awaited ? (
+        <>
+          <CodeStep
+            email={awaited.email}
+            explanation={`A code was sent to ${awaited.email}. Until you enter it, you sign in with ${email}.`}
+            confirm={(confirmation) => confirmEmail(confirmation).then(close)}
+            resend={resend}
+          />
+          <Button variant="text" label="Use another address" onPress={() => stopAwaitingCode('newEmail')} />
+        </>
       ) : (
         <>
           <Text color="secondary">You sign in with {email}. No other member ever sees it.</Text>

@@ -10,10 +10,15 @@ import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useClosingForm } from '@/components/common/useClosingForm';
 
+const formSchema = passwordChangeSchema.refine(({ currentPassword, password }) => password !== currentPassword, {
+  path: ['password'],
+  message: 'The new password is the same as the current one.',
+});
+
 export function ChangePasswordScreen(): ReactElement {
   const password = useRef<TextInput>(null);
   const form = useClosingForm('Password changed', {
-    schema: passwordChangeSchema,
+    schema: formSchema,
     initial: { currentPassword: '', password: '' },
     submit: accountsApi.changePassword,
     fieldOfCode: { wrong_password: 'currentPassword' },

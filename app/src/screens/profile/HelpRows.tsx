@@ -9,6 +9,7 @@ import { openPolicy } from '@/components/accounts/policies';
 import { Row, RowGroup } from '@/components/common/Rows';
 import { toast } from '@/components/common/toast';
 import { useAbout } from '@/queries/about';
+import { useSupportDraft } from '@/store/accounts/support-draft';
 import { DownloadRow } from './DownloadRow';
 
 /** The contact is the operator's own words, and opens a new email if they hold an address. */
@@ -31,9 +32,10 @@ function ContactRow({ contact }: { contact: string }): ReactElement {
 export function HelpRows(): ReactElement {
   const { navigate } = useNavigation();
   const contact = useAbout()?.contact;
+  const draft = useSupportDraft();
   return (
     <RowGroup title="Help and privacy">
-      <Row icon={LifeBuoy} label="Support" onPress={() => navigate('Support')} />
+      <Row icon={LifeBuoy} label="Support" value={draft && 'Draft, not yet sent'} onPress={() => navigate('Support')} />
       {contact ? <ContactRow contact={contact} /> : null}
       <Row icon={ShieldCheck} role="link" label="Privacy and Terms" onPress={() => openPolicy('privacy')} />
       <Row icon={ShieldAlert} role="link" label="Child safety" onPress={() => openPolicy('child-safety')} />

@@ -1,5 +1,5 @@
 import { LIMITS } from '@mens-social/core/limits';
-import { newTicketSchema, type TicketType } from '@mens-social/core/support/schemas';
+import { newTicketSchema } from '@mens-social/core/support/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
@@ -13,39 +13,47 @@ import { SectionHeading } from '@/components/common/SectionHeading';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
-import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
 import { readErrorLog } from '@/platform/log';
-import { useSendTicket, useTickets } from '@/queries/tickets';
+import { sendTicket, useTickets } from '@/queries/tickets';
+import {
+  BLANK_MESSAGE,
+  dropSupportDraft,
+  keepSupportDraft,
+  useSupportDraft,
+  type SupportMessage,
+} from '@/store/accounts/support-draft';
 import { ErrorLogChoice } from './ErrorLogChoice';
 import { TICKET_TYPES, TicketCard } from './TicketCard';
 
 export function SupportScreen(): ReactElement {
   const tickets = useTickets();
-  const send = useSendTicket();
+  const draft = useSupportDraft();
   const log = useQuery({ queryKey: ['error-log'], queryFn: readErrorLog, gcTime: 0, meta: { persist: false } }).data;
   const [attached, setAttached] = useState(false);
   const form = useForm({
     schema: newTicketSchema,
-    initial: { type: 'problem' as TicketType, text: '' },
-    submit: async (message) => {
-      await send({ ...message, log: attached && message.type === 'problem' ? log : undefined });
+    initial: { ...BLANK_MESSAGE, ...draft },
+    submit: async (message): Promise<void> => {
+      await sendTicket({ ...message, log: attached && message.type === 'problem' ? log : undefined });
+      await dropSupportDraft();
+      form.reset(BLANK_MESSAGE);
       setAttached(false);
       toast('Sent. Thank you.');
     },
-    clearOnSuccess: true,
   });
-  useDiscardGuard(form.values.text.trim() !== '');
+
+  function change(patch: Partial<SupportMessage>): void {
+    const { id, type, text } = keepSupportDraft({ ...form.values, ...patch });
+    form.set('id', id);
+    form.set('type', type);
+    form.set('text', text);
+  }
 
   return (
     <Screen header={<BackHeader title="Support" />}>
       <OfflineBanner />
-      <Segmented
-        label="Type"
-        options={TICKET_TYPES}
-        value={form.values.type}
-        onChange={(type) => form.set('type', type)}
-      />
+      <Segmented label="Type" options={TICKET_TYPES} value={form.values.type} onChange={(type) => change({ type })} />
       <Field
         label="Message"
         hint={form.values.type === 'problem' ? 'What happened, and what did you expect?' : 'What would make it better?'}
@@ -53,6 +61,7 @@ export function SupportScreen(): ReactElement {
         editable={!form.busy}
         limit={LIMITS.ticketMax}
         {...form.field('text')}
+        onChangeText={(text) => change({ text })}
       />
       {form.values.type === 'problem' && <ErrorLogChoice log={log ?? ''} attached={attached} onChange={setAttached} />}
       <FormError message={form.error} />

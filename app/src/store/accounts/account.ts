@@ -13,6 +13,7 @@ import { draftCount } from '@/sync/drafts';
 import { unsentCount } from '@/sync/outbox';
 import { isNewEpoch } from '@/sync/records-pull';
 import { closeParts, openParts, wipeAccount, type AccountPart, type WipeScope } from '@/sync/account-parts';
+import { forgetAwaitedCodes, loadAwaitedCodes } from './awaited-codes';
 import { offerRescue } from './notebook-rescue';
 
 /** Why he is signed out, if not by his own choice, and whether the phone holds work that the server lacks. */
@@ -81,6 +82,7 @@ async function leave(scope: WipeScope | undefined, ending?: Ending): Promise<voi
   // Noted first, since the app may be killed half way, or be running with no screen. A full disk stops no wipe.
   const notes = Object.entries({ wipe, ending }).filter(([, note]) => note);
   await tolerate('noting a sign-out', deviceDisk.setMany(notes));
+  await forgetAwaitedCodes();
   await finishLeaving(wipe);
   useAccount.setState({ ending });
 }
@@ -103,6 +105,7 @@ export function resumeAccount(): Promise<void> {
       readSecret('token'),
       deviceDisk.get('user', userSchema),
       deviceDisk.get('wipe', wipeSchema),
+      loadAwaitedCodes(),
     ]);
     if (storedToken && user && !wipe) await open(storedToken, user);
     else {
@@ -118,6 +121,7 @@ export function enterAccount(signedIn: { token: string; user: User }): Promise<v
   return inTurn(async () => {
     if (currentToken()) await closeAccount('signedOut');
     await deviceDisk.removeMany(['ending', 'wipe']);
+    await forgetAwaitedCodes();
     await writeSecret('token', signedIn.token);
     await deviceDisk.setMany([['user', signedIn.user]]);
     await open(signedIn.token, signedIn.user);

@@ -2,6 +2,7 @@ import { CODES_PER_HOUR } from '@mens-social/core/accounts/schemas';
 import { HOUR_MS, MINUTE_MS } from '@mens-social/core/days';
 import { accountsApi } from '@/api/accounts';
 import { deviceNow } from '@/platform/device';
+import { awaitCode } from './awaited-codes';
 
 /** Time for an email to arrive, since a new code ends the one before. */
 const PAUSE_MS = MINUTE_MS;
@@ -26,5 +27,6 @@ export function secondsUntilNextCode(email: string): number {
 export async function askForResetCode(email: string): Promise<string> {
   const { message } = await accountsApi.forgot(email);
   countCode(email);
+  awaitCode('reset', email, message);
   return message;
 }

@@ -18,8 +18,8 @@ export interface AccountTables {
     appVersion: string | null;
     createdAt: number;
     lastSeenAt: number;
-    /** 1 if his present password was set with this token. */
-    setPassword: Generated<number>;
+    /** Identifies the last change of password made with this token: one hash of the old and new passwords together. */
+    passwordChangeHash: string | null;
   };
   /** Why a token ended, for the phone that still holds it. It outlasts the account, and then names nobody. */
   endedSessions: { tokenHash: string; userId: string | null; reason: 'deleted' | 'revoked' };
