@@ -4,6 +4,9 @@ import { expect, ok, test } from './support/fixtures';
 
 const SHORTEST_PHONE = { width: 320, height: 568 };
 
+// This day’s verse has a long reference.
+test.use({ now: '2027-01-05T13:00:00Z' });
+
 test('a support message outlasts a reload, is shown in Profile, and is sent once', async ({ server, openPhone }) => {
   const sam = await server.signUp();
   const phone = await openPhone(sam);
@@ -70,15 +73,15 @@ test('two taps half a second apart answer one man, and a late answer says so', a
   await ok(men[1].get(`/groups/${group.id}`));
 });
 
-test('on the shortest phone the pour’s hint clears the tab bar, where a milestone puts no badge', async ({
+test('on the shortest phone the coffee card clears the tab bar, where a milestone puts no badge', async ({
   server,
   openPhone,
 }) => {
-  const sam = await server.signUp({ displayName: 'Christopher Carter' });
+  const sam = await server.signUp({ displayName: 'Christopher-Alexander Carter' });
   await server.ctx.write((trx) => recordActivity(server.ctx, trx, { kind: 'milestone', to: [sam.id], detail: '7' }));
   const phone = await openPhone(sam, { viewport: SHORTEST_PHONE });
-  const hint = await phone.text('Press and hold').boundingBox();
-  expect(hint.y + hint.height).toBeLessThan((await phone.page.getByRole('tablist').boundingBox()).y - 8);
+  const card = await phone.page.getByTestId('coffee-card').boundingBox();
+  expect(card.y + card.height).toBeLessThan((await phone.page.getByRole('tablist').boundingBox()).y);
 
   await phone.openTab('Groups');
   await expect(phone.button('Activity, 1 new')).toBeVisible();

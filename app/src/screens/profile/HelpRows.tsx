@@ -35,7 +35,12 @@ export function HelpRows(): ReactElement {
   const draft = useSupportDraft();
   return (
     <RowGroup title="Help and privacy">
-      <Row icon={LifeBuoy} label="Support" value={draft && 'Draft, not yet sent'} onPress={() => navigate('Support')} />
+      <Row
+        icon={LifeBuoy}
+        label="Support"
+        detail={draft && 'Draft, not yet sent'}
+        onPress={() => navigate('Support')}
+      />
       {contact ? <ContactRow contact={contact} /> : null}
       <Row icon={ShieldCheck} role="link" label="Privacy and Terms" onPress={() => openPolicy('privacy')} />
       <Row icon={ShieldAlert} role="link" label="Child safety" onPress={() => openPolicy('child-safety')} />

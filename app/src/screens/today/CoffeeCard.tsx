@@ -31,11 +31,14 @@ function withoutHolding(serve: () => void): object {
   };
 }
 
+/** Below this height, a long reference must stay on one line for the hint to clear the tab bar. */
+const SHORTEST_SCREENS = 640;
+
 /** As wide as the card allows, and short enough that a small phone shows the whole card. */
 export function useSceneWidth(): number {
   const { width, height } = useWindowDimensions();
   const room = Math.min(width, sizes.column) - 2 * (space.gutter + space.lg);
-  return Math.min(room, Math.max(170, (height - 430) * 1.2));
+  return Math.min(room, height < SHORTEST_SCREENS ? 140 : (height - 430) * 1.2);
 }
 
 interface Props {
@@ -46,6 +49,7 @@ interface Props {
 export function CoffeeCard({ reference, onServed }: Props): ReactElement {
   const { stage, gesture, serve, poured, cut, settled } = usePour(onServed);
   const still = useReducedMotion();
+  const short = useWindowDimensions().height < SHORTEST_SCREENS;
   const drawn = useDerivedValue(() => (still ? 0 : poured.get()));
   const drawnSettled = useDerivedValue(() => (still ? 0 : settled.get()));
   const filled = useAnimatedStyle(() => ({ transform: [{ scaleX: Math.max(poured.get(), 0.001) }] }));
@@ -66,7 +70,7 @@ export function CoffeeCard({ reference, onServed }: Props): ReactElement {
           <Text variant="overline" align="center">
             Today’s verse
           </Text>
-          <Text variant="title" align="center">
+          <Text variant={short ? 'heading' : 'title'} align="center">
             {reference}
           </Text>
           <PourScene width={useSceneWidth()} poured={drawn} cut={cut} settled={drawnSettled} />
