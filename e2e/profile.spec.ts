@@ -35,7 +35,10 @@ test('acceptance 12: a problem report of 20 characters is listed as open', async
   await expect(phone.text('Good coffee takes a second.')).toBeVisible();
 });
 
-test('a support message survives a lost answer, and sending it again opens one ticket', async ({ sam, phone }) => {
+test('a support message survives a lost answer and a relaunch, and sending it again opens one ticket', async ({
+  sam,
+  phone,
+}) => {
   await phone.button('Support').tap();
   await expect(phone.text(/What you send is listed here/)).toBeVisible();
   await phone.page.getByRole('radio', { name: 'Suggestion' }).tap();
@@ -44,11 +47,13 @@ test('a support message survives a lost answer, and sending it again opens one t
   await phone.button('Send').tap();
   await expect(phone.page.getByRole('alert')).toContainText('out of reach');
 
-  await phone.page.goBack();
-  await phone.button('Keep editing').tap();
+  await phone.launch('/app/profile');
+  await phone.text('Draft, not yet sent').tap();
   await phone.button('Send').tap();
   await expect(phone.field('Message')).toHaveValue('');
   expect((await ok(sam.get('/support'))).items).toMatchObject([{ type: 'suggestion', text: 'Add a tea option' }]);
+  await phone.button('Back').tap();
+  await expect(phone.button('Support')).toBeVisible();
 });
 
 test('he changes his name, photo, email and password', async ({ server, sam, phone }) => {

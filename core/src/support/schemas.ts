@@ -5,7 +5,6 @@ import { idSchema, textSchema } from '../wire';
 const TICKET_LOG_LENGTH = 8000;
 
 export const ticketTypeSchema = z.enum(['problem', 'suggestion'], 'Choose problem or suggestion.');
-export type TicketType = z.infer<typeof ticketTypeSchema>;
 
 export const ticketStatusSchema = z.enum(['open', 'answered', 'closed']);
 export type TicketStatus = z.infer<typeof ticketStatusSchema>;

@@ -1,7 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode, invalid, RefusalError } from '../errors';
 import { isDiskFull } from '../full-disk';
-import { asksForPage, sendMissingPage } from './missing-page';
 
 const UNREACHABLE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR).*|(08|53|57)...|25P03)$/;
@@ -39,8 +38,6 @@ export function sendRefusal(error: unknown, request: FastifyRequest, reply: Fast
   if (status >= 500 || (code === 'gone' && !(error instanceof RefusalError)))
     request.log.error({ ...entry, err: error }, 'Request failed');
   else request.log.info(entry, 'Request refused');
-  // A mistyped address may be unknown (404), unreadable (400) or one of the API's, such as /groups (401).
-  if (status <= 404 && asksForPage(request)) return sendMissingPage(reply);
   const { retryAfter, ...fields } = details;
   if (retryAfter) reply.header('retry-after', retryAfter);
   // Sent as text, so that a route's own content type and response schema do not apply.
