@@ -15,6 +15,7 @@ import { checkInsPart } from './store/checkins/writes';
 import { encouragementsPart } from './store/groups/encouragements';
 import { habitsPart } from './store/habits';
 import { installOfferPart } from './store/accounts/install-offer';
+import { supportDrafts } from './store/accounts/support-draft';
 import { watchInviteLinks } from './store/groups/invite';
 import { keptPhotosPart } from './store/checkins/kept-photos';
 import { keptVersesPart } from './store/reading/kept-verses';
@@ -36,6 +37,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   accountPullPart,
   { wipe: forgetSharedFiles },
   installOfferPart,
+  supportDrafts,
   // His own records
   settingsPart,
   readingPart,

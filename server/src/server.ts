@@ -29,9 +29,9 @@ import type { App } from './http/app-type';
 import { guardRoutes } from './http/guard';
 import { describeApi } from './http/openapi';
 import { pageRoutes } from './http/pages';
-import { sendRefusal } from './http/refusals';
 import { applySchemas } from './http/schemas';
 import { attachRealtime } from './http/sockets';
+import { sendRefusalOrPage } from './legal/missing-page';
 import { legalRoutes } from './legal/routes';
 import { logOptions } from './log';
 import type { LogSink } from './log';
@@ -138,7 +138,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: PHOTO_TRANSFER_MS,
     return503OnClosing: false,
-    frameworkErrors: (error, request, reply) => sendRefusal(error, request, reply.header('x-server-time', now())),
+    frameworkErrors: (error, request, reply) => sendRefusalOrPage(error, request, reply.header('x-server-time', now())),
   }).withTypeProvider<ZodTypeProvider>();
 
   const release = settings.databaseUrl || settings.standIn ? undefined : claimDataFolder(settings.dataDir);
@@ -158,8 +158,8 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   ctx.jobs.every('scrub', HOUR_MS, () => database.scrub(), { anyDate: true });
 
   applySchemas(app, options.checkResponses ?? false);
-  app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler((request, reply) => sendRefusal(notFound('That address'), request, reply));
+  app.setErrorHandler(sendRefusalOrPage);
+  app.setNotFoundHandler((request, reply) => sendRefusalOrPage(notFound('That address'), request, reply));
   guardRoutes(app, ctx, sessionTokens);
   await attachRealtime(app, ctx, sessionTokens);
   await tellEpoch(app, ctx);

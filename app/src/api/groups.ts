@@ -63,6 +63,11 @@ export async function patchMember(groupId: string, userId: string, edit: MemberE
   return (await http.patch<Member>(`/groups/${groupId}/members/${userId}`, edit)).data;
 }
 
+/** The server refuses if another admin has approved him meanwhile. */
+export async function deleteRequest(groupId: string, userId: string): Promise<void> {
+  await remove(`/groups/${groupId}/members/${userId}?state=pending`);
+}
+
 export async function deleteMember(groupId: string, userId: string): Promise<void> {
   await remove(`/groups/${groupId}/members/${userId}`);
 }

@@ -43,12 +43,13 @@ export function useActivity(): UseInfiniteQueryResult<ActivityItem[]> {
 }
 
 /** "3" or "99+", or nothing. It asks the server nothing: the pull keeps it current. */
-export function useUnreadLabel(): string | undefined {
+export function useUnreadLabel(exceptKind?: string): string | undefined {
   const { ids } = useReadMarks();
   const pages = useInfiniteQuery({ ...activityQuery, enabled: false }).data?.pages ?? [];
   const counted = pages[0]?.unread ?? 0;
   if (counted >= MOST_UNREAD) return `${MOST_UNREAD - 1}+`;
-  const unread = counted - itemsIn(pages).filter(({ id, read }) => !read && ids.includes(id)).length;
+  const unread =
+    counted - itemsIn(pages).filter(({ id, kind, read }) => !read && (kind === exceptKind || ids.includes(id))).length;
   return unread > 0 ? String(unread) : undefined;
 }
 

@@ -115,11 +115,14 @@ export const editMember = (groupId: string, userId: string, edit: MemberEdit): P
     showMembers(groupId, (members) => members.map((member) => (member.userId === userId ? edited : member))),
   );
 
-/** Also rejects a request to join. */
+const hideMember = (groupId: string, userId: string): void =>
+  showMembers(groupId, (members) => members.filter((member) => member.userId !== userId));
+
 export const removeMember = (groupId: string, userId: string): Promise<void> =>
-  change(groupId, api.deleteMember(groupId, userId), () =>
-    showMembers(groupId, (members) => members.filter((member) => member.userId !== userId)),
-  );
+  change(groupId, api.deleteMember(groupId, userId), () => hideMember(groupId, userId));
+
+export const rejectRequest = (groupId: string, userId: string): Promise<void> =>
+  change(groupId, api.deleteRequest(groupId, userId), () => hideMember(groupId, userId));
 
 function showSuggestion(suggestion: Suggestion): void {
   const key = groupKeys.suggestions(suggestion.groupId);

@@ -28,6 +28,8 @@ export const ADDRESSES: { [Name in ScreenName]: Naming<Needed<NonNullable<Routes
   ForgotPassword: { passing: 'welcome/forgot-password' },
   ResetPassword: { passing: 'welcome/reset-password' },
 
+  NotFound: 'today/not-found',
+
   Today: 'today',
   History: 'today/history',
   ReadingDay: 'today/history/:date?reference',

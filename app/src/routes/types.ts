@@ -72,7 +72,7 @@ export type ProfileRoutes = {
 
 export type TabRoutes = Record<'Today' | 'Notebook' | 'Habits' | 'Groups' | 'Profile', undefined>;
 
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined; NotFound: undefined } & AuthRoutes &
   ReadingRoutes &
   NotebookRoutes &
   HabitsRoutes &

@@ -23,6 +23,7 @@ import { up as activity } from './migrations/018-activity';
 import { up as noticesAndPrayers } from './migrations/019-notices-and-prayers';
 import { up as sectionVersions } from './migrations/020-section-versions';
 import { up as groupWeek } from './migrations/021-group-week';
+import { up as passwordChanges } from './migrations/022-password-changes';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -47,6 +48,7 @@ const MIGRATIONS = [
   noticesAndPrayers,
   sectionVersions,
   groupWeek,
+  passwordChanges,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */

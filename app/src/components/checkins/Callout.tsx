@@ -60,7 +60,7 @@ export function Callout({ icon: Glyph, title, message, quote, actions = [], disc
           ))}
         </View>
       )}
-      {discard && <IconButton icon={Trash2} {...discard} style={styles.discard} />}
+      {discard && <IconButton removesRow icon={Trash2} {...discard} style={styles.discard} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, durations, fonts, LABEL_GROWTH, radius, sizes, space } from '@/theme';
+import { ErrorAnchor } from './FormScrollView';
 import { Text } from './Text';
 
 interface Props {
@@ -34,7 +35,7 @@ export function FieldFrame({ label, raised, focused, error, hint, counter, trail
   const note = error ?? hint;
 
   return (
-    <View>
+    <ErrorAnchor error={error}>
       <View style={[styles.box, { borderColor: accent ?? colors.edge }]}>
         <View style={styles.entry}>
           <Animated.Text
@@ -64,7 +65,7 @@ export function FieldFrame({ label, raised, focused, error, hint, counter, trail
           {counter}
         </View>
       ) : null}
-    </View>
+    </ErrorAnchor>
   );
 }
 

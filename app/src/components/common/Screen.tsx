@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { KEYBOARD_DISMISS_MODE, SCROLL_VIEW_AVOIDS_KEYBOARD } from '@/platform/controls';
 import { sizes, space } from '@/theme';
+import { FormScrollView } from './FormScrollView';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -55,7 +56,7 @@ export function Screen({
     >
       {header && <View style={styles.header}>{header}</View>}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           onScroll={onScroll}
           scrollEventThrottle={16}
@@ -65,7 +66,7 @@ export function Screen({
           contentContainerStyle={[styles.content, padding, !header && styles.headless, !!footer && styles.footed]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -1,8 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { describeError } from '@/api/errors';
+import { ApiError, describeError } from '@/api/errors';
 import { colors, radius, space } from '@/theme';
 import { Button } from './Button';
 import type { Icon } from './icon';
@@ -41,6 +42,10 @@ export function EmptyState({ icon: Glyph, title, message, action, alone }: Props
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  if (error instanceof ApiError && error.code === 'not_found') {
+    const message = 'It was deleted, or is no longer shared with you.';
+    return <EmptyState icon={Signpost} title={error.message.replace(/\.$/, '')} message={message} />;
+  }
   return (
     <EmptyState
       icon={CloudAlert}

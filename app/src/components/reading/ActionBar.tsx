@@ -24,7 +24,13 @@ interface ActionProps {
 export function Action({ icon: Glyph, caption, label, active, onPress }: ActionProps): ReactElement {
   const ink = active ? 'gold' : 'secondary';
   return (
-    <Touchable aria-label={label ?? caption} pressScale={0.92} onPress={onPress} style={styles.action}>
+    <Touchable
+      aria-label={label ?? caption}
+      pressScale={0.92}
+      removesRow={active}
+      onPress={onPress}
+      style={styles.action}
+    >
       <Glyph size={20} color={colors[ink]} fill={active ? colors.gold : 'none'} />
       <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
         {caption}

@@ -32,11 +32,9 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
     },
   });
   const release = useDiscardGuard(form.dirty);
-  // The form is taller than a phone, so the field at fault may be out of view.
-  const notice = Object.keys(form.errors).length > 0 ? 'Correct the marked fields above.' : undefined;
 
   return (
-    <FormScreen title="New group" action="Create group" form={form} notice={notice}>
+    <FormScreen title="New group" action="Create group" form={form}>
       <DetailFields form={form} />
       <SectionHeading title="Habits" />
       <HabitRows form={form} />

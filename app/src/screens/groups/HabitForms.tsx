@@ -55,6 +55,7 @@ function HabitForm({ title, explanation, action, done, habit, save, children }: 
 }
 
 export function SuggestHabitScreen({ route }: ScreenProps<'SuggestHabit'>): ReactElement {
+  if (!useGroup(route.params.groupId).data) return <GroupPage groupId={route.params.groupId} title="Suggest a habit" />;
   return (
     <HabitForm
       title="Suggest a habit"
@@ -70,7 +71,14 @@ export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactEle
   const { groupId, habitId } = route.params;
   const group = useGroup(groupId).data;
   if (!group) return <GroupPage groupId={groupId} title="Habit" />;
-  return <HabitEditor groupId={groupId} habit={group.habits.find(({ id }) => id === habitId)} />;
+  const habit = group.habits.find(({ id }) => id === habitId);
+  if (habitId && !habit)
+    return (
+      <GroupPage groupId={groupId} title="Habit">
+        {() => <Text>This group has no such habit.</Text>}
+      </GroupPage>
+    );
+  return <HabitEditor groupId={groupId} habit={habit} />;
 }
 
 function HabitEditor({ groupId, habit }: { groupId: string; habit?: GroupHabit }): ReactElement {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
+import { ErrorAnchor } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import type { Form } from '@/hooks/useForm';
@@ -39,10 +40,10 @@ export function HabitRows({ form }: { form: Form<GroupValues> }): ReactElement {
       {habits.map(({ name, points }, index) => {
         const pointsError = form.errors[`habits.${index}.points`];
         const removal = (
-          <IconButton icon={X} label={`Remove ${name || 'the empty row'}`} onPress={() => remove(index)} />
+          <IconButton removesRow icon={X} label={`Remove ${name || 'the empty row'}`} onPress={() => remove(index)} />
         );
         return (
-          <View key={index} style={styles.habit}>
+          <ErrorAnchor key={index} error={pointsError} style={styles.habit}>
             <View style={styles.fields}>
               <View style={[styles.name, { flexBasis: 150 * fontScale }]}>
                 <Field
@@ -71,7 +72,7 @@ export function HabitRows({ form }: { form: Form<GroupValues> }): ReactElement {
                 {pointsError}
               </Text>
             ) : null}
-          </View>
+          </ErrorAnchor>
         );
       })}
       {habits.length < LIMITS.habitsPerGroup && (

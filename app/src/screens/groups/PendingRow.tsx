@@ -29,6 +29,7 @@ export function PendingRow({ group }: { group: Group }): ReactElement {
         <StatusLine icon={Hourglass} color="secondary" text="Waiting for approval" />
       </View>
       <Button
+        removesRow
         variant="text"
         label="Cancel"
         aria-label={`Cancel your request to ${group.name}`}

@@ -77,6 +77,7 @@ function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
           <Button
             variant="outlined"
             compact
+            removesRow
             label="Use this text"
             onPress={() => adopt.mutate()}
             style={styles.choice}
@@ -85,6 +86,7 @@ function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
         <Button
           variant="outlined"
           compact
+          removesRow
           label="Keep as its own entry"
           onPress={() => keep.mutate(aside)}
           style={styles.choice}

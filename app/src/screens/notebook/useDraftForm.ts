@@ -7,6 +7,7 @@ import { describeError, tolerate } from '@/api/errors';
 import { dialog } from '@/components/common/dialog';
 import { toast } from '@/components/common/toast';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { useErrorsInView } from '@/hooks/useErrorsInView';
 import { haptics } from '@/platform/haptics';
 import type { Draft, Drafts } from '@/sync/drafts';
 
@@ -48,6 +49,7 @@ export function useDraftForm<Fields, Origin>(options: Options<Fields, Origin>): 
   const draft = drafts.useDraft(id);
   const [atRisk, setAtRisk] = useState(false);
   const [tries, setTries] = useState(0);
+  useErrorsInView(tries);
   const changed = draft !== undefined && isWorthKeeping(draft);
   const release = useDiscardGuard(changed && atRisk);
 
