@@ -198,15 +198,28 @@ test('the app keeps clear of the notch and the home bar, and asks to keep its st
   expect(await phone.page.evaluate(() => window.askedToKeep)).toBe(true);
 });
 
-test('his reminder times download as a calendar that repeats by his own clock', async ({ runners, openPhone }) => {
+test('his reminder times download as a calendar that repeats in his timezone', async ({ runners, openPhone }) => {
   const phone = await openPhone(runners.sam, { timezone: 'Asia/Tokyo' });
   await phone.openTab('Profile');
   await phone.page.getByLabel('Verse reminder time').fill('06:15');
   await expect(phone.text(/^A closed browser cannot remind you/)).toBeVisible();
+  await expect(phone.text(/each day at 06:15 and 19:00/)).toBeVisible();
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.button(/^Add reminders/).tap()]);
   const lines = readFileSync(await download.path(), 'utf8').split('\r\n');
   expect(lines.filter((line) => /^(DTSTART|RRULE|TRIGGER)/.test(line))).toEqual([
-    ...['DTSTART:20270106T061500', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S'],
-    ...['DTSTART:20270106T190000', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S'],
+    ...['DTSTART;TZID=Asia/Tokyo:20270106T061500', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S'],
+    ...['DTSTART;TZID=Asia/Tokyo:20270106T190000', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S'],
   ]);
+});
+
+test('with no email on the server his first pour offers the calendar, without a check-in if he has no group', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.signUp());
+  await phone.serveCoffee();
+  await expect(phone.text(/Your calendar can, each day at 07:00\.$/)).toBeVisible();
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.button('Add to my calendar').tap()]);
+  expect(readFileSync(await download.path(), 'utf8').match(/^DTSTART.*/gm)).toEqual(['DTSTART:20270106T070000Z']);
+  await expect(phone.text('Tomorrow too?')).toBeHidden();
 });

@@ -14,8 +14,13 @@ const group = (fields) => ({
   ...fields,
 });
 
-function plan({ now = '2026-06-10T06:00', settings = {}, read = [], groups = [], fired = [] } = {}) {
-  const facts = { settings: { ...ALL_ON, ...settings }, hasRead: (day) => read.includes(day), groups };
+function plan({ now = '2026-06-10T06:00', settings = {}, read = [], noVerse = [], groups = [], fired = [] } = {}) {
+  const facts = {
+    settings: { ...ALL_ON, ...settings },
+    hasRead: (day) => read.includes(day),
+    hasVerse: (day) => !noVerse.includes(day),
+    groups,
+  };
   return planReminders(facts, new Date(now).getTime(), fired);
 }
 const timesOn = (reminders, day) =>
@@ -26,6 +31,12 @@ test('acceptance 5: 08:00, 12:00 and 21:00 while unread; after reading at 10:00,
   const afterReading = plan({ now: '2026-06-10T10:00', read: ['2026-06-10'] });
   expect(timesOn(afterReading, '06-10')).toEqual([]);
   expect(timesOn(afterReading, '06-11')).toEqual(['08:00', '12:00', '21:00']);
+});
+
+test('a day with no verse has no reminder about one', () => {
+  const reminders = plan({ noVerse: ['2026-06-10'], groups: [group()] });
+  expect(timesOn(reminders, '06-10')).toEqual(['19:00']);
+  expect(timesOn(reminders, '06-11')).toEqual(['08:00', '12:00', '19:00', '21:00']);
 });
 
 test('once he has read, the reminder invites a note', () => {

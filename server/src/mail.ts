@@ -9,12 +9,16 @@ const SMTP_PATIENCE = { connectionTimeout: 10_000, greetingTimeout: 10_000, sock
 
 export const mailFolder = ({ dataDir }: Settings): string => join(dataDir, 'mail');
 
+/** Connects to SMTP_URL and signs in, and sends nothing. */
+export const reachMailServer = (url: string): Promise<unknown> => createTransport({ url, ...SMTP_PATIENCE }).verify();
+
 /** Sends through SMTP_URL or, without one, saves an `.eml` file for the operator to pass on. */
 export async function sendMail(
   ctx: Context,
   to: { id: string; email: string },
   subject: string,
   text: string,
+  headers?: Record<string, string>,
 ): Promise<void> {
   const { smtpUrl, mailFrom } = ctx.settings;
   const mail = {
@@ -22,6 +26,7 @@ export async function sendMail(
     to: { name: '', address: to.email },
     subject,
     text,
+    headers,
   };
   if (smtpUrl) return void (await createTransport({ url: smtpUrl, ...SMTP_PATIENCE }).sendMail(mail));
 

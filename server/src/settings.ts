@@ -19,6 +19,8 @@ export interface Settings {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** The most emails of reminders and Activity in a day. Codes and the operator's own mail are not counted. */
+  mailPerDay: number;
   operatorContact?: string;
   /** Where new reports are announced. */
   operatorEmail?: string;
@@ -59,6 +61,7 @@ export const environmentSchema = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://men.example.org'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: emailAddress.optional(),
+  MAIL_PER_DAY: wholeNumber(1, 1_000_000).default(400),
   OPERATOR_CONTACT: z.string().max(200, 'must be at most 200 characters').optional(),
   OPERATOR_EMAIL: emailAddress.optional(),
   MINIMUM_AGE: wholeNumber(13, 99).default(16),
@@ -104,6 +107,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${new URL(env.PUBLIC_URL ?? 'http://localhost').hostname}`,
+    mailPerDay: env.MAIL_PER_DAY,
     operatorContact: env.OPERATOR_CONTACT ?? env.OPERATOR_EMAIL,
     operatorEmail,
     minimumAge: env.MINIMUM_AGE,

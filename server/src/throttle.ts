@@ -55,7 +55,8 @@ export async function spend(ctx: Context, trx: Trx, allowances: Allowance[]): Pr
   }
 }
 
-async function refund(trx: Trx, allowances: Allowance[]): Promise<void> {
+/** Gives back one use of each allowance. */
+export async function refund(trx: Trx, allowances: Allowance[]): Promise<void> {
   for (const key of allowances.map(storedKey)) {
     await trx.deleteFrom('throttles').where('key', '=', key).where('count', '<=', 1).execute();
     await trx

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@mens-social/core/days';
+import { DAY_MS, MINUTE_MS } from '@mens-social/core/days';
 import type { Day } from '@mens-social/core/days';
 import { LRUCache } from 'lru-cache';
 
@@ -21,6 +21,35 @@ export function dayIn(timezone: string, ms: number): Day {
   return offset === undefined
     ? calendars.memo(timezone).format(ms)
     : calendars.memo('UTC').format(ms + offset * MINUTE_MS);
+}
+
+const clocks = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 600,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }),
+});
+
+function offsetMsAt(timezone: string, ms: number): number {
+  const zoneName = (): string => clocks.memo(timezone).format(ms).split(' ').at(-1) ?? '';
+  return (offsetOf(timezone) ?? offsetOf(zoneName()) ?? 0) * MINUTE_MS;
+}
+
+const moments = new LRUCache<string, number>({ max: 20_000 });
+
+/**
+ * The moment when a clock in `timezone` shows `time` (`HH:mm`) on `day`. As on a phone, a time that a clock change
+ * repeats is the first of the two, and one that it skips comes that much later.
+ */
+export function momentIn(timezone: string, day: Day, time: string): number {
+  const key = `${timezone} ${day} ${time}`;
+  let moment = moments.get(key);
+  if (moment === undefined) {
+    const shown = Date.parse(`${day}T${time}:00Z`);
+    const byOldOffset = shown - offsetMsAt(timezone, shown - DAY_MS);
+    const byNewOffset = shown - offsetMsAt(timezone, byOldOffset);
+    moment = byNewOffset + offsetMsAt(timezone, byNewOffset) === shown ? byNewOffset : byOldOffset;
+    moments.set(key, moment);
+  }
+  return moment;
 }
 
 function isKnownZone(timezone: string): boolean {

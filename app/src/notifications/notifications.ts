@@ -11,9 +11,12 @@ import { eventsPulled } from '@/store/accounts/pull';
 import { checkInWrites } from '@/store/checkins/writes';
 import { onNewDay } from '@/sync/clock';
 import { groupsQuery } from '@/queries/groups';
+import { useSentCode } from './email';
 import { replayEvents, useReplayed } from './replay';
 import { canNotify, checkPermission, useInvitation, usePushPermission } from '@/store/accounts/push-permission';
 import { queryClient } from '@/queries/client';
+import { usePlan } from '@/store/reading/plan';
+import { useCatalogue } from '@/store/reading/translations';
 import { onReadsChange } from '@/store/reading/reads';
 import { reconcileReminders, useReminderLog } from './reminders';
 import { joinParts, whileAccountOpen } from '@/sync/account-parts';
@@ -68,7 +71,7 @@ function showNotifications(items: NotificationItem[]): void {
   });
 }
 
-export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, {
+export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, useSentCode, {
   run: () => [eventsPulled.on(showNotifications)],
 });
 
@@ -107,6 +110,9 @@ export function watchNotifications(): () => void {
     onNewDay(refreshReminders),
     onReadsChange(refreshReminders),
     push.onReceive(refreshReminders),
+    // One of these changes whenever a pull brings a day's verse or takes one away.
+    usePlan.subscribe(refreshReminders),
+    useCatalogue.subscribe(refreshReminders),
     useSettings.subscribe(refreshReminders),
     checkInWrites.subscribe(refreshReminders),
     // The pull reports a new timezone, and the user comes back with it.

@@ -12,6 +12,7 @@ import { checkInWrites } from '@/store/checkins/writes';
 import { groupsQuery } from '@/queries/groups';
 import { createAccountStore } from '@/sync/account-store';
 import { queryClient } from '@/queries/client';
+import { plannedVerse } from '@/store/reading/plan';
 import { isDayRead } from '@/store/reading/reads';
 import { useSettings } from '@/store/settings';
 
@@ -84,6 +85,7 @@ export async function reconcileReminders(allowed: boolean): Promise<void> {
   const facts: ReminderFacts = {
     settings: useSettings.getState(),
     hasRead: isDayRead,
+    hasVerse: (day) => plannedVerse(day) !== null,
     groups: groups.map(withQueuedCheckIns),
   };
   const fired = firedAround(today, now);

@@ -1,4 +1,7 @@
+import { pathToOpen } from '@mens-social/core/activity/paths';
+import { localDay } from '@mens-social/core/days';
 import { createSignal } from '@/utils/signal';
+import { logError } from './log';
 import type { LocalNotification, PushChannel, PushPermission } from './push-channel';
 
 /** A timer stands still while the computer sleeps, so the clock is read at least this often. */
@@ -11,9 +14,7 @@ const PERMISSIONS: Record<NotificationPermission, PushPermission> = {
 };
 
 const waiting = new Map<string, LocalNotification & { at: number }>();
-const showing = new Set<Notification>();
 const received = createSignal<[LocalNotification]>();
-const opened = createSignal<[LocalNotification]>();
 const unshown = createSignal<[LocalNotification]>();
 let listeners = 0;
 let nextLook: ReturnType<typeof setTimeout> | undefined;
@@ -21,36 +22,35 @@ let nextLook: ReturnType<typeof setTimeout> | undefined;
 /** Where the browser has no notifications there is nothing to ask for: toasts need no permission. */
 const permission = (): PushPermission => ('Notification' in window ? PERMISSIONS[Notification.permission] : 'granted');
 
-function showInSystem(notification: LocalNotification): boolean {
+/** Phone browsers let only a service worker show a notification. A page on plain HTTP has none. */
+const serviceWorker = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  navigator.serviceWorker?.getRegistration();
+
+async function showInSystem(notification: LocalNotification): Promise<boolean> {
   if (window.Notification?.permission !== 'granted') return false;
-  try {
-    const shown = new Notification(notification.title, { body: notification.body, tag: notification.id });
-    showing.add(shown);
-    shown.onclose = () => showing.delete(shown);
-    shown.onclick = () => {
-      window.focus();
-      shown.close();
-      opened.emit(notification);
-    };
-    return true;
-  } catch {
-    // Phone browsers allow only a service worker to construct one.
-    return false;
-  }
+  const worker = await serviceWorker();
+  if (!worker?.active) return false;
+  const { id, title, body } = notification;
+  // The worker reads `data` on a tap: see public/notification-taps.js.
+  await worker.showNotification(title, { body, tag: id, data: { notification, path: pathToOpen(notification) } });
+  return true;
 }
 
-function show(notification: LocalNotification): void {
-  if (!showInSystem(notification)) unshown.emit(notification);
+async function show(notification: LocalNotification): Promise<void> {
+  const shown = await showInSystem(notification).catch((error: unknown) => logError('showing a notification', error));
+  if (!shown) unshown.emit(notification);
   received.emit(notification);
 }
 
 function showWhatIsDue(): void {
   const now = Date.now();
-  for (const notification of [...waiting.values()].filter(({ at }) => at <= now)) {
-    waiting.delete(notification.id);
-    // Nobody listens in a tab that another has taken over from, and yesterday's reminder helps no one.
-    if (listeners > 0 && new Date(notification.at).toDateString() === new Date(now).toDateString()) show(notification);
-  }
+  const due = [...waiting.values()].filter(({ at }) => at <= now);
+  for (const { id } of due) waiting.delete(id);
+  // After a sleep several may be due. Only the latest still helps, and only if it is today's.
+  const latest = Math.max(...due.map(({ at }) => at));
+  // Nobody listens in a tab that another has taken over from.
+  if (due.length > 0 && listeners > 0 && localDay(latest) === localDay(now))
+    for (const reminder of due.filter(({ at }) => at === latest)) void show(reminder);
   clearTimeout(nextLook);
   if (waiting.size === 0) return;
   nextLook = setTimeout(showWhatIsDue, Math.min(LOOK_EVERY_MS, ...[...waiting.values()].map(({ at }) => at - now)));
@@ -79,8 +79,8 @@ export const push: PushChannel = {
 
   async clear() {
     waiting.clear();
-    showing.forEach((shown) => shown.close());
-    showing.clear();
+    if (window.Notification?.permission !== 'granted') return;
+    for (const shown of (await (await serviceWorker())?.getNotifications()) ?? []) shown.close();
   },
 
   onReceive(handler) {
@@ -92,7 +92,13 @@ export const push: PushChannel = {
     };
   },
 
-  onOpen: opened.on,
+  onOpen(handler) {
+    const onMessage = ({ data }: MessageEvent<{ tapped?: LocalNotification }>): void => {
+      if (data.tapped) handler(data.tapped);
+    };
+    navigator.serviceWorker?.addEventListener('message', onMessage);
+    return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
+  },
 
   onUnshown: unshown.on,
 };

@@ -6,5 +6,7 @@ export const aboutSchema = z.object({
   minimumAge: z.int(),
   /** Null on a server that promises no answer to reports. */
   reportResponseHours: z.int().nullable(),
+  /** Whether a man can have his reminders and Activity by email. */
+  offersEmail: z.boolean(),
 });
 export type About = z.infer<typeof aboutSchema>;

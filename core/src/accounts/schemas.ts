@@ -124,6 +124,8 @@ export const userSettingsSchema = z.object({
   milestoneOn: z.boolean(),
   /** Sharpens, comments, join requests and approvals. */
   socialOn: z.boolean(),
+  /** Reminders and Activity also come by email. It can be true only once he has confirmed his address. */
+  emailOn: z.boolean(),
   /** The code of his Bible, such as "KJV". With none he reads the server's default. */
   translation: textSchema('The translation', 40).nullable(),
 });
@@ -136,6 +138,7 @@ export const DEFAULT_USER_SETTINGS: UserSettings = {
   groupReminderOn: true,
   milestoneOn: true,
   socialOn: true,
+  emailOn: false,
   translation: null,
 };
 

@@ -6,7 +6,7 @@ import { weekCounts, type OwnWeek } from '../groups/scoring';
 import { addDays, localDay, localMoment, type Day } from '../days';
 
 /** Four kinds for this many days stay within the 64 pending notifications that iOS keeps. */
-const REMINDER_DAYS = 14;
+export const REMINDER_DAYS = 14;
 
 export type ReminderKind = 'verse' | 'noon_nudge' | 'evening_nudge' | 'check_in';
 
@@ -32,10 +32,12 @@ export interface ReminderGroup extends OwnWeek {
 export interface ReminderFacts {
   settings: Pick<UserSettings, 'verseReminderTime' | 'verseReminderOn' | 'nudgesOn' | 'groupReminderOn'>;
   hasRead(day: Day): boolean;
+  /** False only for a day that is known to have none. */
+  hasVerse(day: Day): boolean;
   groups: ReminderGroup[];
 }
 
-type DailyReminder = Omit<Reminder, 'id' | 'at'> & { time: string };
+export type DailyReminder = Omit<Reminder, 'id' | 'at'> & { time: string };
 
 const CHECK_IN = { kind: 'check_in', time: '19:00', title: 'Time to check in' } as const;
 const VERSE_WAITING = { title: 'The pot is on', body: 'Today’s verse is ready for you.' };
@@ -50,9 +52,12 @@ const NUDGES: DailyReminder[] = [
   },
 ];
 
-function verseReminders({ settings, hasRead }: ReminderFacts, day: Day): DailyReminder[] {
+export const isNudge = (kind: ReminderKind): boolean => NUDGES.some((nudge) => nudge.kind === kind);
+
+function verseReminders({ settings, hasRead, hasVerse }: ReminderFacts, day: Day): DailyReminder[] {
   const time = settings.verseReminderTime;
   const read = hasRead(day);
+  if (!read && !hasVerse(day)) return [];
   const reminder: DailyReminder = { kind: 'verse', time, ...(read ? VERSE_READ : VERSE_WAITING) };
   const nudges = settings.nudgesOn && !read ? NUDGES : [];
   return settings.verseReminderOn ? [reminder, ...nudges.filter((nudge) => nudge.time > time)] : nudges;
@@ -76,19 +81,28 @@ function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyR
   return [{ ...CHECK_IN, ...about }];
 }
 
-/** What can repeat every day with no word of what he has done, as in a calendar. A nudge cannot. */
-export function standingReminders(settings: ReminderFacts['settings']): DailyReminder[] {
-  const verse: DailyReminder = { kind: 'verse', time: settings.verseReminderTime, ...VERSE_WAITING };
+/** For a calendar, which repeats them daily and cannot know whether he has read, or whether there is a verse. */
+export function standingReminders(settings: ReminderFacts['settings'], inGroup: boolean): DailyReminder[] {
+  const time = settings.verseReminderTime;
+  const verse: DailyReminder = { ...VERSE_WAITING, kind: 'verse', time, body: 'Take a minute in the Word.' };
   const checkIn: DailyReminder = { ...CHECK_IN, body: 'Tell your brothers what you did today.' };
-  return [...(settings.verseReminderOn ? [verse] : []), ...(settings.groupReminderOn ? [checkIn] : [])];
+  return [...(settings.verseReminderOn ? [verse] : []), ...(settings.groupReminderOn && inGroup ? [checkIn] : [])];
 }
 
-/** Every reminder that `day` calls for on this device's clock, whether or not its time has passed. */
-export function remindersOn(facts: ReminderFacts, day: Day): Reminder[] {
+/** Every time of day at which these settings could bring a reminder. */
+export const reminderTimes = (settings: ReminderFacts['settings']): string[] =>
+  [...standingReminders(settings, true), ...(settings.nudgesOn ? NUDGES : [])].map(({ time }) => time);
+
+/** Every reminder that `day` calls for, whether or not its time has passed. The clock is this device's by default. */
+export function remindersOn(
+  facts: ReminderFacts,
+  day: Day,
+  momentOf = (time: string): number => localMoment(day, time).getTime(),
+): Reminder[] {
   return [...verseReminders(facts, day), ...checkInReminders(facts, day)].map(({ time, ...reminder }) => ({
     ...reminder,
     id: `${reminder.kind}:${day}`,
-    at: localMoment(day, time).getTime(),
+    at: momentOf(time),
   }));
 }
 

@@ -78,7 +78,7 @@ export async function recordActivity(ctx: Context, trx: Trx, event: ActivityEven
   if (items.length === 0) return;
   const stored = await trx
     .insertInto('activity')
-    .values(items)
+    .values(event.silent ? items.map((item) => ({ ...item, silent: 1 })) : items)
     .onConflict((conflict) =>
       conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) =>
         rules.gathers

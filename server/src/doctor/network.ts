@@ -1,5 +1,5 @@
-import { createTransport } from 'nodemailer';
 import { errorCode } from '../errors';
+import { reachMailServer } from '../mail';
 import type { Check } from './finding';
 
 const WAIT_MS = 10_000;
@@ -15,8 +15,7 @@ export const checkMail: Check = async ({ smtpUrl }) => {
     ];
   const { host, username } = new URL(smtpUrl);
   try {
-    const limits = { connectionTimeout: WAIT_MS, greetingTimeout: WAIT_MS, socketTimeout: WAIT_MS };
-    await createTransport({ url: smtpUrl, ...limits }).verify();
+    await reachMailServer(smtpUrl);
     return [{ saw: username ? `${host} accepts the sign-in.` : `${host} answers. SMTP_URL names no user to sign in.` }];
   } catch (error) {
     return [

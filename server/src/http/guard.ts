@@ -22,6 +22,7 @@ const PUBLIC_ROUTES = new Set([
   '/terms',
   '/child-safety',
   '/delete-account',
+  '/unsubscribe/:key',
   // The browser build.
   '/',
   '/*',

@@ -1,6 +1,7 @@
 import { aboutSchema } from '@mens-social/core/accounts/about';
 import type { Context } from '../context';
 import type { App } from '../http/app-type';
+import { offersEmail } from '../user-settings/mailbox';
 import { childSafetyPage } from './child-safety-page';
 import { HTML } from './page';
 import { privacyPage } from './privacy-page';
@@ -17,10 +18,10 @@ export function legalRoutes(app: App, { settings }: Context): void {
     '/about',
     {
       schema: {
-        summary: "The operator's contact, the minimum age, and how soon a report is answered",
+        summary: "The operator's contact, the minimum age, how soon a report is answered, and whether email is offered",
         response: { 200: aboutSchema },
       },
     },
-    () => ({ contact, minimumAge, reportResponseHours }),
+    () => ({ contact, minimumAge, reportResponseHours, offersEmail: offersEmail(settings) }),
   );
 }

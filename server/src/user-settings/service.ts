@@ -4,11 +4,12 @@ import { settingKind, withSettings, type Setting } from '@mens-social/core/recor
 import { loadLibrary } from '../bibles/library';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { invalid } from '../errors';
+import { invalid, RefusalError } from '../errors';
 import type { SignedInUser } from '../signed-in-user';
 import { recordIn, rowsOf } from '../sync/queries';
 import { requireValid, type RecordRules } from '../sync/rules';
 import { writeAs, writeRecord } from '../sync/write';
+import { hasMailbox, replanMailbox, requireEmailOffered, switchMailbox } from './mailbox';
 
 async function requireBible(db: Db, wanted: unknown): Promise<void> {
   const codes = (await loadLibrary(db)).bibles.map(({ code }) => code);
@@ -18,13 +19,19 @@ async function requireBible(db: Db, wanted: unknown): Promise<void> {
 
 export const settingRules: RecordRules<Setting> = {
   kind: settingKind,
-  async admit(setting, _known, { trx }) {
+  async admit(setting, _known, { trx, user }) {
     if (!Object.hasOwn(DEFAULT_USER_SETTINGS, setting.id)) throw invalid('There is no such setting.');
     requireValid(userSettingsSchema.partial(), { [setting.id]: setting.value });
     if (setting.id === 'translation' && setting.value !== null) await requireBible(trx, setting.value);
+    // A phone sends this to a restored server that lacks his confirmation. Its switch must then show as off.
+    if (setting.id === 'emailOn' && setting.value && !(await hasMailbox(trx, user.id)))
+      return { ...setting, value: false, at: setting.at + 1 };
     return setting;
   },
-  async derive(settings, { trx, user }) {
+  async derive(settings, { trx, user, now }) {
+    const email = settings.find(({ id }) => id === 'emailOn');
+    if (email) await switchMailbox(trx, user.id, email.value === true, now);
+    await replanMailbox(trx, user.id, now);
     if (!settings.some(({ id }) => id === 'translation')) return;
     trx.hintSync(user.id, 'plan');
     trx.hintSync(user.id, 'scripture');
@@ -59,6 +66,11 @@ export function editUserSettings(
   { updatedAt, ...changes }: SettingsEdit,
 ): Promise<UserSettings> {
   return writeAs(ctx, user, async (scope) => {
+    if (changes.emailOn) {
+      requireEmailOffered(ctx.settings);
+      if (!(await hasMailbox(scope.trx, user.id)))
+        throw new RefusalError(409, 'email_unconfirmed', 'Confirm your email address with a code first.');
+    }
     for (const [id, value] of Object.entries(changes))
       await writeRecord(scope, settingRules, {
         id,

@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { TimeField } from '@/components/common/PickerField';
 import { Row, RowGroup, SwitchRow } from '@/components/common/Rows';
 import { toastError } from '@/components/common/toast';
+import { EmailCodeStep } from '@/components/reminders/EmailCodeStep';
+import { useTurnEmailOn } from '@/components/reminders/useTurnEmailOn';
 import { useNotificationPermission, type NotificationPermissionControls } from '@/hooks/useNotificationPermission';
+import { forgetCode, useAwaitsCode } from '@/notifications/email';
+import { useAbout } from '@/queries/about';
+import { useMe } from '@/store/accounts/account';
 import { changeSettings, useSettings } from '@/store/settings';
 import { space } from '@/theme';
 
@@ -26,10 +31,29 @@ function remedy({ permission, ask, openSettings }: NotificationPermissionControl
   return { detail: 'Allow them in your browser’s settings for this site' };
 }
 
+function EmailSetting({ turnOff }: { turnOff: () => void }): ReactElement {
+  const { email } = useMe();
+  const isOn = useSettings((settings) => settings.emailOn);
+  const awaitsCode = useAwaitsCode() && !isOn;
+  const { turnOn, busy } = useTurnEmailOn();
+  return (
+    <>
+      <SwitchRow
+        label="Also by email"
+        detail={busy ? 'One moment…' : `Reminders, and word from your brothers that you have not seen, to ${email}`}
+        value={isOn}
+        onChange={isOn ? turnOff : awaitsCode ? forgetCode : turnOn}
+      />
+      {awaitsCode && <EmailCodeStep />}
+    </>
+  );
+}
+
 export function NotificationSettings(): ReactElement {
   const settings = useSettings();
   const { mutate: change } = useMutation({ mutationFn: changeSettings, onError: toastError });
   const controls = useNotificationPermission();
+  const offersEmail = useAbout()?.offersEmail;
   const off = controls.permission === 'denied' || controls.permission === 'undecided';
 
   return (
@@ -45,6 +69,7 @@ export function NotificationSettings(): ReactElement {
       {TOGGLES.map(({ name, ...wording }) => (
         <SwitchRow key={name} {...wording} value={settings[name]} onChange={(on) => change({ [name]: on })} />
       ))}
+      {offersEmail && <EmailSetting turnOff={() => change({ emailOn: false })} />}
     </RowGroup>
   );
 }
