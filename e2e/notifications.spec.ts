@@ -1,6 +1,8 @@
+import { launchOptions } from '../scripts/browser';
 import { expect, ok, test, type Member, type Phone } from './support/fixtures';
 
-test.use({ now: '2027-01-06T06:00:00Z' });
+// The headless shell shows no notifications, so these run in the whole browser.
+test.use({ now: '2027-01-06T06:00:00Z', launchOptions: launchOptions() });
 
 const NOTIFYING = { serviceWorkers: 'allow', permissions: ['notifications'] } as const;
 

@@ -58,7 +58,9 @@ async function note(ctx: Context, man: Recipient, progress: Partial<Recipient>):
 }
 
 async function mailActivityTo(round: Round, man: Recipient): Promise<Outcome> {
-  const { ctx, now } = round;
+  const { ctx } = round;
+  // A long round can run past 22:00.
+  const now = ctx.now();
   const today = dayIn(man.timezone, now);
   const morning = momentIn(man.timezone, today, MORNING);
   if (now < morning) return note(ctx, man, { activityDueAt: morning });
@@ -81,13 +83,13 @@ async function mailActivityTo(round: Round, man: Recipient): Promise<Outcome> {
     .limit(ITEMS_LISTED + 1)
     .execute();
   const items = unseen.filter(({ kind }) => settings[switchOf(kind)]);
-  const activityMailedUpTo = now - UNSEEN_FOR_MS;
+  const activityMailedUpTo = round.now - UNSEEN_FOR_MS;
   if (items.length === 0) return note(ctx, man, { activityMailedUpTo });
   return round.send(man, {
     subject: 'Word from your brothers',
     text: textOf(ctx, items),
     entries: [{ kind: 'email:activity', key: `${today}:${sentToday.length + 1}` }],
-    progress: { activityMailedUpTo, activityDueAt: ctx.now() + HOUR_MS },
+    progress: { activityMailedUpTo, activityDueAt: now + HOUR_MS },
   });
 }
 
