@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, localDay } from '@mens-social/core/days';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { publishVerses } from '../../../server/src/reading/publish';
 import { ok, startServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
 
@@ -102,4 +103,21 @@ test('a queued check-in cancels that day’s 19:00 reminder, and his groups are 
   stop();
   expect(pending.get('check_in:2026-06-16')).toMatchObject({ groupId: group.id });
   expect(phone.requests.filter(({ line }) => line === 'GET /groups')).toHaveLength(1);
+});
+
+test('a day has reminders about its verse only once the editor has given it one', async () => {
+  Object.assign(server.env, { STARTER_VERSES: 'off' });
+  await server.restart();
+  const publish = (date) =>
+    publishVerses(server.ctx, [{ date, reference: 'Mark 1:35', text: 'Typed', reflection: '', translation: 'WEB' }]);
+  await publish('2026-06-16');
+  const { phone, pending } = await openPhone(await server.signUp({ timezone }));
+  const stop = phone.stores.watchNotifications();
+  const days = () => [...new Set([...pending.keys()].map((id) => id.slice(-5)))].sort();
+  await vi.waitFor(() => expect(days()).toEqual(['06-16']), 10_000);
+
+  await publish('2026-06-18');
+  await phone.stores.syncNow();
+  await vi.waitFor(() => expect(days()).toEqual(['06-16', '06-18']), 10_000);
+  stop();
 });
