@@ -123,6 +123,7 @@ describe('the pages', () => {
       contact: 'Office <office@example.org>',
       minimumAge: 18,
       reportResponseHours: 24,
+      offersEmail: false,
     });
   });
 

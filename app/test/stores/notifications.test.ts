@@ -40,6 +40,7 @@ async function openPhone(man) {
       ...(await import('@/store/reading/reads')),
       ...(await import('@/store/checkins/writes')),
       ...(await import('@/store/settings')),
+      ...(await import('@/sync/pull')),
     };
   });
   phone.timezone = timezone;

@@ -7,6 +7,8 @@ import { errorCode, RefusalError } from '../errors';
 import { sendMail } from '../mail';
 import type { SignedInUser } from '../signed-in-user';
 import { spend } from '../throttle';
+import { closeMailbox } from '../user-settings/email-off';
+import { confirmMailbox } from '../user-settings/mailbox';
 import { emailTaken, findUserByEmail, loadUser, presentUser } from '../users/queries';
 import { lockUser } from '../users/revision';
 import { isLiveCode, newCode, wrongCode } from './codes';
@@ -33,41 +35,64 @@ async function setEmail(trx: Trx, userId: string, email: string): Promise<User> 
   );
 }
 
+/** Replaces any code that he was sent before. */
+export async function storeCode(
+  ctx: Context,
+  trx: Trx,
+  userId: string,
+  email: string,
+  codeHash: string,
+): Promise<void> {
+  await spend(ctx, trx, [
+    { key: `email change by ${userId}`, limit: CODES_PER_HOUR },
+    { key: `email change to ${email}`, limit: CODES_PER_HOUR },
+  ]);
+  const waiting = {
+    email,
+    codeHash,
+    triesLeft: TRIES_PER_CODE,
+    expiresAt: ctx.now() + RESET_CODE_MINUTES * MINUTE_MS,
+  };
+  await trx
+    .insertInto('emailChanges')
+    .values({ userId, ...waiting })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(waiting))
+    .execute();
+}
+
+export async function mailCode(
+  ctx: Context,
+  to: { id: string; email: string },
+  subject: string,
+  text: string,
+): Promise<void> {
+  try {
+    await sendMail(ctx, to, subject, text);
+  } catch (error) {
+    ctx.log.warn({ userId: to.id, code: errorCode(error) }, 'A confirmation email was not sent');
+    throw new RefusalError(503, 'mail_failed', 'The code could not be sent. Check the address, or try again later.');
+  }
+}
+
 export async function requestEmailChange(
   ctx: Context,
   user: SignedInUser,
   { email, password }: EmailChange,
 ): Promise<EmailChangeAnswer> {
-  if (!ctx.settings.smtpUrl)
-    return { codeSent: false, user: await withPassword(ctx, user, password, (trx) => setEmail(trx, user.id, email)) };
+  if (!ctx.settings.smtpUrl) {
+    const change = (trx: Trx): Promise<User> =>
+      closeMailbox(ctx, trx, user.id).then(() => setEmail(trx, user.id, email));
+    return { codeSent: false, user: await withPassword(ctx, user, password, change) };
+  }
   const code = newCode();
   const codeHash = await hashSecret(code, user.id);
   await withPassword(ctx, user, password, async (trx) => {
     const holder = await findUserByEmail(trx, email);
     if (holder?.id === user.id) throw new RefusalError(409, 'email_taken', 'That is your email already.');
     if (holder) throw emailTaken();
-    await spend(ctx, trx, [
-      { key: `email change by ${user.id}`, limit: CODES_PER_HOUR },
-      { key: `email change to ${email}`, limit: CODES_PER_HOUR },
-    ]);
-    const waiting = {
-      email,
-      codeHash,
-      triesLeft: TRIES_PER_CODE,
-      expiresAt: ctx.now() + RESET_CODE_MINUTES * MINUTE_MS,
-    };
-    await trx
-      .insertInto('emailChanges')
-      .values({ userId: user.id, ...waiting })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet(waiting))
-      .execute();
+    await storeCode(ctx, trx, user.id, email, codeHash);
   });
-  try {
-    await sendMail(ctx, { id: user.id, email }, 'Confirm your new email address', letter(code));
-  } catch (error) {
-    ctx.log.warn({ userId: user.id, code: errorCode(error) }, 'A confirmation email was not sent');
-    throw new RefusalError(503, 'mail_failed', 'The code could not be sent. Check the address, or try again later.');
-  }
+  await mailCode(ctx, { id: user.id, email }, 'Confirm your new email address', letter(code));
   return { codeSent: true, user: presentUser(await loadUser(ctx.db, user.id)) };
 }
 
@@ -93,6 +118,7 @@ export async function confirmEmailChange(ctx: Context, userId: string, code: str
       .returning('email')
       .executeTakeFirst();
     if (!confirmed) throw wrongCode();
+    await confirmMailbox(trx, userId, confirmed.email);
     const before = await loadUser(trx, userId);
     if (before.email === confirmed.email) return presentUser(before);
     await tellOldAddress(ctx, trx, before);

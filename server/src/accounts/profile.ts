@@ -7,6 +7,7 @@ import { invalid } from '../errors';
 import { keepRankingsFrozen } from '../feed/standings';
 import { setAvatar } from '../media/usage';
 import type { SignedInUser } from '../signed-in-user';
+import { replanMailbox } from '../user-settings/mailbox';
 import { loadUser, presentUser } from '../users/queries';
 import type { UserRow } from '../users/queries';
 import { lockUser } from '../users/revision';
@@ -31,6 +32,7 @@ export function editProfile(ctx: Context, user: SignedInUser, { utcOffset, ...ed
   return ctx.write(async (trx) => {
     await lockUser(trx, userId);
     if (edit.timezone !== undefined) await keepRankingsFrozen(ctx, trx, userId);
+    if (edit.timezone !== undefined) await replanMailbox(trx, userId, ctx.now());
     if (edit.displayName !== undefined) await broadcastMember(ctx, trx, userId);
     if (edit.photoKey !== undefined) await setAvatar(ctx, trx, userId, edit.photoKey);
     return updateUser(trx, userId, edit, user.tokenHash);
