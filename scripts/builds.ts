@@ -91,6 +91,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
     // A page loads all that it uses at its start, so an open one needs nothing more from the release before.
     skipWaiting: true,
     clientsClaim: true,
+    importScripts: ['notification-taps.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

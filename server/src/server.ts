@@ -18,6 +18,9 @@ import { createContext } from './context';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { claimDataFolder } from './db/sole-server';
+import { emailData } from './email/personal-data';
+import { emailRoutes } from './email/routes';
+import { unsubscribePageRoutes } from './email/unsubscribe-page';
 import { notFound } from './errors';
 import { groupData } from './groups/personal-data';
 import { groupRoutes } from './groups/routes';
@@ -96,6 +99,7 @@ export const PERSONAL_DATA: PersonalData[] = [
   keptVerseData,
   { collect: () => ({}), erase: [eraseRows('records', 'userId')] },
   supportData,
+  emailData,
   accountData,
 ];
 
@@ -117,6 +121,7 @@ const FEATURES: ((app: App, ctx: Context) => void | Promise<void>)[] = [
   authRoutes,
   (app, ctx) => accountRoutes(app, ctx, PERSONAL_DATA),
   activityRoutes,
+  emailRoutes,
   supportRoutes,
   verseRoutes,
   noteRoutes,
@@ -182,6 +187,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     await pageRoutes(scope, ctx, options.webRoot);
     legalRoutes(scope, ctx);
     deletionPageRoutes(scope, ctx, PERSONAL_DATA);
+    await scope.register(async (page: App) => unsubscribePageRoutes(page, ctx));
   });
   return { app, ctx };
 }

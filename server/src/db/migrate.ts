@@ -24,6 +24,7 @@ import { up as noticesAndPrayers } from './migrations/019-notices-and-prayers';
 import { up as sectionVersions } from './migrations/020-section-versions';
 import { up as groupWeek } from './migrations/021-group-week';
 import { up as passwordChanges } from './migrations/022-password-changes';
+import { up as email } from './migrations/023-email';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -49,6 +50,7 @@ const MIGRATIONS = [
   sectionVersions,
   groupWeek,
   passwordChanges,
+  email,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */

@@ -1,4 +1,5 @@
-import { placeOf, type ActivityPlace } from '@mens-social/core/activity/kinds';
+import type { ActivityPlace } from '@mens-social/core/activity/kinds';
+import { placeToOpen } from '@mens-social/core/activity/paths';
 import type { LocalNotification } from '@/platform/push-channel';
 import { markActivityRead } from '@/queries/activity';
 import { navigationRef } from '@/routes/ref';
@@ -21,7 +22,7 @@ const OPENERS: Record<ActivityPlace, (pointer: Pointer) => void> = {
 
 /** For an item, its notification or a reminder. A thread or group that has gone since says so on its own screen. */
 export function openPlace(pointer: Pointer): void {
-  OPENERS[pointer.kind === 'check_in' ? 'group' : placeOf(pointer)](pointer);
+  OPENERS[placeToOpen(pointer)](pointer);
   void markActivityRead(({ id }) => id === pointer.id);
 }
 
