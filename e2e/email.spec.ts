@@ -31,7 +31,7 @@ test('with the app closed he gets his reminder and word of a comment, opens its 
   await inspect(phone, 'email-offer', 'Remind me by email');
   await phone.tapTwice(phone.button('Remind me by email'));
   await expect(phone.field('Code')).toBeVisible();
-  await expect.poll(() => phone.stored()).toContain('email-code');
+  await expect.poll(() => phone.stored()).toContain('awaited-codes');
   expect(smtp.received).toHaveLength(1);
 
   // The phone closes the app while he reads his mail.

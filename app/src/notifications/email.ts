@@ -1,44 +1,32 @@
 // Turning email on needs the server's answer. Turning it off is a change of settings like any other.
-import { RESET_CODE_MINUTES, type EmailConfirmation } from '@mens-social/core/accounts/schemas';
-import { MINUTE_MS } from '@mens-social/core/days';
-import { z } from 'zod';
+import type { EmailConfirmation } from '@mens-social/core/accounts/schemas';
 import { emailApi } from '@/api/email';
-import { ApiError, tolerate } from '@/api/errors';
-import { deviceNow } from '@/platform/device';
+import { ApiError } from '@/api/errors';
 import { useAccount, useMe } from '@/store/accounts/account';
+import { awaitCode, stopAwaitingCode, useAwaitedCode } from '@/store/accounts/awaited-codes';
 import { countCode } from '@/store/accounts/mailed-codes';
 import { confirmEmail } from '@/store/accounts/profile';
-import { createAccountStore } from '@/sync/account-store';
 import { syncNow } from '@/sync/pull';
-
-/** The code that he has yet to enter. It is stored because a phone may close the app while he reads his mail. */
-export const useSentCode = createAccountStore('email-code', z.object({ to: z.string(), expiresAt: z.number() }), {
-  to: '',
-  expiresAt: 0,
-});
 
 export function useAwaitsCode(): boolean {
   const { email } = useMe();
-  const { to, expiresAt } = useSentCode();
-  return to === email && deviceNow() < expiresAt;
+  return useAwaitedCode('ownEmail')?.email === email;
 }
 
 export async function sendCode(): Promise<void> {
   await emailApi.sendCode();
   const to = useAccount.getState().user?.email ?? '';
   countCode(to);
-  await tolerate('noting a code', useSentCode.save({ to, expiresAt: deviceNow() + RESET_CODE_MINUTES * MINUTE_MS }));
+  awaitCode('ownEmail', to);
 }
 
-export async function forgetCode(): Promise<void> {
-  await tolerate('forgetting a code', useSentCode.save({ to: '', expiresAt: 0 }));
-}
+export const forgetCode = (): void => stopAwaitingCode('ownEmail');
 
 async function switchOn(): Promise<void> {
   await emailApi.turnOn();
   // The server does not tell a phone of its own change.
   await syncNow();
-  await forgetCode();
+  forgetCode();
 }
 
 /** Answers false if he has been sent a code that he must enter first. */

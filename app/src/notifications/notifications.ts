@@ -11,7 +11,6 @@ import { eventsPulled } from '@/store/accounts/pull';
 import { checkInWrites } from '@/store/checkins/writes';
 import { onNewDay } from '@/sync/clock';
 import { groupsQuery } from '@/queries/groups';
-import { useSentCode } from './email';
 import { replayEvents, useReplayed } from './replay';
 import { canNotify, checkPermission, useInvitation, usePushPermission } from '@/store/accounts/push-permission';
 import { queryClient } from '@/queries/client';
@@ -71,7 +70,7 @@ function showNotifications(items: NotificationItem[]): void {
   });
 }
 
-export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, useSentCode, {
+export const notificationsPart = joinParts(useReplayed, useInvitation, useReminderLog, {
   run: () => [eventsPulled.on(showNotifications)],
 });
 

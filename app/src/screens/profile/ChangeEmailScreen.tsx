@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { EmailField, PasswordField } from '@/components/accounts/AccountFields';
 import { CodeStep } from '@/components/accounts/CodeStep';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { FormError } from '@/components/common/FormError';
 import { BackHeader } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
@@ -51,9 +52,11 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     <Screen header={<BackHeader title="Change email" />}>
       {awaited ? (
         <>
+          <Card feature>
+            <Text>{`A code was sent to ${awaited.email}. Until you enter it, you sign in with ${email}.`}</Text>
+          </Card>
           <CodeStep
             email={awaited.email}
-            explanation={`A code was sent to ${awaited.email}. Until you enter it, you sign in with ${email}.`}
             confirm={(confirmation) => confirmEmail(confirmation).then(close)}
             resend={resend}
           />

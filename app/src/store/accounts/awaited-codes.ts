@@ -11,7 +11,7 @@ import { deviceDisk } from '@/sync/disk';
 
 const KEY = 'awaited-codes';
 
-const purposeSchema = z.enum(['reset', 'newEmail']);
+const purposeSchema = z.enum(['reset', 'newEmail', 'ownEmail']);
 type Purpose = z.infer<typeof purposeSchema>;
 
 /** `notice` is what the server said when he asked for the code. */
