@@ -77,7 +77,9 @@ test('a failing photo store is named as the cause, for sending and for showing, 
   const [sam, dan] = await Promise.all([atFeed(runners.sam), atFeed(runners.dan)]);
   const json = { code: 'photos_unavailable', message: 'Photos cannot be stored or fetched right now.' };
   for (const { context } of [sam, dan])
-    await context.route(/\/media\b/, (route) => route.fulfill({ status: 503, json }));
+    await context.route(/\/media\b/, (route) =>
+      route.fulfill({ status: 503, json, headers: { 'x-server-time': '1' } }),
+    );
   await checkInWithPhoto(sam);
 
   for (const [phone, shown] of [

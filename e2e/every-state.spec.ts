@@ -16,7 +16,9 @@ async function slowThenFailing(phone: Phone, name: string, path: RegExp, open: (
   let fail: () => void;
   const failing = new Promise<void>((resolve) => (fail = resolve));
   const json = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
-  await phone.page.route(path, (route) => failing.then(() => route.fulfill({ status: 500, json })));
+  await phone.page.route(path, (route) =>
+    failing.then(() => route.fulfill({ status: 500, json, headers: { 'x-server-time': '1' } })),
+  );
   await open();
   await inspect(phone, `${name}-loading`, skeleton(phone));
   fail();

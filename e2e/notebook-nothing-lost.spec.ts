@@ -86,8 +86,9 @@ test('an entry edited offline stays deleted when another phone deleted it later'
   await expect(away.page.getByTestId('set-aside')).toHaveCount(0);
 });
 
-test('with storage full he is told, no save is claimed, and his text stays', async ({ sam, openNotebook }) => {
+test('offline with storage full he is told, no save is claimed, and his text stays', async ({ sam, openNotebook }) => {
   const phone = await openNotebook();
+  await phone.goOffline();
   await phone.button('Write').tap();
   const freeSpace = await phone.page.evaluateHandle(() => {
     const { put } = IDBObjectStore.prototype;
@@ -106,6 +107,7 @@ test('with storage full he is told, no save is claimed, and his text stays', asy
 
   await freeSpace.evaluate((free) => free());
   await phone.button('Save').tap();
+  await phone.goOnline();
   await expect.poll(() => serverTexts(sam)).toEqual(['No room for this']);
 });
 
@@ -175,7 +177,9 @@ test('an export of a half-synced notebook says so, or fetches the rest', async (
 test('unsent writing names a failing server as the cause, and goes at a tap', async ({ sam, openNotebook }) => {
   const phone = await openNotebook();
   const json = { code: 'internal', message: 'The server has a fault.' };
-  await phone.context.route('**/sync/notes', (route) => route.fulfill({ status: 500, json }));
+  await phone.context.route('**/sync/notes', (route) =>
+    route.fulfill({ status: 500, json, headers: { 'x-server-time': '1' } }),
+  );
   await phone.button('Write').tap();
   await save(phone, 'Call Dad');
   await expect(async () => {

@@ -28,7 +28,7 @@ test('offline, he changes his Bible, keeps verses and learns one, and his accoun
   await phone.button('Read the whole chapter').tap();
   await expect(phone.page.getByTestId('highlighted-verse')).toHaveCount(4);
   await phone.page.getByRole('checkbox', { name: /atoning sacrifice/ }).tap();
-  await inspect(phone, 'chapter-picked', '1 John 2:2');
+  await inspect(phone, 'chapter-picked', phone.page.getByRole('group', { name: '1 John 2:2' }));
   await phone.button('Keep this verse').tap();
   await phone.button('Back').tap();
 

@@ -6,6 +6,7 @@ import { lastEditOf, mergeRecords } from '../src/records/kind';
 import { blankNote, editNote, noteKind, setAsideOf } from '../src/records/note';
 import { readKind } from '../src/records/read';
 import { keptVerseKind } from '../src/records/kept-verse';
+import { readingPlaceKind } from '../src/records/reading-place';
 import { settingKind } from '../src/records/setting';
 import { tickKind } from '../src/records/tick';
 import { discard } from '../src/records/writing';
@@ -63,6 +64,12 @@ describe.each([
     keptVerseKind,
     { value: null, at: 1, id: 'k' },
     (_, choice, at) => ({ value: choice > 4 ? null : { text: `${choice}`, translation: 'WEB' }, at, id: 'k' }),
+  ],
+  [
+    readingPlaceKind.name,
+    readingPlaceKind,
+    { value: 'Mark 1:1', at: 1, id: 'p' },
+    (_, choice, at) => ({ value: `Mark 1:${choice}`, at, id: 'p' }),
   ],
 ])('%s', (_name, kind, start, change) => {
   test('every copy that three phones ever held merges to one result, in any order and any number of times', () => {

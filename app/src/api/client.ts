@@ -2,7 +2,7 @@ import { create, isAxiosError, type AxiosInstance, type AxiosResponse, type Inte
 import { serverAddress } from '@/platform/address';
 import { appVersion, deviceNow } from '@/platform/device';
 import { createSignal } from '@/utils/signal';
-import { ApiError, toApiError } from './errors';
+import { ApiError, isFromOurServer, toApiError } from './errors';
 
 const TIMEOUT_MS = 15_000;
 
@@ -46,7 +46,7 @@ function signRequest(request: InternalAxiosRequestConfig): InternalAxiosRequestC
 function acceptAnswer(response: AxiosResponse): AxiosResponse {
   const { headers, config } = response;
   // A captive portal answers 200 to anything. Taking that for an acknowledgement would drop a waiting write.
-  if (!headers['x-server-time']) throw toApiError(undefined);
+  if (!isFromOurServer(response)) throw toApiError(undefined);
   const cacheable = /max-age=[1-9]/.test(String(headers['cache-control']));
   const began = sentAt.get(config);
   if (began && !cacheable) serverTimeSeen.emit(Number(headers['x-server-time']), began, deviceNow());

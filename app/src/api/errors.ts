@@ -1,5 +1,5 @@
 import { refusalSchema } from '@mens-social/core/wire';
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosResponse } from 'axios';
 import { logError } from '@/platform/log';
 
 /** A failure with a sentence that is fit to show. */
@@ -23,6 +23,9 @@ export class ApiError extends ExplainedError {
   }
 }
 
+/** Every answer of our server has this header, refusals too. */
+export const isFromOurServer = ({ headers }: AxiosResponse): boolean => Boolean(headers['x-server-time']);
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const response = isAxiosError(error) ? error.response : undefined;
@@ -32,9 +35,12 @@ export function toApiError(error: unknown): ApiError {
       : new ApiError('unreachable', 'The server is out of reach. Check your connection and try again.');
   }
   const refusal = refusalSchema.loose().safeParse(response.data);
-  if (refusal.success) return new ApiError(refusal.data.code, refusal.data.message, response.status, refusal.data);
-  if (response.status === 413) return new ApiError('too_large', 'That is too large to send.', 413);
-  // Not our server's words: a proxy or a captive portal answered, so this is no verdict on the request.
+  if (refusal.success && isFromOurServer(response))
+    return new ApiError(refusal.data.code, refusal.data.message, response.status, refusal.data);
+  // A photo over a proxy's size limit would never get through, and he can post without it.
+  if (response.status === 413 && response.config.url === '/media')
+    return new ApiError('too_large', 'That is too large to send.', 413);
+  // A proxy or a captive portal answered. With no status, the request is retried and nobody is signed out.
   return new ApiError('garbled', 'The server is not answering properly. Try again in a moment.');
 }
 

@@ -1,5 +1,4 @@
 import type { Day } from '@mens-social/core/days';
-import { covers, chaptersTouched, passageOrNone } from '@mens-social/core/scripture/passage';
 import {
   inTranslation,
   type Chapter,
@@ -7,18 +6,10 @@ import {
   type ParallelVerse,
 } from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
-import { useKeptVerse } from '@/store/reading/kept-verses';
+import { useShallow } from 'zustand/react/shallow';
+import { dayOfKept, useKeptVerse, wordingOfKept } from '@/store/reading/kept-verses';
 import { useReading } from '@/store/reading/reads';
-import {
-  asChosen,
-  chapters,
-  chapterTitles,
-  dayId,
-  months,
-  passages,
-  replacedDays,
-  verseAmong,
-} from '@/store/reading/scripture';
+import { asChosen, chapters, dayId, months, passages, replacedDays, verseAmong } from '@/store/reading/scripture';
 import { useCached, type Shown } from '@/store/reading/scripture-cache';
 import { useTranslations } from '@/store/reading/translations';
 import { monthOf } from '@/utils/month-grid';
@@ -28,8 +19,6 @@ export interface ShownVerse extends Omit<Shown<ParallelVerse>, 'value'> {
 }
 
 const NOTHING: Shown<never> = { value: undefined, error: null, retry: () => undefined };
-/** The most chapters that open around one passage. */
-const CHAPTERS_AROUND = 5;
 
 /** A day's verse in his translation: the passage named by `reference`, else the one that he read, else the planned one. */
 export function useVerseOn(date: Day = '', reference?: string): ShownVerse {
@@ -56,30 +45,32 @@ export function useIsUnwritten(date: Day): boolean {
   return Boolean(month?.value) && !verseAmong(month?.value, date);
 }
 
-/** A passage in his translation. With a `date`, it is that day's. */
+/** A passage in his translation. With a `date`, it is that day's verse. */
 export function useExcerpt({ reference, date }: { reference?: string; date?: Day }): Shown<ParallelExcerpt> {
   const { current } = useTranslations();
   const { verse, ...day } = useVerseOn(date, reference);
-  const kept = useKeptVerse(reference ?? '');
   const [{ value: lookedUp, ...passage } = NOTHING] = useCached(passages, reference && !date ? [reference] : []);
   if (date) return { ...day, value: verse };
-  // Words that the editor typed are not the look-up's, so no other translation stands in for them.
-  const own = kept && lookedUp?.texts[kept.translation] !== kept.text ? { ...kept, texts: {} } : lookedUp;
-  return { ...passage, value: own && inTranslation(own, current, own.texts) };
+  return { ...passage, value: lookedUp && inTranslation(lookedUp, current, lookedUp.texts) };
 }
 
-/** The chapters that a reference touches, with its verses highlighted. */
-export function useChapters(reference: string): Shown<Chapter[]> {
+/** A verse that he keeps, as it now reads. One that he does not keep is looked up. */
+export function useKeptExcerpt(reference: string): Shown<ParallelExcerpt> {
+  const { current } = useTranslations();
+  const kept = useKeptVerse(reference);
+  const { value: lookedUp, ...passage } = useExcerpt({ reference });
+  const date = useReading(({ reads }) => kept && dayOfKept(kept, lookedUp, reads));
+  const { verse: daysVerse } = useVerseOn(date, reference);
+  return { ...passage, value: kept ? wordingOfKept(kept, { daysVerse, lookedUp }, current) : lookedUp };
+}
+
+/** Chapters in his translation, by title, once all of them are held. The array stays the same until one of them changes. */
+export function useChapters(titles: string[]): Shown<Chapter[]> {
   useTranslations();
-  const shown = useCached(chapters, chapterTitles(reference).slice(0, CHAPTERS_AROUND));
-  const passage = passageOrNone(reference);
-  const opened = (passage ? chaptersTouched(passage) : []).flatMap((chapter, at) => {
-    const value = shown[at]?.value;
-    const named = value?.verses.filter(({ number }) => passage && covers(passage, { chapter, verse: number }));
-    return value && named ? { ...value, highlighted: named.map(({ number }) => number) } : [];
-  });
+  const shown = useCached(chapters, titles);
+  const held = useShallow((each: typeof shown) => each.flatMap(({ value }) => value ?? []))(shown);
   return {
-    value: opened.length === shown.length ? opened : undefined,
+    value: held.length === titles.length ? held : undefined,
     error: shown.find(({ error }) => error)?.error ?? null,
     retry: () => shown.forEach(({ retry }) => retry()),
   };

@@ -43,14 +43,23 @@ export const useToday = (): Day => useCalendar((calendar) => calendar.today);
 
 export const onNewDay = (listener: () => void): (() => void) => useCalendar.subscribe(listener);
 
+/**
+ * Moves the screens to the device's day, and answers whether they were behind. Call it when he acts: timers stand still
+ * while a device sleeps, and it may wake with no foreground event.
+ */
+export function turnCalendar(): boolean {
+  const isBehind = today() !== useCalendar.getState().today;
+  if (isBehind) useCalendar.setState({ today: today() });
+  return isBehind;
+}
+
 let nextLook: ReturnType<typeof setTimeout> | undefined;
 
 // Looks at least once a minute, since travel and clock changes move midnight.
 function watchCalendar(): void {
-  const day = today();
-  if (day !== useCalendar.getState().today) useCalendar.setState({ today: day });
+  turnCalendar();
   clearTimeout(nextLook);
-  nextLook = setTimeout(watchCalendar, Math.min(localMoment(addDays(day, 1)).getTime() - deviceNow(), MINUTE_MS));
+  nextLook = setTimeout(watchCalendar, Math.min(localMoment(addDays(today(), 1)).getTime() - deviceNow(), MINUTE_MS));
 }
 
 export async function startClock(): Promise<void> {

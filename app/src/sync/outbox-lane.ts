@@ -1,9 +1,10 @@
+import { createQueue } from '@mens-social/core/queue';
 import type { Refusal } from '@mens-social/core/wire';
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { ApiError, causeOf, tolerate } from '@/api/errors';
+import { ApiError, causeOf, ExplainedError, tolerate } from '@/api/errors';
 import { backoffMs } from '@/utils/backoff';
-import { SignedOutError, type Disk } from './disk';
+import { SignedOutError, StorageFullError, type Disk } from './disk';
 import { whileAccountOpen } from './account-parts';
 import { outboxKey, readWaiting, type WaitingWrite, type WaitingWrites } from './waiting-write';
 
@@ -20,6 +21,8 @@ export interface WriteKind<Payload> {
   /** Folds a new write into the waiting one. Without it, the new one replaces it. */
   merge?(older: Payload, newer: Payload): Payload;
   batchSize?: number;
+  /** Losing these writes costs him nothing that he made, so sign-out does not warn of them. */
+  expendable?: boolean;
   /** True while the write must wait for one of another kind. */
   isHeld?(payload: Payload): boolean;
   /**
@@ -33,18 +36,19 @@ type Refusals = ReadonlyMap<string, Refusal>;
 type Batch<Payload> = [record: string, write: WaitingWrite<Payload>][];
 type Changes<Payload> = (readonly [record: string, write: WaitingWrite<Payload> | undefined])[];
 
-/** One account's progress in sending. Replaced whole when the account closes, which strands what was under way. */
+/** One account's progress in sending. It is replaced when the account closes, so work under way then has no effect. */
 interface Progress<Payload> {
   disk: Disk;
-  /** What is on disk. Only that is sent, and a failed save falls back to it. */
-  durable: Map<string, WaitingWrite<Payload>>;
+  /** Changes to the waiting writes take turns, so that the disk and the screen see them in the same order. */
+  inTurn: ReturnType<typeof createQueue>;
+  closed: AbortController;
   sending: Set<string>;
   sends: Map<Batch<Payload>, AbortController>;
   failures: Map<string, number>;
   resting: Map<string, ReturnType<typeof setTimeout>>;
 }
 
-/** The waiting writes of one kind: on disk before they count as saved, and there until the server has them. */
+/** The waiting writes of one kind. A write is shown once it is on disk, and stays there until the server has it. */
 export class OutboxLane<Payload> {
   readonly store = create<{ waiting: WaitingWrites<Payload> }>(() => ({ waiting: new Map() }));
   /** The sends under way. */
@@ -52,7 +56,7 @@ export class OutboxLane<Payload> {
   private progress: Progress<Payload> | undefined;
   private started = false;
 
-  /** `onVerdict` lets writes that were held for these go. */
+  /** `onVerdict` is called after each send, so that other lanes can release the writes that they held for it. */
   constructor(
     private readonly kind: WriteKind<Payload>,
     private readonly onVerdict: () => void,
@@ -63,50 +67,54 @@ export class OutboxLane<Payload> {
   }
 
   async open(disk: Disk): Promise<void> {
-    const durable = await readWaiting(disk, this.kind.kind, this.kind.schema);
-    this.progress = { disk, durable, sending: new Set(), sends: new Map(), failures: new Map(), resting: new Map() };
-    this.store.setState({ waiting: new Map(durable) });
+    const waiting = await readWaiting(disk, this.kind.kind, this.kind.schema);
+    this.progress = {
+      disk,
+      inTurn: createQueue(),
+      closed: new AbortController(),
+      sending: new Set(),
+      sends: new Map(),
+      failures: new Map(),
+      resting: new Map(),
+    };
+    this.store.setState({ waiting });
+  }
+
+  get unsentCount(): number {
+    return this.kind.expendable ? 0 : this.waiting.size;
   }
 
   close(): void {
     this.progress?.resting.forEach((timer) => clearTimeout(timer));
     this.progress?.sends.forEach((send) => send.abort());
+    this.progress?.closed.abort();
     this.progress = undefined;
     this.started = false;
     this.store.setState({ waiting: new Map() });
   }
 
   async add(payloads: Payload[]): Promise<void> {
-    const { progress, kind } = this;
+    const { progress } = this;
     if (!progress) throw new SignedOutError();
-    const added = new Map<string, WaitingWrite<Payload>>();
-    for (const newer of payloads) {
-      const record = kind.record(newer);
-      const older = added.get(record) ?? this.waiting.get(record);
-      added.set(record, { payload: older && kind.merge ? kind.merge(older.payload, newer) : newer, state: 'waiting' });
-    }
-    this.show([...added]);
     try {
-      await this.persist(progress, [...added]);
+      await progress.inTurn(async () => {
+        const writes = this.mergedWithWaiting(payloads);
+        await this.persist(progress, writes);
+        if (progress !== this.progress) return;
+        this.show(writes);
+        this.startRound(writes.map(([record]) => record));
+      });
     } catch (error) {
-      if (progress === this.progress)
-        this.show(this.stillShown([...added]).map(([record]) => [record, progress.durable.get(record)]));
-      throw error;
-    } finally {
-      if (progress === this.progress) this.startRound([...added.keys()]);
+      if (!(error instanceof StorageFullError)) throw error;
+      const writes = this.mergedWithWaiting(payloads);
+      while (writes.length > 0)
+        await whileAccountOpen(this.sendUnstored(progress, writes.splice(0, this.kind.batchSize ?? 1)));
     }
   }
 
   async discard(records: string[]): Promise<void> {
     const { progress } = this;
-    if (!progress || records.length === 0) return;
-    const removal = progress.disk.removeMany(records.map((record) => this.keyOf(record)));
-    for (const record of records) {
-      progress.durable.delete(record);
-      progress.failures.delete(record);
-    }
-    this.show(records.map((record) => [record, undefined]));
-    await removal;
+    await progress?.inTurn(() => this.remove(progress, records));
   }
 
   /** Starts sending, and gives every write that the server has not refused a fresh set of retries. */
@@ -133,6 +141,17 @@ export class OutboxLane<Payload> {
     return outboxKey(this.kind.kind, record);
   }
 
+  private mergedWithWaiting(payloads: Payload[]): Batch<Payload> {
+    const { kind } = this;
+    const merged = new Map<string, WaitingWrite<Payload>>();
+    for (const newer of payloads) {
+      const record = kind.record(newer);
+      const older = merged.get(record) ?? this.waiting.get(record);
+      merged.set(record, { payload: older && kind.merge ? kind.merge(older.payload, newer) : newer, state: 'waiting' });
+    }
+    return [...merged];
+  }
+
   private show(changes: Changes<Payload>): void {
     if (changes.length === 0) return;
     const waiting = new Map(this.waiting);
@@ -149,9 +168,19 @@ export class OutboxLane<Payload> {
     return writes.filter(([record, write]) => this.waiting.get(record)?.payload === write.payload);
   }
 
-  private async persist(progress: Progress<Payload>, writes: Batch<Payload>): Promise<void> {
-    await progress.disk.setMany(writes.map(([record, write]) => [this.keyOf(record), write]));
-    for (const [record, write] of writes) if (this.waiting.has(record)) progress.durable.set(record, write);
+  private persist({ disk }: Progress<Payload>, writes: Batch<Payload>): Promise<void> {
+    return disk.setMany(writes.map(([record, write]) => [this.keyOf(record), write]));
+  }
+
+  private async remove(progress: Progress<Payload>, records: string[]): Promise<void> {
+    if (progress !== this.progress) return;
+    records.forEach((record) => progress.failures.delete(record));
+    this.show(records.map((record) => [record, undefined]));
+    await progress.disk.removeMany(records.map((record) => this.keyOf(record)));
+  }
+
+  private canSend(progress: Progress<Payload>, record: string, { payload }: WaitingWrite<Payload>): boolean {
+    return !progress.sending.has(record) && !this.kind.isHeld?.(payload);
   }
 
   pump(): void {
@@ -160,9 +189,8 @@ export class OutboxLane<Payload> {
     while (progress && this.started && progress.sends.size < (size > 1 ? 1 : PARALLEL_SENDS)) {
       const batch: Batch<Payload> = [];
       for (const [record, write] of this.waiting) {
-        const idle = write.state !== 'refused' && !progress.sending.has(record) && !progress.resting.has(record);
         const ready =
-          idle && progress.durable.get(record)?.payload === write.payload && !this.kind.isHeld?.(write.payload);
+          write.state !== 'refused' && !progress.resting.has(record) && this.canSend(progress, record, write);
         if (ready && batch.push([record, write]) === size) break;
       }
       if (batch.length === 0) return;
@@ -176,15 +204,38 @@ export class OutboxLane<Payload> {
     progress.sends.set(batch, send);
     batch.forEach(([record]) => progress.sending.add(record));
     const outcome = await this.verdictOn(batch, send.signal);
-    progress.sends.delete(batch);
-    batch.forEach(([record]) => progress.sending.delete(record));
-    if (progress !== this.progress) return;
-    if (typeof outcome === 'string') this.postpone(progress, this.stillShown(batch), outcome);
-    else this.settle(progress, this.stillShown(batch), outcome);
+    const settling = progress.inTurn(async () => {
+      progress.sends.delete(batch);
+      batch.forEach(([record]) => progress.sending.delete(record));
+      if (progress !== this.progress) return;
+      if (typeof outcome === 'string') this.postpone(progress, this.stillShown(batch), outcome);
+      else await this.settle(progress, this.stillShown(batch), outcome);
+    });
+    // If storage fails here, the next launch sends these again and gets the same answer.
+    await tolerate('clearing sent writes', settling);
     this.onVerdict();
   }
 
-  /** The records that the server refused, or the cause of its giving no verdict. */
+  /** With storage full, writes get one try at the server, and count as saved only if it takes them. */
+  private async sendUnstored(progress: Progress<Payload>, batch: Batch<Payload>): Promise<void> {
+    if (progress !== this.progress) throw new SignedOutError();
+    if (!batch.every(([record, write]) => this.canSend(progress, record, write))) throw new StorageFullError();
+    const replaced = [...this.waiting].filter(([record]) => batch.some(([sent]) => sent === record));
+    batch.forEach(([record]) => progress.sending.add(record));
+    const outcome = await this.verdictOn(batch, progress.closed.signal);
+    if (typeof outcome !== 'string') {
+      const accepted = replaced.filter(([record]) => !outcome.has(record));
+      const settling = progress.inTurn(() => this.settle(progress, this.stillShown(accepted), outcome));
+      await tolerate('clearing sent writes', settling);
+    }
+    batch.forEach(([record]) => progress.sending.delete(record));
+    this.onVerdict();
+    if (typeof outcome === 'string') throw new StorageFullError();
+    const [refusal] = outcome.values();
+    if (refusal) throw new ExplainedError(refusal.message);
+  }
+
+  /** Sends a batch. Answers with the records that the server refused, or with why the server did not answer. */
   private async verdictOn(batch: Batch<Payload>, unwanted: AbortSignal): Promise<Refusals | string> {
     try {
       const payloads = batch.map(([, write]) => write.payload);
@@ -195,15 +246,14 @@ export class OutboxLane<Payload> {
     }
   }
 
-  private settle(progress: Progress<Payload>, sent: Batch<Payload>, refusals: Refusals): void {
+  private async settle(progress: Progress<Payload>, sent: Batch<Payload>, refusals: Refusals): Promise<void> {
     const refused = sent.flatMap(([record, { payload }]): Batch<Payload> => {
       const why = refusals.get(record);
       return why ? [[record, { payload, state: 'refused', refusal: why.message, code: why.code }]] : [];
     });
     this.show(refused);
     const accepted = sent.map(([record]) => record).filter((record) => !refusals.has(record));
-    // If storage fails here, the next launch sends these again and gets the same verdict.
-    void tolerate('clearing sent writes', Promise.all([this.persist(progress, refused), this.discard(accepted)]));
+    await Promise.all([this.persist(progress, refused), this.remove(progress, accepted)]);
   }
 
   private postpone(progress: Progress<Payload>, failed: Batch<Payload>, cause: string): void {

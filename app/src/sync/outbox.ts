@@ -5,7 +5,10 @@ import type { WaitingWrite, WaitingWrites } from './waiting-write';
 export type { WaitingWrite, WaitingWrites };
 
 export interface Writes<Payload> extends AccountPart {
-  /** Shows the writes at once and resolves when they are on disk. If they cannot be stored, it takes them back and rejects. */
+  /**
+   * Shows the writes, and resolves, once they are on disk. With storage full it sends them straight to the server, and
+   * rejects unless the server takes them.
+   */
   add(payloads: Payload[]): Promise<void>;
   waiting(): WaitingWrites<Payload>;
   useWaiting(): WaitingWrites<Payload>;
@@ -17,7 +20,7 @@ export interface Writes<Payload> extends AccountPart {
   discard(records: string[]): Promise<void>;
 }
 
-const lanes = new Set<Pick<OutboxLane<unknown>, 'waiting' | 'wake' | 'pump' | 'deliveries'>>();
+const lanes = new Set<Pick<OutboxLane<unknown>, 'unsentCount' | 'wake' | 'pump' | 'deliveries'>>();
 
 /** A kind of write in the one outbox. Kinds are sent independently of each other. */
 export function createWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload> {
@@ -50,4 +53,4 @@ export async function flushOutbox(): Promise<void> {
 }
 
 /** How many writes exist only on this phone. */
-export const unsentCount = (): number => [...lanes].reduce((count, lane) => count + lane.waiting.size, 0);
+export const unsentCount = (): number => [...lanes].reduce((count, lane) => count + lane.unsentCount, 0);

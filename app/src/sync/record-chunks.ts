@@ -26,6 +26,8 @@ export class RecordChunks<Item extends SyncedRecord> {
   private readonly places = new Map<string, number>();
   /** Ids that the server has sent since launch. */
   private readonly received = new Set<string>();
+  /** Chunks that are newer in memory than on disk, because storage was full. The next change writes them too. */
+  private readonly unwritten = new Map<number, Chunk<Item>>();
   private readonly inTurn = createQueue();
   private readonly prefix: string;
   private lastPlace = 0;
@@ -56,7 +58,7 @@ export class RecordChunks<Item extends SyncedRecord> {
     return this.loading;
   }
 
-  /** Merges the server's records in. */
+  /** Merges the server's records in. With storage full it rejects, and they are shown all the same. */
   async store(items: Item[]): Promise<void> {
     if (items.length === 0) return;
     await this.rewrite((chunkAt) => {
@@ -124,10 +126,11 @@ export class RecordChunks<Item extends SyncedRecord> {
         copies.set(place, copy);
         return copy;
       });
-      await this.disk.setMany([...copies].map(([place, chunk]) => [this.prefix + place, [...chunk.values()]]));
-      // Update memory only after the disk. Otherwise a retry of a failed write would find nothing to store.
       this.adopt(copies);
       this.listeners.onChange?.(ids);
+      for (const [place, chunk] of copies) this.unwritten.set(place, chunk);
+      await this.disk.setMany([...this.unwritten].map(([place, chunk]) => [this.prefix + place, [...chunk.values()]]));
+      this.unwritten.clear();
     });
   }
 

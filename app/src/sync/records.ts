@@ -1,7 +1,7 @@
 import { mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
 import type { Refusal } from '@mens-social/core/wire';
 import { syncApi } from '@/api/sync';
-import { SignedOutError } from './disk';
+import { SignedOutError, StorageFullError } from './disk';
 import { createWrites, type WaitingWrites, type Writes } from './outbox';
 import { followRecords, pullEverythingAgain, skipOwnWrite } from './records-pull';
 import { disksOf, joinParts, type AccountPart } from './account-parts';
@@ -19,7 +19,7 @@ export interface Records<Item> extends AccountPart {
   all(): Item[];
   /** The record as the server has it, without any waiting write. */
   confirmed(id: string): Item | undefined;
-  /** Shows them at once, and resolves when they are on disk. If they cannot be stored, it takes them back and rejects. */
+  /** Shows them, and resolves, once they are on disk or, with storage full, on the server. */
   save(items: Item[]): Promise<void>;
   /** Drops records that the server has erased along with another. */
   forget(isErased: (item: Item) => boolean): Promise<void>;
@@ -35,6 +35,8 @@ interface RecordsOptions<Item> {
   /** Hide refused writes. Set this for kinds that hold no user text. */
   hidesRefused?: boolean;
   isHeld?(item: Item): boolean;
+  /** Sign-out does not warn of these writes. */
+  expendable?: boolean;
 }
 
 function inRequests<Item>(items: Item[]): Item[][] {
@@ -62,13 +64,19 @@ export function createRecords<Item extends SyncedRecord>(
     merge: (older, newer) => ({ ...kind.merge(older, newer) }),
     batchSize: kind.batchSize,
     isHeld: options.isHeld,
+    expendable: options.expendable,
     async send(items) {
       const sender = openChunks();
       const refused = new Map<string, Refusal>();
       for (const request of inRequests(items)) {
         const answer = await syncApi.write(kind, request);
-        await sender.store(answer.records);
-        if (sender === chunks) await skipOwnWrite(answer);
+        try {
+          await sender.store(answer.records);
+          if (sender === chunks) await skipOwnWrite(answer);
+        } catch (error) {
+          // The server has them and they are shown. The stored cursor has not moved, so a pull brings them again.
+          if (!(error instanceof StorageFullError)) throw error;
+        }
         for (const { id, ...refusal } of answer.refusals) refused.set(id, refusal);
       }
       return refused;

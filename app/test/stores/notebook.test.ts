@@ -132,8 +132,9 @@ test('a refused entry keeps its text and its reason, and goes through once there
 
 test('full storage fails a save openly, and skips nothing that is pulled meanwhile', async () => {
   const phone = await newPhone();
-  phone.storageFull = true;
+  Object.assign(phone, { storageFull: true, network: 'down' });
   await expect(phone.write({ text: 'No room' })).rejects.toThrow('storage is full');
+  phone.network = 'up';
   await ok(sam.post('/notes', { text: 'From elsewhere' }));
   await phone.spine.syncNow();
   phone.storageFull = false;

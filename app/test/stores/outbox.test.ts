@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { AxiosError } from 'axios';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { RefusalError } from '../../../server/src/errors';
@@ -124,6 +125,48 @@ test('with storage full the save fails, and the earlier write stands', async () 
   phone.network = 'up';
   await phone.settle();
   expect(await textsOnServer(sam)).toEqual([first.text]);
+});
+
+test('with storage full and a network, the server’s answer decides whether the save succeeded', async () => {
+  const phone = await phoneOf(sam);
+  phone.storageFull = true;
+  await phone.stores.add([ticket()]);
+  await expect(phone.stores.add([ticket('Short')])).rejects.toThrow('10 characters');
+  expect([await textsOnServer(sam), phone.spine.unsentCount()]).toEqual([['The cup is upside down.'], 0]);
+});
+
+test('a write that is still being stored outlives the answer to the one before it', async () => {
+  const phone = await phoneOf(sam);
+  const first = ticket();
+  let answer, store;
+  phone.network = () => new Promise((resolve) => (answer = resolve));
+  await phone.stores.add([first]);
+  phone.network = 'down';
+  phone.storageDelay = new Promise((resolve) => (store = resolve));
+  const saving = phone.stores.add([{ ...first, text: 'The saucer is missing.' }]);
+  answer('up');
+  await eventually(async () => expect(await textsOnServer(sam)).toHaveLength(1));
+  store();
+  await saving;
+  await phone.launch();
+  expect(phone.stores.waiting().get(first.id).payload.text).toBe('The saucer is missing.');
+});
+
+test.each([401, 403, 413])('a proxy’s own JSON %i refuses nothing and signs nobody out', async (status) => {
+  const phone = await phoneOf(sam);
+  const write = ticket();
+  const { defaults } = phone.spine.http;
+  const { adapter } = defaults;
+  defaults.adapter = async (config) => {
+    const response = { status, statusText: '', config, headers: {}, data: { code: 'blocked', message: 'Blocked.' } };
+    throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, undefined, response);
+  };
+  await phone.stores.add([write]);
+  await phone.spine.flushOutbox();
+  expect([stateOf(phone, write), phone.spine.useAccount.getState().status]).toEqual(['waiting', 'signedIn']);
+
+  defaults.adapter = adapter;
+  await eventually(async () => expect(await textsOnServer(sam)).toHaveLength(1));
 });
 
 test('after a 401 his unsent work waits for him, and is never sent as another man', async () => {

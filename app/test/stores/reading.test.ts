@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@mens-social/core/days';
 import { streakOf } from '@mens-social/core/reading/streak';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -75,13 +76,57 @@ test('a read made offline, after he put a wrong date right, counts', async () =>
   expect((await ok(man.get('/verse/today'))).read).toBe(true);
 });
 
-test('a read shows at once, and is taken back with a reason if storage is full', async () => {
+test('with slow storage, a read is not shown as counted until it is stored', async () => {
   const phone = await signedInPhone();
-  phone.storageFull = true;
+  let release;
+  Object.assign(phone, { network: 'down', storageDelay: new Promise((resolve) => (release = resolve)) });
   const saving = pour(phone);
-  expect(phone.stores.isDayRead('2026-06-06')).toBe(true);
-  await expect(saving).rejects.toThrow('storage is full');
+  await setImmediate();
   expect(phone.stores.isDayRead('2026-06-06')).toBe(false);
+
+  release();
+  await saving;
+  await phone.launch();
+  expect(phone.stores.isDayRead('2026-06-06')).toBe(true);
+});
+
+test('with storage full, a read fails offline, counts online, and is stored once there is room', async () => {
+  const phone = await signedInPhone();
+  Object.assign(phone, { storageFull: true, network: 'down' });
+  await expect(pour(phone)).rejects.toThrow('storage is full');
+  expect(phone.stores.isDayRead('2026-06-06')).toBe(false);
+
+  phone.network = 'up';
+  await pour(phone);
+  expect([phone.stores.isDayRead('2026-06-06'), (await ok(man.get('/verse/today'))).read]).toEqual([true, true]);
+
+  phone.storageFull = false;
+  await phone.settle();
+  await relaunchOffline(phone);
+  expect(phone.stores.isDayRead('2026-06-06')).toBe(true);
+});
+
+test('his place follows him to another phone, is in his download, and is no unsent work', async () => {
+  const [first, second] = [await signedInPhone(), await signedInPhone()];
+  first.network = 'down';
+  await first.stores.stopAt('Mark 5', 21);
+  expect(first.spine.unsentCount()).toBe(0);
+  first.network = 'up';
+  await vi.waitFor(async () => {
+    await first.spine.flushOutbox();
+    expect((await ok(man.get('/me/export'))).readingPlaces).toMatchObject([{ reference: 'Mark 5:21' }]);
+  });
+  await second.settle();
+  expect(second.stores.useReadingPlace.getState()).toEqual({ title: 'Mark 5', verse: 21 });
+});
+
+test('the chapters of his groups’ coming days take one request', async () => {
+  const phone = await signedInPhone();
+  phone.stores.useComingReadings.setState(['Obadiah 1:1-21', 'Nahum 1', 'Nahum 2:1-5', 'Nahum 2:6-13'], true);
+  await catchUp(phone);
+  expect(verseRequests(phone)).toEqual(['GET /verse/chapters']);
+  await relaunchOffline(phone);
+  expect(await heldChapters(phone, 'Obadiah 1:1-21')).toMatchObject([{ title: 'Obadiah 1', verses: { length: 21 } }]);
 });
 
 test('a day that the server refuses stops counting, and keeps the reason', async () => {

@@ -16,6 +16,8 @@ export class Phone<Stores = unknown> {
   readonly requests: { line: string; token?: string }[] = [];
   network: Network | ((line: string) => Network | Promise<Network>) = 'up';
   storageFull = false;
+  /** Writes to storage wait for this, in order. */
+  storageDelay?: Promise<unknown>;
   clockErrorMs = 0;
   timezone = 'UTC';
   stores: Stores;
@@ -81,6 +83,7 @@ export class Phone<Stores = unknown> {
 
   private replacePlatform(life) {
     const write = async (change: () => void) => {
+      if (this.storageDelay) await this.storageDelay;
       if (life.alive) change();
     };
     vi.doMock('@/platform/storage', () => ({

@@ -5,6 +5,7 @@ import type { Phone } from './phone';
 export const loadReading = async () => ({
   ...(await import('@/store/reading/reads')),
   ...(await import('@/store/reading/plan')),
+  ...(await import('@/store/reading/place')),
   ...(await import('@/store/reading/scripture')),
   ...(await import('@/store/reading/scripture-cache')),
   ...(await import('@/store/reading/scripture-ahead')),

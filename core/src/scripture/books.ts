@@ -9,6 +9,27 @@ export const chapterCount = (book: string): number => LAST_VERSES[book]?.length 
 /** The number of a chapter's last verse, or 0 if there is no such chapter. */
 export const lastVerse = (book: string, chapter: number): number => LAST_VERSES[book]?.[chapter - 1] ?? 0;
 
+/** The KJV ends Romans 16 with three verses that the WEB puts at the end of chapter 14. */
+const SHORTER_ENDINGS: Record<string, number> = { 'Romans 14': 23, 'Romans 16': 24 };
+
+/** As `lastVerse`, in the translation that ends the chapter soonest. */
+export const soonestLastVerse = (book: string, chapter: number): number =>
+  SHORTER_ENDINGS[`${book} ${chapter}`] ?? lastVerse(book, chapter);
+
+/** The title of the previous chapter, across books. Null at the start of the Bible. */
+export function chapterBefore(book: string, chapter: number): string | null {
+  if (chapter > 1) return `${book} ${chapter - 1}`;
+  const earlier = BOOKS[BOOKS.indexOf(book) - 1];
+  return earlier ? `${earlier} ${chapterCount(earlier)}` : null;
+}
+
+/** The title of the next chapter, across books. Null at the end of the Bible. */
+export function chapterAfter(book: string, chapter: number): string | null {
+  if (chapter < chapterCount(book)) return `${book} ${chapter + 1}`;
+  const later = BOOKS[BOOKS.indexOf(book) + 1];
+  return later ? `${later} 1` : null;
+}
+
 /** Names that are not the start of one book's name: abbreviations, other titles and slips of the keyboard. */
 // prettier-ignore
 const OTHER_NAMES = {

@@ -1,7 +1,7 @@
 import { joinVerses } from '@mens-social/core/scripture/excerpt';
 import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Bible } from './bible';
-import { BOOKS, chapterCount } from '@mens-social/core/scripture/books';
+import { BOOKS, chapterAfter, chapterBefore } from '@mens-social/core/scripture/books';
 import {
   chaptersTouched,
   covers,
@@ -76,18 +76,6 @@ export function isWholeVerses(text: string, bible: Bible): boolean {
   for (const { index } of words.matchAll(/ |$/g))
     if (starts.some((start) => verses.has(words.slice(start, index)))) starts.push(index + 1);
   return starts.at(-1) === words.length + 1;
-}
-
-function chapterBefore(book: string, chapter: number): string | null {
-  if (chapter > 1) return `${book} ${chapter - 1}`;
-  const earlier = BOOKS[BOOKS.indexOf(book) - 1];
-  return earlier ? `${earlier} ${chapterCount(earlier)}` : null;
-}
-
-function chapterAfter(book: string, chapter: number): string | null {
-  if (chapter < chapterCount(book)) return `${book} ${chapter + 1}`;
-  const later = BOOKS[BOOKS.indexOf(book) + 1];
-  return later ? `${later} 1` : null;
 }
 
 /** The chapters that hold a passage, as published. They come from the WEB when only it has the passage. */

@@ -1,4 +1,4 @@
-import { lastVerse } from '@mens-social/core/scripture/books';
+import { lastVerse, soonestLastVerse } from '@mens-social/core/scripture/books';
 import type { ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Book } from './bible';
 
@@ -31,16 +31,13 @@ const OPTIONAL_VERSES: Record<string, number[]> = {
   'Romans 16': [24],
 };
 
-/** The KJV ends Romans 16 with three verses that the WEB puts at the end of chapter 14. */
-const SHORTER_ENDINGS: Record<string, number> = { 'Romans 14': 23, 'Romans 16': 24 };
-
 /** How a chapter's verse numbers differ from both the WEB's and the KJV's, if they do. */
 function differenceIn(book: string, chapter: number, verses: ChapterVerse[]): string | undefined {
   const title = `${book} ${chapter}`;
   const own = verses.flatMap(({ number, through = number }) => span(number, through));
   const [ownEnd, usualEnd] = [own.at(-1) ?? 0, lastVerse(book, chapter)];
   if (!usualEnd) return 'The KJV has no such chapter.';
-  const shorterEnd = SHORTER_ENDINGS[title] ?? 0;
+  const shorterEnd = soonestLastVerse(book, chapter);
   const end = ownEnd <= shorterEnd ? shorterEnd : usualEnd;
   const missing = span(1, end).filter((verse) => !own.includes(verse) && !OPTIONAL_VERSES[title]?.includes(verse));
   if (ownEnd > end || missing.includes(end)) return `It ends at verse ${ownEnd}, where verse ${end} was expected.`;

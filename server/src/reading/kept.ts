@@ -5,7 +5,7 @@ import {
   MOST_KEPT_VERSES,
   type KeptVerse,
 } from '@mens-social/core/records/kept-verse';
-import { textSchema, toInstant } from '@mens-social/core/wire';
+import { daySchema, textSchema, toInstant } from '@mens-social/core/wire';
 import { z } from 'zod';
 import { inSlices } from '../db/slices';
 import { recordIn, rowsOf } from '../sync/queries';
@@ -18,6 +18,7 @@ const contentSchema = z.object({
     .object({
       text: textSchema('The passage', VERSE_LIMITS.text),
       translation: textSchema('The translation', VERSE_LIMITS.translation),
+      date: daySchema.nullish(),
     })
     .nullable(),
 });

@@ -1,6 +1,7 @@
 import { referenceSchema, VERSE_LIMITS } from '@mens-social/core/reading/schemas';
 import {
   catalogueSchema,
+  chapterSchema,
   chaptersSchema,
   parallelExcerptSchema,
   PASSAGES_PER_CALL,
@@ -37,6 +38,21 @@ export function scriptureRoutes(app: App, ctx: Context): void {
       },
     },
     async ({ user, query }) => chaptersOf(query.reference, await bibleChoiceOf(ctx.db, user.id, query.translation)),
+  );
+
+  app.get(
+    '/verse/chapters',
+    {
+      schema: {
+        summary: 'The chapter in which each `reference` begins',
+        querystring: z.object({ reference: referencesSchema, translation: askedTranslation }),
+        response: { 200: pageSchema(chapterSchema) },
+      },
+    },
+    async ({ user, query }) => {
+      const choice = await bibleChoiceOf(ctx.db, user.id, query.translation);
+      return { items: query.reference.map((reference) => chaptersOf(reference, choice)), nextCursor: null };
+    },
   );
 
   app.get(

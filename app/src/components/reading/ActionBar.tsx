@@ -18,10 +18,12 @@ interface ActionProps {
   /** What a screen reader says, where the caption alone is too little. */
   label?: string;
   active?: boolean;
+  /** Sets the caption beside the icon, and not under it. */
+  inline?: boolean;
   onPress: () => void;
 }
 
-export function Action({ icon: Glyph, caption, label, active, onPress }: ActionProps): ReactElement {
+export function Action({ icon: Glyph, caption, label, active, inline, onPress }: ActionProps): ReactElement {
   const ink = active ? 'gold' : 'secondary';
   return (
     <Touchable
@@ -29,41 +31,47 @@ export function Action({ icon: Glyph, caption, label, active, onPress }: ActionP
       pressScale={0.92}
       removesRow={active}
       onPress={onPress}
-      style={styles.action}
+      style={[styles.action, inline && styles.inline]}
     >
       <Glyph size={20} color={colors[ink]} fill={active ? colors.gold : 'none'} />
-      <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
+      <Text variant={inline ? 'small' : 'caption'} color={ink} maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
     </Touchable>
   );
 }
 
-export function KeepAction({ excerpt }: { excerpt: Excerpt }): ReactElement {
-  const { kept, toggle } = useKeeping(excerpt);
-  const [caption, label] = kept ? ['Kept', 'Kept. Remove from your verses'] : ['Keep', 'Keep this verse'];
-  return <Action icon={Bookmark} caption={caption} label={label} active={kept} onPress={toggle} />;
+interface VerseProps extends Pick<ActionProps, 'inline'> {
+  excerpt: Excerpt;
+  /** Given for a day's verse. */
+  date?: Day;
 }
 
-/** `date` is given for a day's verse. */
-export function VerseActions({ excerpt, date }: { excerpt: Excerpt; date?: Day }): ReactElement {
+export function KeepAction({ excerpt, date, inline }: VerseProps): ReactElement {
+  const { kept, toggle } = useKeeping({ ...excerpt, date });
+  const [caption, label] = kept ? ['Kept', 'Kept. Remove from your verses'] : ['Keep', 'Keep this verse'];
+  return <Action icon={Bookmark} caption={caption} label={label} active={kept} inline={inline} onPress={toggle} />;
+}
+
+export function ShareAction({ excerpt, date, inline }: VerseProps): ReactElement {
   const { navigate } = useNavigation();
-  const { reference } = excerpt;
+  const { reference, text, translation } = excerpt;
+  const share = (): void => navigate('ShareVerse', { reference, date, shown: { reference, text, translation } });
+  return <Action icon={Share} caption="Share" label="Share this verse" inline={inline} onPress={share} />;
+}
+
+export function VerseActions({ excerpt, date }: VerseProps): ReactElement {
+  const { navigate } = useNavigation();
   return (
     <>
-      <KeepAction excerpt={excerpt} />
+      <KeepAction excerpt={excerpt} date={date} />
       <Action
         icon={BookOpen}
         caption="Chapter"
         label="Read the whole chapter"
-        onPress={() => navigate('Chapter', { reference })}
+        onPress={() => navigate('Chapter', { reference: excerpt.reference })}
       />
-      <Action
-        icon={Share}
-        caption="Share"
-        label="Share this verse"
-        onPress={() => navigate('ShareVerse', date ? { date, reference } : { reference })}
-      />
+      <ShareAction excerpt={excerpt} date={date} />
     </>
   );
 }
@@ -84,4 +92,5 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     borderRadius: radius.md,
   },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: 6, paddingTop: 0 },
 });

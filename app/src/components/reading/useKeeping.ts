@@ -1,9 +1,8 @@
-import type { Excerpt } from '@mens-social/core/scripture/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { toast, toastError } from '@/components/common/toast';
-import { setKept, useKeptVerse } from '@/store/reading/kept-verses';
+import { setKept, useKeptVerse, type Kept } from '@/store/reading/kept-verses';
 
-export function useKeeping(excerpt: Excerpt): { kept: boolean; toggle: () => void } {
+export function useKeeping(excerpt: Kept): { kept: boolean; toggle: () => void } {
   const navigation = useNavigation();
   const kept = useKeptVerse(excerpt.reference);
   const announce = (): void =>

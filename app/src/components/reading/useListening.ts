@@ -1,17 +1,16 @@
-import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { toast } from '@/components/common/toast';
 import { readAloud } from '@/platform/speech';
-import { spokenReference } from './wording';
 
-/** Reads a verse and its reflection aloud, until he stops it, leaves the screen or changes the text. */
-export function useListening({ reference, text, reflection }: DailyVerse): { listening: boolean; toggle: () => void } {
+/** Reads the parts aloud in turn, until he stops it, leaves the screen or the words change. */
+export function useListening(parts: string[]): { listening: boolean; toggle: () => void } {
   const [listening, setListening] = useState(false);
   const silence = useRef<() => void>(undefined);
   const focused = useIsFocused();
 
-  useEffect(() => () => silence.current?.(), [focused, text]);
+  const words = parts.join();
+  useEffect(() => () => silence.current?.(), [focused, words]);
 
   // Safari speaks only from inside the tap, so this cannot wait for an effect.
   const listen = (): void => {
@@ -25,7 +24,7 @@ export function useListening({ reference, text, reflection }: DailyVerse): { lis
       onDone();
     };
     setListening(true);
-    const stop = readAloud([spokenReference(reference), text, reflection].filter(Boolean), { onDone, onFailed });
+    const stop = readAloud(parts.filter(Boolean), { onDone, onFailed });
     silence.current = () => {
       if (!over) stop();
       onDone();

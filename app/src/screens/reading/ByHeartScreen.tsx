@@ -11,7 +11,7 @@ import { ErrorState } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
 import { hideToast } from '@/components/common/toast';
 import { Touchable } from '@/components/common/Touchable';
-import { useExcerpt } from '@/hooks/useScripture';
+import { useKeptExcerpt } from '@/hooks/useScripture';
 import type { ScreenProps } from '@/routes/types';
 import { colors, radius, space } from '@/theme';
 import { citation } from '@/components/reading/wording';
@@ -98,7 +98,7 @@ function Learning({ excerpt }: { excerpt: Excerpt }): ReactElement {
 }
 
 export function ByHeartScreen({ route }: ScreenProps<'ByHeart'>): ReactElement {
-  const { value: excerpt, error, retry } = useExcerpt(route.params);
+  const { value: excerpt, error, retry } = useKeptExcerpt(route.params.reference);
   if (excerpt) return <Learning key={excerpt.text} excerpt={excerpt} />;
   return (
     <Screen header={<BackHeader title="Learn by heart" />}>

@@ -11,7 +11,7 @@ import { BackHeader } from '@/components/common/Header';
 import { Screen, useContentPadding } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
-import { useExcerpt } from '@/hooks/useScripture';
+import { useKeptExcerpt } from '@/hooks/useScripture';
 import { useKeptVerses } from '@/store/reading/kept-verses';
 import { space } from '@/theme';
 import { Action, ActionBar, VerseActions } from '@/components/reading/ActionBar';
@@ -20,7 +20,7 @@ import { citation } from '@/components/reading/wording';
 function KeptCard({ kept }: { kept: Excerpt }): ReactElement {
   const { navigate } = useNavigation();
   const { reference } = kept;
-  const excerpt = useExcerpt({ reference }).value ?? kept;
+  const excerpt = useKeptExcerpt(reference).value ?? kept;
   return (
     <Card testID="kept-verse" style={styles.card}>
       <Text variant="overline" role="heading" aria-level={2}>
@@ -58,7 +58,7 @@ export function KeptVersesScreen(): ReactElement {
             alone
             icon={Bookmark}
             title="Keep the ones that speak"
-            message="Tap Keep under the day’s verse, or tap any verse in its chapter. You can learn it by heart here."
+            message="Tap Keep under the day’s verse, or tap any verse in the Bible. You can learn it by heart here."
           />
         }
       />

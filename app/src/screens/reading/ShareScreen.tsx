@@ -69,7 +69,9 @@ function Sharing({ excerpt }: { excerpt: Excerpt }): ReactElement {
 }
 
 export function ShareScreen({ route }: ScreenProps<'ShareVerse'>): ReactElement {
-  const { value: excerpt, error, retry } = useExcerpt(route.params);
+  const { shown } = route.params;
+  // After a reload, only the reference and the date are known.
+  const { value: excerpt = shown, error, retry } = useExcerpt(shown ? {} : route.params);
   return (
     <Screen header={<BackHeader title="Share" />}>
       {excerpt && <Sharing excerpt={excerpt} />}

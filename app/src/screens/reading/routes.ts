@@ -1,9 +1,11 @@
 import type { Screens, ReadingRoutes } from '@/routes/types';
 import { ByHeartScreen } from './ByHeartScreen';
+import { ChapterPickerScreen } from './ChapterPickerScreen';
 import { ChapterScreen } from './ChapterScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { KeptVersesScreen } from './KeptVersesScreen';
 import { ReadingDayScreen } from './ReadingDayScreen';
+import { ReadingPlanScreen } from './ReadingPlanScreen';
 import { ShareScreen } from './ShareScreen';
 import { TranslationScreen } from './TranslationScreen';
 
@@ -11,6 +13,8 @@ export const readingScreens: Screens<ReadingRoutes> = {
   History: () => HistoryScreen,
   ReadingDay: () => ReadingDayScreen,
   Chapter: () => ChapterScreen,
+  ChapterPicker: () => ChapterPickerScreen,
+  ReadingPlan: () => ReadingPlanScreen,
   Translation: () => TranslationScreen,
   ShareVerse: () => ShareScreen,
   KeptVerses: () => KeptVersesScreen,

@@ -1,10 +1,11 @@
 import type { Day } from '@mens-social/core/days';
-import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { useCallback, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { toastError } from '@/components/common/toast';
 import { useMilestoneToCelebrate } from '@/hooks/useReading';
+import { plannedVerse } from '@/store/reading/plan';
 import { endCelebration, recordRead, useReading } from '@/store/reading/reads';
+import { today, turnCalendar } from '@/sync/clock';
 import { SETTLE_MS } from './usePour';
 
 interface Cup {
@@ -25,27 +26,31 @@ interface Serving extends Pick<Cup, 'attempt' | 'milestone'> {
   serve: () => void;
 }
 
-/** What follows a pour. The read counts at once, and only the reveal waits for the pot. */
-export function useServing(day: Day, verse: DailyVerse | undefined): Serving {
+/** What follows a pour. The verse is revealed once the read is saved and the pot has settled. */
+export function useServing(day: Day): Serving {
   const read = useReading((reading) => day in reading.reads);
   const [cup, setCup] = useState<Cup>({ day, attempt: 0 });
-  const [wasRead, setWasRead] = useState(read);
+  const [lastRead, setLastRead] = useState<Day>();
   const due = useMilestoneToCelebrate();
   const still = useReducedMotion();
   const { attempt, stage, milestone } = cup;
 
-  if (read !== wasRead) setWasRead(read);
-  if (cup.day !== day || (wasRead && !read)) setCup({ day, attempt: attempt + 1 });
+  const isTakenBack = !read && lastRead === day;
+  if (read ? lastRead !== day : isTakenBack) setLastRead(read ? day : undefined);
+  if (cup.day !== day || isTakenBack) setCup({ day, attempt: attempt + 1 });
   else if (due && due !== milestone && stage !== 'settling') setCup({ ...cup, milestone: due });
 
   const serve = useCallback(() => {
+    // The screen may still show yesterday's card. The pour counts for the day that it really is.
+    turnCalendar();
+    const verse = plannedVerse(today());
     if (!verse) return;
-    setCup((poured) => ({ ...poured, stage: still ? 'fresh' : 'settling' }));
+    setCup((poured) => ({ attempt: poured.attempt, day: verse.date, stage: still ? 'fresh' : 'settling' }));
     recordRead(verse).catch((error: unknown) => {
       setCup((spilled) => ({ day: spilled.day, attempt: spilled.attempt + 1 }));
       toastError(error);
     });
-  }, [verse, still]);
+  }, [still]);
 
   useEffect(() => {
     if (stage !== 'settling') return undefined;
@@ -57,5 +62,5 @@ export function useServing(day: Day, verse: DailyVerse | undefined): Serving {
     if (milestone) void endCelebration();
   }, [milestone]);
 
-  return { read, revealed: read && stage !== 'settling', fresh: stage === 'fresh', attempt, serve, milestone };
+  return { read, revealed: read && stage !== 'settling', fresh: read && stage === 'fresh', attempt, serve, milestone };
 }

@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { ExplainedError, tolerate } from '@/api/errors';
 import { deviceNow } from '@/platform/device';
 import { createAccountStore } from '@/sync/account-store';
+import { today } from '@/sync/clock';
 import { createRecords, type Records } from '@/sync/records';
 import { usePosition } from '@/sync/records-pull';
 import { joinParts } from '@/sync/account-parts';
@@ -44,11 +45,11 @@ export const onReadsChange = (listener: () => void): (() => void) => useReading.
 /** False on a new phone, until his reads have reached it. */
 export const useHasPulledReading = (): boolean => usePosition((position) => position.everComplete);
 
-/** Counts the verse's day as read at once. It rejects, and counts nothing, if the day is over or storage is full. */
-export async function recordRead(verse: DailyVerse): Promise<void> {
-  const { date, reference } = verse;
+/** Counts the verse's day as read, once that is stored or sent. It rejects, and counts nothing, if the day is over. */
+export async function recordRead({ date, reference }: DailyVerse): Promise<void> {
   if (isDayRead(date)) return;
-  if (hasDayGone(date)) throw new ExplainedError('That day has passed. Check the date on your phone.');
+  if (date < today() || hasDayGone(date))
+    throw new ExplainedError('That day has passed. Check the date on your phone.');
   await Promise.all([
     // Use the device's time, not the server-corrected time, so that `readAt` falls on `date`.
     readRecords.save([{ id: date, reference, readAt: deviceNow() }]),

@@ -42,7 +42,7 @@ async function fetchReplacedDays(month: Month, reads: [string, string][]): Promi
 export async function fetchScriptureAhead(): Promise<void> {
   const [{ to }, { user }] = [usePlan.getState(), useAccount.getState()];
   if (!to || !user || !useCatalogue.getState().edition) return;
-  await refresh(chapters, comingChapters());
+  await refresh(chapters, comingChapters(), PASSAGES_PER_CALL);
   const kept = useKeptVerses.getState().map(({ reference }) => reference);
   await refresh(passages, kept, PASSAGES_PER_CALL);
 

@@ -47,13 +47,14 @@ export const chapters: Kind<Chapter> = {
   name: 'chapter',
   schema: chapterSchema,
   versionsOf: () => [bibles(), translationsNow().current],
-  fetch: async ([title = '']) => ({ [title]: await versesApi.chapter(title, translationsNow().current) }),
+  fetch: async (titles) =>
+    Object.fromEntries((await versesApi.chapters(titles, translationsNow().current)).map((it) => [it.title, it])),
 };
 
-/** The chapters that a reference touches. One that is no passage stands as it is, and the server says why. */
+/** The titles of the chapters that a reference touches. None if it is no passage of the 66 books. */
 export function chapterTitles(reference: string): string[] {
   const passage = passageOrNone(reference);
-  return passage ? chaptersTouched(passage).map((chapter) => `${passage.book} ${chapter}`) : [reference];
+  return passage ? chaptersTouched(passage).map((chapter) => `${passage.book} ${chapter}`) : [];
 }
 
 /** Passages that belong to no day, in every translation, by reference. */
