@@ -1,3 +1,4 @@
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import { SHIPPED } from '../server/src/bibles/library';
 import { publishVerses } from '../server/src/reading/publish';
 import { textsOf } from '../server/src/reading/translate';
@@ -62,8 +63,8 @@ test.describe('in Lent', () => {
       habits,
     });
     const { items } = await ok(man.get(`${group.path}/readings?from=2027-02-10&to=2027-03-27`));
-    const [first, today, later] = [0, 10, 22].map((day) => items[day].passages.join('; '));
-    const written = today.replace(/-.*/, '');
+    const [first, today, later] = [0, 10, 22].map((day) => portionTitle(items[day].passages));
+    const written = today.split('-')[0];
     await seedNotes(man, [
       { text: 'He is in the boat.', verse: { date: null, reference: written }, at: '2027-02-20T07:00Z' },
     ]);

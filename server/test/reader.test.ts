@@ -1,6 +1,7 @@
-import { paragraphsOf, portionOf } from '@mens-social/core/scripture/paragraphs';
+import { paragraphsOf } from '@mens-social/core/scripture/paragraphs';
 import { BOOKS } from '@mens-social/core/scripture/books';
 import { parsePassage } from '@mens-social/core/scripture/passage';
+import { portionOf, portionTitle } from '@mens-social/core/scripture/portion';
 import { afterAll, expect, test } from 'vitest';
 import { KJV } from '../src/bibles/kjv';
 import { WEB } from '../src/bibles/web';
@@ -32,6 +33,13 @@ test.each([
   const verses = portionOf(parsePassage(reference), chapter, bible.book('Romans')[chapter - 1]);
   expect([verses[0].number, verses.at(-1).number]).toEqual(ends);
 });
+
+test.each([
+  [['Mark 5:35-43', 'Mark 6:1-3'], 'Mark 5:35-6:3'],
+  [['Mark 5:35-43', 'Mark 6'], 'Mark 5:35-6:56'],
+  [['Genesis 49', 'Genesis 50', 'Exodus 1', 'Jude 1:1-25'], 'Genesis 49-50; Exodus 1; Jude 1'],
+  [['Mark 5:1-20', 'Mark 6:1', 'Mark 8'], 'Mark 5:1-20; Mark 6:1; Mark 8'],
+])('%j is titled %s', (passages, title) => expect(portionTitle(passages)).toBe(title));
 
 test('several chapters come in one call, and a wrong reference is named', async () => {
   const man = await server.signUp();

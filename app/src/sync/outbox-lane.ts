@@ -108,7 +108,7 @@ export class OutboxLane<Payload> {
       if (!(error instanceof StorageFullError)) throw error;
       const writes = this.mergedWithWaiting(payloads);
       while (writes.length > 0)
-        await whileAccountOpen(this.sendUnstored(progress, writes.splice(0, this.kind.batchSize ?? 1)));
+        await whileAccountOpen(this.sendUnstored(progress, writes.splice(0, this.kind.batchSize ?? 1), error));
     }
   }
 
@@ -217,9 +217,9 @@ export class OutboxLane<Payload> {
   }
 
   /** With storage full, writes get one try at the server, and count as saved only if it takes them. */
-  private async sendUnstored(progress: Progress<Payload>, batch: Batch<Payload>): Promise<void> {
+  private async sendUnstored(progress: Progress<Payload>, batch: Batch<Payload>, notStored: Error): Promise<void> {
     if (progress !== this.progress) throw new SignedOutError();
-    if (!batch.every(([record, write]) => this.canSend(progress, record, write))) throw new StorageFullError();
+    if (!batch.every(([record, write]) => this.canSend(progress, record, write))) throw notStored;
     const replaced = [...this.waiting].filter(([record]) => batch.some(([sent]) => sent === record));
     batch.forEach(([record]) => progress.sending.add(record));
     const outcome = await this.verdictOn(batch, progress.closed.signal);
@@ -230,7 +230,7 @@ export class OutboxLane<Payload> {
     }
     batch.forEach(([record]) => progress.sending.delete(record));
     this.onVerdict();
-    if (typeof outcome === 'string') throw new StorageFullError();
+    if (typeof outcome === 'string') throw notStored;
     const [refusal] = outcome.values();
     if (refusal) throw new ExplainedError(refusal.message);
   }

@@ -1,5 +1,3 @@
-import { soonestLastVerse } from './books';
-import { covers, type Passage } from './passage';
 import type { ChapterVerse } from './schemas';
 
 /** A verse, or one line of it. */
@@ -33,17 +31,4 @@ export function paragraphsOf(verses: readonly ChapterVerse[], breakAt?: number):
     });
   }
   return paragraphs;
-}
-
-/** Whether a passage holds this verse, or any of the verses that a translation joins to it. */
-export function holdsVerse(passage: Passage, chapter: number, { number, through = number }: ChapterVerse): boolean {
-  for (let verse = number; verse <= through; verse += 1) if (covers(passage, { chapter, verse })) return true;
-  return false;
-}
-
-/** The verses of a day's portion in one chapter. If it reaches the chapter's end in any translation, it does in all. */
-export function portionOf(passage: Passage, chapter: number, verses: readonly ChapterVerse[]): ChapterVerse[] {
-  const end = soonestLastVerse(passage.book, chapter);
-  const reachesEnd = covers(passage, { chapter, verse: end });
-  return verses.filter((verse) => holdsVerse(passage, chapter, verse) || (reachesEnd && verse.number > end));
 }

@@ -51,7 +51,11 @@ export function scriptureRoutes(app: App, ctx: Context): void {
     },
     async ({ user, query }) => {
       const choice = await bibleChoiceOf(ctx.db, user.id, query.translation);
-      return { items: query.reference.map((reference) => chaptersOf(reference, choice)), nextCursor: null };
+      const items = query.reference.map((reference) => {
+        const { title, translation, verses, highlighted } = chaptersOf(reference, choice);
+        return { title, translation, verses, highlighted };
+      });
+      return { items, nextCursor: null };
     },
   );
 

@@ -20,6 +20,8 @@ const TESTAMENTS = {
   'New Testament': BOOKS.slice(BOOKS.indexOf('Matthew')),
 };
 
+const nameOf = (book: string): string => (book === 'Psalm' ? 'Psalms' : book);
+
 function Books({
   title,
   books,
@@ -35,7 +37,7 @@ function Books({
         {title}
       </Text>
       {books.map((book) => (
-        <Chip key={book} label={book} onPress={() => onPick(book)} />
+        <Chip key={book} label={nameOf(book)} onPress={() => onPick(book)} />
       ))}
     </View>
   );
@@ -88,7 +90,7 @@ export function ChapterPickerScreen({ route, navigation }: ScreenProps<'ChapterP
 
   const allBooks = <Button variant="text" label="All books" onPress={() => setBook(undefined)} />;
   return (
-    <Screen header={<BackHeader title={book ?? 'The Bible'} action={book && allBooks} />}>
+    <Screen header={<BackHeader title={book ? nameOf(book) : 'The Bible'} action={book && allBooks} />}>
       <Field
         label="Book or reference"
         placeholder="Mark 4:35"

@@ -36,7 +36,7 @@ function DaysPortion({ groupId, date }: { groupId: string; date: Day }): ReactEl
   const { navigate } = useNavigation();
   const { data: group, ...groupQuery } = useGroup(groupId);
   const held = group?.readings?.find((day) => day.date === date);
-  const { data: plan, ...planQuery } = useReadingPlan(groupId, held ? undefined : group);
+  const { data: plan, ...planQuery } = useReadingPlan(groupId, !held);
   const portion = held ?? plan?.find((day) => day.date === date);
   if (group && portion) return <PortionReader group={group} date={date} passages={portion.passages} />;
 
@@ -44,7 +44,7 @@ function DaysPortion({ groupId, date }: { groupId: string; date: Day }): ReactEl
   const action = { label: 'See the whole plan', onPress: () => navigate('ReadingPlan', { groupId }) };
   return (
     <Screen header={<BackHeader title={fullDate(date)} subtitle={group?.name} />}>
-      {plan ? (
+      {group && plan ? (
         <EmptyState alone icon={BookOpen} title="No reading on this day" action={action} />
       ) : (
         <Unloaded error={error} retry={() => void refetch()} />

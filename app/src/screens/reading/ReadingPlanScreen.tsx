@@ -1,4 +1,5 @@
 import type { DayReading } from '@mens-social/core/groups/readings';
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import { countOf } from '@mens-social/core/text';
 import { FlashList } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -24,15 +25,14 @@ export function ReadingPlanScreen({ route, navigation }: ScreenProps<'ReadingPla
   const { groupId } = route.params;
   const today = useToday();
   const padding = useContentPadding();
-  const { data: group, ...groupQuery } = useGroup(groupId);
-  const { data: plan, ...planQuery } = useReadingPlan(groupId, group);
-  const { error, refetch } = group ? planQuery : groupQuery;
+  const group = useGroup(groupId).data;
+  const { data: plan, error, refetch } = useReadingPlan(groupId);
   const days = plan ?? (error ? group?.readings : undefined);
 
   const draw = ({ item: { date, passages } }: { item: DayReading }): ReactElement => (
     <View style={[styles.day, date === today && styles.today]}>
       <Row
-        label={passages.join('; ')}
+        label={portionTitle(passages)}
         detail={date === today ? 'Today' : longDate(date)}
         onPress={() => navigation.navigate('Chapter', { groupId, date })}
       />

@@ -48,7 +48,7 @@ export function comingChapters(): string[] {
   return [...new Set([...coming, ...useComingReadings.getState()].flatMap(chapterTitles))];
 }
 
-const chaptersByTitle = (sent: Chapters[]): Record<string, Chapter> =>
+export const chaptersByTitle = (sent: Chapters[]): Record<string, Chapter> =>
   Object.fromEntries(
     sent.flatMap(({ following = [], ...first }) => [first, ...following]).map((chapter) => [chapter.title, chapter]),
   );

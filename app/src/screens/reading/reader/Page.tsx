@@ -62,8 +62,8 @@ export function Page({ sections, selection, onSelect, resumeAt, onReach, childre
     const drawn = paragraphs[part]?.filter(({ runs }) => isWhole || runs[0].verse.number <= lastOfFirstDraw);
     return (
       <Fragment key={part}>
-        {sections.length > 1 && (
-          <Text variant="heading" role="heading" aria-level={2} style={part > 0 && styles.laterTitle}>
+        {part > 0 && (
+          <Text variant="heading" role="heading" aria-level={2} style={styles.laterTitle}>
             {section.reference}
           </Text>
         )}

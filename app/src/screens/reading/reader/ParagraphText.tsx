@@ -51,7 +51,13 @@ export const ParagraphText = memo(function ParagraphText(props: Props): ReactEle
             </Text>
           )}
           {opensVerse && section.written.has(number) && (
-            <PenLine role="img" aria-label="You wrote on this verse." size={15} color={colors.gold} />
+            <PenLine
+              role="img"
+              aria-label="You wrote on this verse."
+              size={15}
+              color={colors.gold}
+              style={styles.pen}
+            />
           )}
           {text}
         </Span>
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: space.xl },
   // A phone cannot raise a span, and sets the number on the line.
   number: { fontFamily: fonts.semibold, lineHeight: undefined, position: 'relative', top: -6 },
+  pen: { marginRight: space.xs },
   highlighted: { backgroundColor: colors.violetDeep },
   selected: { backgroundColor: alpha(colors.gold, 0.24) },
 });

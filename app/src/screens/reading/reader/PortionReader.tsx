@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
@@ -41,7 +42,7 @@ export function PortionReader({ group, date, passages }: Props): ReactElement {
   return (
     <Reader
       isPortion
-      title={passages.length > 2 ? `${passages[0]} and ${passages.length - 1} more` : passages.join('; ')}
+      title={portionTitle(passages)}
       subtitle={`${group.name} · ${progressOf(group, date)}`}
       parts={parts}
       footer={canCheckIn ? done : plan}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -13,11 +14,13 @@ import { Text } from '@/components/common/Text';
 import { useListening } from '@/components/reading/useListening';
 import { spokenReference } from '@/components/reading/wording';
 import { useTranslations } from '@/store/reading/translations';
-import { colors, space } from '@/theme';
+import { alpha, colors, space } from '@/theme';
 import { Page, type PageProps } from './Page';
 import { afterTap, type Part, type Selection } from './parts';
 import { SelectionBar } from './SelectionBar';
 import { useSections, type Section } from './useSections';
+
+const GROUND = [alpha(colors.violetDeep, 0.4), alpha(colors.violetDeep, 0)] as const;
 
 function ListenButton({ sections }: { sections: Section[] }): ReactElement {
   const spoken = sections.map(({ reference, verses }) => [spokenReference(reference), ...verses.map((it) => it.text)]);
@@ -82,7 +85,7 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
   );
 
   return (
-    <View style={styles.ground}>
+    <LinearGradient colors={GROUND} locations={[0, 0.4]} style={styles.ground}>
       <Screen
         header={header}
         footer={
@@ -108,7 +111,7 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
           <Unloaded error={error} retry={retry} />
         )}
       </Screen>
-    </View>
+    </LinearGradient>
   );
 }
 

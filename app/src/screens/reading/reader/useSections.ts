@@ -1,6 +1,6 @@
 import type { Entry } from '@mens-social/core/notes/entries';
-import { holdsVerse, portionOf } from '@mens-social/core/scripture/paragraphs';
 import { passageOrNone } from '@mens-social/core/scripture/passage';
+import { holdsVerse, portionOf } from '@mens-social/core/scripture/portion';
 import type { Chapter } from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
 import { useNotes } from '@/hooks/useNotes';
