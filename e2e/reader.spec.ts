@@ -6,6 +6,7 @@ import { createGroup } from '../server/test/support/groups';
 import { expect, ok, test, type Phone } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { seedNotes } from './support/notebook';
+import { fromMenu, setPin } from './support/notebook-steps';
 
 const verse = (phone: Phone, words: RegExp) => phone.page.getByRole('checkbox', { name: words });
 const heading = (phone: Phone, name: string) => phone.page.getByRole('heading', { name, exact: true });
@@ -160,4 +161,40 @@ test('after the clock leaps with no foreground event, a tick and a pour count fo
     reads: [{ id: '2027-01-07' }],
     ticks: [{ id: expect.stringContaining('2027-01-08') }],
   });
+});
+
+test('with storage full he pours, reads and it counts', async ({ server, openPhone }) => {
+  const man = await server.signUp();
+  const phone = await openPhone(man);
+  await expect(phone.page.getByTestId('coffee-card')).toBeVisible();
+  await phone.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+  });
+  await phone.serveCoffee();
+  const { verse: todays, read } = await ok(man.get('/verse/today'));
+  expect(read).toBe(true);
+  await expect(phone.text(todays.reflection)).toBeVisible();
+});
+
+test('a locked notebook marks no verse', async ({ server, openPhone }) => {
+  const man = await server.signUp();
+  const { reference } = (await ok(man.get('/verse/today'))).verse;
+  await seedNotes(man, [{ text: 'Private.', verse: { date: null, reference }, at: '2027-01-05T07:00Z' }]);
+  const phone = await openPhone(man);
+  await phone.serveCoffee();
+  await phone.button('Read the whole chapter').tap();
+  const marked = verse(phone, /You wrote on this verse/);
+  await expect(marked.first()).toBeVisible();
+
+  await phone.button('Back').tap();
+  await phone.openTab('Notebook');
+  await setPin(phone, '2580');
+  await fromMenu(phone, 'Lock now');
+  await phone.openTab('Today');
+  await phone.button('Read the whole chapter').tap();
+  await phone.page.getByTestId('highlighted-verse').first().tap();
+  await expect(phone.button('Keep this verse')).toBeVisible();
+  await expect(marked.or(phone.text('Private.'))).toHaveCount(0);
 });

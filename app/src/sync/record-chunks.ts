@@ -126,11 +126,16 @@ export class RecordChunks<Item extends SyncedRecord> {
         copies.set(place, copy);
         return copy;
       });
-      this.adopt(copies);
-      this.listeners.onChange?.(ids);
       for (const [place, chunk] of copies) this.unwritten.set(place, chunk);
-      await this.disk.setMany([...this.unwritten].map(([place, chunk]) => [this.prefix + place, [...chunk.values()]]));
-      this.unwritten.clear();
+      try {
+        await this.disk.setMany(
+          [...this.unwritten].map(([place, chunk]) => [this.prefix + place, [...chunk.values()]]),
+        );
+        this.unwritten.clear();
+      } finally {
+        this.adopt(copies);
+        this.listeners.onChange?.(ids);
+      }
     });
   }
 

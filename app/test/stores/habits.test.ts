@@ -95,10 +95,10 @@ test('two phones agree on the latest edits, and a habit deleted on one does not 
   expect([...stale.storage.values()].join()).not.toMatch(new RegExp(`${id}/|Fresh`));
 });
 
-test('a tick that cannot be stored is taken back, with the reason', async () => {
+test('a tick that can be neither stored nor sent does not count, and he is told why', async () => {
   const { id } = await ok(sam.post('/habits', RUN));
   const phone = await openPhone();
-  phone.storageFull = true;
+  Object.assign(phone, { storageFull: true, network: 'down' });
   await expect(phone.stores.tickHabit(id, daysAgo(0), true)).rejects.toThrow('storage is full');
   expect(shown(phone)).toEqual([{ name: 'Run', days: [] }]);
 });

@@ -10,6 +10,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { pressOnSpaceBar } from '@/platform/controls';
 import { admitTap } from '@/platform/double-tap';
 import { haptics } from '@/platform/haptics';
+import { turnCalendar } from '@/sync/clock';
 import { springs } from '@/theme';
 import { useRowPause } from './useRowPause';
 
@@ -52,7 +53,8 @@ export function Touchable({
   }));
 
   const press = (event?: GestureResponderEvent): void => {
-    if (swiping || !(repeats || admitTap(event))) return;
+    // A press on a screen that still shows yesterday only brings it up to date.
+    if (turnCalendar() || swiping || !(repeats || admitTap(event))) return;
     haptics.tap();
     notePress();
     onPress?.();
@@ -66,6 +68,7 @@ export function Touchable({
       disabled={disabled}
       onPress={press}
       onPressIn={(event) => {
+        turnCalendar();
         depth.set(withSpring(1, springs.press));
         onPressIn?.(event);
       }}
