@@ -8,6 +8,7 @@ import { activityPart } from './queries/activity';
 import { blockedPart } from './queries/blocks';
 import { feedEventsPart } from './queries/feed-events';
 import { queryCachePart } from './queries/persist';
+import { comingReadingsPart } from './queries/reading-plan';
 import { accountPullPart } from './store/accounts/pull';
 import { feedDraftsPart } from './store/checkins/drafts';
 import { checkInRestorePart } from './store/checkins/restore';
@@ -26,6 +27,7 @@ import { noteLockPart } from './store/notes/lock';
 import { noteRescuePart } from './store/accounts/notebook-rescue';
 import { notebookPart } from './store/notes/notebook';
 import { catchUpInBackground, followSignIn, notificationsPart } from './notifications/notifications';
+import { readingPlacePart } from './store/reading/place';
 import { readingPart } from './store/reading/reads';
 import { scriptureAheadPart } from './store/reading/scripture-ahead';
 import { settingsPart } from './store/settings';
@@ -42,6 +44,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   settingsPart,
   readingPart,
   keptVersesPart,
+  readingPlacePart,
   scriptureAheadPart,
   notebookPart,
   noteDraftsPart,
@@ -56,6 +59,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   keptPhotosPart,
   // What he shares with others
   queryCachePart,
+  comingReadingsPart,
   feedEventsPart,
   activityPart,
   blockedPart,

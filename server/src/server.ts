@@ -58,6 +58,7 @@ import { settingRules } from './user-settings/service';
 import { eraseRows, type PersonalData } from './users/personal-data';
 import { sessionTokens } from './users/sessions';
 import { keptVerseData, keptVerseRules } from './reading/kept';
+import { readingPlaceData, readingPlaceRules } from './reading/place';
 import { verseData } from './reading/personal-data';
 import { planSection, scriptureSection } from './reading/pull';
 import { readRules } from './reading/reads';
@@ -97,6 +98,7 @@ export const PERSONAL_DATA: PersonalData[] = [
   noteData,
   verseData,
   keptVerseData,
+  readingPlaceData,
   { collect: () => ({}), erase: [eraseRows('records', 'userId')] },
   supportData,
   emailData,
@@ -104,7 +106,7 @@ export const PERSONAL_DATA: PersonalData[] = [
 ];
 
 const SYNC: SyncParts = {
-  kinds: [readRules, noteRules, habitRules, tickRules, settingRules, keptVerseRules],
+  kinds: [readRules, noteRules, habitRules, tickRules, settingRules, keptVerseRules, readingPlaceRules],
   pull: {
     account: accountSection,
     plan: planSection,

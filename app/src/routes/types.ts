@@ -1,5 +1,6 @@
 import type { Day } from '@mens-social/core/days';
 import type { ReportTarget } from '@mens-social/core/moderation/schemas';
+import type { Excerpt } from '@mens-social/core/scripture/schemas';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
@@ -15,9 +16,13 @@ export type ReadingRoutes = {
   History: undefined;
   /** `reference` opens that passage, whatever the day has been given since. */
   ReadingDay: { date: Day; reference?: string };
-  Chapter: { reference: string };
+  /** Either a `reference`, whose chapter opens, or a group's portion for a `date`. */
+  Chapter: { reference?: string; groupId?: string; date?: Day };
+  ChapterPicker: { book?: string } | undefined;
+  ReadingPlan: { groupId: string };
   Translation: { date?: Day; reference?: string } | undefined;
-  ShareVerse: { reference: string; date?: Day };
+  /** `shown` is the wording that he was looking at. No address holds it. */
+  ShareVerse: { reference: string; date?: Day; shown?: Excerpt };
   KeptVerses: undefined;
   ByHeart: { reference: string };
 };
@@ -57,7 +62,7 @@ export type FeedRoutes = {
   GroupFeed: { groupId: string };
   Thread: { checkInId: string };
   /** With no group, the sheet covers every one that waits for him. */
-  CheckIn: { groupId?: string; date?: Day } | undefined;
+  CheckIn: { groupId?: string; date?: Day; tick?: string } | undefined;
 };
 
 export type ActivityRoutes = { Activity: undefined };

@@ -31,6 +31,14 @@ test('one sheet posts where he ticked, with one upload, and one refusal stops no
   expect(phone.writes()).toMatchObject([{ state: 'refused', payload: { groupId: lost.id, note: 'Cold' } }]);
 });
 
+test('with storage full, a check-in goes straight to the server', async () => {
+  const { phone, groups, group, feeds } = await morning();
+  await phone.fill(groups, { ticks: ticking(group), note: 'Cold' });
+  phone.storageFull = true;
+  await phone.stores.sendSheet(phone.scope(groups));
+  expect([await feeds(), phone.writes()]).toMatchObject([[[{ points: 10, note: 'Cold' }]], []]);
+});
+
 test('a request for prayer goes only to the groups that he picks, whichever sheet sends the draft', async () => {
   const { phone, groups, feeds } = await morning(2);
   const [runners, close] = groups;

@@ -17,12 +17,12 @@ import { Action, ActionBar, VerseActions } from './ActionBar';
 import { Arrive } from '@/components/common/Arrive';
 import { isShortVerse, ScriptureText } from './ScriptureText';
 import { useListening } from './useListening';
-import { citation } from './wording';
+import { citation, spokenReference } from './wording';
 
 function VerseFoot({ verse }: { verse: DailyVerse }): ReactElement {
   const { navigate } = useNavigation();
-  const { listening, toggle } = useListening(verse);
-  const { date, reference } = verse;
+  const { date, reference, text, reflection } = verse;
+  const { listening, toggle } = useListening([spokenReference(reference), text, reflection]);
   return (
     <View>
       <Touchable

@@ -63,7 +63,7 @@ export function TodayScreen(): ReactElement {
   const streak = useReadingStreak();
   const pulled = useHasPulledReading();
   const planned = usePlannedVerse(today);
-  const { read, revealed, fresh, attempt, serve, milestone } = useServing(today, planned ?? undefined);
+  const { read, revealed, fresh, attempt, serve, milestone } = useServing(today);
 
   // The words around the card hold still while the pot settles, so nothing moves under his thumb.
   const [streakBefore, setStreakBefore] = useState(streak);
