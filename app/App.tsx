@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Standstill } from '@/components/common/States';
+import { TextScaleProvider } from '@/hooks/useTextScale';
 import { Navigation } from '@/navigation/Navigation';
 import { useAccount } from '@/store/accounts/account';
 import { queryClient } from '@/queries/client';
@@ -32,10 +33,12 @@ export function App(): ReactElement {
       <View style={styles.column}>
         <SafeAreaProvider>
           <QueryClientProvider client={queryClient}>
-            <ErrorBoundary>
-              {ready &&
-                (accountKnown ? <Navigation /> : <Standstill title="One moment" message={problem ?? undefined} />)}
-            </ErrorBoundary>
+            <TextScaleProvider>
+              <ErrorBoundary>
+                {ready &&
+                  (accountKnown ? <Navigation /> : <Standstill title="One moment" message={problem ?? undefined} />)}
+              </ErrorBoundary>
+            </TextScaleProvider>
           </QueryClientProvider>
         </SafeAreaProvider>
       </View>

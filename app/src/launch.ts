@@ -6,6 +6,7 @@ import { recordsPart } from './sync/records-pull';
 import { setAccountParts, type AccountPart } from './sync/account-parts';
 import { nameWriter } from './sync/writer';
 import { accountPart, closeAccount, resumeAccount, useAccount } from './store/accounts/account';
+import { loadTextSize } from './store/text-size';
 import { migrateStorage } from './migrations/migrate';
 
 /** Opens the signed-in account from storage with these parts, waiting for no request. */
@@ -16,7 +17,7 @@ export async function launch(parts: AccountPart[]): Promise<void> {
     useAccount.setState({ problem: 'The app is open in another tab. Tap to use it here.' });
   });
   try {
-    await Promise.all([migrateStorage(), startClock()]);
+    await Promise.all([migrateStorage(), startClock(), loadTextSize()]);
     await nameWriter();
     await resumeAccount();
   } catch (error) {

@@ -23,33 +23,10 @@ function spilledText() {
   return document.documentElement.scrollWidth > innerWidth ? ['the page itself', ...spilled] : spilled;
 }
 
-/** Imitates a phone's text size, which a browser lacks: React's tree holds the app's `fontScale` and each text's limit. */
-function scaleText(scale: number) {
-  const ancestry = (element) => {
-    const fibers = [];
-    const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
-    for (let fiber = element[key]; fiber; fiber = fiber.return) fibers.push(fiber);
-    return fibers;
-  };
-  const limitOf = (element) =>
-    ancestry(element)
-      .map(({ memoizedProps: props }) => (props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier))
-      .find(Boolean) ?? Infinity;
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
-  for (const fiber of new Set(texts.flatMap(ancestry))) {
-    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
-      if (hook.memoizedState?.fontScale) hook.queue?.dispatch((size) => ({ ...size, fontScale: scale }));
-    }
-  }
-  for (const text of texts) {
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    text.dataset.usual ??= `${fontSize} ${lineHeight}`;
-  }
-  for (const text of texts) {
-    const [size, line] = text.dataset.usual.split(' ').map((px) => parseFloat(px) * Math.min(scale, limitOf(text)));
-    Object.assign(text.style, { fontSize: `${size}px`, lineHeight: `${line}px` });
-    if (scale === 1) delete text.dataset.usual;
-  }
+/** Changes the browser's own font size setting, which the app follows. */
+export async function setBrowserTextScale(page: Page, scale: number) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
 
 /** Scrolls whatever is in sight to its end, and gives the function that puts it back, or null if nothing moved. */
@@ -78,10 +55,10 @@ async function savePictures(page: Page, stem: string) {
     await save(size.width);
     if (size === SMALL_PHONE) await saveEnd(size.width);
   }
-  await page.evaluate(scaleText, 2);
+  await setBrowserTextScale(page, 2);
   await save('large-text');
   await saveEnd('large-text');
-  await page.evaluate(scaleText, 1);
+  await setBrowserTextScale(page, 1);
   await page.setViewportSize(SMALL_PHONE);
 }
 

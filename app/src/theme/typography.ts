@@ -35,12 +35,18 @@ export const typography = {
   bodyStrong: sans(fonts.semibold, 16, 24),
   small: sans(fonts.regular, 14, 21),
   smallStrong: sans(fonts.semibold, 14, 21),
-  caption: sans(fonts.medium, 12, 17),
-  overline: { ...sans(fonts.semibold, 11, 16), letterSpacing: 2, textTransform: 'uppercase' },
+  caption: sans(fonts.medium, 13, 18),
+  overline: { ...sans(fonts.semibold, 12, 16), letterSpacing: 1.4, textTransform: 'uppercase' },
   button: { ...sans(fonts.bold, 14, 20), letterSpacing: 1.2, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
-/** How far a control's label follows the system's text size. What he reads and writes has no limit. */
+/** How far a control's label grows with the text size. What he reads and writes has no limit. */
 export const LABEL_GROWTH = 1.5;
+
+/** The size and line height of a style at `scale` times their own. */
+export const scaledType = ({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle => ({
+  fontSize: fontSize && fontSize * scale,
+  lineHeight: lineHeight && lineHeight * scale,
+});
 
 export type TextVariant = keyof typeof typography;

@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.gold,
     pointerEvents: 'none',
   },
-  count: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 17 },
+  count: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 17 },
 });

@@ -1,8 +1,9 @@
 import { textLength } from '@mens-social/core/text';
 import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
 import { CARET_COLORS } from '@/platform/controls';
-import { colors, fonts, typography } from '@/theme';
+import { colors, fonts, scaledType, typography } from '@/theme';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
 import { Text } from './Text';
 
@@ -37,6 +38,14 @@ export function Field({
 }: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const padding = useFieldPadding();
+  const scale = useTextScale();
+  const look = StyleSheet.flatten([
+    styles.input,
+    padding,
+    // Long text scrolls inside its own box, where it cannot run under the label.
+    rest.multiline && [styles.multiline, { paddingTop: 0, marginTop: padding.paddingTop + 2 }],
+    style,
+  ]);
 
   return (
     <FieldFrame
@@ -67,13 +76,8 @@ export function Field({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          padding,
-          // Long text scrolls inside its own box, where it cannot run under the label.
-          rest.multiline && [styles.multiline, { paddingTop: 0, marginTop: padding.paddingTop + 2 }],
-          style,
-        ]}
+        allowFontScaling={false}
+        style={[look, scaledType(look, scale)]}
       />
     </FieldFrame>
   );

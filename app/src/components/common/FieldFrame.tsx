@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useTextScale } from '@/hooks/useTextScale';
 import { colors, durations, fonts, LABEL_GROWTH, radius, sizes, space } from '@/theme';
 import { ErrorAnchor } from './FormScrollView';
 import { Text } from './Text';
@@ -21,15 +22,16 @@ const LABEL_LINE = 16;
 
 /** The padding that keeps an input's text clear of the frame's floating label, at any text size. */
 export function useFieldPadding(): Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number> {
-  const paddingTop = space.sm + LABEL_LINE * Math.min(useWindowDimensions().fontScale, LABEL_GROWTH);
+  const paddingTop = space.sm + LABEL_LINE * useTextScale(LABEL_GROWTH);
   return { paddingTop, paddingBottom: space.sm, paddingLeft: space.md, paddingRight: space.md };
 }
 
 /** What every field shares: the box, the floating label, and the error or hint below. */
 export function FieldFrame({ label, raised, focused, error, hint, counter, trailing, children }: Props): ReactElement {
+  const scale = useTextScale(LABEL_GROWTH);
   const floating = useAnimatedStyle(() => ({
     top: withTiming(raised ? 5 : 17, { duration: durations.fast }),
-    fontSize: withTiming(raised ? 12 : 16, { duration: durations.fast }),
+    fontSize: withTiming((raised ? 12 : 16) * scale, { duration: durations.fast }),
   }));
   const accent = error ? colors.error : focused ? colors.gold : undefined;
   const note = error ?? hint;
@@ -41,8 +43,8 @@ export function FieldFrame({ label, raised, focused, error, hint, counter, trail
           <Animated.Text
             aria-hidden
             numberOfLines={1}
-            maxFontSizeMultiplier={LABEL_GROWTH}
-            style={[styles.label, { color: accent ?? colors.muted }, floating]}
+            allowFontScaling={false}
+            style={[styles.label, { color: accent ?? colors.muted, lineHeight: 22 * scale }, floating]}
           >
             {label}
           </Animated.Text>
@@ -83,7 +85,6 @@ const styles = StyleSheet.create({
     left: space.md,
     right: space.xs,
     fontFamily: fonts.regular,
-    lineHeight: 22,
     pointerEvents: 'none',
   },
   trailing: { justifyContent: 'center', paddingRight: space.sm },

@@ -1,11 +1,13 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { colors, fonts, radius, typography } from '@/theme';
+import { useTextScale } from '@/hooks/useTextScale';
+import { colors, fonts, LABEL_GROWTH, radius } from '@/theme';
 import type { PickerInputProps } from './PickerInput';
 
 export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
   // A half-typed date reads as empty. It stays here until it is whole, and is dropped when the field is left.
   const [typed, setTyped] = useState<string>();
   const [focused, setFocused] = useState(false);
+  const fontSize = 16 * useTextScale(LABEL_GROWTH);
   return (
     <input
       type={mode}
@@ -22,7 +24,7 @@ export function PickerInput({ mode, label, value, min, max, onChange, style }: P
         setFocused(false);
         setTyped(undefined);
       }}
-      style={{ ...look, ...(style as CSSProperties), outline: focused ? `1px solid ${colors.gold}` : 'none' }}
+      style={{ ...look, ...(style as CSSProperties), fontSize, outline: focused ? `1px solid ${colors.gold}` : 'none' }}
     />
   );
 }
@@ -36,6 +38,5 @@ const look: CSSProperties = {
   background: 'none',
   color: colors.text,
   fontFamily: fonts.regular,
-  fontSize: typography.body.fontSize,
-  lineHeight: `${typography.body.lineHeight}px`,
+  lineHeight: 1.625,
 };

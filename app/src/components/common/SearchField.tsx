@@ -2,8 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
 import { CARET_COLORS } from '@/platform/controls';
-import { colors, fonts, radius, sizes, space, typography } from '@/theme';
+import { colors, fonts, radius, scaledType, sizes, space, typography } from '@/theme';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 
 export function SearchField({ label = 'Search', placeholder = label, value, onChangeText }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
+  const scale = useTextScale();
   return (
     <View style={[styles.box, focused && styles.focused]}>
       <Search size={sizes.iconSmall} color={colors.muted} />
@@ -32,7 +34,8 @@ export function SearchField({ label = 'Search', placeholder = label, value, onCh
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        allowFontScaling={false}
+        style={[styles.input, scaledType(styles.input, scale)]}
       />
       {value !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChangeText('')} />}
     </View>

@@ -4,6 +4,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ApiError, describeError } from '@/api/errors';
+import { useTextScale } from '@/hooks/useTextScale';
 import { colors, radius, space } from '@/theme';
 import { Button } from './Button';
 import type { Icon } from './icon';
@@ -21,7 +22,8 @@ interface Props {
 const SHORT_PHONE = 640;
 
 export function EmptyState({ icon: Glyph, title, message, action, alone }: Props): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useTextScale();
   const spare = Math.max(0, height - SHORT_PHONE * fontScale);
   return (
     <View style={[styles.state, alone && { marginTop: spare / 2 }]}>

@@ -1,7 +1,8 @@
 import { contained } from '@mens-social/core/text';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { colors, LABEL_GROWTH, typography, type ColorName, type TextVariant } from '@/theme';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
+import { colors, LABEL_GROWTH, scaledType, typography, type ColorName, type TextVariant } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -11,7 +12,7 @@ interface Props extends TextProps {
 
 const GOLDEN: TextVariant[] = ['overline', 'flourish'];
 
-/** Type that is already large grows less with the system's text size, so that a word still fits a line. */
+/** Type that is already large grows less with the text size, so that a word still fits a line. */
 const GROWTH: Partial<Record<TextVariant, number>> = {
   hero: 1.2,
   display: 1.3,
@@ -25,14 +26,26 @@ const GROWTH: Partial<Record<TextVariant, number>> = {
 
 const contain = (child: ReactNode): ReactNode => (typeof child === 'string' ? contained(child) : child);
 
-export function Text({ variant = 'body', color, align, style, children, ...rest }: Props): ReactElement {
+/** Text is scaled here and not by the system, which knows neither his own choice nor a browser's setting. */
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = GROWTH[variant],
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
+  const scale = useTextScale(allowFontScaling ? (maxFontSizeMultiplier ?? undefined) : 1);
   const ink = colors[color ?? (GOLDEN.includes(variant) ? 'gold' : 'text')];
+  const look = [typography[variant], { color: ink, textAlign: align }, style];
   return (
     <NativeText
       aria-level={rest.role === 'heading' ? 1 : undefined}
-      maxFontSizeMultiplier={GROWTH[variant]}
       {...rest}
-      style={[typography[variant], { color: ink, textAlign: align }, style]}
+      allowFontScaling={false}
+      style={scale === 1 ? look : [look, scaledType(StyleSheet.flatten(look), scale)]}
     >
       {Array.isArray(children) ? Children.map(children, contain) : contain(children)}
     </NativeText>
