@@ -121,7 +121,7 @@ test('a leader takes twelve men through four weeks, from the invitation to going
 
   await test.step('Paul has gone quiet, and is told that he is missed', async () => {
     await dan.button('Paul was last in on Wednesday').tap();
-    await inspect(dan, 'gone-quiet', 'Only Paul sees this.');
+    await inspect(dan, 'gone-quiet', /^A man never sees himself on this list/);
     await dan.button('Thinking of you').tap();
     await expect(dan.text('Sent today')).toBeVisible();
     expect((await ok(paul.get('/activity'))).items[0].kind).toBe('encouragement');
@@ -179,7 +179,7 @@ test('a leader takes twelve men through four weeks, from the invitation to going
     await dan.button('Start and invite').tap();
     await expect(dan.text('Day 1 of 28 · 0 of 1 in today')).toBeVisible();
     await inspect(joel, 'going-again', '28 days, from 5 February');
-    await joel.button('Join').tap();
+    await joel.button('Join Dawn Runners').tap();
     for (const phone of [dan, joel]) await expect(phone.text('Day 1 of 28 · 0 of 2 in today')).toBeVisible();
   });
 });

@@ -125,3 +125,14 @@ test('a group with no due days is honoured by its weekly numbers, and a block hi
   await ok(sam.put(`/blocks/${joel.id}`));
   expect((await ok(joel.get(`${group.path}/members/${sam.id}/habits`))).items).toEqual([]);
 });
+
+test('a man is not asked for the days before he joined', async () => {
+  const group = await createGroup(dan, [], { habits: [READ, TRAIN] });
+  onJune(10);
+  await ok(group.join(sam));
+  await pointsOn([10, 11], group, sam);
+  expect((await ok(dan.get(`${group.path}/members/${sam.id}/habits`))).items).toMatchObject([
+    { name: 'Read', count: 2, asked: 2 },
+    { name: 'Train', count: 0, asked: 3 },
+  ]);
+});

@@ -7,14 +7,19 @@ import type {
   GroupHabitEdit,
   GroupHabitInput,
   GroupInput,
+  Invitation,
   InvitePreview,
   JoinResult,
   Member,
   MemberEdit,
+  NewReading,
+  ReadingChange,
+  RematchInput,
   Suggestion,
   SuggestionAnswer,
 } from '@mens-social/core/groups/schemas';
-import type { CheckInDay, DaysQuery } from '@mens-social/core/groups/board';
+import type { CheckInDay, DaysQuery, HabitCount } from '@mens-social/core/groups/board';
+import type { ReadingPreview } from '@mens-social/core/groups/readings';
 import type { Recap } from '@mens-social/core/groups/recap';
 import type { Page } from '@mens-social/core/wire';
 import { http, remove } from './client';
@@ -92,6 +97,18 @@ export async function fetchDays(groupId: string, params: DaysQuery): Promise<Che
   return (await http.get<Page<CheckInDay>>(`/groups/${groupId}/days`, { params })).data.items;
 }
 
+export async function fetchHabitCounts(groupId: string, userId: string): Promise<HabitCount[]> {
+  return (await http.get<Page<HabitCount>>(`/groups/${groupId}/members/${userId}/habits`)).data.items;
+}
+
+/** With a `groupId` it is a change to that group, which only an admin can preview. */
+export type PreviewRequest = (NewReading & { groupId?: undefined }) | (ReadingChange & { groupId: string });
+
+export async function fetchReadingPreview({ groupId, ...body }: PreviewRequest): Promise<ReadingPreview> {
+  const path = groupId ? `/groups/${groupId}/readings/preview` : '/readings/preview';
+  return (await http.post<ReadingPreview>(path, body)).data;
+}
+
 export async function postEncouragement(groupId: string, userId: string): Promise<void> {
   await http.post(`/groups/${groupId}/members/${userId}/encouragement`, {});
 }
@@ -104,10 +121,18 @@ export async function fetchRecap(groupId: string): Promise<Recap> {
   return (await http.get<Recap>(`/groups/${groupId}/recap`)).data;
 }
 
-export async function postRematch(groupId: string, dates: ChallengeDates): Promise<Group> {
-  return (await http.post<Group>(`/groups/${groupId}/rematch`, dates)).data;
+export async function postRematch(groupId: string, input: RematchInput): Promise<Group> {
+  return (await http.post<Group>(`/groups/${groupId}/rematch`, input)).data;
 }
 
-export async function postRematchJoin(groupId: string): Promise<JoinResult> {
-  return (await http.post<JoinResult>(`/groups/${groupId}/rematch/join`)).data;
+export async function fetchInvitations(): Promise<Invitation[]> {
+  return (await http.get<Page<Invitation>>('/invitations')).data.items;
+}
+
+export async function postAcceptance(groupId: string): Promise<JoinResult> {
+  return (await http.post<JoinResult>(`/invitations/${groupId}/accept`)).data;
+}
+
+export async function deleteInvitation(groupId: string): Promise<void> {
+  await remove(`/invitations/${groupId}`);
 }

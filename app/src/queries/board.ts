@@ -1,9 +1,9 @@
 import { totalPoints } from '@mens-social/core/checkins/schemas';
 import { addDays, type Day } from '@mens-social/core/days';
-import type { CheckInDay } from '@mens-social/core/groups/board';
+import type { CheckInDay, HabitCount } from '@mens-social/core/groups/board';
 import type { Recap } from '@mens-social/core/groups/recap';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { fetchDays, fetchRecap } from '@/api/groups';
+import { fetchDays, fetchHabitCounts, fetchRecap } from '@/api/groups';
 import { checkInWrites } from '@/store/checkins/writes';
 import { stepMonth, type Month } from '@/utils/month-grid';
 import { queryClient } from './client';
@@ -43,6 +43,14 @@ export function useMemberMonth(groupId: string, userId: string, month: Month): U
   return useQuery({
     queryKey: [...daysKey(groupId, from, to), userId],
     queryFn: () => fetchDays(groupId, { from, to, userId }),
+  });
+}
+
+/** Cached beside his days, so that his check-ins refresh both. */
+export function useHabitCounts(groupId: string, userId: string, from: Day, to: Day): UseQueryResult<HabitCount[]> {
+  return useQuery({
+    queryKey: [...daysKey(groupId, from, to), userId, 'habits'],
+    queryFn: () => fetchHabitCounts(groupId, userId),
   });
 }
 

@@ -1,5 +1,4 @@
 import type {
-  ChallengeDates,
   Group,
   GroupEdit,
   GroupHabit,
@@ -12,6 +11,7 @@ import type {
   Suggestion,
   SuggestionAnswer,
 } from '@mens-social/core/groups/schemas';
+import { ExplainedError } from '@/api/errors';
 import * as api from '@/api/groups';
 import { newId } from '@/platform/ids';
 import { forgetGroup, groupKeys, refreshGroup, storeGroup, updateGroup } from './groups';
@@ -36,10 +36,10 @@ const withItem = <Item extends { id: string }>(items: Item[], item: Item): Item[
 const contentOf = (group: GroupInput | Group): string =>
   JSON.stringify([
     [group.name, group.description ?? '', group.startDate, group.endDate ?? null, group.policy],
-    group.habits.map(({ name, points }) => [name, points]),
+    group.habits.map(({ name, points, weekdays, perWeek, reading }) => [name, points, weekdays, perWeek, reading]),
   ]);
 
-/** One form's creation. However often it is submitted, it leaves one group, as he last described it. */
+/** Returns a form's submit function. However often it is called, one group results, as he last described it. */
 export function groupCreation(): (input: GroupInput) => Promise<Group> {
   let id = newId();
   let attempted = false;
@@ -66,19 +66,19 @@ export async function joinByCode(code: string): Promise<JoinResult> {
   return joined;
 }
 
-/** The old group's recap shows how he stands towards the new one, whatever the outcome. */
-const refreshRecap = (groupId: string): void =>
-  void queryClient.invalidateQueries({ queryKey: [...groupKeys.all(groupId), 'recap'] });
+/** A recap says whether its group is going again, and whether he has joined the new one. */
+export const refreshRecaps = (): void =>
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === 'recap' });
 
-export async function goAgain(groupId: string, dates: ChallengeDates): Promise<Group> {
-  const group = await api.postRematch(groupId, dates).finally(() => refreshRecap(groupId));
+export async function goAgain(groupId: string, input: GroupInput): Promise<Group> {
+  const group = await api.postRematch(groupId, input).finally(refreshRecaps);
   storeGroup(group);
+  // An earlier attempt arrived although its answer was lost. Men may have joined since, so that group stays.
+  if (contentOf(group) !== contentOf(input))
+    throw new ExplainedError(
+      'The new group had already started, without your last changes. Make them in its settings.',
+    );
   return group;
-}
-
-export async function joinRematch(groupId: string): Promise<void> {
-  const joined = await api.postRematchJoin(groupId).finally(() => refreshRecap(groupId));
-  await refreshGroup(joined.groupId);
 }
 
 /** Also withdraws a request to join. */

@@ -14,6 +14,7 @@ import type { Db } from '../db/database';
 import { GroupCache } from '../feed/cache';
 import type { ReadGroup } from '../feed/reader';
 import type { SignedInUser } from '../signed-in-user';
+import { dayIn } from '../zones';
 import { lastDayOf } from './dates';
 import { requireGroup } from './queries';
 import { scoredDays } from './scored-days';
@@ -67,7 +68,8 @@ export async function countHabits(ctx: Context, reader: SignedInUser, man: Membe
   const group = await requireGroup(ctx.db, { groupId, userId: reader.id });
   const shown = await ctx.db
     .selectFrom('memberships')
-    .select('userId')
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['joinedAt', 'timezone'])
     .where((eb) => eb.and({ groupId, userId }))
     .where(isShownTo(reader.id, group.role, 'memberships.userId'))
     .where('ranked', '=', 1)
@@ -84,12 +86,14 @@ export async function countHabits(ctx: Context, reader: SignedInUser, man: Membe
     for (const id of scoringHabitIds(habits)) counts.set(id, (counts.get(id) ?? 0) + days);
 
   const today = todayOf(ctx, reader);
+  const joinedOn = dayIn(shown.timezone ?? reader.timezone, shown.joinedAt);
+  const hisPart = { startDate: joinedOn > group.startDate ? joinedOn : group.startDate, endDate: group.endDate };
   return storedHabits(group)
     .map(scheduled)
     .filter(({ id, active }) => active || counts.has(id))
     .map((habit) => {
       const count = counts.get(habit.id) ?? 0;
       // A man whose calendar is ahead of the reader's may have done more than has been asked here.
-      return { id: habit.id, name: habit.name, count, asked: Math.max(count, timesAsked(group, habit, today)) };
+      return { id: habit.id, name: habit.name, count, asked: Math.max(count, timesAsked(hisPart, habit, today)) };
     });
 }

@@ -9,33 +9,35 @@ import { useInvitePreview } from '@/queries/invites';
 import { useToday } from '@/sync/clock';
 import { colors, sizes, space } from '@/theme';
 import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
 import { SkeletonList } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
+import { OfferedHabits } from './OfferedHabits';
 import { lengthOf } from './wording';
 
 interface Offer {
   /** Why the code lets nobody in. */
   obstacle?: string;
+  finished: boolean;
   needsApproval: boolean;
 }
+
+const NOT_FOUND = 'Code not found. It may have been renewed, so ask your friend for a new link.';
+const FINISHED = 'Nobody can join it now. Ask your friend whether it is going again.';
 
 /** What a code leads to. Without a preview, as when it is suspended, he can still try to join. */
 export function useOffer(code: string): Offer {
   const { data, error } = useInvitePreview(code);
   const today = useToday();
-  const needsApproval = data?.policy === 'approval';
-  if (error instanceof ApiError && error.status === 404)
-    return { needsApproval, obstacle: 'Code not found. It may have been renewed, so ask your friend for a new link.' };
-  if (data?.policy === 'open' && groupStatus(data, today) === 'finished')
-    return { needsApproval, obstacle: 'This challenge has finished. Ask your friend whether it is going again.' };
-  return { needsApproval };
+  const finished = data?.status === 'finished' || (data?.policy === 'open' && groupStatus(data, today) === 'finished');
+  const notFound = error instanceof ApiError && error.status === 404;
+  const obstacle = notFound ? NOT_FOUND : finished ? FINISHED : undefined;
+  return { obstacle, finished, needsApproval: data?.policy === 'approval' };
 }
 
 /** The group behind an invite code, as far as a stranger may see it. */
 export function Invitation({ code }: { code: string }): ReactElement {
   const { data: group, isPending } = useInvitePreview(code);
-  const { obstacle } = useOffer(code);
+  const { obstacle, finished } = useOffer(code);
   const today = useToday();
   if (isPending) return <SkeletonList rows={2} height={140} />;
   const name = group?.name ?? 'A group';
@@ -43,7 +45,7 @@ export function Invitation({ code }: { code: string }): ReactElement {
     <View style={styles.invitation}>
       <View style={styles.titles}>
         <Text variant="overline" color="text" align="center">
-          You are invited to
+          {finished ? 'This challenge has finished' : 'You are invited to'}
         </Text>
         <Text variant={name.length > 24 ? 'title' : 'display'} role="heading" align="center">
           {name}
@@ -77,19 +79,8 @@ function Particulars({ group }: { group: InvitePreview }): ReactElement {
         </Text>
       ) : null}
       {open && (
-        <View role="list" aria-label="Habits" style={styles.part}>
-          {group.habits.map(({ name, points }, index) => (
-            <View
-              key={index}
-              accessible
-              role="listitem"
-              aria-label={`${name}, ${countOf(points, 'point')}`}
-              style={styles.line}
-            >
-              <Text style={styles.words}>{name}</Text>
-              <Chip tone="gold" label={String(points)} />
-            </View>
-          ))}
+        <View style={styles.part}>
+          <OfferedHabits habits={group.habits} />
         </View>
       )}
       <View style={styles.line}>

@@ -7,12 +7,15 @@ import { useToday } from '@/sync/clock';
 import { weekdayInWords } from './day-wording';
 import { shortDate } from './wording';
 
+/** On the reader's calendar, since the man's own timezone is not shared. */
+export const joinedOn = ({ joinedAt }: Standing): Day => localDay(Date.parse(joinedAt));
+
 /** The other men who have gone quiet, the most recent first. Nobody is shown that he has himself. */
 export function useQuietMen(challenge: ScheduledChallenge, standings: readonly Standing[] = []): Standing[] {
   const myId = useMe().id;
   const today = useToday();
   const isQuiet = (man: Standing): boolean =>
-    man.userId !== myId && hasGoneQuiet(challenge, { ...man, joinedOn: localDay(Date.parse(man.joinedAt)) }, today);
+    man.userId !== myId && hasGoneQuiet(challenge, { ...man, joinedOn: joinedOn(man) }, today);
   return standings.filter(isQuiet).sort((a, b) => (b.lastCheckInDate ?? '').localeCompare(a.lastCheckInDate ?? ''));
 }
 

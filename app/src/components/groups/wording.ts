@@ -1,8 +1,9 @@
-import { challengePhase, type Challenge } from '@mens-social/core/groups/challenge';
-import { daysBetween, localMoment, type Day } from '@mens-social/core/days';
-import type { Group, Policy } from '@mens-social/core/groups/schemas';
+import { challengePhase } from '@mens-social/core/groups/challenge';
+import { addDays, localMoment, type Day } from '@mens-social/core/days';
+import type { Group, GroupHabit, Particulars, Policy, Suggestion } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
 import { challengeDay, type ScheduledChallenge } from '@mens-social/core/groups/schedule';
+import { describeSchedule } from '@mens-social/core/groups/schedule-words';
 import { countOf, inline } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
@@ -27,11 +28,29 @@ export function progressOf(challenge: ScheduledChallenge, today: Day): string {
     : `Starts on ${shortDate(challenge.startDate, today)}`;
 }
 
-/** "30 days, from 1 February". */
-export function lengthOf({ startDate, endDate }: Challenge, today: Day): string {
+/** "40 days, from 10 February", counted as in "Day 11 of 40". */
+export function lengthOf({ startDate, endDate, habits }: Particulars, today: Day): string {
   const start = format(localMoment(startDate), startDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy');
-  return endDate ? `${countOf(daysBetween(startDate, endDate) + 1, 'day')}, from ${start}` : `From ${start}`;
+  const challenge = { startDate, endDate, habits: habits.map((habit) => ({ ...habit, active: true })) };
+  const length = challengeDay(challenge, startDate)?.length;
+  return length ? `${countOf(length, 'day')}, from ${start}` : `From ${start}`;
 }
+
+/** "Mon to Sat · Reading Mark". A new schedule that has yet to apply says when it will. */
+export function describeHabit(
+  habit: Pick<GroupHabit, 'weekdays' | 'perWeek' | 'reading' | 'earlier'>,
+  today: Day,
+): string {
+  const before = habit.earlier?.at(-1);
+  const starts = before?.active && before.until >= today ? ` from ${shortDate(addDays(before.until, 1), today)}` : '';
+  const [first, ...more] = habit.reading?.split('\n').filter((line) => line.trim()) ?? [];
+  const reading = first ? ` · Reading ${inline(first.trim())}${more.length > 0 ? ` and ${more.length} more` : ''}` : '';
+  return describeSchedule(habit) + starts + reading;
+}
+
+/** "Saturdays", and beneath it "20 points · Sam Carter". */
+export const describeSuggestion = (suggestion: Suggestion, today: Day): string =>
+  `${describeHabit(suggestion, today)}\n${countOf(suggestion.points, 'point')} · ${inline(suggestion.author.displayName)}`;
 
 /** "You’re 2nd of 6"; empty when he is alone. */
 export function placeAmong(standings: readonly Standing[] = [], myId: string): string {

@@ -1,4 +1,4 @@
-import { groupStatus, type Challenge } from '@mens-social/core/groups/challenge';
+import { groupStatus } from '@mens-social/core/groups/challenge';
 import { LIMITS } from '@mens-social/core/limits';
 import type { ReactElement } from 'react';
 import { Field } from '@/components/common/Field';
@@ -11,20 +11,12 @@ type Props = { form: Pick<Form<DetailValues>, 'values' | 'errors' | 'set' | 'fie
 
 /** A group's name, description and dates. */
 export function DetailFields({ form }: Props): ReactElement {
-  return (
-    <>
-      <Field label="Group name" autoCapitalize="words" {...form.field('name')} />
-      <Field label="Description (optional)" multiline limit={LIMITS.groupDescription} {...form.field('description')} />
-      <DateFields form={form} />
-    </>
-  );
-}
-
-export function DateFields({ form }: { form: Pick<Form<Challenge>, 'values' | 'errors' | 'set'> }): ReactElement {
   const { values, errors } = form;
   const isOver = groupStatus(values, useToday()) === 'finished';
   return (
     <>
+      <Field label="Group name" autoCapitalize="words" {...form.field('name')} />
+      <Field label="Description (optional)" multiline limit={LIMITS.groupDescription} {...form.field('description')} />
       <DateField
         label="Start date"
         value={values.startDate}

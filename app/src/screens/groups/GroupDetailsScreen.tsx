@@ -1,9 +1,11 @@
 import { groupStatus, type Challenge } from '@mens-social/core/groups/challenge';
-import { groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups/schemas';
+import { datesInOrder, groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups/schemas';
 import { countOf } from '@mens-social/core/text';
 import { useState, type ReactElement } from 'react';
 import { fetchUncounted } from '@/api/groups';
 import { dialog } from '@/components/common/dialog';
+import { FormError } from '@/components/common/FormError';
+import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
@@ -11,7 +13,9 @@ import type { ScreenProps } from '@/routes/types';
 import { today } from '@/sync/clock';
 import { editGroup } from '@/queries/group-actions';
 import { useGroup } from '@/queries/group-reads';
+import { useReadingPreview } from '@/queries/reading-preview';
 import { GroupPage } from './GroupPage';
+import { ReadingDays } from './ReadingDays';
 import { DetailFields } from './DetailFields';
 import { changesFrom, type DetailValues } from './form-values';
 import { FormScreen } from '@/components/common/FormScreen';
@@ -63,8 +67,25 @@ function DetailsForm({ group, navigation }: ScreenProps<'GroupDetails'> & { grou
   const release = useDiscardGuard(form.dirty);
 
   return (
-    <FormScreen title="Name and dates" action="Save" form={form}>
+    <FormScreen title="Name and dates" subtitle={group.name} action="Save" form={form}>
       <DetailFields form={form} />
+      {group.habits.some(({ active, reading }) => active && reading) && (
+        <ReadingOnNewDates group={group} dates={form.values} />
+      )}
     </FormScreen>
+  );
+}
+
+function ReadingOnNewDates({ group, dates }: { group: Group; dates: Challenge }): ReactElement | null {
+  const { startDate, endDate } = dates;
+  const redated = datesInOrder(dates) && (startDate !== group.startDate || endDate !== group.endDate);
+  const preview = useReadingPreview(redated ? { groupId: group.id, startDate, endDate } : null);
+  if (!redated) return null;
+  return (
+    <>
+      <Text variant="overline">The reading on these dates</Text>
+      <FormError message={preview.refusal} />
+      <ReadingDays preview={preview} />
+    </>
   );
 }

@@ -1,6 +1,3 @@
-import type { Group } from '@mens-social/core/groups/schemas';
-import { countOf } from '@mens-social/core/text';
-import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
@@ -11,12 +8,14 @@ import { Row, RowGroup } from '@/components/common/Rows';
 import { Text } from '@/components/common/Text';
 import { useSuggestions } from '@/queries/group-reads';
 import type { ScreenProps } from '@/routes/types';
+import { useToday } from '@/sync/clock';
 import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
+import { HabitList } from './HabitList';
 import { InviteCard } from '@/components/groups/InviteCard';
 import { MemberList } from './MemberList';
 import { WinnerCard } from '@/components/groups/WinnerCard';
-import { awaitedOf, longDate, POLICY_NAMES } from '@/components/groups/wording';
+import { awaitedOf, describeSuggestion, longDate, POLICY_NAMES } from '@/components/groups/wording';
 
 export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>): ReactElement {
   const { groupId } = route.params;
@@ -38,7 +37,15 @@ export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>)
               />
             )}
           </RowGroup>
-          <Habits group={group} finished={finished} />
+          <HabitList group={group}>
+            {!finished && (
+              <Row
+                icon={Lightbulb}
+                label="Suggest a habit"
+                onPress={() => navigation.navigate('SuggestHabit', { groupId })}
+              />
+            )}
+          </HabitList>
           {!finished && <OpenSuggestions groupId={groupId} />}
           <RowGroup title="Challenge">
             <Row label="First day" value={longDate(group.startDate)} />
@@ -53,33 +60,19 @@ export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>)
   );
 }
 
-function Habits({ group, finished }: { group: Group; finished: boolean }): ReactElement {
-  const navigation = useNavigation();
-  const suggest = (): void => navigation.navigate('SuggestHabit', { groupId: group.id });
-  return (
-    <RowGroup title="Habits">
-      {group.habits
-        .filter(({ active }) => active)
-        .map(({ id, name, points }) => (
-          <Row key={id} label={name} value={countOf(points, 'point')} />
-        ))}
-      {!finished && <Row icon={Lightbulb} label="Suggest a habit" onPress={suggest} />}
-    </RowGroup>
-  );
-}
-
 /** An accepted suggestion is among the habits, so only waiting ones and his own declined ones are listed. */
 function OpenSuggestions({ groupId }: { groupId: string }): ReactElement | null {
   const suggestions = useSuggestions(groupId).data?.filter(({ state }) => state !== 'accepted') ?? [];
+  const today = useToday();
   if (suggestions.length === 0) return null;
   return (
     <RowGroup title="Suggested">
-      {suggestions.map(({ id, name, points, author, state }) => (
+      {suggestions.map((suggestion) => (
         <Row
-          key={id}
-          label={name}
-          detail={`${countOf(points, 'point')} · ${author.displayName}`}
-          value={state === 'open' ? 'Waiting' : 'Declined'}
+          key={suggestion.id}
+          label={suggestion.name}
+          detail={describeSuggestion(suggestion, today)}
+          value={suggestion.state === 'open' ? 'Waiting' : 'Declined'}
         />
       ))}
     </RowGroup>

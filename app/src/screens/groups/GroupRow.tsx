@@ -2,7 +2,9 @@ import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { hasCheckedIn } from '@mens-social/core/groups/ranking';
-import { countOf } from '@mens-social/core/text';
+import { isDueDay, isDueMostDays } from '@mens-social/core/groups/schedule';
+import { weekCounts } from '@mens-social/core/groups/scoring';
+import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,6 +12,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Moon from 'lucide-react-native/icons/moon';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -20,6 +23,7 @@ import { Card } from '@/components/common/Card';
 import type { Icon } from '@/components/common/icon';
 import { SwipeRow, type SwipeAction } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
+import { writesOf } from '@/queries/feed-posts';
 import { useMe } from '@/store/accounts/account';
 import { checkInWrites, hasQueuedCheckIn } from '@/store/checkins/writes';
 import { useToday } from '@/sync/clock';
@@ -43,7 +47,15 @@ function useStatus(group: Group, today: Day, myId: string): Status {
   if (hasCheckedIn(group, today)) return { icon: CircleCheck, color: 'success', text: 'Checked in today' };
   if (hasQueuedCheckIn(waiting, group.id, today))
     return { icon: CloudUpload, color: 'success', text: 'Checked in, waiting to send' };
-  return { icon: CircleDashed, color: 'gold', text: 'No check-in yet today' };
+  if (isDueDay(group, today)) return { icon: CircleDashed, color: 'gold', text: 'No check-in yet today' };
+
+  // With few due days, the weekly numbers are the challenge, so a day is no rest while he is short of one.
+  const queued = writesOf(waiting, group.id).map(({ payload }) => payload);
+  const short = weekCounts(group, today, queued).find(({ done, perWeek }) => done < perWeek);
+  const habit = group.habits.find(({ id }) => id === short?.habitId);
+  return short && habit && !isDueMostDays(group, today)
+    ? { icon: CircleDashed, color: 'gold', text: `${inline(habit.name)}: ${short.done} of ${short.perWeek} this week` }
+    : { icon: Moon, color: 'secondary', text: 'Rest day' };
 }
 
 export function StatusLine({ icon: Glyph, color, text }: Status): ReactElement {

@@ -1,6 +1,5 @@
 import type { Group, Policy } from '@mens-social/core/groups/schemas';
 import { LIMITS } from '@mens-social/core/limits';
-import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
@@ -19,6 +18,7 @@ import { editGroup, renewCode } from '@/queries/group-actions';
 import { JoinRequests, SuggestedHabits } from './Decisions';
 import { useExits } from './exits';
 import { GroupPage } from './GroupPage';
+import { HabitList } from './HabitList';
 import { InviteCard } from '@/components/groups/InviteCard';
 import { MemberList } from './MemberList';
 import { PolicyChoice } from './PolicyChoice';
@@ -56,15 +56,11 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
 function Habits({ group }: { group: Group }): ReactElement {
   const navigation = useNavigation();
   const open = (habitId?: string): void => navigation.navigate('GroupHabit', { groupId: group.id, habitId });
-  const current = group.habits.filter(({ active }) => active);
-  const retired = group.habits.filter(({ active }) => !active);
+  const hasRoom = group.habits.filter(({ active }) => active).length < LIMITS.habitsPerGroup;
   return (
-    <RowGroup title="Habits and points">
-      {[...current, ...retired].map(({ id, name, points, active }) => (
-        <Row key={id} label={name} value={active ? countOf(points, 'point') : 'Retired'} onPress={() => open(id)} />
-      ))}
-      {current.length < LIMITS.habitsPerGroup && <Row icon={Plus} label="Add habit" onPress={() => open()} />}
-    </RowGroup>
+    <HabitList group={group} onEdit={open}>
+      {hasRoom && <Row icon={Plus} label="Add habit" onPress={() => open()} />}
+    </HabitList>
   );
 }
 

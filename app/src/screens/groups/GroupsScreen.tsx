@@ -1,6 +1,6 @@
 import { groupStatus } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
-import type { Group } from '@mens-social/core/groups/schemas';
+import type { Group, Invitation } from '@mens-social/core/groups/schemas';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -16,6 +16,8 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen, useContentPadding } from '@/components/common/Screen';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { EmptyState } from '@/components/common/States';
+import { InvitationCard, useInvitations } from '@/components/groups/InvitationCard';
+import { refreshInvitations } from '@/queries/invitations';
 import { useGroups } from '@/queries/group-reads';
 import { checkInWrites } from '@/store/checkins/writes';
 import { useToday } from '@/sync/clock';
@@ -26,29 +28,31 @@ import { GroupRow } from './GroupRow';
 import { useMenu } from '@/components/common/menu';
 import { PendingRow } from './PendingRow';
 
-/** A section's title, or a group. */
-type Line = string | Group;
+/** A section's title, an invitation or a group. */
+type Line = string | Invitation | Group;
+
+const kindOf = (line: Line): string =>
+  typeof line === 'string' ? 'title' : 'state' in line ? line.state : 'invitation';
+
+const keyOf = (line: Line): string =>
+  typeof line === 'string' ? line : 'id' in line ? line.id : `invitation ${line.groupId}`;
 
 function inSections(groups: Group[], today: Day): Line[] {
-  const isFinished = (group: Group): boolean => groupStatus(group, today) === 'finished';
   const section = (title: string, rows: Group[]): Line[] => (rows.length > 0 ? [title, ...rows] : []);
-  const active = groups.filter((group) => !isFinished(group));
-  return [...section('Active', active), ...section('Finished challenges', groups.filter(isFinished))];
+  const active = groups.filter((group) => groupStatus(group, today) === 'active');
+  const finished = groups.filter((group) => !active.includes(group));
+  finished.sort((a, b) => (b.endDate ?? '').localeCompare(a.endDate ?? ''));
+  return [...section('Active', active), ...section('Finished challenges', finished)];
 }
 
-function renderLine({ item }: { item: Line }): ReactElement {
-  return (
-    <View style={styles.line}>
-      {typeof item === 'string' ? (
-        <SectionHeading title={item} />
-      ) : item.state === 'pending' ? (
-        <PendingRow group={item} />
-      ) : (
-        <GroupRow group={item} />
-      )}
-    </View>
-  );
+function contentOf(line: Line): ReactElement {
+  if (typeof line === 'string') return <SectionHeading title={line} />;
+  // The list recycles its rows, and the key keeps one invitation's spinner off another.
+  if ('groupId' in line) return <InvitationCard key={line.groupId} invitation={line} />;
+  return line.state === 'pending' ? <PendingRow group={line} /> : <GroupRow group={line} />;
 }
+
+const renderLine = ({ item }: { item: Line }): ReactElement => <View style={styles.line}>{contentOf(item)}</View>;
 
 function NoGroups(): ReactElement {
   const stranded = checkInWrites.useWaiting().size > 0;
@@ -66,12 +70,13 @@ export function GroupsScreen(): ReactElement {
   const navigation = useNavigation();
   const groups = useGroups();
   const openMenu = useMenu();
-  const lines = inSections(groups.data ?? [], useToday());
+  const lines = [...useInvitations(), ...inSections(groups.data ?? [], useToday())];
   const [pulled, setPulled] = useState(false);
   useFocusEffect(refreshStaleGroups);
 
   const refresh = (): void => {
     setPulled(true);
+    refreshInvitations();
     void groups.refetch().then(() => setPulled(false));
   };
   const offerWaysIn = (): void =>
@@ -93,8 +98,8 @@ export function GroupsScreen(): ReactElement {
       <FlashList
         data={lines}
         renderItem={renderLine}
-        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
-        getItemType={(line) => (typeof line === 'string' ? 'title' : line.state)}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding({ floating: true })}
         refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.gold} />}

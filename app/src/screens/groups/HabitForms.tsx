@@ -1,68 +1,86 @@
-import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups/schemas';
-import { LIMITS } from '@mens-social/core/limits';
+import { addDays } from '@mens-social/core/days';
+import type { Challenge } from '@mens-social/core/groups/challenge';
+import type { Group, GroupHabit, GroupHabitInput } from '@mens-social/core/groups/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
-import { Field } from '@/components/common/Field';
+import { FormScreen } from '@/components/common/FormScreen';
 import { Text } from '@/components/common/Text';
 import { toast, toastError } from '@/components/common/toast';
 import { useClosingForm } from '@/components/common/useClosingForm';
-import { useGroup } from '@/queries/group-reads';
-import type { ScreenProps } from '@/routes/types';
 import { newId } from '@/platform/ids';
 import { addGroupHabit, editGroupHabit, suggestHabit } from '@/queries/group-actions';
+import { useGroup, useRanking } from '@/queries/group-reads';
+import type { ScreenProps } from '@/routes/types';
+import { today } from '@/sync/clock';
+import { BLANK_HABIT, changesFrom, habitFormSchema, habitValues, typedHabit, type HabitValues } from './form-values';
 import { GroupPage } from './GroupPage';
-import { BLANK_HABIT, changesFrom, habitFormSchema } from './form-values';
-import { FormScreen } from '@/components/common/FormScreen';
+import { HabitFields } from './HabitFields';
+import type { ReadingContext } from './ReadingField';
 
 interface Props {
+  group: Group;
+  habit?: GroupHabit;
   title: string;
   explanation: string;
   action: string;
   done: string;
-  habit?: GroupHabit;
-  save: (input: GroupHabitInput) => Promise<void>;
+  readingIn: ReadingContext;
+  /** `id` is the same whenever the same habit is sent again, so that a retry adds nothing twice. */
+  save: (input: GroupHabitInput, id: string) => Promise<void>;
   children?: ReactNode;
 }
 
-function HabitForm({ title, explanation, action, done, habit, save, children }: Props): ReactElement {
-  // Sending the same words again is a replay; other words are another habit.
+function HabitForm({ group, habit, title, explanation, action, done, readingIn, save, children }: Props): ReactElement {
   const [ids] = useState(() => new Map<string, string>());
-  const form = useClosingForm(done, {
+  const form = useClosingForm<HabitValues, GroupHabitInput>(done, {
     schema: habitFormSchema,
-    initial: habit ? { name: habit.name, points: String(habit.points) } : BLANK_HABIT,
+    initial: { ...(habit ? habitValues(habit) : BLANK_HABIT), reading: habit?.reading ?? '' },
+    fieldOfCode: { reading_refused: 'reading', habit_name_taken: 'name' },
     async submit(input) {
-      const words = JSON.stringify(input);
-      if (!ids.has(words)) ids.set(words, newId());
-      await save({ ...input, id: ids.get(words) });
+      const sent = JSON.stringify(input);
+      const id = ids.get(sent) ?? newId();
+      ids.set(sent, id);
+      await save(input, id);
     },
   });
+  const anotherReads = group.habits.some(({ id, active, reading }) => active && reading && id !== habit?.id);
 
   return (
-    <FormScreen title={title} action={action} form={form}>
-      <Text color="secondary">{explanation}</Text>
-      <Field label="Habit" autoFocus={!habit} limit={LIMITS.habitName} {...form.field('name')} />
-      <Field
-        label="Points"
-        inputMode="numeric"
-        selectTextOnFocus
-        hint={`From 1 to ${LIMITS.habitPoints}`}
-        {...form.field('points')}
+    <FormScreen title={title} subtitle={group.name} action={action} form={form}>
+      <HabitFields
+        value={form.values}
+        autoFocus={!habit}
+        readingIn={anotherReads ? null : readingIn}
+        errorOf={(name) => form.errors[name]}
+        onChange={form.set}
       />
+      <Text variant="small" color="secondary">
+        {explanation}
+      </Text>
       {children}
     </FormScreen>
   );
 }
 
+/** The days over which a reading would be spread if it joined the group today. */
+function daysAhead({ startDate, endDate }: Challenge): Challenge {
+  return { startDate: startDate >= today() ? startDate : today() === endDate ? endDate : addDays(today(), 1), endDate };
+}
+
 export function SuggestHabitScreen({ route }: ScreenProps<'SuggestHabit'>): ReactElement {
-  if (!useGroup(route.params.groupId).data) return <GroupPage groupId={route.params.groupId} title="Suggest a habit" />;
+  const { groupId } = route.params;
+  const group = useGroup(groupId).data;
+  if (!group) return <GroupPage groupId={groupId} title="Suggest a habit" />;
   return (
     <HabitForm
+      group={group}
       title="Suggest a habit"
       explanation="An admin accepts or declines it. Once accepted, everyone can check it in."
       action="Suggest"
       done="Suggestion sent"
-      save={(input) => suggestHabit(route.params.groupId, input)}
+      readingIn={daysAhead(group)}
+      save={(input, id) => suggestHabit(groupId, { ...input, id })}
     />
   );
 }
@@ -72,50 +90,55 @@ export function GroupHabitScreen({ route }: ScreenProps<'GroupHabit'>): ReactEle
   const group = useGroup(groupId).data;
   if (!group) return <GroupPage groupId={groupId} title="Habit" />;
   const habit = group.habits.find(({ id }) => id === habitId);
-  if (habitId && !habit)
+  if (habit) return <HabitEditor group={group} habit={habit} />;
+  if (habitId)
     return (
       <GroupPage groupId={groupId} title="Habit">
         {() => <Text>This group has no such habit.</Text>}
       </GroupPage>
     );
-  return <HabitEditor groupId={groupId} habit={habit} />;
-}
-
-function HabitEditor({ groupId, habit }: { groupId: string; habit?: GroupHabit }): ReactElement {
-  const [opened] = useState(habit);
-  const switching = useMutation({
-    mutationFn: (shown: GroupHabit) => editGroupHabit(shown, { active: !shown.active }),
-    onSuccess: (_, shown) => toast(shown.active ? 'Habit retired' : 'Habit restored'),
-    onError: toastError,
-  });
-
-  if (!opened) {
-    return (
-      <HabitForm
-        title="New habit"
-        explanation="Everyone in the group can check it in from now on."
-        action="Save"
-        done="Habit added"
-        save={(input) => addGroupHabit(groupId, input)}
-      />
-    );
-  }
-  const { active } = habit ?? opened;
   return (
     <HabitForm
+      group={group}
+      title="New habit"
+      explanation="Everyone in the group can check it in from now on."
+      action="Save"
+      done="Habit added"
+      readingIn={{ groupId }}
+      save={(input, id) => addGroupHabit(groupId, { ...input, id })}
+    />
+  );
+}
+
+const APPLIES_TO_ALL_DAYS = 'Nobody has checked in yet, so changes apply from the first day.';
+const APPLIES_FROM_TOMORROW =
+  'New days or a new reading start tomorrow, or the day after if it is already tomorrow for a member. Past check-ins keep their points.';
+
+function HabitEditor({ group, habit }: { group: Group; habit: GroupHabit }): ReactElement {
+  const [opened] = useState(() => typedHabit(habitValues(habit)));
+  const noCheckIns = useRanking(group.id).data?.items.every(({ lastCheckInDate }) => lastCheckInDate === null);
+  const switching = useMutation({
+    mutationFn: (active: boolean) => editGroupHabit(habit, { active }),
+    onSuccess: (_, active) => toast(active ? 'Habit restored' : 'Habit retired'),
+    onError: toastError,
+  });
+  return (
+    <HabitForm
+      group={group}
+      habit={habit}
       title="Edit habit"
-      explanation="Changes count from now on. Past check-ins keep the points that they earned."
+      explanation={noCheckIns ? APPLIES_TO_ALL_DAYS : APPLIES_FROM_TOMORROW}
       action="Save"
       done="Saved"
-      habit={opened}
-      save={({ name, points }) => editGroupHabit(opened, changesFrom<GroupHabitEdit>(opened, { name, points }))}
+      readingIn={habit.active ? { groupId: group.id, habitId: habit.id } : daysAhead(group)}
+      save={(input) => editGroupHabit(habit, changesFrom(opened, input))}
     >
       <Button
         compact
-        variant={active ? 'danger' : 'outlined'}
-        label={active ? 'Retire habit' : 'Restore habit'}
+        variant={habit.active ? 'danger' : 'outlined'}
+        label={habit.active ? 'Retire habit' : 'Restore habit'}
         busy={switching.isPending}
-        onPress={() => switching.mutate(habit ?? opened)}
+        onPress={() => switching.mutate(!habit.active)}
       />
     </HabitForm>
   );

@@ -1,8 +1,7 @@
 import type { GroupsRoutes, Screens } from '@/routes/types';
 import { BlockedScreen } from './BlockedScreen';
-import { CreateGroupScreen } from './CreateGroupScreen';
-import { GoAgainScreen } from './GoAgainScreen';
 import { GroupDetailsScreen } from './GroupDetailsScreen';
+import { CreateGroupScreen, GoAgainScreen } from './GroupForms';
 import { GroupInfoScreen } from './GroupInfoScreen';
 import { GroupSettingsScreen } from './GroupSettingsScreen';
 import { GroupHabitScreen, SuggestHabitScreen } from './HabitForms';

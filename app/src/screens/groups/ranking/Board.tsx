@@ -2,6 +2,7 @@ import { isWithinChallenge } from '@mens-social/core/groups/challenge';
 import { localMoment, type Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
 import type { BoardRow } from '@mens-social/core/groups/board';
+import { isDueDay } from '@mens-social/core/groups/schedule';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
@@ -11,9 +12,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
 import { linesFor, useShortNames } from '@/components/groups/names';
+import { joinedOn } from '@/components/groups/quiet';
 import { Rationed } from '@/components/common/Rationed';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
@@ -34,13 +37,14 @@ function spoken({ displayName, points, pointsOn }: BoardRow, dates: Day[]): stri
   return `${displayName}, ${countOf(points, 'point')}, ${weekdays.length > 0 ? `in on ${weekdays.join(', ')}` : 'no check-ins'}`;
 }
 
-/** A row of days for each man: a tick for habits done, a ring for a note alone, and a dot for a day missed. */
+/** A row of days for each man: a tick for habits done, a ring for a note alone, a dot for a day missed and a dash for rest. */
 export function Board({ group, dates, rows }: Props): ReactElement {
   const navigation = useNavigation();
   const myId = useMe().id;
   const today = useToday();
   const nameOf = useShortNames(rows);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const stacked = Math.min(width, sizes.column) / fontScale < ONE_LINE_FROM;
   const pointsWidth = 10 * String(rows[0]?.points ?? 0).length * Math.min(fontScale, LABEL_GROWTH);
 
@@ -54,7 +58,8 @@ export function Board({ group, dates, rows }: Props): ReactElement {
     </View>
   );
 
-  const markOf = (points: number | undefined, day: Day): ReactNode => {
+  const markOf = (row: BoardRow, day: Day): ReactNode => {
+    const points = row.pointsOn.get(day);
     if (points === 0) return <View style={[styles.mark, styles.noteOnly]} />;
     if (points !== undefined)
       return (
@@ -62,13 +67,19 @@ export function Board({ group, dates, rows }: Props): ReactElement {
           <Check size={13} color={colors.onGold} strokeWidth={3} />
         </View>
       );
-    return isWithinChallenge(group, day) && <View style={day === today ? [styles.mark, styles.open] : styles.missed} />;
+    if (!isWithinChallenge(group, day) || day < joinedOn(row)) return null;
+    if (!isDueDay(group, day)) return <View testID="rest-day" style={styles.rest} />;
+    return day === today ? (
+      <View style={[styles.mark, styles.open]} />
+    ) : (
+      <View testID="missed-day" style={styles.missed} />
+    );
   };
 
   const lineOf = (row: BoardRow): ReactElement => {
-    const { userId, displayName, photoKey, points, pointsOn } = row;
+    const { userId, displayName, photoKey, points } = row;
     const name = nameOf(userId, displayName);
-    const marks = week((day) => markOf(pointsOn.get(day), day));
+    const marks = week((day) => markOf(row, day));
     return (
       <Touchable
         key={userId}
@@ -118,6 +129,11 @@ export function Board({ group, dates, rows }: Props): ReactElement {
       <Rationed items={rows} first={15} isKept={({ userId }) => userId === myId}>
         {(shown) => shown.map(lineOf)}
       </Rationed>
+      {dates.some((day) => isWithinChallenge(group, day) && !isDueDay(group, day)) && (
+        <Text variant="caption" color="muted" align="center" style={styles.legend}>
+          A dash is a rest day.
+        </Text>
+      )}
     </Card>
   );
 }
@@ -135,5 +151,7 @@ const styles = StyleSheet.create({
   done: { backgroundColor: colors.gold },
   noteOnly: { borderWidth: 2, borderColor: colors.gold },
   open: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
+  rest: { width: 12, height: 1, backgroundColor: colors.muted },
+  legend: { paddingVertical: space.xs },
   missed: { width: 5, height: 5, borderRadius: radius.pill, backgroundColor: colors.muted },
 });

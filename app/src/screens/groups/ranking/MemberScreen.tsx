@@ -1,22 +1,24 @@
-import { isWithinChallenge } from '@mens-social/core/groups/challenge';
+import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { boardDays } from '@mens-social/core/groups/board';
 import { hasCheckedIn, type Standing } from '@mens-social/core/groups/ranking';
+import { isDueDay } from '@mens-social/core/groups/schedule';
 import { useNavigation } from '@react-navigation/native';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { PhotoGrid } from '@/components/checkins/PhotoGrid';
-import { lastSeenLine, useQuietMen } from '@/components/groups/quiet';
-import { ordinal } from '@/components/groups/wording';
+import { joinedOn, lastSeenLine, useQuietMen } from '@/components/groups/quiet';
+import { ordinal, progressOf } from '@/components/groups/wording';
 import { MonthCalendar } from '@/components/common/MonthCalendar';
 import { QueryView } from '@/components/common/QueryView';
+import { Row, RowGroup } from '@/components/common/Rows';
 import { SkeletonList } from '@/components/common/Skeleton';
 import { EmptyState } from '@/components/common/States';
 import { StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
-import { useMemberMonth } from '@/queries/board';
+import { useHabitCounts, useMemberMonth } from '@/queries/board';
 import { useRanking } from '@/queries/group-reads';
 import type { ScreenProps } from '@/routes/types';
 import { useToday } from '@/sync/clock';
@@ -30,18 +32,24 @@ interface Props {
   man: Standing;
 }
 
-/** One man's calendar and photos in one group. */
+/** One man's figures, calendar and photos in one group. */
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   const { groupId, userId } = route.params;
   const ranking = useRanking(groupId);
+  const today = useToday();
   const man = ranking.data?.items.find((standing) => standing.userId === userId);
   return (
     <GroupPage groupId={groupId} title={man?.displayName ?? 'Member'}>
       {(group, finished) =>
         man ? (
           <>
-            <Summary group={group} man={man} finished={finished} />
-            <HisMonth group={group} man={man} />
+            <Portrait group={group} man={man} finished={finished} />
+            {challengePhase(group, today) !== 'upcoming' && (
+              <>
+                <Figures group={group} man={man} />
+                <HisMonth group={group} man={man} />
+              </>
+            )}
           </>
         ) : (
           <QueryView query={ranking}>
@@ -59,7 +67,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   );
 }
 
-function Summary({ group, man, finished }: Props & { finished: boolean }): ReactElement {
+function Portrait({ group, man, finished }: Props & { finished: boolean }): ReactElement {
   const today = useToday();
   const isQuiet = useQuietMen(group, [man]).length > 0;
   return (
@@ -74,11 +82,19 @@ function Summary({ group, man, finished }: Props & { finished: boolean }): React
         />
         {!finished && (
           <Text variant="small" color="secondary" align="center">
-            {lastSeenLine(man, today)}
+            {challengePhase(group, today) === 'upcoming' ? progressOf(group, today) : lastSeenLine(man, today)}
           </Text>
         )}
       </View>
       {isQuiet && <ThinkingOfYou groupId={group.id} man={man} />}
+    </>
+  );
+}
+
+function Figures({ group, man }: Props): ReactElement {
+  const query = useHabitCounts(group.id, man.userId, group.startDate, boardDays(group, useToday()).to);
+  return (
+    <>
       <StatStrip
         stats={[
           { label: 'Place', value: ordinal(man.rank) },
@@ -86,11 +102,19 @@ function Summary({ group, man, finished }: Props & { finished: boolean }): React
           { label: 'Days in', value: man.days },
         ]}
       />
+      {query.data && query.data.length > 0 && (
+        <RowGroup title="Habits">
+          {query.data.map(({ id, name, count, asked }) => (
+            <Row key={id} label={name} value={`${count} of ${asked}`} />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }
 
-function HisMonth({ group, man: { userId, displayName } }: Props): ReactElement {
+function HisMonth({ group, man }: Props): ReactElement {
+  const { userId, displayName } = man;
   const navigation = useNavigation();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(boardDays(group, today).to));
@@ -107,7 +131,7 @@ function HisMonth({ group, man: { userId, displayName } }: Props): ReactElement 
         onMonthChange={setMonth}
         isFilled={(day) => posts.has(day)}
         filledLabel="checked in"
-        isDimmed={(day) => !query.data || !isWithinChallenge(group, day)}
+        isDimmed={(day) => !query.data || !isDueDay(group, day) || day < joinedOn(man)}
         canPress={(day) => Boolean(posts.get(day))}
         onPressDay={(day) => navigation.navigate('Thread', { checkInId: posts.get(day) ?? '' })}
       />

@@ -1,6 +1,5 @@
 import type { Group } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
-import { inline } from '@mens-social/core/text';
 import Check from 'lucide-react-native/icons/check';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { useShortNames } from '@/components/groups/names';
 import { lastSeenLine, useQuietMen } from '@/components/groups/quiet';
 import { Rationed } from '@/components/common/Rationed';
 import { Row } from '@/components/common/Rows';
@@ -23,19 +21,21 @@ import { colors, sizes, space } from '@/theme';
 
 export function QuietMen({ group, standings }: { group: Group; standings: Standing[] }): ReactElement | null {
   const quiet = useQuietMen(group, standings);
-  const nameOf = useShortNames(standings);
-  const [first] = quiet;
-  if (!first) return null;
+  if (quiet.length === 0) return null;
+  const everyDayIsDue = group.habits.some(({ active, weekdays, perWeek }) => active && !weekdays && !perWeek);
   return (
     <Card feature style={styles.card}>
       <Text variant="overline" role="heading" aria-level={2}>
         Gone quiet
       </Text>
+      <Text variant="small" color="secondary">
+        {everyDayIsDue ? 'No check-in for three days.' : 'No check-in for three due days, or for a week.'}
+      </Text>
       <Rationed items={quiet} first={3}>
         {(shown) => shown.map((man) => <QuietMan key={man.userId} groupId={group.id} man={man} />)}
       </Rationed>
       <Text variant="small" color="secondary" align="center" style={styles.note}>
-        Only {quiet.length > 1 ? 'the man himself' : inline(nameOf(first.userId, first.displayName))} sees this.
+        A man never sees himself on this list. Your “Thinking of you” goes to him alone.
       </Text>
     </Card>
   );

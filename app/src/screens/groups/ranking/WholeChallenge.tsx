@@ -1,3 +1,4 @@
+import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { hasCheckedIn, type Standing } from '@mens-social/core/groups/ranking';
 import { countOf } from '@mens-social/core/text';
@@ -24,6 +25,7 @@ export function WholeChallenge({ group, standings, finished }: Props): ReactElem
   const myId = useMe().id;
   const today = useToday();
   const isMe = ({ userId }: Standing): boolean => userId === myId;
+  const started = challengePhase(group, today) !== 'upcoming';
   return (
     <>
       {finished ? (
@@ -39,6 +41,7 @@ export function WholeChallenge({ group, standings, finished }: Props): ReactElem
                 key={man.userId}
                 groupId={group.id}
                 standing={man}
+                started={started}
                 isMe={isMe(man)}
                 isIn={!finished && hasCheckedIn(man, today)}
               />
@@ -56,24 +59,28 @@ export function WholeChallenge({ group, standings, finished }: Props): ReactElem
 interface PlaceProps {
   groupId: string;
   standing: Standing;
+  /** Nobody has a rank before the start. */
+  started: boolean;
   isMe: boolean;
   isIn: boolean;
 }
 
-function Place({ groupId, standing, isMe, isIn }: PlaceProps): ReactElement {
+function Place({ groupId, standing, started, isMe, isIn }: PlaceProps): ReactElement {
   const navigation = useNavigation();
   const { userId, rank, displayName, photoKey, points, days } = standing;
   const detail = [isMe && 'You', countOf(days, 'day'), isIn && 'in today'].filter(Boolean).join(' · ');
   return (
     <View role="listitem">
       <Card
-        aria-label={`${ordinal(rank)}, ${displayName}, ${countOf(points, 'point')}, ${detail}`}
+        aria-label={started ? `${ordinal(rank)}, ${displayName}, ${countOf(points, 'point')}, ${detail}` : displayName}
         style={[styles.place, isMe && styles.mine]}
         onPress={() => navigation.navigate('Member', { groupId, userId })}
       >
-        <Text variant="heading" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
-          {rank}
-        </Text>
+        {started && (
+          <Text variant="heading" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
+            {rank}
+          </Text>
+        )}
         <Avatar id={userId} name={displayName} photoKey={photoKey} ring={isIn} />
         <View style={styles.words}>
           <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_GROWTH}>
