@@ -13,15 +13,17 @@ test('a member suggests habits, and an admin accepts one and declines another', 
   await sam.button('Group info').tap();
   for (const name of ['Pray', 'Nap']) {
     await sam.button('Suggest a habit').tap();
+    await sam.page.getByRole('radio', { name: 'Per week' }).tap();
     await sendHabit(sam, name, '20', 'Suggest');
     await expect(sam.text(name)).toBeVisible();
   }
   await expect(sam.text('Waiting')).toHaveCount(2);
 
   await dan.button('Group settings').tap();
+  await expect(dan.text(/^3 times a week.*20 points · Sam Carter/s)).toHaveCount(2);
   await dan.button('Accept Pray').tap();
   await dan.button('Decline Nap').tap();
-  await expect(dan.button(/^Pray.*20 points/)).toBeVisible();
+  await expect(dan.button(/^Pray.*3 times a week.*20 points/)).toBeVisible();
 
   await expect(sam.text('Declined')).toBeVisible();
   await sam.button('Back').tap();

@@ -132,9 +132,11 @@ test('rest days are not missed on Groups, the board, a man’s page or the recap
   await readOn([10, 11], leader, sam);
   await readOn([12, 13], leader);
   await travelTo('2027-02-14T07:00:00Z');
+  await createGroup(leader, [], { name: 'Gym', habits: [LENT.habits[1]] });
   const dan = await openPhone(leader);
   await dan.openTab('Groups');
   await expect(dan.button(/^Lent with Mark/)).toContainText(/Day 4 of 10.*Rest day/);
+  await expect(dan.button(/^Gym/)).toContainText('Train: 0 of 3 this week');
 
   await readOn([15], leader);
   await ok(group.join(joel));

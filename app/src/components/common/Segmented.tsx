@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
 });

@@ -71,6 +71,11 @@ export function HabitFields({ value, onChange, errorOf, readingIn, number, autoF
         </Text>
       ) : null}
 
+      {!number && (
+        <Text variant="overline" style={styles.title}>
+          When
+        </Text>
+      )}
       <Segmented
         label={numbered('When')}
         options={WHEN}
@@ -125,5 +130,6 @@ const styles = StyleSheet.create({
   habit: { gap: space.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  title: { paddingTop: space.sm },
   times: { flexDirection: 'row', gap: 3 },
 });

@@ -65,7 +65,8 @@ function HabitForm({ group, habit, title, explanation, action, done, readingIn, 
 
 /** The days over which a reading would be spread if it joined the group today. */
 function daysAhead({ startDate, endDate }: Challenge): Challenge {
-  return { startDate: startDate >= today() ? startDate : today() === endDate ? endDate : addDays(today(), 1), endDate };
+  const first = endDate === today() ? endDate : addDays(today(), 1);
+  return { startDate: startDate < today() ? first : startDate, endDate };
 }
 
 export function SuggestHabitScreen({ route }: ScreenProps<'SuggestHabit'>): ReactElement {

@@ -105,7 +105,7 @@ function Figures({ group, man }: Props): ReactElement {
       {query.data && query.data.length > 0 && (
         <RowGroup title="Habits">
           {query.data.map(({ id, name, count, asked }) => (
-            <Row key={id} label={name} value={`${count} of ${asked}`} />
+            <Row key={id} label={name} value={asked > 0 ? `${count} of ${asked}` : 'Not due yet'} />
           ))}
         </RowGroup>
       )}
