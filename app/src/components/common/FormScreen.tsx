@@ -7,13 +7,14 @@ import type { Form } from '@/hooks/useForm';
 
 interface Props {
   title: string;
+  subtitle?: string;
   action: string;
   form: Pick<Form<unknown>, 'error' | 'busy' | 'submit'>;
   children: ReactNode;
 }
 
 /** A form whose button, and the reason for a refusal, stay in view above the keyboard. */
-export function FormScreen({ title, action, form, children }: Props): ReactElement {
+export function FormScreen({ title, subtitle, action, form, children }: Props): ReactElement {
   const footer = (
     <>
       <FormError message={form.error} />
@@ -21,7 +22,7 @@ export function FormScreen({ title, action, form, children }: Props): ReactEleme
     </>
   );
   return (
-    <Screen header={<BackHeader title={title} />} footer={footer}>
+    <Screen header={<BackHeader title={title} subtitle={subtitle} />} footer={footer}>
       {children}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { Person } from '@mens-social/core/checkins/schemas';
 import type { Group } from '@mens-social/core/groups/schemas';
-import { countOf, inline } from '@mens-social/core/text';
+import { inline } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
@@ -15,6 +15,8 @@ import { Row, RowGroup } from '@/components/common/Rows';
 import { toast, toastError } from '@/components/common/toast';
 import { useGroupMembers, useSuggestions } from '@/queries/group-reads';
 import { answerSuggestion, editMember, rejectRequest } from '@/queries/group-actions';
+import { describeSuggestion } from '@/components/groups/wording';
+import { today } from '@/sync/clock';
 import { space } from '@/theme';
 
 interface Answer {
@@ -113,7 +115,7 @@ export function SuggestedHabits({ group }: { group: Group }): ReactElement | nul
               <Decision
                 key={suggestion.id}
                 subject={suggestion.name}
-                detail={`${countOf(suggestion.points, 'point')} · ${suggestion.author.displayName}`}
+                detail={describeSuggestion(suggestion, today())}
                 person={suggestion.author}
                 yes={{
                   label: 'Accept',

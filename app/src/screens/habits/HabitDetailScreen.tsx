@@ -1,3 +1,4 @@
+import { describeSchedule } from '@mens-social/core/groups/schedule-words';
 import { countTicked, isTicked } from '@mens-social/core/habits/ticked-days';
 import { isDueOn } from '@mens-social/core/habits/streak';
 import { useMutation } from '@tanstack/react-query';
@@ -25,7 +26,6 @@ import { discardRefused, retryHabit } from '@/store/habits';
 import { space } from '@/theme';
 import { askToDelete, toggleArchived, toggleDay } from './habit-actions';
 import { NoHabitScreen } from './NoHabitScreen';
-import { describeWeekdays } from './weekdays';
 
 export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetail'>): ReactNode {
   const { habitId } = route.params;
@@ -47,7 +47,7 @@ export function HabitDetailScreen({ route, navigation }: ScreenProps<'HabitDetai
       header={
         <BackHeader
           title={habit.name}
-          subtitle={archived ? 'Archived' : describeWeekdays(habit.weekdays)}
+          subtitle={archived ? 'Archived' : describeSchedule(habit)}
           action={
             <IconButton
               icon={Pencil}

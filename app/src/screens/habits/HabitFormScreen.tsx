@@ -9,13 +9,13 @@ import { BackHeader } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
+import { WeekdayPicker } from '@/components/common/WeekdayPicker';
 import { useForm } from '@/hooks/useForm';
 import { useHabit, type ShownHabit } from '@/hooks/useHabits';
 import type { ScreenProps } from '@/routes/types';
 import { addHabit, reviseHabit } from '@/store/habits';
 import { today } from '@/sync/clock';
 import { NoHabitScreen } from './NoHabitScreen';
-import { WeekdayPicker } from './WeekdayPicker';
 
 export function HabitFormScreen({ route }: ScreenProps<'HabitForm'>): ReactNode {
   const habitId = route.params?.habitId;
@@ -54,6 +54,7 @@ function HabitForm({ habit }: { habit?: ShownHabit }): ReactNode {
     >
       <Field label="Name" limit={LIMITS.habitName} autoFocus={!habit} returnKeyType="done" {...form.field('name')} />
       <WeekdayPicker
+        title="Due on"
         value={form.values.weekdays}
         onChange={(weekdays) => form.set('weekdays', weekdays)}
         error={form.errors.weekdays}

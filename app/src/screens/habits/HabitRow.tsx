@@ -1,3 +1,4 @@
+import { describeSchedule } from '@mens-social/core/groups/schedule-words';
 import { isTicked } from '@mens-social/core/habits/ticked-days';
 import { countOf } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +14,6 @@ import { useHabit } from '@/hooks/useHabits';
 import { useToday } from '@/sync/clock';
 import { sizes, space } from '@/theme';
 import { toggleDay } from './habit-actions';
-import { describeWeekdays } from './weekdays';
 
 type Props = { habitId: string };
 
@@ -47,7 +47,7 @@ export const HabitRow = memo(function HabitRow({ habitId }: Props): ReactNode {
           Streak {countOf(streak.current, 'day')} ·&nbsp;Best&nbsp;{streak.best}
         </Text>
         <Text variant="caption" color={habit.refusal ? 'error' : 'muted'}>
-          {habit.refusal ? 'A change was not saved. Tap to see why.' : describeWeekdays(habit.weekdays)}
+          {habit.refusal ? 'A change was not saved. Tap to see why.' : describeSchedule(habit)}
         </Text>
       </Touchable>
     </Card>
