@@ -1,5 +1,6 @@
 import { localMoment, type Day } from '@mens-social/core/days';
 import type { ReadingPreview } from '@mens-social/core/groups/readings';
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import { countOf } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
@@ -48,7 +49,7 @@ export function ReadingDays({ preview: { days, loading, failure } }: { preview: 
                 {day === last ? `Ends ${dateOf(day.date)}` : dateOf(day.date)}
               </Text>
               <Text variant="bodyStrong" align="right" style={styles.passages}>
-                {day.passages.join('; ')}
+                {portionTitle(day.passages)}
               </Text>
             </View>
           ))

@@ -11,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { SkeletonList } from '@/components/common/Skeleton';
 import { EmptyState, ErrorState } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
+import { TextSizeButton } from '@/components/common/TextSize';
 import { useListening } from '@/components/reading/useListening';
 import { spokenReference } from '@/components/reading/wording';
 import { useTranslations } from '@/store/reading/translations';
@@ -77,7 +78,12 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
     <BackHeader
       title={title}
       subtitle={subtitle ?? shownIn.map(({ name }) => name).join(' and ') + awaited}
-      action={sections && <ListenButton sections={sections} />}
+      action={
+        <>
+          {sections && <ListenButton sections={sections} />}
+          <TextSizeButton />
+        </>
+      }
     />
   );
   const bar = selected && (
