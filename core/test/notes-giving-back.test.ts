@@ -22,7 +22,7 @@ const entry = (id, day, { reference = undefined, ...more } = {}) => ({
 
 describe('finding', () => {
   const entries = [
-    entry('a', '2027-01-05', { reference: 'Mark 12:30', text: 'Dan turns 12' }),
+    entry('a', '2027-01-05', { reference: 'Mark 12:30', text: 'Dan turns 12', tag: 'Quiet time' }),
     entry('b', '2026-12-03', { reference: '1 Corinthians 16:13-14', answer: { date: '2026-12-09', text: 'Hired' } }),
     entry('c', '2026-03-21', { reference: '1 John 3:16' }),
     entry('d', '2026-03-12', { reference: 'Psalm 103:13' }),
@@ -39,7 +39,9 @@ describe('finding', () => {
       .join('');
 
   test.each([
-    ['b', ['hired']],
+    ['b', ['hired', '"hired"', '“Hired”', "'hired'", '"hir', 'hired,', 'hired?']],
+    ['a', ['#quiet', '#Quiet time', '#qui', '"dan turns"', '"turns 12" mark', '"Mark 12:30"']],
+    ['', ['#hired', '"turns dan"']],
     ['d', ['compassion', 'about COMPASSION 2026']],
     ['df', ['Psalms', 'ps', 'Ps.']],
     ['f', ['psalm 1', 'Ps 1:3', '12 may']],
@@ -82,6 +84,17 @@ describe('what comes back', () => {
       left = left.map((one) => (one === recall.entry ? { ...one, resurface: false } : one));
     }
     expect(shown).toEqual(['passage: 4 months ago', 'year: A year ago', 'month: A month ago', 'pin: 47 days ago']);
+  });
+
+  test.each([
+    ['2027-01-31', '2027-02-28', 'A month ago'],
+    ['2028-01-31', '2028-02-28', undefined],
+    ['2028-01-31', '2028-02-29', 'A month ago'],
+    ['2027-03-31', '2027-04-30', 'A month ago'],
+    ['2028-02-29', '2029-02-28', 'A year ago'],
+    ['2027-01-27', '2027-02-28', undefined],
+  ])('an entry of %s, on %s: %s', (written, day, age) => {
+    expect(recallFor([entry('x', written)], day, 'Jude 1:24')?.age).toBe(age);
   });
 
   test('pins take turns, a day each', () => {
@@ -129,6 +142,16 @@ describe('on paper', () => {
     expect(html).not.toMatch(/<script|&amp;/);
     expect(html.match(/&#60;script/g)).toHaveLength(9);
     expect(html).toContain('This copy is partial');
+  });
+
+  test('a copy made offline gives the time of the last sync, and an entry keeps its day in both', () => {
+    const lastSync = Date.parse('2027-01-11T07:30');
+    const flown = [entry('x', '2027-01-11', { createdAt: Date.parse('2027-01-10T18:00') })];
+    const book = bookAsHtml({ title: '2027', author: 'Sam', entries: flown, passages, lastSync }, '');
+    expect(book).toMatch(/last synced on 11 January 2027 at 07:30.*>11<.*Jan · Mon/s);
+    expect(notebookAsMarkdown(flown, { lastSync })).toMatch(/last synced on 11 January 2027 at 07:30.*Monday 11/s);
+    expect(notebookAsMarkdown(flown, { lastSync: null })).toContain('could not sync');
+    expect(notebookAsMarkdown(flown)).not.toContain('sync');
   });
 
   test('Markdown holds the answers, what is in no entry, and whether it is whole', () => {

@@ -53,13 +53,37 @@ describe('one note at a time', () => {
     [{ text: 'a', tag: 'b'.repeat(25) }, '1 character too long'],
     [{ text: 'a', verseDate: '2026-02-30' }, 'real date'],
     [{ text: 'a', verseDate: '2026-06-12' }, 'has not begun'],
-    [{ text: 'a', verseReference: 'John 3:16' }, 'needs the date'],
+    [{ text: 'a', verseReference: 'John 3:99' }, 'ends at verse 36'],
   ])('bad input is refused with a sentence (%#)', async (body, sentence) => {
     expect(await sam.post('/notes', body)).toMatchObject({
       status: 400,
       body: { message: expect.stringContaining(sentence) },
     });
     expect(await texts()).toEqual([]);
+  });
+
+  test('any passage can be linked with no date, and other edits leave it', async () => {
+    const { id } = await write('Up early', { verseReference: 'mk 1.35' });
+    const linked = { verseDate: null, verseReference: 'Mark 1:35' };
+    expect(await ok(sam.patch(`/notes/${id}`, { pinned: true }))).toMatchObject(linked);
+    await ok(sam.patch(`/notes/${id}`, { verseDate: '2026-06-10' }));
+    expect(await ok(sam.patch(`/notes/${id}`, linked))).toMatchObject(linked);
+    expect((await ok(sam.get('/me/export'))).notes).toMatchObject([linked]);
+    expect(await ok(sam.patch(`/notes/${id}`, { verseReference: null }))).toMatchObject({ verseReference: null });
+  });
+
+  test('a note keeps the day that the phone gave; with none, or an impossible one, it takes his zone’s', async () => {
+    await ok(sam.patch('/me', { timezone: 'America/Los_Angeles' }));
+    const early = (day?: string) => ({ ...record('Early', {}, Date.parse(at('01:00'))), day });
+    const sent = [early('2026-06-10'), early(), early('2026-06-12'), early('2026-06-1')];
+    const { records, cursor } = await batch(sent);
+    expect(records.map(({ day }) => day)).toEqual(['2026-06-10', '2026-06-09', '2026-06-09', '2026-06-09']);
+    expect((await batch(sent)).cursor).toBe(cursor);
+
+    // Release 1.1.0 sends a note back with no day.
+    const pinned = editNote({ ...records[0], day: undefined }, { pinned: true }, server.clock.now());
+    expect((await batch([pinned])).records).toMatchObject([{ day: '2026-06-10', pinned: { value: true } }]);
+    expect((await write('By a program', { createdAt: at('01:00') })).day).toBe('2026-06-09');
   });
 
   test('replayed creates give one note, and undo neither an edit nor a delete', async () => {

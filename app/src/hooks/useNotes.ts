@@ -31,6 +31,10 @@ export function useHasNotesOnVerse(date: Day): boolean {
   return useNotebook(({ entries }) => !locked && entries.some((entry) => isOn(date, entry)));
 }
 
+/** The passage that a day had when he wrote on it, which the editor may since have changed. */
+export const useReferenceWrittenOn = (date: Day): string | undefined =>
+  useNotesOnVerse(date).find(({ verse }) => verse?.date === date)?.verse?.reference ?? undefined;
+
 export function useRecall(date: Day, reference: string): Recall | undefined {
   const { entries } = useNotes();
   return useMemo(() => recallFor(entries, date, reference), [entries, date, reference]);

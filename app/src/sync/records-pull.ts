@@ -1,7 +1,10 @@
+import { MINUTE_MS } from '@mens-social/core/days';
 import { epochOf, type RecordsAnswer } from '@mens-social/core/sync/schemas';
 import { z } from 'zod';
+import { tolerate } from '@/api/errors';
 import { createAccountStore } from './account-store';
-import { pullSection, serverRestored, syncNow } from './pull';
+import { correctedNow } from './clock';
+import { pullSection, serverRestored, syncNow, useConnection } from './pull';
 import { disksOf, joinParts, type AccountPart } from './account-parts';
 
 export const POSITION_KEY = 'records-position';
@@ -19,6 +22,23 @@ const positionSchema = z.object({
 export type Position = z.infer<typeof positionSchema>;
 
 export const usePosition = createAccountStore(POSITION_KEY, positionSchema, { complete: false, everComplete: false });
+
+/** When a pull last reached the end, to the minute. Release 1.1.0 stored none. */
+export const useLastSync = createAccountStore('last-sync', z.object({ at: z.number().nullable() }), { at: null });
+
+const CHECK_WAIT_MS = 1500;
+
+/** Pulls, but waits only a moment for it. Answers whether the pull got through. */
+export const checkWithServer = (): Promise<boolean> =>
+  Promise.race([
+    syncNow().then(() => !useConnection.getState().trouble),
+    new Promise<boolean>((resolve) => setTimeout(() => resolve(false), CHECK_WAIT_MS)),
+  ]);
+
+async function noteSyncTime(): Promise<void> {
+  const at = Math.floor(correctedNow() / MINUTE_MS) * MINUTE_MS;
+  if (at !== useLastSync.getState().at) await tolerate('noting a sync', useLastSync.save({ at }));
+}
 
 /** The kinds and fields that the app knew when it pulled. Release 1.1.0 stored none. */
 const usePulledSchemas = createAccountStore('records-schemas', z.object({ schemas: z.string() }), { schemas: '' });
@@ -81,11 +101,12 @@ const section = pullSection('records', {
     // If the cursor was moved while the pull was under way, that move stands.
     if (held.cursor === askedFrom && (held.cursor !== cursor || held.complete === more))
       await usePosition.save({ cursor, complete: !more, everComplete: held.everComplete || !more });
+    if (!more) await noteSyncTime();
     await pullAgainIfUpgraded();
   },
 });
 
-export const recordsPart = joinParts(section, usePulledSchemas, {
+export const recordsPart = joinParts(section, usePulledSchemas, useLastSync, {
   open: (account) => (positionRead = usePosition.open?.(account)),
   close: usePosition.close,
 });

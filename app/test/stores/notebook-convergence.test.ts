@@ -87,7 +87,7 @@ async function act(phone: NotebookPhone, expected: Expectations, { action, pick,
     await phone.stores.changeTag(entry.tagKey, unique);
     for (const { id, tagKey } of entries) if (tagKey === entry.tagKey) expected.renamed(id, entry.tag, unique);
   } else {
-    await phone.stores.deleteNote(entry.id);
+    await phone.stores.deleteNote(entry);
     wrote(entry.id, { text: undefined });
   }
 }

@@ -28,6 +28,10 @@ class Ledger {
   /** Replaced, deleted or discarded on a phone that was showing it. */
   readonly released = new Set<string>();
   readonly drafts = new Map<NotebookPhone, Map<string, string>>();
+  /** What confirming each phone's open question will do. */
+  readonly questions = new Map<NotebookPhone, () => Promise<void>>();
+  /** The day on which he began each entry. */
+  readonly days = new Map<string, string>();
   readonly reads = new Set<string>();
   readonly habits = new Map<string, { name: string; days: Set<string>; deleted?: true }>();
   readonly kept = new Set<string>();
@@ -39,12 +43,14 @@ const HIS_TABLES = ['records', 'recordCounts', 'habitDays', 'readingStreaks', 's
 
 const ACTIONS = {
   async create({ phone, ledger, words }) {
-    await phone.write({ text: words, tag: 'prayer' });
+    ledger.days.set(await phone.write({ text: words, tag: 'prayer' }), phone.spine.today());
     ledger.saved.add(words);
   },
   /** An editor that stays open and a draft that is left are one thing. */
   async type({ phone, ledger, words, entry }) {
-    ledger.drafts.get(phone).set(await phone.type({ text: words }, entry?.id), words);
+    const id = await phone.type({ text: words }, entry?.id);
+    ledger.drafts.get(phone).set(id, words);
+    if (!entry) ledger.days.set(id, phone.spine.today());
   },
   async save({ phone, stores, ledger, choose, pick }, id = choose([...ledger.drafts.get(phone).keys()])) {
     if (!id) return;
@@ -71,7 +77,7 @@ const ACTIONS = {
   },
   async delete({ stores, ledger, entry }) {
     if (!entry) return;
-    await stores.deleteNote(entry.id);
+    await stores.deleteNote(entry);
     ledger.released.add(entry.text).add(entry.answer?.text);
   },
   rename: ({ stores, entry, pick }) => entry?.tagKey && stores.changeTag(entry.tagKey, `tag ${pick}`),
@@ -83,10 +89,49 @@ const ACTIONS = {
       await stores.discardSetAside(aside);
       ledger.released.add(aside.text);
     } else if (pick % 3 === 1) {
-      await stores.adoptSetAside(aside);
+      await stores.adoptSetAside(aside, entry);
       ledger.released.add(aside.field === 'text' ? entry?.text : entry?.answer?.text);
     } else await stores.keepSetAside(aside);
   },
+  /** Opens a question, which stays open while the other phones write. */
+  ask({ phone, stores, ledger, entry, pick }) {
+    if (!entry) return;
+    const aside = stores.useNotebook.getState().setAside.find(({ noteId }) => noteId === entry.id);
+    const [act, ...shown] = aside
+      ? [() => stores.adoptSetAside(aside, entry), aside.field === 'text' ? entry.text : entry.answer?.text]
+      : entry.answer && pick % 2
+        ? [() => stores.removeAnswer(entry), entry.answer.text]
+        : [() => stores.deleteNote(entry), entry.text, entry.answer?.text];
+    ledger.questions.set(phone, async () => {
+      // A restart has closed the question.
+      if (stores !== phone.stores) return;
+      await act();
+      shown.forEach((words) => ledger.released.add(words));
+    });
+  },
+  /** Another phone rewrites the entry behind an open question, and that arrives before he confirms. */
+  async overtake(step) {
+    const { phone, sam, ledger, entry, words } = step;
+    const other = [...ledger.drafts.keys()].find((one) => one !== phone);
+    ACTIONS.ask(step);
+    for (const one of [phone, other]) await settle(one, sam);
+    const theirs = (await other.entries()).find(({ id }) => id === entry?.id);
+    if (theirs) {
+      const edit = { text: words, answer: { date: '2026-06-09', text: `${words}, answered` } };
+      await other.stores.writeNote(theirs.id, edit);
+      ledger.released.add(theirs.text).add(theirs.answer?.text);
+      ledger.saved.add(edit.text).add(edit.answer.text);
+    }
+    for (const one of [other, phone]) await ACTIONS.sync({ phone: one, sam });
+    await ACTIONS.confirm(step);
+  },
+  async confirm({ phone, ledger }) {
+    await phone.entries();
+    await ledger.questions.get(phone)?.();
+    ledger.questions.delete(phone);
+  },
+  /** The phones sleep, and no event tells them that time has passed. */
+  leap: ({ pick }) => server.clock.advance((9 + 3 * pick) * HOUR_MS),
   async read({ phone, stores, ledger }) {
     await stores.recordRead(stores.plannedVerse(phone.spine.today()));
     ledger.reads.add(phone.spine.today());
@@ -180,7 +225,7 @@ async function holdings(phone) {
   await stores.tickRecords.load();
   const { habits, doneDays } = stores.useHabits.getState();
   return {
-    notes: entries.map(({ id, text, tag, answer }) => ({ id, text, tag, answer })),
+    notes: entries.map(({ id, text, tag, answer, day }) => ({ id, text, tag, answer, day })),
     setAside: stores.useNotebook
       .getState()
       .setAside.map(({ text }) => text)
@@ -198,7 +243,7 @@ async function holdings(phone) {
 async function onServer(sam) {
   const { notes, setAside, habits, verseReads, keptVerses, settings } = await ok(sam.get('/me/export'));
   return {
-    notes: notes.map(({ id, text, tag, answer }) => ({ id, text, tag, answer })),
+    notes: notes.map(({ id, text, tag, answer, day }) => ({ id, text, tag, answer, day })),
     setAside: setAside.map(({ text }) => text).sort(),
     habits: habits.map(({ id, name, doneDays }) => ({ id, name, doneDays })),
     reads: verseReads.map(({ date }) => date),
@@ -207,14 +252,14 @@ async function onServer(sam) {
   };
 }
 
-const WEIGHTS = { edit: 5, type: 2, save: 2, answer: 3, decide: 3, habit: 4, network: 2, sync: 6 };
+const WEIGHTS = { edit: 5, type: 2, save: 2, answer: 3, decide: 3, ask: 2, confirm: 2, habit: 4, network: 2, sync: 6 };
 const step = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS).flatMap((action) => Array(WEIGHTS[action] ?? 1).fill(action))),
   who: fc.nat(2),
   pick: fc.nat(7),
 });
 
-test('three phones lose nothing of any kind, through drafts, bad networks, restarts, ended tokens and restores', async () => {
+test('three phones lose nothing of any kind, through drafts, open questions, leaps of the clock, bad networks, restarts, ended tokens and restores', async () => {
   let everSetAside = 0;
   const losesNothing = fc.asyncProperty(fc.noBias(fc.array(step, { minLength: 50, maxLength: 70 })), async (steps) => {
     const sam = await server.signUp();
@@ -251,6 +296,7 @@ test('three phones lose nothing of any kind, through drafts, bad networks, resta
       for (const phone of [...phones, ...phones]) await settle(phone, sam);
 
       const stored = await onServer(sam);
+      for (const { id, day } of stored.notes) if (ledger.days.has(id)) expect(day).toBe(ledger.days.get(id));
       for (const phone of phones) {
         expect(await holdings(phone)).toEqual(stored);
         phone.network = 'down';

@@ -70,7 +70,7 @@ test('a phone mends a restore: entries, deletions, habits, settings and reads ol
 
   await phone.write({ text: 'Visit Dad' }, edited);
   await phone.write({ text: 'Written after the backup' });
-  await stores.deleteNote(deleted);
+  await stores.deleteNote(stores.currentEntry(deleted));
   await stores.tickHabit(await stores.addHabit({ name: 'Run', weekdays: [1] }), spine.today(), true);
   await stores.changeSettings({ nudgesOn: false });
   await stores.recordRead(stores.plannedVerse(spine.today()));

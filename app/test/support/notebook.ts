@@ -6,6 +6,7 @@ const loadStores = async () => ({
   ...(await import('@/store/notes/notebook')),
   ...(await import('@/store/notes/edits')),
   ...(await import('@/store/notes/drafts')),
+  ...(await import('@/store/notes/set-aside')),
 });
 
 /** A phone with only the notebook on it. */
@@ -28,7 +29,7 @@ export class NotebookPhone extends Phone<Awaited<ReturnType<typeof loadStores>>>
   }
 
   /** Opens the editor, on an entry or a blank page, and changes these fields. */
-  async type(change: { text?: string; tag?: string }, id: string = randomUUID()) {
+  async type(change: { text?: string; tag?: string; reference?: string }, id: string = randomUUID()) {
     const entry = (await this.entries()).find((one) => one.id === id);
     const fields = entry ? this.stores.writingOf(entry) : { text: '', tag: '', verse: null };
     await this.stores.noteDrafts.change(id, change, { origin: { opened: fields, isNew: !entry }, fields });
@@ -36,7 +37,7 @@ export class NotebookPhone extends Phone<Awaited<ReturnType<typeof loadStores>>>
   }
 
   /** Types, and saves. */
-  async write(change: { text?: string; tag?: string }, noteId?: string) {
+  async write(change: { text?: string; tag?: string; reference?: string }, noteId?: string) {
     const id = await this.type(change, noteId);
     await this.stores.saveDraft(id, async () => 'over');
     return id;

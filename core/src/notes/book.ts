@@ -1,17 +1,16 @@
 import { format } from 'date-fns/format';
+import { localMoment } from '../days';
 import type { Entry } from './entries';
 import type { Passages } from './passages';
 import { underMonths } from './search';
-import { answeredOn, entryCount, longDate, monthTitle, PARTIAL_COPY } from './wording';
+import { answeredOn, entryCount, type Gaps, gapsInWords, longDate, monthTitle } from './wording';
 
-export interface Book {
+export interface Book extends Gaps {
   title: string;
   author: string;
   /** Newest first, as the notebook holds them. The book tells them in order. */
   entries: readonly Entry[];
   passages: Passages;
-  /** The phone may not hold every entry. */
-  partial: boolean;
 }
 
 const escaped = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
@@ -28,13 +27,14 @@ function verseOf({ verse }: Entry, passages: Passages): string {
 }
 
 function entryOf(entry: Entry, passages: Passages): string {
-  const { createdAt, day, text, tag, answer } = entry;
-  const margin = block('p', 'day', format(createdAt, 'd')) + block('p', 'weekday', format(createdAt, 'MMM · EEE'));
+  const { day, text, tag, answer } = entry;
+  const date = localMoment(day);
+  const margin = block('p', 'day', format(date, 'd')) + block('p', 'weekday', format(date, 'MMM · EEE'));
   const answered = answer && block('p', 'answered', answeredOn(day, answer.date)) + block('p', 'words', answer.text);
   return `<article><header>${margin}${block('p', 'tag', tag)}</header><div>${verseOf(entry, passages)}${block('p', 'words', text)}${answered ? `<aside>${answered}</aside>` : ''}</div></article>`;
 }
 
-function titlePageOf({ title, author, entries, partial }: Book): string {
+function titlePageOf({ title, author, entries, ...gaps }: Book): string {
   const span = new Set([entries.at(-1), entries[0]].flatMap((entry) => (entry ? [longDate(entry.day)] : [])));
   const answered = entries.filter(({ answer }) => answer).length;
   return [
@@ -43,7 +43,7 @@ function titlePageOf({ title, author, entries, partial }: Book): string {
     block('h1', 'title', title),
     block('p', 'span', [...span].join(' to ')),
     block('p', 'span', entryCount(entries.length) + (answered ? ` · ${answered} answered` : '')),
-    block('p', 'span', partial && PARTIAL_COPY),
+    block('p', 'span', gapsInWords(gaps)),
   ].join('');
 }
 

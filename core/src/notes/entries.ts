@@ -1,5 +1,5 @@
 import { type Day, localDay } from '../days';
-import type { Answer, NoteRecord, VerseLink } from '../records/note';
+import { type Answer, type NoteRecord, type NoteVersions, type VerseLink, versionsOf } from '../records/note';
 import { cleanText } from '../text';
 
 /** A live note, as it is listed. */
@@ -14,7 +14,9 @@ export interface Entry {
   /** False once he has asked never to be shown it again. */
   resurface: boolean;
   createdAt: number;
-  /** The day of writing on this device's calendar, and its `YYYY-MM`. */
+  /** The versions shown here. A write that names them erases no words that have arrived since. */
+  versions: NoteVersions;
+  /** The day of writing, and its `YYYY-MM`. */
   day: Day;
   month: string;
   /** His words, folded. Searching fills it in, so that opening the notebook need not. */
@@ -36,7 +38,7 @@ export function toEntry(note: NoteRecord): Entry | undefined {
   if (text === null) return undefined;
   const tag = note.tag.value;
   const verse = note.verse.value;
-  const day = localDay(note.createdAt);
+  const day = note.day ?? localDay(note.createdAt);
   return {
     id: note.id,
     text,
@@ -47,13 +49,18 @@ export function toEntry(note: NoteRecord): Entry | undefined {
     answer: note.answer.value,
     resurface: note.resurface.value,
     createdAt: note.createdAt,
+    versions: versionsOf(note),
     day,
     month: day.slice(0, 7),
     folded: undefined,
   };
 }
 
-const newestFirst = (a: Entry, b: Entry): number => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
+/** By day first: after a flight west a later entry can have an earlier day, which must not split a month. */
+function newestFirst(a: Entry, b: Entry): number {
+  if (a.day !== b.day) return a.day < b.day ? 1 : -1;
+  return b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
+}
 
 /** Places `added` among entries that are already newest first, without sorting those again. */
 export function placeEntries(sorted: readonly Entry[], added: readonly Entry[]): Entry[] {

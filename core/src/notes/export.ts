@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
+import { localMoment } from '../days';
 import type { Entry } from './entries';
 import { underMonths } from './search';
-import { answeredOn, entryCount, monthTitle, PARTIAL_COPY } from './wording';
+import { answeredOn, entryCount, type Gaps, gapsInWords, monthTitle } from './wording';
 
 /** Escapes whatever Markdown would take for markup, a link or HTML, and leaves ordinary sentences as they are. */
 function asPlainLine(line: string): string {
@@ -21,19 +22,17 @@ const asPlainText = (text: string): string =>
 
 const asPlainLabel = (label: string): string => asPlainLine(label.replace(/\s+/g, ' '));
 
-function entryAsMarkdown({ createdAt, day, text, verse, tag, pinned, answer }: Entry): string {
+function entryAsMarkdown({ day, text, verse, tag, pinned, answer }: Entry): string {
   const details = [verse?.reference, tag && `Tag: ${tag}`, pinned && 'Pinned'].flatMap((detail) =>
     detail ? [asPlainLabel(detail)] : [],
   );
-  const parts = [`### ${format(createdAt, 'EEEE d MMMM')}`, asPlainText(text)];
+  const parts = [`### ${format(localMoment(day), 'EEEE d MMMM')}`, asPlainText(text)];
   if (answer) parts.push(`**${answeredOn(day, answer.date)}**${answer.text ? `  \n${asPlainText(answer.text)}` : ''}`);
   if (details.length > 0) parts.push(`_${details.join(' · ')}_`);
   return parts.join('\n\n');
 }
 
-export interface MarkdownExtras {
-  /** The phone may not hold every entry. */
-  partial?: boolean;
+export interface MarkdownExtras extends Gaps {
   /** Writing that is in no entry. */
   setAside?: readonly string[];
   drafts?: readonly string[];
@@ -46,7 +45,7 @@ const appendix = (title: string, texts: readonly string[] = []): string[] =>
 export function notebookAsMarkdown(entries: readonly Entry[], extras: MarkdownExtras = {}): string {
   const blocks = [
     extras.partial ? '# Notebook (partial)' : '# Notebook',
-    entryCount(entries.length) + (extras.partial ? `. ${PARTIAL_COPY}` : ''),
+    [entryCount(entries.length), gapsInWords(extras)].filter(Boolean).join('. '),
     ...underMonths(entries).map((row) => (typeof row === 'string' ? `## ${monthTitle(row)}` : entryAsMarkdown(row))),
     ...appendix('Set aside', extras.setAside),
     ...appendix('Drafts', extras.drafts),

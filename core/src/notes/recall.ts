@@ -1,4 +1,4 @@
-import { type Day, DAY_MS } from '../days';
+import { addDays, type Day, DAY_MS } from '../days';
 import type { Entry } from './entries';
 import { passageOrNone, sharesVerses } from '../scripture/passage';
 import { timeBetween } from './wording';
@@ -19,12 +19,14 @@ function ageOf({ day }: Entry, today: Day): string {
   return time === '1 day' ? 'Yesterday' : `${time} ago`;
 }
 
-/** An entry written on today's date in an earlier year, or else last month. */
+/** An entry written on today's date in an earlier year, or else last month. A month's last day also stands for the dates that it lacks. */
 export function onThisDay(entries: readonly Entry[], today: Day): Recall | undefined {
   const monthsIn = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
   const monthsAgo = (entry: Entry): number => monthsIn(today) - monthsIn(entry.day);
   const dayOfMonth = today.slice(7);
-  const sameDate = entries.filter((entry) => entry.day.endsWith(dayOfMonth) && mayReturn(entry, today));
+  const endsMonth = addDays(today, 1).endsWith('-01');
+  const isToday = (day: Day): boolean => (endsMonth ? day.slice(7) >= dayOfMonth : day.endsWith(dayOfMonth));
+  const sameDate = entries.filter((entry) => isToday(entry.day) && mayReturn(entry, today));
   const entry = sameDate.find((e) => monthsAgo(e) % 12 === 0) ?? sameDate.find((e) => monthsAgo(e) === 1);
   if (!entry) return undefined;
   const years = Math.floor(monthsAgo(entry) / 12);

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { referenceSchema } from '../reading/schemas';
 import { answerSchema } from '../records/note';
 import { daySchema, idSchema, instantSchema, textSchema } from '../wire';
+import { typedReferenceSchema } from './references';
 
 export const NOTEBOOK_FULL = 'Your notebook is full. Delete an entry to make room.';
 
@@ -12,8 +13,12 @@ const tagNameSchema = textSchema('The tag', LIMITS.tag);
 /** An optional tag as typed: a blank one means none. */
 const typedTagSchema = textSchema('The tag', LIMITS.tag, 0).transform((tag) => tag || null);
 
-/** What the editor checks before it saves. */
-export const noteFormSchema = z.object({ text: noteTextSchema, tag: typedTagSchema });
+/** What the editor checks before it saves. `reference` is what stands in the verse field, which may be blank. */
+export const noteFormSchema = z.object({
+  text: noteTextSchema,
+  tag: typedTagSchema,
+  reference: z.preprocess((typed?: string) => typed?.trim() || undefined, typedReferenceSchema.optional()).optional(),
+});
 
 /** Renaming a tag across the notebook. */
 export const tagFormSchema = z.object({ tag: tagNameSchema });
@@ -76,6 +81,8 @@ export const noteSchema = z.object({
   answer: answerSchema.nullable(),
   resurface: z.boolean(),
   deleted: z.boolean(),
+  /** The day on which he wrote it. */
+  day: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),
 });

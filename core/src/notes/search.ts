@@ -16,6 +16,8 @@ export interface Selection {
 interface Term {
   /** Found in his own words. */
   phrase: string;
+  /** For "#prayer": how the entry's tag begins. */
+  tag: string | undefined;
   isDay: ((day: Day) => boolean) | undefined;
   references: ReadonlySet<string | null | undefined>;
 }
@@ -62,9 +64,13 @@ export function indexPassages(references: Iterable<string>, passages: Passages):
 export const ownWords = (entry: Entry): string =>
   (entry.folded ??= foldText(`${entry.text}\n${entry.answer?.text ?? ''}\n${entry.tag ?? ''}`));
 
-/** Undefined for several words that make neither a date nor a reference. */
-function termOf(phrase: string, index: PassageIndex, today: Day): Term | undefined {
-  const isWord = !phrase.includes(' ');
+/** Drops the quotation marks around a word and the punctuation after it, unless that is all there is. */
+const bare = (word: string): string => word.replace(/^['«»„]+|(?<=[^'«».,;!?])['«».,;!?]+$/g, '') || word;
+
+/** Undefined for several words that are not in quotes, and make neither a date nor a reference. */
+function termOf(typedPhrase: string, isQuoted: boolean, index: PassageIndex, today: Day): Term | undefined {
+  const isText = isQuoted || !typedPhrase.includes(' ');
+  const phrase = isText ? bare(typedPhrase) : typedPhrase;
   const isDay = daysMeant(phrase, today);
   const typed = isDay ? [] : passagesMeant(phrase);
   const references = new Set<string>();
@@ -72,34 +78,48 @@ function termOf(phrase: string, index: PassageIndex, today: Day): Term | undefin
   for (const { reference, passage, folded } of index) {
     const inBook = typed.find(({ book }) => book === passage?.book);
     isBook ||= inBook !== undefined;
-    if ((inBook && passage && sharesVerses(inBook, passage)) || (isWord && folded.includes(phrase)))
+    if ((inBook && passage && sharesVerses(inBook, passage)) || (isText && folded.includes(phrase)))
       references.add(reference);
   }
-  return isWord || isDay || isBook ? { phrase, isDay, references } : undefined;
+  const tag = phrase.startsWith('#') ? phrase.slice(1) : undefined;
+  return isText || isDay || isBook ? { phrase, tag, isDay, references } : undefined;
 }
 
 function satisfies(entry: Entry, terms: readonly Term[]): boolean {
-  for (const { phrase, isDay, references } of terms) {
+  for (const { phrase, tag, isDay, references } of terms) {
     if (isDay?.(entry.day) || ownWords(entry).includes(phrase)) continue;
+    if (tag !== undefined && entry.tag !== null && foldText(entry.tag).startsWith(tag)) continue;
     if (references.size === 0 || !references.has(entry.verse?.reference)) return false;
   }
   return true;
 }
 
-/** Words may come in any order, except those that together make a date or a reference, which are taken as one. */
-export function readSearch(query: string, index: PassageIndex, today: Day): Search {
-  const typed = foldText(query).split(/\s+/).filter(Boolean);
-  if (typed.length === 0) return NO_SEARCH;
-  const terms = new Map<string, Term>();
-  for (let at = 0, length = 1; at < typed.length; at += length) {
-    for (length = Math.min(LONGEST_PHRASE, typed.length - at); ; length--) {
-      const term = termOf(typed.slice(at, at + length).join(' '), index, today);
+/** Each word is a term, except that words which together make a date or a reference are one. */
+function looseTerms(words: string[], index: PassageIndex, today: Day): Term[] {
+  const terms: Term[] = [];
+  for (let at = 0, length = 1; at < words.length; at += length) {
+    for (length = Math.min(LONGEST_PHRASE, words.length - at); ; length--) {
+      const term = termOf(words.slice(at, at + length).join(' '), false, index, today);
       if (!term) continue;
-      terms.set(term.phrase, term);
+      terms.push(term);
       break;
     }
   }
-  return { terms: [...terms.values()], words: [...terms.keys()] };
+  return terms;
+}
+
+/** Words may come in any order, unless they are in double quotes. "#prayer" finds a tag. */
+export function readSearch(query: string, index: PassageIndex, today: Day): Search {
+  const typed = foldText(query)
+    .split('"')
+    .flatMap((part, place) => {
+      const words = part.split(/\s+/).filter(Boolean);
+      const isQuoted = place % 2 === 1 && words.length > 0;
+      return isQuoted ? (termOf(words.join(' '), true, index, today) ?? []) : looseTerms(words, index, today);
+    });
+  if (typed.length === 0) return NO_SEARCH;
+  const terms = [...new Map(typed.map((term) => [term.phrase, term])).values()];
+  return { terms, words: terms.map(({ phrase, tag }) => tag || phrase) };
 }
 
 export function findEntries(

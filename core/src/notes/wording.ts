@@ -3,7 +3,21 @@ import { format } from 'date-fns/format';
 import { type Day, daysBetween, localMoment } from '../days';
 import { countOf } from '../text';
 
-export const PARTIAL_COPY = 'This copy is partial: some entries had not reached this phone.';
+/** Why a copy of the notebook may lack entries. */
+export interface Gaps {
+  /** The phone has not finished fetching the notebook. */
+  partial?: boolean;
+  /** Given when the server could not be reached: the time of the last sync, or null if that is not known. */
+  lastSync?: number | null;
+}
+
+/** What a copy must say about itself. Empty if it is whole and up to date. */
+export function gapsInWords({ partial, lastSync }: Gaps): string {
+  if (partial) return 'This copy is partial: some entries had not reached this phone.';
+  if (lastSync === undefined) return '';
+  const when = lastSync === null ? 'could not sync' : `last synced on ${format(lastSync, "d MMMM yyyy 'at' HH:mm")}`;
+  return `This phone ${when}. Newer entries from your other phones may be missing.`;
+}
 
 export const entryCount = (count: number): string => countOf(count, 'entry', 'entries');
 

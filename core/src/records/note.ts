@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import type { Day } from '../days';
 import { editTimeSchema, later, stamped, type RecordKind, type Stamped } from './kind';
 import { mergeWritings, offered, rewrite, UNWRITTEN, versionOf, writingSchema } from './writing';
 
-/** The reference that he was shown, and its day if it was a day's verse. */
+/** The passage that he wrote on. It has a date only if it was a day's verse. */
 const verseLinkSchema = z.object({ date: z.string().nullable(), reference: z.string().nullable() });
 export type VerseLink = z.infer<typeof verseLinkSchema>;
 
@@ -15,8 +16,10 @@ const RESURFACES = { value: true, at: 0 };
 const noteRecordSchema = z.object({
   id: z.string(),
   createdAt: editTimeSchema,
+  /** The day on which he wrote it, where he then was. Release 1.1.0 sends none, so the server fills it in. */
+  day: z.string().optional(),
   text: writingSchema(z.string()),
-  /** A change across the notebook keeps the `at` that it found and adds its own, so any edit of this one note beats it. */
+  /** Renaming a tag leaves `at` alone and sets `bulkAt`, so that any edit of this one note's tag beats the renaming. */
   tag: stamped(z.string().nullable()).extend({ bulkAt: editTimeSchema.optional() }),
   pinned: stamped(z.boolean()),
   verse: stamped(verseLinkSchema.nullable()),
@@ -27,9 +30,11 @@ const noteRecordSchema = z.object({
 export type NoteRecord = z.infer<typeof noteRecordSchema>;
 
 /** New values for some of a note's fields. Null text deletes the note. */
-export type NoteEdit = { [Field in Exclude<keyof NoteRecord, 'id' | 'createdAt'>]?: NoteRecord[Field]['value'] };
+export type NoteEdit = {
+  [Field in Exclude<keyof NoteRecord, 'id' | 'createdAt' | 'day'>]?: NoteRecord[Field]['value'];
+};
 
-/** The versions of a note's two writings. */
+/** The versions of a note's text and answer. */
 export interface NoteVersions {
   text: string;
   answer: string;
@@ -47,6 +52,8 @@ function laterTag(known: NoteRecord['tag'], incoming: NoteRecord['tag']): NoteRe
   return lead === 0 ? later(known, incoming) : lead > 0 ? incoming : known;
 }
 
+const earlierDay = (a: Day | undefined, b: Day | undefined): Day | undefined => (a && b && b < a ? b : (a ?? b));
+
 export const noteKind: RecordKind<NoteRecord> = {
   name: 'notes',
   schema: noteRecordSchema,
@@ -55,6 +62,7 @@ export const noteKind: RecordKind<NoteRecord> = {
   merge: (known, incoming) => ({
     id: known.id,
     createdAt: Math.min(known.createdAt, incoming.createdAt),
+    day: earlierDay(known.day, incoming.day),
     text: mergeWritings(known.text, incoming.text),
     tag: laterTag(known.tag, incoming.tag),
     pinned: later(known.pinned, incoming.pinned),
@@ -65,11 +73,12 @@ export const noteKind: RecordKind<NoteRecord> = {
 };
 
 /** A note that nobody has written in yet: any edit of any field wins over it. */
-export function blankNote(id: string, createdAt: number): NoteRecord {
+export function blankNote(id: string, createdAt: number, day?: Day): NoteRecord {
   const pinned = { value: false, at: 0 };
   return {
     id,
     createdAt,
+    day,
     text: UNWRITTEN,
     tag: UNWRITTEN,
     pinned,

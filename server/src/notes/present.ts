@@ -15,6 +15,7 @@ export function presentNote(userId: string, note: NoteRecord): Note {
     answer: note.answer.value,
     resurface: note.resurface.value,
     deleted: note.text.value === null,
+    day: note.day ?? '',
     createdAt: toInstant(note.createdAt),
     updatedAt: toInstant(lastEditOf({ ...note, createdAt: 0 })),
   };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { typedReferenceSchema } from '@mens-social/core/notes/references';
 import type { NewNoteInput, Note, NoteEditInput } from '@mens-social/core/notes/schemas';
 import { later, type Stamped } from '@mens-social/core/records/kind';
 import { blankNote, editNote, isLive, noteKind, type NoteEdit, type NoteRecord } from '@mens-social/core/records/note';
@@ -41,15 +42,24 @@ async function writeOne(
   return presentNote(user.id, note);
 }
 
-/** A link keeps the reference that it has. A new one with none takes the reference that he was shown that day. */
+function standardReference(typed: string): string {
+  const { data, error } = typedReferenceSchema.safeParse(typed);
+  if (error) throw invalid(error.issues[0]?.message ?? 'That is not a reference.');
+  return data;
+}
+
+/** A link with a date keeps its reference, or takes the one that he was shown that day. One with no date is any passage. */
 async function toEdit({ ctx, trx, user }: WriteScope, note: NoteRecord, input: NoteEditInput): Promise<NoteEdit> {
   const { text, tag, pinned, answer, resurface, verseDate, verseReference } = input;
   const edit = { text, tag, pinned, answer, resurface };
   if (verseDate === undefined && verseReference === undefined) return edit;
   const linked = note.verse.value;
   const date = verseDate === undefined ? linked?.date : verseDate;
-  if (!date && verseReference) throw invalid('A verse reference needs the date of its verse, in "verseDate".');
-  if (!date) return { ...edit, verse: null };
+  if (!date) {
+    if (!verseReference) return { ...edit, verse: null };
+    const reference = verseReference === linked?.reference ? verseReference : standardReference(verseReference);
+    return { ...edit, verse: { date: null, reference } };
+  }
   const kept = date === linked?.date ? linked.reference : null;
   const reference = verseReference ?? kept ?? (await referenceShown(ctx, trx, user.id, date)) ?? null;
   return { ...edit, verse: { date, reference } };

@@ -28,19 +28,32 @@ export function NotesOnVerse({ verse }: { verse: Pick<DailyVerse, 'date' | 'refe
         <IconButton icon={Plus} color="gold" label="Write in notebook" onPress={write} />
       </View>
       {notes.map((entry, place) => (
-        <Note key={entry.id} entry={entry} first={place === 0} />
+        <Note key={entry.id} entry={entry} first={place === 0} under={verse.reference} />
       ))}
     </Card>
   );
 }
 
-const Note = memo(function Note({ entry, first }: { entry: Entry; first: boolean }) {
+interface NoteProps {
+  entry: Entry;
+  first: boolean;
+  /** The passage above the card. An entry on any other names its own. */
+  under: string;
+}
+
+const Note = memo(function Note({ entry, first, under }: NoteProps) {
   const navigation = useNavigation();
+  const reference = entry.verse?.reference ?? under;
   return (
     <Touchable
       onPress={() => navigation.navigate('NoteEditor', { noteId: entry.id })}
       style={[styles.entry, !first && styles.later]}
     >
+      {reference !== under && (
+        <Text variant="smallStrong" color="gold">
+          On {reference}
+        </Text>
+      )}
       <Text>{entry.text}</Text>
       <AnswerLines entry={entry} />
     </Touchable>

@@ -1,4 +1,3 @@
-import { localDay } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
 import { answerFormSchema } from '@mens-social/core/notes/schemas';
 import type { Entry } from '@mens-social/core/notes/entries';
@@ -22,7 +21,8 @@ import { toastError } from '@/components/common/toast';
 import { useEntry, useNotes } from '@/hooks/useNotes';
 import type { ScreenProps } from '@/routes/types';
 import { answerDrafts, type AnswerOrigin, rivalAnswer, saveAnswer } from '@/store/notes/answers';
-import { writeNote } from '@/store/notes/edits';
+import { dayOfDraft } from '@/store/notes/drafts';
+import { removeAnswer } from '@/store/notes/edits';
 import { useToday } from '@/sync/clock';
 import { space } from '@/theme';
 import { Caution } from './Caution';
@@ -38,11 +38,12 @@ async function agreesToSave(rival?: string): Promise<boolean> {
   return dialog.confirm({ title: CHANGED, message, action: 'Replace it with mine', danger: true });
 }
 
-async function confirmUndo({ id, answer }: Entry): Promise<boolean> {
+async function confirmUndo(entry: Entry): Promise<boolean> {
+  const words = entry.answer?.text ?? answerDrafts.all().get(entry.id)?.changes.text;
   const message = 'The entry stays. What you wrote about its answer is erased.';
-  if (answer?.text && !(await dialog.confirm({ title: 'Remove the answer?', message, action: 'Remove', danger: true })))
+  if (words && !(await dialog.confirm({ title: 'Remove the answer?', message, action: 'Remove', danger: true })))
     return false;
-  await writeNote(id, { answer: null });
+  await removeAnswer(entry);
   return true;
 }
 
@@ -65,7 +66,7 @@ interface Props {
 
 function AnswerForm({ id, origin, entry }: Props): ReactElement {
   const today = useToday();
-  const begunAt = answerDrafts.useDraft(id)?.begunAt;
+  const draft = answerDrafts.useDraft(id);
   // After a flight west, an entry can be dated tomorrow.
   const earliest = entry && (entry.day < today ? entry.day : today);
   const form = useDraftForm({
@@ -73,7 +74,7 @@ function AnswerForm({ id, origin, entry }: Props): ReactElement {
     id,
     from: {
       origin,
-      fields: { date: entry?.answer?.date ?? (begunAt ? localDay(begunAt) : today), text: origin.answerText },
+      fields: { date: entry?.answer?.date ?? (draft ? dayOfDraft(draft) : today), text: origin.answerText },
     },
     schema: answerFormSchema(earliest ?? '', today),
     save: (fields) => saveAnswer(id, fields, agreesToSave),

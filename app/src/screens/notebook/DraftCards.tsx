@@ -1,4 +1,4 @@
-import { localDay } from '@mens-social/core/days';
+import type { Day } from '@mens-social/core/days';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
@@ -7,34 +7,34 @@ import { Card } from '@/components/common/Card';
 import { shortDate } from '@/components/notes/wording';
 import { Text } from '@/components/common/Text';
 import { answerDrafts } from '@/store/notes/answers';
-import { holdsWriting, noteDrafts } from '@/store/notes/drafts';
+import { dayOfDraft, noteDrafts } from '@/store/notes/drafts';
 import { useToday } from '@/sync/clock';
 import { colors, LABEL_GROWTH, sizes, space } from '@/theme';
 
 /** Every unfinished piece of writing, so that none is forgotten in an editor he never reopens. */
 export function DraftCards(): ReactElement {
   const navigation = useNavigation();
-  const drafts = [...noteDrafts.useAll()].filter(([, draft]) => holdsWriting(draft));
+  const drafts = [...noteDrafts.useAll()];
   const answers = answerDrafts.useAll();
   return (
     <>
       {drafts
         .sort(([, a], [, b]) => b.begunAt - a.begunAt)
-        .map(([noteId, { begunAt, origin, changes }]) => (
+        .map(([noteId, { origin, changes, ...begun }]) => (
           <DraftCard
             key={noteId}
             kind={origin.isNew ? 'Draft' : 'Unsaved edit'}
-            begunAt={begunAt}
+            day={dayOfDraft(begun)}
             reference={{ ...origin.opened, ...changes }.verse?.reference}
-            text={changes.text?.trim() || origin.opened.text}
+            text={changes.text?.trim() || origin.opened.text || 'No words yet'}
             onPress={() => navigation.navigate('NoteEditor', { noteId })}
           />
         ))}
-      {[...answers].map(([noteId, { begunAt, origin, changes }]) => (
+      {[...answers].map(([noteId, { origin, changes, ...begun }]) => (
         <DraftCard
           key={noteId}
           kind="Unsaved answer"
-          begunAt={begunAt}
+          day={dayOfDraft(begun)}
           text={changes.text?.trim() || origin.entryText}
           onPress={() => navigation.navigate('NoteAnswer', { noteId })}
         />
@@ -45,14 +45,14 @@ export function DraftCards(): ReactElement {
 
 interface Props {
   kind: string;
-  begunAt: number;
+  day: Day;
   reference?: string | null;
   text: string;
   onPress: () => void;
 }
 
-function DraftCard({ kind, begunAt, reference, text, onPress }: Props): ReactElement {
-  const begun = shortDate(localDay(begunAt), useToday());
+function DraftCard({ kind, day, reference, text, onPress }: Props): ReactElement {
+  const begun = shortDate(day, useToday());
   return (
     <Card onPress={onPress} style={styles.card}>
       <PencilLine size={sizes.icon} color={colors.gold} />

@@ -1,3 +1,4 @@
+import { isQuotable } from '@mens-social/core/notes/references';
 import type { VerseLink } from '@mens-social/core/records/note';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -23,7 +24,8 @@ const QUOTED_LINES = 3;
 export function LinkedVerse({ link, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
   const [date, reference] = [link.date ?? undefined, link.reference ?? undefined];
-  const { value: verse, error } = useExcerpt({ reference, date });
+  const quoted = date !== undefined || isQuotable(reference ?? '');
+  const { value: verse, error } = useExcerpt(quoted ? { reference, date } : {});
   return (
     <Card feature testID="linked-verse" style={styles.card}>
       <View style={styles.top}>
@@ -52,9 +54,9 @@ export function LinkedVerse({ link, onRemove }: Props): ReactElement {
           <Text variant="flourish" color="text" numberOfLines={QUOTED_LINES}>
             {verse.text}
           </Text>
-        ) : error ? (
+        ) : error || !quoted ? (
           <Text variant="small" color="secondary">
-            This verse is not on this phone yet. It stays linked.
+            {quoted ? 'This verse is not on this phone yet. It stays linked.' : 'Tap the book to read it.'}
           </Text>
         ) : (
           <Skeleton height={48} />

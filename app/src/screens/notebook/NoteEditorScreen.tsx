@@ -9,8 +9,8 @@ import { NoEntryScreen } from './NoEntryScreen';
 import { NoteForm } from './NoteForm';
 
 export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactElement {
-  const { noteId, verseDate, verseReference = null } = route.params ?? {};
-  const verse = verseDate ? { date: verseDate, reference: verseReference } : null;
+  const { noteId, verseDate = null, verseReference = null } = route.params ?? {};
+  const verse = verseDate || verseReference ? { date: verseDate, reference: verseReference } : null;
   const { locked, lockings } = useNoteLock();
   const [pageId] = useState(() => (noteId ? undefined : ((locked ? undefined : draftOnVerse(verse)) ?? newId())));
   const id = noteId ?? pageId ?? '';

@@ -1,9 +1,11 @@
-import { localDay } from '@mens-social/core/days';
 import { LIMITS } from '@mens-social/core/limits';
 import { noteFormSchema } from '@mens-social/core/notes/schemas';
 import { countTags, type Entry } from '@mens-social/core/notes/entries';
+import { openingReference } from '@mens-social/core/notes/references';
+import type { VerseLink } from '@mens-social/core/records/note';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
+import Link from 'lucide-react-native/icons/link';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
@@ -19,7 +21,7 @@ import { fullDate } from '@/components/notes/wording';
 import { Screen } from '@/components/common/Screen';
 import { toastError } from '@/components/common/toast';
 import { useNotes } from '@/hooks/useNotes';
-import { driftOf, holdsWriting, noteDrafts, type NoteOrigin, saveDraft } from '@/store/notes/drafts';
+import { dayOfDraft, driftOf, holdsWriting, noteDrafts, type NoteOrigin, saveDraft } from '@/store/notes/drafts';
 import { noteRecords } from '@/store/notes/notebook';
 import { useToday } from '@/sync/clock';
 import { space } from '@/theme';
@@ -30,7 +32,7 @@ import { LinkedVerse } from './LinkedVerse';
 import { SetAsideCards } from './SetAsideCards';
 import { TagSuggestions } from './TagSuggestions';
 import { useDraftForm } from './useDraftForm';
-import { VersePicker } from './VersePicker';
+import { VerseField } from './VerseField';
 
 interface Props {
   id: string;
@@ -55,8 +57,10 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
   const closingNew = beganNew && form.busy;
   const entry = closingNew ? undefined : stored;
   const isNew = closingNew || origin.isNew;
-  const { text, tag, verse } = form.values;
-  const day = entry?.day ?? (form.draft ? localDay(form.draft.begunAt) : today);
+  const { text, tag, verse, reference = '' } = form.values;
+  const opening = openingReference(text);
+  const link = (picked: VerseLink): void => form.set({ verse: picked, reference: undefined });
+  const day = entry?.day ?? (form.draft ? dayOfDraft(form.draft) : today);
   const tags = useMemo(() => countTags(entries), [entries]);
   const refusal = noteRecords.writes.useWrite(id)?.refusal;
   const pin = useMutation({ mutationFn: togglePin, onError: toastError });
@@ -73,7 +77,7 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
   // On a small phone the keyboard or the verse would hide the reason for a refusal.
   const page = useRef<ScrollView>(null);
   const fieldTop = useRef(0);
-  const refused = Boolean(form.errorOf('text') ?? form.errorOf('tag'));
+  const refused = Boolean(form.errorOf('text') ?? form.errorOf('reference') ?? form.errorOf('tag'));
   useEffect(() => {
     if (refused) page.current?.scrollTo({ y: fieldTop.current - space.sm });
   }, [refused, form.tries]);
@@ -118,6 +122,25 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
           onChangeText={(typed) => form.set({ text: typed })}
         />
       </View>
+      {opening && opening !== verse?.reference && (
+        <Button
+          variant="outlined"
+          compact
+          icon={Link}
+          label={verse ? `Link ${opening} instead` : `Link ${opening}`}
+          onPress={() => link({ date: null, reference: opening })}
+        />
+      )}
+      {(!verse || reference !== '') && (
+        <VerseField
+          day={day}
+          removed={origin.opened.verse}
+          typed={reference}
+          showsError={form.tries > 0}
+          onType={(typed) => form.set({ reference: typed || undefined })}
+          onPick={link}
+        />
+      )}
       {entry && <SetAsideCards noteId={id} />}
       {entry && <EntryExtras entry={entry} />}
       <Field
@@ -129,11 +152,8 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
         onChangeText={(typed) => form.set({ tag: typed })}
       />
       <TagSuggestions tags={tags} typed={tag} onPick={(picked) => form.set({ tag: picked })} />
-      {!verse && (
-        <VersePicker day={day} removed={origin.opened.verse} onPick={(picked) => form.set({ verse: picked })} />
-      )}
       <View style={styles.extras}>
-        {form.changed && (
+        {form.draft && (
           <Button
             variant="text"
             compact

@@ -1,4 +1,5 @@
 import { localDay } from '@mens-social/core/days';
+import type { Entry } from '@mens-social/core/notes/entries';
 import type { SetAside } from '@mens-social/core/records/note';
 import { inline } from '@mens-social/core/text';
 import { useMutation } from '@tanstack/react-query';
@@ -40,10 +41,14 @@ async function confirmDiscard(aside: SetAside): Promise<void> {
     await discardSetAside(aside);
 }
 
-async function confirmAdopt(aside: SetAside, replaced: string | null | undefined): Promise<void> {
+const wordsInItsPlace = (aside: SetAside, entry: Entry | undefined): string | null | undefined =>
+  aside.field === 'answer' ? entry?.answer?.text : entry?.text;
+
+async function confirmAdopt(aside: SetAside, entry: Entry | undefined): Promise<void> {
+  const replaced = wordsInItsPlace(aside, entry);
   const message = `“${inline(replaced ?? '')}” will be erased.`;
   if (replaced && !(await dialog.confirm({ title: 'Use this text instead?', message, action: 'Replace' }))) return;
-  await adoptSetAside(aside);
+  await adoptSetAside(aside, entry);
   toast('Saved');
 }
 
@@ -51,8 +56,8 @@ function SetAsideCard({ aside }: { aside: SetAside }): ReactElement {
   const entry = useEntry(aside.noteId);
   const written = shortDate(localDay(aside.writtenAt), useToday());
   const isAnswer = aside.field === 'answer';
-  const shown = isAnswer ? entry?.answer?.text : entry?.text;
-  const adopt = useMutation({ mutationFn: () => confirmAdopt(aside, shown), onError: toastError });
+  const shown = wordsInItsPlace(aside, entry);
+  const adopt = useMutation({ mutationFn: () => confirmAdopt(aside, entry), onError: toastError });
   const keep = useMutation({
     mutationFn: keepSetAside,
     onSuccess: () => toast('Kept as its own entry'),

@@ -32,11 +32,14 @@ export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>)
     schema: tagFormSchema,
     initial: { tag: name },
     submit: async ({ tag }) => {
-      const into = sameAs(tag);
-      const message = `${tagged} will move to “${into}”. The two cannot be told apart afterwards.`;
-      if (into && !(await dialog.confirm({ title: `Merge “${name}”?`, message, action: 'Merge' }))) return;
-      await changeTag(tagKey, tag);
-      leave(into ? 'Tags merged' : 'Tag renamed');
+      let news = 'Tag renamed';
+      const changed = await changeTag(tagKey, tag, async (count, into) => {
+        if (!into) return true;
+        news = 'Tags merged';
+        const message = `${entryCount(count)} will move to “${into}”. The two cannot be told apart afterwards.`;
+        return dialog.confirm({ title: `Merge “${name}”?`, message, action: 'Merge' });
+      });
+      if (changed) leave(news);
     },
   });
   const release = useDiscardGuard(form.dirty);
@@ -48,11 +51,11 @@ export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>)
   }
 
   async function remove(): Promise<void> {
-    const message = `The tag comes off ${tagged}. What you wrote stays.`;
-    const sure = await dialog.confirm({ title: `Remove “${name}”?`, message, action: 'Remove', danger: true });
-    if (!sure) return;
-    await changeTag(tagKey, null);
-    leave('Tag removed');
+    const removed = await changeTag(tagKey, null, (count) => {
+      const message = `The tag comes off ${entryCount(count)}. What you wrote stays.`;
+      return dialog.confirm({ title: `Remove “${name}”?`, message, action: 'Remove', danger: true });
+    });
+    if (removed) leave('Tag removed');
   }
   const removing = useMutation({ mutationFn: remove, onError: toastError });
 
@@ -85,7 +88,12 @@ export function TagEditorScreen({ route, navigation }: ScreenProps<'TagEditor'>)
         </Text>
       )}
       <TagSuggestions tags={others} typed={form.values.tag} unfiltered onPick={(tag) => form.set('tag', tag || name)} />
-      <Button variant="danger" icon={Trash} label="Remove tag" onPress={() => removing.mutate()} />
+      <Button
+        variant="danger"
+        icon={Trash}
+        label="Remove tag"
+        onPress={() => removing.isPending || removing.mutate()}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,8 @@ import { noteDrafts } from '@/store/notes/drafts';
 import { deleteNote, pinNote } from '@/store/notes/edits';
 
 /** Asks first, and answers whether the entry is gone. */
-export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
+export async function confirmDelete(entry: Entry): Promise<boolean> {
+  const { id, text } = entry;
   const sure = await dialog.confirm({
     title: 'Delete this entry?',
     message: `“${inline(openingOf(text))}”\n\nIt will be erased from all your phones. This cannot be undone.`,
@@ -19,7 +20,7 @@ export async function confirmDelete({ id, text }: Entry): Promise<boolean> {
     danger: true,
   });
   if (!sure) return false;
-  await deleteNote(id);
+  await deleteNote(entry);
   await tolerate('dropping a draft', Promise.all([noteDrafts.drop(id), answerDrafts.drop(id)]));
   toast('Entry deleted');
   return true;

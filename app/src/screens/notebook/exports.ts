@@ -1,39 +1,41 @@
 import { bookAsHtml } from '@mens-social/core/notes/book';
 import { notebookAsMarkdown } from '@mens-social/core/notes/export';
 import { findEntries, type Selection } from '@mens-social/core/notes/search';
-import { entryCount } from '@mens-social/core/notes/wording';
+import { entryCount, type Gaps, gapsInWords } from '@mens-social/core/notes/wording';
 import { countOf } from '@mens-social/core/text';
 import { dialog } from '@/components/common/dialog';
 import { shareNotebookFile } from '@/components/notes/notebook-file';
 import { hideToast, toast } from '@/components/common/toast';
 import { printPages } from '@/platform/print';
 import { askToUnlock } from '@/store/notes/lock';
-import { fetchPassages, linksOf } from '@/store/notes/passages';
-import { loadNotebook, useNotebook } from '@/store/notes/notebook';
-import { syncNow } from '@/sync/pull';
-import { usePosition } from '@/sync/records-pull';
+import { fetchPassages, linksOf, stillMissing } from '@/store/notes/passages';
+import { fetchWholeNotebook, loadNotebook, useNotebook } from '@/store/notes/notebook';
+import { checkWithServer, useLastSync, usePosition } from '@/sync/records-pull';
 import { bookStyle } from '@/theme/paper';
 
-const isWhole = (): boolean => usePosition.getState().complete;
-
-/** Fetches what the phone lacks. If it cannot, he says whether a part will do. */
-async function gather(action: string): Promise<boolean> {
-  await loadNotebook();
-  if (isWhole()) return true;
+/** Brings the notebook up to date, and answers what a copy may still lack. Undefined if he will not have a part. */
+async function gather(action: string): Promise<Gaps | undefined> {
+  if (usePosition.getState().complete) {
+    const [isCurrent] = await Promise.all([checkWithServer(), loadNotebook()]);
+    const gaps = isCurrent ? {} : { lastSync: useLastSync.getState().at };
+    if (!isCurrent) toast(gapsInWords(gaps), { tone: 'info' });
+    if (usePosition.getState().complete) return gaps;
+  }
   toast('Fetching the rest of your notebook…', { tone: 'info' });
-  await syncNow();
+  const isWhole = await fetchWholeNotebook();
   hideToast();
+  if (isWhole) return {};
   const { entries } = useNotebook.getState();
   const message = `It has ${entryCount(entries.length)}, and the rest could not be fetched. The copy will say that it is partial.`;
-  return isWhole() || dialog.confirm({ title: 'This phone has only part of your notebook', message, action });
+  const partWillDo = await dialog.confirm({ title: 'This phone has only part of your notebook', message, action });
+  return partWillDo ? { partial: true } : undefined;
 }
 
 export async function exportNotebook(): Promise<void> {
-  if (!(await gather('Export this part'))) return;
+  const gaps = await gather('Export this part');
+  if (!gaps) return;
   const { entries, setAside } = useNotebook.getState();
-  await shareNotebookFile(
-    notebookAsMarkdown(entries, { partial: !isWhole(), setAside: setAside.map(({ text }) => text) }),
-  );
+  await shareNotebookFile(notebookAsMarkdown(entries, { ...gaps, setAside: setAside.map(({ text }) => text) }));
 }
 
 interface BookOrder {
@@ -50,12 +52,13 @@ const printsWithout = (verses: number): Promise<boolean> =>
   });
 
 export async function printBook({ selection, ...cover }: BookOrder): Promise<void> {
-  if (!(await gather('Print this part'))) return;
+  const gaps = await gather('Print this part');
+  if (!gaps) return;
   const notebook = useNotebook.getState();
   const entries = findEntries(notebook.entries, selection);
   const links = linksOf(entries);
   const passages = await fetchPassages(links);
-  if (passages.size < links.length && !(await printsWithout(links.length - passages.size))) return;
-  if (await askToUnlock())
-    await printPages(bookAsHtml({ ...cover, entries, passages, partial: !isWhole() }, bookStyle));
+  const missing = stillMissing(links, passages).length;
+  if (missing > 0 && !(await printsWithout(missing))) return;
+  if (await askToUnlock()) await printPages(bookAsHtml({ ...cover, ...gaps, entries, passages }, bookStyle));
 }

@@ -3,7 +3,7 @@ import type { Passages } from '@mens-social/core/notes/passages';
 import { indexPassages, type PassageIndex } from '@mens-social/core/notes/search';
 import { useEffect, useState } from 'react';
 import { tolerate } from '@/api/errors';
-import { fetchPassages, heldPassages, linksOf, referencesOf } from '@/store/notes/passages';
+import { fetchPassages, heldPassages, linksOf, referencesOf, stillMissing } from '@/store/notes/passages';
 import { useTranslations } from '@/store/reading/translations';
 import { useConnection } from '@/sync/pull';
 
@@ -29,7 +29,7 @@ export function useSearchIndex(entries: readonly Entry[]): SearchIndex {
         const passages = await load(links);
         if (!wanted) return;
         setVerses({ index: indexPassages(referencesOf(links), passages), passages });
-        if (passages.size === links.length) return;
+        if (stillMissing(links, passages).length === 0) return;
       }
     }
     const gathering = setTimeout(() => void tolerate('gathering linked verses', gather()), SETTLE_MS);

@@ -3,11 +3,9 @@ import { accountsApi } from '@/api/accounts';
 import { uploadPhoto } from '@/api/media';
 import { draftCount } from '@/sync/drafts';
 import { unsentCount } from '@/sync/outbox';
-import { syncNow, useConnection } from '@/sync/pull';
+import { checkWithServer } from '@/sync/records-pull';
 import { setUser, signOut } from './account';
 import { countCode } from './mailed-codes';
-
-const CHECK_WAIT_MS = 1500;
 
 export async function editProfile(edit: ProfileEdit): Promise<void> {
   await setUser(await accountsApi.editProfile(edit));
@@ -40,9 +38,6 @@ export async function deleteAccount(deletion: AccountDeletion): Promise<void> {
  * restored lacks what it once acknowledged; `checked` is whether that pull got through.
  */
 export async function unsentWork(): Promise<{ changes: number; drafts: number; checked: boolean }> {
-  const checked = await Promise.race([
-    syncNow().then(() => !useConnection.getState().trouble),
-    new Promise<boolean>((resolve) => setTimeout(() => resolve(false), CHECK_WAIT_MS)),
-  ]);
+  const checked = await checkWithServer();
   return { changes: unsentCount(), drafts: draftCount(), checked };
 }

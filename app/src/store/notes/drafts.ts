@@ -1,12 +1,13 @@
+import { type Day, localDay } from '@mens-social/core/days';
 import { noteFormSchema } from '@mens-social/core/notes/schemas';
-import type { Entry } from '@mens-social/core/notes/entries';
+import { type Entry, tagKeyOf } from '@mens-social/core/notes/entries';
 import { cleanText } from '@mens-social/core/text';
 import { z } from 'zod';
 import { tolerate } from '@/api/errors';
 import { newId } from '@/platform/ids';
 import { createDrafts, type Draft } from '@/sync/drafts';
 import { joinParts } from '@/sync/account-parts';
-import { loadNotebook, noteRecords, useNotebook } from './notebook';
+import { loadNotebook, noteRecords, tagsRenamed, useNotebook } from './notebook';
 import { writeNote } from './edits';
 
 /** What the editor holds, as typed. */
@@ -14,6 +15,8 @@ const writingSchema = z.object({
   text: z.string(),
   tag: z.string(),
   verse: z.object({ date: z.string().nullable(), reference: z.string().nullable() }).nullable(),
+  /** A reference that he is typing. Saving links it. */
+  reference: z.string().optional(),
 });
 type Writing = z.infer<typeof writingSchema>;
 
@@ -28,11 +31,24 @@ export const noteDrafts = createDrafts<Writing, NoteOrigin>('note', {
   origin: originSchema,
 });
 
-export const noteDraftsPart = joinParts(noteDrafts);
+function followRenames(names: ReadonlyMap<string, string | null>): void {
+  const renamed = (tag: string): string => (names.has(tagKeyOf(tag)) ? (names.get(tagKeyOf(tag)) ?? '') : tag);
+  for (const [id, { origin: before, changes }] of noteDrafts.all()) {
+    const origin = { ...before, opened: { ...before.opened, tag: renamed(before.opened.tag) } };
+    const patch = changes.tag === undefined ? {} : { tag: renamed(changes.tag) };
+    const saves = [noteDrafts.rebase(id, origin), noteDrafts.change(id, patch, { origin, fields: origin.opened })];
+    void tolerate('renaming a draft’s tag', Promise.all(saves));
+  }
+}
+
+export const noteDraftsPart = joinParts(noteDrafts, { run: () => [tagsRenamed.on(followRenames)] });
+
+export const dayOfDraft = ({ begunOn, begunAt }: Pick<NoteDraft, 'begunOn' | 'begunAt'>): Day =>
+  begunOn ?? localDay(begunAt);
 
 export const writingOf = ({ text, tag, verse }: Entry): Writing => ({ text, tag: tag ?? '', verse });
 
-/** A tag or a verse on an empty page is nothing to keep. */
+/** False for a tag or a verse on an empty page, which closing the editor drops. */
 export const holdsWriting = ({ origin, changes }: NoteDraft): boolean => !origin.isNew || Boolean(changes.text?.trim());
 
 /** The unfinished new entry on a passage, which "Write in notebook" carries on with. */
@@ -75,11 +91,13 @@ export async function saveDraft(id: string, ask: AskAboutDrift): Promise<boolean
   const start = entry ? writingOf(entry) : draft?.origin.opened;
   if (!start) return false;
   const writing = { ...start, ...draft?.changes };
-  const whole = { ...noteFormSchema.parse(writing), verse: writing.verse };
-  const createdAt = draft?.begunAt;
+  const { reference, ...checked } = noteFormSchema.parse(writing);
+  const whole = { ...checked, verse: reference ? { date: null, reference } : writing.verse };
+  const changes = { ...draft?.changes, ...(reference && { verse: whole.verse }) };
   if (!draft) noteRecords.writes.retry([id]);
-  else if (!entry || place === 'beside') await writeNote(entry ? newId() : id, whole, { createdAt });
-  else await writeNote(id, Object.fromEntries(Object.entries(whole).filter(([field]) => field in draft.changes)));
+  else if (!entry || place === 'beside')
+    await writeNote(entry ? newId() : id, whole, { createdAt: draft.begunAt, day: dayOfDraft(draft) });
+  else await writeNote(id, Object.fromEntries(Object.entries(whole).filter(([field]) => field in changes)));
   await tolerate('dropping a saved draft', noteDrafts.drop(id));
   return true;
 }

@@ -1,6 +1,7 @@
 import type { Day } from '@mens-social/core/days';
 import type { Entry } from '@mens-social/core/notes/entries';
 import type { Passages } from '@mens-social/core/notes/passages';
+import { isQuotable } from '@mens-social/core/notes/references';
 import { type Excerpt, inTranslation, PASSAGES_PER_CALL } from '@mens-social/core/scripture/schemas';
 import { tolerate } from '@/api/errors';
 import { useKeptVerses } from '@/store/reading/kept-verses';
@@ -52,6 +53,10 @@ export async function heldPassages(links: Link[]): Promise<Passages> {
   return found;
 }
 
+/** The links whose words the server could give, and `found` lacks. */
+export const stillMissing = (links: Link[], found: Passages): Link[] =>
+  links.filter(([reference, date]) => !found.has(reference) && (date !== null || isQuotable(reference)));
+
 /** Those held, and as many of the rest as the server can give now. */
 export async function fetchPassages(links: Link[]): Promise<Passages> {
   let found = await heldPassages(links);
@@ -61,7 +66,7 @@ export async function fetchPassages(links: Link[]): Promise<Passages> {
     (missing: Link[]) => refresh(replacedDays, dayIds(missing)),
   ];
   for (const fetch of fetches) {
-    const missing = links.filter(([reference]) => !found.has(reference));
+    const missing = stillMissing(links, found);
     if (missing.length === 0) break;
     await tolerate('fetching linked verses', fetch(missing));
     found = await heldPassages(links);

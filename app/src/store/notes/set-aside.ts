@@ -1,3 +1,5 @@
+import { localDay } from '@mens-social/core/days';
+import type { Entry } from '@mens-social/core/notes/entries';
 import { blankNote, type NoteEdit, type NoteRecord, type SetAside } from '@mens-social/core/records/note';
 import { discard, versionOf } from '@mens-social/core/records/writing';
 import { ExplainedError } from '@/api/errors';
@@ -17,17 +19,20 @@ function without({ noteId, field, version }: SetAside): NoteRecord {
 
 export const discardSetAside = async (aside: SetAside): Promise<void> => noteRecords.save([without(aside)]);
 
-/** Puts it in place of what the entry shows. A text brings a deleted entry back; an answer needs the entry to be there. */
-export async function adoptSetAside(aside: SetAside): Promise<void> {
+/**
+ * Puts it in place of the words that `shown` has, and sets aside any that have arrived since. A text brings a deleted
+ * entry back; an answer needs the entry to be there.
+ */
+export async function adoptSetAside(aside: SetAside, shown: Entry | undefined): Promise<void> {
   const { text } = aside;
   const edit: NoteEdit = aside.field === 'text' ? { text } : { answer: { date: aside.date, text } };
-  await noteRecords.save([edited(without(aside), edit)]);
+  await noteRecords.save([edited(without(aside), edit, shown?.versions ?? { [aside.field]: aside.version })]);
 }
 
 /** Makes it an entry of its own, dated when it was written, with the first entry's tag and verse. */
 export async function keepSetAside(aside: SetAside): Promise<void> {
   const first = without(aside);
-  const own = edited(blankNote(newId(), aside.writtenAt), {
+  const own = edited(blankNote(newId(), aside.writtenAt, localDay(aside.writtenAt)), {
     text: aside.text,
     tag: first.tag.value,
     verse: first.verse.value,
