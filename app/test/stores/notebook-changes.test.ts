@@ -141,6 +141,7 @@ test('a typed reference outlives a restart, and saving links it', async () => {
 });
 
 test('whatever a sign-out counts is listed, and can be discarded', async () => {
+  vi.doMock('@/api/media', () => ({}));
   const phone = new NotebookPhone({ url: server.url, now: server.clock.now }, async () => ({
     ...(await import('@/store/accounts/profile')),
     ...(await import('@/store/checkins/drafts')),

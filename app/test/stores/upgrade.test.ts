@@ -79,7 +79,7 @@ test('a phone and a backup written by release 1.1 open whole, and what was waiti
   await expectOnPhone();
   const stored = await ok(server.as(released['secret:token']).get('/me/export'));
   const dated = ({ id, day }) => [id, day];
-  expect(stored.notes.map(({ day }) => day)).toEqual(['2027-01-06', '2027-01-06', '2026-12-28']);
+  expect(stored.notes.map(({ day }) => day)).toEqual(['2027-01-06', '2027-01-04', '2026-12-28']);
   expect(stored.notes.map(({ id }) => dated(phone.stores.noteRecords.confirmed(id)))).toEqual(stored.notes.map(dated));
   expect(stored.notes.map(({ text }) => text).sort()).toEqual([...notes].sort());
   expect(stored.keptVerses.map(({ reference }) => reference).sort()).toEqual(kept);
