@@ -3,7 +3,7 @@ import type { DailyVerse } from '@mens-social/core/reading/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecall } from '@/hooks/useNotes';
 import { writeNote } from '@/store/notes/edits';
@@ -23,8 +23,12 @@ const HEADINGS: Record<Recall['reason'], (age: string) => string> = {
 
 /** The one older entry that comes back once he has read `verse`. Draws nothing if none does, or the notebook is locked. */
 export function OlderEntry({ verse }: { verse: Pick<DailyVerse, 'date' | 'reference'> }): ReactElement | null {
+  return <RecallCard {...useRecall(verse.date, verse.reference)} />;
+}
+
+/** Memoised, so that saving another entry does not draw it again. */
+const RecallCard = memo(function RecallCard({ entry, reason, age }: Partial<Recall>) {
   const navigation = useNavigation();
-  const recall = useRecall(verse.date, verse.reference);
   // A man who has just sent one memory away is not handed the next.
   const [resting, setResting] = useState(false);
   const allow = useMutation({
@@ -39,9 +43,8 @@ export function OlderEntry({ verse }: { verse: Pick<DailyVerse, 'date' | 'refere
       toastError(error);
     },
   });
-  if (!recall || resting) return null;
+  if (!entry || !reason || !age || resting) return null;
 
-  const { entry, reason, age } = recall;
   const noteId = entry.id;
   return (
     <Card testID="older-entry" style={styles.card}>
@@ -71,7 +74,7 @@ export function OlderEntry({ verse }: { verse: Pick<DailyVerse, 'date' | 'refere
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: space.sm + space.xs, padding: space.gutter },

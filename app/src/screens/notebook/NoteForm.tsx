@@ -77,10 +77,11 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
   // On a small phone the keyboard or the verse would hide the reason for a refusal.
   const page = useRef<ScrollView>(null);
   const fieldTop = useRef(0);
+  const hasVerse = verse !== null;
   const refused = Boolean(form.errorOf('text') ?? form.errorOf('reference') ?? form.errorOf('tag'));
   useEffect(() => {
-    if (refused) page.current?.scrollTo({ y: fieldTop.current - space.sm });
-  }, [refused, form.tries]);
+    if (refused) page.current?.scrollTo({ y: hasVerse ? fieldTop.current - space.sm : 0 });
+  }, [refused, hasVerse, form.tries]);
 
   const tools = entry && (
     <View style={styles.tools}>

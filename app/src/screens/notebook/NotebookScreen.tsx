@@ -51,7 +51,7 @@ function EntryList(): ReactElement {
   const today = useToday();
   const counts = useMemo(() => countNotebook(notebook.entries), [notebook.entries]);
   const filter = useNotebookFilter(notebook.entries, counts);
-  const { matches, words, passages } = filter;
+  const { matches, words, passages, clear } = filter;
   const rows = useMemo(() => pinnedFirst(matches), [matches]);
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
@@ -77,15 +77,18 @@ function EntryList(): ReactElement {
     [today, words, passages, shownDay, drawn],
   );
 
-  function write(): void {
-    navigation.navigate('NoteEditor');
-    // The new entry will be in view when he comes back.
-    filter.clear();
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const writeButton = useMemo(() => {
+    function write(): void {
+      navigation.navigate('NoteEditor');
+      // The new entry will be in view when he comes back.
+      clear();
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+    return <FloatingButton label="Write" icon={Plus} onPress={write} />;
+  }, [navigation, clear]);
 
   return (
-    <Screen scroll={false} floating={<FloatingButton label="Write" icon={Plus} onPress={write} />}>
+    <Screen scroll={false} floating={writeButton}>
       <FlashList
         ref={list}
         data={rows}

@@ -9,7 +9,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Tags from 'lucide-react-native/icons/tags';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
@@ -33,24 +33,30 @@ interface Props {
   onJump: (day: Day) => void;
 }
 
+// A save changes the count and the chips. The other parts are memoised so that it does not draw them again.
+const Search = memo(SearchField);
+
 /** Everything above the first entry. It scrolls away with the list. */
 export function NotebookTop({ entries, counts, filter, onJump }: Props): ReactElement {
   const [calendarOpen, setCalendarOpen] = useState(false);
   const written = counts.total > 0;
   const total = entryCount(counts.total);
-  const tools = (
-    <View style={styles.tools}>
-      {written && (
-        <IconButton
-          icon={CalendarDays}
-          label="Calendar"
-          aria-expanded={calendarOpen}
-          color={calendarOpen ? 'gold' : undefined}
-          onPress={() => setCalendarOpen(!calendarOpen)}
-        />
-      )}
-      <NotebookMenu written={written} />
-    </View>
+  const tools = useMemo(
+    () => (
+      <View style={styles.tools}>
+        {written && (
+          <IconButton
+            icon={CalendarDays}
+            label="Calendar"
+            aria-expanded={calendarOpen}
+            color={calendarOpen ? 'gold' : undefined}
+            onPress={() => setCalendarOpen(!calendarOpen)}
+          />
+        )}
+        <NotebookMenu written={written} />
+      </View>
+    ),
+    [written, calendarOpen],
   );
   return (
     <View style={styles.top}>
@@ -61,7 +67,7 @@ export function NotebookTop({ entries, counts, filter, onJump }: Props): ReactEl
       />
       <UnsentNotice />
       {written && (
-        <SearchField
+        <Search
           label="Search"
           placeholder="Words, a verse or a date"
           value={filter.query}

@@ -2,7 +2,7 @@ import type { Entry, NotebookCounts } from '@mens-social/core/notes/entries';
 import type { Passages } from '@mens-social/core/notes/passages';
 import { findEntries, readSearch, type Selection } from '@mens-social/core/notes/search';
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useToday } from '@/sync/clock';
 import { useSearchIndex } from './useSearchIndex';
 
@@ -41,16 +41,19 @@ export function useNotebookFilter(entries: readonly Entry[], counts: NotebookCou
   const asked = useMemo(() => readSearch(settledQuery, index, today), [settledQuery, index, today]);
   const matches = useMemo(() => findEntries(entries, chip, asked), [entries, chip, asked]);
 
-  function search(typed: string): void {
-    setQuery(typed);
-    settle(typed);
-    if (typed === '') settle.flush();
-  }
+  const search = useCallback(
+    (typed: string): void => {
+      setQuery(typed);
+      settle(typed);
+      if (typed === '') settle.flush();
+    },
+    [settle],
+  );
 
-  function clear(): void {
+  const clear = useCallback((): void => {
     search('');
     choose(ALL);
-  }
+  }, [search]);
 
   const active = asked.terms.length > 0 || Boolean(chip.tagKey ?? chip.only);
   return { query, words: asked.words, passages, chip, matches, active, search, choose, clear };
