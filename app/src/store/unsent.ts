@@ -27,6 +27,8 @@ const SUBJECTS: Record<string, string> = {
   reads: 'Days read',
   keptVerses: 'Kept verses',
   settings: 'Settings',
+  support: 'Support',
+  notice: 'Notice',
 };
 
 const wordsField = z.union([z.string(), z.object({ value: z.string() }).transform(({ value }) => value)]).catch('');

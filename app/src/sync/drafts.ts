@@ -1,3 +1,4 @@
+import { type Day, localDay } from '@mens-social/core/days';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { correctedNow } from './clock';
@@ -7,6 +8,8 @@ import type { AccountPart } from './account-parts';
 /** Unsaved writing. It stays on this phone. */
 export interface Draft<Fields, Origin> {
   begunAt: number;
+  /** The day that it then was, where he was. Release 1.1.0 stored none. */
+  begunOn?: Day;
   /** What the draft is for, and the version of it that he started from. */
   origin: Origin;
   /** Only the fields that he changed. */
@@ -31,9 +34,9 @@ export interface Drafts<Fields, Origin> extends AccountPart {
   drop(key: string): Promise<void>;
 }
 
-const openKinds = new Set<() => ReadonlyMap<string, unknown>>();
+export const draftsByKind = new Map<string, Pick<Drafts<unknown, unknown>, 'all' | 'drop'>>();
 
-export const draftCount = (): number => [...openKinds].reduce((count, all) => count + all().size, 0);
+export const draftCount = (): number => [...draftsByKind.values()].reduce((count, { all }) => count + all().size, 0);
 
 export const draftKey = (kind: string, key: string): string => `draft:${kind}:${key}`;
 
@@ -57,10 +60,13 @@ export function createDrafts<Fields extends object, Origin>(
 
   return {
     async open({ unsent }) {
-      const drafts = await unsent.getAll(draftKey(kind, ''), z.object({ begunAt: z.number(), ...schemas }));
+      const drafts = await unsent.getAll(
+        draftKey(kind, ''),
+        z.object({ begunAt: z.number(), begunOn: z.string().optional(), ...schemas }),
+      );
       useStore.setState({ drafts });
       disk = unsent;
-      openKinds.add(all);
+      draftsByKind.set(kind, { all, drop: (key) => put(key, undefined) });
     },
     close() {
       disk = undefined;
@@ -71,7 +77,12 @@ export function createDrafts<Fields extends object, Origin>(
     useDraft: (key) => useStore((state) => state.drafts.get(key)),
     subscribe: useStore.subscribe,
     change(key, patch, { origin, fields }) {
-      const draft = all().get(key) ?? { begunAt: correctedNow(), origin, changes: {} };
+      const draft = all().get(key) ?? {
+        begunAt: correctedNow(),
+        begunOn: localDay(correctedNow()),
+        origin,
+        changes: {},
+      };
       const changes = { ...draft.changes, ...patch };
       for (const name in patch) if (JSON.stringify(patch[name]) === JSON.stringify(fields[name])) delete changes[name];
       return put(key, Object.keys(changes).length > 0 ? { ...draft, changes } : undefined);

@@ -80,10 +80,6 @@ export class OutboxLane<Payload> {
     this.store.setState({ waiting });
   }
 
-  get unsentCount(): number {
-    return this.kind.expendable ? 0 : this.waiting.size;
-  }
-
   close(): void {
     this.progress?.resting.forEach((timer) => clearTimeout(timer));
     this.progress?.sends.forEach((send) => send.abort());

@@ -20,7 +20,9 @@ export interface Writes<Payload> extends AccountPart {
   discard(records: string[]): Promise<void>;
 }
 
-const lanes = new Set<Pick<OutboxLane<unknown>, 'unsentCount' | 'wake' | 'pump' | 'deliveries'>>();
+const lanes = new Set<Pick<OutboxLane<unknown>, 'wake' | 'pump' | 'deliveries'>>();
+/** The kinds of write that sign-out warns of. */
+export const writesByKind = new Map<string, Pick<OutboxLane<unknown>, 'waiting' | 'discard'>>();
 
 /** A kind of write in the one outbox. Kinds are sent independently of each other. */
 export function createWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload> {
@@ -29,6 +31,7 @@ export function createWrites<Payload>(kind: WriteKind<Payload>): Writes<Payload>
   return {
     open({ unsent }) {
       lanes.add(lane);
+      if (!kind.expendable) writesByKind.set(kind.kind, lane);
       return lane.open(unsent);
     },
     close: () => lane.close(),
@@ -53,4 +56,5 @@ export async function flushOutbox(): Promise<void> {
 }
 
 /** How many writes exist only on this phone. */
-export const unsentCount = (): number => [...lanes].reduce((count, lane) => count + lane.unsentCount, 0);
+export const unsentCount = (): number =>
+  [...writesByKind.values()].reduce((count, lane) => count + lane.waiting.size, 0);

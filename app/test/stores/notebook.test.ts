@@ -42,7 +42,8 @@ test('a list that was overtaken on the way does not bring a deleted entry back',
   await phone.settle();
   await ok(sam.patch(`/notes/${id}`, { pinned: true }));
   const stale = (await ok(sam.get('/sync/changes'))).records;
-  await phone.stores.deleteNote(id);
+  await phone.entries();
+  await phone.stores.deleteNote(phone.stores.currentEntry(id));
   await phone.settle();
   const late = phone.spine.http.interceptors.response.use((answer) => ({
     ...answer,

@@ -25,6 +25,7 @@ import { up as sectionVersions } from './migrations/020-section-versions';
 import { up as groupWeek } from './migrations/021-group-week';
 import { up as passwordChanges } from './migrations/022-password-changes';
 import { up as email } from './migrations/023-email';
+import { up as noteDays } from './migrations/024-note-days';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -51,6 +52,7 @@ const MIGRATIONS = [
   groupWeek,
   passwordChanges,
   email,
+  noteDays,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */

@@ -5,7 +5,7 @@ import { BackHeader } from '@/components/common/Header';
 import { NotesOnVerse } from '@/components/notes/NotesOnVerse';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
-import { useNotesOnVerse } from '@/hooks/useNotes';
+import { useNotesOnVerse, useReferenceWrittenOn } from '@/hooks/useNotes';
 import { useIsUnwritten, useVerseOn } from '@/hooks/useScripture';
 import type { ScreenProps } from '@/routes/types';
 import { useReading } from '@/store/reading/reads';
@@ -27,8 +27,11 @@ function DayOfReading({ date, reference }: { date: Day; reference?: string }): R
 
 /** Any past day, read or missed. Opening a missed one records nothing. */
 export function ReadingDayScreen({ route }: ScreenProps<'ReadingDay'>): ReactElement {
-  const { date, reference } = route.params;
-  const seen = useReading((reading) => Boolean(reference) || date in reading.reads);
+  const { date } = route.params;
+  const read = useReading((reading) => reading.reads[date]);
+  const writtenOn = useReferenceWrittenOn(date);
+  const reference = route.params.reference ?? read ?? writtenOn;
+  const seen = Boolean(reference);
   const toCome = date >= useToday();
   const unwritten = useIsUnwritten(date);
   const header = <BackHeader title={fullDate(date)} />;

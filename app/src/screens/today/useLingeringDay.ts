@@ -11,9 +11,10 @@ const LEFT_OPEN_HOUR = 4;
 /** Yesterday, if its verse was before him at midnight and he has not left the tab or the app since. */
 export function useLingeringDay(today: Day, revealed: boolean): Day | undefined {
   const [shown, setShown] = useState<Day>();
-  const here = useNavigationState(({ routes, index }) => routes[index]?.name === 'Today');
+  // False unless it matters, so that a change of tab does not draw Today again.
+  const left = useNavigationState(({ routes, index }) => !revealed && !!shown && routes[index]?.name !== 'Today');
   if (revealed && shown !== today) setShown(today);
-  if (!revealed && !here && shown) setShown(undefined);
+  if (left && shown) setShown(undefined);
   useEffect(() => onForeground(() => setShown((day) => (day === dayNow() ? day : undefined))), []);
   return useHour() < LEFT_OPEN_HOUR && shown === addDays(today, -1) ? shown : undefined;
 }
