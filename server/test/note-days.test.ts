@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { blankNote, editNote } from '@mens-social/core/records/note';
 import { expect, onTestFinished, test } from 'vitest';
-import { up } from '../src/db/migrations/023-note-days';
+import { up } from '../src/db/migrations/024-note-days';
 import { ok, startServer } from './support/server';
 
 test('older notes take their day from their owner’s zone, however many there are', async () => {

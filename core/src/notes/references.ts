@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { referenceSchema } from '../reading/schemas';
+import { MOST_QUOTED_VERSES, referenceSchema } from '../reading/schemas';
 import { lastVerse } from '../scripture/books';
 import {
   chaptersTouched,
@@ -35,8 +35,6 @@ export function openingReference(text: string): string | undefined {
   const reference = typedReferenceSchema.safeParse(typed).data;
   return verses || reference?.startsWith('Psalm') ? reference : undefined;
 }
-
-const MOST_QUOTED_VERSES = 50;
 
 /** False for part of a verse and for a long passage. The server does not look those up, so an entry only names them. */
 export function isQuotable(reference: string): boolean {

@@ -7,6 +7,9 @@ export const DAYS_AHEAD = 14;
 export const LATE_READ_DAYS = 30;
 export const VERSE_LIMITS = { reference: 80, text: 1500, reflection: 1500, translation: 40 } as const;
 
+/** More verses than this could never fit a card. */
+export const MOST_QUOTED_VERSES = 50;
+
 export const referenceSchema = textSchema('The reference', VERSE_LIMITS.reference);
 
 export const dailyVerseSchema = z.object({

@@ -1,3 +1,4 @@
+import { MOST_QUOTED_VERSES } from '@mens-social/core/reading/schemas';
 import { joinVerses } from '@mens-social/core/scripture/excerpt';
 import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scripture/schemas';
 import type { Bible } from './bible';
@@ -15,9 +16,6 @@ import { WEB } from './web';
 const CHAPTERS_AROUND = 5;
 
 const versesIn = (bible: Bible, book: string, chapter: number): ChapterVerse[] => bible.book(book)[chapter - 1] ?? [];
-
-/** A look-up of more verses than this could never fit a card. */
-const MOST_VERSES = 50;
 
 const versesOf = (passage: Passage, bible: Bible): ChapterVerse[] =>
   chaptersTouched(passage).flatMap((chapter) =>
@@ -42,7 +40,7 @@ function obstacleTo(passage: Passage, bible: Bible): string | undefined {
     }
   }
   const { length } = versesOf(passage, bible);
-  return length > MOST_VERSES ? `${reference} is too long a passage: it has ${length} verses.` : undefined;
+  return length > MOST_QUOTED_VERSES ? `${reference} is too long a passage: it has ${length} verses.` : undefined;
 }
 
 /** The passage as one line, unless that Bible lacks it. */

@@ -10,8 +10,8 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { FormError } from '@/components/common/FormError';
@@ -74,15 +74,6 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
   // A browser would start him at the head of what he has written.
   const [openingCaret, setOpeningCaret] = useState<TextInputProps['selection']>({ start: text.length });
 
-  // On a small phone the keyboard or the verse would hide the reason for a refusal.
-  const page = useRef<ScrollView>(null);
-  const fieldTop = useRef(0);
-  const hasVerse = verse !== null;
-  const refused = Boolean(form.errorOf('text') ?? form.errorOf('reference') ?? form.errorOf('tag'));
-  useEffect(() => {
-    if (refused) page.current?.scrollTo({ y: hasVerse ? fieldTop.current - space.sm : 0 });
-  }, [refused, hasVerse, form.tries]);
-
   const tools = entry && (
     <View style={styles.tools}>
       <IconButton
@@ -97,7 +88,6 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
 
   return (
     <Screen
-      scrollRef={page}
       header={<BackHeader title={isNew ? 'New entry' : 'Entry'} subtitle={fullDate(day)} action={tools} />}
       footer={
         <>
@@ -109,20 +99,18 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
       <FormError message={refusal && `Only on this phone. ${refusal} Save to try again.`} />
       <DriftNotice drift={driftOf(form.draft, entry)} entry={entry} />
       {verse && <LinkedVerse link={verse} onRemove={() => form.set({ verse: null })} />}
-      <View onLayout={({ nativeEvent }) => (fieldTop.current = nativeEvent.layout.y)}>
-        <Field
-          label="What did God tell you?"
-          multiline
-          autoFocus={isNew || form.changed}
-          limit={LIMITS.noteText}
-          style={[styles.page, { maxHeight: height / 3 }]}
-          selection={openingCaret}
-          onFocus={() => setOpeningCaret(undefined)}
-          value={text}
-          error={form.errorOf('text')}
-          onChangeText={(typed) => form.set({ text: typed })}
-        />
-      </View>
+      <Field
+        label="What did God tell you?"
+        multiline
+        autoFocus={isNew || form.changed}
+        limit={LIMITS.noteText}
+        style={[styles.page, { maxHeight: height / 3 }]}
+        selection={openingCaret}
+        onFocus={() => setOpeningCaret(undefined)}
+        value={text}
+        error={form.errorOf('text')}
+        onChangeText={(typed) => form.set({ text: typed })}
+      />
       {opening && opening !== verse?.reference && (
         <Button
           variant="outlined"
