@@ -1,4 +1,5 @@
-import { MOST_READ_IDS, MOST_UNREAD, type ActivityItem, type ActivityPage } from '@mens-social/core/activity/schemas';
+import { MOST_READ_IDS, MOST_UNREAD } from '@mens-social/core/activity/schemas';
+import type { ActivityItem, ActivityPage, ActivityRead } from '@mens-social/core/activity/schemas';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -16,8 +17,11 @@ import { joinParts, whileAccountOpen } from '@/sync/account-parts';
 import { queryClient } from './client';
 import { activityKey } from './keys';
 
-/** `pulledAs` is the pull's cursor, for as long as the page is just as the pull brought it. */
-type CachedPage = ActivityPage & { pulledAs?: string };
+/** `pulledAs` is the pull's cursor, until the phone changes the page. A page cached by 1.1.0 has no `unreadNotices`. */
+type CachedPage = Omit<ActivityPage, 'unreadNotices'> & Partial<ActivityPage> & { pulledAs?: string };
+
+/** Enough of an item to tell whether he has seen it. */
+type ItemRef = Pick<ActivityItem, 'id' | 'kind' | 'groupId' | 'checkInId'>;
 
 const activityQuery = infiniteQueryOptions({
   queryKey: activityKey,
@@ -33,56 +37,91 @@ const useReadMarks = createAccountStore('activity-read', z.object({ ids: z.array
 
 const cachedPages = (): CachedPage[] => queryClient.getQueryData(queryKey)?.pages ?? [];
 const itemsIn = (pages: CachedPage[]): ActivityItem[] => pages.flatMap((page) => page.items);
-const withRead = (items: ActivityItem[], ids?: string[]): ActivityItem[] =>
-  items.map((item) => (!ids || ids.includes(item.id) ? { ...item, read: true } : item));
+const withRead = (items: ActivityItem[], isRead: (item: ActivityItem) => boolean): ActivityItem[] =>
+  items.map((item) => (isRead(item) ? { ...item, read: true } : item));
+
+/** The unread items that the phone knows of: those on the loaded pages, and every notice. */
+function knownUnread(pages: CachedPage[]): ItemRef[] {
+  const notices = (pages[0]?.unreadNotices ?? []).map((item) => ({ ...item, kind: 'notice', checkInId: null }));
+  const unread = [...notices, ...itemsIn(pages).filter(({ read }) => !read)];
+  return [...new Map(unread.map((item) => [item.id, item])).values()];
+}
+
+const knowsAllUnread = (): boolean => knownUnread(cachedPages()).length >= (cachedPages()[0]?.unread ?? 0);
 
 export function useActivity(): UseInfiniteQueryResult<ActivityItem[]> {
   const { ids } = useReadMarks();
-  const select = useCallback(({ pages }: InfiniteData<CachedPage>) => withRead(itemsIn(pages), ids), [ids]);
+  const select = useCallback(
+    ({ pages }: InfiniteData<CachedPage>) => withRead(itemsIn(pages), ({ id }) => ids.includes(id)),
+    [ids],
+  );
   return useInfiniteQuery({ ...activityQuery, select });
 }
 
-/** "3" or "99+", or nothing. It asks the server nothing: the pull keeps it current. */
+/** It asks the server nothing: the pull keeps the first page current. */
+const useCachedPages = (): CachedPage[] => useInfiniteQuery({ ...activityQuery, enabled: false }).data?.pages ?? [];
+
+/** "3" or "99+", or nothing. */
 export function useUnreadLabel(exceptKind?: string): string | undefined {
   const { ids } = useReadMarks();
-  const pages = useInfiniteQuery({ ...activityQuery, enabled: false }).data?.pages ?? [];
+  const pages = useCachedPages();
   const counted = pages[0]?.unread ?? 0;
   if (counted >= MOST_UNREAD) return `${MOST_UNREAD - 1}+`;
-  const unread =
-    counted - itemsIn(pages).filter(({ id, kind, read }) => !read && (kind === exceptKind || ids.includes(id))).length;
+  const unread = counted - knownUnread(pages).filter(({ id, kind }) => kind === exceptKind || ids.includes(id)).length;
   return unread > 0 ? String(unread) : undefined;
 }
 
-async function sendRead(ids?: string[]): Promise<void> {
-  const unread = await activityApi.markRead(ids);
-  const pages = cachedPages().map(({ items, nextCursor }) => ({ items: withRead(items, ids), nextCursor, unread }));
+/** The id of the item that announces the group's notice, until he has read it on any phone. */
+export function useUnreadNotice(groupId: string): string | undefined {
+  const { ids } = useReadMarks();
+  const notices = useCachedPages()[0]?.unreadNotices;
+  return notices?.find((item) => item.groupId === groupId && !ids.includes(item.id))?.id;
+}
+
+async function sendRead(request: ActivityRead): Promise<void> {
+  const { ids, checkInId } = request;
+  const unread = await activityApi.markRead(request);
+  const isRead = (item: { id: string; checkInId?: string | null }): boolean =>
+    (!ids || ids.includes(item.id)) && (!checkInId || item.checkInId === checkInId);
+  const pages = cachedPages().map(({ items, nextCursor, unreadNotices }) => ({
+    items: withRead(items, isRead),
+    nextCursor,
+    unread,
+    unreadNotices: unreadNotices?.filter((item) => !isRead(item)),
+  }));
   queryClient.setQueryData(queryKey, (cached) => cached && { ...cached, pages });
-  await useReadMarks.save({ ids: useReadMarks.getState().ids.filter((id) => ids && !ids.includes(id)) });
+  await useReadMarks.save({ ids: useReadMarks.getState().ids.filter((id) => !isRead({ id })) });
 }
 
 /** Marks that do not get through are sent after the next pull. */
 async function sendMarks(): Promise<void> {
   const ids = useReadMarks.getState().ids.slice(0, MOST_READ_IDS);
-  if (ids.length > 0) await tolerate('marking activity read', whileAccountOpen(sendRead(ids)));
+  if (ids.length > 0) await tolerate('marking activity read', whileAccountOpen(sendRead({ ids })));
 }
 
-function mark(wasSeen: (item: ActivityItem) => boolean): boolean {
+/** Marks items on this phone, and answers whether there were any. */
+function mark(wasSeen: (item: ItemRef) => boolean): boolean {
   const { ids } = useReadMarks.getState();
-  const seen = withRead(itemsIn(cachedPages()), ids).flatMap((item) => (!item.read && wasSeen(item) ? [item.id] : []));
+  const seen = knownUnread(cachedPages()).flatMap((item) => (!ids.includes(item.id) && wasSeen(item) ? item.id : []));
   if (seen.length > 0) void tolerate('keeping read marks', useReadMarks.save({ ids: [...ids, ...seen] }));
   return seen.length > 0;
 }
 
-export async function markActivityRead(wasSeen: (item: ActivityItem) => boolean): Promise<void> {
+export async function markActivityRead(wasSeen: (item: ItemRef) => boolean): Promise<void> {
   if (mark(wasSeen)) await sendMarks();
+}
+
+/** A thread's items may lie beyond the loaded pages, where only the server can find them. */
+export async function markThreadRead(checkInId: string): Promise<void> {
+  const mayHaveMore = !knowsAllUnread();
+  await markActivityRead((item) => item.checkInId === checkInId && item.kind !== 'comment_removed');
+  if (mayHaveMore) await tolerate('marking a thread read', whileAccountOpen(sendRead({ checkInId })));
 }
 
 /** It needs a connection only for unread items that the phone has not loaded. */
 export function markAllActivityRead(): Promise<void> {
-  const pages = cachedPages();
-  const allLoaded = itemsIn(pages).filter(({ read }) => !read).length === pages[0]?.unread;
   mark(() => true);
-  return allLoaded ? sendMarks() : sendRead();
+  return knowsAllUnread() ? sendMarks() : sendRead({});
 }
 
 const firstPagePull = pullSection('activity', {
