@@ -1,3 +1,4 @@
+import type { PrayerInput } from '@mens-social/core/checkins/prayer';
 import type {
   CheckIn,
   CheckInDetail,
@@ -42,6 +43,10 @@ export async function deleteCheckIn(checkInId: string): Promise<void> {
 
 export async function putSharpen(checkInId: string, sharpened: boolean): Promise<SharpenResult> {
   return (await http.put<SharpenResult>(`/checkins/${checkInId}/sharpen`, { sharpened })).data;
+}
+
+export async function putPrayer(checkInId: string, input: PrayerInput): Promise<CheckIn> {
+  return (await http.put<CheckIn>(`/checkins/${checkInId}/prayer`, input)).data;
 }
 
 export async function fetchCommentPage(checkInId: string, cursor?: string): Promise<Page<Comment>> {

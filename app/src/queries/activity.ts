@@ -47,7 +47,14 @@ function knownUnread(pages: CachedPage[]): ItemRef[] {
   return [...new Map(unread.map((item) => [item.id, item])).values()];
 }
 
-const knowsAllUnread = (): boolean => knownUnread(cachedPages()).length >= (cachedPages()[0]?.unread ?? 0);
+function knowsAllUnread(): boolean {
+  const pages = cachedPages();
+  const counted = pages[0]?.unread ?? 0;
+  return counted < MOST_UNREAD && knownUnread(pages).length >= counted;
+}
+
+export const cachedActivityItem = (id: string): ActivityItem | undefined =>
+  itemsIn(cachedPages()).find((item) => item.id === id);
 
 export function useActivity(): UseInfiniteQueryResult<ActivityItem[]> {
   const { ids } = useReadMarks();

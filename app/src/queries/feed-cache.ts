@@ -6,7 +6,7 @@ import { markCopyDeleted } from '@/store/checkins/copies';
 import { amend, changeCached, queryClient } from './client';
 import { standingsWith } from './feed-posts';
 import { detailAfter, feedAfter, firstPageOf, groupAfter, withItems, withSharpener } from './group-changes';
-import { cachedGroup, refreshUnlessHeard, updateGroup } from './groups';
+import { cachedGroup, listedGroups, refreshUnlessHeard, updateGroup } from './groups';
 import { feedKeys, groupKeys, type HeldRanking, type Paged } from './keys';
 import { recentEvents } from './revisions';
 
@@ -89,13 +89,14 @@ export function dropComment(checkInId: string, commentId: string): void {
 /** Frees what a long scroll loaded, and makes the next refresh one request. */
 export const keepFirstPage = (groupId: string): void => amend(feedKeys.feed(groupId), firstPageOf);
 
-/** The check-in as its thread or some feed has it cached, which lets its thread open at once. */
+/** The check-in as its thread, a feed or a prayer list has it cached, which lets its thread open at once. */
 export function cachedCheckIn(checkInId: string): CheckIn | undefined {
   return (
     queryClient.getQueryData<CheckInDetail>(feedKeys.checkIn(checkInId)) ??
     queryClient
       .getQueriesData<Paged<CheckIn>>({ predicate: ({ queryKey }) => queryKey.at(-1) === 'feed' })
       .flatMap(([, feed]) => feed?.pages.flatMap((page) => page.items) ?? [])
+      .concat(listedGroups().flatMap(({ prayers }) => prayers))
       .find((item) => item.id === checkInId)
   );
 }

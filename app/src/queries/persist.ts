@@ -1,4 +1,5 @@
 import type { CheckIn } from '@mens-social/core/checkins/schemas';
+import type { Group } from '@mens-social/core/groups/schemas';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
@@ -36,10 +37,24 @@ function firstPage({ queryKey, state: { data } }: StoredQuery): unknown {
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
+/**
+ * Halves the longest prayer lists until his list of groups can be stored. A group that was cut has revision 0, so that
+ * it is fetched again.
+ */
+function withinLength(groups: Group[]): Group[] {
+  const longest = Math.max(0, ...groups.map(({ prayers }) => prayers.length));
+  if (longest === 0 || JSON.stringify(groups).length <= LIST_LENGTH) return groups;
+  const most = Math.floor(longest / 2);
+  const cut = (group: Group): Group =>
+    group.prayers.length > most ? { ...group, prayers: group.prayers.slice(0, most), revision: 0 } : group;
+  return withinLength(groups.map(cut));
+}
+
 /** The last good answer, marked so that the next launch checks it. */
 function forStorage(query: StoredQuery): StoredQuery {
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
-  const state = { ...query.state, ...settled, data: firstPage(query), isInvalidated: true };
+  const data = isList(query) ? withinLength(query.state.data as Group[]) : firstPage(query);
+  const state = { ...query.state, ...settled, data, isInvalidated: true };
   return { ...query, promise: undefined, state };
 }
 
@@ -51,7 +66,7 @@ function serialize(client: PersistedClient): string {
   const queries: StoredQuery[] = [];
   let room = CACHE_LENGTH;
   for (const query of byWorth.map(forStorage)) {
-    const { length } = JSON.stringify(query);
+    const { length } = JSON.stringify(isList(query) ? query.state.data : query);
     if (length > (isList(query) ? LIST_LENGTH : room)) continue;
     room -= isList(query) ? Math.min(length, CACHE_LENGTH / 2) : length;
     queries.push(query);

@@ -36,7 +36,11 @@ export type ActivityItem = z.infer<typeof activityItemSchema>;
 export const unreadCountSchema = z.object({ unread: z.int() });
 
 /** Answer of `GET /activity?cursor=`: newest first. */
-export const activityPageSchema = pageSchema(activityItemSchema).extend(unreadCountSchema.shape);
+export const activityPageSchema = pageSchema(activityItemSchema).extend({
+  ...unreadCountSchema.shape,
+  /** His unread items of the kind `notice`, whichever page they are on. */
+  unreadNotices: z.array(z.object({ id: z.string(), groupId: z.string().nullable() })),
+});
 export type ActivityPage = z.infer<typeof activityPageSchema>;
 
 /** Body of `POST /activity/read`: marks the items that match each field given, and so with none, all. */

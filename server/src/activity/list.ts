@@ -49,6 +49,13 @@ const unreadItems = compileOnce((db, param: Param<ActivityOwner>) =>
     .select(({ fn }) => fn.countAll<number>().as('unread')),
 );
 
+const unreadNoticeItems = compileOnce((db, param: Param<{ userId: string }>) =>
+  visibleItems(db, param('userId'))
+    .select(['activity.id', 'activity.groupId'])
+    .where('unread', '=', sql.lit(1))
+    .where('kind', '=', sql.lit('notice' as const)),
+);
+
 async function countUnread(ctx: Context, userId: string): Promise<number> {
   return (await unreadItems(ctx.db, { userId, oldest: oldestKept(ctx) }))[0]?.unread ?? 0;
 }
@@ -73,12 +80,13 @@ function presentItem(row: ItemWithFacts & Position & { unread: number }): Activi
 }
 
 export async function listActivity(ctx: Context, userId: string, cursor?: string): Promise<ActivityPage> {
-  const [rows, unread] = await Promise.all([
+  const [rows, unread, unreadNotices] = await Promise.all([
     itemsAfter(ctx.db, { userId, oldest: oldestKept(ctx), ...positionAt(cursor) }),
     countUnread(ctx, userId),
+    unreadNoticeItems(ctx.db, { userId }),
   ]);
   const nextCursor = cutPage(rows, ACTIVITY_PAGE_SIZE);
-  return { items: rows.map(presentItem), nextCursor, unread };
+  return { items: rows.map(presentItem), nextCursor, unread, unreadNotices };
 }
 
 /** Answers how many are still unread. */

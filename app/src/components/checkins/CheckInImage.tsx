@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@mens-social/core/media';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberPhoto } from '@/components/common/MemberPhoto';
@@ -13,6 +13,8 @@ interface Props {
   label: string;
   size?: PhotoSize;
   contentFit?: 'cover' | 'contain';
+  /** Called when a photo from the server has loaded. */
+  onLoad?: ImageProps['onLoad'];
 }
 
 /** Fills its parent with a check-in's photo. It is downloaded only if this phone does not have the file. */
@@ -21,6 +23,7 @@ export const CheckInImage = memo(function CheckInImage({
   label,
   size,
   contentFit = 'cover',
+  onLoad,
 }: Props): ReactElement {
   const uploadedFrom = useFileWithKey(photo.kind === 'posted' ? photo.photoKey : undefined);
   const name = photo.kind === 'kept' ? photo.name : uploadedFrom;
@@ -34,6 +37,7 @@ export const CheckInImage = memo(function CheckInImage({
         placeholder={photo.placeholder}
         accessibilityLabel={label}
         contentFit={contentFit}
+        onLoad={onLoad}
         style={StyleSheet.absoluteFill}
       />
     );

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/theme';
 import { Button } from './Button';
-import { Text } from './Text';
+import { LinkedText } from './LinkedText';
 
 const LINES = 7;
-const LINE_HEIGHT = 23;
+const LINE_HEIGHT = 24;
 
 /** A man's words, of which more than a few lines wait behind "More". */
 export function FoldedText({ text, selectable }: { text: string; selectable?: boolean }): ReactElement {
@@ -15,8 +15,9 @@ export function FoldedText({ text, selectable }: { text: string; selectable?: bo
   const isLong = fold?.text === text;
   return (
     <View style={styles.clip}>
-      <Text
+      <LinkedText
         key={text}
+        text={text}
         selectable={selectable}
         numberOfLines={isLong ? (fold.open ? undefined : LINES) : LINES + 1}
         onLayout={({ nativeEvent }) => {
@@ -24,9 +25,7 @@ export function FoldedText({ text, selectable }: { text: string; selectable?: bo
             setFold({ text, open: false });
         }}
         style={styles.words}
-      >
-        {text}
-      </Text>
+      />
       {isLong && (
         <Button
           variant="text"
@@ -42,6 +41,6 @@ export function FoldedText({ text, selectable }: { text: string; selectable?: bo
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  words: { fontSize: 15, lineHeight: LINE_HEIGHT },
+  words: { fontSize: 16, lineHeight: LINE_HEIGHT },
   more: { alignSelf: 'flex-start', justifyContent: 'flex-start', paddingLeft: 0, paddingRight: space.md },
 });

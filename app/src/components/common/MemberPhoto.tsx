@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { reconnected } from '@/sync/pull';
 
-interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel'> {
+interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel' | 'onLoad'> {
   photoKey: string;
   size?: PhotoSize;
   /** A data URI to show until the photo has loaded. Without one, whatever lies behind shows through. */

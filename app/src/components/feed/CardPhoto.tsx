@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { PixelRatio, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/common/IconButton';
 import type { CheckInPhoto } from '@/store/checkins/writes';
-import { colors, radius, space } from '@/theme';
+import { colors, radius, sizes, space } from '@/theme';
 import { CheckInImage } from '@/components/checkins/CheckInImage';
 import { PhotoFailure } from '@/components/checkins/PhotoFailure';
 
@@ -17,14 +17,22 @@ interface Props {
   children?: ReactNode;
 }
 
-const TALLEST = 4 / 5;
-const WIDEST = 16 / 9;
+const SHARE_OF_SCREEN = 0.6;
+/** Room for the button and the message that can lie over a very wide photo. */
+const LOWEST_FRAME = 96;
+/** The screen's gutter, and the card's border and padding, on each side. */
+const INSET = space.gutter + 1 + space.md;
+/** Pixels to a point. With this many a photo looks sharp on any screen. */
+const ENOUGH_DENSITY = 1.75;
 const SECOND_TAP_MS = 300;
 const TAP_SLOP = 12;
 
-/** The frame takes its shape from the photo's stored size, so nothing moves when the photo loads. */
+/** The whole photo, uncropped. Its frame is sized from the photo's stored size, so nothing moves when it loads. */
 export function CardPhoto({ photo, label, onTap, onDoubleTap, onExpand, children }: Props): ReactElement {
-  const aspectRatio = Math.min(Math.max(photo.width / photo.height, TALLEST), WIDEST);
+  const screen = useWindowDimensions();
+  const room = Math.min(screen.width, sizes.column) - 2 * INSET;
+  const scale = Math.min(room / photo.width, (SHARE_OF_SCREEN * screen.height) / photo.height);
+  const shown = { width: photo.width * scale, height: photo.height * scale };
   const single = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
@@ -38,11 +46,13 @@ export function CardPhoto({ photo, label, onTap, onDoubleTap, onExpand, children
 
   return (
     // It takes the press from the card around it, which would open the thread on the first of two taps.
-    <Pressable accessible={false} tabIndex={-1} onPress={() => undefined} style={[styles.frame, { aspectRatio }]}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => undefined} style={styles.frame}>
       {/* A tap would wait for ever on a double tap that is merely disabled. */}
       <GestureDetector gesture={onDoubleTap ? Gesture.Exclusive(double, single) : single} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <CheckInImage photo={photo} label={label} />
+        <View collapsable={false} style={styles.centre}>
+          <View style={shown}>
+            <SharpPhoto photo={photo} label={label} width={shown.width} />
+          </View>
         </View>
       </GestureDetector>
       <PhotoFailure photo={photo} />
@@ -54,7 +64,31 @@ export function CardPhoto({ photo, label, onTap, onDoubleTap, onExpand, children
   );
 }
 
+/**
+ * The server's feed copy of a screenshot or a small photo can have too few pixels for its frame. Then the full photo
+ * is laid over it.
+ */
+function SharpPhoto({ photo, label, width }: Pick<Props, 'photo' | 'label'> & { width: number }): ReactElement {
+  // It names its photo, because a list reuses this component for another card.
+  const [blurredKey, setBlurredKey] = useState<string>();
+  if (photo.kind !== 'posted') return <CheckInImage photo={photo} label={label} />;
+  const needed = Math.min(width * Math.min(PixelRatio.get(), ENOUGH_DENSITY), photo.width);
+  return (
+    <>
+      <CheckInImage
+        photo={photo}
+        label={label}
+        onLoad={({ source }) => source.width < needed && setBlurredKey(photo.photoKey)}
+      />
+      {blurredKey === photo.photoKey && (
+        <CheckInImage photo={{ ...photo, placeholder: undefined }} label="" size="full" />
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
+  centre: { minHeight: LOWEST_FRAME, alignItems: 'center', justifyContent: 'center' },
   expand: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -1,10 +1,12 @@
+import { countOf } from '@mens-social/core/text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from '@/components/common/icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { TOGGLE_STATE } from '@/platform/controls';
-import { colors, LABEL_GROWTH, radius, sizes } from '@/theme';
+import { colors, radius, sizes, space } from '@/theme';
 
 interface Props {
   icon: Icon;
@@ -22,15 +24,15 @@ interface Props {
 
 /** An icon and its count, at the foot of a card. */
 export function CountButton({ icon: Glyph, count, label, word, lit, onPress, children }: Props): ReactElement {
-  const ink = word ? (lit ? 'onGold' : 'gold') : lit ? 'gold' : 'secondary';
+  const ink = word || lit ? 'gold' : 'secondary';
   const look = [styles.button, !!word && styles.pill, !!word && lit && styles.pillLit];
   const content = (
     <>
       <View>
-        <Glyph size={sizes.icon} color={colors[ink]} fill={lit && !word ? colors.gold : 'none'} />
+        <Glyph size={20} color={colors[ink]} fill={lit && !word ? colors.gold : 'none'} />
         {children}
       </View>
-      <Text variant="smallStrong" color={ink} maxFontSizeMultiplier={word ? 1.2 : LABEL_GROWTH}>
+      <Text variant={word || lit ? 'smallStrong' : 'small'} color={ink} maxFontSizeMultiplier={1.2}>
         {word ? `${word} · ${count}` : count}
       </Text>
     </>
@@ -46,22 +48,25 @@ export function CountButton({ icon: Glyph, count, label, word, lit, onPress, chi
   );
 }
 
+export function CommentsButton({ count, onPress }: Pick<Props, 'count' | 'onPress'>): ReactElement {
+  return <CountButton icon={MessageCircle} count={count} label={countOf(count, 'comment')} onPress={onPress} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
+    gap: 5,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
   pill: {
-    margin: 10,
+    margin: space.sm,
     marginRight: 2,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.goldEdgeStrong,
-    backgroundColor: colors.goldTint,
   },
-  pillLit: { backgroundColor: colors.gold },
+  pillLit: { borderColor: colors.gold, backgroundColor: colors.highlight },
 });

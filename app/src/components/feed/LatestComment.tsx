@@ -2,6 +2,7 @@ import type { CheckIn } from '@mens-social/core/checkins/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Text } from '@/components/common/Text';
 
 interface Props {
@@ -16,9 +17,13 @@ export function LatestComment({ comment, name }: Props): ReactElement {
       <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Text variant="small" color="secondary" numberOfLines={2} style={styles.words}>
-        {comment.text.replace(/\s+/g, ' ')}
-      </Text>
+      <LinkedText
+        text={comment.text.replace(/\s+/g, ' ')}
+        variant="small"
+        color="secondary"
+        numberOfLines={2}
+        style={styles.words}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { CheckIn } from '@mens-social/core/checkins/schemas';
-import { countOf } from '@mens-social/core/text';
+import { countOf, inline } from '@mens-social/core/text';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -12,6 +12,10 @@ import { removeCheckIn, retract } from '@/queries/feed-actions';
 import { safetyActions } from '@/components/moderation/safety-actions';
 import type { MenuAction } from '@/components/common/menu';
 import type { CardContext } from './card-context';
+import { prayerActions } from './prayer-menu';
+
+export const checkInTitle = ({ author }: Pick<CheckIn, 'author'>, mine: boolean): string =>
+  `${mine ? 'Your' : `${inline(author.displayName)}’s`} check-in`;
 
 async function confirmDelete(checkIn: CheckIn, finished: boolean): Promise<void> {
   const message = finished
@@ -31,7 +35,9 @@ async function confirmRetract(checkIn: CheckIn, part: 'photo' | 'note'): Promise
 /** In a finished challenge a man can still take back what is his own, but an admin can remove nothing. */
 export function checkInActions(checkIn: CheckIn, viewer: CardContext & { mine: boolean }): MenuAction[] {
   const { mine, isAdmin, finished, editableFrom } = viewer;
-  const actions: MenuAction[] = mine ? [] : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
+  const actions = mine
+    ? prayerActions(checkIn, finished)
+    : safetyActions({ type: 'checkin', id: checkIn.id }, checkIn.author);
   const { groupId, date } = checkIn;
   const editable = mine && editableFrom !== undefined && date >= editableFrom && date <= today();
   if (editable)

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useUnreadNotice } from '@/queries/activity';
+import { noticeDrafts } from '@/store/groups/notice-drafts';
 import { useToday } from '@/sync/clock';
 import { colors, LABEL_GROWTH, sizes, space } from '@/theme';
 import { daysAgo } from './days-ago';
@@ -41,6 +42,7 @@ function useRows({ group, on }: Props): GroupRow[] {
   const navigation = useNavigation();
   const today = useToday();
   const unread = useUnreadNotice(group.id);
+  const draft = noticeDrafts.useDraft(group.id) && 'Draft, not yet pinned';
   const { id: groupId, notice } = group;
   const inFeed = on === 'feed';
   const rows: GroupRow[] = [];
@@ -53,11 +55,13 @@ function useRows({ group, on }: Props): GroupRow[] {
       icon: Megaphone,
       kind: 'Notice',
       label: notice.text.replace(/\s+/g, ' '),
-      detail: inFeed ? `${inline(notice.author.displayName)} · ${daysAgo(notice.createdAt, today)}` : undefined,
+      detail: inFeed
+        ? (draft ?? `${inline(notice.author.displayName)} · ${daysAgo(notice.createdAt, today)}`)
+        : undefined,
       onPress: () => navigation.navigate('Notice', { groupId }),
       onEdit: canPin ? write : undefined,
     });
-  else if (canPin) rows.push({ key: 'notice', icon: Megaphone, label: 'Pin a notice', onPress: write });
+  else if (canPin) rows.push({ key: 'notice', icon: Megaphone, label: 'Pin a notice', detail: draft, onPress: write });
 
   const reading = group.readings?.find(({ date }) => date === today);
   if (reading)

@@ -14,7 +14,7 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen, useContentPadding } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
-import { Text } from '@/components/common/Text';
+import { ListHeading } from '@/components/feed/ListHeading';
 import { toastError } from '@/components/common/toast';
 import { markAllActivityRead, useActivity, useUnreadLabel } from '@/queries/activity';
 import { useToday } from '@/sync/clock';
@@ -56,13 +56,7 @@ export function ActivityScreen(): ReactElement {
       <FlashList
         data={lines}
         renderItem={({ item: line }) =>
-          typeof line === 'string' ? (
-            <Text variant="heading" role="heading" aria-level={2} style={styles.day}>
-              {dayHeading(line, today)}
-            </Text>
-          ) : (
-            <ActivityRow {...line} />
-          )
+          typeof line === 'string' ? <ListHeading title={dayHeading(line, today)} /> : <ActivityRow {...line} />
         }
         keyExtractor={(line) => (typeof line === 'string' ? line : line.item.id)}
         getItemType={(line) => typeof line}
@@ -78,5 +72,4 @@ export function ActivityScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: space.gutter, marginBottom: space.sm },
-  day: { paddingTop: space.sm, paddingBottom: 10 },
 });

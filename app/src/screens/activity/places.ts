@@ -1,7 +1,7 @@
 import type { ActivityPlace } from '@mens-social/core/activity/kinds';
 import { placeToOpen } from '@mens-social/core/activity/paths';
 import type { LocalNotification } from '@/platform/push-channel';
-import { markActivityRead } from '@/queries/activity';
+import { cachedActivityItem, markActivityRead, markThreadRead } from '@/queries/activity';
 import { navigationRef } from '@/routes/ref';
 import type { TabRoutes } from '@/routes/types';
 
@@ -10,9 +10,12 @@ type Pointer = Pick<LocalNotification, 'id' | 'kind' | 'groupId' | 'checkInId'>;
 const openTab = (screen: keyof TabRoutes): void => navigationRef.navigate('Tabs', { screen }, { pop: true });
 
 const OPENERS: Record<ActivityPlace, (pointer: Pointer) => void> = {
-  thread: ({ checkInId }) => (checkInId ? navigationRef.navigate('Thread', { checkInId }) : openTab('Groups')),
+  thread: ({ id, checkInId }) => {
+    const commentId = cachedActivityItem(id)?.commentId ?? undefined;
+    return checkInId ? navigationRef.navigate('Thread', { checkInId, commentId }) : openTab('Groups');
+  },
   group: ({ groupId }) => (groupId ? navigationRef.navigate('GroupFeed', { groupId }) : openTab('Groups')),
-  notice: (pointer) => OPENERS.group(pointer),
+  notice: ({ groupId }) => (groupId ? navigationRef.navigate('Notice', { groupId }) : openTab('Groups')),
   groupSettings: ({ groupId }) => (groupId ? navigationRef.navigate('GroupSettings', { groupId }) : openTab('Groups')),
   groups: () => openTab('Groups'),
   today: () => openTab('Today'),
@@ -28,12 +31,11 @@ export function openPlace(pointer: Pointer): void {
 
 function markShownOn(route: { name: string; params?: object } | undefined): void {
   const { checkInId }: { checkInId?: string } = route?.params ?? {};
-  if (route?.name === 'Thread')
-    void markActivityRead((item) => item.checkInId === checkInId && item.kind !== 'comment_removed');
+  if (route?.name === 'Thread' && checkInId) void markThreadRead(checkInId);
   if (route?.name === 'Support') void markActivityRead(({ kind }) => kind === 'support_answer');
 }
 
-/** What he has seen in its own place is not new, however he got there. Answers a function that stops watching. */
+/** Marks items read when he opens or leaves the screen that they point at. Answers a function that stops watching. */
 export function watchPlacesSeen(): () => void {
   let shown: Parameters<typeof markShownOn>[0];
   return navigationRef.addListener('state', () => {

@@ -8,7 +8,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { QueryView } from '@/components/common/QueryView';
 import { useContentPadding } from '@/components/common/Screen';
-import { SectionHeading } from '@/components/common/SectionHeading';
+import type { Joins } from '@/components/common/JoinedCard';
 import { SkeletonList } from '@/components/common/Skeleton';
 import { EmptyState } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
@@ -20,6 +20,8 @@ import { colors, LABEL_GROWTH, radius, space } from '@/theme';
 import { InviteCard } from '@/components/groups/InviteCard';
 import type { CardContext } from '@/components/feed/card-context';
 import { CheckInCard } from '@/components/feed/CheckInCard';
+import { CheckInRow, isBare } from '@/components/feed/CheckInRow';
+import { ListHeading } from '@/components/feed/ListHeading';
 import { NextPage, useNextPage } from '@/components/common/NextPage';
 import { dayHeading, feedDay } from '@/components/groups/day-wording';
 
@@ -31,25 +33,34 @@ interface Props {
   top: ReactElement;
 }
 
-type FeedRow = Day | Post;
+type FeedRow = Day | ({ post: Post } & Joins);
 
 /** Within this many points of the top, the ranking and its button are what he is looking at. */
 const TOP_ZONE = 200;
 
-function withDayHeadings(posts: Post[], today: Day): FeedRow[] {
-  const days = posts.map(({ date }) => feedDay(date, today));
-  return posts.flatMap((post, index) => (days[index] === days[index - 1] ? [post] : [feedDay(post.date, today), post]));
+/** Each day, followed by its check-ins. Bare ones that follow one another join into one card. */
+function rowsOf(posts: Post[], today: Day): FeedRow[] {
+  const dayOf = (post?: Post): Day | undefined => post && feedDay(post.date, today);
+  return posts.flatMap((post, index) => {
+    const [before, after] = [posts[index - 1], posts[index + 1]];
+    const joins = (other?: Post): boolean => !!other && isBare(other) && dayOf(other) === dayOf(post);
+    const row = { post, first: !joins(before), last: !joins(after) };
+    return dayOf(before) === dayOf(post) ? [row] : [feedDay(post.date, today), row];
+  });
 }
 
 /** By author and day, not by id, so a card stays mounted when the server's version replaces the queued one. */
-const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : `${row.userId}/${row.date}`);
+const keyOf = (row: FeedRow): string => (typeof row === 'string' ? row : `${row.post.userId}/${row.post.date}`);
 
-const typeOf = (row: FeedRow): string => (typeof row === 'string' ? 'day' : row.photo ? 'photo' : 'words');
+function typeOf(row: FeedRow): string {
+  if (typeof row === 'string') return 'day';
+  return isBare(row.post) ? 'bare' : row.post.photo ? 'photo' : 'words';
+}
 
 export function FeedList({ group, query, posts, context, top }: Props): ReactElement {
   const today = useToday();
   const padding = useContentPadding();
-  const rows = useMemo(() => withDayHeadings(posts, today), [posts, today]);
+  const rows = useMemo(() => rowsOf(posts, today), [posts, today]);
   const headings = useMemo(() => rows.flatMap((row, index) => (typeof row === 'string' ? index : [])), [rows]);
   const loadMore = useNextPage(query);
   const [refreshing, setRefreshing] = useState(false);
@@ -63,17 +74,18 @@ export function FeedList({ group, query, posts, context, top }: Props): ReactEle
   };
 
   const renderRow = useCallback(
-    ({ item, target }: ListRenderItemInfo<FeedRow>) => (
-      <View style={styles.row}>
-        {typeof item !== 'string' ? (
-          <CheckInCard post={item} context={context} />
-        ) : target === 'StickyHeader' ? (
-          <FloatingDay title={dayHeading(item, today)} />
-        ) : (
-          <SectionHeading title={dayHeading(item, today)} />
-        )}
-      </View>
-    ),
+    ({ item, target }: ListRenderItemInfo<FeedRow>) => {
+      if (typeof item === 'string') {
+        const Heading = target === 'StickyHeader' ? FloatingDay : ListHeading;
+        return <Heading title={dayHeading(item, today)} />;
+      }
+      if (isBare(item.post)) return <CheckInRow {...item} context={context} />;
+      return (
+        <View style={styles.card}>
+          <CheckInCard post={item.post} context={context} />
+        </View>
+      );
+    },
     [today, context],
   );
 
@@ -140,7 +152,7 @@ function NoCheckIns({ finished }: { finished: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: 12 },
+  card: { paddingBottom: 12 },
   floatingDay: {
     alignSelf: 'center',
     marginTop: space.xs,

@@ -14,6 +14,7 @@ import { Row, RowGroup } from '@/components/common/Rows';
 import { Text } from '@/components/common/Text';
 import { useToday } from '@/sync/clock';
 import { colors, sizes, space } from '@/theme';
+import { GroupRows } from '@/components/groups/GroupRows';
 import { awaitedOf } from '@/components/groups/wording';
 import { RankingStrip } from './RankingStrip';
 import { Recap } from './Recap';
@@ -26,17 +27,14 @@ interface Props {
   onCheckIn: () => void;
 }
 
-/** What stands above the cards: the ranking, and the one thing to do at this stage of the challenge. */
+/** What stands above the cards: the ranking once there is one, the group's three rows, and the button to check in. */
 export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): ReactElement {
   const today = useToday();
   const phase = challengePhase(group, today);
   return (
     <View style={styles.top}>
-      {phase === 'finished' ? (
-        <Recap group={group} standings={standings} />
-      ) : (
-        <RankingStrip group={group} standings={standings} running={phase === 'running'} />
-      )}
+      {phase === 'running' && <RankingStrip group={group} standings={standings} />}
+      {phase === 'finished' && <Recap group={group} standings={standings} />}
       {phase === 'upcoming' && (
         <Card feature style={styles.start}>
           <CalendarClock size={sizes.icon} color={colors.gold} />
@@ -45,9 +43,10 @@ export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): Reac
           </Text>
         </Card>
       )}
+      <GroupRows group={group} on="feed" />
       {phase === 'running' &&
         (checkedIn ? (
-          <Button variant="outlined" icon={PenLine} label="Edit check-in" onPress={onCheckIn} />
+          <Button compact variant="outlined" icon={PenLine} label="Edit check-in" onPress={onCheckIn} />
         ) : (
           <Button icon={Check} label="Check in" onPress={onCheckIn} />
         ))}
@@ -72,7 +71,7 @@ function AwaitingAdmin({ group }: { group: Group }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: 12, paddingTop: space.xs, paddingBottom: space.xs },
+  top: { gap: 12, paddingTop: space.xs, paddingBottom: 12 },
   start: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12, padding: space.md },
   startWords: { flexShrink: 1 },
 });

@@ -8,14 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { EmptyState } from '@/components/common/States';
 import { useShortNames } from '@/components/groups/names';
 import { useOpenDays } from '@/hooks/useOpenDays';
 import { useFeed } from '@/queries/feed';
-import { useGroup } from '@/queries/group-reads';
-import { isGone } from '@/queries/thread';
 import type { ScreenProps } from '@/routes/types';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
@@ -24,25 +20,14 @@ import { space } from '@/theme';
 import type { CardContext } from '@/components/feed/card-context';
 import { FeedList } from './FeedList';
 import { FeedTop } from './FeedTop';
+import { WithGroup } from './WithGroup';
 import { challengeLine } from '@/components/groups/day-wording';
 
-export function GroupFeedScreen({ route, navigation }: ScreenProps<'GroupFeed'>): ReactElement {
-  const query = useGroup(route.params.groupId);
-  const lost = isGone(query.error);
-  if (query.data && !lost) return <GroupFeed key={query.data.id} group={query.data} />;
+export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactElement {
   return (
-    <Screen header={<BackHeader title="Group" />}>
-      {lost ? (
-        <EmptyState
-          icon={Users}
-          title="You’re not in this group"
-          message="It was deleted, or you are no longer a member."
-          action={{ label: 'See your groups', onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }) }}
-        />
-      ) : (
-        <QueryView query={query}>{() => null}</QueryView>
-      )}
-    </Screen>
+    <WithGroup groupId={route.params.groupId} title="Group">
+      {(group) => <GroupFeed key={group.id} group={group} />}
+    </WithGroup>
   );
 }
 

@@ -12,7 +12,7 @@ import { Text } from '@/components/common/Text';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
 import { removeComment } from '@/queries/feed-actions';
-import { space } from '@/theme';
+import { colors, radius, space } from '@/theme';
 import { safetyActions } from '@/components/moderation/safety-actions';
 import { useMenu, type MenuAction } from '@/components/common/menu';
 import { timeInWords } from '@/components/groups/day-wording';
@@ -22,7 +22,13 @@ async function confirmDelete(comment: Comment): Promise<void> {
     await removeComment(comment);
 }
 
-export function CommentRow({ comment, canModerate }: { comment: Comment; canModerate: boolean }): ReactElement {
+interface Props {
+  comment: Comment;
+  highlighted: boolean;
+  canModerate: boolean;
+}
+
+export function CommentRow({ comment, highlighted, canModerate }: Props): ReactElement {
   const { author } = comment;
   const mine = comment.userId === useMe().id;
   const title = mine ? 'Your comment' : `${inline(author.displayName)}’s comment`;
@@ -35,7 +41,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
   ];
 
   return (
-    <View role="article" aria-label={title} style={styles.row}>
+    <View role="article" aria-label={title} style={[styles.row, highlighted && styles.highlighted]}>
       <Avatar id={author.id} name={author.displayName} photoKey={author.photoKey} size={34} />
       <View style={styles.words}>
         <View style={styles.byline}>
@@ -61,6 +67,7 @@ export function CommentRow({ comment, canModerate }: { comment: Comment; canMode
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingVertical: space.sm },
+  highlighted: { paddingHorizontal: 10, borderRadius: radius.md, backgroundColor: colors.goldTint },
   words: { flex: 1 },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   name: { flexShrink: 1 },

@@ -32,12 +32,13 @@ import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
 import { PhotoViewer } from './PhotoViewer';
 import { Sharpeners } from './Sharpeners';
+import { useScrollToComment } from './useScrollToComment';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactElement {
-  const { checkInId } = route.params;
+  const { checkInId, commentId } = route.params;
   const { query, post } = useThread(checkInId);
   const unsent = commentDrafts.useDraft(checkInId)?.changes.text;
-  if (post) return <Thread key={checkInId} post={post} detail={query.data} />;
+  if (post) return <Thread key={checkInId} post={post} detail={query.data} commentId={commentId} />;
   return (
     <Screen header={<BackHeader title="Check-in" />}>
       {isGone(query.error) ? (
@@ -62,12 +63,20 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): Reac
   );
 }
 
-function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefined }): ReactElement {
+interface ThreadProps {
+  post: Post;
+  detail: CheckInDetail | undefined;
+  /** The comment that he came to read. */
+  commentId?: string;
+}
+
+function Thread({ post, detail, commentId }: ThreadProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const comments = useComments(post.id);
   const loadMore = useNextPage(comments);
   const list = useRef<FlashListRef<Comment>>(null);
+  const onListDrawn = useScrollToComment(list, comments, commentId);
   const followsEnd = useRef(false);
   const [photoOpen, setPhotoOpen] = useState(false);
 
@@ -119,12 +128,15 @@ function Thread({ post, detail }: { post: Post; detail: CheckInDetail | undefine
         ref={list}
         data={comments.data}
         keyExtractor={(comment) => comment.id}
-        renderItem={({ item }) => <CommentRow comment={item} canModerate={context.isAdmin && !finished} />}
+        renderItem={({ item }) => (
+          <CommentRow comment={item} highlighted={item.id === commentId} canModerate={context.isAdmin && !finished} />
+        )}
         contentContainerStyle={styles.content}
         indicatorStyle="white"
         {...KEYBOARD_SCROLLING}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadMore}
+        onLoad={onListDrawn}
         onLayout={showEnd}
         onContentSizeChange={showEnd}
         onTouchStart={() => (followsEnd.current = false)}

@@ -1,0 +1,23 @@
+import type { CheckIn } from '@mens-social/core/checkins/schemas';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { writeAnswer } from './prayer-menu';
+
+/** For his own request, while it is open. */
+export function MarkAnswered({ request }: { request: CheckIn }): ReactElement | null {
+  if (request.prayer?.state !== 'open') return null;
+  return (
+    <Button
+      compact
+      variant="outlined"
+      icon={Check}
+      label="Mark answered"
+      onPress={() => writeAnswer(request)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', maxWidth: '100%' } });
