@@ -204,3 +204,42 @@ test('older check-ins load as he scrolls, under their days', async ({ runners, s
   }).toPass({ intervals: [50] });
   expect(await sam.page.getByRole('article').count()).toBeLessThan(24);
 });
+
+test('a tall screenshot is shown whole and sharp, and an address and a reference open', async ({ runners, atFeed }) => {
+  const photoKey = await runners.upload(runners.dan, { width: 1170, height: 2532 });
+  const note = 'Route: https://example.org/run/42. Then Mark 1:35';
+  await runners.checkIn(runners.dan, ['Run'], { photoKey, note });
+  const sam = await atFeed(runners.sam, { deviceScaleFactor: 3 });
+  const photo = card(sam, DANS).locator('img').last();
+  await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalHeight)).toBe(1600);
+  const { width, height } = await photo.boundingBox();
+  expect(height).toBeCloseTo(0.6 * 844, 0);
+  expect(width / height).toBeCloseTo(1170 / 2532, 2);
+
+  await sam.page.evaluate(() => (window.open = (url) => ((document.body.dataset.opened = String(url)), null)));
+  await sam.page.getByRole('link', { name: /^https/ }).tap();
+  await expect(sam.page.locator('body')).toHaveAttribute('data-opened', 'https://example.org/run/42');
+  await sam.page.getByRole('link', { name: 'Mark 1:35' }).tap();
+  await expect(sam.page.getByRole('heading', { name: 'Mark 1' })).toBeVisible();
+  await sam.button('Back').tap();
+  await expect(sam.button('Group info')).toBeVisible();
+});
+
+test('a tap in Activity opens that comment of a long thread, and leaves none of them new', async ({
+  runners,
+  server,
+  openPhone,
+}) => {
+  const own = await runners.checkIn(runners.sam);
+  for (let nth = 1; nth <= 60; nth += 1) {
+    server.clock.advance(60_000);
+    await ok(runners.dan.post(`/checkins/${own.id}/comments`, { text: `Word ${nth}` }));
+  }
+  const sam = await openPhone(runners.sam);
+  await sam.openTab('Groups');
+  await sam.button(/^Activity, 60 new/).tap();
+  await sam.button(/, Word 57,/).tap();
+  await expect(comment(sam, DANS).getByText('Word 57')).toBeInViewport();
+  await sam.button('Back').tap();
+  await expect(sam.text('The last 90 days')).toBeVisible();
+});

@@ -18,6 +18,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 15_000, interval: 50 
 
 const loadStores = async () => ({
   ...(await import('@/api/socket')),
+  ...(await import('@/queries/activity')),
   ...(await import('@/queries/client')),
   ...(await import('@/queries/feed')),
   ...(await import('@/queries/feed-actions')),
@@ -204,4 +205,50 @@ test('deleting a check-in again, after its first answer was lost, succeeds', asy
   expect(await group.feed(sam)).toEqual([]);
   phone.network = 'up';
   await expect(phone.stores.removeCheckIn(checkIn)).resolves.toBeUndefined();
+});
+
+test('a notice beyond the first page of Activity is known to be unread, is read offline, and stays read', async () => {
+  const { admin, sam, group, phone } = await groupOf(2);
+  const own = await ok(group.checkIn(sam));
+  await ok(admin.put(`${group.path}/notice`, { text: 'Saturday is at the bridge' }));
+  server.clock.advance(1000);
+  for (let nth = 0; nth < 25; nth += 1) await ok(admin.post(`/checkins/${own.id}/comments`, { text: `Word ${nth}` }));
+  await phone.settle();
+  await pause();
+
+  phone.network = 'down';
+  await phone.launch();
+  const firstPage = () => phone.stores.queryClient.getQueryData(['activity']).pages[0];
+  expect(firstPage().items.map(({ kind }) => kind)).not.toContain('notice');
+  expect(firstPage()).toMatchObject({ unread: 26, unreadNotices: [{ groupId: group.id }] });
+  await phone.stores.markActivityRead(({ kind }) => kind === 'notice');
+
+  phone.network = 'up';
+  await phone.settle();
+  await eventually(() => expect(firstPage()).toMatchObject({ unread: 25, unreadNotices: [] }));
+  await phone.stores.markThreadRead(own.id);
+  expect(firstPage().unread).toBe(0);
+  expect(await ok(sam.get('/activity'))).toMatchObject({ unread: 0, unreadNotices: [] });
+});
+
+test('prayer lists that are too long to store are cut, and every group still opens offline', async () => {
+  const { admin, group, phone } = await groupOf(2);
+  const request = await ok(group.checkIn(admin, { note: 'a'.repeat(200), askPrayer: true }));
+  const screen = await look(phone, group.id, { feed: false });
+  const crowded = Array.from({ length: 49 }, (_, nth) => ({
+    ...screen.row(),
+    id: `group-${nth}`,
+    prayers: Array(60).fill(request),
+  }));
+  phone.network = 'down';
+  phone.stores.queryClient.setQueryData(['groups'], [screen.row(), ...crowded]);
+  await pause();
+
+  await phone.launch();
+  const [first, ...others] = phone.stores.listedGroups();
+  expect(first.prayers).toMatchObject([{ id: request.id }]);
+  expect(first.revision).toBeGreaterThan(0);
+  expect(others).toHaveLength(49);
+  expect(others[0].prayers.length).toBeGreaterThan(5);
+  expect(others[0].revision).toBe(0);
 });

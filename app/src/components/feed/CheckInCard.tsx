@@ -1,12 +1,9 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeliveryStatus } from '@/components/checkins/DeliveryStatus';
 import { Card } from '@/components/common/Card';
 import { FoldedText } from '@/components/common/FoldedText';
-import { IconButton } from '@/components/common/IconButton';
 import { LinkedText } from '@/components/common/LinkedText';
-import { useMenu } from '@/components/common/menu';
 import { Text } from '@/components/common/Text';
 import { feedDay, timeInWords } from '@/components/groups/day-wording';
 import type { Post } from '@/queries/feed-posts';
@@ -15,6 +12,7 @@ import { useToday } from '@/sync/clock';
 import { LABEL_GROWTH, space } from '@/theme';
 import { Byline } from './Byline';
 import type { CardContext } from './card-context';
+import { CardFoot } from './CardFoot';
 import { CardPhoto } from './CardPhoto';
 import { checkInActions, checkInTitle } from './check-in-menu';
 import { CommentsButton } from './CountButton';
@@ -36,7 +34,6 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
   const today = useToday();
   const mine = post.userId === useMe().id;
   const sharpening = useSharpening(post, context.finished);
-  const showMenu = useMenu();
   const { author, stored, askPrayer, prayer, latestComment } = post;
   const { spark, toggle } = sharpening;
   const openThread = stored && !onOpenPhoto ? threadOpener(stored.id) : undefined;
@@ -86,19 +83,16 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
             {prayer.answer ? <LinkedText text={prayer.answer} /> : null}
           </View>
         )}
-        {mine && stored && !context.finished && <MarkAnswered request={stored} />}
         {stored && (
-          <View style={styles.actions}>
+          <CardFoot
+            menuLabel="Check-in options"
+            menuTitle={title}
+            actions={() => checkInActions(stored, { ...context, mine })}
+          >
+            {mine && !context.finished && <MarkAnswered request={stored} />}
             <SharpenButton {...sharpening} />
             <CommentsButton count={post.commentCount} onPress={openThread} />
-            <IconButton
-              icon={Ellipsis}
-              label="Check-in options"
-              color="muted"
-              style={styles.more}
-              onPress={() => showMenu({ title, options: checkInActions(stored, { ...context, mine }) })}
-            />
-          </View>
+          </CardFoot>
         )}
         {latestComment && context.nameOf && (
           <LatestComment
@@ -116,6 +110,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   time: { maxWidth: '25%' },
   answer: { gap: space.xs },
-  actions: { flexDirection: 'row', alignItems: 'center', margin: -space.sm, marginBottom: -10 },
-  more: { marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { space } from '@/theme';
 import { writeAnswer } from './prayer-menu';
 
 /** For his own request, while it is open. */
@@ -20,4 +21,4 @@ export function MarkAnswered({ request }: { request: CheckIn }): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', maxWidth: '100%' } });
+const styles = StyleSheet.create({ button: { flexShrink: 1, margin: space.sm, marginRight: 2 } });

@@ -3,6 +3,7 @@ import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
+import BellDot from 'lucide-react-native/icons/bell-dot';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
@@ -20,6 +21,7 @@ import { noticeDrafts } from '@/store/groups/notice-drafts';
 import { useToday } from '@/sync/clock';
 import { colors, LABEL_GROWTH, sizes, space } from '@/theme';
 import { daysAgo } from './days-ago';
+import { awaitedOf } from './wording';
 
 interface Props {
   group: Group;
@@ -47,7 +49,7 @@ function useRows({ group, on }: Props): GroupRow[] {
   const inFeed = on === 'feed';
   const rows: GroupRow[] = [];
 
-  const canPin = inFeed && group.role === 'admin' && challengePhase(group, today) !== 'finished';
+  const leads = inFeed && group.role === 'admin' && challengePhase(group, today) !== 'finished';
   const write = (): void => navigation.navigate('NoticeForm', { groupId });
   if (notice && (inFeed || unread))
     rows.push({
@@ -59,9 +61,9 @@ function useRows({ group, on }: Props): GroupRow[] {
         ? (draft ?? `${inline(notice.author.displayName)} · ${daysAgo(notice.createdAt, today)}`)
         : undefined,
       onPress: () => navigation.navigate('Notice', { groupId }),
-      onEdit: canPin ? write : undefined,
+      onEdit: leads ? write : undefined,
     });
-  else if (canPin) rows.push({ key: 'notice', icon: Megaphone, label: 'Pin a notice', detail: draft, onPress: write });
+  else if (leads) rows.push({ key: 'notice', icon: Megaphone, label: 'Pin a notice', detail: draft, onPress: write });
 
   const reading = group.readings?.find(({ date }) => date === today);
   if (reading)
@@ -82,10 +84,19 @@ function useRows({ group, on }: Props): GroupRow[] {
       label: open > 0 ? `${open} to pray for` : countOf(prayers.length, 'answered prayer'),
       onPress: () => navigation.navigate('Prayers', { groupId }),
     });
+
+  const awaited = leads && awaitedOf(group);
+  if (awaited)
+    rows.push({
+      key: 'awaited',
+      icon: BellDot,
+      label: `${awaited} to answer`,
+      onPress: () => navigation.navigate('GroupSettings', { groupId }),
+    });
   return rows;
 }
 
-/** A group's notice, today's passage and prayer list, a row each. It draws nothing where the group has none of them. */
+/** A group's notice, today's passage and prayer list, and in the feed what awaits an admin. It may draw nothing. */
 export function GroupRows(props: Props): ReactElement | null {
   const inFeed = props.on === 'feed';
   const rows = useRows(props).map(({ key, icon: Glyph, label, detail, kind, onPress, onEdit }, index) => (

@@ -1,8 +1,6 @@
 import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Group } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
-import { useNavigation } from '@react-navigation/native';
-import BellDot from 'lucide-react-native/icons/bell-dot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -10,12 +8,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Row, RowGroup } from '@/components/common/Rows';
 import { Text } from '@/components/common/Text';
 import { useToday } from '@/sync/clock';
 import { colors, sizes, space } from '@/theme';
 import { GroupRows } from '@/components/groups/GroupRows';
-import { awaitedOf } from '@/components/groups/wording';
 import { RankingStrip } from './RankingStrip';
 import { Recap } from './Recap';
 import { dateInWords } from '@/components/groups/day-wording';
@@ -27,7 +23,7 @@ interface Props {
   onCheckIn: () => void;
 }
 
-/** What stands above the cards: the ranking once there is one, the group's three rows, and the button to check in. */
+/** What stands above the cards: the ranking once there is one, the group's rows, and the button to check in. */
 export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): ReactElement {
   const today = useToday();
   const phase = challengePhase(group, today);
@@ -50,23 +46,7 @@ export function FeedTop({ group, standings, checkedIn, onCheckIn }: Props): Reac
         ) : (
           <Button icon={Check} label="Check in" onPress={onCheckIn} />
         ))}
-      {phase !== 'finished' && <AwaitingAdmin group={group} />}
     </View>
-  );
-}
-
-function AwaitingAdmin({ group }: { group: Group }): ReactElement | null {
-  const navigation = useNavigation();
-  const awaited = awaitedOf(group);
-  if (!awaited) return null;
-  return (
-    <RowGroup>
-      <Row
-        icon={BellDot}
-        label={`${awaited} to answer`}
-        onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })}
-      />
-    </RowGroup>
   );
 }
 

@@ -5,6 +5,7 @@ import { cleanText } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeError, tolerate } from '@/api/errors';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -79,7 +80,7 @@ function NoticeForm({ group: { id: groupId, name, notice } }: { group: Group }):
         value={text}
         error={attempted ? problem : undefined}
         onChangeText={type}
-        style={{ minHeight: 120 }}
+        style={styles.field}
       />
       {pinnedMeanwhile && (
         <>
@@ -97,3 +98,5 @@ function NoticeForm({ group: { id: groupId, name, notice } }: { group: Group }):
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ field: { minHeight: 120 } });

@@ -1,13 +1,12 @@
 import type { CheckIn } from '@mens-social/core/checkins/schemas';
 import { daysBetween } from '@mens-social/core/days';
 import { countOf, inline } from '@mens-social/core/text';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { IconButton } from '@/components/common/IconButton';
 import { LinkedText } from '@/components/common/LinkedText';
-import { useMenu } from '@/components/common/menu';
+import type { MenuAction } from '@/components/common/menu';
+import { CardFoot } from '@/components/feed/CardFoot';
 import { CommentsButton } from '@/components/feed/CountButton';
 import { MarkAnswered } from '@/components/feed/MarkAnswered';
 import { OpensThread, threadOpener } from '@/components/feed/OpensThread';
@@ -29,14 +28,10 @@ export const PrayerCard = memo(function PrayerCard(props: { request: CheckIn; fi
   const today = useToday();
   const mine = request.userId === useMe().id;
   const sharpening = useSharpening(request, finished);
-  const showMenu = useMenu();
   const answered = prayer?.state === 'answered';
   const title = `${mine ? 'Your' : `${inline(author.displayName)}’s`} request`;
-  const openMenu = (): void =>
-    showMenu({
-      title,
-      options: mine ? prayerActions(request, finished) : safetyActions({ type: 'checkin', id }, author),
-    });
+  const actions = (): MenuAction[] =>
+    mine ? prayerActions(request, finished) : safetyActions({ type: 'checkin', id }, author);
 
   return (
     <OpensThread onPress={threadOpener(id)}>
@@ -53,12 +48,11 @@ export const PrayerCard = memo(function PrayerCard(props: { request: CheckIn; fi
           />
           {prayer?.answer ? <LinkedText text={prayer.answer} /> : null}
         </View>
-        {mine && !finished && <MarkAnswered request={request} />}
-        <View style={styles.actions}>
+        <CardFoot menuLabel="Request options" menuTitle={title} actions={actions}>
+          {mine && !finished && <MarkAnswered request={request} />}
           <SharpenButton {...sharpening} toggle={answered ? undefined : sharpening.toggle} />
           <CommentsButton count={request.commentCount} onPress={threadOpener(id)} />
-          <IconButton icon={Ellipsis} label="Request options" color="muted" style={styles.more} onPress={openMenu} />
-        </View>
+        </CardFoot>
       </Card>
     </OpensThread>
   );
@@ -67,6 +61,4 @@ export const PrayerCard = memo(function PrayerCard(props: { request: CheckIn; fi
 const styles = StyleSheet.create({
   card: { gap: 10, padding: space.md, marginBottom: 12 },
   words: { gap: space.xs, overflow: 'hidden' },
-  actions: { flexDirection: 'row', alignItems: 'center', margin: -space.sm, marginBottom: -10 },
-  more: { marginLeft: 'auto' },
 });
