@@ -137,8 +137,10 @@ test('a deleted check-in leaves every feed, ranking and open thread', async ({ r
   await sam.button('0 comments').tap();
   await sam.field('Comment').fill('Half a thought');
 
+  await card(dan, 'Sam Carter’s').getByText('Run · +10').tap();
   await dan.button('Check-in options').tap();
   await confirmFromMenu(dan, 'Delete check-in', 'Delete');
+  await dan.button('Go back').tap();
   await expect(dan.text('No check-ins yet')).toBeVisible();
   await expect(sam.text('This check-in is gone')).toBeVisible();
   await expect(sam.text('Half a thought')).toBeVisible();
@@ -173,6 +175,7 @@ test('the feed follows the challenge from "Starts on" to its winner', async ({ s
   const sam = await atFeed(runners.sam);
   await expect(sam.text('Starts on Thursday 7 January')).toBeVisible();
   await expect(sam.page.getByText(runners.group.inviteCode)).toBeVisible();
+  await expect(sam.button(/^(Ranking|1st)/)).toHaveCount(0);
   await expect(sam.button('Check in')).toHaveCount(0);
 
   await travelTo('2027-01-07T08:00:00Z');

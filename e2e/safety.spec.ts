@@ -51,7 +51,7 @@ test('a check-in, a comment and a member are reported to the editor', async ({ r
 test('a block hides posts both ways and leaves the ranking, until it is lifted', async ({ runners, atFeed }) => {
   const joelTan = await runners.join('Joel Tan');
   await runners.checkIn(runners.sam);
-  await runners.checkIn(joelTan, ['Run', 'Read']);
+  await runners.checkIn(joelTan, ['Run', 'Read'], { note: 'Both today' });
   const [sam, joel] = await Promise.all([atFeed(runners.sam), atFeed(joelTan)]);
   await expect(card(joel, 'Sam Carter’s')).toBeVisible();
 
@@ -76,7 +76,7 @@ test('an admin still sees the man whom he blocked, and each of his phones offers
   runners,
   atFeed,
 }) => {
-  await runners.checkIn(runners.sam);
+  await runners.checkIn(runners.sam, ['Run'], { note: 'Out early' });
   const [first, second] = await Promise.all([atFeed(runners.dan), atFeed(runners.dan)]);
   await first.button('Check-in options').tap();
   const pulled = second.page.waitForResponse(/sync\/changes/);

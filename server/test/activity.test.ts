@@ -119,7 +119,7 @@ test.each([
   const hinted = nextEvent(await joel.connect(), hint);
   await ok(act({ ...stage, comment }));
   await hinted;
-  expect(await ok(joel.get('/activity'))).toEqual({ items: [], nextCursor: null, unread: 0 });
+  expect(await ok(joel.get('/activity'))).toEqual({ items: [], nextCursor: null, unread: 0, unreadNotices: [] });
   expect(await ok(joel.get('/me/export'))).toMatchObject({ activity: [], notifications: [] });
 });
 

@@ -81,7 +81,9 @@ function SharpPhoto({ photo, label, width }: Pick<Props, 'photo' | 'label'> & { 
         onLoad={({ source }) => source.width < needed && setBlurredKey(photo.photoKey)}
       />
       {blurredKey === photo.photoKey && (
-        <CheckInImage photo={{ ...photo, placeholder: undefined }} label="" size="full" />
+        <View style={styles.overlay}>
+          <CheckInImage photo={{ ...photo, placeholder: undefined }} label="" size="full" />
+        </View>
       )}
     </>
   );
@@ -90,5 +92,6 @@ function SharpPhoto({ photo, label, width }: Pick<Props, 'photo' | 'label'> & { 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
   centre: { minHeight: LOWEST_FRAME, alignItems: 'center', justifyContent: 'center' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   expand: { position: 'absolute', right: space.sm, bottom: space.sm },
 });
