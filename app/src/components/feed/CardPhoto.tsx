@@ -1,3 +1,4 @@
+import type { ImageLoadEventData } from 'expo-image';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -73,13 +74,13 @@ function SharpPhoto({ photo, label, width }: Pick<Props, 'photo' | 'label'> & { 
   const [blurredKey, setBlurredKey] = useState<string>();
   if (photo.kind !== 'posted') return <CheckInImage photo={photo} label={label} />;
   const needed = Math.min(width * Math.min(PixelRatio.get(), ENOUGH_DENSITY), photo.width);
+  const onLoad = ({ source }: ImageLoadEventData): void => {
+    // A browser also reports that the placeholder has loaded.
+    if (source.url !== photo.placeholder && source.width < needed) setBlurredKey(photo.photoKey);
+  };
   return (
     <>
-      <CheckInImage
-        photo={photo}
-        label={label}
-        onLoad={({ source }) => source.width < needed && setBlurredKey(photo.photoKey)}
-      />
+      <CheckInImage photo={photo} label={label} onLoad={onLoad} />
       {blurredKey === photo.photoKey && (
         <View style={styles.overlay}>
           <CheckInImage photo={{ ...photo, placeholder: undefined }} label="" size="full" />
