@@ -9,26 +9,33 @@ interface Props {
   menuLabel: string;
   menuTitle: string;
   actions: () => MenuAction[];
+  /** A wide button that stands first. Where room is short, the rest go under it. */
+  leading?: ReactNode;
   children: ReactNode;
 }
 
 /** The buttons at the foot of a card, and its menu. */
-export function CardFoot({ menuLabel, menuTitle, actions, children }: Props): ReactElement {
+export function CardFoot({ menuLabel, menuTitle, actions, leading, children }: Props): ReactElement {
   const showMenu = useMenu();
   return (
     <View style={styles.foot}>
-      <View style={styles.buttons}>{children}</View>
-      <IconButton
-        icon={Ellipsis}
-        label={menuLabel}
-        color="muted"
-        onPress={() => showMenu({ title: menuTitle, options: actions() })}
-      />
+      {leading}
+      <View style={styles.buttons}>
+        {children}
+        <IconButton
+          icon={Ellipsis}
+          label={menuLabel}
+          color="muted"
+          onPress={() => showMenu({ title: menuTitle, options: actions() })}
+          style={styles.menu}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: 'row', alignItems: 'center', margin: -space.sm, marginBottom: -10 },
-  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -space.sm, marginBottom: -10 },
+  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  menu: { marginLeft: 'auto' },
 });

@@ -88,8 +88,8 @@ export const CheckInCard = memo(function CheckInCard({ post, context, onOpenPhot
             menuLabel="Check-in options"
             menuTitle={title}
             actions={() => checkInActions(stored, { ...context, mine })}
+            leading={mine && !context.finished && <MarkAnswered request={stored} />}
           >
-            {mine && !context.finished && <MarkAnswered request={stored} />}
             <SharpenButton {...sharpening} />
             <CommentsButton count={post.commentCount} onPress={openThread} />
           </CardFoot>

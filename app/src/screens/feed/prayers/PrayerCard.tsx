@@ -48,8 +48,12 @@ export const PrayerCard = memo(function PrayerCard(props: { request: CheckIn; fi
           />
           {prayer?.answer ? <LinkedText text={prayer.answer} /> : null}
         </View>
-        <CardFoot menuLabel="Request options" menuTitle={title} actions={actions}>
-          {mine && !finished && <MarkAnswered request={request} />}
+        <CardFoot
+          menuLabel="Request options"
+          menuTitle={title}
+          actions={actions}
+          leading={mine && !finished && <MarkAnswered request={request} />}
+        >
           <SharpenButton {...sharpening} toggle={answered ? undefined : sharpening.toggle} />
           <CommentsButton count={request.commentCount} onPress={threadOpener(id)} />
         </CardFoot>
