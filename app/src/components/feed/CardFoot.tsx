@@ -36,6 +36,6 @@ export function CardFoot({ menuLabel, menuTitle, actions, leading, children }: P
 
 const styles = StyleSheet.create({
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -space.sm, marginBottom: -10 },
-  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   menu: { marginLeft: 'auto' },
 });
