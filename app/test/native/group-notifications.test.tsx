@@ -66,8 +66,9 @@ test('a tap on the 19:00 reminder opens the one group that waits, or else the li
 });
 
 const KINDS_BY_SCREEN = {
-  Thread: ['sharpen', 'comment', 'reply', 'prayer', 'comment_removed'],
+  Thread: ['prayer_answered', 'sharpen', 'comment', 'reply', 'prayer', 'comment_removed'],
   GroupFeed: [
+    'notice_removed',
     'check_in',
     'encouragement',
     'join_approved',
@@ -81,6 +82,7 @@ const KINDS_BY_SCREEN = {
   Today: ['verse', 'noon_nudge', 'evening_nudge', 'milestone'],
   Profile: ['avatar_removed', 'name_reset'],
   Support: ['support_answer'],
+  Notice: ['notice'],
 };
 
 test('a tap on each kind of notification opens its screen', async () => {

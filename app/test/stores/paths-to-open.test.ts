@@ -7,7 +7,7 @@ const [groupId, checkInId] = [crypto.randomUUID(), crypto.randomUUID()];
 const SCREENS = {
   thread: { name: 'Thread', params: { checkInId } },
   group: { name: 'GroupFeed', params: { groupId } },
-  notice: { name: 'GroupFeed', params: { groupId } },
+  notice: { name: 'Notice', params: { groupId } },
   groupSettings: { name: 'GroupSettings', params: { groupId } },
   groups: { name: 'Groups' },
   today: { name: 'Today' },

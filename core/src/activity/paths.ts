@@ -17,7 +17,7 @@ export function pathToOpen(pointer: Pointer): string {
   const paths: Record<ActivityPlace, string> = {
     thread: checkInId ? `${groups}/check-ins/${checkInId}` : groups,
     group,
-    notice: group,
+    notice: groupId ? `${group}/notice` : groups,
     groupSettings: groupId ? `${group}/settings` : groups,
     groups,
     today: '/app/today',
