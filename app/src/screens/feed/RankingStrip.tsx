@@ -14,6 +14,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { linesFor, useShortNames, type ShortName } from '@/components/groups/names';
 import { useQuietMen, whenLastIn } from '@/components/groups/quiet';
 import { ordinal, placeAmong } from '@/components/groups/wording';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useRanking } from '@/queries/group-reads';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
@@ -34,12 +35,13 @@ export function RankingStrip({ group, standings = [] }: { group: Group; standing
   const navigation = useNavigation();
   const me = useMe();
   const failed = useRanking(groupId).isError;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale(LABEL_GROWTH);
   const nameOf = useShortNames(standings);
   const quiet = useQuietMen(group, standings);
   const mine = standings.find(({ userId }) => userId === me.id);
   const room = Math.min(width, sizes.column) - 2 * space.gutter - sizes.control;
-  const fitting = Math.max(2, Math.floor(room / (NARROWEST_PLACE * Math.min(fontScale, LABEL_GROWTH))));
+  const fitting = Math.max(2, Math.floor(room / (NARROWEST_PLACE * textScale)));
 
   return (
     <Card style={styles.card}>
