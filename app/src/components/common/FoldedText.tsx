@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { LinkedText } from './LinkedText';
@@ -9,7 +10,7 @@ const LINE_HEIGHT = 24;
 
 /** A man's words, of which more than a few lines wait behind "More". */
 export function FoldedText({ text, selectable }: { text: string; selectable?: boolean }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   // It names its text, because a list reuses this component for another card.
   const [fold, setFold] = useState<{ text: string; open: boolean }>();
   const isLong = fold?.text === text;
@@ -21,7 +22,7 @@ export function FoldedText({ text, selectable }: { text: string; selectable?: bo
         selectable={selectable}
         numberOfLines={isLong ? (fold.open ? undefined : LINES) : LINES + 1}
         onLayout={({ nativeEvent }) => {
-          if (!isLong && nativeEvent.layout.height > (LINES + 0.5) * LINE_HEIGHT * fontScale)
+          if (!isLong && nativeEvent.layout.height > (LINES + 0.5) * LINE_HEIGHT * textScale)
             setFold({ text, open: false });
         }}
         style={styles.words}
