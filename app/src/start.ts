@@ -14,6 +14,7 @@ import { feedDraftsPart } from './store/checkins/drafts';
 import { checkInRestorePart } from './store/checkins/restore';
 import { checkInsPart } from './store/checkins/writes';
 import { encouragementsPart } from './store/groups/encouragements';
+import { noticeDrafts } from './store/groups/notice-drafts';
 import { habitsPart } from './store/habits';
 import { installOfferPart } from './store/accounts/install-offer';
 import { supportDrafts } from './store/accounts/support-draft';
@@ -64,6 +65,7 @@ const ACCOUNT_PARTS: AccountPart[] = [
   activityPart,
   blockedPart,
   encouragementsPart,
+  noticeDrafts,
   photoCachePart,
   // What follows from all of those
   notificationsPart,

@@ -22,3 +22,5 @@ export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on
 
 /** An iOS scroll view makes room for the keyboard itself. Android does not resize an edge-to-edge window. */
 export const SCROLL_VIEW_AVOIDS_KEYBOARD = Platform.OS === 'ios';
+
+export const pressOnEnter = (_press: () => void): object => ({});

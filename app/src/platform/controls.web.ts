@@ -21,3 +21,8 @@ export const STARTS_AS_ONE_LINE: TextInputProps = { numberOfLines: 1 };
 export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'none';
 
 export const SCROLL_VIEW_AVOIDS_KEYBOARD = false;
+
+/** A link within a text is no `<a>`, so the browser leaves the Enter key to it. */
+export const pressOnEnter = (press: () => void): object => ({
+  onKeyDown: (event: KeyboardEvent): void => void (event.key === 'Enter' && press()),
+});

@@ -60,7 +60,12 @@ export type GroupsRoutes = {
 
 export type FeedRoutes = {
   GroupFeed: { groupId: string };
-  Thread: { checkInId: string };
+  /** `commentId` opens the thread at that comment. */
+  Thread: { checkInId: string; commentId?: string };
+  Notice: { groupId: string };
+  NoticeForm: { groupId: string };
+  Prayers: { groupId: string };
+  PrayerAnswer: { checkInId: string };
   /** With no group, the sheet covers every one that waits for him. */
   CheckIn: { groupId?: string; date?: Day; tick?: string } | undefined;
 };
