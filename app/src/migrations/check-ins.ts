@@ -57,3 +57,34 @@ export async function moveFeedDrafts({ disk, unsent }: AccountDisks): Promise<vo
   await unsent.setMany(entries);
   await disk.removeMany(['feed-drafts']);
 }
+
+const sharedDraftSchema = z.looseObject({
+  origin: z.looseObject({ groupIds: z.array(z.string()).optional() }),
+  changes: z.looseObject({
+    ticks: z.record(z.string(), z.unknown()).optional(),
+    shareWith: z.record(z.string(), z.boolean()).default({}),
+    prayWith: z.array(z.string()).default([]),
+  }),
+});
+
+/**
+ * In format 2 every sheet shared one draft, which did not record where its words were written. A draft that names one
+ * group is that group's. Any other keeps only the groups that he picked by hand, and he is asked for the rest.
+ */
+export async function giveDraftsTheirGroups({ unsent }: AccountDisks): Promise<void> {
+  const entries: [string, unknown][] = [];
+  for (const [key, draft] of await unsent.getAll(draftKey('checkin', ''), sharedDraftSchema)) {
+    const { groupIds, ...origin } = draft.origin;
+    if (!groupIds) continue;
+    const { shareWith, prayWith, ...changes } = draft.changes;
+    const named = [...new Set([...groupIds, ...Object.keys({ ...changes.ticks, ...shareWith }), ...prayWith])];
+    const audience = changes.askPrayer ? prayWith : named.filter((id) => shareWith[id]);
+    const hadChoice = !!changes.askPrayer || Object.keys(shareWith).length > 0;
+    const isOneGroups = origin.edits || (named.length === 1 && (!hadChoice || audience.length === 1));
+    const placed = isOneGroups
+      ? { origin: { ...origin, groupId: groupIds[0] }, changes }
+      : { origin, changes: { ...changes, audience } };
+    entries.push([draftKey('checkin', key), { ...draft, ...placed }]);
+  }
+  await unsent.setMany(entries);
+}

@@ -1,9 +1,10 @@
 import { openDays } from '@mens-social/core/groups/check-in-days';
 import type { Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
+import { asksForCheckIn } from '@mens-social/core/groups/scoring';
 import { useMe } from '@/store/accounts/account';
 import { ownCheckIn, type CheckInSlot } from '@/store/checkins/edits';
-import { checkInRecord, checkInWrites } from '@/store/checkins/writes';
+import { checkInRecord, checkInWrites, waitingDays } from '@/store/checkins/writes';
 import { useToday } from '@/sync/clock';
 import { useGroups } from './group-reads';
 
@@ -12,7 +13,7 @@ interface CheckInDays {
   groups: Group[] | undefined;
   slotOf(group: Group, date: Day): CheckInSlot;
   isOpen(group: Group, date: Day): boolean;
-  /** The day is open, and he has not checked in for it. */
+  /** The day is open, the group does not rest on it, and he has not checked in for it. */
   awaitsHim(group: Group, date: Day): boolean;
 }
 
@@ -36,6 +37,7 @@ export function useCheckInDays(hour: number): CheckInDays {
     groups,
     slotOf,
     isOpen,
-    awaitsHim: (group, date) => isOpen(group, date) && !ownCheckIn(slotOf(group, date)),
+    awaitsHim: (group, date) =>
+      isOpen(group, date) && !ownCheckIn(slotOf(group, date)) && asksForCheckIn(group, date, waitingDays(group.id)),
   };
 }

@@ -4,7 +4,7 @@ import { doneHabitSchema } from '../checkins/content';
 import type { DoneHabit } from '../checkins/schemas';
 import { addDays, weekdayOf, type Day } from '../days';
 import { isWithinChallenge, type Challenge } from './challenge';
-import { scheduleOn, weekStart, type ScheduledHabit } from './schedule';
+import { isDueDay, isDueMostDays, scheduleOn, weekStart, type ScheduledHabit } from './schedule';
 
 /** The habits on one of his check-ins, stored or still waiting. */
 export const tickedDaySchema = z.object({ date: z.string(), habits: z.array(doneHabitSchema) });
@@ -61,6 +61,12 @@ export function weekCounts(group: OwnWeek, date: Day, waiting: TickedDays = []):
     if (!habit.active || !perWeek) return [];
     return { habitId: habit.id, done: scoredInWeek(group, habit.id, date, days).length, perWeek };
   });
+}
+
+/** A due day asks for a check-in. With few due days a rest day does too, while he is short of a per-week habit. */
+export function asksForCheckIn(group: OwnWeek, date: Day, waiting: TickedDays = []): boolean {
+  if (isDueDay(group, date)) return true;
+  return !isDueMostDays(group, date) && weekCounts(group, date, waiting).some(({ done, perWeek }) => done < perWeek);
 }
 
 /**

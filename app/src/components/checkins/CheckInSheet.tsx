@@ -4,8 +4,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onCloseKey, SHEET_CONTAINER } from '@/platform/sheet';
 import { useToday } from '@/sync/clock';
@@ -18,6 +18,9 @@ import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
 import { useCheckInForm } from './useCheckInForm';
 import type { SheetRequest } from './useSheetDay';
+
+/** The height of a sheet for one group, where the screen has room. It is fixed, so that its rows never move. */
+const ONE_GROUP_HEIGHT = 740;
 
 interface Props extends SheetRequest {
   onClosed: () => void;
@@ -34,6 +37,9 @@ export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const slideAway = useCallback(() => setClosing(true), []);
   const form = useCheckInForm(request, slideAway);
+  const room = useWindowDimensions().height - top - space.sm;
+  const height = form.scope.groups.length > 1 ? room : Math.min(room, ONE_GROUP_HEIGHT);
+  const snapPoints = useMemo(() => [height], [height]);
 
   useEffect(() => {
     if (!closing) return;
@@ -64,6 +70,8 @@ export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
         <BottomSheet
           ref={sheet}
           topInset={top + space.sm}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
           containerStyle={SHEET_CONTAINER}
           enablePanDownToClose
           enableBlurKeyboardOnGesture
@@ -121,5 +129,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 12 },
 });

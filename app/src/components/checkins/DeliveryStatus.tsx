@@ -13,7 +13,7 @@ import { pickPhoto, UNREADABLE_PHOTO } from '@/platform/photo-picker';
 import { useCheckInDays } from '@/queries/check-in-days';
 import { discardPost } from '@/queries/feed-actions';
 import type { Post } from '@/queries/feed-posts';
-import { insistOn, replaceWaitingPhoto, writingOf } from '@/store/checkins/edits';
+import { giveUpPhoto, insistOn, replaceWaitingPhoto, writingOf } from '@/store/checkins/edits';
 import { isUnapplied, type KeptPhoto } from '@/store/checkins/shapes';
 import { keepAsDraft } from '@/store/checkins/sheet';
 import { checkInRecord, checkInWrites, markPhotoLost, useLostPhotos, useUploadProgress } from '@/store/checkins/writes';
@@ -25,9 +25,9 @@ import { toastError } from '@/components/common/toast';
 import { Callout, type CalloutAction } from './Callout';
 import { writingInWords } from './wording';
 
-/** Whatever refused a photo of the usual size would refuse the next one too. */
+/** After a 413 the next photo is made smaller than usual, or it would be refused too. */
 const SMALLER_PHOTO_SIDE = 1024;
-/** An upload that ends sooner leaves the card as still as if there had been none. */
+/** An upload is mentioned only once it has taken this long. */
 const SLOW_UPLOAD_MS = 1500;
 /** Refusals that no edit can mend. */
 const FINAL_CODES: (string | undefined)[] = ['check_in_closed', 'not_found'];
@@ -87,7 +87,7 @@ function Undelivered({ post, write }: { post: Post; write: NonNullable<Post['wri
   const reuseLabel = writing && `Use its ${writingInWords(writing)}`;
   const keepsCard = post.stored !== null && (queued.isEdit || isUnapplied(write));
   const discard = offer('Discard', () => confirmDiscard(post, keepsCard));
-  const withoutPhoto = photo ? [offer('Post without photo', () => replaceWaitingPhoto(photo, null))] : [];
+  const withoutPhoto = photo ? [offer('Post without photo', () => giveUpPhoto(photo, post.stored))] : [];
   const refused = { icon: CircleAlert, title: 'Not posted', message: write.refusal, discard };
 
   if (state === 'waiting') {
@@ -104,7 +104,7 @@ function Undelivered({ post, write }: { post: Post; write: NonNullable<Post['wri
   }
   if (state === 'stalled' || FINAL_CODES.includes(code)) {
     const reuse = async (): Promise<void> => {
-      await keepAsDraft(queued);
+      await keepAsDraft(queued, today);
       navigation.navigate('CheckIn', { groupId });
       await checkInWrites.discard([record]);
     };

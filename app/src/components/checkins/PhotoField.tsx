@@ -3,13 +3,12 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
-import type { Icon } from '@/components/common/icon';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { openAppSettings } from '@/platform/links';
 import type { CheckInPhoto } from '@/store/checkins/writes';
-import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
+import { colors, radius, sizes, space } from '@/theme';
 import { CheckInImage } from './CheckInImage';
 import { CameraModal } from './CameraModal';
 import type { PhotoChoice } from './usePhotoChoice';
@@ -23,7 +22,7 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
   const { busy, hint, error } = choice;
   return (
     <>
-      {/* Above the tiles: below them, a message could land out of sight under the pinned footer. */}
+      {/* Messages go above the buttons, where the pinned footer cannot hide them. */}
       {error ? (
         <Text role="alert" variant="small" color="error">
           {error}
@@ -63,39 +62,17 @@ export function PhotoField({ photo, choice }: Props): ReactElement {
   );
 }
 
-interface SourceProps {
-  icon: Icon;
-  label: string;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function Source({ icon: Glyph, label, ...rest }: SourceProps): ReactElement {
-  return (
-    <Touchable aria-label={label} {...rest} style={styles.source}>
-      <Glyph size={sizes.icon} color={colors.gold} />
-      <Text variant="smallStrong" color="gold" maxFontSizeMultiplier={LABEL_GROWTH}>
-        {label}
-      </Text>
-    </Touchable>
-  );
+function Source(props: ButtonProps): ReactElement {
+  return <Button compact variant="outlined" {...props} style={styles.source} />;
 }
 
 const styles = StyleSheet.create({
-  tiles: { minHeight: 84, flexDirection: 'row', gap: space.sm, marginTop: space.xs },
-  preview: { flex: 1, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xs },
+  preview: { width: 84, height: 72, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
   working: { flex: 1, backgroundColor: colors.scrim },
   remove: { width: sizes.touch, height: sizes.touch, alignSelf: 'flex-end', alignItems: 'flex-end', padding: 6 },
   cross: { padding: 5, borderRadius: radius.pill, backgroundColor: colors.dock },
-  source: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.goldEdgeStrong,
-  },
+  source: { flexGrow: 1, paddingHorizontal: 12 },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

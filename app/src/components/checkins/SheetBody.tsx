@@ -2,6 +2,7 @@ import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorho
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { groupsToTick } from '@/store/checkins/plan';
 import { useToday } from '@/sync/clock';
 import { space } from '@/theme';
 import { dayHeading } from '@/components/groups/day-wording';
@@ -21,7 +22,7 @@ export function SheetBody({ footerHeight }: { footerHeight: number }): ReactElem
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const reveal = (y: number): void => void requestAnimationFrame(() => scroller.current?.scrollTo({ y }));
-  const needsHisEye = form.overtaken || form.leftovers.length > 0;
+  const needsHisEye = form.overtaken || form.otherDrafts.length > 0;
   useEffect(() => {
     if (needsHisEye) scroller.current?.scrollTo({ y: 0 });
   }, [needsHisEye]);
@@ -45,7 +46,7 @@ export function SheetBody({ footerHeight }: { footerHeight: number }): ReactElem
           </Text>
         ) : (
           <>
-            {groups.map((group) => (
+            {groupsToTick(groups).map((group) => (
               <GroupHabits key={group.id} group={group} />
             ))}
             {!forOneGroup && date === today && <OwnHabits date={date} onTick={form.noteOwnTick} />}

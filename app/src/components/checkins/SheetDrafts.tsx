@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { checkInDrafts } from '@/store/checkins/drafts';
-import { takeLeftover } from '@/store/checkins/sheet';
+import { moveDraftHere } from '@/store/checkins/sheet';
 import { toastError } from '@/components/common/toast';
 import { Callout } from './Callout';
 import { KeptDraft } from './KeptDraft';
@@ -9,7 +9,7 @@ import { useSheet } from './sheet-context';
 
 /** What he began before this sheet opened, and whether his check-in has changed since. */
 export function SheetDrafts(): ReactElement {
-  const { scope, draft, leftovers, overtaken, edits } = useSheet().form;
+  const { scope, draft, otherDrafts, overtaken, edits } = useSheet().form;
   const [keptBefore] = useState(checkInDrafts.all);
   return (
     <>
@@ -22,12 +22,12 @@ export function SheetDrafts(): ReactElement {
         />
       )}
       {draft && keptBefore.has(draft.key) && <KeptDraft draft={draft} />}
-      {leftovers.map((leftover) => (
+      {otherDrafts.map((other) => (
         <KeptDraft
-          key={leftover.key}
+          key={other.key}
           quoted
-          draft={leftover}
-          action={{ label: 'Use it here', onPress: () => void takeLeftover(scope, leftover).catch(toastError) }}
+          draft={other}
+          action={{ label: 'Use it here', onPress: () => void moveDraftHere(scope, other).catch(toastError) }}
         />
       ))}
     </>

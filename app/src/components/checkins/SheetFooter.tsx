@@ -15,6 +15,7 @@ import { useRanking } from '@/queries/group-reads';
 import { ownCheckIn, type CheckInSlot } from '@/store/checkins/edits';
 import { checkInRecord, checkInWrites } from '@/store/checkins/writes';
 import { ToastHost } from '@/components/common/ToastHost';
+import { CopyEntryButton } from './CopyEntryButton';
 import { outlook } from './outlook';
 import { useSheet } from './sheet-context';
 import { destination } from './wording';
@@ -24,7 +25,7 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
   const { form, forOneGroup, setFooterHeight } = useSheet();
   const { bottom } = useSafeAreaInsets();
   const { fields, plan, scope, error } = form;
-  const points = totalPoints(plan.posts.flatMap(({ content }) => content.habits));
+  const { points } = plan;
   const verb = form.onlyOwnHabits ? 'Done' : form.edits ? 'Save' : 'Check in';
   const [group] = scope.groups;
   if (!group) return null;
@@ -41,6 +42,7 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
         <View style={styles.toast}>
           <ToastHost below={space.sm} />
         </View>
+        {!fields.note && <CopyEntryButton />}
         <Field
           label="Note (optional)"
           value={fields.note}

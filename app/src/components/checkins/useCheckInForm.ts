@@ -1,5 +1,5 @@
 import type { Day } from '@mens-social/core/days';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { describeError, tolerate } from '@/api/errors';
 import { haptics } from '@/platform/haptics';
 import { checkInDrafts, type SheetFields } from '@/store/checkins/drafts';
@@ -68,10 +68,21 @@ export function useCheckInForm(request: SheetRequest, onQueued: () => void): Che
   async function chooseDay(chosen: Day): Promise<void> {
     if (chosen === date || !(await leave())) return;
     setDate(chosen);
-    const { ticks } = state.fields;
-    const carriesTicks = !state.edits && !readSheet(scopeOn(chosen)).edits && Object.keys(ticks).length > 0;
-    await edit(async () => (carriesTicks ? changeSheet(scopeOn(chosen), { ticks }) : undefined));
+    setError(undefined);
   }
+
+  const tickAsAsked = useEffectEvent(({ groupId, habitId, onTicked }: NonNullable<SheetRequest['tick']>) => {
+    onTicked();
+    const asked = scopeOn(request.date ?? date);
+    const group = asked.groups.find(({ id }) => id === groupId);
+    // After noon yesterday is closed, unless the sheet was already open on it.
+    if (!group || (asked.date !== date && !days.includes(asked.date))) return;
+    setDate(asked.date);
+    void tickGroupHabit(asked, group, habitId, true);
+  });
+  useEffect(() => {
+    if (loaded && request.tick) tickAsAsked(request.tick);
+  }, [loaded, request.tick]);
 
   async function submit(): Promise<void> {
     if (sent) return;

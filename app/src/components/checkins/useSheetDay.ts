@@ -4,16 +4,17 @@ import { addDays, type Day } from '@mens-social/core/days';
 import { useState } from 'react';
 import { useHour } from '@/hooks/useHour';
 import { useCheckInDays } from '@/queries/check-in-days';
-import { ownCheckIn } from '@/store/checkins/edits';
 import { sheetGroup } from '@/store/checkins/plan';
 import type { SheetScope } from '@/store/checkins/sheet';
 import { checkInRecord, checkInWrites } from '@/store/checkins/writes';
 import { useToday } from '@/sync/clock';
 
-/** With no group, the sheet is for every one that waits for him. */
+/** With no group, the sheet is for all his running groups. */
 export interface SheetRequest {
   groupId?: string;
   date?: Day;
+  /** A habit of that day to tick for him. `onTicked` must take it out of the request. */
+  tick?: { groupId: string; habitId: string; onTicked: () => void };
 }
 
 interface SheetDay {
@@ -43,10 +44,11 @@ export function useSheetDay({ groupId, date: asked }: SheetRequest): SheetDay {
     groups: candidates.flatMap((group) => {
       const slot = slotOf(group, day);
       const open = takesCheckIn(group, day) && (day >= openedOn || isWithinChallenge(group, openedOn));
-      return (groupId ? open || slot.write : open && !ownCheckIn(slot)) ? sheetGroup(slot, group.habits) : [];
+      return open || (groupId && slot.write) ? sheetGroup(group, slot) : [];
     }),
   });
-  const canChoose = (day: Day): boolean => candidates.some((group) => (groupId ? isOpen : awaitsHim)(group, day));
+  const canChoose = (day: Day): boolean =>
+    candidates.some((group) => (groupId || day === today ? isOpen : awaitsHim)(group, day));
   const days = date < yesterday ? [date] : [yesterday, today].filter((day) => day === date || canChoose(day));
   return { loaded: groups !== undefined, date, days, setDate, scopeOn };
 }

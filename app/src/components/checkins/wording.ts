@@ -5,7 +5,7 @@ import type { SheetPlan } from '@/store/checkins/plan';
 const NAMED_IN_FULL = 3;
 
 /** "A", "A and B", "A, B and C", "A, B and 4 other groups". */
-function groupsInWords(groups: { name: string }[]): string {
+export function groupsInWords(groups: { name: string }[]): string {
   const names = groups.map(({ name }) => inline(name));
   if (names.length > NAMED_IN_FULL) names.push(countOf(names.splice(NAMED_IN_FULL - 1).length, 'other group'));
   const last = names.pop() ?? '';

@@ -1,4 +1,4 @@
-import { localMoment, type Day } from '@mens-social/core/days';
+import { daysBetween, localMoment, type Day } from '@mens-social/core/days';
 import type { Streak } from '@mens-social/core/reading/schemas';
 import type { Excerpt } from '@mens-social/core/scripture/schemas';
 import { nextMilestone, RECENT_DAYS } from '@mens-social/core/reading/streak';
@@ -21,20 +21,21 @@ export function greeting(hour: number, displayName: string): string {
 export const hasLapsed = ({ current, best }: Streak): boolean => current === 0 && best > 0;
 
 /** "Two more to a full week." */
-export function distanceToGo(current: number): string {
+function distanceToGo(current: number): string {
   const goal = nextMilestone(current);
   if (!goal) return 'A year, and still going.';
   const left = goal - current;
   return `${SMALL_NUMBERS[left - 1] ?? left} more to ${GOALS[goal] ?? `${goal} days`}.`;
 }
 
-export const bestSoFar = (best: number): string => `Your best is ${countOf(best, 'day')}.`;
+/** "27 of the last 30 mornings". It counts no day from before `firstDay`, on which he joined. */
+export function recentMornings(count: number, firstDay: Day, today: Day): string {
+  const isNew = daysBetween(firstDay, today) + 1 < RECENT_DAYS;
+  return isNew ? `${countOf(count, 'morning')} since you joined` : `${count} of the last ${RECENT_DAYS} mornings`;
+}
 
-export const recentMornings = (count: number): string => `${count} of the last ${RECENT_DAYS} mornings`;
-
-/** For a day that he has not read yet. */
 export function encouragement(streak: Streak): string {
-  if (hasLapsed(streak)) return `Today is a new start. ${bestSoFar(streak.best)}`;
+  if (hasLapsed(streak)) return `Today is a new start. Your best is ${countOf(streak.best, 'day')}.`;
   return streak.current > 0 ? distanceToGo(streak.current) : 'Your first cup starts your streak.';
 }
 

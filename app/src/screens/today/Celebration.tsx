@@ -20,7 +20,7 @@ const RAYS = SPOKES.map((spoke) => [around(spoke, 36), around(spoke, 47)] as con
   .map(([from, to]) => `M${from.x} ${from.y}L${to.x} ${to.y}`)
   .join('');
 
-/** Takes the headline's place on the day of a milestone. It is about as tall, so the verse stays where it was. */
+/** Stands above the verse on the day of a milestone. */
 export function Celebration({ days }: { days: number }): ReactElement {
   const struck = useSharedValue(0);
   const spread = useSharedValue(0);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { GroupsCard } from '@/components/checkins/GroupsCard';
+import { GroupCards } from '@/components/checkins/GroupCards';
 import { InstallOffer } from '@/components/accounts/InstallOffer';
 import { NotesOnVerse } from '@/components/notes/NotesOnVerse';
 import { OlderEntry } from '@/components/notes/OlderEntry';
@@ -10,7 +10,6 @@ import { Row, RowGroup } from '@/components/common/Rows';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { useHasNotesOnVerse } from '@/hooks/useNotes';
 import { useReadingStreak } from '@/hooks/useReading';
 import { useVerseOn } from '@/hooks/useScripture';
 import { useKeptVerses } from '@/store/reading/kept-verses';
@@ -19,32 +18,20 @@ import { useHasPulledReading } from '@/store/reading/reads';
 import { useToday } from '@/sync/clock';
 import { useConnection } from '@/sync/pull';
 import { sizes, space } from '@/theme';
-import { Arrive } from '@/components/common/Arrive';
 import { Celebration } from './Celebration';
 import { CoffeeCard } from './CoffeeCard';
-import { Greeting, NewDayHeadline, StreakHeadline } from './Headline';
+import { Greeting } from './Greeting';
+import { MorningDock, useMorning } from './MorningDock';
 import { NoVerseCard } from './NoVerseCard';
 import { Refusals } from './Refusals';
 import { ReminderInvitation } from './ReminderInvitation';
 import { StreakFlame } from './StreakFlame';
-import { useDocking } from './useDocking';
 import { useLingeringDay } from './useLingeringDay';
 import { useServing } from './useServing';
 import { VerseCards } from '@/components/reading/VerseCards';
 import { WeekStrip } from './WeekStrip';
-import { bestSoFar, dayHeading, encouragement, weekdayName } from '@/components/reading/wording';
-import { WriteButton, WriteDock } from '@/components/reading/WriteButton';
-
-function NothingToPour({ known }: { known: boolean }): ReactElement {
-  const online = useConnection((connection) => connection.online);
-  if (online && !known) return <Skeleton height={380} />;
-  return (
-    <>
-      <NoVerseCard why={online ? 'unwritten' : 'offline'} />
-      <GroupsCard />
-    </>
-  );
-}
+import { dayHeading, encouragement, weekdayName } from '@/components/reading/wording';
+import { WriteButton } from '@/components/reading/WriteButton';
 
 function KeptVersesRow(): ReactElement | null {
   const { navigate } = useNavigation();
@@ -73,10 +60,10 @@ export function TodayScreen(): ReactElement {
   const day = revealed ? today : lingering;
   const shown = useVerseOn(day);
   const { verse } = shown;
-  const unwritten = !useHasNotesOnVerse(today) && revealed && verse;
-  const { docked, onLayout, onScroll } = useDocking();
   // What lies below the reflection is drawn after the reveal, so as not to hold it up.
   const belowDrawn = useDeferredValue(revealed) && revealed;
+  const online = useConnection((connection) => connection.online);
+  const noVerse = !revealed && !planned && (planned === null || !online);
 
   // With large text he scrolled down to reach the cup, and the verse starts at the top.
   const page = useRef<ScrollView>(null);
@@ -84,38 +71,34 @@ export function TodayScreen(): ReactElement {
     if (fresh) page.current?.scrollTo({ y: 0, animated: false });
   }, [fresh]);
 
-  const best = streak.best > streak.current ? bestSoFar(streak.best) : undefined;
+  const morning = useMorning(revealed ? verse : undefined);
 
   return (
-    <Screen
-      scrollRef={page}
-      onScroll={onScroll}
-      floating={unwritten && <WriteDock verse={unwritten} fresh={fresh} docked={docked} />}
-    >
-      <View onLayout={onLayout} style={styles.main}>
-        <View style={styles.top}>
-          <Text variant="overline" color="secondary" style={styles.date}>
+    <Screen scrollRef={page} footer={(revealed || noVerse) && morning && <MorningDock {...morning} fresh={fresh} />}>
+      <View style={styles.top}>
+        <View style={styles.date}>
+          <Text variant="overline" color="secondary" role={revealed ? 'heading' : undefined}>
             {dayHeading(today)}
           </Text>
-          {pulled && <StreakFlame count={streak.current} lit={read} onPress={() => navigate('History')} />}
+          {!revealed && lingering && (
+            <Text variant="small" color="gold" aria-live="polite">
+              A new cup waits below.
+            </Text>
+          )}
         </View>
-        <Refusals />
-        {revealed && (milestone ? <Celebration days={milestone} /> : <StreakHeadline streak={streak} fresh={fresh} />)}
-        {!revealed && (lingering ? <NewDayHeadline /> : <Greeting streak={streakBefore} />)}
-        {day && (
-          <VerseCards
-            key={day}
-            shown={shown}
-            overline={`${revealed ? 'Today' : weekdayName(day)}’s verse`}
-            fresh={fresh}
-          />
-        )}
-        {unwritten && (
-          <Arrive play={fresh} order={2} style={styles.write}>
-            {!docked && <WriteButton verse={unwritten} />}
-          </Arrive>
-        )}
+        {pulled && <StreakFlame count={streak.current} lit={read} onPress={() => navigate('History')} />}
       </View>
+      <Refusals />
+      {revealed && milestone && <Celebration days={milestone} />}
+      {!day && <Greeting streak={streakBefore} />}
+      {day && (
+        <VerseCards
+          key={day}
+          shown={shown}
+          overline={`${revealed ? 'Today' : weekdayName(day)}’s verse`}
+          fresh={fresh}
+        />
+      )}
       {verse &&
         (revealed ? (
           <NotesOnVerse verse={verse} />
@@ -123,9 +106,10 @@ export function TodayScreen(): ReactElement {
           <WriteButton verse={verse} label={`Write on ${weekdayName(verse.date)}’s verse`} variant="outlined" compact />
         ))}
       {!revealed && planned && <CoffeeCard key={attempt} reference={planned.reference} onServed={serve} />}
-      {!revealed && !planned && <NothingToPour known={planned === null} />}
-      {belowDrawn && <GroupsCard />}
-      {pulled && <WeekStrip today={today} caption={revealed ? best : encouragement(streakBefore)} />}
+      {!revealed && !planned && !noVerse && <Skeleton height={380} />}
+      {noVerse && <NoVerseCard why={online ? 'unwritten' : 'offline'} />}
+      {(belowDrawn || noVerse) && <GroupCards />}
+      {pulled && <WeekStrip today={today} caption={encouragement(revealed ? streak : streakBefore)} />}
       {belowDrawn && verse && <OlderEntry verse={verse} />}
       <KeptVersesRow />
       {belowDrawn && (
@@ -138,8 +122,6 @@ export function TodayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  main: { gap: space.md },
-  write: { minHeight: sizes.control },
   top: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   date: { flex: 1 },
 });

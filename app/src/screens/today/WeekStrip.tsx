@@ -7,11 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useReadingStreak } from '@/hooks/useReading';
 import { useReading } from '@/store/reading/reads';
 import { colors, LABEL_GROWTH, radius, sizes, space } from '@/theme';
 import { useFirstDay } from '@/components/reading/useFirstDay';
-import { recentMornings, weekdayName } from '@/components/reading/wording';
+import { weekdayName } from '@/components/reading/wording';
 
 interface DayProps {
   day: Day;
@@ -54,14 +53,11 @@ const DayMark = memo(function DayMark({ day, read, isToday, opens }: DayProps): 
 });
 
 /** The last seven days, ending today. Each past one opens its verse, and the line beneath them opens his history. */
-export function WeekStrip({ today, caption }: { today: Day; caption?: string }): ReactElement {
+export function WeekStrip({ today, caption }: { today: Day; caption: string }): ReactElement {
   const { navigate } = useNavigation();
   const reads = useReading((reading) => reading.reads);
   const firstDay = useFirstDay();
-  const { recentDays } = useReadingStreak();
   const days = Array.from({ length: 7 }, (_, index) => addDays(today, index - 6));
-  const summary = `Read on ${days.filter((day) => day in reads).length} of the last 7 days.`;
-  const lately = recentDays > 0 && recentMornings(recentDays);
   return (
     <Card testID="week-strip" style={styles.card}>
       <View style={styles.row}>
@@ -76,24 +72,14 @@ export function WeekStrip({ today, caption }: { today: Day; caption?: string }):
         ))}
       </View>
       <Touchable
-        aria-label={[summary, lately && `${lately}.`, caption].filter(Boolean).join(' ')}
         accessibilityHint="Opens your reading history"
         onPress={() => navigate('History')}
-        style={styles.summary}
+        style={[styles.row, styles.summary]}
       >
-        {lately && (
-          <View style={styles.row}>
-            <Text variant="small" color="secondary" align="center" style={styles.shrinking}>
-              {lately}
-            </Text>
-            <ChevronRight size={16} color={colors.muted} />
-          </View>
-        )}
-        {caption && (
-          <Text variant="small" color={lately ? 'muted' : 'secondary'} align="center">
-            {caption}
-          </Text>
-        )}
+        <Text variant="small" color="secondary" align="center" style={styles.shrinking}>
+          {caption}
+        </Text>
+        <ChevronRight size={16} color={colors.muted} />
       </Touchable>
     </Card>
   );
@@ -108,6 +94,6 @@ const styles = StyleSheet.create({
   due: { borderWidth: 1, borderColor: colors.gold, borderStyle: 'dashed' },
   dot: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.hairline },
   missed: { backgroundColor: colors.muted },
-  summary: { minHeight: sizes.touch, justifyContent: 'center', padding: 10, borderRadius: radius.md },
+  summary: { minHeight: sizes.touch, padding: 10, borderRadius: radius.md },
   shrinking: { flexShrink: 1 },
 });

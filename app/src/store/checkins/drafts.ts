@@ -12,16 +12,16 @@ const sheetFieldsSchema = z.object({
   note: z.string(),
   photo: checkInPhotoSchema.nullable(),
   askPrayer: z.boolean(),
-  /** The groups that he has given, or refused, his note and photo. */
-  shareWith: z.record(z.string(), z.boolean()),
-  /** The groups that he picked for his request for prayer. */
-  prayWith: z.array(z.string()),
+  /** In the sheet for several groups, those that get his note, photo and request. Null until he has begun one. */
+  audience: z.array(z.string()).nullable(),
 });
 export type SheetFields = z.infer<typeof sheetFieldsSchema>;
 
+/** The one sheet that a draft belongs to. */
 const sheetOriginSchema = z.object({
   date: z.string(),
-  groupIds: z.array(z.string()),
+  /** Absent in the sheet for several groups. */
+  groupId: z.string().optional(),
   /** For an edit: the check-in, with the note and photo that it had when he began. */
   edits: z.object({ id: z.string(), note: z.string().nullable(), photo: z.string().nullable() }).optional(),
 });

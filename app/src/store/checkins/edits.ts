@@ -12,6 +12,7 @@ import {
   contentOf,
   isUnapplied,
   photoName,
+  postedPhoto,
   type CheckInContent,
   type KeptPhoto,
   type QueuedCheckIn,
@@ -62,20 +63,31 @@ export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckI
   };
 }
 
-/** Replaces or removes this photo in every waiting check-in. Edit times move by only 1 ms, to keep their order. */
-export function replaceWaitingPhoto({ name }: KeptPhoto, photo: KeptPhoto | null): Promise<void> {
+/** Changes every waiting check-in that carries this photo. Edit times move by only 1 ms, to keep their order. */
+function changeWaiting({ name }: KeptPhoto, change: (queued: QueuedCheckIn) => Partial<QueuedCheckIn>): Promise<void> {
   const held = [...checkInWrites.waiting().values()].filter(
     (write) => !isUnapplied(write) && write.payload.photo && photoName(write.payload.photo) === name,
   );
   return checkInWrites.add(
     held.map(({ payload }) => ({
       ...payload,
-      photo,
+      ...change(payload),
       seen: payload.seen && alsoSeen(payload.seen, payload),
       updatedAt: toInstant(Date.parse(payload.updatedAt) + 1),
     })),
   );
 }
+
+export const replaceWaitingPhoto = (old: KeptPhoto, photo: KeptPhoto): Promise<void> =>
+  changeWaiting(old, () => ({ photo }));
+
+/** Sends the check-ins that wait for this photo without it. An edit of `stored` leaves the posted photo as it is. */
+export const giveUpPhoto = (photo: KeptPhoto, stored: CheckIn | null): Promise<void> =>
+  changeWaiting(photo, ({ id, isEdit, changed }) =>
+    isEdit && id === stored?.id
+      ? { photo: postedPhoto(stored), changed: changed.filter((field) => field !== 'photo') }
+      : { photo: null },
+  );
 
 /** The content other than habits that a write fills in. Undefined unless it has a note or a photo. */
 export function writingOf(queued: QueuedCheckIn): Partial<CheckInContent> | undefined {

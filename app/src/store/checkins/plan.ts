@@ -1,33 +1,52 @@
 import { checkInNoteSchema, NO_CONTENT } from '@mens-social/core/checkins/content';
-import { doneHabits, NOTHING_TO_POST, type DoneHabit } from '@mens-social/core/checkins/schemas';
-import type { GroupHabit } from '@mens-social/core/groups/schemas';
+import { NOTHING_TO_POST, totalPoints, type DoneHabit } from '@mens-social/core/checkins/schemas';
+import type { Group } from '@mens-social/core/groups/schemas';
+import { asksForCheckIn, offeredHabits, weekCounts, type WeekCount } from '@mens-social/core/groups/scoring';
 import type { SheetFields } from './drafts';
 import { ownCheckIn, type CheckInSlot } from './edits';
 import type { CheckInContent } from './shapes';
+import { waitingDays } from './writes';
 
-/** A group as the sheet offers it. */
+/** A group as the sheet offers it on one day. */
 export interface SheetGroup {
   id: string;
   name: string;
-  habits: DoneHabit[];
   slot: CheckInSlot;
+  /** Those that would score, and any that his check-in already has. */
+  habits: DoneHabit[];
+  /** His per-week habits, counted on the other days of that week. */
+  otherDays: WeekCount[];
+  reading?: { habitId: string; passage: string };
+  rests: boolean;
 }
 
-/** It offers the group's habits, and any retired one that his check-in already has. */
-export function sheetGroup(slot: CheckInSlot, groupHabits: GroupHabit[]): SheetGroup {
-  const recorded = ownCheckIn(slot)?.habits ?? [];
-  const offered = groupHabits.filter(({ id, active }) => active || recorded.some((habit) => habit.id === id));
-  const habits = doneHabits(
-    offered.map(({ id }) => id),
-    groupHabits,
-    recorded,
-  );
-  return { id: slot.groupId, name: slot.groupName, habits, slot };
+export function sheetGroup(group: Group, slot: CheckInSlot): SheetGroup {
+  const { date } = slot;
+  const withoutThisDay = [...waitingDays(group.id), { date, habits: [] }];
+  const habitId = group.habits.find(({ active, reading }) => active && reading)?.id;
+  const passage = group.readings?.find((reading) => reading.date === date)?.passages.join('; ');
+  return {
+    id: group.id,
+    name: group.name,
+    slot,
+    habits: offeredHabits(group, date, [...withoutThisDay, { date, habits: ownCheckIn(slot)?.habits ?? [] }]),
+    otherDays: weekCounts(group, date, withoutThisDay),
+    reading: habitId && passage ? { habitId, passage } : undefined,
+    rests: !asksForCheckIn(group, date, withoutThisDay),
+  };
 }
+
+/** A sheet for one group edits its check-in. A sheet for several shows the habits of those that have none yet. */
+export const groupsToTick = (groups: SheetGroup[]): SheetGroup[] =>
+  groups.length === 1 ? groups : groups.filter(({ slot }) => !ownCheckIn(slot));
+
+export const tickedHabits = ({ id, habits }: SheetGroup, { ticks }: SheetFields): DoneHabit[] =>
+  habits.filter((habit) => ticks[id]?.includes(habit.id));
 
 /** What sending the sheet would do. */
 export interface SheetPlan {
   posts: { group: SheetGroup; content: CheckInContent }[];
+  points: number;
   /** Whether he has a note, photo or request to share, and the groups that it is for. */
   shares: boolean;
   audience: SheetGroup[];
@@ -35,32 +54,51 @@ export interface SheetPlan {
   problem?: string;
 }
 
-/**
- * Points go where he ticked a habit. The note and photo follow them, or with no tick go to every group, unless he says
- * otherwise. With a request for prayer they go only where he picks.
- */
+type Writing = Omit<CheckInContent, 'habits'>;
+
+export const joinNotes = (...notes: (string | null | undefined)[]): string =>
+  [...new Set(notes)].filter(Boolean).join('\n');
+
+/** A check-in that he has already made, with this added to it. */
+const withAdded = (made: CheckInContent, { note, photo, askPrayer }: Writing): CheckInContent => ({
+  habits: made.habits,
+  note: joinNotes(made.note, note) || null,
+  photo: made.photo ?? photo,
+  askPrayer: made.askPrayer || askPrayer,
+});
+
+/** Points go to the groups where he ticked a habit. His note, photo and request go to their audience alone. */
 export function planSheet(groups: SheetGroup[], fields: SheetFields): SheetPlan {
-  const { ticks, photo, askPrayer, shareWith, prayWith } = fields;
   const parsed = checkInNoteSchema.safeParse(fields.note);
-  const note = (parsed.data ?? fields.note) || null;
-  const done = ({ id, habits }: SheetGroup): DoneHabit[] => habits.filter((habit) => ticks[id]?.includes(habit.id));
-  const ticked = groups.filter((group) => done(group).length > 0);
-  const audience = groups.filter((group) =>
-    askPrayer ? prayWith.includes(group.id) : (shareWith[group.id] ?? (ticked.length === 0 || ticked.includes(group))),
-  );
-  const posts = groups.flatMap((group) => {
-    const shared = audience.includes(group) ? { note, photo, askPrayer } : NO_CONTENT;
-    return ticked.includes(group) || shared.note ? { group, content: { ...shared, habits: done(group) } } : [];
-  });
-  const shares = !!note || !!photo || askPrayer;
+  const writing = { note: (parsed.data ?? fields.note) || null, photo: fields.photo, askPrayer: fields.askPrayer };
+  const shares = !!writing.note || !!writing.photo || writing.askPrayer;
+  const audience = groups.length === 1 ? groups : groups.filter(({ id }) => fields.audience?.includes(id));
+  const tickable = groupsToTick(groups);
+  const posts: SheetPlan['posts'] = [];
+  const problems: string[] = [];
+  let points = 0;
 
-  function findProblem(): string | undefined {
-    if (shares && audience.length === 0)
-      return askPrayer ? 'Choose the groups to ask for prayer.' : 'Choose a group to see your note or photo.';
-    if (posts.length === 0) return NOTHING_TO_POST;
-    const bare = shares && !note && audience.find((group) => !ticked.includes(group));
-    return bare ? `Tick a habit for ${bare.name}, or add a note.` : undefined;
+  if (shares && audience.length === 0)
+    problems.push(
+      writing.askPrayer ? 'Choose the groups to ask for prayer.' : 'Choose a group to see your note or photo.',
+    );
+  for (const group of groups) {
+    const getsWriting = shares && audience.includes(group);
+    const made = tickable.includes(group) ? undefined : ownCheckIn(group.slot);
+    if (!made) {
+      const content = { ...(getsWriting ? writing : NO_CONTENT), habits: tickedHabits(group, fields) };
+      points += totalPoints(content.habits);
+      if (content.habits.length > 0 || content.note) posts.push({ group, content });
+      else if (getsWriting) problems.push(`Tick a habit for ${group.name}, or add a note.`);
+    } else if (getsWriting) {
+      const content = withAdded(made, writing);
+      posts.push({ group, content });
+      if (made.photo && writing.photo) problems.push(`Your check-in in ${group.name} already has a photo.`);
+      if (!checkInNoteSchema.safeParse(content.note ?? '').success)
+        problems.push(`This is too long to add to the note that ${group.name} already has.`);
+    }
   }
+  if (posts.length === 0) problems.push(NOTHING_TO_POST);
 
-  return { posts, shares, audience, noteProblem: parsed.error?.issues[0]?.message, problem: findProblem() };
+  return { posts, points, shares, audience, noteProblem: parsed.error?.issues[0]?.message, problem: problems[0] };
 }

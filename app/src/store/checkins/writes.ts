@@ -6,6 +6,7 @@ import {
   type SavedCheckIn,
 } from '@mens-social/core/checkins/schemas';
 import type { Day } from '@mens-social/core/days';
+import type { TickedDay } from '@mens-social/core/groups/scoring';
 import { UNKNOWN_PHOTO } from '@mens-social/core/media';
 import { z } from 'zod';
 import { postCheckIn, withdrawCheckIn } from '@/api/checkins';
@@ -134,6 +135,15 @@ export const checkInWrites = createWrites<QueuedCheckIn>({
 export function hasQueuedCheckIn(waiting: WaitingWrites<QueuedCheckIn>, groupId: string, date: Day): boolean {
   const write = waiting.get(checkInRecord({ groupId, date }));
   return write !== undefined && write.state !== 'refused';
+}
+
+/** The habits on his check-ins that are on their way to a group. One that he is taking back has none. */
+export function waitingDays(groupId: string): TickedDay[] {
+  const withdrawn = [...withdrawals.waiting().values()].map(({ payload }) => ({ ...payload, habits: [] }));
+  const queued = [...checkInWrites.waiting().values()].flatMap(({ state, payload }) =>
+    state === 'refused' ? [] : payload,
+  );
+  return [...withdrawn, ...queued].filter((day) => day.groupId === groupId);
 }
 
 export const checkInsPart = joinParts(checkInWrites, withdrawals, useLostPhotos, photoUploads, sentCopies);
