@@ -61,7 +61,7 @@ export function RootStack(): ReactElement {
           key={name}
           name={name as keyof RootRoutes}
           getComponent={getScreen as () => ComponentType}
-          getId={subjectOf}
+          getId={isSheet(name) ? undefined : subjectOf}
           options={isSheet(name) ? SHEET : undefined}
         />
       ))}

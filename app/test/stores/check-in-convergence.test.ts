@@ -43,6 +43,7 @@ test('across three phones every note and photo is posted, still offered, or was 
         serial += 1;
         await phone.fill(shown, {
           ticks: Object.fromEntries(shown.map((one) => [one.id, [one[step.habit]]])),
+          audience: shown.map(({ id }) => id),
           ...{ new: { note: `Note ${serial}` }, none: { note: '' } }[step.note],
           ...{ new: { photo: serial }, none: { photo: null } }[step.photo],
         });

@@ -78,7 +78,7 @@ test('the waiting check-in, photos and drafts of release 1.0 open whole, and can
 
   expect([...phone.stores.commentDrafts.all().values()]).toMatchObject([{ changes: { text: 'Half a comment' } }]);
   const [{ origin }] = phone.stores.listDrafts();
-  await phone.send([await ok(sam.get(`/groups/${origin.groupIds[0]}`))]);
+  await phone.send([await ok(sam.get(`/groups/${origin.groupId}`))]);
   await phone.deliver();
   const posted = (await ok(sam.get('/groups'))).items.flatMap(({ todayCheckIn }) => todayCheckIn ?? []);
   expect(posted.map(({ note, photo }) => [note, photo.width]).sort()).toEqual([

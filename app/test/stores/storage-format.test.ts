@@ -9,6 +9,7 @@ async function loadStores() {
   vi.doMock('@/platform/photo-files', () => ({ keptPhotoUri: async () => null }));
   return {
     ...(await import('@/store/checkins/drafts')),
+    ...(await import('@/store/checkins/sheet')),
     ...(await import('@/store/checkins/writes')),
     ...(await import('@/queries/groups')),
     ...(await import('@/store/habits')),
@@ -67,6 +68,24 @@ test('what a phone stored in format 2 opens whole', async () => {
   expect(Object.keys(stores.useReading.getState().reads)).toHaveLength(2);
   const drafts = [stores.noteDrafts, stores.checkInDrafts, stores.commentDrafts].map((kind) => kind.all().size);
   expect([drafts, spine.unsentCount(), storage.get('device:error-log')]).toEqual([[3, 1, 1], 2, undefined]);
+});
+
+test.each([
+  ['one group’s sheet', ['a'], { ticks: { a: ['run'] } }, ['a']],
+  ['one group’s sheet, as a request', ['a'], { askPrayer: true, prayWith: ['a'] }, ['a']],
+  ['two sheets, with a later tick', ['a', 'b'], { ticks: { b: ['run'] } }, []],
+  ['two sheets, with one group picked', ['a', 'b'], { shareWith: { a: true, b: false } }, ['a']],
+  ['two sheets, as a request', ['a', 'b'], { ticks: { b: ['run'] }, askPrayer: true, prayWith: ['a'] }, ['a']],
+  ['a sheet that has since been sent elsewhere', ['b'], { ticks: { a: ['run'], b: ['run'] } }, []],
+  ['a group that he refused it', ['a'], { shareWith: { a: false } }, []],
+])('a format 2 draft from %s keeps its words, for no group that he did not mean', async (_, groupIds, more, meant) => {
+  const key = Object.keys(format2).find((name) => name.includes(':draft:checkin:'));
+  const stored = JSON.parse(format2[key]);
+  const draft = { ...stored, origin: { ...stored.origin, groupIds }, changes: { ...stored.changes, ...more } };
+  const { stores } = await offlinePhoneHolding({ ...format2, [key]: JSON.stringify(draft) });
+  const [opened] = stores.listDrafts();
+  expect(opened).toMatchObject({ origin: { date: stored.origin.date }, changes: stored.changes });
+  expect(stores.meantFor(opened)).toEqual(meant);
 });
 
 test('storage from a newer release is left untouched, and he is told to update', async () => {

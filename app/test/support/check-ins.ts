@@ -29,7 +29,7 @@ export async function checkInPhone(server, man, holding = { storage: {}, files: 
       ...(await import('@/store/checkins/writes')),
       ...(await import('@/store/checkins/kept-photos')),
     };
-    stores.checkInStored.on((saved) => known.set(saved.groupId, saved.deleted ? null : saved));
+    stores.checkInStored.on((saved) => known.set(`${saved.groupId}/${saved.date}`, saved.deleted ? null : saved));
     return stores;
   });
   for (const [key, value] of Object.entries<string>(holding.storage)) phone.storage.set(key, value);
@@ -37,21 +37,21 @@ export async function checkInPhone(server, man, holding = { storage: {}, files: 
   await phone.signIn(man.email, man.password);
 
   const writes = () => [...phone.stores.checkInWrites.waiting().values()];
-  function slot({ id: groupId, name: groupName }) {
-    const date = phone.spine.today();
+  const today = () => phone.spine.today();
+  function slot({ id: groupId, name: groupName }, date = today()) {
     const write = phone.stores.checkInWrites.waiting().get(`${groupId}/${date}`);
-    const stored = known.get(groupId)?.date === date ? known.get(groupId) : null;
-    return { userId: man.id, groupId, groupName, date, stored, write };
+    return { userId: man.id, groupId, groupName, date, stored: known.get(`${groupId}/${date}`) ?? null, write };
   }
-  const scope = (groups) => ({
-    date: phone.spine.today(),
-    groups: groups.map((group) => phone.stores.sheetGroup(slot(group), group.habits)),
+  const scope = (groups, date = today()) => ({
+    date,
+    groups: groups.map((group) => phone.stores.sheetGroup(group, slot(group, date))),
   });
-  async function fill(groups, { photo, ...fields }) {
-    await phone.stores.changeSheet(scope(groups), { ...fields, ...(photo === null && { photo }) });
+  const sheet = (groups, date = today()) => phone.stores.readSheet(scope(groups, date));
+  async function fill(groups, { photo, ...fields }, date = today()) {
+    await phone.stores.changeSheet(scope(groups, date), { ...fields, ...(photo === null && { photo }) });
     if (!photo) return;
     await phone.stores.adoptPhoto(man.id, { uri: String(photo), width: photo, height: 8 }, (kept) =>
-      phone.stores.changeSheet(scope(groups), { photo: kept }),
+      phone.stores.changeSheet(scope(groups, date), { photo: kept }),
     );
   }
 
@@ -61,11 +61,12 @@ export async function checkInPhone(server, man, holding = { storage: {}, files: 
     slot,
     scope,
     fill,
-    sheet: (groups) => phone.stores.readSheet(scope(groups)),
-    look: async (group) => void known.set(group.id, (await ok(man.get(group.path))).todayCheckIn),
-    async send(groups, fields = {}) {
-      await fill(groups, fields);
-      await phone.stores.sendSheet(scope(groups));
+    sheet,
+    plan: (groups, date = today()) => phone.stores.planSheet(scope(groups, date).groups, sheet(groups, date).fields),
+    look: async (group) => void known.set(`${group.id}/${today()}`, (await ok(man.get(group.path))).todayCheckIn),
+    async send(groups, fields = {}, date = today()) {
+      await fill(groups, fields, date);
+      await phone.stores.sendSheet(scope(groups, date));
     },
     /** Connects, and waits for the server's verdict on every write. */
     async deliver() {

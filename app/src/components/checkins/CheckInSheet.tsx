@@ -19,7 +19,7 @@ import { SheetHeader } from './SheetHeader';
 import { useCheckInForm } from './useCheckInForm';
 import type { SheetRequest } from './useSheetDay';
 
-/** The height of a sheet for one group, where the screen has room. It is fixed, so that its rows never move. */
+/** The sheet's height never follows its content, so its rows stay still when a toast or a message comes or goes. */
 const ONE_GROUP_HEIGHT = 740;
 
 interface Props extends SheetRequest {
@@ -38,7 +38,7 @@ export function CheckInSheet({ onClosed, ...request }: Props): ReactElement {
   const slideAway = useCallback(() => setClosing(true), []);
   const form = useCheckInForm(request, slideAway);
   const room = useWindowDimensions().height - top - space.sm;
-  const height = form.scope.groups.length > 1 ? room : Math.min(room, ONE_GROUP_HEIGHT);
+  const height = request.groupId ? Math.min(room, ONE_GROUP_HEIGHT) : room;
   const snapPoints = useMemo(() => [height], [height]);
 
   useEffect(() => {

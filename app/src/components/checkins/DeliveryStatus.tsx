@@ -13,7 +13,7 @@ import { pickPhoto, UNREADABLE_PHOTO } from '@/platform/photo-picker';
 import { useCheckInDays } from '@/queries/check-in-days';
 import { discardPost } from '@/queries/feed-actions';
 import type { Post } from '@/queries/feed-posts';
-import { giveUpPhoto, insistOn, replaceWaitingPhoto, writingOf } from '@/store/checkins/edits';
+import { insistOn, replaceWaitingPhoto, writingOf } from '@/store/checkins/edits';
 import { isUnapplied, type KeptPhoto } from '@/store/checkins/shapes';
 import { keepAsDraft } from '@/store/checkins/sheet';
 import { checkInRecord, checkInWrites, markPhotoLost, useLostPhotos, useUploadProgress } from '@/store/checkins/writes';
@@ -87,7 +87,7 @@ function Undelivered({ post, write }: { post: Post; write: NonNullable<Post['wri
   const reuseLabel = writing && `Use its ${writingInWords(writing)}`;
   const keepsCard = post.stored !== null && (queued.isEdit || isUnapplied(write));
   const discard = offer('Discard', () => confirmDiscard(post, keepsCard));
-  const withoutPhoto = photo ? [offer('Post without photo', () => giveUpPhoto(photo, post.stored))] : [];
+  const withoutPhoto = photo ? [offer('Post without photo', () => replaceWaitingPhoto(photo, null, post.stored))] : [];
   const refused = { icon: CircleAlert, title: 'Not posted', message: write.refusal, discard };
 
   if (state === 'waiting') {

@@ -68,11 +68,11 @@ function Source(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xs },
-  preview: { width: 84, height: 72, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
+  preview: { width: 64, height: 64, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.fill },
   working: { flex: 1, backgroundColor: colors.scrim },
   remove: { width: sizes.touch, height: sizes.touch, alignSelf: 'flex-end', alignItems: 'flex-end', padding: 6 },
   cross: { padding: 5, borderRadius: radius.pill, backgroundColor: colors.dock },
-  source: { flexGrow: 1, paddingHorizontal: 12 },
+  source: { flexGrow: 1, paddingHorizontal: space.sm },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

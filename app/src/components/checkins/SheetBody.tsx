@@ -49,13 +49,13 @@ export function SheetBody({ footerHeight }: { footerHeight: number }): ReactElem
             {groupsToTick(groups).map((group) => (
               <GroupHabits key={group.id} group={group} />
             ))}
-            {!forOneGroup && date === today && <OwnHabits date={date} onTick={form.noteOwnTick} />}
             <Growing onGrown={reveal}>
               <PhotoField photo={form.fields.photo} choice={form.photoChoice} />
             </Growing>
             <Growing onGrown={reveal}>
               <Sharing />
             </Growing>
+            {!forOneGroup && date === today && <OwnHabits date={date} onTick={form.noteOwnTick} />}
           </>
         )}
       </View>
@@ -63,7 +63,7 @@ export function SheetBody({ footerHeight }: { footerHeight: number }): ReactElem
   );
 }
 
-/** Says where it starts whenever it grows, since what is new in it may have landed under the pinned footer. */
+/** Reports its top whenever it grows, so that the sheet can scroll what is new out from under the footer. */
 function Growing({ onGrown, children }: { onGrown: (top: number) => void; children: ReactNode }): ReactElement {
   const height = useRef(Infinity);
   return (

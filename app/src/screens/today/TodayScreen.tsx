@@ -28,18 +28,21 @@ import { ReminderInvitation } from './ReminderInvitation';
 import { StreakFlame } from './StreakFlame';
 import { useLingeringDay } from './useLingeringDay';
 import { useServing } from './useServing';
+import { ReadOnRow } from '@/components/reading/ReadOnRow';
 import { VerseCards } from '@/components/reading/VerseCards';
 import { WeekStrip } from './WeekStrip';
 import { dayHeading, encouragement, weekdayName } from '@/components/reading/wording';
 import { WriteButton } from '@/components/reading/WriteButton';
 
-function KeptVersesRow(): ReactElement | null {
+function BibleRows(): ReactElement {
   const { navigate } = useNavigation();
-  const count = useKeptVerses((verses) => verses.length);
-  if (count === 0) return null;
+  const kept = useKeptVerses((verses) => verses.length);
   return (
     <RowGroup>
-      <Row icon={Bookmark} label="Kept verses" value={String(count)} onPress={() => navigate('KeptVerses')} />
+      <ReadOnRow />
+      {kept > 0 && (
+        <Row icon={Bookmark} label="Kept verses" value={String(kept)} onPress={() => navigate('KeptVerses')} />
+      )}
     </RowGroup>
   );
 }
@@ -111,7 +114,7 @@ export function TodayScreen(): ReactElement {
       {(belowDrawn || noVerse) && <GroupCards />}
       {pulled && <WeekStrip today={today} caption={encouragement(revealed ? streak : streakBefore)} />}
       {belowDrawn && verse && <OlderEntry verse={verse} />}
-      <KeptVersesRow />
+      <BibleRows />
       {belowDrawn && (
         <InstallOffer>
           <ReminderInvitation />

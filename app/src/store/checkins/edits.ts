@@ -63,31 +63,27 @@ export function writeFor({ stored, write, ...day }: CheckInSlot, content: CheckI
   };
 }
 
-/** Changes every waiting check-in that carries this photo. Edit times move by only 1 ms, to keep their order. */
-function changeWaiting({ name }: KeptPhoto, change: (queued: QueuedCheckIn) => Partial<QueuedCheckIn>): Promise<void> {
+/**
+ * Replaces this photo in every waiting check-in. With no replacement, an edit of `stored` goes back to the photo that
+ * is posted there, and any other has none. Edit times move by only 1 ms, to keep their order.
+ */
+export function replaceWaitingPhoto(
+  { name }: KeptPhoto,
+  photo: KeptPhoto | null,
+  stored?: CheckIn | null,
+): Promise<void> {
   const held = [...checkInWrites.waiting().values()].filter(
     (write) => !isUnapplied(write) && write.payload.photo && photoName(write.payload.photo) === name,
   );
   return checkInWrites.add(
     held.map(({ payload }) => ({
       ...payload,
-      ...change(payload),
+      photo: photo ?? (payload.isEdit && payload.id === stored?.id ? postedPhoto(stored) : null),
       seen: payload.seen && alsoSeen(payload.seen, payload),
       updatedAt: toInstant(Date.parse(payload.updatedAt) + 1),
     })),
   );
 }
-
-export const replaceWaitingPhoto = (old: KeptPhoto, photo: KeptPhoto): Promise<void> =>
-  changeWaiting(old, () => ({ photo }));
-
-/** Sends the check-ins that wait for this photo without it. An edit of `stored` leaves the posted photo as it is. */
-export const giveUpPhoto = (photo: KeptPhoto, stored: CheckIn | null): Promise<void> =>
-  changeWaiting(photo, ({ id, isEdit, changed }) =>
-    isEdit && id === stored?.id
-      ? { photo: postedPhoto(stored), changed: changed.filter((field) => field !== 'photo') }
-      : { photo: null },
-  );
 
 /** The content other than habits that a write fills in. Undefined unless it has a note or a photo. */
 export function writingOf(queued: QueuedCheckIn): Partial<CheckInContent> | undefined {
