@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import type { Phone } from './support/fixtures';
 import { addPhoto, expect, habit, ok, openSheet, sheet, submit, test, type Runners } from './support/group-feed';
 import { inspect } from './support/inspect';
+import { setPin } from './support/notebook-steps';
 
 /** Puts Sam in two more of Dan's groups, and gives the function that reads his check-ins in all three. */
 async function threeGroups({ dan, sam, group }: Runners) {
@@ -162,6 +163,53 @@ test('no row of the sheet moves when a toast ends, and an entry that is too long
   await sam.page.getByRole('dialog').last().getByText(long).tap();
   await expect(sam.field('Note (optional)')).toHaveValue(long);
   await expect(sam.text('The note is 49 characters too long (200 at most).')).toBeVisible();
+});
+
+test('a locked notebook offers the sheet nothing', async ({ runners, openPhone }) => {
+  await ok(runners.sam.post('/notes', { text: 'Call Dad.' }));
+  const sam = await openPhone(runners.sam);
+  await sam.openTab('Notebook');
+  await setPin(sam, '2580');
+  await sam.launch();
+  await sam.serveCoffee();
+  await openSheet(sam);
+  await expect(sam.button('Use what I wrote today')).toBeHidden();
+});
+
+test('Done on the passage ticks its habit, and Back from the passage loses nothing', async ({ runners, openPhone }) => {
+  const { dan, group } = runners;
+  await ok(dan.patch(`/groups/${group.id}/habits/${group.habits[0].id}`, { perWeek: 3 }));
+  await ok(dan.patch(`/groups/${group.id}/habits/${group.habits[1].id}`, { reading: 'Psalms 1-30' }));
+  const sam = await openPhone(runners.sam);
+  await sam.serveCoffee();
+  await sam.button(/^Today’s passage/).tap();
+  await sam.button('Done · check in').tap();
+  await expect(habit(sam, 'Read')).toBeChecked();
+  await habit(sam, '0 of 3 this week').tap();
+  await sam.field('Note (optional)').fill('Like a tree');
+
+  await sam.button(/^Open Psalm/).tap();
+  await expect(sam.button('Done · check in')).toBeVisible();
+  await sam.page.goBack();
+  await expect(habit(sam, '1 of 3 this week')).toBeChecked();
+  await sam.button('Close').tap();
+  await inspect(sam, 'today-draft', /^For .?Dawn Runners/);
+  await sam.button('Open').tap();
+  await submit(sam);
+  await expect.poll(() => runners.stored()).toMatchObject([{ points: 15, note: 'Like a tree' }]);
+  await expect(sam.text('Draft, not yet sent')).toBeHidden();
+});
+
+test('with no group, Today offers his own habits until they are done', async ({ server, openPhone }) => {
+  const man = await server.signUp();
+  await ok(man.post('/habits', { name: 'Cold shower', weekdays: [0, 1, 2, 3, 4, 5, 6] }));
+  const phone = await openPhone(man);
+  await phone.serveCoffee();
+  await phone.button('Your habits').tap();
+  await habit(phone, 'Cold shower').tap();
+  await phone.openTab('Today');
+  await expect(phone.button('Write in notebook')).toBeVisible();
+  await expect(phone.button('Your habits')).toBeHidden();
 });
 
 test('Today says that an upload hangs, with the ways out', async ({ runners, openPhone }) => {
