@@ -6,7 +6,7 @@ import { deviceDisk, diskAt } from '@/sync/disk';
 import { draftKey } from '@/sync/drafts';
 import { disksOf, type AccountDisks } from '@/sync/account-parts';
 import { upgradeCachedGroups } from './cached-groups';
-import { moveFeedDrafts, upgradeWaitingCheckIns } from './check-ins';
+import { giveDraftsTheirGroups, moveFeedDrafts, upgradeWaitingCheckIns } from './check-ins';
 import { moveRecords } from './records';
 import { moveScripture } from './scripture';
 
@@ -51,6 +51,7 @@ const STEPS: [format: number, step: (account: AccountDisks) => Promise<void>][] 
   [2, upgradeQueryCache],
   [3, moveScripture],
   [3, removeNotebookGlance],
+  [3, giveDraftsTheirGroups],
   [3, upgradeCachedGroups],
 ];
 const STORAGE_FORMAT = Math.max(...STEPS.map(([format]) => format));

@@ -1,8 +1,7 @@
 import { inline } from '../text';
 import type { UserSettings } from '../accounts/schemas';
 import { isWithinChallenge } from '../groups/challenge';
-import { isDueDay, isDueMostDays } from '../groups/schedule';
-import { weekCounts, type OwnWeek } from '../groups/scoring';
+import { asksForCheckIn, type OwnWeek } from '../groups/scoring';
 import { addDays, localDay, localMoment, type Day } from '../days';
 
 /** Four kinds for this many days stay within the 64 pending notifications that iOS keeps. */
@@ -63,12 +62,8 @@ function verseReminders({ settings, hasRead, hasVerse }: ReminderFacts, day: Day
   return settings.verseReminderOn ? [reminder, ...nudges.filter((nudge) => nudge.time > time)] : nudges;
 }
 
-/** A group with few due days also waits on its rest days, while he is short of a per-week habit. */
-function waitsForHim(group: ReminderGroup, day: Day): boolean {
-  if (!isWithinChallenge(group, day) || group.checkedInOn.includes(day)) return false;
-  if (isDueDay(group, day)) return true;
-  return !isDueMostDays(group, day) && weekCounts(group, day).some(({ done, perWeek }) => done < perWeek);
-}
+const waitsForHim = (group: ReminderGroup, day: Day): boolean =>
+  isWithinChallenge(group, day) && !group.checkedInOn.includes(day) && asksForCheckIn(group, day);
 
 function checkInReminders({ settings, groups }: ReminderFacts, day: Day): DailyReminder[] {
   const waiting = groups.filter((group) => waitsForHim(group, day));

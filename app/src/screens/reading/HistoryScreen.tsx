@@ -62,7 +62,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     setTurned({ month, times: turned.times + 1 });
     page.current?.scrollTo({ y: calendarTop.current - space.xxl });
   };
-  const subtitle = streak.recentDays ? recentMornings(streak.recentDays) : undefined;
+  const subtitle = streak.recentDays ? recentMornings(streak.recentDays, firstDay, today) : undefined;
   return (
     <Screen header={<BackHeader title="Your reading" subtitle={subtitle} />} scrollRef={page}>
       <StatStrip

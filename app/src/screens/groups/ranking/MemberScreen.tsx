@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WaitingLine } from '@/components/checkins/WaitingLine';
 import { Avatar } from '@/components/common/Avatar';
 import { PhotoGrid } from '@/components/checkins/PhotoGrid';
 import { joinedOn, lastSeenLine, useQuietMen } from '@/components/groups/quiet';
@@ -43,6 +44,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
       {(group, finished) =>
         man ? (
           <>
+            <WaitingLine groupId={groupId} />
             <Portrait group={group} man={man} finished={finished} />
             {challengePhase(group, today) !== 'upcoming' && (
               <>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { WaitingLine } from '@/components/checkins/WaitingLine';
 import { QueryView } from '@/components/common/QueryView';
 import { Segmented } from '@/components/common/Segmented';
 import { useRanking } from '@/queries/group-reads';
@@ -26,6 +27,7 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): Re
             value={show === 'whole' ? show : 'week'}
             onChange={(tab) => navigation.setParams({ show: tab })}
           />
+          <WaitingLine groupId={groupId} />
           <QueryView query={ranking}>
             {({ items }) =>
               show === 'whole' ? (
