@@ -1,4 +1,4 @@
-import { checkVerses, parsePassage, PassageError } from './scripture/passage';
+import { typedReferenceSchema } from './notes/references';
 
 /** A stretch of text, which may lead to a web address or to a passage. */
 export interface TextPart {
@@ -24,17 +24,6 @@ function withoutPunctuation(address: string): string {
   return closesSentence ? withoutPunctuation(trimmed.slice(0, -1)) : trimmed;
 }
 
-function referenceOf(written: string): string | undefined {
-  try {
-    const passage = parsePassage(written);
-    checkVerses(passage);
-    return passage.reference;
-  } catch (error) {
-    if (error instanceof PassageError) return undefined;
-    throw error;
-  }
-}
-
 interface Link extends TextPart {
   start: number;
 }
@@ -53,7 +42,7 @@ function referencesIn(text: string): Link[] {
     for (const { index: start } of words) {
       const name = text.slice(start, index);
       if (!/^\d? ?[a-z][a-z .]*$/i.test(name) || ORDINARY_WORD.test(name.replace(/[ .]+$/, ''))) continue;
-      const reference = referenceOf(name + verses);
+      const reference = typedReferenceSchema.safeParse(name + verses).data;
       if (reference) return { start, text: name + verses, reference };
     }
     return [];

@@ -17,7 +17,15 @@ import { rankingState } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { presentNotice } from './notice';
-import { ALL_GROUPS, groupsOf, heldReadings, ownCheckIns, ownTicks, pinnedNotices, recentPrayers } from './overview-queries';
+import {
+  ALL_GROUPS,
+  groupsOf,
+  heldReadings,
+  ownCheckIns,
+  ownTicks,
+  pinnedNotices,
+  recentPrayers,
+} from './overview-queries';
 import type { Scope } from './overview-queries';
 import { presentReading } from './readings';
 import { presentHabit, scheduleOf, storedHabits } from './stored-habits';

@@ -15,7 +15,6 @@ interface Props {
   /** Off when the content is a list that scrolls itself; pad that list with `useContentPadding`. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onScroll?: ScrollViewProps['onScroll'];
   children?: ReactNode;
 }
 
@@ -31,15 +30,7 @@ export function useContentPadding({ floating = false } = {}): { paddingHorizonta
   return { paddingHorizontal: space.gutter, paddingBottom };
 }
 
-export function Screen({
-  header,
-  footer,
-  floating,
-  scroll = true,
-  scrollRef,
-  onScroll,
-  children,
-}: Props): ReactElement {
+export function Screen({ header, footer, floating, scroll = true, scrollRef, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const [lift, setLift] = useState(0);
   const clearance = useBottomClearance();
@@ -58,7 +49,6 @@ export function Screen({
       {scroll ? (
         <FormScrollView
           ref={scrollRef}
-          onScroll={onScroll}
           scrollEventThrottle={16}
           automaticallyAdjustKeyboardInsets={scrollAvoids}
           {...KEYBOARD_SCROLLING}

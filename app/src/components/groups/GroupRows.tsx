@@ -1,6 +1,7 @@
 import { prayerList } from '@mens-social/core/checkins/prayer';
 import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Group } from '@mens-social/core/groups/schemas';
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import BellDot from 'lucide-react-native/icons/bell-dot';
@@ -71,7 +72,7 @@ function useRows({ group, on }: Props): GroupRow[] {
       key: 'reading',
       icon: BookOpen,
       kind: 'Today’s passage',
-      label: reading.passages.join('; '),
+      label: portionTitle(reading.passages),
       onPress: () => navigation.navigate('Chapter', { groupId, date: today }),
     });
 

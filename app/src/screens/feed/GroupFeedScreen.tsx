@@ -20,7 +20,7 @@ import { space } from '@/theme';
 import type { CardContext } from '@/components/feed/card-context';
 import { FeedList } from './FeedList';
 import { FeedTop } from './FeedTop';
-import { WithGroup } from './WithGroup';
+import { WithGroup } from '@/components/groups/WithGroup';
 import { challengeLine } from '@/components/groups/day-wording';
 
 export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactElement {

@@ -5,7 +5,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Row, RowGroup } from '@/components/common/Rows';
-import { Text } from '@/components/common/Text';
+import { LinkedText } from '@/components/common/LinkedText';
 import { useSuggestions } from '@/queries/group-reads';
 import type { ScreenProps } from '@/routes/types';
 import { useToday } from '@/sync/clock';
@@ -24,7 +24,7 @@ export function GroupInfoScreen({ route, navigation }: ScreenProps<'GroupInfo'>)
     <GroupPage groupId={groupId} title="Group info">
       {(group, finished) => (
         <>
-          {group.description ? <Text color="secondary">{group.description}</Text> : null}
+          {group.description ? <LinkedText color="secondary" text={group.description} /> : null}
           {finished ? <WinnerCard group={group} /> : <InviteCard group={group} />}
           <RowGroup>
             <Row icon={Trophy} label="Ranking" onPress={() => navigation.navigate('Ranking', { groupId })} />

@@ -3,9 +3,8 @@ import type { Group } from '@mens-social/core/groups/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { BackHeader } from '@/components/common/Header';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { useGroup } from '@/queries/group-reads';
+import { WithGroup } from '@/components/groups/WithGroup';
 import { useToday } from '@/sync/clock';
 
 interface Props {
@@ -17,12 +16,15 @@ interface Props {
 
 /** A screen about one group. */
 export function GroupPage({ groupId, title, children }: Props): ReactElement {
-  const query = useGroup(groupId);
   const today = useToday();
   return (
-    <Screen header={<BackHeader title={title} subtitle={query.data?.name} />}>
-      <OfflineBanner />
-      <QueryView query={query}>{(group) => children?.(group, groupStatus(group, today) === 'finished')}</QueryView>
-    </Screen>
+    <WithGroup groupId={groupId} title={title}>
+      {(group) => (
+        <Screen header={<BackHeader title={title} subtitle={group.name} />}>
+          <OfflineBanner />
+          {children?.(group, groupStatus(group, today) === 'finished')}
+        </Screen>
+      )}
+    </WithGroup>
   );
 }

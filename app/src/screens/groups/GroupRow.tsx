@@ -2,8 +2,8 @@ import { challengePhase } from '@mens-social/core/groups/challenge';
 import type { Day } from '@mens-social/core/days';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { hasCheckedIn } from '@mens-social/core/groups/ranking';
-import { isDueDay, isDueMostDays } from '@mens-social/core/groups/schedule';
-import { weekCounts } from '@mens-social/core/groups/scoring';
+import { isDueDay } from '@mens-social/core/groups/schedule';
+import { asksForCheckIn, weekCounts } from '@mens-social/core/groups/scoring';
 import { countOf, inline } from '@mens-social/core/text';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -23,7 +23,7 @@ import { Card } from '@/components/common/Card';
 import type { Icon } from '@/components/common/icon';
 import { SwipeRow, type SwipeAction } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
-import { writesOf } from '@/queries/feed-posts';
+import { waitingDays } from '@/queries/feed-posts';
 import { useMe } from '@/store/accounts/account';
 import { checkInWrites, hasQueuedCheckIn } from '@/store/checkins/writes';
 import { useToday } from '@/sync/clock';
@@ -47,15 +47,16 @@ function useStatus(group: Group, today: Day, myId: string): Status {
   if (hasCheckedIn(group, today)) return { icon: CircleCheck, color: 'success', text: 'Checked in today' };
   if (hasQueuedCheckIn(waiting, group.id, today))
     return { icon: CloudUpload, color: 'success', text: 'Checked in, waiting to send' };
-  if (isDueDay(group, today)) return { icon: CircleDashed, color: 'gold', text: 'No check-in yet today' };
+  const queued = waitingDays(group.id);
+  if (!asksForCheckIn(group, today, queued)) return { icon: Moon, color: 'secondary', text: 'Rest day' };
 
-  // With few due days, the weekly numbers are the challenge, so a day is no rest while he is short of one.
-  const queued = writesOf(waiting, group.id).map(({ payload }) => payload);
-  const short = weekCounts(group, today, queued).find(({ done, perWeek }) => done < perWeek);
+  const short = isDueDay(group, today)
+    ? undefined
+    : weekCounts(group, today, queued).find(({ done, perWeek }) => done < perWeek);
   const habit = group.habits.find(({ id }) => id === short?.habitId);
-  return short && habit && !isDueMostDays(group, today)
-    ? { icon: CircleDashed, color: 'gold', text: `${inline(habit.name)}: ${short.done} of ${short.perWeek} this week` }
-    : { icon: Moon, color: 'secondary', text: 'Rest day' };
+  const text =
+    short && habit ? `${inline(habit.name)}: ${short.done} of ${short.perWeek} this week` : 'No check-in yet today';
+  return { icon: CircleDashed, color: 'gold', text };
 }
 
 export function StatusLine({ icon: Glyph, color, text }: Status): ReactElement {

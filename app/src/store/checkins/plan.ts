@@ -2,6 +2,7 @@ import { checkInNoteSchema, NO_CONTENT } from '@mens-social/core/checkins/conten
 import { NOTHING_TO_POST, totalPoints, type DoneHabit } from '@mens-social/core/checkins/schemas';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { asksForCheckIn, offeredHabits, weekCounts, type WeekCount } from '@mens-social/core/groups/scoring';
+import { portionTitle } from '@mens-social/core/scripture/portion';
 import type { SheetFields } from './drafts';
 import { ownCheckIn, type CheckInSlot } from './edits';
 import type { CheckInContent } from './shapes';
@@ -24,14 +25,14 @@ export function sheetGroup(group: Group, slot: CheckInSlot): SheetGroup {
   const { date } = slot;
   const withoutThisDay = [...waitingDays(group.id), { date, habits: [] }];
   const habitId = group.habits.find(({ active, reading }) => active && reading)?.id;
-  const passage = group.readings?.find((reading) => reading.date === date)?.passages.join('; ');
+  const passages = group.readings?.find((reading) => reading.date === date)?.passages;
   return {
     id: group.id,
     name: group.name,
     slot,
     habits: offeredHabits(group, date, [...withoutThisDay, { date, habits: ownCheckIn(slot)?.habits ?? [] }]),
     otherDays: weekCounts(group, date, withoutThisDay),
-    reading: habitId && passage ? { habitId, passage } : undefined,
+    reading: habitId && passages ? { habitId, passage: portionTitle(passages) } : undefined,
     rests: !asksForCheckIn(group, date, withoutThisDay),
   };
 }

@@ -17,7 +17,7 @@ import { haptics } from '@/platform/haptics';
 import { setNotice } from '@/queries/notices';
 import type { ScreenProps } from '@/routes/types';
 import { noticeDrafts } from '@/store/groups/notice-drafts';
-import { WithGroup } from '@/screens/feed/WithGroup';
+import { WithGroup } from '@/components/groups/WithGroup';
 import { NoticeCard } from './NoticeCard';
 import { TakeDown } from './TakeDown';
 

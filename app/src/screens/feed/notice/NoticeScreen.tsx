@@ -17,7 +17,7 @@ import { markActivityRead, useUnreadNotice } from '@/queries/activity';
 import type { ScreenProps } from '@/routes/types';
 import { useMe } from '@/store/accounts/account';
 import { useToday } from '@/sync/clock';
-import { WithGroup } from '@/screens/feed/WithGroup';
+import { WithGroup } from '@/components/groups/WithGroup';
 import { NoticeCard } from './NoticeCard';
 import { TakeDown } from './TakeDown';
 

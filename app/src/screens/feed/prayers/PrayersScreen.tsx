@@ -14,7 +14,7 @@ import { ListHeading } from '@/components/feed/ListHeading';
 import type { ScreenProps } from '@/routes/types';
 import { useToday } from '@/sync/clock';
 import { space } from '@/theme';
-import { WithGroup } from '@/screens/feed/WithGroup';
+import { WithGroup } from '@/components/groups/WithGroup';
 import { PrayerCard } from './PrayerCard';
 
 export function PrayersScreen({ route }: ScreenProps<'Prayers'>): ReactElement {
