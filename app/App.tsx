@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -10,20 +9,25 @@ import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Standstill } from '@/components/common/States';
 import { TextScaleProvider } from '@/hooks/useTextScale';
 import { Navigation } from '@/navigation/Navigation';
+import { makeRoomForKeyboard } from '@/platform/keyboard-room';
+import { closeServedInvitation } from '@/platform/served-invitation';
 import { useAccount } from '@/store/accounts/account';
 import { queryClient } from '@/queries/client';
 import { colors, sizes } from '@/theme';
-import { fontFiles } from '@/theme/font-files';
+import { useFontsReady } from '@/theme/font-files';
 import { PageStyle } from '@/theme/PageStyle';
 
 export function App(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const fontsReady = useFontsReady();
   const accountKnown = useAccount((account) => account.status !== 'loading');
   const problem = useAccount((account) => account.problem);
-  const ready = (accountKnown || Boolean(problem)) && (fontsLoaded || fontError !== null);
+  const ready = fontsReady && (accountKnown || Boolean(problem));
 
+  useEffect(() => makeRoomForKeyboard(), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    closeServedInvitation();
   }, [ready]);
 
   return (

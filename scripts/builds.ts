@@ -4,6 +4,7 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { root, run } from './commands';
+import { writeWebFonts } from './web-fonts';
 
 export function filesUnder(path: string): string[] {
   if (!existsSync(path)) return [];
@@ -69,7 +70,7 @@ export async function exportApp(platform: 'web' | 'ios' | 'android'): Promise<st
 
 async function precompress(file: string): Promise<void> {
   const content = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
   const [brotli, gzipped] = await Promise.all([
     promisify(brotliCompress)(content, { params }),
     promisify(gzip)(content),
@@ -84,7 +85,10 @@ export async function addServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    // Offline, other alphabets are drawn in the system's font.
+    globPatterns: ['**/*.{html,js,css,png,ico,webmanifest}', 'fonts/files/*-latin-[0-9]*'],
+    // These names change with their content, so the worker can take the copy that the page has just fetched.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10e6,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(app|join)?([/?]|$)/],
@@ -100,6 +104,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
 }
 
 export function buildWeb(): Promise<void> {
+  writeWebFonts();
   const inputs = ['src', 'assets', 'public', 'index.ts', 'App.tsx', 'app.json', 'babel.config.js', 'metro.config.js'];
   return whenStale(
     'web',
@@ -110,7 +115,7 @@ export function buildWeb(): Promise<void> {
       await addServiceWorker(exported);
       await Promise.all(
         filesUnder(exported)
-          .filter((file) => /\.(js|css|ttf)$/.test(file))
+          .filter((file) => /\.(js|css)$/.test(file))
           .map(precompress),
       );
       rmSync(join(root, 'dist/web'), { recursive: true, force: true });

@@ -7,6 +7,9 @@ import { join } from 'node:path';
 import { preview } from 'vite';
 import { root } from './commands';
 import { freePort } from './free-port';
+import { writeWebFonts } from './web-fonts';
+
+writeWebFonts();
 
 const host = '127.0.0.1';
 // Not the port of `npm start`, where the browser's service worker would answer with the built app.
@@ -15,7 +18,7 @@ const [serverPort, expoPort] = await Promise.all([freePort(), freePort()]);
 
 /** The app's pages, its code and files, and the sockets of live reload. All else is the server's. */
 const EXPO_PATHS =
-  '^/(app|join|assets|_expo|hot|message|symbolicate|favicon.ico|manifest.webmanifest|icon-.*)?([/?]|$)';
+  '^/(app|join|assets|fonts|browser-check.js|_expo|hot|message|symbolicate|favicon.ico|manifest.webmanifest|icon-.*)?([/?]|$)';
 
 const proxy = await preview({
   configFile: false,

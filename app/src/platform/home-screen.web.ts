@@ -41,7 +41,7 @@ export function watchInstalling(): () => void {
   return () => listening.abort();
 }
 
-/** Asks the browser not to clear his unsent work when space runs short. It may refuse. */
+/** Asks the browser not to clear his unsent work when space runs short. It may refuse, or have no way to be asked. */
 export function keepStorage(): void {
-  if (isSecureContext) void navigator.storage.persist();
+  void navigator.storage?.persist?.();
 }

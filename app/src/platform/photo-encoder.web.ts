@@ -6,7 +6,7 @@ export async function encodePhoto({ uri }: OriginalPhoto, longestSide: number): 
   image.src = uri;
   await image.decode();
   const size = fitWithin({ width: image.naturalWidth, height: image.naturalHeight }, longestSide);
-  const canvas = new OffscreenCanvas(size.width, size.height);
+  const canvas = Object.assign(document.createElement('canvas'), size);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas to draw on.');
   // JPEG has no see-through parts, and a bare canvas would make them black.
@@ -14,6 +14,7 @@ export async function encodePhoto({ uri }: OriginalPhoto, longestSide: number): 
   context.fillRect(0, 0, size.width, size.height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, size.width, size.height);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  const jpeg = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+  if (!jpeg) throw new Error('The browser could not encode the photo.');
   return { uri: URL.createObjectURL(jpeg), ...size };
 }

@@ -1,21 +1,23 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
+import { openTable } from './browser-database';
 
-const photos = createStore('mens-social-photos', 'waiting');
+const photos = openTable('mens-social-photos', 'waiting');
 /** One object URL per kept photo, so that showing it again costs no memory. */
 const urls = new Map<string, string>();
 
 const keyOf = (accountId: string, name: string): string => `${accountId}/${name}`;
 
 export async function keepPhoto(accountId: string, name: string, uri: string): Promise<void> {
-  await set(keyOf(accountId, name), await photoFormPart(uri), photos);
+  // As plain bytes, because in a private session WebKit refuses to store a Blob.
+  await set(keyOf(accountId, name), await (await fetch(uri)).arrayBuffer(), photos);
   urls.set(keyOf(accountId, name), uri);
 }
 
 export async function keptPhotoUri(accountId: string, name: string): Promise<string | null> {
   const key = keyOf(accountId, name);
-  const photo = await get<Blob>(key, photos);
+  const photo = await get<BlobPart>(key, photos);
   if (!photo) return null;
-  const url = urls.get(key) ?? URL.createObjectURL(photo);
+  const url = urls.get(key) ?? URL.createObjectURL(new Blob([photo], { type: 'image/jpeg' }));
   urls.set(key, url);
   return url;
 }

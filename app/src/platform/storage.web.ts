@@ -1,7 +1,8 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { delMany, getMany, keys, setMany } from 'idb-keyval';
+import { openTable } from './browser-database';
 import type { KeyValue } from './key-value';
 
-const table = createStore('mens-social', 'entries');
+const table = openTable('mens-social', 'entries');
 
 export const storage: KeyValue = {
   keys: () => keys<string>(table),

@@ -11,14 +11,22 @@ export interface Disk {
   getMany<Value>(keys: string[], schema: z.ZodType<Value>): Promise<(Value | undefined)[]>;
   /** Every value whose key starts with `prefix`, by the rest of its key. */
   getAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Map<string, Value>>;
-  /** Rejects with a `StorageFullError`. */
+  /** Rejects with a `StorageError`. */
   setMany(entries: [key: string, value: unknown][]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
 
-export class StorageFullError extends ExplainedError {
-  constructor() {
-    super('Not saved: this phone’s storage is full. Free some space and try again.');
+/** How browsers, SQLite, iOS and Android say that there is no room. */
+const NO_ROOM = /QuotaExceeded|is full|ENOSPC|no space|out of space|enough space/i;
+
+/** A write that the phone's storage refused. */
+export class StorageError extends ExplainedError {
+  constructor(cause?: unknown) {
+    super(
+      NO_ROOM.test(String(cause))
+        ? 'Not saved: this phone’s storage is full. Free some space and try again.'
+        : 'Not saved: this phone’s storage is not answering. Try again.',
+    );
   }
 }
 
@@ -60,7 +68,7 @@ export function diskAt(root: string, isOpen: () => boolean = () => true): Disk {
       const encoded = entries.map(([key, value]): [string, string] => [root + key, JSON.stringify(value)]);
       await storage.setMany(encoded).catch((error: unknown) => {
         logError('writing to storage', error);
-        throw new StorageFullError();
+        throw new StorageError(error);
       });
     },
     async removeMany(keys) {

@@ -9,7 +9,6 @@ const RULES = `
   :focus-visible { outline: 2px solid ${colors.text}; outline-offset: 2px; }
   input:focus-visible, textarea:focus-visible, [tabindex='-1']:focus-visible { outline: none; }
   input, textarea { caret-color: ${colors.gold}; }
-  textarea { field-sizing: content; }
   input:autofill { background-clip: text; -webkit-text-fill-color: ${colors.text}; }
 `;
 

@@ -5,9 +5,10 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { PlayfairDisplay_400Regular } from '@expo-google-fonts/playfair-display/400Regular';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import { PlayfairDisplay_700Bold_Italic } from '@expo-google-fonts/playfair-display/700Bold_Italic';
-import { fonts } from './typography';
+import { useFonts } from 'expo-font';
+import { fonts } from './fonts';
 
-export const fontFiles = {
+const FILES = {
   [fonts.regular]: Inter_400Regular,
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
@@ -16,3 +17,9 @@ export const fontFiles = {
   [fonts.serifRegular]: PlayfairDisplay_400Regular,
   [fonts.serifItalic]: PlayfairDisplay_700Bold_Italic,
 };
+
+/** True once the fonts have loaded, or have failed to. */
+export function useFontsReady(): boolean {
+  const [loaded, error] = useFonts(FILES);
+  return loaded || error !== null;
+}

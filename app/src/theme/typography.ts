@@ -1,15 +1,5 @@
 import type { TextStyle } from 'react-native';
-
-/** Each weight is a family of its own, so `fontWeight` is never set: it would fake a bold on top. */
-export const fonts = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
-  serif: 'PlayfairDisplay-Bold',
-  serifRegular: 'PlayfairDisplay-Regular',
-  serifItalic: 'PlayfairDisplay-BoldItalic',
-} as const;
+import { fonts } from './fonts';
 
 const sans = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily,

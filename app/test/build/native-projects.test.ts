@@ -44,9 +44,15 @@ test('iOS starts in a scene, answers to our scheme, and may work in the backgrou
 
 test('iOS can ask only for what the app uses, in our own words', () => {
   const info = plist('Info.plist');
-  expect(matches(info, /NS(\w+)UsageDescription/g)).toEqual(['Camera', 'FaceID', 'PhotoLibrary']);
+  expect(matches(info, /NS(\w+)UsageDescription/g)).toEqual(['Camera', 'FaceID', 'PhotoLibrary', 'PhotoLibraryAdd']);
   expect(info).not.toContain('Allow $(PRODUCT_NAME)');
   expect(plist('.entitlements')).not.toContain('aps-environment');
+});
+
+test('an iOS store build writes a source map, which keeps the debugging tables out of the bundle', () => {
+  const configurations = generated('ios', 'project.pbxproj').split('isa = XCBuildConfiguration;').slice(1);
+  const mapped = configurations.filter((text) => text.includes('SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map"'));
+  expect(mapped.map((text) => /\bname = (\w+)/.exec(text)[1])).toEqual(['Release', 'Release']);
 });
 
 test('the privacy manifest declares no tracking, the libraries’ reasons, and the data that the manual lists', () => {

@@ -11,7 +11,7 @@ const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
   scriptSrc: ["'self'"],
-  // react-native-web and the font loader write style elements.
+  // react-native-web writes style elements.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'blob:', 'data:'],
   connectSrc: ["'self'", 'blob:', 'data:'],
@@ -22,6 +22,9 @@ const CONTENT_POLICY = {
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };
+
+export const hasBrowserBuild = (webRoot: string | undefined): webRoot is string =>
+  webRoot !== undefined && existsSync(join(webRoot, 'index.html'));
 
 /** Serves the app's browser build from `webRoot`, and sets the headers of every page in this scope. */
 export async function pageRoutes(app: App, ctx: Context, webRoot: string | undefined): Promise<void> {
@@ -36,7 +39,7 @@ export async function pageRoutes(app: App, ctx: Context, webRoot: string | undef
 
   const page = { schema: { hide: true }, compress: false } as const;
 
-  if (!webRoot || !existsSync(join(webRoot, 'index.html'))) {
+  if (!hasBrowserBuild(webRoot)) {
     app.get('/', page, () => "Christian Men's Social is running, without its browser build.\n");
     return;
   }
@@ -50,5 +53,5 @@ export async function pageRoutes(app: App, ctx: Context, webRoot: string | undef
       response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });
   const openApp = (_: unknown, reply: FastifyReply): FastifyReply => reply.sendFile('index.html');
-  for (const path of ['/', '/app', '/app/*', '/join/:code']) app.get(path, page, openApp);
+  for (const path of ['/', '/app', '/app/*']) app.get(path, page, openApp);
 }

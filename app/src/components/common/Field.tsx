@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement, type ReactNode, type R
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTextScale } from '@/hooks/useTextScale';
 import { CARET_COLORS } from '@/platform/controls';
+import { useGrowingInput } from '@/platform/growing-input';
 import { colors, fonts, scaledType, typography } from '@/theme';
 import { FieldFrame, useFieldPadding } from './FieldFrame';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const padding = useFieldPadding();
   const scale = useTextScale();
+  const growing = useGrowingInput(rest, scale);
   const look = StyleSheet.flatten([
     styles.input,
     padding,
@@ -67,6 +69,7 @@ export function Field({
         placeholderTextColor={colors.muted}
         {...(next && { enterKeyHint: 'next', blurOnSubmit: false })}
         onSubmitEditing={() => next?.current?.focus()}
+        {...growing}
         {...rest}
         onFocus={(event) => {
           setFocused(true);

@@ -4,7 +4,8 @@ import { colors, fonts, LABEL_GROWTH, radius } from '@/theme';
 import type { PickerInputProps } from './PickerInput';
 
 export function PickerInput({ mode, label, value, min, max, onChange, style }: PickerInputProps): ReactElement {
-  // A half-typed date reads as empty. It stays here until it is whole, and is dropped when the field is left.
+  // What he types stays here until he leaves the field. Given back a value that is saved late, or is half typed and so
+  // empty, the browser would forget the digits before it.
   const [typed, setTyped] = useState<string>();
   const [focused, setFocused] = useState(false);
   const fontSize = 16 * useTextScale(LABEL_GROWTH);
@@ -16,7 +17,7 @@ export function PickerInput({ mode, label, value, min, max, onChange, style }: P
       max={max}
       value={typed ?? value ?? ''}
       onChange={({ target }) => {
-        setTyped(target.value ? undefined : '');
+        setTyped(target.value);
         if (target.value) onChange(target.value);
       }}
       onFocus={() => setFocused(true)}

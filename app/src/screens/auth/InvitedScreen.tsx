@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { INVITATION_WORDS, signUpLabel } from '@mens-social/core/groups/wording';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Invitation, useOffer, WhatTheySee } from '@/components/groups/Invitation';
 import { OpenInApp } from '@/components/groups/OpenInApp';
 import { Screen } from '@/components/common/Screen';
+import { takeEarlyTap } from '@/platform/served-invitation';
 import type { ScreenProps } from '@/routes/types';
 import { acceptInvite, clearInvite, useInviteCode } from '@/store/groups/invite';
 import { space } from '@/theme';
@@ -21,6 +23,10 @@ function Invited({ code, navigation }: ScreenProps<'Welcome'> & { code: string }
     acceptInvite(mode === 'up');
     navigation.push('Welcome', { mode });
   };
+  useEffect(() => {
+    const mode = takeEarlyTap();
+    if (mode) accept(mode);
+  });
   return (
     <Screen>
       <View style={styles.middle}>
@@ -30,8 +36,8 @@ function Invited({ code, navigation }: ScreenProps<'Welcome'> & { code: string }
         <Button label="Continue" onPress={clearInvite} />
       ) : (
         <View style={styles.ways}>
-          <Button label={needsApproval ? 'Sign up and ask to join' : 'Sign up and join'} onPress={() => accept('up')} />
-          <Button variant="outlined" label="I have an account" onPress={() => accept('in')} />
+          <Button label={signUpLabel(needsApproval)} onPress={() => accept('up')} />
+          <Button variant="outlined" label={INVITATION_WORDS.signIn} onPress={() => accept('in')} />
           <WhatTheySee />
           <View style={styles.others}>
             <OpenInApp code={code} />
