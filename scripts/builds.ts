@@ -92,7 +92,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 10e6,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(app|join)?([/?]|$)/],
-    // A page loads all that it uses at its start, so an open one needs nothing more from the release before.
+    // A page loads all its code as it starts, so an open one needs nothing more from the release before.
     skipWaiting: true,
     clientsClaim: true,
     importScripts: ['notification-taps.js'],

@@ -21,7 +21,10 @@ export function writeWebFonts(): void {
     const source = join(root, 'node_modules/@fontsource', typeface);
     const css = readFileSync(join(source, `${style}.css`), 'utf8');
     for (const [file] of css.matchAll(/files\/[\w-]+\.woff2/g)) copyFileSync(join(source, file), join(folder, file));
-    return css.replace(/font-family: .+;/g, `font-family: '${fonts[name as keyof typeof fonts]}';`);
+    // The family's name alone chooses a face, as on a phone. WebKit would pass over one declared as italic.
+    return css
+      .replace(/font-(style|weight): .+;/g, '')
+      .replace(/font-family: .+;/g, `font-family: '${fonts[name as keyof typeof fonts]}';`);
   });
   writeFileSync(join(folder, 'fonts.css'), rules.join('\n'));
 }

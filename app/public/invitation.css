@@ -16,8 +16,10 @@
   overflow-y: auto;
   overflow-wrap: anywhere;
   background:
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 390 520'%3E%3Cpath fill='%23331C68' d='M0 232 38 204 66 216 124 170 152 200 190 192 238 226 284 202 320 228 354 204 390 218V320H0Z'/%3E%3Cpath fill='%23231250' d='M0 254 46 230 92 250 150 234 206 264 262 246 322 262 390 240V320H0Z'/%3E%3Cpath fill='%230D0626' d='M0 282C50 262 104 266 160 280S290 290 390 268V520H0Z'/%3E%3C/svg%3E")
+      top / 100% auto no-repeat,
     radial-gradient(circle at 82% 222px, #b0500f 14px, #772f21 55px, #772f2173 126px, #772f2100 230px),
-    linear-gradient(#0b0626, #1b0e45 120px, #3a1a62 240px, #140a35 320px, #0a0520 500px);
+    linear-gradient(#0b0626, #1b0e45 120px, #3a1a62 240px, #140a35 320px, #0d0626 420px);
   color: #f5f0ff;
   font:
     1rem/1.625 Inter-Regular,
@@ -42,7 +44,7 @@
 #invitation h1 {
   margin: 4px 0;
   font:
-    2.25rem/1.22 PlayfairDisplay-Bold,
+    min(2.25rem, 48px)/1.22 PlayfairDisplay-Bold,
     Georgia,
     serif;
   font-variant-numeric: lining-nums;

@@ -47,8 +47,8 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                     color={ink}
                     numberOfLines={1}
                     adjustsFontSizeToFit
-                    maxFontSizeMultiplier={1.2}
-                    style={[styles.label, narrow && styles.smallLabel]}
+                    maxFontSizeMultiplier={narrow ? 1 : 1.1}
+                    style={styles.label}
                   >
                     {name}
                   </Text>
@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row' },
   capsule: { borderWidth: 1, borderColor: colors.goldEdgeStrong, backgroundColor: colors.goldTint },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
-  label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 15, letterSpacing: -0.3 },
   badge: { top: 2, left: '50%', marginLeft: 6 },
-  smallLabel: { fontSize: 10 },
 });

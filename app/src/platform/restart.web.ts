@@ -4,8 +4,9 @@ const IDLE_MS = 5 * MINUTE_MS;
 
 /** The worker may have been replaced before this page could listen, so its copy of the page is asked, by script name. */
 async function isSuperseded(): Promise<boolean> {
-  const running = document.querySelector('script[src^="/_expo/"]')?.getAttribute('src') ?? '';
-  return !(await (await fetch('/index.html')).text()).includes(running);
+  const running = [...document.querySelectorAll('body script[src^="/_expo/"]')];
+  const page = await (await fetch('/index.html')).text();
+  return running.some((script) => !page.includes(script.getAttribute('src') ?? ''));
 }
 
 /**

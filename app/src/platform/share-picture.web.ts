@@ -22,14 +22,17 @@ function paintWords(pen: CanvasRenderingContext2D, node: Node, style: CSSStyleDe
   for (const { 0: piece, index } of (node.textContent ?? '').matchAll(unbroken)) {
     range.setStart(node, index);
     range.setEnd(node, index + piece.length);
-    const { x, y } = range.getBoundingClientRect();
+    // For a word that starts a line, WebKit also gives an empty box at the end of the line before.
+    const box = [...range.getClientRects()].pop();
+    if (!box) continue;
     const shown = style.textTransform === 'uppercase' ? piece.toUpperCase() : piece;
-    pen.fillText(shown, x, y + pen.measureText(shown).fontBoundingBoxAscent);
+    pen.fillText(shown, box.x, box.y + pen.measureText(shown).fontBoundingBoxAscent);
   }
 }
 
 /** Painted afresh, since a capture would be no sharper than the screen. */
 async function paint(frame: HTMLElement): Promise<Blob | null> {
+  await document.fonts.ready;
   const { x, y, width, height } = frame.getBoundingClientRect();
   const scale = PIXELS_WIDE / width;
   const canvas = document.createElement('canvas');

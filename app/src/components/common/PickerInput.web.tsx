@@ -1,4 +1,4 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { useTextScale } from '@/hooks/useTextScale';
 import { colors, fonts, LABEL_GROWTH, radius } from '@/theme';
 import type { PickerInputProps } from './PickerInput';
@@ -9,6 +9,11 @@ export function PickerInput({ mode, label, value, min, max, onChange, style }: P
   const [typed, setTyped] = useState<string>();
   const [focused, setFocused] = useState(false);
   const fontSize = 16 * useTextScale(LABEL_GROWTH);
+  const digits = useRef({ typed: '', hour: '' });
+  const change = (next: string): void => {
+    setTyped(next);
+    if (next) onChange(next);
+  };
   return (
     <input
       type={mode}
@@ -16,12 +21,22 @@ export function PickerInput({ mode, label, value, min, max, onChange, style }: P
       min={min}
       max={max}
       value={typed ?? value ?? ''}
-      onChange={({ target }) => {
-        setTyped(target.value);
-        if (target.value) onChange(target.value);
+      onChange={({ target }) => change(target.value)}
+      // WebKit does not move on from the hour to the minutes, so the last two digits of "0800" would replace the hour.
+      onKeyDown={({ key, currentTarget }) => {
+        if (digits.current.typed.length === 2) digits.current.hour = currentTarget.value.slice(0, 2);
+        digits.current.typed = /^\d$/.test(key) ? digits.current.typed + key : '';
       }}
+      onKeyUp={() => {
+        const { typed: four, hour } = digits.current;
+        if (mode !== 'time' || four.length < 4) return;
+        digits.current.typed = '';
+        if (hour && /^..[0-5].$/.test(four)) change(`${hour}:${four.slice(2)}`);
+      }}
+      onPointerDown={() => (digits.current.typed = '')}
       onFocus={() => setFocused(true)}
       onBlur={() => {
+        digits.current.typed = '';
         setFocused(false);
         setTyped(undefined);
       }}

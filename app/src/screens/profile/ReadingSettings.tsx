@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/common/Rows';
+import { TextSizeRow } from '@/components/common/TextSize';
 import { useTranslations } from '@/store/reading/translations';
 
 export function ReadingSettings(): ReactElement {
@@ -15,6 +16,7 @@ export function ReadingSettings(): ReactElement {
         value={useTranslations().current}
         onPress={() => navigate('Translation')}
       />
+      <TextSizeRow />
       <Row icon={Bookmark} label="Kept verses" onPress={() => navigate('KeptVerses')} />
     </RowGroup>
   );
