@@ -5,6 +5,7 @@ import { habitsScreens } from '@/screens/habits/routes';
 import { notebookScreens } from '@/screens/notebook/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { readingScreens } from '@/screens/reading/routes';
+import { NotFoundScreen } from './NotFoundScreen';
 import { Tabs } from './Tabs';
 
 export const memberScreens = {
@@ -16,4 +17,5 @@ export const memberScreens = {
   ...feedScreens,
   ...activityScreens,
   ...profileScreens,
+  NotFound: () => NotFoundScreen,
 };
