@@ -38,7 +38,7 @@ test('a browser that is too old is told so', async ({ runners, openPhone }) => {
   await expect(phone.field('Email')).toBeVisible();
   await expect(sentence).toBeHidden();
   await phone.context.addInitScript(() => delete window.BroadcastChannel);
-  await phone.launch(`/join/${runners.group.inviteCode}`);
+  await phone.page.goto(runners.group.inviteUrl);
   await expect(sentence).toBeVisible();
   await expect(phone.text('Sign up and join')).toBeHidden();
   // The app itself cannot start here.

@@ -35,7 +35,7 @@ const test = base.extend<{ phone: Phone }>({
 /** Replaces the build with one whose script has another name, and says so when it runs. */
 async function release(webRoot: string) {
   const page = readFileSync(join(webRoot, 'index.html'), 'utf8');
-  const [, script] = /<script src="([^"]+)"/.exec(page);
+  const [, script] = /<script src="(\/_expo[^"]+)"/.exec(page);
   const next = script.replace(/[0-9a-f]{32}/, 'a'.repeat(32));
   writeFileSync(join(webRoot, next), `window.nextRelease = true;${readFileSync(join(webRoot, script))}`);
   writeFileSync(join(webRoot, 'index.html'), page.replace(script, next));

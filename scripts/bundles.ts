@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildWeb, exportApp, filesUnder } from './builds';
 import { root } from './commands';
@@ -19,3 +19,10 @@ for (const platform of ['ios', 'android'] as const)
 
 await buildWeb();
 check('browser, with Brotli', join(root, 'dist/web'), /\.js\.br$/, BROWSER_LIMIT_MB);
+
+// One such construct, ours or a library's, would stop a whole script from loading on iOS 15.4.
+const NEWER_SYNTAX = /\(\?<[=!]|\bstatic\s*\{/;
+for (const file of filesUnder(join(root, 'dist/web')).filter((name) => name.endsWith('.js'))) {
+  if (NEWER_SYNTAX.test(readFileSync(file, 'utf8')))
+    throw new Error(`${file} has a regular expression with lookbehind or a static block, which need iOS 16.4.`);
+}

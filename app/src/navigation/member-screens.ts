@@ -5,10 +5,11 @@ import { habitsScreens } from '@/screens/habits/routes';
 import { notebookScreens } from '@/screens/notebook/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { readingScreens } from '@/screens/reading/routes';
+import type { RootRoutes, Screens } from '@/routes/types';
 import { NotFoundScreen } from './NotFoundScreen';
 import { Tabs } from './Tabs';
 
-export const memberScreens = {
+export const memberScreens: Partial<Screens<RootRoutes>> = {
   Tabs: () => Tabs,
   ...readingScreens,
   ...notebookScreens,
