@@ -32,12 +32,7 @@ test('the page shows the invitation and gives a messenger its card, with no scri
   expect(page).toContain('<meta property="og:title" content="You are invited to Lent">');
   expect(page).toContain('<meta property="og:description" content="40 days, from 10 February · Read · Run">');
   expect(page).toContain('<meta property="og:image" content="https://men.example/icon-512.png">');
-  for (const words of [
-    'Forty days together.',
-    'Mon, Tue, Wed, Thu, Fri, Sat · Mark',
-    '3 times a week',
-    'Sign up and join',
-  ])
+  for (const words of ['Forty days together.', 'Mon to Sat · Reading Mark', '3 times a week', 'Sign up and join'])
     expect(page).toContain(`>${words}<`);
   expect(page).not.toContain('Dan');
 });
@@ -52,7 +47,7 @@ test('a finished group says so, and offers no way in', async () => {
   const code = await codeOf();
   server.clock.set('2027-04-20T07:00:00Z');
   const page = await pageAt(code);
-  expect(page).toContain('content="This challenge has finished.');
+  expect(page).toContain('content="This challenge has finished"');
   expect(page).not.toContain('Sign up');
 });
 

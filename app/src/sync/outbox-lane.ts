@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 import { ApiError, causeOf, ExplainedError, tolerate } from '@/api/errors';
 import { backoffMs } from '@/utils/backoff';
-import { SignedOutError, StorageFullError, type Disk } from './disk';
+import { SignedOutError, StorageError, type Disk } from './disk';
 import { whileAccountOpen } from './account-parts';
 import { outboxKey, readWaiting, type WaitingWrite, type WaitingWrites } from './waiting-write';
 
@@ -101,7 +101,7 @@ export class OutboxLane<Payload> {
         this.startRound(writes.map(([record]) => record));
       });
     } catch (error) {
-      if (!(error instanceof StorageFullError)) throw error;
+      if (!(error instanceof StorageError)) throw error;
       const writes = this.mergedWithWaiting(payloads);
       while (writes.length > 0)
         await whileAccountOpen(this.sendUnstored(progress, writes.splice(0, this.kind.batchSize ?? 1), error));

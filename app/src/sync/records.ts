@@ -1,7 +1,7 @@
 import { mergeRecords, type RecordKind, type SyncedRecord } from '@mens-social/core/records/kind';
 import type { Refusal } from '@mens-social/core/wire';
 import { syncApi } from '@/api/sync';
-import { SignedOutError, StorageFullError } from './disk';
+import { SignedOutError, StorageError } from './disk';
 import { createWrites, type WaitingWrites, type Writes } from './outbox';
 import { followRecords, pullEverythingAgain, skipOwnWrite } from './records-pull';
 import { disksOf, joinParts, type AccountPart } from './account-parts';
@@ -75,7 +75,7 @@ export function createRecords<Item extends SyncedRecord>(
           if (sender === chunks) await skipOwnWrite(answer);
         } catch (error) {
           // The server has them and they are shown. The stored cursor has not moved, so a pull brings them again.
-          if (!(error instanceof StorageFullError)) throw error;
+          if (!(error instanceof StorageError)) throw error;
         }
         for (const { id, ...refusal } of answer.refusals) refused.set(id, refusal);
       }

@@ -65,7 +65,7 @@ export const ownWords = (entry: Entry): string =>
   (entry.folded ??= foldText(`${entry.text}\n${entry.answer?.text ?? ''}\n${entry.tag ?? ''}`));
 
 /** Drops the quotation marks around a word and the punctuation after it, unless that is all there is. */
-const bare = (word: string): string => word.replace(/^['«»„]+|(?<=[^'«».,;!?])['«».,;!?]+$/g, '') || word;
+const bare = (word: string): string => word.replace(/([^'«».,;!?])['«».,;!?]+$/, '$1').replace(/^['«»„]+/, '') || word;
 
 /** Undefined for several words that are not in quotes, and make neither a date nor a reference. */
 function termOf(typedPhrase: string, isQuoted: boolean, index: PassageIndex, today: Day): Term | undefined {

@@ -4,8 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
 import { codeInLink } from '@mens-social/core/groups/codes';
+import { describeSchedule } from '@mens-social/core/groups/schedule-words';
 import { invitePreviewSchema, type InvitePreview } from '@mens-social/core/groups/schemas';
-import { admissionOf, INVITATION_WORDS, lengthOf, scheduleOf, signUpLabel } from '@mens-social/core/groups/wording';
+import { admissionOf, INVITATION_WORDS, lengthOf, signUpLabel } from '@mens-social/core/groups/wording';
 import { contained, inline } from '@mens-social/core/text';
 import type { Context } from '../context';
 import { RefusalError } from '../errors';
@@ -37,7 +38,9 @@ function particularsHtml(group: InvitePreview): string {
   const admission = `<p><small>${admissionOf(group)}</small></p>`;
   if (group.policy === 'approval') return admission;
   const habits = group.habits.map((habit) => {
-    const detail = [scheduleOf(habit), habit.reading && inline(habit.reading)].filter(Boolean).join(' · ');
+    const detail = [describeSchedule(habit), habit.reading && `Reading ${inline(habit.reading)}`]
+      .filter(Boolean)
+      .join(' · ');
     return `<li><div dir="auto">${text(habit.name)}<small>${text(detail)}</small></div><b>${habit.points}</b></li>`;
   });
   const description = group.description ? `<p dir="auto">${text(group.description)}</p>` : '';
@@ -55,11 +58,11 @@ function invitationHtml(group: InvitePreview, code: string, today: Day): string 
   const finished = group.status === 'finished';
   return `<main id="invitation" data-code="${code}" data-preview="${escapeHtml(JSON.stringify(group))}">
 <header>
-<p>${INVITATION_WORDS.invited}</p>
+<p>${finished ? INVITATION_WORDS.finished : INVITATION_WORDS.invited}</p>
 <h1 dir="auto" class="${group.name.length > LONG_NAME ? 'long' : ''}">${text(group.name)}</h1>
 ${group.policy === 'open' ? `<em>${lengthOf(group, today)}</em>` : ''}
 </header>
-<section>${finished ? `<p>${INVITATION_WORDS.finished}</p>` : particularsHtml(group)}</section>
+<section>${finished ? `<p>${INVITATION_WORDS.closed}</p>` : particularsHtml(group)}</section>
 <footer>${finished ? '' : buttonsHtml(group)}</footer>
 </main>`;
 }

@@ -1,6 +1,6 @@
 import { groupStatus } from '@mens-social/core/groups/challenge';
 import type { InvitePreview } from '@mens-social/core/groups/schemas';
-import { countOf } from '@mens-social/core/text';
+import { admissionOf, INVITATION_WORDS, lengthOf } from '@mens-social/core/groups/wording';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,6 @@ import { Card } from '@/components/common/Card';
 import { SkeletonList } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { OfferedHabits } from './OfferedHabits';
-import { lengthOf } from './wording';
 
 interface Offer {
   /** Why the code lets nobody in. */
@@ -22,7 +21,6 @@ interface Offer {
 }
 
 const NOT_FOUND = 'Code not found. It may have been renewed, so ask your friend for a new link.';
-const FINISHED = 'Nobody can join it now. Ask your friend whether it is going again.';
 
 /** What a code leads to. Without a preview, as when it is suspended, he can still try to join. */
 export function useOffer(code: string): Offer {
@@ -30,7 +28,7 @@ export function useOffer(code: string): Offer {
   const today = useToday();
   const finished = data?.status === 'finished' || (data?.policy === 'open' && groupStatus(data, today) === 'finished');
   const notFound = error instanceof ApiError && error.status === 404;
-  const obstacle = notFound ? NOT_FOUND : finished ? FINISHED : undefined;
+  const obstacle = notFound ? NOT_FOUND : finished ? INVITATION_WORDS.closed : undefined;
   return { obstacle, finished, needsApproval: data?.policy === 'approval' };
 }
 
@@ -45,7 +43,7 @@ export function Invitation({ code }: { code: string }): ReactElement {
     <View style={styles.invitation}>
       <View style={styles.titles}>
         <Text variant="overline" color="text" align="center">
-          {finished ? 'This challenge has finished' : 'You are invited to'}
+          {finished ? INVITATION_WORDS.finished : INVITATION_WORDS.invited}
         </Text>
         <Text variant={name.length > 24 ? 'title' : 'display'} role="heading" align="center">
           {name}
@@ -86,9 +84,7 @@ function Particulars({ group }: { group: InvitePreview }): ReactElement {
       <View style={styles.line}>
         <Users size={sizes.iconSmall} color={colors.secondary} />
         <Text variant="small" color="secondary" style={styles.words}>
-          {open
-            ? `${countOf(group.memberCount, 'man', 'men')} · open to anyone with the code`
-            : 'An admin approves each man. You see the rest once you are in.'}
+          {admissionOf(group)}
         </Text>
       </View>
     </>
@@ -97,8 +93,8 @@ function Particulars({ group }: { group: InvitePreview }): ReactElement {
 
 export function WhatTheySee(): ReactElement {
   return (
-    <Text variant="caption" color="secondary" align="center">
-      The group sees your name, photo and check-ins. Your notebook stays yours.
+    <Text variant="small" color="secondary" align="center">
+      {INVITATION_WORDS.privacy}
     </Text>
   );
 }

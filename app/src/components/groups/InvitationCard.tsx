@@ -1,4 +1,5 @@
 import type { Invitation } from '@mens-social/core/groups/schemas';
+import { lengthOf } from '@mens-social/core/groups/wording';
 import { inline } from '@mens-social/core/text';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -14,7 +15,6 @@ import { acceptInvitation, declineInvitation, invitationsQuery, refreshInvitatio
 import { useToday } from '@/sync/clock';
 import { space } from '@/theme';
 import { OfferedHabits } from './OfferedHabits';
-import { lengthOf } from './wording';
 
 /** His invitations to go again. They are fetched only while the screen is in front. */
 export function useInvitations(): Invitation[] {

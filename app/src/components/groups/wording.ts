@@ -1,6 +1,6 @@
 import { challengePhase } from '@mens-social/core/groups/challenge';
 import { addDays, localMoment, type Day } from '@mens-social/core/days';
-import type { Group, GroupHabit, Particulars, Policy, Suggestion } from '@mens-social/core/groups/schemas';
+import type { Group, GroupHabit, Policy, Suggestion } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
 import { challengeDay, type ScheduledChallenge } from '@mens-social/core/groups/schedule';
 import { describeSchedule } from '@mens-social/core/groups/schedule-words';
@@ -26,14 +26,6 @@ export function progressOf(challenge: ScheduledChallenge, today: Day): string {
   return challenge.endDate && challengePhase(challenge, today) === 'finished'
     ? `Ended ${shortDate(challenge.endDate, today)}`
     : `Starts on ${shortDate(challenge.startDate, today)}`;
-}
-
-/** "40 days, from 10 February", counted as in "Day 11 of 40". */
-export function lengthOf({ startDate, endDate, habits }: Particulars, today: Day): string {
-  const start = format(localMoment(startDate), startDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy');
-  const challenge = { startDate, endDate, habits: habits.map((habit) => ({ ...habit, active: true })) };
-  const length = challengeDay(challenge, startDate)?.length;
-  return length ? `${countOf(length, 'day')}, from ${start}` : `From ${start}`;
 }
 
 /** "Mon to Sat · Reading Mark". A new schedule that has yet to apply says when it will. */

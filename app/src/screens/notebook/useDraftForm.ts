@@ -11,7 +11,7 @@ import { useErrorsInView } from '@/hooks/useErrorsInView';
 import { haptics } from '@/platform/haptics';
 import type { Draft, Drafts } from '@/sync/drafts';
 
-const AT_RISK = 'This phone’s storage is full, so your draft cannot be kept. Free some space.';
+const AT_RISK = 'Your draft cannot be kept on this phone just now. Its storage may be full.';
 
 interface Options<Fields, Origin> {
   drafts: Drafts<Fields, Origin>;
