@@ -22,6 +22,7 @@ import { emailData } from './email/personal-data';
 import { emailRoutes } from './email/routes';
 import { unsubscribePageRoutes } from './email/unsubscribe-page';
 import { notFound } from './errors';
+import { invitationPageRoutes } from './groups/invitation-page';
 import { groupData } from './groups/personal-data';
 import { groupRoutes } from './groups/routes';
 import { habitData } from './habits/personal-data';
@@ -187,6 +188,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   });
   await app.register(async (scope: App) => {
     await pageRoutes(scope, ctx, options.webRoot);
+    invitationPageRoutes(scope, ctx, options.webRoot);
     legalRoutes(scope, ctx);
     deletionPageRoutes(scope, ctx, PERSONAL_DATA);
     await scope.register(async (page: App) => unsubscribePageRoutes(page, ctx));

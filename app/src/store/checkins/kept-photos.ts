@@ -4,7 +4,7 @@ import { newId } from '@/platform/ids';
 import type { LocalPhoto } from '@/platform/photo';
 import { forgetPhoto, keepPhoto, keptPhotoNames } from '@/platform/photo-files';
 import { onNewDay, today } from '@/sync/clock';
-import { StorageFullError } from '@/sync/disk';
+import { StorageError } from '@/sync/disk';
 import type { AccountPart } from '@/sync/account-parts';
 import { useAccount } from '@/store/accounts/account';
 import { checkInCopies, forgetOldCopies } from './copies';
@@ -59,7 +59,7 @@ export async function adoptPhoto(
   const name = `${newId()}.jpg`;
   arriving.add(name);
   try {
-    await keepPhoto(userId, name, uri).catch(() => Promise.reject(new StorageFullError()));
+    await keepPhoto(userId, name, uri).catch((error: unknown) => Promise.reject(new StorageError(error)));
     if (openAccountId() === userId) await attach({ kind: 'kept', name, width, height });
   } finally {
     arriving.delete(name);
