@@ -26,7 +26,7 @@ test('acceptance 12: a problem report of 20 characters is listed as open', async
   await expect(phone.field('Message')).toHaveValue('');
   await expect(phone.text('The pour is too slow')).toBeVisible();
   const { items } = await ok(sam.get('/support'));
-  expect(items).toMatchObject([{ type: 'problem', text: 'The pour is too slow', status: 'open', appVersion: '1.1.0' }]);
+  expect(items).toMatchObject([{ type: 'problem', text: 'The pour is too slow', status: 'open', appVersion: '1.2.0' }]);
 
   await runCommand(server.env, 'tickets', 'answer', items[0].id, 'Good coffee takes a second.');
   await phone.button('Back').tap();
