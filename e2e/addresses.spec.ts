@@ -77,7 +77,7 @@ test('an address opened while signed out leads there after sign-in, and a wrong 
   for (const [path, words] of [
     ['/app/nowhere', 'Nothing at that address'],
     [`/app/habits/edit?habitId=${randomUUID()}`, 'This habit is gone'],
-    [`/app/groups/${randomUUID()}/ranking`, 'That group was not found'],
+    [`/app/groups/${randomUUID()}/ranking`, 'You’re not in this group'],
   ]) {
     await phone.launch(path);
     await expect(phone.text(words)).toBeVisible();

@@ -217,6 +217,8 @@ test('with no email on the server his first pour offers the calendar, without a 
   openPhone,
 }) => {
   const phone = await openPhone(await server.signUp());
+  // As on plain HTTP.
+  await phone.page.evaluate(() => delete Crypto.prototype.randomUUID);
   await phone.serveCoffee();
   await expect(phone.text(/Your calendar can, each day at 07:00\.$/)).toBeVisible();
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.button('Add to my calendar').tap()]);

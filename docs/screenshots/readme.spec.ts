@@ -1,6 +1,7 @@
-// Draws the README's pictures from the real app and server: `npm run screenshots`.
+// Draws the manual's pictures from the real app and server: `npm run screenshots`.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import { createGroup } from '../../server/test/support/groups';
 import type { Phone } from '../../e2e/support/fixtures';
 import {
   addPhoto,
@@ -98,4 +99,65 @@ test('a morning', async ({ server, openPhone }) => {
   await openSheet(phone, 'Run', 'Lights out');
   await addPhoto(phone);
   await saveRow('notebook-and-check-in.webp', [notebook, feed, await shoot(phone)]);
+});
+
+test('a group’s week', async ({ server, openPhone }) => {
+  server.clock.set('2027-02-09T06:30:00Z');
+  const names = ['Dan Keller', 'Sam Carter', 'Mike Okafor', 'Joel Tan', 'Luis Ortega', 'Ben Hale'];
+  const men = await Promise.all(names.map((displayName) => server.signUp({ displayName })));
+  const [dan, sam, mike, joel] = men;
+  const group = await createGroup(dan, men.slice(1), {
+    name: 'Lent with Mark',
+    startDate: '2027-02-10',
+    endDate: '2027-03-27',
+    habits: [
+      { name: 'Read', points: 10, weekdays: [1, 2, 3, 4, 5, 6], reading: 'Mark' },
+      { name: 'Train', points: 5, perWeek: 3 },
+      { name: 'Meet', points: 20, weekdays: [6] },
+    ],
+  });
+  const [read, train] = group.habits.map(({ id }) => id);
+  const ask = (man, note: string) => ok(group.checkIn(man, { habitIds: [read], note, askPrayer: true }));
+  for (const day of [10, 11, 12, 13, 15, 16, 17, 18]) {
+    server.clock.set(`2027-02-${day}T06:10:00Z`);
+    for (const [at, man] of men.entries())
+      if (day === 18 ? at > 1 : (day + at) % 7 || at < 2)
+        await ok(group.checkIn(man, { habitIds: (day + at) % 2 ? [read] : [read, train] }));
+    if (day < 18) await ok(sam.post('/verse/read'));
+    if (day === 11) {
+      const { id } = await ask(joel, 'Interview on Friday.');
+      server.clock.set('2027-02-11T18:00:00Z');
+      await ok(joel.put(`/checkins/${id}/prayer`, { state: 'answered', answer: 'I start in March. Thank you, men.' }));
+    }
+    if (day === 16) {
+      const { id } = await ask(mike, 'Dad goes in for heart surgery on Monday.');
+      for (const man of [dan, sam, joel]) await ok(man.put(`/checkins/${id}/sharpen`, { sharpened: true }));
+    }
+  }
+  await ok(dan.put(`${group.path}/notice`, { text: 'Saturday is at the bridge, 7:00. Bring gloves.' }));
+  const openQuietly = async (man) => {
+    await ok(man.patch('/me/settings', { socialOn: false, milestoneOn: false }));
+    const { items } = await ok(man.get('/notifications'));
+    if (items.length > 0) await ok(man.post('/notifications/ack', { ids: items.map(({ id }) => id) }));
+    return openPhone(man, { deviceScaleFactor: 2, locale: 'en-GB' });
+  };
+
+  const member = await openQuietly(sam);
+  await member.serveCoffee();
+  await member.button('1 to pray for').scrollIntoViewIfNeeded();
+  const today = await shoot(member);
+  await member.button(/^Today’s passage/).tap();
+  const passage = await shoot(member);
+  await member.button('Back').tap();
+  await member.button('1 to pray for').tap();
+  await saveRow('group-week.webp', [today, passage, await shoot(member)]);
+
+  const leader = await openQuietly(dan);
+  const shots = [];
+  for (const path of [`/settings/habit?habitId=${read}`, '', '/ranking?show=week']) {
+    await leader.launch(`/app/groups/${group.id}${path}`);
+    await expect(leader.button('Back')).toBeVisible();
+    shots.push(await shoot(leader));
+  }
+  await saveRow('leading.webp', shots);
 });

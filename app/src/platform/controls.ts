@@ -15,9 +15,6 @@ export const CARET_COLORS: TextInputProps =
     ? { selectionColor: colors.highlight, cursorColor: colors.gold, selectionHandleColor: colors.gold }
     : { selectionColor: colors.gold };
 
-/** Props that make a multiline field start one line high, as it already does on a phone. */
-export const STARTS_AS_ONE_LINE: TextInputProps = {};
-
 export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on-drag';
 
 /** An iOS scroll view makes room for the keyboard itself. Android does not resize an edge-to-edge window. */

@@ -15,8 +15,6 @@ export const pressOnSpaceBar = (press: () => void): object => ({
 
 export const CARET_COLORS: TextInputProps = { selectionColor: colors.gold };
 
-export const STARTS_AS_ONE_LINE: TextInputProps = { numberOfLines: 1 };
-
 /** react-native-web would close the keyboard at every scroll, even the one that brings a field into view. */
 export const KEYBOARD_DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'none';
 

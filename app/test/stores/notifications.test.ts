@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, localDay } from '@mens-social/core/days';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { publishVerses } from '../../../server/src/reading/publish';
+import { createGroup } from '../../../server/test/support/groups';
 import { ok, startServer } from '../../../server/test/support/server';
 import { Phone } from '../support/phone';
 
@@ -55,7 +56,7 @@ async function reachMilestone(man) {
   for (const ahead of [0, 1, 2]) await ok(man.post('/verse/read', { date: addDays(start, ahead) }));
 }
 
-const inboxEmptied = (man) =>
+const notificationsEmptied = (man) =>
   vi.waitUntil(async () => (await ok(man.get('/notifications'))).items.length === 0, 10_000);
 
 test('a milestone is shown once, even when its acknowledgement fails and the app restarts', async () => {
@@ -69,8 +70,24 @@ test('a milestone is shown once, even when its acknowledgement fails and the app
 
   phone.network = 'up';
   await phone.launch();
-  await inboxEmptied(sam);
+  await notificationsEmptied(sam);
   expect(shown).toEqual(['milestone']);
+});
+
+test('a sharpen that is taken back and given again is shown once, even before its acknowledgement arrives', async () => {
+  const [sam, dan] = [await server.signUp({ timezone }), await server.signUp()];
+  const checkIn = await ok((await createGroup(dan, [sam])).checkIn(sam));
+  const sharpen = (sharpened: boolean) => ok(dan.put(`/checkins/${checkIn.id}/sharpen`, { sharpened }));
+  const { phone, shown } = await openPhone(sam);
+  phone.network = (line) => (line === 'POST /notifications/ack' ? 'down' : 'up');
+  await sharpen(true);
+  await vi.waitUntil(() => shown.length > 0, 10_000);
+
+  await sharpen(false);
+  phone.network = 'up';
+  await sharpen(true);
+  await notificationsEmptied(sam);
+  expect(shown).toEqual(['sharpen']);
 });
 
 test('a toggle silences its events before the server has heard of it', async () => {
@@ -79,7 +96,7 @@ test('a toggle silences its events before the server has heard of it', async () 
   phone.network = (line) => (line === 'POST /sync/settings' ? 'down' : 'up');
   await phone.stores.changeSettings({ milestoneOn: false });
   await reachMilestone(sam);
-  await inboxEmptied(sam);
+  await notificationsEmptied(sam);
   expect(phone.requests.map(({ line }) => line)).toContain('POST /notifications/ack');
   expect(shown).toEqual([]);
 });

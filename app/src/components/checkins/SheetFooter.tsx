@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { Text } from '@/components/common/Text';
-import { STARTS_AS_ONE_LINE } from '@/platform/controls';
 import { SheetInput } from '@/platform/sheet';
 import { colors, LABEL_GROWTH, space } from '@/theme';
 import { useRanking } from '@/queries/group-reads';
@@ -50,7 +49,6 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement | null 
           error={plan.noteProblem}
           limit={fields.note ? LIMITS.checkInNote : undefined}
           multiline
-          {...STARTS_AS_ONE_LINE}
           input={SheetInput}
           style={styles.note}
         />

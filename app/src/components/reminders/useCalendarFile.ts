@@ -4,6 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { toast, toastError } from '@/components/common/toast';
 import { serverAddress } from '@/platform/address';
 import { deviceNow, deviceTimezone } from '@/platform/device';
+import { newId } from '@/platform/ids';
 import { shareFile } from '@/platform/share';
 import { groupsQuery } from '@/queries/groups';
 import { useSettings } from '@/store/settings';
@@ -23,6 +24,8 @@ export function useCalendarFile(): CalendarFile {
   const reminders = standingReminders(useSettings(), inGroup);
   const { mutate } = useMutation({
     async mutationFn() {
+      // The calendar library needs `randomUUID`, which a browser withholds from a page served over plain HTTP.
+      if (!crypto.randomUUID) Object.assign(crypto, { randomUUID: newId });
       const text = reminderCalendar(reminders, {
         appAddress: serverAddress(),
         timezone: deviceTimezone(),

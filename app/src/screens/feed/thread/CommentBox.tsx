@@ -8,7 +8,6 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError } from '@/api/errors';
 import { Field } from '@/components/common/Field';
 import { Touchable } from '@/components/common/Touchable';
-import { STARTS_AS_ONE_LINE } from '@/platform/controls';
 import { haptics } from '@/platform/haptics';
 import { commentDrafts, typeComment } from '@/store/checkins/drafts';
 import { addComment } from '@/queries/feed-actions';
@@ -59,7 +58,6 @@ export function CommentBox({ checkInId, onWriting }: Props): ReactElement {
       error={blank ? undefined : (input.error?.issues[0]?.message ?? failure)}
       limit={blank ? undefined : LIMITS.comment}
       multiline
-      {...STARTS_AS_ONE_LINE}
       style={styles.input}
       trailing={
         <Touchable
