@@ -37,14 +37,14 @@ test('he picks a chapter, reads on across books, and another phone opens where h
   await expect.poll(place).toBe('Psalm 119:105');
 
   await phone.goOffline();
-  await phone.launch('/app/today/chapter?reference=Job 42');
+  await phone.launch('/app/today/chapter/Job 42');
   await expect(verse(phone, /Then Job answered/)).toBeVisible();
   await phone.button('Previous chapter: Job 41').tap();
   await inspect(phone, 'reader-offline', 'This needs a connection');
 
   const second = await openPhone(man);
   await expect.poll(() => second.stored()).toContain('Psalm 119:105');
-  await second.launch('/app/today/chapter?reference=Psalm 119');
+  await second.launch('/app/today/chapter/Psalm 119');
   await expect(verse(second, /Your word is a lamp/)).toBeInViewport();
 });
 
@@ -74,7 +74,7 @@ test.describe('in Lent', () => {
     await expect.poll(() => phone.stored()).toContain('Lent with Mark');
     await phone.goOffline();
 
-    await phone.launch(`/app/today/chapter?groupId=${group.id}&date=2027-02-22`);
+    await phone.launch(`/app/groups/${group.id}/reading/2027-02-22`);
     await expect(heading(phone, today)).toBeVisible();
     await inspect(phone, 'reader-portion', 'Lent with Mark · Day 11 of 40');
     await verse(phone, /You wrote on this verse/).press('Space');

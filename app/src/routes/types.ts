@@ -16,8 +16,9 @@ export type ReadingRoutes = {
   History: undefined;
   /** `reference` opens that passage, whatever the day has been given since. */
   ReadingDay: { date: Day; reference?: string };
-  /** Either a `reference`, whose chapter opens, or a group's portion for a `date`. */
-  Chapter: { reference?: string; groupId?: string; date?: Day };
+  Chapter: { reference: string };
+  /** A group's reading for one day. */
+  Portion: { groupId: string; date: Day };
   ChapterPicker: { book?: string } | undefined;
   ReadingPlan: { groupId: string };
   Translation: { date?: Day; reference?: string } | undefined;

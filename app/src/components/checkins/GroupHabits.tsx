@@ -68,7 +68,7 @@ function OpenPassage({ group: { slot }, passage }: { group: SheetGroup; passage:
   const { navigate } = useNavigation();
   const open = (): void => {
     Keyboard.dismiss();
-    navigate('Chapter', { groupId: slot.groupId, date: slot.date });
+    navigate('Portion', { groupId: slot.groupId, date: slot.date });
   };
   return (
     <Touchable aria-label={`Open ${passage}`} onPress={open} style={styles.open}>

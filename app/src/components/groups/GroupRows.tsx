@@ -73,7 +73,7 @@ function useRows({ group, on }: Props): GroupRow[] {
       icon: BookOpen,
       kind: 'Today’s passage',
       label: portionTitle(reading.passages),
-      onPress: () => navigation.navigate('Chapter', { groupId, date: today }),
+      onPress: () => navigation.navigate('Portion', { groupId, date: today }),
     });
 
   const prayers = prayerList(group.prayers, today);

@@ -53,9 +53,10 @@ function DaysPortion({ groupId, date }: { groupId: string; date: Day }): ReactEl
   );
 }
 
-/** The reader: a group's portion for a day, or any chapter. */
-export function ChapterScreen({ route }: ScreenProps<'Chapter'>): ReactElement {
-  const { reference = 'Genesis 1', groupId, date } = route.params;
-  if (groupId && date) return <DaysPortion key={date} groupId={groupId} date={date} />;
-  return <AnyChapter key={reference} reference={reference} />;
+export function ChapterScreen({ route: { params } }: ScreenProps<'Chapter'>): ReactElement {
+  return <AnyChapter key={params.reference} {...params} />;
+}
+
+export function PortionScreen({ route: { params } }: ScreenProps<'Portion'>): ReactElement {
+  return <DaysPortion key={params.date} {...params} />;
 }

@@ -34,7 +34,7 @@ export function ReadingPlanScreen({ route, navigation }: ScreenProps<'ReadingPla
       <Row
         label={portionTitle(passages)}
         detail={date === today ? 'Today' : longDate(date)}
-        onPress={() => navigation.navigate('Chapter', { groupId, date })}
+        onPress={() => navigation.navigate('Portion', { groupId, date })}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Screens, ReadingRoutes } from '@/routes/types';
 import { ByHeartScreen } from './ByHeartScreen';
 import { ChapterPickerScreen } from './ChapterPickerScreen';
-import { ChapterScreen } from './ChapterScreen';
+import { ChapterScreen, PortionScreen } from './ChapterScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { KeptVersesScreen } from './KeptVersesScreen';
 import { ReadingDayScreen } from './ReadingDayScreen';
@@ -13,6 +13,7 @@ export const readingScreens: Screens<ReadingRoutes> = {
   History: () => HistoryScreen,
   ReadingDay: () => ReadingDayScreen,
   Chapter: () => ChapterScreen,
+  Portion: () => PortionScreen,
   ChapterPicker: () => ChapterPickerScreen,
   ReadingPlan: () => ReadingPlanScreen,
   Translation: () => TranslationScreen,
