@@ -131,6 +131,18 @@ test('a comment whose answer is lost stays in the box, and sending it again adds
   expect(await runners.stored()).toMatchObject([{ commentCount: 1 }]);
 });
 
+test('a note that changes while he is asked about deleting its check-in is not erased', async ({ runners, atFeed }) => {
+  await runners.checkIn(runners.sam, ['Run'], { note: 'Five miles' });
+  const sam = await atFeed(runners.sam);
+  await sam.button('Check-in options').tap();
+  await sam.button('Delete check-in').tap();
+  await runners.checkIn(runners.sam, ['Run'], { note: 'From my other phone' });
+  await expect(sam.text('From my other phone')).toBeVisible();
+  await sam.button('Delete').tap();
+  await expect(sam.text('This check-in has just changed, so nothing was removed.')).toBeVisible();
+  expect(await runners.stored()).toMatchObject([{ note: 'From my other phone' }]);
+});
+
 test('a deleted check-in leaves every feed, ranking and open thread', async ({ runners, atFeed }) => {
   await runners.checkIn(runners.sam);
   const [sam, dan] = await Promise.all([atFeed(runners.sam), atFeed(runners.dan)]);

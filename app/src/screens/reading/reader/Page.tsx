@@ -11,7 +11,7 @@ import type { Section } from './useSections';
 /** How much of what comes before a highlighted passage is left in view. */
 const LEAD_IN = 128;
 /** Enough verses to fill a tall screen. The rest of the page is drawn just after them. */
-const FIRST_VERSES = 20;
+const FIRST_VERSES = 12;
 
 export interface PageProps {
   /** The verse of the first section to open at, where none is highlighted. */
