@@ -104,24 +104,31 @@ export async function addServiceWorker(folder: string): Promise<void> {
 }
 
 export function buildWeb(): Promise<void> {
-  writeWebFonts();
-  const inputs = ['src', 'assets', 'public', 'index.ts', 'App.tsx', 'app.json', 'babel.config.js', 'metro.config.js'];
-  return whenStale(
-    'web',
-    inputs.map((input) => `app/${input}`),
-    async () => {
-      console.error('Building the browser app.');
-      const exported = await exportApp('web');
-      await addServiceWorker(exported);
-      await Promise.all(
-        filesUnder(exported)
-          .filter((file) => /\.(js|css)$/.test(file))
-          .map(precompress),
-      );
-      rmSync(join(root, 'dist/web'), { recursive: true, force: true });
-      renameSync(exported, join(root, 'dist/web'));
-    },
-  );
+  // The fonts are written by the build itself.
+  const published = readdirSync(join(root, 'app/public')).flatMap((name) => (name === 'fonts' ? [] : `public/${name}`));
+  const inputs = [
+    'src',
+    'assets',
+    'index.ts',
+    'App.tsx',
+    'app.json',
+    'babel.config.js',
+    'metro.config.js',
+    ...published,
+  ];
+  return whenStale('web', [...inputs.map((input) => `app/${input}`), 'scripts/web-fonts.ts'], async () => {
+    console.error('Building the browser app.');
+    writeWebFonts();
+    const exported = await exportApp('web');
+    await addServiceWorker(exported);
+    await Promise.all(
+      filesUnder(exported)
+        .filter((file) => /\.(js|css)$/.test(file))
+        .map(precompress),
+    );
+    rmSync(join(root, 'dist/web'), { recursive: true, force: true });
+    renameSync(exported, join(root, 'dist/web'));
+  });
 }
 
 /** Hands this process over to the built command, so signals and the exit code are the command's own. */
