@@ -31,3 +31,8 @@ export const readingPreviewSchema = z.object({
   minutesPerDay: z.int(),
 });
 export type ReadingPreview = z.infer<typeof readingPreviewSchema>;
+
+/** The one habit in use that carries the group's reading, if any does. */
+export const readingHabit = <Habit extends { active: boolean; reading?: string | null }>(group: {
+  habits: Habit[];
+}): Habit | undefined => group.habits.find(({ active, reading }) => active && reading);

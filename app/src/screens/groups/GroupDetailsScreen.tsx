@@ -1,4 +1,5 @@
 import { groupStatus, type Challenge } from '@mens-social/core/groups/challenge';
+import { readingHabit } from '@mens-social/core/groups/readings';
 import { datesInOrder, groupEditSchema, type Group, type GroupEdit } from '@mens-social/core/groups/schemas';
 import { countOf } from '@mens-social/core/text';
 import { useState, type ReactElement } from 'react';
@@ -69,9 +70,7 @@ function DetailsForm({ group, navigation }: ScreenProps<'GroupDetails'> & { grou
   return (
     <FormScreen title="Name and dates" subtitle={group.name} action="Save" form={form}>
       <DetailFields form={form} />
-      {group.habits.some(({ active, reading }) => active && reading) && (
-        <ReadingOnNewDates group={group} dates={form.values} />
-      )}
+      {readingHabit(group) && <ReadingOnNewDates group={group} dates={form.values} />}
     </FormScreen>
   );
 }

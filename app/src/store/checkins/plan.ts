@@ -1,5 +1,6 @@
 import { checkInNoteSchema, NO_CONTENT } from '@mens-social/core/checkins/content';
 import { NOTHING_TO_POST, totalPoints, type DoneHabit } from '@mens-social/core/checkins/schemas';
+import { readingHabit } from '@mens-social/core/groups/readings';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { asksForCheckIn, offeredHabits, weekCounts, type WeekCount } from '@mens-social/core/groups/scoring';
 import { portionTitle } from '@mens-social/core/scripture/portion';
@@ -24,7 +25,7 @@ export interface SheetGroup {
 export function sheetGroup(group: Group, slot: CheckInSlot): SheetGroup {
   const { date } = slot;
   const withoutThisDay = [...waitingDays(group.id), { date, habits: [] }];
-  const habitId = group.habits.find(({ active, reading }) => active && reading)?.id;
+  const habitId = readingHabit(group)?.id;
   const passages = group.readings?.find((reading) => reading.date === date)?.passages;
   return {
     id: group.id,

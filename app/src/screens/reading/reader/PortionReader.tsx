@@ -1,4 +1,5 @@
 import type { Day } from '@mens-social/core/days';
+import { readingHabit } from '@mens-social/core/groups/readings';
 import type { Group } from '@mens-social/core/groups/schemas';
 import { portionTitle } from '@mens-social/core/scripture/portion';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -22,7 +23,7 @@ interface Props {
 export function PortionReader({ group, date, passages }: Props): ReactElement {
   const { navigate, dispatch } = useNavigation();
   const parts = useMemo(() => passages.flatMap((passage) => partsOf(passage).parts), [passages]);
-  const habit = group.habits.find(({ active, reading }) => active && reading);
+  const habit = readingHabit(group);
   const canCheckIn = useOpenDays(group).includes(date);
 
   const sheet: RootRoutes['CheckIn'] = { groupId: group.id, date, tick: habit?.id };
