@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import type { CompiledQuery, QueryResult } from 'kysely';
@@ -42,6 +43,13 @@ async function run<Row>(client: pg.PoolClient, { sql: text, parameters }: Compil
   const name = parameters.length > 0 && parameters.length <= 40 ? statementName(text) : undefined;
   const { rows, rowCount } = await client.query({ name, text }, [...parameters]);
   return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+}
+
+/** Sends the queries of one tick in one system call, where each would make its own. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
 }
 
 export function connectPool(connectionString: string, log: Log, options: pg.PoolConfig): pg.Pool {
@@ -120,7 +128,12 @@ async function transactAll<Result>(
 }
 
 export function openPostgres(connectionString: string, log: Log, limits: pg.PoolConfig = {}): Database {
-  const pool = connectPool(connectionString, log, { max: 10, pipeline: true, ...limits });
+  const pool = connectPool(connectionString, log, {
+    max: 10,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+    ...limits,
+  });
   const transactions = new SharedTransactions((works) => transactAll(pool, log, works));
   return {
     kind: 'postgres',

@@ -16,6 +16,8 @@ const PRAGMAS = [
   'temp_store = MEMORY',
   // 64 MB. Mapping the file into memory instead is no faster, and slows the writes of a large database.
   'cache_size = -64000',
+  // 16 MB. A page that many writes change is then copied from the log to the database less often.
+  'wal_autocheckpoint = 4000',
 ];
 
 /** `exclusive` keeps other connections out, and so needs no file to share with them. */
