@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createGroup, uploadPhoto } from './support/groups';
 import { ok, startServer } from './support/server';
@@ -141,4 +142,37 @@ test('a finished group is read-only, and not even the deletion of an account alt
   await ok(winner.delete('/me', { password: winner.password }));
   expect(await group.scores(other)).toEqual([[expect.not.stringMatching(winner.id), 10, 1], ...frozen.slice(1)]);
   await ok(other.delete(group.path));
+});
+
+test("each man's row in the list of groups agrees with the ranking, through ties, leavers and deleted accounts", async () => {
+  const all = await men(9);
+  const group = await createGroup(all[0], all.slice(1), { endDate: '2026-06-12' });
+  const staying = new Set(all);
+  async function expectAgreement(today) {
+    const { items } = await ok(all[0].get(`${group.path}/ranking`));
+    const present = items.filter(({ lastCheckInDate }) => lastCheckInDate === today).map(({ userId }) => userId);
+    for (const man of staying) {
+      const [row] = (await ok(man.get('/groups'))).items;
+      expect(row.standing).toEqual(items.find(({ userId }) => userId === man.id));
+      expect(row.leader).toEqual(items[0].points ? items[0] : null);
+      expect([row.memberCount, row.today.count]).toEqual([staying.size, present.length]);
+      expect(row.today.people.map(({ id }) => present.includes(id))).toEqual(present.slice(0, 4).map(() => true));
+    }
+  }
+
+  await expectAgreement('2026-06-10');
+  const choices = [[group.run], [group.read], [group.run, group.read], null];
+  for (const day of [10, 11, 12]) {
+    server.clock.set(`2026-06-${day}T09:00:00Z`);
+    for (const [at, habitIds] of fc.sample(fc.constantFrom(...choices), { seed: day, numRuns: 9 }).entries())
+      if (habitIds) await ok(group.checkIn(all[at], { habitIds }));
+    await expectAgreement(`2026-06-${day}`);
+  }
+  server.clock.set('2026-06-13T09:00:00Z');
+  for (const [at, man] of all.slice(1).entries()) {
+    await ok(at % 2 ? group.leave(man) : man.delete('/me', { password: man.password }));
+    await server.ctx.jobs.settled();
+    staying.delete(man);
+    await expectAgreement('2026-06-13');
+  }
 });

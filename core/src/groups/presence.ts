@@ -3,7 +3,7 @@ import { personSchema, type CheckIn, type Person } from '../checkins/schemas';
 import type { Day } from '../days';
 import { hasCheckedIn, rankMembers, type Standing } from './ranking';
 
-const FACES = 4;
+export const FACES = 4;
 
 /** Who is in on `date`, the reader's day when it was fetched. */
 export const presenceSchema = z.object({

@@ -29,15 +29,23 @@ export type Ranking = z.infer<typeof rankingSchema>;
 
 type Unranked = Omit<Standing, 'rank'>;
 
-const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-
 /** Most points first, then most days, then whoever joined first. No two members share a rank. */
+export const RANK_ORDER = [
+  { field: 'points', highestFirst: true },
+  { field: 'days', highestFirst: true },
+  { field: 'joinedAt', highestFirst: false },
+  { field: 'userId', highestFirst: false },
+] as const;
+
+function byRank(a: Unranked, b: Unranked): number {
+  for (const { field, highestFirst } of RANK_ORDER)
+    if (a[field] !== b[field]) return a[field] > b[field] === highestFirst ? -1 : 1;
+  return 0;
+}
+
 export function rankMembers(members: readonly Unranked[]): Standing[] {
   return [...members]
-    .sort(
-      (a, b) =>
-        b.points - a.points || b.days - a.days || ascending(a.joinedAt, b.joinedAt) || ascending(a.userId, b.userId),
-    )
+    .sort(byRank)
     .map(({ userId, displayName, photoKey, points, days, joinedAt, lastCheckInDate, left }, index) =>
       // Named one by one, because spreading a database row and adding a field is many times slower.
       ({ userId, displayName, photoKey, rank: index + 1, points, days, joinedAt, lastCheckInDate, left }),

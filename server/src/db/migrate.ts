@@ -26,6 +26,7 @@ import { up as groupWeek } from './migrations/021-group-week';
 import { up as passwordChanges } from './migrations/022-password-changes';
 import { up as email } from './migrations/023-email';
 import { up as noteDays } from './migrations/024-note-days';
+import { up as clusteredMemberships } from './migrations/025-clustered-memberships';
 
 /** Append only: a migration's number is its place here, and released databases have recorded it. */
 const MIGRATIONS = [
@@ -53,6 +54,7 @@ const MIGRATIONS = [
   passwordChanges,
   email,
   noteDays,
+  clusteredMemberships,
 ];
 
 /** One transaction under one lock, so processes that start together migrate once, and a failure changes nothing. */
@@ -76,7 +78,7 @@ export async function migrate(database: Database): Promise<void> {
 
     for (const [index, up] of MIGRATIONS.entries()) {
       if (index < applied) continue;
-      await up(db as unknown as Kysely<unknown>);
+      await up(db as unknown as Kysely<unknown>, database.kind);
       await db
         .insertInto('migrations')
         .values({ number: index + 1 })

@@ -42,12 +42,11 @@ export class GroupCache<Value> {
   }
 
   /** Takes a value that was current before a committed step past it, which spares building it again. */
-  carry(ctx: Context, { groupId, previous, revision }: Step, update: (value: Value) => Value | undefined): void {
+  carry(ctx: Context, { groupId, previous, revision }: Step, update: (value: Value) => Value): void {
     const entries = this.entriesOf(ctx);
     const held = entries.peek(groupId);
     if (held?.revision !== previous || held.value instanceof Promise) return;
-    const value = update(held.value);
-    if (value) entries.set(groupId, { revision, value });
+    entries.set(groupId, { revision, value: update(held.value) });
   }
 
   private entriesOf({ database }: Context): LRUCache<string, Entry<Value>> {

@@ -2,12 +2,8 @@ import type { Step } from '@mens-social/core/groups/events';
 import { rankingWithScore } from '@mens-social/core/groups/presence';
 import type { Score } from '@mens-social/core/groups/presence';
 import type { Standing } from '@mens-social/core/groups/ranking';
-import { sql } from 'kysely';
 import { todayOf } from '../access/membership';
 import type { Context } from '../context';
-import { compileOnce } from '../db/compile-once';
-import type { Param } from '../db/compile-once';
-import { notFound } from '../errors';
 import { openJson } from '../http/json';
 import type { JsonParts } from '../http/json';
 import type { SignedInUser } from '../signed-in-user';
@@ -19,50 +15,21 @@ import { rankingState, standingsIn } from './standings';
 /** With its share of the JSON. */
 const BYTES_PER_STANDING = 600;
 
-/** A group's ranking and its counts. */
-export interface Roster {
+/** A group's whole ranking. */
+interface Roster {
   standings: Standing[];
-  memberCount: number;
-  requestCount: number;
-  suggestionCount: number;
-  /** False if a write came while it was being read, so that it may be ahead of its revision. */
-  exact: boolean;
-  /** The standings, once someone has asked for them all. */
+  /** The same, once someone has asked for it. */
   json?: Buffer;
 }
-
-const countIn = (table: 'memberships' | 'suggestions', state: 'active' | 'pending' | 'open') =>
-  sql<number>`(select count(*) from ${sql.table(table)} where "groupId" = "groups"."id" and "state" = ${state})`;
-
-const countsOf = compileOnce((db, param: Param<GroupAt>) =>
-  db
-    .selectFrom('groups')
-    .select([
-      'revision',
-      countIn('memberships', 'active').as('memberCount'),
-      countIn('memberships', 'pending').as('requestCount'),
-      countIn('suggestions', 'open').as('suggestionCount'),
-    ])
-    .where('id', '=', param('id')),
-);
 
 const rosters = new GroupCache<Roster>(({ standings }) => BYTES_PER_STANDING * standings.length);
 
 export const rosterOf = (ctx: Context, group: GroupAt): Roster | Promise<Roster> =>
-  rosters.read(ctx, group, async () => {
-    const standings = await standingsIn(ctx.db, group.id);
-    const [afterwards] = await countsOf(ctx.db, group);
-    if (!afterwards) throw notFound('That group');
-    const { revision, ...counts } = afterwards;
-    return { standings, ...counts, exact: revision === group.revision };
-  });
+  rosters.read(ctx, group, async () => ({ standings: await standingsIn(ctx.db, group.id) }));
 
-/** For a committed step that changed nothing of the roster, or only this score. */
+/** For a committed step that changed nothing of the ranking, or only this score. */
 export function carryRoster(ctx: Context, step: Step, score?: Score): void {
-  rosters.carry(ctx, step, (roster) => {
-    if (!roster.exact) return undefined;
-    return score ? { ...roster, standings: rankingWithScore(roster.standings, score), json: undefined } : roster;
-  });
+  rosters.carry(ctx, step, (roster) => (score ? { standings: rankingWithScore(roster.standings, score) } : roster));
 }
 
 export async function rankingJson(ctx: Context, user: SignedInUser, group: ReadGroup): Promise<JsonParts> {

@@ -6,22 +6,59 @@ import type { Score, ScoreMove } from '@mens-social/core/groups/presence';
 import { rankMembers } from '@mens-social/core/groups/ranking';
 import type { Ranking, Standing } from '@mens-social/core/groups/ranking';
 import { toInstant } from '@mens-social/core/wire';
-import type { ExpressionBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import { membershipsOf, membersOf, todayOf } from '../access/membership';
-import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
+import { compileOnce } from '../db/compile-once';
+import type { Operand, Param } from '../db/compile-once';
 import type { Db, Trx } from '../db/database';
 import type { Tables } from '../db/tables';
+import type { MembershipRow } from '../db/tables/groups';
 
 type ChallengeGroup = Challenge & { id: string };
 
-const rankedMembers = (db: Db, groupId: string) =>
+/** A score as it is stored. A deleted account's place has no name, and an id that leads to no user. */
+interface Place extends Pick<MembershipRow, 'userId' | 'points' | 'days' | 'joinedAt' | 'lastCheckInDate' | 'state'> {
+  displayName: string | null;
+  photoKey: string | null;
+}
+type Places<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, Place>;
+
+export const memberPlaces = (db: Db, groupId: Operand<string>): Places<'memberships' | 'users'> =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName', 'photoKey', 'points', 'days', 'joinedAt', 'lastCheckInDate'])
+    .select(['userId', 'points', 'days', 'joinedAt'])
+    .select(['lastCheckInDate', 'state', 'displayName', 'photoKey'])
     .where('groupId', '=', groupId)
     .where('ranked', '=', 1);
+
+export const formerPlaces = (db: Db, groupId: Operand<string>): Places<'formerPlaces'> =>
+  db
+    .selectFrom('formerPlaces')
+    .select(['id as userId', 'points', 'days', 'joinedAt'])
+    .select([sql.lit(null).as('lastCheckInDate'), sql.lit('left' as const).as('state')])
+    .select([sql.lit(null).as('displayName'), sql.lit(null).as('photoKey')])
+    .where('groupId', '=', groupId);
+
+export const presentScore = (place: Place): Score => ({
+  userId: place.userId,
+  displayName: place.displayName ?? DELETED_USER,
+  photoKey: place.photoKey,
+  points: place.points,
+  days: place.days,
+  joinedAt: toInstant(place.joinedAt),
+  lastCheckInDate: place.lastCheckInDate,
+  left: place.state !== 'active' || undefined,
+});
+
+const placesIn = compileOnce((db, param: Param<{ groupId: string }>) =>
+  memberPlaces(db, param('groupId')).unionAll(formerPlaces(db, param('groupId'))),
+);
+
+export const standingsIn = async (db: Db, groupId: string): Promise<Standing[]> =>
+  rankMembers((await placesIn(db, { groupId })).map(presentScore));
 
 /** True once no member, in whatever timezone, can still send a check-in that counts. */
 export async function isFrozen(ctx: Context, db: Db, group: ChallengeGroup): Promise<boolean> {
@@ -46,26 +83,6 @@ export async function keepRankingsFrozen(ctx: Context, trx: Trx, userId: string)
   for (const group of groups)
     if (await isFrozen(ctx, trx, group))
       await trx.updateTable('groups').set({ frozenAt: ctx.now() }).where('id', '=', group.id).execute();
-}
-
-export async function standingsIn(db: Db, groupId: string): Promise<Standing[]> {
-  const rows = await rankedMembers(db, groupId).select('state').execute();
-  const members = rows.map((row) => Object.assign(row, { left: row.state !== 'active' || undefined }));
-  const former = await db
-    .selectFrom('formerPlaces')
-    .select(['id as userId', 'points', 'days', 'joinedAt'])
-    .where('groupId', '=', groupId)
-    .execute();
-  for (const place of former)
-    members.push({
-      ...place,
-      displayName: DELETED_USER,
-      photoKey: null,
-      lastCheckInDate: null,
-      state: 'left',
-      left: true,
-    });
-  return rankMembers(members.map((member) => Object.assign(member, { joinedAt: toInstant(member.joinedAt) })));
 }
 
 export async function rankingState(ctx: Context, today: Day, group: ChallengeGroup): Promise<Ranking['state']> {
@@ -97,11 +114,6 @@ export async function recountTotals(trx: Trx, group: ChallengeGroup): Promise<vo
     .execute();
 }
 
-async function scoreOf(db: Db, { groupId, userId }: MemberKey): Promise<Score | undefined> {
-  const member = await rankedMembers(db, groupId).where('userId', '=', userId).executeTakeFirst();
-  return member && { ...member, joinedAt: toInstant(member.joinedAt) };
-}
-
 /** Takes a check-in that has just been deleted out of its author's totals. The group must be locked. */
 export async function deductCheckIn(
   trx: Trx,
@@ -109,7 +121,7 @@ export async function deductCheckIn(
   { userId, date, points }: { userId: string; date: Day; points: number },
 ): Promise<ScoreMove | undefined> {
   if (!isWithinChallenge(group, date)) return undefined;
-  const before = await scoreOf(trx, { groupId: group.id, userId });
+  const [before] = (await memberPlaces(trx, group.id).where('userId', '=', userId).execute()).map(presentScore);
   const totals = await trx
     .updateTable('memberships')
     .set((eb) => ({

@@ -1,12 +1,14 @@
 import type { Day } from '@mens-social/core/days';
 import { sql } from 'kysely';
-import type { Expression, SqlBool } from 'kysely';
+import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import { membershipsOf } from '../access/membership';
 import { compileOnce } from '../db/compile-once';
 import type { Param } from '../db/compile-once';
 import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
 import { cardsOfHisGroups, sharpenedBy } from '../feed/cards';
 import { noticesShownTo } from './notice';
+import { membersAhead } from './summary';
 
 export const ALL_GROUPS = '';
 
@@ -18,12 +20,22 @@ const isWanted = (param: Param<Scope>, column: string): Expression<SqlBool> =>
 const wantedGroups = (db: Db, param: Param<Scope>) =>
   membershipsOf(db, param('userId')).select('groupId').where(isWanted(param, 'memberships.groupId'));
 
+const groupHas = (table: keyof Tables, condition = sql`true`): RawBuilder<SqlBool> =>
+  sql`exists (select 1 from ${sql.table(table)} where "groupId" = "own"."groupId" and ${condition})`;
+
 export const groupsOf = compileOnce((db, param: Param<Scope>) =>
   db
     .selectFrom('memberships as own')
     .innerJoin('groups', 'groups.id', 'own.groupId')
-    .selectAll('groups')
-    .select(['own.role', 'own.state', 'own.points', 'own.lastCheckInDate', 'own.joinedAt'])
+    .select(['id', 'name', 'description', 'creatorId', 'startDate', 'endDate', 'policy', 'inviteCode', 'habits'])
+    .select(['revision', 'createdAt'])
+    .select(['own.role', 'own.state', 'own.ranked', 'own.points', 'own.days', 'own.lastCheckInDate', 'own.joinedAt'])
+    .select(membersAhead.as('membersAhead'))
+    .select([
+      groupHas('notices').as('hasNotice'),
+      groupHas('readings').as('hasReadings'),
+      groupHas('checkIns', sql`"prayerDate" >= ${param('oldestListed')}`).as('hasPrayers'),
+    ])
     .where('own.userId', '=', param('userId'))
     .where('own.state', 'in', ['active', 'pending'])
     .where(isWanted(param, 'own.groupId'))

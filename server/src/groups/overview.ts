@@ -12,8 +12,7 @@ import { requireRole, todayOf } from '../access/membership';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { presentCheckIn } from '../feed/cards';
-import { rosterOf } from '../feed/roster';
-import { rankingState } from '../feed/standings';
+import { presentScore, rankingState } from '../feed/standings';
 import type { SignedInUser } from '../signed-in-user';
 import { dayIn } from '../zones';
 import { presentNotice } from './notice';
@@ -29,6 +28,7 @@ import {
 import type { Scope } from './overview-queries';
 import { presentReading } from './readings';
 import { presentHabit, scheduleOf, storedHabits } from './stored-habits';
+import { standingOf, summaryOf } from './summary';
 
 /** A request for groups. `site` is the address that invite links begin with. */
 export interface Viewer {
@@ -61,7 +61,8 @@ async function presentGroup(
 ): Promise<Group> {
   const { user, site } = viewer;
   const { id, name, description, creatorId, startDate, endDate, policy, role, revision } = row;
-  const { standings, memberCount, requestCount, suggestionCount, exact } = await rosterOf(ctx, row);
+  const summary = await summaryOf(ctx, row, day.today);
+  const { memberCount, requestCount, suggestionCount, presentCount, shown } = summary;
   const status = groupStatus(row, day.today);
   const fromOutside: Group = {
     id,
@@ -98,8 +99,20 @@ async function presentGroup(
   };
   if (row.state !== 'active') return fromOutside;
 
-  const standing = standings.find(({ userId }) => userId === user.id) ?? null;
-  const leader = standings[0]?.points ? standings[0] : null;
+  const { displayName, photoKey } = user;
+  const { points, days, joinedAt, lastCheckInDate, state } = row;
+  const score = presentScore({
+    userId: user.id,
+    displayName,
+    photoKey,
+    points,
+    days,
+    joinedAt,
+    lastCheckInDate,
+    state,
+  });
+  const standing = row.ranked ? standingOf(score, row.membersAhead, summary) : null;
+  const leader = shown[0]?.points ? shown[0] : null;
   const own = day.checkIns.filter(({ groupId }) => groupId === id).map(presentCheckIn);
   const prayers = prayerList(day.prayers.filter(({ groupId }) => groupId === id).map(presentCheckIn), day.today);
   const notice = day.notices.find(({ groupId }) => groupId === id);
@@ -108,7 +121,7 @@ async function presentGroup(
   const ticks = hasPerWeekHabit(habits) ? day.ticks.filter(({ groupId }) => groupId === id) : undefined;
   const fromInside: Partial<Group> = {
     // The phone counts on from his rank and the number who are in, so they must be those of this very revision.
-    revision: exact ? revision : UNCERTAIN,
+    revision: summary.revision === revision ? revision : UNCERTAIN,
     state: 'active',
     inviteCode: row.inviteCode,
     inviteUrl: `${site}/join/${row.inviteCode}`,
@@ -116,10 +129,10 @@ async function presentGroup(
     readings: readings.length > 0 ? readings : undefined,
     recentCheckIns: ticks?.map((tick) => ({ id: tick.id, date: tick.date, habits: JSON.parse(tick.habits) })),
     rank: standing?.rank ?? null,
-    points: row.points,
-    lastCheckInDate: row.lastCheckInDate,
+    points,
+    lastCheckInDate,
     standing,
-    today: presenceOn(day.today, standings, prayers),
+    today: { ...presenceOn(day.today, shown, prayers), count: presentCount },
     notice: notice ? presentNotice(notice) : null,
     prayers,
     todayCheckIn: own.find(({ date }) => date === day.today) ?? null,
@@ -144,12 +157,12 @@ export async function listGroups(ctx: Context, viewer: Viewer, only = ALL_GROUPS
   const needsTicks = rows.some((row) => hasPerWeekHabit(scheduleOf(row).habits));
   const [checkIns, prayers, notices, readings, ticks] = await Promise.all([
     ownCheckIns(ctx.db, scope),
-    recentPrayers(ctx.db, scope),
-    pinnedNotices(ctx.db, scope),
-    heldReadings(ctx.db, { ...scope, ...heldReadingDays(scope.today) }),
+    rows.some((row) => row.hasPrayers) ? recentPrayers(ctx.db, scope) : [],
+    rows.some((row) => row.hasNotice) ? pinnedNotices(ctx.db, scope) : [],
+    rows.some((row) => row.hasReadings) ? heldReadings(ctx.db, { ...scope, ...heldReadingDays(scope.today) }) : [],
     needsTicks ? ownTicks(ctx.db, { ...scope, since: addDays(weekStart(scope.today), -7) }) : [],
   ]);
-  const day = { ...scope, checkIns, prayers, notices, readings, ticks };
+  const day = { today: scope.today, yesterday: scope.yesterday, checkIns, prayers, notices, readings, ticks };
   const groups = rows.map(async (row) => {
     const group = await presentGroup(ctx, viewer, row, day);
     return group.revision === UNCERTAIN && rereads > 0 ? listGroups(ctx, viewer, row.id, rereads - 1) : group;
