@@ -34,9 +34,12 @@ export interface VerseInLines extends Omit<ChapterVerse, 'text' | 'poetry'> {
   lines: { text: string; isPoetry: boolean }[];
 }
 
-export function joinLines({ lines, ...verse }: VerseInLines): ChapterVerse {
+/** Any white space but a single plain space. */
+const ODD_SPACE = /\s{2,}|[^\S ]/g;
+
+export function joinLines({ number, through, heading, opensParagraph, lines }: VerseInLines): ChapterVerse {
   const kept = lines.filter(({ text }) => text.trim());
-  const poetry = kept.flatMap(({ isPoetry }, index) => (isPoetry ? index : []));
-  const text = kept.map((line) => line.text.replace(/\s+/g, ' ').trim()).join('\n');
-  return { ...verse, text, poetry: poetry.length ? poetry : undefined };
+  const poetry = [...kept.keys()].filter((index) => kept[index]?.isPoetry);
+  const text = kept.map((line) => line.text.trim().replace(ODD_SPACE, ' ')).join('\n');
+  return { number, through, heading, opensParagraph, text, poetry: poetry.length ? poetry : undefined };
 }

@@ -54,7 +54,7 @@ export async function listen(options: ServerOptions): Promise<string> {
   const { host, port, publicUrl } = options.settings;
   // Once built, this file is in dist/parts, and the browser build in dist/web.
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
-  const { app } = await namingFullDisk(options.settings.dataDir, buildServer({ webRoot, ...options }));
+  const { app, ctx } = await namingFullDisk(options.settings.dataDir, buildServer({ webRoot, ...options }));
   try {
     // Fastify's own announcement would repeat ours as a log entry.
     const { level } = app.log;
@@ -67,6 +67,7 @@ export async function listen(options: ServerOptions): Promise<string> {
     throw explainStartError(error, options.settings);
   }
   closeOnSignal(app, options.settings);
+  ctx.jobs.inBackground('books', (await import('../groups/reading-spread')).loadBooks);
   const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
   const local = `http://${name}:${(app.server.address() as AddressInfo).port}`;
   return publicUrl ? `${local} (public address ${publicUrl})` : local;

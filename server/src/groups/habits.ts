@@ -8,7 +8,7 @@ import type { GroupRow, StoredHabit } from '../db/tables/groups';
 import { invalid, notFound, overLimit, RefusalError } from '../errors';
 import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
-import { changePlan, preparePlan } from './plan';
+import { changePlan } from './plan';
 import { editedHabit, isActive, newHabit, presentHabit, storedHabits } from './stored-habits';
 
 const MAX_WITH_RETIRED = 5 * LIMITS.habitsPerGroup;
@@ -45,23 +45,21 @@ export async function appendHabit(
   return saveHabit(ctx, trx, group, newHabit(input));
 }
 
-export async function addHabit(
+export function addHabit(
   ctx: Context,
   user: SignedInUser,
   groupId: string,
   input: GroupHabitInput,
 ): Promise<GroupHabit> {
-  await preparePlan(ctx.db, { groupId, userId: user.id }, input);
   return administer(ctx, user, groupId, (trx, group) => appendHabit(ctx, trx, group, input));
 }
 
-export async function editHabit(
+export function editHabit(
   ctx: Context,
   user: SignedInUser,
   { id: groupId, habitId }: { id: string; habitId: string },
   { active, ...fields }: GroupHabitEdit,
 ): Promise<GroupHabit> {
-  await preparePlan(ctx.db, { groupId, userId: user.id }, fields);
   return administer(ctx, user, groupId, async (trx, group) => {
     const habits = storedHabits(group);
     const before = habits.find(({ id }) => id === habitId);

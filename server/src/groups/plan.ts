@@ -11,7 +11,7 @@ import type { Db, Trx } from '../db/database';
 import type { GroupRow, StoredHabit } from '../db/tables/groups';
 import { invalid, notFound } from '../errors';
 import { requireGroup } from './queries';
-import { prepareReadings, previewReadings, readingHabit, storeReadings } from './readings';
+import { previewReadings, readingHabit, storeReadings } from './readings';
 import type { GroupPlan } from './readings';
 import { editedHabit, isActive, newHabit, storedHabits } from './stored-habits';
 
@@ -88,13 +88,6 @@ export async function changePlan(
     .execute();
   if (!isSame(readingTerms(plan), readingTerms(planOf(group)))) await storeReadings(trx, group.id, plan, lastFixed);
   return plan;
-}
-
-/** Call before the write that runs `changePlan`. It loads the books of the group's reading, and of a new one. */
-export async function preparePlan(db: Db, admin: MemberKey, habit: { reading?: string | null } = {}): Promise<void> {
-  const group = await requireGroup(db, admin);
-  requireAdmin(group);
-  await prepareReadings([...storedHabits(group), habit]);
 }
 
 const UNNAMED = { name: '', points: 1 };

@@ -1,6 +1,7 @@
 // Cuts a reading into daily portions. Words and paragraphs are the WEB's, whichever translation a man reads.
 import { setImmediate } from 'node:timers/promises';
 import { READING_LIMITS } from '@mens-social/core/groups/readings';
+import { BOOKS } from '@mens-social/core/scripture/books';
 import { countOf } from '@mens-social/core/text';
 import { WEB } from '../bibles/web';
 import { readingRefused } from './reading-text';
@@ -45,10 +46,9 @@ function measure(book: string): VerseSize[][] {
   return sizes;
 }
 
-/** A book is read from disk when it is first needed. This does so ahead of time, with other requests in between. */
-export async function loadBooks(reading: Reading): Promise<void> {
-  for (const { book } of 'lines' in reading ? reading.lines.flat() : reading.chapters) {
-    if (measuredBooks.has(book)) continue;
+/** Reads every book from disk, with requests in between. Otherwise the first request to need them all would wait for it. */
+export async function loadBooks(): Promise<void> {
+  for (const book of BOOKS) {
     measure(book);
     await setImmediate();
   }

@@ -9,7 +9,7 @@ import { requireRole } from '../access/membership';
 import type { MemberKey } from '../access/membership';
 import type { Db, Trx } from '../db/database';
 import type { StoredHabit } from '../db/tables/groups';
-import { loadBooks, portionsOf } from './reading-spread';
+import { portionsOf } from './reading-spread';
 import type { Portion } from './reading-spread';
 import { readingOf, readingRefused, referenceOf } from './reading-text';
 import { isActive, scheduled } from './stored-habits';
@@ -32,11 +32,6 @@ const NOTHING_KEPT: Kept = { days: 0, firstDate: null, reached: null };
 
 export const readingHabit = (habits: StoredHabit[]): StoredHabit | undefined =>
   habits.find((habit) => habit.reading && isActive(habit));
-
-/** Call before a write that may plan one of these readings, so that other writes do not wait while books are loaded. */
-export async function prepareReadings(habits: { reading?: string | null }[]): Promise<void> {
-  for (const { reading } of habits) if (reading) await loadBooks(readingOf(reading));
-}
 
 function datedPortions(plan: GroupPlan, lastFixed: Day | null, kept: Kept): (Portion & DayReading)[] {
   const habit = readingHabit(plan.habits);
@@ -95,7 +90,6 @@ export async function previewReadings(
   plan: GroupPlan,
   { groupId = '', lastFixed = null }: { groupId?: string; lastFixed?: Day | null } = {},
 ): Promise<ReadingPreview> {
-  await prepareReadings(plan.habits);
   const kept = await keptOf(db, groupId, plan, lastFixed);
   const portions = datedPortions(plan, lastFixed, kept);
   const words = portions.reduce((sum, portion) => sum + portion.words, 0);

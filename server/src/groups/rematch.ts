@@ -13,7 +13,6 @@ import type { SignedInUser } from '../signed-in-user';
 import { lockUser } from '../users/revision';
 import { acceptInvitation } from './invitations';
 import { requireGroup } from './queries';
-import { prepareReadings } from './readings';
 import { foundGroup } from './service';
 import { habitsInUse } from './stored-habits';
 
@@ -51,7 +50,6 @@ export async function startRematch(
 ): Promise<string> {
   const challenge = { startDate: input.startDate, endDate: input.endDate ?? null };
   const today = todayOf(ctx, user);
-  await prepareReadings(input.habits ?? habitsInUse(await requireGroup(ctx.db, { groupId, userId: user.id })));
   return ctx.write(async (trx) => {
     await lockUser(trx, user.id);
     const group = await lockAsMember(trx, groupId, user);

@@ -14,8 +14,8 @@ import { lockUser } from '../users/revision';
 import { followNewDates } from './dates';
 import { endInvitations } from './invitations';
 import { admitThoseWaiting, enrol, refuseTooManyGroups } from './joining';
-import { changePlan, preparePlan } from './plan';
-import { prepareReadings, storeReadings } from './readings';
+import { changePlan } from './plan';
+import { storeReadings } from './readings';
 import { newHabit } from './stored-habits';
 
 async function unusedCode(trx: Trx): Promise<string> {
@@ -52,16 +52,14 @@ export async function foundGroup(ctx: Context, trx: Trx, user: SignedInUser, inp
   return id;
 }
 
-export async function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
-  await prepareReadings(input.habits);
+export function createGroup(ctx: Context, user: SignedInUser, input: GroupInput): Promise<string> {
   return ctx.write(async (trx) => {
     await lockUser(trx, user.id);
     return foundGroup(ctx, trx, user, input);
   });
 }
 
-export async function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
-  await preparePlan(ctx.db, { groupId, userId: user.id });
+export function editGroup(ctx: Context, user: SignedInUser, groupId: string, edit: GroupEdit): Promise<void> {
   return administer(ctx, user, groupId, async (trx, group) => {
     const { name, description, startDate, endDate, policy } = { ...group, ...edit };
     await changePlan(ctx, trx, group, { startDate, endDate });

@@ -5,13 +5,13 @@ import { PER_WEEK_HAS_NO_READING } from '@mens-social/core/groups/schemas';
 import type { GroupHabit, GroupHabitEdit, GroupHabitInput } from '@mens-social/core/groups/schemas';
 import type { GroupRow, StoredHabit } from '../db/tables/groups';
 import { invalid } from '../errors';
-import { isSameReading } from './reading-text';
+import { isSameReading, readingOf } from './reading-text';
 
 export const isActive = (habit: StoredHabit): boolean => habit.retiredAt === undefined;
 
 export const storedHabits = (group: { habits: string }): StoredHabit[] => JSON.parse(group.habits);
 
-export const scheduled = (habit: StoredHabit): StoredHabit & ScheduledHabit => ({ ...habit, active: isActive(habit) });
+export const scheduled = (habit: StoredHabit): StoredHabit & ScheduledHabit => ({ active: isActive(habit), ...habit });
 
 export function scheduleOf(group: Pick<GroupRow, 'startDate' | 'endDate' | 'habits'>): ScheduledChallenge {
   return { startDate: group.startDate, endDate: group.endDate, habits: storedHabits(group).map(scheduled) };
@@ -33,6 +33,8 @@ export function editedHabit(habit: StoredHabit, edit: Omit<GroupHabitEdit, 'acti
   const { name = habit.name, points = habit.points, reading = habit.reading } = edit;
   const { weekdays = edit.perWeek ? null : habit.weekdays, perWeek = edit.weekdays ? null : habit.perWeek } = edit;
   if (reading && perWeek) throw invalid(PER_WEEK_HAS_NO_READING);
+  // Refuses a reading that names no passages, on a retired habit too.
+  if (edit.reading) readingOf(edit.reading);
   const goesOn = reading && habit.reading && isSameReading(reading, habit.reading);
   return {
     ...habit,

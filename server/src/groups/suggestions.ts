@@ -11,7 +11,7 @@ import { broadcastChange } from '../feed/rooms';
 import type { SignedInUser } from '../signed-in-user';
 import { appendHabit, refuseNameInUse } from './habits';
 import { alreadyAnswered } from './joining';
-import { prepareReadings } from './readings';
+import { readingOf } from './reading-text';
 import { storedHabits } from './stored-habits';
 
 const MAX_OPEN_PER_MEMBER = 10;
@@ -51,8 +51,8 @@ export async function suggestHabit(
 ): Promise<Suggestion> {
   const { id = randomUUID(), name, points, weekdays = null, perWeek = null, reading } = input;
   const details = JSON.stringify({ weekdays, perWeek, reading: reading || null });
-  // This also refuses a reading that names no passages.
-  await prepareReadings([input]);
+  // Refuses a reading that names no passages.
+  if (reading) readingOf(reading);
   return ctx.write(async (trx) => {
     const group = await lockAsMember(trx, groupId, user);
     const own = suggestionsIn(trx, groupId).where('userId', '=', user.id);
