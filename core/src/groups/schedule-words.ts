@@ -1,3 +1,4 @@
+import { inline } from '../text';
 import type { Schedule } from './schedule';
 
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -19,4 +20,10 @@ export function describeSchedule({ weekdays, perWeek }: Pick<Schedule, 'weekdays
   if (days.length > 2 && otherRuns.length === 0)
     return `${shortWeekday(first)} to ${shortWeekday((first + days.length - 1) % 7)}`;
   return days.map(shortWeekday).join(', ');
+}
+
+/** What follows a habit's schedule on its line: " · Reading Mark", or nothing. A list is named by its first line. */
+export function readingSuffix(reading: string | null | undefined): string {
+  const [first, ...more] = reading?.split('\n').filter((line) => line.trim()) ?? [];
+  return first ? ` · Reading ${inline(first.trim())}${more.length > 0 ? ` and ${more.length} more` : ''}` : '';
 }

@@ -185,6 +185,9 @@ export const sharesVerses = (one: Omit<Passage, 'reference'>, other: Passage): b
   one.book === other.book &&
   one.ranges.some((a) => other.ranges.some((b) => !isBefore(a.to, b.from) && !isBefore(b.to, a.from)));
 
+/** The most chapters that open around one passage. */
+export const CHAPTERS_AROUND = 5;
+
 /** The numbers of the chapters that a passage touches, in order. */
 export function chaptersTouched({ ranges }: Passage): number[] {
   const spans = ranges.flatMap(({ from, to }) =>

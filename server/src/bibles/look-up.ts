@@ -4,6 +4,7 @@ import type { Chapter, Chapters, ChapterVerse } from '@mens-social/core/scriptur
 import type { Bible } from './bible';
 import { BOOKS, chapterAfter, chapterBefore } from '@mens-social/core/scripture/books';
 import {
+  CHAPTERS_AROUND,
   chaptersTouched,
   covers,
   isPartOfVerse,
@@ -11,9 +12,6 @@ import {
   type Passage,
 } from '@mens-social/core/scripture/passage';
 import { WEB } from './web';
-
-/** The most chapters that are opened around one passage. */
-const CHAPTERS_AROUND = 5;
 
 const versesIn = (bible: Bible, book: string, chapter: number): ChapterVerse[] => bible.book(book)[chapter - 1] ?? [];
 

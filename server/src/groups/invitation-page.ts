@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { latestDayOnEarth, type Day } from '@mens-social/core/days';
 import { codeInLink } from '@mens-social/core/groups/codes';
-import { describeSchedule } from '@mens-social/core/groups/schedule-words';
+import { describeSchedule, readingSuffix } from '@mens-social/core/groups/schedule-words';
 import { invitePreviewSchema, type InvitePreview } from '@mens-social/core/groups/schemas';
 import { admissionOf, INVITATION_WORDS, lengthOf, signUpLabel } from '@mens-social/core/groups/wording';
 import { contained, inline } from '@mens-social/core/text';
@@ -38,9 +38,7 @@ function particularsHtml(group: InvitePreview): string {
   const admission = `<p><small>${admissionOf(group)}</small></p>`;
   if (group.policy === 'approval') return admission;
   const habits = group.habits.map((habit) => {
-    const detail = [describeSchedule(habit), habit.reading && `Reading ${inline(habit.reading)}`]
-      .filter(Boolean)
-      .join(' · ');
+    const detail = describeSchedule(habit) + readingSuffix(habit.reading);
     return `<li><div dir="auto">${text(habit.name)}<small>${text(detail)}</small></div><b>${habit.points}</b></li>`;
   });
   const description = group.description ? `<p dir="auto">${text(group.description)}</p>` : '';

@@ -3,7 +3,7 @@ import { addDays, localMoment, type Day } from '@mens-social/core/days';
 import type { Group, GroupHabit, Policy, Suggestion } from '@mens-social/core/groups/schemas';
 import type { Standing } from '@mens-social/core/groups/ranking';
 import { challengeDay, type ScheduledChallenge } from '@mens-social/core/groups/schedule';
-import { describeSchedule } from '@mens-social/core/groups/schedule-words';
+import { describeSchedule, readingSuffix } from '@mens-social/core/groups/schedule-words';
 import { countOf, inline } from '@mens-social/core/text';
 import { format } from 'date-fns/format';
 
@@ -35,9 +35,7 @@ export function describeHabit(
 ): string {
   const before = habit.earlier?.at(-1);
   const starts = before?.active && before.until >= today ? ` from ${shortDate(addDays(before.until, 1), today)}` : '';
-  const [first, ...more] = habit.reading?.split('\n').filter((line) => line.trim()) ?? [];
-  const reading = first ? ` · Reading ${inline(first.trim())}${more.length > 0 ? ` and ${more.length} more` : ''}` : '';
-  return describeSchedule(habit) + starts + reading;
+  return describeSchedule(habit) + starts + readingSuffix(habit.reading);
 }
 
 /** "Saturdays", and beneath it "20 points · Sam Carter". */

@@ -1,4 +1,5 @@
 import type { Day } from '@mens-social/core/days';
+import { CHAPTERS_AROUND } from '@mens-social/core/scripture/passage';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactElement } from 'react';
@@ -13,9 +14,6 @@ import { ChapterReader } from './reader/ChapterReader';
 import { isWholeChapters, partsOf } from './reader/parts';
 import { PortionReader } from './reader/PortionReader';
 import { Unloaded } from './reader/Reader';
-
-/** The most chapters that open around one passage. */
-const CHAPTERS_AROUND = 5;
 
 function AnyChapter({ reference }: { reference: string }): ReactElement {
   const { navigate } = useNavigation();
