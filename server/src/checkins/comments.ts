@@ -109,7 +109,7 @@ export function addComment(ctx: Context, user: SignedInUser, checkInId: string, 
     await tellThread(ctx, trx, checkIn, row);
 
     const comment = presentComment(row, user);
-    await broadcastResponse(ctx, trx, revision, { checkIn, responderId: user.id }, { name: 'comment:new', ...comment });
+    await broadcastResponse(trx, revision, { checkIn, responderId: user.id }, { name: 'comment:new', ...comment });
     return comment;
   });
 }
@@ -138,7 +138,7 @@ export async function removeComment(
   if (by !== 'author' && comment.userId)
     await recordActivity(ctx, trx, { kind: 'comment_removed', to: [comment.userId], groupId, checkInId, detail: by });
   const change = { name: 'comment:deleted', checkInId, commentId } as const;
-  await broadcastResponse(ctx, trx, revision, { checkIn, responderId: comment.userId }, change);
+  await broadcastResponse(trx, revision, { checkIn, responderId: comment.userId }, change);
 }
 
 export async function deleteComment(ctx: Context, user: SignedInUser, commentId: string): Promise<void> {

@@ -76,7 +76,7 @@ export function setPrayer(ctx: Context, user: SignedInUser, checkInId: string, i
       const { prayerState, prayerAnswer, prayerDate } = wantedColumns(copy, input, todayOf(ctx, user));
       const columns = { prayerState, prayerAnswer, prayerDate };
       await trx.updateTable('checkIns').set(columns).where('id', '=', id).execute();
-      await broadcastCheckIn(ctx, trx, revision, user, {
+      await broadcastCheckIn(trx, revision, user, {
         name: 'checkin:updated',
         ...forEveryReader({ ...copy, ...columns }),
       });

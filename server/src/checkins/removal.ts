@@ -91,7 +91,7 @@ export async function removeCheckIn(
   await releasePhotos(ctx, trx, [removed.photoKey]);
   await withdrawActivity(trx, { checkInId: id });
   if (by !== 'author') await recordActivity(ctx, trx, { kind: 'checkin_removed', to: [userId], groupId, detail: by });
-  await broadcastCheckIn(ctx, trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
+  await broadcastCheckIn(trx, revision, { id: userId }, { name: 'checkin:deleted', checkInId: id, move });
 }
 
 export async function deleteCheckIn(ctx: Context, user: SignedInUser, checkInId: string): Promise<void> {
@@ -137,7 +137,7 @@ export function retract(
     if (parts.photoKey === null) await releasePhotos(ctx, trx, [photoKey]);
 
     const after = await requireCheckIn(trx, checkInId, userId);
-    await broadcastCheckIn(ctx, trx, revision, user, { name: 'checkin:updated', ...forEveryReader(after) });
+    await broadcastCheckIn(trx, revision, user, { name: 'checkin:updated', ...forEveryReader(after) });
     return presentCheckIn(after);
   });
 }

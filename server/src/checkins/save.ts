@@ -233,7 +233,7 @@ async function store(ctx: Context, trx: Trx, write: Write): Promise<SavedCheckIn
 
   if (SHOWN_FIELDS.some((field) => after[field] !== before[field])) {
     const change = { name: isNew ? 'checkin:new' : 'checkin:updated', move, ...forEveryReader(after) } as const;
-    await broadcastCheckIn(ctx, trx, revision, { id: userId, hasBlocks: Boolean(day.hasBlocks) }, change);
+    await broadcastCheckIn(trx, revision, { id: userId, hasBlocks: Boolean(day.hasBlocks) }, change);
   }
   return saved(trx, after);
 }

@@ -62,7 +62,7 @@ export function setSharpened(
 
     const person = { id: userId, displayName: user.displayName, photoKey: user.photoKey };
     const change = { name: 'sharpen:changed', checkInId, userId, person, sharpened } as const;
-    await broadcastResponse(ctx, trx, revision, { checkIn, responderId: userId }, change);
+    await broadcastResponse(trx, revision, { checkIn, responderId: userId }, change);
     return { sharpenCount: sharpenCount + by, sharpened };
   });
 }

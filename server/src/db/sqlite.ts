@@ -35,7 +35,7 @@ function connect(file: string, exclusive: boolean): Sqlite.Database {
 
 type PreparedQuery = (parameters: readonly unknown[]) => QueryResult<unknown>;
 
-/** Rows are fetched as arrays and given their names here. For many rows that takes half as long as the driver does. */
+/** Rows are fetched as arrays and given their names here. That takes up to 40% less time than the driver does. */
 function prepare(connection: Sqlite.Database, sql: string): PreparedQuery {
   const statement = connection.prepare<unknown[], unknown[]>(sql);
   if (!statement.reader)

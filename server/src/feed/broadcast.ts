@@ -9,7 +9,6 @@ import type { CheckInRow } from '../db/tables/checkins';
 import { countResponses } from './cards';
 import { reviseGroup } from './revision';
 import type { Revision } from './revision';
-import { carryRoster } from './roster';
 
 /** Each member of the group from whom a block hides one of these men, and which one. Admins see past blocks. */
 function blindSpots(db: Db, groupId: string, userIds: string[], respondersTo = '') {
@@ -28,7 +27,6 @@ function blindSpots(db: Db, groupId: string, userIds: string[], respondersTo = '
 
 /** `hasBlocks: false` spares the query for who must not hear of it. They still get the author's new score. */
 export async function broadcastCheckIn(
-  ctx: Context,
   trx: Trx,
   revision: Revision,
   author: { id: string; hasBlocks?: boolean },
@@ -36,7 +34,6 @@ export async function broadcastCheckIn(
 ): Promise<void> {
   const { move } = change;
   revision.tell(change);
-  trx.afterCommit(() => carryRoster(ctx, revision.step, move?.after));
   if (author.hasBlocks === false) return;
   const hidden = (await blindSpots(trx, revision.step.groupId, [author.id])).map(({ readerId }) => readerId);
   revision.tellInstead(hidden, { name: 'group:advanced', move });
@@ -46,7 +43,6 @@ export async function broadcastCheckIn(
 export async function broadcastNotice(ctx: Context, trx: Trx, groupId: string, notice: Notice | null): Promise<void> {
   const revision = await reviseGroup(ctx, trx, groupId);
   revision.tell({ name: 'notice:changed', notice });
-  trx.afterCommit(() => carryRoster(ctx, revision.step));
   if (!notice) return;
   const hidden = (await blindSpots(trx, groupId, [notice.author.id])).map(({ readerId }) => readerId);
   revision.tellInstead(hidden, { name: 'notice:changed', notice: null });
@@ -54,14 +50,12 @@ export async function broadcastNotice(ctx: Context, trx: Trx, groupId: string, n
 
 /** Call once the sharpen or comment is written. Each member is told the counts of what he can see. */
 export async function broadcastResponse(
-  ctx: Context,
   trx: Trx,
   revision: Revision,
   { checkIn, responderId }: { checkIn: CheckInRow; responderId: string | null },
   response: ResponseChange<unknown>,
 ): Promise<void> {
   revision.tell({ ...response, ...(await countResponses(trx, checkIn.id)) });
-  trx.afterCommit(() => carryRoster(ctx, revision.step));
 
   const parties = [checkIn.userId, responderId ?? checkIn.userId];
   const spots = await blindSpots(trx, checkIn.groupId, parties, checkIn.id);

@@ -1,4 +1,3 @@
-import type { Step } from '@mens-social/core/groups/events';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -39,14 +38,6 @@ export class GroupCache<Value> {
       () => entries.peek(key) === building && entries.delete(key),
     );
     return building.value;
-  }
-
-  /** Takes a value that was current before a committed step past it, which spares building it again. */
-  carry(ctx: Context, { groupId, previous, revision }: Step, update: (value: Value) => Value): void {
-    const entries = this.entriesOf(ctx);
-    const held = entries.peek(groupId);
-    if (held?.revision !== previous || held.value instanceof Promise) return;
-    entries.set(groupId, { revision, value: update(held.value) });
   }
 
   private entriesOf({ database }: Context): LRUCache<string, Entry<Value>> {

@@ -8,7 +8,7 @@ import type { MemberKey } from '../access/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { notFound } from '../errors';
-import { rosterOf } from '../feed/roster';
+import { cachedRanking } from '../feed/ranking';
 import type { Role } from '@mens-social/core/groups/schemas';
 import type { SignedInUser } from '../signed-in-user';
 import { spendFirst } from '../throttle';
@@ -85,7 +85,7 @@ export async function readRecap(ctx: Context, user: SignedInUser, groupId: strin
     count = await loadCount(ctx.db, reader);
   }
   const { points, days, longestRun, sharpensGiven } = count;
-  const { standings } = await rosterOf(ctx, count);
+  const { standings } = await cachedRanking(ctx, count);
   const [schedule, today] = [scheduleOf(count), todayOf(ctx, user)];
   return {
     totals: totalsOf(count, standings),

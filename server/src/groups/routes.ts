@@ -16,7 +16,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { requireReader } from '../feed/reader';
 import { serveGroupRooms } from '../feed/rooms';
-import { rankingJson } from '../feed/roster';
+import { rankingJson } from '../feed/ranking';
 import type { App } from '../http/app-type';
 import { sendJson } from '../http/json';
 import { challengeRoutes } from './challenge-routes';

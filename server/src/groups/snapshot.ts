@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { feedJson } from '../feed/pages';
 import { requireReader } from '../feed/reader';
-import { rankingJson } from '../feed/roster';
+import { rankingJson } from '../feed/ranking';
 import { openJson } from '../http/json';
 import type { JsonParts } from '../http/json';
 import { readGroup } from './overview';

@@ -28,8 +28,7 @@ const isAheadOfOwn = RANK_ORDER.reduceRight(
 export const membersAhead = sql<number>`(select count(*) from "memberships" as "other"
   where "other"."groupId" = "own"."groupId" and (${isAheadOfOwn}) and "other"."ranked" = 1)`;
 
-const isPresent = (param: Param<GroupOnDay>): Expression<SqlBool> =>
-  sql`"lastCheckInDate" >= ${param('today')} and "ranked" = 1`;
+const isPresent = (param: Param<GroupOnDay>): Expression<SqlBool> => sql`"lastCheckInDate" >= ${param('today')}`;
 
 const countWhere = (condition: Expression<unknown>): RawBuilder<number> => sql`count(*) filter (where ${condition})`;
 
@@ -41,25 +40,24 @@ const countsOf = compileOnce((db, param: Param<GroupOnDay>) =>
       db.selectFrom('groups').select('revision').where('id', '=', param('id')).as('revision'),
       countWhere(sql`"state" = 'active'`).as('memberCount'),
       countWhere(sql`"state" = 'pending'`).as('requestCount'),
-      countWhere(isPresent(param)).as('presentCount'),
+      countWhere(sql`${isPresent(param)} and "ranked" = 1`).as('presentCount'),
       sql<number>`(select count(*) from "suggestions" where "groupId" = ${param('id')} and "state" = 'open')`.as(
         'suggestionCount',
       ),
     ]),
 );
 
-/** The best member, a few of those who are in, and the places of deleted accounts. */
+/** The best member, the best few of those who are in, and the places of deleted accounts. */
 const placesToShow = compileOnce((db, param: Param<GroupOnDay>) => {
-  const members = db.selectFrom('memberships').select('userId').where('groupId', '=', param('id'));
-  const best = RANK_ORDER.reduce(
+  const ranked = RANK_ORDER.reduce(
     (query, { field, highestFirst }) => query.orderBy(field, highestFirst ? 'desc' : 'asc'),
-    members.where('ranked', '=', sql.lit(1)).limit(sql.lit(1)),
+    db.selectFrom('memberships').select('userId').where('groupId', '=', param('id')).where('ranked', '=', sql.lit(1)),
   );
-  const faces = members.where(isPresent(param)).orderBy('userId').limit(sql.lit(FACES));
+  const faces = ranked.where(isPresent(param)).limit(sql.lit(FACES));
   const shown = db
     .selectFrom(faces.as('faces'))
     .select('userId')
-    .union(sql<{ userId: string }>`select ${best}`);
+    .union(sql<{ userId: string }>`select ${ranked.limit(sql.lit(1))}`);
   return memberPlaces(db, param('id'))
     .where('userId', 'in', shown)
     .unionAll(formerPlaces(db, param('id')));
