@@ -1,4 +1,7 @@
 import { memberScreens } from './member-screens';
 
-/** The screens of a signed-in member. Only a browser has to wait for them. */
+/** Only a browser has anything to load. */
+export const loadMemberScreens = async (): Promise<unknown> => undefined;
+
+/** The screens of a signed-in member. */
 export const useMemberScreens = (_needed: boolean): typeof memberScreens | undefined => memberScreens;
