@@ -65,12 +65,13 @@ export function useKeptExcerpt(reference: string): Shown<ParallelExcerpt> {
 }
 
 /** Chapters in his translation, by title, once all of them are held. The array stays the same until one of them changes. */
-export function useChapters(titles: string[]): Shown<Chapter[]> {
+export function useChapters(titles: string[]): Shown<Chapter[]> & { isOpening: boolean } {
   useTranslations();
   const shown = useCached(chapters, titles);
   const held = useShallow((each: typeof shown) => each.flatMap(({ value }) => value ?? []))(shown);
   return {
     value: held.length === titles.length ? held : undefined,
+    isOpening: shown.some(({ isOpening }) => isOpening),
     error: shown.find(({ error }) => error)?.error ?? null,
     retry: () => shown.forEach(({ retry }) => retry()),
   };

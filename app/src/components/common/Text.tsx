@@ -1,10 +1,11 @@
 import { contained } from '@mens-social/core/text';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useTextScale } from '@/hooks/useTextScale';
 import { colors, LABEL_GROWTH, scaledType, typography, type ColorName, type TextVariant } from '@/theme';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

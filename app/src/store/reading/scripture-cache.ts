@@ -102,9 +102,14 @@ const refreshQuery = (kind: Kind<unknown>, id: string) =>
   });
 
 /** What is held at once, then what is up to date. The caller must also use `useTranslations`, to follow the versions. */
-export function useCached<Value>(kind: Kind<Value>, ids: string[]): Shown<Value>[] {
+export function useCached<Value>(kind: Kind<Value>, ids: string[]): (Shown<Value> & { isOpening: boolean })[] {
   const values = useQueries({ queries: ids.map((id) => heldQuery(kind, id)) }, scriptureClient);
   return useQueries({ queries: ids.map((id) => refreshQuery(kind, id)) }, scriptureClient).map(
-    ({ error, refetch }, at) => ({ value: values[at]?.data ?? undefined, error, retry: () => void refetch() }),
+    ({ error, refetch }, at) => ({
+      value: values[at]?.data ?? undefined,
+      isOpening: values[at]?.isPending ?? false,
+      error,
+      retry: () => void refetch(),
+    }),
   );
 }

@@ -1,7 +1,17 @@
-import { paragraphsOf } from '@mens-social/core/scripture/paragraphs';
+import { paragraphsOf, type Paragraph } from '@mens-social/core/scripture/paragraphs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Fragment, useCallback, useDeferredValue, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import {
+  Fragment,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps, type Text as NativeText } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { gradients, space } from '@/theme';
 import { ParagraphText } from './ParagraphText';
@@ -10,7 +20,7 @@ import type { Section } from './useSections';
 
 /** How much of what comes before a highlighted passage is left in view. */
 const LEAD_IN = 128;
-/** Enough verses to fill a tall screen. The rest of the page is drawn just after them. */
+/** Enough verses to fill a tall screen. This many on each side of the start are drawn first, and the rest just after. */
 const FIRST_VERSES = 12;
 
 export interface PageProps {
@@ -35,31 +45,30 @@ export function Page({ sections, selection, onSelect, resumeAt, onReach, childre
     [sections, start],
   );
   const isWhole = useDeferredValue(true, false);
-  const lastOfFirstDraw = (start ?? sections[0]?.verses[0]?.number ?? 1) + FIRST_VERSES;
+  const opensAt = start ?? sections[0]?.verses[0]?.number ?? 1;
+  const isInFirstDraw = ({ runs }: Paragraph): boolean =>
+    runs.some(({ verse }) => Math.abs(verse.number - opensAt) <= FIRST_VERSES);
 
   const page = useRef<ScrollView>(null);
-  const tops = useRef(new Map<number, number>());
-  const hasScrolled = useRef(false);
-  // The verse's position and the page's height arrive in either order, and scrolling needs both.
+  /** The first section's paragraphs that are drawn, by the verse that opens them. */
+  const [placed] = useState(() => new Map<number, NativeText>());
   const showStart = useCallback(() => {
-    const top = start && start > 1 && !hasScrolled.current && tops.current.get(start);
+    const top = start && start > 1 && placed.get(start)?.offsetTop;
     if (top) page.current?.scrollTo({ y: Math.max(0, top - (highlighted ? LEAD_IN : 0)), animated: false });
-  }, [start, highlighted]);
-  const onPlaced = useCallback(
-    (verse: number, y: number) => {
-      tops.current.set(verse, y);
-      if (verse === start) showStart();
-    },
-    [start, showStart],
-  );
+  }, [start, highlighted, placed]);
+  useLayoutEffect(showStart, [showStart, isWhole]);
+  // A phone cannot scroll to a place until it knows the page's height.
+  const hasItsHeight = useRef(false);
+  const onContentSizeChange = (): void => {
+    if (!hasItsHeight.current) showStart();
+    hasItsHeight.current = isWhole;
+  };
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
-    hasScrolled.current = true;
-    const passed = [...tops.current].filter(([, y]) => y <= contentOffset.y + space.md);
+    const passed = [...placed].filter(([, { offsetTop }]) => offsetTop <= contentOffset.y + space.md);
     onReach?.(Math.max(1, ...passed.map(([verse]) => verse)));
   };
 
   function draw(section: Section, part: number): ReactElement {
-    const drawn = paragraphs[part]?.filter(({ runs }) => isWhole || runs[0].verse.number <= lastOfFirstDraw);
     return (
       <Fragment key={part}>
         {part > 0 && (
@@ -67,7 +76,8 @@ export function Page({ sections, selection, onSelect, resumeAt, onReach, childre
             {section.reference}
           </Text>
         )}
-        {drawn?.map((paragraph, index) => {
+        {paragraphs[part]?.map((paragraph, index) => {
+          if (!isWhole && !isInFirstDraw(paragraph)) return null;
           const holdsSelected =
             selection?.part === part &&
             paragraph.runs.some(({ verse }) => selection.first <= verse.number && verse.number <= selection.last);
@@ -79,7 +89,7 @@ export function Page({ sections, selection, onSelect, resumeAt, onReach, childre
               section={section}
               part={part}
               onSelect={onSelect}
-              onPlaced={part === 0 && start ? onPlaced : undefined}
+              placed={part === 0 && start ? placed : undefined}
             />
           );
         })}
@@ -95,7 +105,7 @@ export function Page({ sections, selection, onSelect, resumeAt, onReach, childre
         tabIndex={0}
         indicatorStyle="white"
         contentContainerStyle={styles.content}
-        onContentSizeChange={showStart}
+        onContentSizeChange={onContentSizeChange}
         onScroll={onScroll}
         scrollEventThrottle={200}
       >

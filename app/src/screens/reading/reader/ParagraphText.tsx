@@ -17,16 +17,21 @@ interface Props {
   first?: number;
   last?: number;
   onSelect: (part: number, verse: number) => void;
-  /** Tells where a verse begins, from the top of the page. */
-  onPlaced?: (verse: number, y: number) => void;
+  /** If it opens a verse, it is kept here under that number while it is drawn, so that the page can measure it. */
+  placed?: Map<number, Span>;
 }
 
 /** A paragraph or a line of poetry, whose verses he can select. */
 export const ParagraphText = memo(function ParagraphText(props: Props): ReactElement {
-  const { paragraph, section, part, first = Infinity, last = 0, onSelect, onPlaced } = props;
+  const { paragraph, section, part, first = Infinity, last = 0, onSelect, placed } = props;
   const { heading, isPoetry, isSpaced, runs } = paragraph;
   const [opening] = runs;
   const isSelected = (number: number): boolean => first <= number && number <= last;
+
+  function place(text: Span | null): void {
+    if (text) placed?.set(opening.verse.number, text);
+    else placed?.delete(opening.verse.number);
+  }
 
   function draw({ verse: { number, through }, text, opensVerse }: Run): ReactElement {
     const isHighlighted = section.highlighted.includes(number);
@@ -82,11 +87,7 @@ export const ParagraphText = memo(function ParagraphText(props: Props): ReactEle
         variant="passage"
         accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent }) => onSelect(part, Number(nativeEvent.actionName))}
-        onLayout={
-          onPlaced && opening.opensVerse
-            ? ({ nativeEvent }) => onPlaced(opening.verse.number, nativeEvent.layout.y)
-            : undefined
-        }
+        ref={placed && opening.opensVerse ? place : undefined}
         style={[styles.text, isSpaced && !heading && styles.spaced, isPoetry && !opening.opensVerse && styles.indented]}
       >
         {runs.map(draw)}

@@ -63,11 +63,13 @@ interface Props extends PageProps {
 }
 
 export function Reader({ title, subtitle, parts, isPortion = false, footer, children, ...page }: Props): ReactElement {
-  const { value: sections, error, retry } = useSections(parts, isPortion);
+  const { value: sections, isOpening, error, retry } = useSections(parts, isPortion);
   const { translations, current } = useTranslations();
   const [selection, setSelection] = useState<Selection>();
   const select = useCallback((part: number, verse: number) => setSelection((was) => afterTap(was, part, verse)), []);
   const selected = selection && sections?.[selection.part];
+  // Storage answers within a frame or two. Drawing a skeleton meanwhile would take longer.
+  if (isOpening) return <View style={styles.ground} />;
 
   // A chapter that his translation lacks, or that was stored before he changed it, is in another.
   const shownIn = [...new Set(sections?.map(({ translation }) => translation))].map(

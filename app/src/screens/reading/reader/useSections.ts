@@ -43,7 +43,7 @@ function sectionOf(part: Part, text: Chapter, isPortion: boolean, entries: reado
   };
 }
 
-export function useSections(parts: Part[], isPortion: boolean): Shown<Section[]> {
+export function useSections(parts: Part[], isPortion: boolean): Shown<Section[]> & { isOpening: boolean } {
   const { value: chapters, ...loading } = useChapters([...new Set(parts.map(({ title }) => title))]);
   const { entries } = useNotes();
   const value = useMemo(
