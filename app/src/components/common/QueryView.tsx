@@ -1,8 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { SkeletonList } from './Skeleton';
-import { EmptyState, ErrorState } from './States';
+import { ErrorState } from './States';
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch: () => unknown };
@@ -16,9 +15,6 @@ interface Props<Data> {
 export function QueryView<Data>({ query, isEmpty, empty, skeleton, children }: Props<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
   if (data !== undefined) return isEmpty?.(data) ? empty : children(data);
-  if (fetchStatus === 'paused') {
-    return <EmptyState icon={WifiOff} title="No connection" message="This will load as soon as you reconnect." />;
-  }
   if (error && fetchStatus === 'idle') return <ErrorState error={error} onRetry={() => void query.refetch()} />;
   return skeleton ?? <SkeletonList />;
 }

@@ -15,6 +15,7 @@ import { StyleSheet, type TextInputProps, useWindowDimensions, View } from 'reac
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { FormError } from '@/components/common/FormError';
+import { Frozen } from '@/components/common/Frozen';
 import { BackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { fullDate } from '@/components/notes/wording';
@@ -41,7 +42,7 @@ interface Props {
   entry: Entry | undefined;
 }
 
-export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
+export function NoteForm({ id, origin, entry }: Props): ReactElement {
   const { entries } = useNotes();
   const today = useToday();
   const form = useDraftForm({
@@ -52,11 +53,7 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
     isWorthKeeping: holdsWriting,
     save: () => saveDraft(id, askAboutDrift),
   });
-  // A new page closes as it was, and does not first turn into the editor of the entry that it has become.
-  const [beganNew] = useState(origin.isNew);
-  const closingNew = beganNew && form.busy;
-  const entry = closingNew ? undefined : stored;
-  const isNew = closingNew || origin.isNew;
+  const { isNew } = origin;
   const { text, tag, verse, reference = '' } = form.values;
   const opening = openingReference(text);
   const link = (picked: VerseLink): void => form.set({ verse: picked, reference: undefined });
@@ -86,9 +83,14 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
     </View>
   );
 
+  // A new page closes as it was, and does not first turn into the editor of the entry that it has become.
   return (
     <Screen
-      header={<BackHeader title={isNew ? 'New entry' : 'Entry'} subtitle={fullDate(day)} action={tools} />}
+      header={
+        <Frozen when={form.busy}>
+          <BackHeader title={isNew ? 'New entry' : 'Entry'} subtitle={fullDate(day)} action={tools} />
+        </Frozen>
+      }
       footer={
         <>
           <FormError message={form.error} />
@@ -96,62 +98,66 @@ export function NoteForm({ id, origin, entry: stored }: Props): ReactElement {
         </>
       }
     >
-      <FormError message={refusal && `Only on this phone. ${refusal} Save to try again.`} />
-      <DriftNotice drift={driftOf(form.draft, entry)} entry={entry} />
-      {verse && <LinkedVerse link={verse} onRemove={() => form.set({ verse: null })} />}
-      <Field
-        label="What did God tell you?"
-        multiline
-        autoFocus={isNew || form.changed}
-        limit={LIMITS.noteText}
-        style={[styles.page, { maxHeight: height / 3 }]}
-        selection={openingCaret}
-        onFocus={() => setOpeningCaret(undefined)}
-        value={text}
-        error={form.errorOf('text')}
-        onChangeText={(typed) => form.set({ text: typed })}
-      />
-      {opening && opening !== verse?.reference && (
-        <Button
-          variant="outlined"
-          compact
-          icon={Link}
-          label={verse ? `Link ${opening} instead` : `Link ${opening}`}
-          onPress={() => link({ date: null, reference: opening })}
+      <Frozen when={form.busy}>
+        <FormError message={refusal && `Only on this phone. ${refusal} Save to try again.`} />
+        <DriftNotice drift={driftOf(form.draft, entry)} entry={entry} />
+        {verse && <LinkedVerse link={verse} onRemove={() => form.set({ verse: null })} />}
+        <Field
+          label="What did God tell you?"
+          multiline
+          autoFocus={isNew || form.changed}
+          limit={LIMITS.noteText}
+          style={[styles.page, { maxHeight: height / 3 }]}
+          selection={openingCaret}
+          onFocus={() => setOpeningCaret(undefined)}
+          value={text}
+          error={form.errorOf('text')}
+          onChangeText={(typed) => form.set({ text: typed })}
         />
-      )}
-      {(!verse || reference !== '') && (
-        <VerseField
-          day={day}
-          removed={origin.opened.verse}
-          typed={reference}
-          showsError={form.tries > 0}
-          onType={(typed) => form.set({ reference: typed || undefined })}
-          onPick={link}
-        />
-      )}
-      {entry && <SetAsideCards noteId={id} />}
-      {entry && <EntryExtras entry={entry} />}
-      <Field
-        label="Tag (optional)"
-        autoCapitalize="none"
-        returnKeyType="done"
-        value={tag}
-        error={form.errorOf('tag')}
-        onChangeText={(typed) => form.set({ tag: typed })}
-      />
-      <TagSuggestions tags={tags} typed={tag} onPick={(picked) => form.set({ tag: picked })} />
-      <View style={styles.extras}>
-        {form.draft && (
+        {opening && opening !== verse?.reference && (
           <Button
-            variant="text"
+            variant="outlined"
             compact
-            label={isNew ? 'Discard draft' : 'Discard changes'}
-            onPress={() => form.discard(isNew ? 'Discard this draft?' : 'Discard your changes?')}
+            icon={Link}
+            label={verse ? `Link ${opening} instead` : `Link ${opening}`}
+            onPress={() => link({ date: null, reference: opening })}
           />
         )}
-        {entry && <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => remove.mutate(entry)} />}
-      </View>
+        {(!verse || reference !== '') && (
+          <VerseField
+            day={day}
+            removed={origin.opened.verse}
+            typed={reference}
+            showsError={form.tries > 0}
+            onType={(typed) => form.set({ reference: typed || undefined })}
+            onPick={link}
+          />
+        )}
+        {entry && <SetAsideCards noteId={id} />}
+        {entry && <EntryExtras entry={entry} />}
+        <Field
+          label="Tag (optional)"
+          autoCapitalize="none"
+          returnKeyType="done"
+          value={tag}
+          error={form.errorOf('tag')}
+          onChangeText={(typed) => form.set({ tag: typed })}
+        />
+        <TagSuggestions tags={tags} typed={tag} onPick={(picked) => form.set({ tag: picked })} />
+        <View style={styles.extras}>
+          {form.draft && (
+            <Button
+              variant="text"
+              compact
+              label={isNew ? 'Discard draft' : 'Discard changes'}
+              onPress={() => form.discard(isNew ? 'Discard this draft?' : 'Discard your changes?')}
+            />
+          )}
+          {entry && (
+            <Button variant="danger" compact icon={Trash} label="Delete" onPress={() => remove.mutate(entry)} />
+          )}
+        </View>
+      </Frozen>
     </Screen>
   );
 }

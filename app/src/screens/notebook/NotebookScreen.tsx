@@ -33,6 +33,8 @@ const rowKey = (row: NotebookRow): string => (typeof row === 'string' ? row : ro
 const rowType = (row: NotebookRow): string => (typeof row === 'string' ? 'month' : 'entry');
 /** Holding a row in place would hide a new entry above it, and jolt the list at each search. */
 const NO_ANCHOR = { disabled: true };
+/** A screenful in one pass of layout, where the list would take several. */
+const FIRST_ROWS = { initialDrawBatchSize: 5 };
 const DRAW_AHEAD = 400;
 const LARGE_NOTEBOOK = 500;
 
@@ -55,6 +57,7 @@ function EntryList(): ReactElement {
   const rows = useMemo(() => pinnedFirst(matches), [matches]);
   const list = useRef<FlashListRef<NotebookRow>>(null);
   useScrollToTop(list);
+  const padding = useContentPadding({ floating: true });
   const [shownDay, jumpTo] = useDayJump(list, rows);
   // A large notebook draws its visible rows first, and adds their swipe gestures and the rows below afterwards.
   const drawn = useDeferredValue(notebook.status === 'ready', false) || counts.total < LARGE_NOTEBOOK;
@@ -87,6 +90,17 @@ function EntryList(): ReactElement {
     return <FloatingButton label="Write" icon={Plus} onPress={write} />;
   }, [navigation, clear]);
 
+  // The list costs as much to lay out empty as full, so it waits for its rows.
+  if (notebook.status === 'loading')
+    return (
+      <Screen
+        scroll={false}
+        header={<TabHeader title="Notebook" overline="For your eyes only" />}
+        floating={writeButton}
+      >
+        <NotebookUnread status={notebook.status} />
+      </Screen>
+    );
   return (
     <Screen scroll={false} floating={writeButton}>
       <FlashList
@@ -102,9 +116,10 @@ function EntryList(): ReactElement {
             <NoRows notebook={notebook} filter={filter} />
           </View>
         }
+        overrideProps={FIRST_ROWS}
         maintainVisibleContentPosition={NO_ANCHOR}
         {...KEYBOARD_SCROLLING}
-        contentContainerStyle={useContentPadding({ floating: true })}
+        contentContainerStyle={padding}
       />
     </Screen>
   );
