@@ -42,7 +42,7 @@ function underPreset(platform, testFiles) {
 module.exports = {
   forceExit: true,
   // Android runs the daily loop, and the files whose code differs between the platforms.
-  projects: [underPreset('ios', '*'), underPreset('android', '{daily-loop,device,notifications}')],
+  projects: [underPreset('ios', '*'), underPreset('android', '{daily-loop,device,permissions}')],
   testTimeout: 400_000,
   maxWorkers: 2,
 };

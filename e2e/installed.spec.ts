@@ -75,7 +75,7 @@ test('Chromium finds the build installable', async ({ server }, info) => {
 
 test('with the server stopped he opens the app, reads, writes and checks in', async ({ server, runners, phone }) => {
   // The cache of his groups is written a moment after it is fetched.
-  await phone.page.waitForTimeout(2500);
+  await expect.poll(() => phone.stored()).toContain(runners.group.inviteCode);
   await phone.page.close();
   await server.stop();
   await phone.launch();
@@ -110,7 +110,7 @@ test('a new release arrives by itself, and keeps a queued check-in and a draft',
   await addPhoto(phone);
   await submit(phone);
   await beginEntry(phone, 'Half a thought');
-  await phone.page.waitForTimeout(1000);
+  await expect.poll(() => phone.stored()).toContain('Half a thought');
 
   await release(webRoot);
   await phone.page.reload();

@@ -9,7 +9,7 @@ await buildServer();
 const postgres = await startPostgres();
 try {
   const env = { TEST_DATABASE_URL: postgres.url, WEED_BIN: weed };
-  await run('vitest run --project server --project cluster', { env });
+  await run('vitest run --project server --project slow --project cluster', { env });
   await run('vitest run --project stores restore nothing-lost', { env });
 } finally {
   await postgres.remove();

@@ -9,7 +9,7 @@ await Promise.all([buildServer(), ensureBrowser()]);
 await runSideBySide({ 'browser build': 'npm run build:web', ...STATIC_CHECKS });
 await runSideBySide({
   'native tests': 'jest --config app/jest.config.js',
-  'core, server and store tests': 'vitest run --project core --project server --project stores --project build',
+  'core, server and store tests': 'vitest run --project "!cluster"',
 });
 await run('playwright test');
 

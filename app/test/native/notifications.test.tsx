@@ -1,32 +1,15 @@
-import { killApp, launchApp, runInBackground, signUpElsewhere, travelTo } from './support/app';
+import { killApp, launchApp, runInBackground, travelTo } from './support/app';
 import { registeredTasks } from './support/background';
-import { createGroup } from './support/group';
 import { notificationCentre as centre } from './support/notifications';
-import { berlin, passTime, signedIn, timesOn } from './support/reminders';
+import { berlin, passTime, read, signedIn, timesOn, withCheckIn } from './support/reminders';
 
 const dueAt = (id) => centre.pending.get(id)?.trigger.date.toISOString();
 const presentedIds = () => centre.presented.map(({ identifier }) => identifier);
-
-async function withCheckIn(sam) {
-  const dan = await signUpElsewhere('Dan');
-  const group = await createGroup(dan);
-  await sam.api.post('/groups/join', { code: group.inviteCode });
-  const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
-  return { dan, checkIn, comment: (text) => dan.api.post(`/checkins/${checkIn.id}/comments`, { text }) };
-}
 
 async function setReminderTime(app, time) {
   await app.press('Profile', 'tab');
   await app.press('Verse reminder time');
   app.fireEvent(app.screen.UNSAFE_getByType('DateTimePickerModal'), 'confirm', new Date(`2027-01-06T${time}`));
-}
-
-async function read(app) {
-  await app.press('Today', 'tab');
-  app.fireEvent(await app.screen.findByTestId('coffee-card'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
-  await app.screen.findByRole('button', { name: 'Write in notebook' });
 }
 
 const inboxEmptied = (app, man) =>
@@ -82,31 +65,6 @@ test('moving the time and relaunching never doubles a reminder, and sign-out lea
   await app.waitFor(() => expect([centre.pending.size, centre.tray.length, registeredTasks.size]).toEqual([0, 0, 0]));
 });
 
-test('permission is asked after his first read, with the reason first', async () => {
-  const { app } = await signedIn({ permission: 'unasked' });
-  await app.screen.findByTestId('coffee-card');
-  expect(app.screen.queryByText('Turn on reminders')).toBeNull();
-  await read(app);
-  await app.screen.findByText(/when the day’s verse is ready/);
-  expect([centre.prompts, centre.pending.size]).toEqual([0, 0]);
-  await app.press('Turn on reminders');
-  await app.waitFor(() => expect(timesOn('07')).toEqual(['07:00', '12:00', '21:00']));
-  expect(centre.prompts).toBe(1);
-  expect(app.screen.queryByText('Turn on reminders')).toBeNull();
-});
-
-test('with permission denied the Profile says so, and reminders begin once he allows them in settings', async () => {
-  const { app } = await signedIn({ permission: 'denied' });
-  await app.press('Profile', 'tab');
-  await app.press(/Notifications are off/);
-  expect(require('react-native').Linking.openSettings).toHaveBeenCalled();
-  expect(centre.pending.size).toBe(0);
-  centre.permission = 'granted';
-  await app.foreground();
-  await app.waitFor(() => expect(timesOn('06')).toEqual(['07:00', '12:00', '21:00']));
-  expect(app.screen.queryByText('Notifications are off')).toBeNull();
-});
-
 test('acceptance 8: the owner is notified of a sharpen, once', async () => {
   const { app, sam, dan, checkIn } = await signedIn({ prepare: withCheckIn });
   const sharpen = (sharpened) => dan.api.put(`/checkins/${checkIn.id}/sharpen`, { sharpened });
@@ -117,18 +75,6 @@ test('acceptance 8: the owner is notified of a sharpen, once', async () => {
   await app.foreground();
   await inboxEmptied(app, sam);
   expect(centre.presented.map(({ content }) => content.title)).toEqual([expect.stringMatching(/Dan.*sharpened/)]);
-});
-
-test('acceptance 9: a comment is notified, and a tap shows it in the thread', async () => {
-  const { app, comment } = await signedIn({ prepare: withCheckIn });
-  await comment('Strong start, brother');
-  await app.waitFor(() => expect(centre.presented).toHaveLength(1));
-  expect(centre.presented[0].content).toMatchObject({
-    title: expect.stringContaining('Dan'),
-    body: 'Strong start, brother',
-  });
-  await app.act(async () => centre.tap(centre.presented[0]));
-  await app.screen.findByText('Strong start, brother');
 });
 
 test('a closed app hears of comments in the background, and a tap opens that thread once, or says that it is gone', async () => {

@@ -1,5 +1,6 @@
 import { launchApp, signUpElsewhere, startWorld, travelTo } from './app';
 import { registeredTasks } from './background';
+import { createGroup } from './group';
 import { notificationCentre as centre } from './notifications';
 
 beforeEach(() => {
@@ -34,4 +35,20 @@ export async function passTime(app, dayAndTime) {
   await travelTo(berlin(dayAndTime));
   await app.act(centre.deliverDue);
   await app.foreground();
+}
+
+export async function withCheckIn(sam) {
+  const dan = await signUpElsewhere('Dan');
+  const group = await createGroup(dan);
+  await sam.api.post('/groups/join', { code: group.inviteCode });
+  const { data: checkIn } = await sam.api.post(`/groups/${group.id}/checkins`, { habitIds: [group.habits[0].id] });
+  return { dan, checkIn, comment: (text) => dan.api.post(`/checkins/${checkIn.id}/comments`, { text }) };
+}
+
+export async function read(app) {
+  await app.press('Today', 'tab');
+  app.fireEvent(await app.screen.findByTestId('coffee-card'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+  await app.screen.findByRole('button', { name: 'Write in notebook' });
 }
