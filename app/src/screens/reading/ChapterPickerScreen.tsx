@@ -51,13 +51,11 @@ function Chapters({ book, onPick }: { book: string; onPick: (title: string) => v
           key={at}
           aria-label={`${book} ${at + 1}`}
           onPress={() => onPick(`${book} ${at + 1}`)}
-          style={styles.cell}
+          style={styles.chapter}
         >
-          <View style={styles.chapter}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={LABEL_GROWTH}>
-              {at + 1}
-            </Text>
-          </View>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={LABEL_GROWTH}>
+            {at + 1}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -121,9 +119,10 @@ export function ChapterPickerScreen({ route, navigation }: ScreenProps<'ChapterP
 const styles = StyleSheet.create({
   books: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   testament: { width: '100%', marginBottom: space.xs },
-  chapters: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: '20%', padding: space.xs },
+  chapters: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   chapter: {
+    width: '18%',
+    marginHorizontal: '1%',
     minHeight: sizes.touch + space.xs,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import type { Entry } from '@mens-social/core/notes/entries';
-import { passageOrNone } from '@mens-social/core/scripture/passage';
+import { chaptersTouched, passageOrNone, type Passage } from '@mens-social/core/scripture/passage';
 import { holdsVerse, portionOf } from '@mens-social/core/scripture/portion';
 import type { Chapter } from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
@@ -15,22 +15,31 @@ export interface Section extends Chapter {
   written: ReadonlyMap<number, Entry[]>;
 }
 
-function entriesByVerse(
-  { passage: { book }, chapter }: Part,
-  { verses }: Chapter,
-  entries: readonly Entry[],
-): Section['written'] {
+type Linked = { passage: Passage | undefined; entry: Entry }[];
+
+/** His entries on the books of these parts. Many share a reference, and each reference is parsed once. */
+function entriesOn(parts: Part[], entries: readonly Entry[]): Linked {
+  const books = [...new Set(parts.map(({ passage }) => passage.book))];
+  const parsed = new Map<string, Passage | undefined>();
+  return entries.flatMap((entry) => {
+    const reference = entry.verse?.reference;
+    if (!reference || !books.some((book) => reference.startsWith(book))) return [];
+    if (!parsed.has(reference)) parsed.set(reference, passageOrNone(reference));
+    return { passage: parsed.get(reference), entry };
+  });
+}
+
+function entriesByVerse({ passage: { book }, chapter }: Part, { verses }: Chapter, linked: Linked): Section['written'] {
   const written = new Map<number, Entry[]>();
-  for (const entry of entries) {
-    const linked = entry.verse?.reference?.startsWith(book) && passageOrNone(entry.verse.reference);
-    if (!linked) continue;
+  for (const { passage, entry } of linked) {
+    if (passage?.book !== book || !chaptersTouched(passage).includes(chapter)) continue;
     for (const verse of verses)
-      if (holdsVerse(linked, chapter, verse)) written.set(verse.number, [...(written.get(verse.number) ?? []), entry]);
+      if (holdsVerse(passage, chapter, verse)) written.set(verse.number, [...(written.get(verse.number) ?? []), entry]);
   }
   return written;
 }
 
-function sectionOf(part: Part, text: Chapter, isPortion: boolean, entries: readonly Entry[]): Section {
+function sectionOf(part: Part, text: Chapter, isPortion: boolean, linked: Linked): Section {
   const { passage, chapter } = part;
   const named =
     isPortion || isWholeChapters(passage) ? [] : text.verses.filter((it) => holdsVerse(passage, chapter, it));
@@ -39,20 +48,21 @@ function sectionOf(part: Part, text: Chapter, isPortion: boolean, entries: reado
     reference: isPortion ? passage.reference : text.title,
     verses: isPortion ? portionOf(passage, chapter, text.verses) : text.verses,
     highlighted: named.map(({ number }) => number),
-    written: entriesByVerse(part, text, entries),
+    written: entriesByVerse(part, text, linked),
   };
 }
 
 export function useSections(parts: Part[], isPortion: boolean): Shown<Section[]> & { isOpening: boolean } {
   const { value: chapters, ...loading } = useChapters([...new Set(parts.map(({ title }) => title))]);
   const { entries } = useNotes();
+  const linked = useMemo(() => entriesOn(parts, entries), [parts, entries]);
   const value = useMemo(
     () =>
       chapters &&
       parts.flatMap((part) =>
-        chapters.filter(({ title }) => title === part.title).map((text) => sectionOf(part, text, isPortion, entries)),
+        chapters.filter(({ title }) => title === part.title).map((text) => sectionOf(part, text, isPortion, linked)),
       ),
-    [parts, chapters, isPortion, entries],
+    [parts, chapters, isPortion, linked],
   );
   return { ...loading, value };
 }
