@@ -10,7 +10,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { dayOfKept, useKeptVerse, wordingOfKept } from '@/store/reading/kept-verses';
 import { useReading } from '@/store/reading/reads';
 import { asChosen, chapters, dayId, months, passages, replacedDays, verseAmong } from '@/store/reading/scripture';
-import { useCached, type Shown } from '@/store/reading/scripture-cache';
+import { useCached, type Cached, type Shown } from '@/store/reading/scripture-cache';
 import { useTranslations } from '@/store/reading/translations';
 import { monthOf } from '@/utils/month-grid';
 
@@ -65,7 +65,7 @@ export function useKeptExcerpt(reference: string): Shown<ParallelExcerpt> {
 }
 
 /** Chapters in his translation, by title, once all of them are held. The array stays the same until one of them changes. */
-export function useChapters(titles: string[]): Shown<Chapter[]> & { isOpening: boolean } {
+export function useChapters(titles: string[]): Cached<Chapter[]> {
   useTranslations();
   const shown = useCached(chapters, titles);
   const held = useShallow((each: typeof shown) => each.flatMap(({ value }) => value ?? []))(shown);

@@ -101,8 +101,13 @@ const refreshQuery = (kind: Kind<unknown>, id: string) =>
     },
   });
 
+export interface Cached<Value> extends Shown<Value> {
+  /** Storage has yet to say whether it is held. That takes a frame or two, which is too short for a skeleton. */
+  isOpening: boolean;
+}
+
 /** What is held at once, then what is up to date. The caller must also use `useTranslations`, to follow the versions. */
-export function useCached<Value>(kind: Kind<Value>, ids: string[]): (Shown<Value> & { isOpening: boolean })[] {
+export function useCached<Value>(kind: Kind<Value>, ids: string[]): Cached<Value>[] {
   const values = useQueries({ queries: ids.map((id) => heldQuery(kind, id)) }, scriptureClient);
   return useQueries({ queries: ids.map((id) => refreshQuery(kind, id)) }, scriptureClient).map(
     ({ error, refetch }, at) => ({

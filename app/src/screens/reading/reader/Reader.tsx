@@ -68,8 +68,6 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
   const [selection, setSelection] = useState<Selection>();
   const select = useCallback((part: number, verse: number) => setSelection((was) => afterTap(was, part, verse)), []);
   const selected = selection && sections?.[selection.part];
-  // Storage answers within a frame or two. Drawing a skeleton meanwhile would take longer.
-  if (isOpening) return <View style={styles.ground} />;
 
   // A chapter that his translation lacks, or that was stored before he changed it, is in another.
   const shownIn = [...new Set(sections?.map(({ translation }) => translation))].map(
@@ -102,7 +100,7 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
             {(isPortion || !bar) && footer}
           </>
         }
-        scroll={!sections}
+        scroll={!sections && !isOpening}
       >
         {sections ? (
           <Page {...page} sections={sections} selection={selection} onSelect={select}>
@@ -116,7 +114,7 @@ export function Reader({ title, subtitle, parts, isPortion = false, footer, chil
             </View>
           </Page>
         ) : (
-          <Unloaded error={error} retry={retry} />
+          !isOpening && <Unloaded error={error} retry={retry} />
         )}
       </Screen>
     </LinearGradient>

@@ -5,7 +5,7 @@ import type { Chapter } from '@mens-social/core/scripture/schemas';
 import { useMemo } from 'react';
 import { useNotes } from '@/hooks/useNotes';
 import { useChapters } from '@/hooks/useScripture';
-import type { Shown } from '@/store/reading/scripture-cache';
+import type { Cached } from '@/store/reading/scripture-cache';
 import { isWholeChapters, type Part } from './parts';
 
 /** A chapter as the page shows it: only the portion's verses, or all of them with the passage's highlighted. */
@@ -52,7 +52,7 @@ function sectionOf(part: Part, text: Chapter, isPortion: boolean, linked: Linked
   };
 }
 
-export function useSections(parts: Part[], isPortion: boolean): Shown<Section[]> & { isOpening: boolean } {
+export function useSections(parts: Part[], isPortion: boolean): Cached<Section[]> {
   const { value: chapters, ...loading } = useChapters([...new Set(parts.map(({ title }) => title))]);
   const { entries } = useNotes();
   const linked = useMemo(() => entriesOn(parts, entries), [parts, entries]);
