@@ -227,3 +227,12 @@ test('for any books, dates, weekdays and later changes, every verse is read once
   );
   expect(accepted).toBeGreaterThan(30);
 }, 60_000);
+
+test('a reading that names no passage is refused on a retired habit too, and in a suggestion', async () => {
+  const sam = await server.signUp();
+  const group = await createGroup(dan, [sam], LENT);
+  const edit = await dan.patch(`${group.path}/habits/${group.read}`, { active: false, reading: 'Hezekiah' });
+  const suggestion = await sam.post(`${group.path}/suggestions`, { name: 'Study', points: 5, reading: 'Hezekiah' });
+  for (const { body } of [edit, suggestion]) expect(body.message).toContain('Hezekiah');
+  expect((await ok(dan.get(group.path))).habits).toMatchObject([{}, { active: true, reading: null }]);
+});
