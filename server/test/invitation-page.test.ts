@@ -66,7 +66,7 @@ test('wrong codes count against the limit of previews, after which the page is t
   expect((await server.stranger.get(`/invites/${code}`)).status).toBe(429);
 });
 
-test('a pasted list of readings is named by its first line', async () => {
+test('a pasted list of readings is left off the invitation', async () => {
   const habits = [{ name: 'Read', points: 10, reading: 'Mark 1\nMark 2\n\nMark 3' }];
-  expect(await pageAt(await codeOf({ habits }))).toContain('>Every day · Reading Mark 1 and 2 more<');
+  expect(await pageAt(await codeOf({ habits }))).toContain('>Every day<');
 });
