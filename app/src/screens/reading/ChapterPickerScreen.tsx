@@ -119,7 +119,7 @@ export function ChapterPickerScreen({ route, navigation }: ScreenProps<'ChapterP
 const styles = StyleSheet.create({
   books: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   testament: { width: '100%', marginBottom: space.xs },
-  chapters: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  chapters: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, marginHorizontal: -space.xs },
   chapter: {
     width: '18%',
     marginHorizontal: '1%',
